@@ -1,0 +1,106 @@
+const TESTS = ['**/*.test.*', '**/testing/**', 'test/**', 'e2e/**'];
+
+/** Libraries that talk to phone hardware or the OS. */
+const NATIVE = [
+  '@dr.pogodin/react-native-fs',
+  '@notifee/*',
+  '@react-native-async-storage/*',
+  '@react-native-community/netinfo',
+  '@react-native-documents/*',
+  '@sayem314/*',
+  'react-native-file-viewer',
+  'react-native-permissions',
+  'react-native-share',
+  'react-native-vision-camera*',
+  'react-native-wifi-reborn',
+  'react-native-zeroconf',
+];
+const REACT = ['react', 'react-*', '@react-*', '@rneui/*'];
+
+const forbid = (...groups) => ({
+  'no-restricted-imports': [
+    'error',
+    {patterns: groups.map(([group, message]) => ({group, message}))},
+  ],
+});
+const onlyPlatform = [NATIVE, 'Only platform/ talks to the phone.'];
+
+/** A folder of src/ and the parts of src/ that it may import, besides itself. */
+const layer = (folder, allowed) => ({
+  target: `./src/${folder}`,
+  from: './src',
+  except: [...new Set([folder, ...allowed])].map(part => `./${part}`),
+  message: 'Imports run one way: see docs/architecture.md.',
+});
+const BASE = ['tools', 'types.ts', 'strings', 'assets'];
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  plugins: ['import'],
+  env: {es2022: true},
+  ignorePatterns: ['dist', 'android', 'ios', 'test-results'],
+  settings: {
+    'import/resolver': {typescript: {project: './tsconfig.json'}},
+    'import/parsers': {'@typescript-eslint/parser': ['.ts', '.tsx']},
+    'import/extensions': ['.ts', '.tsx'],
+  },
+  rules: {
+    'react-hooks/rules-of-hooks': 'error',
+    'react-hooks/exhaustive-deps': 'error',
+    'react/react-in-jsx-scope': 'off',
+    'no-bitwise': 'off',
+    'no-void': ['error', {allowAsStatement: true}],
+  },
+  overrides: [
+    {
+      files: ['*.mjs', '*.mts'],
+      parser: '@typescript-eslint/parser',
+      parserOptions: {sourceType: 'module'},
+    },
+    {
+      files: ['src/**', 'cli/**', 'standin/**', 'web/**'],
+      excludedFiles: TESTS,
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/ban-ts-comment': 'error',
+        'import/no-cycle': ['error', {ignoreExternal: true}],
+        'import/no-restricted-paths': [
+          'error',
+          {
+            zones: [
+              layer('tools', BASE),
+              layer('analysis', BASE),
+              layer('platform', BASE),
+              layer('protocol', [...BASE, 'platform/contracts.ts']),
+              {target: './standin', from: './src'},
+            ],
+          },
+        ],
+      },
+    },
+    {
+      files: ['src/**'],
+      excludedFiles: [...TESTS, 'src/platform/**'],
+      rules: {'no-console': 'error', ...forbid(onlyPlatform)},
+    },
+    {
+      files: ['src/{analysis,protocol,tools,strings}/**'],
+      excludedFiles: TESTS,
+      rules: forbid(onlyPlatform, [REACT, 'This layer is free of React.']),
+    },
+    {
+      files: ['src/**/*.ts'],
+      excludedFiles: [...TESTS, '**/index.ts', '**/screens.ts', '**/use*.ts'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'ImportDeclaration[source.value=/Screen$/]',
+            message: 'Logic does not import screens.',
+          },
+        ],
+      },
+    },
+  ],
+};

@@ -1,0 +1,7 @@
+module.exports = {
+  singleQuote: true,
+  bracketSpacing: false,
+  bracketSameLine: true,
+  arrowParens: 'avoid',
+  trailingComma: 'all',
+};

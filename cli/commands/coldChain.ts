@@ -1,0 +1,3 @@
+import type {Command} from 'commander';
+
+export function addColdChain(_program: Command): void {}

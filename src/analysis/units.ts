@@ -1,0 +1,49 @@
+import type {Kind} from 'types';
+
+interface Scale {
+  base: string;
+  kind: Kind;
+  /** value in `base` = (value - zero) / per */
+  per: number;
+  zero?: number;
+}
+
+const SCALES = new Map<string, Scale>([
+  ['°C', {base: '°C', kind: 'temperature', per: 1}],
+  ['°F', {base: '°C', kind: 'temperature', per: 1.8, zero: 32}],
+  ['K', {base: '°C', kind: 'temperature', per: 1, zero: 273.15}],
+  ['%RH', {base: '%RH', kind: 'humidity', per: 1}],
+  ['cm', {base: 'cm', kind: 'level', per: 1}],
+  ['mm', {base: 'cm', kind: 'level', per: 10}],
+  ['m', {base: 'cm', kind: 'level', per: 0.01}],
+  ['in', {base: 'cm', kind: 'level', per: 1 / 2.54}],
+  ['ft', {base: 'cm', kind: 'level', per: 1 / 30.48}],
+  ['L', {base: 'L', kind: 'level', per: 1}],
+  ['m³', {base: 'L', kind: 'level', per: 0.001}],
+]);
+
+/** What a unit measures, where the unit alone tells. */
+export const kindOfUnit = (unit: string): Kind =>
+  SCALES.get(unit)?.kind ?? 'other';
+
+/** Rounding here keeps 46.4 °F exactly on a limit of 8 °C. */
+const tidy = (value: number) => Math.round(value * 1e9) / 1e9;
+
+/** A function from one unit to another, if both measure the same thing. */
+export function converter(
+  from: string,
+  to: string,
+): ((value: number) => number) | undefined {
+  if (from === to) {
+    return value => value;
+  }
+  const source = SCALES.get(from);
+  const target = SCALES.get(to);
+  if (!source || source.base !== target?.base) {
+    return undefined;
+  }
+  const factor = target.per / source.per;
+  const sourceZero = source.zero ?? 0;
+  const targetZero = target.zero ?? 0;
+  return value => tidy((value - sourceZero) * factor + targetZero);
+}

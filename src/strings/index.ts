@@ -1,0 +1,34 @@
+import {alerts} from './alerts';
+import {backup} from './backup';
+import {charts} from './charts';
+import {coldChain} from './coldChain';
+import {common} from './common';
+import {devices} from './devices';
+import {discovery} from './discovery';
+import {files} from './files';
+import {firmware} from './firmware';
+import {history} from './history';
+import {logs} from './logs';
+import {report} from './report';
+import {settings} from './settings';
+import {setup} from './setup';
+import {tanks} from './tanks';
+
+/** Every text that a person reads, nested by the part of the app that shows it. */
+export const strings = {
+  alerts,
+  backup,
+  charts,
+  coldChain,
+  common,
+  devices,
+  discovery,
+  files,
+  firmware,
+  history,
+  logs,
+  report,
+  settings,
+  setup,
+  tanks,
+};

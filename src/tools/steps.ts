@@ -1,0 +1,66 @@
+import type {OnProgress} from 'types';
+
+/**
+ * Long work written as a generator. It yields its progress, from 0 to 1, after
+ * each few milliseconds of work, and the caller decides when to go on.
+ */
+export type Steps<Value> = Generator<number, Value, void>;
+
+/** Runs all steps at once, for the command line and tests. */
+export function runAtOnce<Value>(steps: Steps<Value>): Value {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) {
+      return step.value;
+    }
+  }
+}
+
+export class Cancelled extends Error {
+  override name = 'Cancelled';
+}
+
+export function throwIfCancelled(signal?: AbortSignal): void {
+  if (signal?.aborted) {
+    throw new Cancelled();
+  }
+}
+
+/** Resolves after `ms`, or at once when the signal fires. */
+export const pause = (ms: number, signal?: AbortSignal) =>
+  new Promise<void>(resolve => {
+    const finish = () => {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', finish);
+      resolve();
+    };
+    const timer = setTimeout(finish, signal?.aborted ? 0 : ms);
+    signal?.addEventListener('abort', finish);
+  });
+
+export interface JobOptions {
+  signal?: AbortSignal;
+  onProgress?: OnProgress;
+}
+
+const SLICE_MS = 16;
+
+/** Runs steps a frame's worth at a time, so the screen stays live. Throws `Cancelled`. */
+export async function runInSlices<Value>(
+  steps: Steps<Value>,
+  {signal, onProgress}: JobOptions = {},
+): Promise<Value> {
+  let sliceStart = Date.now();
+  for (;;) {
+    throwIfCancelled(signal);
+    const step = steps.next();
+    if (step.done) {
+      return step.value;
+    }
+    if (Date.now() - sliceStart >= SLICE_MS) {
+      onProgress?.(step.value, 1);
+      await pause(0);
+      sliceStart = Date.now();
+    }
+  }
+}

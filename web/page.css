@@ -1,0 +1,32 @@
+@font-face {
+  font-family: Roboto-Regular;
+  src: url('../src/assets/fonts/Roboto-Regular.ttf');
+}
+@font-face {
+  font-family: Roboto-Medium;
+  src: url('../src/assets/fonts/Roboto-Medium.ttf');
+}
+@font-face {
+  font-family: Roboto-Bold;
+  src: url('../src/assets/fonts/Roboto-Bold.ttf');
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+body {
+  overflow: hidden;
+  background: #2b2b30;
+}
+#root {
+  display: flex;
+  max-width: 560px;
+  margin: 0 auto;
+}

@@ -1,0 +1,37 @@
+import {fileURLToPath} from 'node:url';
+import {defineConfig} from 'vite';
+
+const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+const OUR_FOLDERS =
+  'analysis|App|assets|backup|components|devices|discovery|files|firmware|hooks|monitoring|navigation|platform|protocol|settings|setup|store|strings|theme|tools|types';
+
+export default defineConfig({
+  define: {__DEV__: 'false', global: 'globalThis'},
+  resolve: {
+    alias: [
+      {find: /^react-native$/, replacement: 'react-native-web'},
+      {
+        find: new RegExp(`^(${OUR_FOLDERS})(/|$)`),
+        replacement: `${here('../src')}/$1$2`,
+      },
+    ],
+    extensions: [
+      '.web.tsx',
+      '.web.ts',
+      '.web.js',
+      '.tsx',
+      '.ts',
+      '.mjs',
+      '.js',
+      '.json',
+    ],
+  },
+  build: {
+    outDir: here('../dist/web'),
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 4000,
+    // react-native-progress ships JSX in .js files.
+    rolldownOptions: {moduleTypes: {'.js': 'jsx'}},
+  },
+});

@@ -1,1 +1,26 @@
-export {};
+/** Puts fakes where the phone's native code would be. */
+import 'react-native-gesture-handler/jestSetup';
+import '@shopify/flash-list/jestSetup';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock(
+  '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf',
+  () => 1,
+);
+jest.mock('react-native-vision-camera', () => require('./camera').visionCamera);
+jest.mock(
+  'react-native-vision-camera-barcode-scanner',
+  () => require('./camera').barcodeScanner,
+);
+
+// No test may be given an address outside this machine.
+jest.mock('../../build-settings.json', () => ({
+  catalogUrl: '',
+  accessPointHost: '127.0.4.1',
+}));

@@ -1,0 +1,123 @@
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+  RepeatFrequency,
+  TriggerType,
+  type Event,
+  type Notification,
+  type NotificationSettings,
+} from '@notifee/react-native';
+import {Platform} from 'react-native';
+import {phone} from 'strings/phone';
+import {DAY, SECOND} from 'tools/time';
+import type {Notice, Notifier} from './contracts';
+
+/** The library refuses a time that has passed by when it looks. */
+const LEAST_NOTICE_MS = 2 * SECOND;
+
+const listeners = new Set<(serial: string) => void>();
+let unheardTap: string | null = null;
+
+function reportTap(notification?: Notification): void {
+  const serial = notification?.data?.serial;
+  if (typeof serial === 'string') {
+    unheardTap = listeners.size === 0 ? serial : null;
+    listeners.forEach(listener => listener(serial));
+  }
+}
+
+async function onEvent({type, detail}: Event): Promise<void> {
+  if (type === EventType.PRESS) {
+    reportTap(detail.notification);
+  }
+}
+
+// A tap can come before any screen is up, so these listen from the start.
+notifee.onForegroundEvent(onEvent);
+notifee.onBackgroundEvent(onEvent);
+// iOS sends the tap that started the app as an event.
+if (Platform.OS === 'android') {
+  notifee.getInitialNotification().then(
+    initial => reportTap(initial?.notification),
+    () => {},
+  );
+}
+
+const allows = ({authorizationStatus}: NotificationSettings) =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+
+async function compose(notice: Notice): Promise<Notification> {
+  const {id, title, body, serial} = notice;
+  // Android reads a notification's text as HTML.
+  const asText = (text: string) =>
+    Platform.OS === 'android'
+      ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
+      : text;
+  const channelId = await notifee.createChannel({
+    id: 'alerts',
+    name: phone.alertChannel,
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+  return {
+    id,
+    title: asText(title),
+    body: asText(body),
+    data: {serial},
+    android: {
+      channelId,
+      smallIcon: 'ic_notification',
+      showTimestamp: true,
+      pressAction: {id: 'default'},
+    },
+    ios: {sound: 'default'},
+  };
+}
+
+/** Each call takes several steps, and a cancel must not overtake the notice that it cancels. */
+let lastCall: Promise<unknown> = Promise.resolve();
+
+function inTurn(call: () => Promise<unknown>): Promise<void> {
+  const turn = lastCall.then(call).then(() => {});
+  lastCall = turn.catch(() => {});
+  return turn;
+}
+
+export const notifier: Notifier = {
+  isAllowed: async () => allows(await notifee.getNotificationSettings()),
+  ask: async () => allows(await notifee.requestPermission()),
+  show: notice =>
+    inTurn(async () => {
+      if (await notifier.isAllowed()) {
+        await notifee.cancelTriggerNotification(notice.id);
+        await notifee.displayNotification(await compose(notice));
+      }
+    }),
+  schedule: (notice, at, repeat) =>
+    inTurn(async () => {
+      if (!(await notifier.isAllowed())) {
+        return;
+      }
+      const notification = await compose(notice);
+      const late = Math.max(0, Date.now() + LEAST_NOTICE_MS - at);
+      await notifee.createTriggerNotification(notification, {
+        type: TriggerType.TIMESTAMP,
+        timestamp: at + (repeat ? Math.ceil(late / DAY) * DAY : late),
+        repeatFrequency: repeat ? RepeatFrequency.DAILY : RepeatFrequency.NONE,
+        // This kind fires while the phone dozes, and needs no exact-alarm permission.
+        alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+      });
+    }),
+  cancel: id => inTurn(() => notifee.cancelNotification(id)),
+  onTap(listener) {
+    listeners.add(listener);
+    if (unheardTap !== null) {
+      const serial = unheardTap;
+      unheardTap = null;
+      listener(serial);
+    }
+    return () => void listeners.delete(listener);
+  },
+};

@@ -1,0 +1,86 @@
+import {
+  CachesDirectoryPath,
+  copyFile,
+  mkdir,
+  readdir,
+} from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
+import FileViewer from 'react-native-file-viewer';
+import Share from 'react-native-share';
+import {HOUR} from 'tools/time';
+import {discard, locate, takeIn} from './appFolder';
+import type {Sharing} from './contracts';
+
+/** Android's share sheet can read only the cache folder, so other apps get a copy there. */
+const OUTGOING = `${CachesDirectoryPath}/Outgoing`;
+/** The other app may read its copy some time after the sheet has closed. */
+const KEEP_COPIES_MS = HOUR;
+
+const nameOf = (path: string) => path.slice(path.lastIndexOf('/') + 1);
+
+let copies = 0;
+
+async function copyOut(path: string, name: string): Promise<string> {
+  const now = Date.now();
+  const folder = `${OUTGOING}/${now}-${++copies}`;
+  await mkdir(folder);
+  for (const earlier of await readdir(OUTGOING)) {
+    if (Math.abs(now - parseInt(earlier, 10)) > KEEP_COPIES_MS) {
+      await discard(`${OUTGOING}/${earlier}`);
+    }
+  }
+  await copyFile(locate(path), `${folder}/${name}`);
+  return `${folder}/${name}`;
+}
+
+export const sharing: Sharing = {
+  async share(path, mimeType) {
+    const copy = await copyOut(path, nameOf(path));
+    await Share.open({
+      url: `file://${copy.split('/').map(encodeURIComponent).join('/')}`,
+      type: mimeType,
+      failOnCancel: false,
+    });
+  },
+
+  async view(path) {
+    const name = nameOf(path);
+    // Android finds a file's type only in a name of plain letters, digits and dots.
+    const file =
+      Platform.OS === 'android'
+        ? await copyOut(path, name.replace(/[^\w.()-]/g, '_'))
+        : locate(path);
+    await FileViewer.open(file, {displayName: name});
+  },
+
+  async pick(path) {
+    let uri: string;
+    try {
+      [{uri}] = await pick();
+    } catch (error) {
+      if (
+        isErrorWithCode(error) &&
+        error.code === errorCodes.OPERATION_CANCELED
+      ) {
+        return false;
+      }
+      throw error;
+    }
+    const [copy] = await keepLocalCopy({
+      files: [{uri, fileName: 'picked'}],
+      destination: 'cachesDirectory',
+    });
+    if (copy.status !== 'success') {
+      throw new Error(copy.copyError);
+    }
+    const file = decodeURIComponent(copy.localUri.replace(/^file:\/*/, '/'));
+    await takeIn(file, path);
+    return true;
+  },
+};

@@ -1,0 +1,92 @@
+import makeMdns from 'multicast-dns';
+import type {ResponseOutgoingPacket} from 'multicast-dns';
+import {once} from 'node:events';
+import {isIPv4} from 'node:net';
+import type {StandIn} from './device';
+import type {Advert} from './types';
+
+const SERVICE = '_mondev._tcp.local';
+const LINK_LOCAL = 'fe80::1';
+const TTL_SECONDS = 120;
+
+function txtOf({faults, serial, family, model, fw}: StandIn): Advert['txt'] {
+  switch (faults.txt) {
+    case undefined:
+      return {serial, family, model, fw};
+    case 'missing':
+      return {};
+    case 'empty':
+      return {serial: '', family: '', model: '', fw: ''};
+    case 'upperCaseKeys':
+      return {SERIAL: serial, Family: family, MODEL: model, FW: fw};
+    default:
+      return faults.txt;
+  }
+}
+
+/** What a browse hears of a device, in order. */
+export function advertsOf(device: StandIn): Advert[] {
+  const {record} = device.faults;
+  if (!device.onSite && record !== 'stale') {
+    return [];
+  }
+  const {host, port} = device.address;
+  const addressLists = {
+    absent: [],
+    neverResolves: [[]],
+    ipv6First: [[LINK_LOCAL, host]],
+    ipv6ThenIpv4: [[LINK_LOCAL], [host]],
+    ipv6Only: [[LINK_LOCAL]],
+    stale: [[host]],
+    plain: [[host]],
+  }[record ?? 'plain'];
+  return addressLists.map(addresses => ({
+    name: device.name,
+    hostname: `mondev-${device.serial.toLowerCase().replace(/[^a-z\d]/g, '-')}.local`,
+    port,
+    addresses,
+    txt: txtOf(device),
+  }));
+}
+
+function packetOf(advert: Advert): ResponseOutgoingPacket {
+  const {hostname, port} = advert;
+  // A DNS label has no dots here, and at most 63 bytes.
+  const label = Buffer.from(advert.name.replaceAll('.', ' ')).subarray(0, 60);
+  const name = `${label}.${SERVICE}`;
+  const txt = Object.entries(advert.txt).map(entry => entry.join('='));
+  const unique = {ttl: TTL_SECONDS, flush: true};
+  return {
+    answers: [
+      {type: 'PTR', name: SERVICE, ttl: TTL_SECONDS, data: name},
+      {type: 'SRV', name, ...unique, data: {target: hostname, port}},
+      {type: 'TXT', name, ...unique, data: txt.length ? txt : ['']},
+      ...advert.addresses.map(data => ({
+        type: isIPv4(data) ? ('A' as const) : ('AAAA' as const),
+        name: hostname,
+        ...unique,
+        data,
+      })),
+    ],
+  };
+}
+
+/** Speaks real mDNS on the one interface that has `address`. */
+export async function startResponder(address: string, adverts: () => Advert[]) {
+  // Bound to the interface's own address, a socket hears no multicast.
+  const bind = process.platform === 'win32' ? '0.0.0.0' : '224.0.0.251';
+  const mdns = makeMdns({interface: address, bind});
+  await once(mdns, 'ready');
+  mdns.on('query', ({questions}) => {
+    const asked = new Set(questions.map(({name}) => name.toLowerCase()));
+    for (const packet of adverts().map(packetOf)) {
+      if (packet.answers.some(({name}) => asked.has(name.toLowerCase()))) {
+        mdns.respond(packet);
+      }
+    }
+  });
+  return {
+    announce: (advert: Advert) => mdns.respond(packetOf(advert)),
+    close: () => new Promise<void>(resolve => mdns.destroy(resolve)),
+  };
+}

@@ -1,0 +1,126 @@
+import type {
+  Disk,
+  Handset,
+  Notice,
+  Notifier,
+  Permissions,
+  SettingsPage,
+  Sharing,
+} from 'platform/contracts';
+import {createListeners} from './listeners';
+
+/** `unasked` is granted at the prompt, and `willDeny` is denied at it. */
+type Grant = 'granted' | 'denied' | 'unasked' | 'willDeny';
+
+const afterPrompt = (grant: Grant): Grant =>
+  grant === 'granted' || grant === 'unasked' ? 'granted' : 'denied';
+
+export function createPermissions() {
+  const controls = {
+    camera: 'granted' as Grant,
+    /** The settings pages that the app opened. */
+    opened: [] as SettingsPage[],
+  };
+  const calls: Permissions = {
+    canOpenSettings: true,
+    guardsLocalNetwork: false,
+    hasCamera: async () => controls.camera === 'granted',
+    askCamera: async () =>
+      (controls.camera = afterPrompt(controls.camera)) === 'granted',
+    openSettings: async page => void controls.opened.push(page),
+  };
+  return Object.assign(controls, calls);
+}
+
+export function createNotifier() {
+  const taps = createListeners<string>();
+  const controls = {
+    permission: 'granted' as Grant,
+    /** Every notice that was shown, oldest first. */
+    shown: [] as Notice[],
+    scheduled: new Map<string, Notice & {at: number; repeat?: 'daily'}>(),
+    cancelled: [] as string[],
+    tap: taps.tell,
+  };
+  const allowed = () => controls.permission === 'granted';
+  const calls: Notifier = {
+    isAllowed: async () => allowed(),
+    async ask() {
+      controls.permission = afterPrompt(controls.permission);
+      return allowed();
+    },
+    async show(notice) {
+      if (allowed()) {
+        controls.shown.push(notice);
+      }
+    },
+    async schedule(notice, at, repeat) {
+      if (allowed()) {
+        controls.scheduled.set(notice.id, {...notice, at, repeat});
+      }
+    },
+    async cancel(id) {
+      controls.scheduled.delete(id);
+      controls.cancelled.push(id);
+    },
+    onTap: taps.add,
+  };
+  return Object.assign(controls, calls);
+}
+
+export function createSharing(disk: Disk) {
+  type Handed = {path: string; mimeType: string; bytes: Uint8Array};
+  const controls = {
+    shared: [] as Handed[],
+    viewed: [] as Handed[],
+    hasViewer: true,
+    /** What the person picks next; null if they pick nothing. */
+    toPick: null as Uint8Array | null,
+  };
+  const calls: Sharing = {
+    async share(path, mimeType) {
+      controls.shared.push({path, mimeType, bytes: await disk.read(path)});
+    },
+    async view(path, mimeType) {
+      if (!controls.hasViewer) {
+        throw new Error('No app associated with this mime type');
+      }
+      controls.viewed.push({path, mimeType, bytes: await disk.read(path)});
+    },
+    async pick(path) {
+      if (controls.toPick) {
+        await disk.write(path, controls.toPick);
+      }
+      return controls.toPick !== null;
+    },
+  };
+  return Object.assign(controls, calls);
+}
+
+export function createHandset() {
+  const changes = createListeners<boolean>();
+  let inFront = true;
+  const controls = {
+    /** How many holders keep the screen on. */
+    awake: 0,
+    buzzes: 0,
+    setInFront(next: boolean) {
+      inFront = next;
+      changes.tell(next);
+    },
+  };
+  const calls: Handset = {
+    isInFront: () => inFront,
+    onFrontChange: changes.add,
+    keepAwake() {
+      let held = true;
+      controls.awake++;
+      return () => {
+        controls.awake -= Number(held);
+        held = false;
+      };
+    },
+    buzz: () => void controls.buzzes++,
+  };
+  return Object.assign(controls, calls);
+}

@@ -1,0 +1,140 @@
+import type {
+  JoinFailure,
+  Mdns,
+  Network,
+  NetworkState,
+  ServiceRecord,
+  Wifi,
+} from 'platform/contracts';
+import {fail, ok} from 'tools/result';
+import {pause} from 'tools/steps';
+import type {Site} from '../../standin';
+import {createListeners} from './listeners';
+
+export function createMdns(site: Site) {
+  const injected = createListeners<ServiceRecord>();
+  const controls = {
+    /** Multicast is blocked, or the local network is denied. */
+    blocked: false,
+    /** Browses started so far, and those not yet stopped. */
+    browses: 0,
+    active: 0,
+    /** Reports any record to the browses that are running. */
+    report: injected.tell,
+  };
+  const calls: Mdns = {
+    browse(onRecord) {
+      let running = true;
+      const hear = (record: ServiceRecord) =>
+        void Promise.resolve().then(
+          () => running && !controls.blocked && onRecord(record),
+        );
+      const stops = [site.onAdvert(hear), injected.add(hear)];
+      controls.browses++;
+      controls.active++;
+      site.adverts().forEach(hear);
+      return () => {
+        controls.active -= Number(running);
+        running = false;
+        stops.forEach(stop => stop());
+      };
+    },
+  };
+  return Object.assign(controls, calls);
+}
+
+export function createWifi(site: Site) {
+  let leaves = 0;
+  const controls = {
+    /** Every join fails this way while it is set. */
+    failure: null as JoinFailure | null,
+    /** How long the OS takes over a join. */
+    joinMs: 0,
+    /** Whether the OS tells the app the network's name. */
+    tellsSsid: true,
+    /** The networks that the app asked to join, oldest first. */
+    joins: [] as string[],
+    isBound: () => site.phone.bound,
+    /** The person joins in the phone's settings; the app must still `adopt`. */
+    joinByHand: (ssid: string, key: string) =>
+      site.join(ssid, key, {byHand: true}),
+  };
+  const calls: Wifi = {
+    async join(ssid, key) {
+      const leavesBefore = leaves;
+      controls.joins.push(ssid);
+      if (controls.joinMs) {
+        await pause(controls.joinMs);
+      }
+      if (controls.failure || !site.phone.onWifi) {
+        return fail(controls.failure ?? 'wifiOff');
+      }
+      const address = leaves === leavesBefore && (await site.join(ssid, key));
+      if (address && leaves !== leavesBefore) {
+        site.leave();
+        return fail('refused');
+      }
+      return address ? ok(undefined) : fail('refused');
+    },
+    async adopt() {
+      if (site.phone.joined) {
+        site.phone.update({bound: true});
+      }
+    },
+    async accessPointAddresses(ssid) {
+      const address = site.accessPointAddress(ssid);
+      return address ? [address] : [];
+    },
+    async leave() {
+      leaves++;
+      site.leave();
+    },
+    async currentSsid() {
+      const {onWifi, joined} = site.phone;
+      return onWifi && controls.tellsSsid
+        ? (joined?.accessPoint.ssid ?? site.wifi.ssid)
+        : null;
+    },
+  };
+  return Object.assign(controls, calls);
+}
+
+export function createNetwork(site: Site) {
+  const changes = createListeners<NetworkState>();
+  let override: Partial<NetworkState> = {};
+
+  function state(): NetworkState {
+    const {onWifi, joined} = site.phone;
+    if (!onWifi) {
+      return {onWifi, ip: null, subnet: null};
+    }
+    const setup = joined && site.accessPointAddress(joined.accessPoint.ssid);
+    return setup
+      ? {onWifi, ip: setup.host.replace(/1$/, '2'), subnet: '255.255.255.0'}
+      : {onWifi, ip: site.router, subnet: '255.255.0.0', ...override};
+  }
+
+  let told = JSON.stringify(state());
+  function tellIfChanged() {
+    if (told !== (told = JSON.stringify(state()))) {
+      changes.tell(state());
+    }
+  }
+  site.onPhoneMove(tellIfChanged);
+
+  const calls: Network = {
+    current: async () => state(),
+    onChange: changes.add,
+    deviceOrigin: async ({host, port}) => `http://${host}:${port}`,
+    internetUrl: url => url,
+    withInternet: job => job(),
+  };
+  return {
+    ...calls,
+    /** Off Wi-Fi the site's devices are out of reach. `ip` and `subnet` are only reported. */
+    set({onWifi = site.phone.onWifi, ...reported}: Partial<NetworkState>) {
+      override = {...override, ...reported};
+      site.phone.update(onWifi ? {onWifi} : {onWifi, joined: null});
+    },
+  };
+}

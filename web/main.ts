@@ -1,1 +1,9 @@
-export {};
+import App from 'App';
+import {platform} from 'platform';
+import {createElement} from 'react';
+import {createRoot} from 'react-dom/client';
+
+const root = document.getElementById('root');
+if (root) {
+  createRoot(root).render(createElement(App, {platform}));
+}

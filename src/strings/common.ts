@@ -1,1 +1,57 @@
-export const common = {};
+export const common = {
+  appName: 'Mondev',
+  tabs: {devices: 'Devices', files: 'My Files', settings: 'Settings'},
+  add: 'Add',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  loading: 'Loading',
+  open: 'Open',
+  openSettings: 'Open settings',
+  retry: 'Retry',
+  save: 'Save',
+  share: 'Share',
+  clearSearch: 'Clear search',
+  noReading: 'No reading',
+  on: 'On',
+  off: 'Off',
+  justNow: 'just now',
+  ago: (span: string) => `${span} ago`,
+  notANumber: 'Enter a number, such as 4.5',
+  unsaved: {
+    title: 'Discard your changes?',
+    body: 'What you entered has not been saved.',
+    discard: 'Discard',
+    keep: 'Keep editing',
+  },
+  crash: {
+    title: 'This screen stopped working',
+    body: 'Your devices and records are safe. Try again, or go back.',
+  },
+  storage: {
+    unreadableTitle: "Can't open your saved data",
+    unreadableBody:
+      'Nothing was changed. Check that the phone has free space, then try again.',
+    notSaved:
+      'Your latest changes are not saved yet. Free some space on this phone and keep the app open.',
+    damaged: (count: number) =>
+      `${count === 1 ? 'One saved record was' : `${count} saved records were`} damaged and set aside. Everything else opened. A backup can restore what is missing.`,
+  },
+  failures: {
+    unreachable:
+      "Can't reach the device. Check that it is powered and on the same Wi-Fi.",
+    timeout:
+      'The device did not answer in time. Check that it is powered and in range.',
+    refused: 'The device refused the request.',
+    notProtocol: 'The reply was not from a supported device.',
+    tooLarge: 'The reply was too large to be from a supported device.',
+    notLocal: 'That address is not on a local network.',
+    otherDevice: 'A different device now answers at this address.',
+    noAddress: 'This device has not been found on the network yet.',
+    cutOff: 'The download was cut off.',
+    noSpace: 'Not enough storage',
+    cancelled: 'Cancelled',
+  },
+};

@@ -1,0 +1,32 @@
+import {Component, type ReactNode} from 'react';
+import {strings} from 'strings';
+import {Button} from './button';
+import {EmptyState} from './notices';
+import {Page} from './page';
+
+/** Keeps a fault in one screen from taking the app down. */
+export class CrashGuard extends Component<{children: ReactNode}> {
+  override state = {crashed: false};
+
+  static getDerivedStateFromError = () => ({crashed: true});
+
+  override render() {
+    const {crash, retry} = strings.common;
+    return this.state.crashed ? (
+      <Page>
+        <EmptyState
+          icon="alert"
+          tone="warning"
+          title={crash.title}
+          text={crash.body}>
+          <Button
+            title={retry}
+            onPress={() => this.setState({crashed: false})}
+          />
+        </EmptyState>
+      </Page>
+    ) : (
+      this.props.children
+    );
+  }
+}

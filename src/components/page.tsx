@@ -1,0 +1,62 @@
+import {HeaderHeightContext} from '@react-navigation/elements';
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useContext, type ReactNode} from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {CARD, SPACE, usePalette} from 'theme';
+
+interface Props extends Pick<
+  ScrollViewProps,
+  'refreshControl' | 'scrollEnabled'
+> {
+  children: ReactNode;
+  /** Stays at the bottom, above the keyboard: the screen's main action. */
+  footer?: ReactNode;
+  /** The child scrolls by itself, as a FlashList does. Pad it with `PAGE_PADDING`. */
+  list?: boolean;
+}
+
+export const PAGE_PADDING = {padding: CARD.gap};
+
+/** A screen's body, clear of the home bar and the keyboard. */
+export function Page({children, footer, list, ...scroll}: Props) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = inTabs ? 0 : insets.bottom;
+  return (
+    // Android draws edge to edge, so there too the keyboard resizes nothing.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={useContext(HeaderHeightContext)}
+      style={styles.fill}>
+      {list ? (
+        <View style={styles.fill}>{children}</View>
+      ) : (
+        <ScrollView
+          {...scroll}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      )}
+      <View
+        style={[{paddingBottom}, !!footer && {backgroundColor: palette.card}]}>
+        {!!footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  content: {...PAGE_PADDING, flexGrow: 1, gap: CARD.gap},
+  footer: {padding: SPACE.m, gap: SPACE.s},
+});

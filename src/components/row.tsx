@@ -1,0 +1,102 @@
+import {ListItem} from '@rneui/base';
+import type {ReactNode} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {CARD, SPACE, usePalette} from 'theme';
+import type {Tone} from 'types';
+import {Icon, type IconName} from './icon';
+import {Text} from './text';
+
+interface Props {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  /** Colours the icon. */
+  tone?: Tone;
+  danger?: boolean;
+  /** Below the detail: a badge or a progress bar. */
+  children?: ReactNode;
+  /** At the end, inside the pressed area. */
+  trailing?: ReactNode;
+  /** At the end, outside the pressed area: a button of its own. */
+  action?: ReactNode;
+  /** Shows a chevron, for a row that opens another screen. */
+  opens?: boolean;
+  /** Makes the row a choice, and draws its mark. */
+  role?: 'radio' | 'checkbox' | 'switch';
+  checked?: boolean;
+  label?: string;
+  disabled?: boolean;
+  onPress?(): void;
+  onLongPress?(): void;
+}
+
+const MARKS = {
+  radio: ['radiobox-blank', 'radiobox-marked'],
+  checkbox: ['checkbox-blank-outline', 'checkbox-marked'],
+  switch: ['toggle-switch-off-outline', 'toggle-switch'],
+} as const;
+
+export function Row(props: Props) {
+  const {title, detail, icon, role, checked, danger, disabled, onPress} = props;
+  const palette = usePalette();
+  const tone = disabled ? 'muted' : danger ? 'alarm' : undefined;
+  const body = (
+    <ListItem pad={0} containerStyle={styles.item}>
+      {icon && <Icon name={icon} tone={tone ?? props.tone} />}
+      <View style={styles.fill}>
+        <Text tone={tone}>{title}</Text>
+        {!!detail && (
+          <Text variant="detail" tone="muted">
+            {detail}
+          </Text>
+        )}
+        {props.children}
+      </View>
+      {props.trailing}
+      {role && (
+        <Icon
+          name={MARKS[role][checked ? 1 : 0]}
+          size={role === 'switch' ? 40 : 24}
+          tone={checked ? 'info' : 'muted'}
+        />
+      )}
+      {props.opens && <Icon name="chevron-right" />}
+    </ListItem>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Pressable
+          role={role ?? 'button'}
+          aria-checked={role && !!checked}
+          aria-label={props.label}
+          disabled={disabled}
+          onPress={() => onPress()}
+          onLongPress={props.onLongPress}
+          style={({pressed}) => [
+            styles.fill,
+            pressed && {backgroundColor: palette.pressed},
+          ]}>
+          {body}
+        </Pressable>
+      ) : (
+        <View style={styles.fill}>{body}</View>
+      )}
+      {props.action && <View style={styles.action}>{props.action}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center'},
+  fill: {flex: 1, minWidth: 0},
+  item: {
+    minHeight: 56,
+    padding: 0,
+    paddingVertical: SPACE.s,
+    paddingHorizontal: CARD.padding,
+    gap: SPACE.l,
+    backgroundColor: 'transparent',
+  },
+  action: {marginLeft: -SPACE.s, marginRight: SPACE.s, flexShrink: 1},
+});

@@ -1,0 +1,3 @@
+import {Page} from 'components';
+
+export const DevicesScreen = () => <Page>{null}</Page>;

@@ -1,0 +1,7 @@
+import type {Screens} from 'navigation/routes';
+
+export type DevicesRoutes = {
+  DeviceDetail: {serial: string};
+};
+
+export const devicesScreens: Screens<DevicesRoutes> = {};

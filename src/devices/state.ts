@@ -1,0 +1,89 @@
+import {createAction, createReducer} from '@reduxjs/toolkit';
+import {serialSchema, type DeviceStatus} from 'protocol/replies';
+import {DEVICE_PORT} from 'tools/address';
+import {createTable} from 'tools/table';
+import {z} from 'zod';
+
+export const MAX_NAME_LENGTH = 40;
+
+const deviceSchema = z.object({
+  /** The serial. */
+  id: serialSchema,
+  name: z.string().min(1),
+  family: z.string(),
+  model: z.string(),
+  firmwareVersion: z.string(),
+  /** An IPv4 address, or a host name that the person typed. */
+  ip: z.string().nullable(),
+  port: z.number().int().default(DEVICE_PORT),
+  hostname: z.string().nullable(),
+  lastSeenAt: z.number().nullable(),
+  addedAt: z.number(),
+  setupSsid: z.string().nullable(),
+});
+export type Device = z.infer<typeof deviceSchema>;
+
+export const devices = createTable({
+  name: 'devices',
+  schema: deviceSchema,
+  merge: (mine: Device) => mine,
+});
+
+/** A device's last good reply. Its readings are raw: see `monitoring/readings`. */
+export interface LiveStatus extends Omit<
+  DeviceStatus,
+  'deviceId' | 'readingAt'
+> {
+  /** The phone's clock when the reply came. */
+  receivedAt: number;
+  /** The device's `readingAt`, or `receivedAt` where that is missing or plainly wrong. */
+  readingAt: number;
+  clockIsWrong: boolean;
+}
+
+/** A reply that is known to come from this serial. */
+export const statusReceived = createAction<{
+  serial: string;
+  status: LiveStatus;
+}>('status/received');
+
+export const presenceChanged = createAction<{serial: string; online: boolean}>(
+  'status/presenceChanged',
+);
+
+/** Follows a device's removal. Its records go too only where the person chose that. */
+export const deviceRemoved = createAction<{
+  serial: string;
+  withRecords: boolean;
+}>('devices/removed');
+
+const statuses = createReducer(
+  {} as Record<string, LiveStatus | undefined>,
+  builder =>
+    builder
+      .addCase(statusReceived, (state, {payload}) => {
+        state[payload.serial] = payload.status;
+      })
+      .addCase(deviceRemoved, (state, {payload}) => {
+        delete state[payload.serial];
+      }),
+);
+
+/** Whether each device is online; undefined until that is known. */
+const presence = createReducer(
+  {} as Record<string, boolean | undefined>,
+  builder =>
+    builder
+      .addCase(statusReceived, (state, {payload}) => {
+        state[payload.serial] = true;
+      })
+      .addCase(presenceChanged, (state, {payload}) => {
+        state[payload.serial] = payload.online;
+      })
+      .addCase(deviceRemoved, (state, {payload}) => {
+        delete state[payload.serial];
+      }),
+);
+
+export const reducers = {devices: devices.reducer, statuses, presence};
+export const tables = [devices];

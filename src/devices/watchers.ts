@@ -1,0 +1,3 @@
+import type {Watcher} from 'store/context';
+
+export const devicesWatchers: Watcher[] = [];

@@ -1,0 +1,3 @@
+export * from './useApp';
+export * from './useJob';
+export * from './useNow';

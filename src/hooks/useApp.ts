@@ -1,0 +1,24 @@
+import {useNavigation} from '@react-navigation/native';
+import type {StackNavigationProp} from '@react-navigation/stack';
+import type {Routes} from 'navigation/routes';
+import {createContext, useContext} from 'react';
+import {useSelector} from 'react-redux';
+import type {AppContext} from 'store/context';
+import type {RootState} from 'store/parts';
+
+export const RunningAppContext = createContext<AppContext | undefined>(
+  undefined,
+);
+
+export function useApp(): AppContext {
+  const app = useContext(RunningAppContext);
+  if (!app) {
+    throw new Error('useApp needs a running app.');
+  }
+  return app;
+}
+
+export const useAppSelector = useSelector.withTypes<RootState>();
+
+export const useAppNavigation = () =>
+  useNavigation<StackNavigationProp<Routes>>();

@@ -1,0 +1,1 @@
+export const AlertsPanel = (_: {serial: string}) => null;

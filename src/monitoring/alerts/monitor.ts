@@ -1,0 +1,6 @@
+import type {Monitor} from '../monitor';
+
+export const alertsMonitor: Monitor = {
+  glance: () => undefined,
+  bounds: () => [],
+};

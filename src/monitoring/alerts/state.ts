@@ -1,0 +1,2 @@
+export const reducers = {};
+export const tables = [];

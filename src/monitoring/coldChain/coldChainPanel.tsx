@@ -1,0 +1,1 @@
+export const ColdChainPanel = (_: {serial: string}) => null;

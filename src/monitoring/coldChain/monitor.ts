@@ -1,0 +1,6 @@
+import type {Monitor} from '../monitor';
+
+export const coldChainMonitor: Monitor = {
+  glance: () => undefined,
+  bounds: () => [],
+};

@@ -1,0 +1,1 @@
+export const HistoryPanel = (_: {serial: string}) => null;

@@ -1,0 +1,7 @@
+import type {Screens} from 'navigation/routes';
+
+export type HistoryRoutes = {
+  HistorySettings: {serial: string};
+};
+
+export const historyScreens: Screens<HistoryRoutes> = {};

@@ -1,0 +1,29 @@
+import type {IconName} from 'components';
+import type {RootState} from 'store/parts';
+import type {Tone} from 'types';
+
+/** What one use case says about a device on the Devices list. */
+export interface Glance {
+  tone: Tone;
+  text: string;
+  icon?: IconName;
+  /** Stands in for the main reading while that is current, as litres do for a tank's cm. */
+  value?: string;
+}
+
+/** The range that a series should keep from a time on, in the series' own unit. */
+export interface Bounds {
+  from: number;
+  low: number | null;
+  high: number | null;
+}
+
+/** What a use case tells the rest of the app. Both read only the store, and are quick. */
+export interface Monitor {
+  glance(state: RootState, serial: string): Glance | undefined;
+  /** By time; the first holds for the past too. Empty if it sets no limits there. */
+  bounds(state: RootState, serial: string, seriesKey: string): Bounds[];
+}
+
+export const boundsAt = (bounds: Bounds[], time: number): Bounds | undefined =>
+  bounds.filter(({from}, index) => index === 0 || from <= time).pop();

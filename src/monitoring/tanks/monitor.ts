@@ -1,0 +1,6 @@
+import type {Monitor} from '../monitor';
+
+export const tanksMonitor: Monitor = {
+  glance: () => undefined,
+  bounds: () => [],
+};

@@ -1,0 +1,1 @@
+export const TankPanel = (_: {serial: string}) => null;

@@ -1,0 +1,25 @@
+import {build} from './build';
+import type {Platform} from './contracts';
+import {disk} from './disk';
+import {handset} from './handset';
+import {keyValues} from './keyValues';
+import {mdns} from './mdns';
+import {network} from './network';
+import {notifier} from './notifier';
+import {permissions} from './permissions';
+import {sharing} from './sharing';
+import {wifi} from './wifi';
+
+/** The host that the app runs on. A browser build takes each file's `.web` twin. */
+export const platform: Platform = {
+  build,
+  disk,
+  handset,
+  keyValues,
+  mdns,
+  network,
+  notifier,
+  permissions,
+  sharing,
+  wifi,
+};

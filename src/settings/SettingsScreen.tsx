@@ -1,0 +1,3 @@
+import {Page} from 'components';
+
+export const SettingsScreen = () => <Page>{null}</Page>;

@@ -1,0 +1,7 @@
+import type {Screens} from 'navigation/routes';
+
+export type SettingsRoutes = {
+  Notices: undefined;
+};
+
+export const settingsScreens: Screens<SettingsRoutes> = {};

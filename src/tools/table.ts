@@ -1,0 +1,50 @@
+import {createAction, type Reducer} from '@reduxjs/toolkit';
+import type {ZodType} from 'zod';
+
+export type Rows<Row> = Readonly<Record<string, Row>>;
+
+export interface TableSpec<Name extends string, Row> {
+  /** The key in the store and the prefix of each stored row's key. */
+  name: Name;
+  schema: ZodType<Row>;
+  /**
+   * Given for a table whose ids are serials and whose rows belong in a backup:
+   * joins this phone's row and the backup's, losing nothing of either.
+   */
+  merge?(mine: Row, theirs: Row): Row;
+}
+
+/** Stored rows by table, at start-up. */
+export const rowsLoaded =
+  createAction<Record<string, Rows<unknown>>>('storage/rowsLoaded');
+
+/** A part of the store that survives a restart, with each row saved on its own. */
+export function createTable<Name extends string, Row>(
+  spec: TableSpec<Name, Row>,
+) {
+  type State = {[Key in Name]: Rows<Row>};
+  const put = createAction(`${spec.name}/put`, (id: string, row: Row) => ({
+    payload: {id, row},
+  }));
+  const drop = createAction<string>(`${spec.name}/drop`);
+
+  const reducer: Reducer<Rows<Row>> = (rows = {}, action) => {
+    if (put.match(action)) {
+      return {...rows, [action.payload.id]: action.payload.row};
+    }
+    if (drop.match(action)) {
+      const rest = {...rows};
+      delete rest[action.payload];
+      return rest;
+    }
+    return rowsLoaded.match(action)
+      ? ((action.payload[spec.name] as Rows<Row> | undefined) ?? rows)
+      : rows;
+  };
+
+  const all = (state: State) => state[spec.name];
+  const one = (state: State, id: string): Row | undefined =>
+    Object.hasOwn(all(state), id) ? all(state)[id] : undefined;
+
+  return {...spec, reducer, put, drop, all, one};
+}

@@ -1,0 +1,14 @@
+import {parseTyped} from './typed';
+
+test.each([
+  ['4,5', 4.5],
+  [' -18 ', -18],
+  ['.5', 0.5],
+  ['0,125', 0.125],
+  ['2500', 2500],
+  ['2,500', undefined],
+  ['2.500', undefined],
+  ['1e3', undefined],
+  ['', undefined],
+  ['-', undefined],
+])('"%s" is %s', (text, value) => expect(parseTyped(text)).toBe(value));

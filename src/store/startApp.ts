@@ -1,5 +1,6 @@
 import {
   configureStore,
+  Tuple,
   type Middleware,
   type UnknownAction,
 } from '@reduxjs/toolkit';
@@ -34,7 +35,7 @@ export async function startApp(
   };
   const store = configureStore({
     reducer,
-    middleware: () => [tell],
+    middleware: () => new Tuple(tell),
     devTools: false,
   });
   store.dispatch(rowsLoaded(loaded.tables));

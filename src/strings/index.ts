@@ -12,6 +12,7 @@ import {logs} from './logs';
 import {report} from './report';
 import {settings} from './settings';
 import {setup} from './setup';
+import {tankFindings} from './tankFindings';
 import {tanks} from './tanks';
 
 /** Every text that a person reads, nested by the part of the app that shows it. */
@@ -30,5 +31,6 @@ export const strings = {
   report,
   settings,
   setup,
+  tankFindings,
   tanks,
 };

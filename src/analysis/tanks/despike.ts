@@ -1,0 +1,223 @@
+import {indexFrom, type Series} from 'analysis/series';
+import type {Steps} from 'tools/steps';
+import {HOUR, MINUTE} from 'tools/time';
+import {type Gauge, OVERSHOOT} from './gauge';
+import {type Noise, noiseOfWeek, type Readings, WEEK} from './noise';
+import {clamp, quantile} from './numbers';
+
+/** Readings closer together than this are averaged into one point. */
+export const POINT_SPACING = 10 * MINUTE;
+/** A change that is undone within this time never happened. */
+export const STANDS_FOR = HOUR;
+/** Readings or points between two yields. */
+export const BATCH = 8192;
+
+const MEDIAN_SPAN = 6 * HOUR;
+const SPIKE_SIGMAS = 4;
+/** As shares of the tank. */
+const LEAST_SPIKE = 0.005;
+const LEAST_END_SPIKE = 0.02;
+const WILD = 0.05;
+
+/** The mean of the sound readings in a few minutes. */
+export interface TracePoint {
+  time: number;
+  level: number;
+  /** How many readings it stands for. */
+  weight: number;
+  noise: Noise;
+}
+
+export interface Trace {
+  points: TracePoint[];
+  /** The level of a full tank, or a usual high level where that is unknown. */
+  size: number;
+  /** The times of all readings that lie within the tank. */
+  times: Float64Array;
+  /** The times of those that lie far from their neighbours' median. */
+  wildTimes: number[];
+}
+
+function sizeOf({values}: Series, {full, scale}: Gauge): number {
+  if (full < Infinity) {
+    return full;
+  }
+  const sample: number[] = [];
+  const stride = Math.ceil(values.length / 1000);
+  for (let at = 0; at < values.length; at += stride) {
+    sample.push(values[at] * scale);
+  }
+  return Math.max(1, quantile(sample, 0.95));
+}
+
+function copyInRange(
+  series: Series,
+  from: number,
+  {scale, offset, full}: Gauge,
+  margin: number,
+  {times, levels}: Readings,
+  count: number,
+): number {
+  const {times: allTimes, values} = series;
+  const to = Math.min(values.length, from + BATCH);
+  const lowest = -margin;
+  const highest = full + margin;
+  for (let at = from; at < to; at++) {
+    const level = values[at] * scale + offset;
+    if (level >= lowest && level <= highest) {
+      times[count] = allTimes[at];
+      levels[count++] = level;
+    }
+  }
+  return count;
+}
+
+function medianOfFive(levels: Float64Array, first: number): number {
+  const a = levels[first];
+  const b = levels[first + 1];
+  const c = levels[first + 2];
+  const d = levels[first + 3];
+  const e = levels[first + 4];
+  // The lowest and the highest of four cannot be the middle of five.
+  const low = Math.max(a < b ? a : b, c < d ? c : d);
+  const high = Math.min(a < b ? b : a, c < d ? d : c);
+  return low < high ? clamp(e, low, high) : clamp(e, high, low);
+}
+
+/** How far a reading lies from the median of five; 0 where they are too sparse. */
+function offMedian({times, levels}: Readings, at: number): number {
+  const lastFirst = times.length - 5;
+  const first = clamp(at - 2, 0, lastFirst);
+  if (lastFirst < 0 || times[first + 4] - times[first] > MEDIAN_SPAN) {
+    return 0;
+  }
+  const median = medianOfFive(levels, first);
+  const off = levels[at] - median;
+  const outward = at - first - 2;
+  if (outward === 0) {
+    return Math.abs(off);
+  }
+  // At either end the median lags, so a trend that was under way may go on.
+  const inner = clamp(first - Math.sign(outward), 0, lastFirst);
+  const trend =
+    (median - medianOfFive(levels, inner)) * Math.abs(outward) * 1.5;
+  return Math.abs(off - clamp(off, Math.min(0, trend), Math.max(0, trend)));
+}
+
+/** Adds the points of readings `from` up to `to`, leaving out spikes. */
+function addPoints(
+  readings: Readings,
+  from: number,
+  to: number,
+  noise: Noise,
+  {points, size, wildTimes}: Trace,
+): void {
+  const {times, levels} = readings;
+  const last = times.length - 1;
+  const limit = Math.max(noise.sigma * SPIKE_SIGMAS, size * LEAST_SPIKE);
+  const endLimit = Math.max(limit, size * LEAST_END_SPIKE);
+  const wild = Math.max(size * WILD, noise.step * 1.5);
+  const near = Math.min(limit, wild);
+  const nearBelow = -near;
+  let at = from;
+  while (at < to) {
+    const start = times[at];
+    // The last reading stands alone, so that the latest level does not lag.
+    const stop = at === last ? to : Math.min(to, last);
+    const end = start + POINT_SPACING * 0.95;
+    let weight = 0;
+    let timeSum = 0;
+    let levelSum = 0;
+    let level = levels[at];
+    let back = at > 0 ? level - levels[at - 1] : Infinity;
+    for (let time = start; at < stop && time < end; time = times[++at]) {
+      const next = at < last ? levels[at + 1] : Infinity;
+      const ahead = next - level;
+      // Three of five close together hold the median, which spares finding it.
+      let isSound =
+        back <= near &&
+        back >= nearBelow &&
+        ahead <= near &&
+        ahead >= nearBelow;
+      if (!isSound) {
+        const off = offMedian(readings, at);
+        isSound = off <= (at < 2 || at > last - 2 ? endLimit : limit);
+        if (off > wild) {
+          wildTimes.push(time);
+        }
+      }
+      if (isSound) {
+        weight++;
+        timeSum += time - start;
+        levelSum += level;
+      }
+      level = next;
+      back = ahead;
+    }
+    if (weight > 0) {
+      const time = start + Math.round(timeSum / weight);
+      points.push({time, level: levelSum / weight, weight, noise});
+    }
+  }
+}
+
+/** Where the level is back after a jump at `at`, if that is soon; else `at`. */
+function skipBurst(points: TracePoint[], before: number, at: number): number {
+  const {time, level} = points[at];
+  const close = Math.abs(level - before) / 3;
+  for (let next = at + 1; points[next]?.time <= time + STANDS_FOR; next++) {
+    if (Math.abs(points[next].level - before) < close) {
+      return next;
+    }
+  }
+  return at;
+}
+
+/** Drops runs of false echoes that are too long for a median of five. */
+function* withoutBursts({points, size}: Trace): Steps<TracePoint[]> {
+  const kept = points.slice(0, 1);
+  const leastJump = size * LEAST_SPIKE * 2;
+  for (let at = 1; at < points.length; at++) {
+    const before = points[at - 1].level;
+    const {level, noise} = points[at];
+    const jump = level > before ? level - before : before - level;
+    if (jump > leastJump && jump > noise.sigma * SPIKE_SIGMAS * 1.5) {
+      at = skipBurst(points, before, at);
+    }
+    if (kept.push(points[at]) % BATCH === 0) {
+      yield 0.6;
+    }
+  }
+  return kept;
+}
+
+/** Turns readings into levels, without spikes and those outside the tank. */
+export function* despike(series: Series, gauge: Gauge): Steps<Trace> {
+  const total = series.times.length;
+  const size = sizeOf(series, gauge);
+  const room = {
+    times: new Float64Array(total),
+    levels: new Float64Array(total),
+  };
+  let count = 0;
+  for (let from = 0; from < total; from += BATCH) {
+    count = copyInRange(series, from, gauge, size * OVERSHOOT, room, count);
+    yield (0.1 * from) / total;
+  }
+  const times = room.times.subarray(0, count);
+  const readings = {times, levels: room.levels.subarray(0, count)};
+
+  const trace: Trace = {points: [], size, times, wildTimes: []};
+  for (let from = 0; from < count;) {
+    const week = Math.floor(times[from] / WEEK) * WEEK;
+    const noise = noiseOfWeek(readings, week, size);
+    const weekEnd = indexFrom(times, week + WEEK);
+    while (from < weekEnd) {
+      const to = Math.min(weekEnd, from + BATCH);
+      addPoints(readings, from, to, noise, trace);
+      from = to;
+      yield 0.1 + (0.5 * from) / count;
+    }
+  }
+  return {...trace, points: yield* withoutBursts(trace)};
+}

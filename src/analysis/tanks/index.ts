@@ -1,0 +1,13 @@
+export {analyseTank, type TankOptions, timeDownTo} from './analyse';
+export {capacityOf, contentsOf} from './gauge';
+export {
+  DEFAULT_QUIET_HOURS,
+  geometryOf,
+  NO_SETUP,
+  parseTankSetup,
+  type SetupErrors,
+  type TankSetup,
+  tankSetupSchema,
+} from './setup';
+export {type Dimension, type Shape, SHAPE_DIMENSIONS, SHAPES} from './shapes';
+export type * from './types';

@@ -1,0 +1,138 @@
+import type {Steps} from 'tools/steps';
+import {HOUR, MINUTE} from 'tools/time';
+import {BATCH, STANDS_FOR, type Trace, type TracePoint} from './despike';
+
+const SMOOTHING = 31 * MINUTE;
+/** Rain that pauses for longer than this is two inflows. */
+const LONGEST_PAUSE = 12 * HOUR;
+/** As a share of the tank. */
+const LEAST_RISE = 0.003;
+
+/** The points at which an inflow starts and ends. */
+export interface Rise {
+  from: number;
+  to: number;
+}
+
+export interface Smoothed {
+  points: TracePoint[];
+  /** At each point, the mean level of the hour around it. */
+  means: Float64Array;
+  /** At each point, the least change in `means` that noise cannot explain. */
+  limits: Float64Array;
+}
+
+export function* smooth({points, size}: Trace): Steps<Smoothed> {
+  const count = points.length;
+  const means = new Float64Array(count);
+  const limits = new Float64Array(count);
+  const least = size * LEAST_RISE;
+  let sum = 0;
+  let weight = 0;
+  for (let at = 0, first = 0, next = 0; at < count; at++) {
+    const {time, noise} = points[at];
+    while (next < count && points[next].time <= time + SMOOTHING) {
+      const point = points[next++];
+      sum += point.level * point.weight;
+      weight += point.weight;
+    }
+    while (points[first].time < time - SMOOTHING) {
+      const point = points[first++];
+      sum -= point.level * point.weight;
+      weight -= point.weight;
+    }
+    means[at] = sum / weight;
+    // Real noise drifts, so averaging is trusted to remove only part of it.
+    const spread = noise.sigma * (2 + 2.5 / Math.sqrt(weight));
+    limits[at] = Math.max(spread, noise.step * 1.25, least);
+    if (at % BATCH === 0) {
+      yield 0.65;
+    }
+  }
+  return {points, means, limits};
+}
+
+/** Whether the level is still up an hour later, where a reading can tell. */
+function stands({points, means}: Smoothed, at: number, above: number): boolean {
+  const due = points[at].time + STANDS_FOR;
+  let later = at;
+  while (later < points.length - 1 && points[later].time < due) {
+    later++;
+  }
+  return points[later].time > due + 2 * STANDS_FOR || means[later] > above;
+}
+
+/** The highest point before the level turns down or stops gaining. */
+function peakAfter({points, means, limits}: Smoothed, start: number): number {
+  let peak = start;
+  let gained = start;
+  for (let at = start + 1; at < points.length; at++) {
+    if (means[at] > means[peak]) {
+      peak = at;
+    }
+    if (means[at] > means[gained] + limits[at] / 2) {
+      gained = at;
+    } else if (
+      means[at] < means[peak] - limits[at] ||
+      points[at].time - points[gained].time > LONGEST_PAUSE
+    ) {
+      break;
+    }
+  }
+  return peak;
+}
+
+/**
+ * Where a rise meets the level at `extreme`, looking outward from `inside`.
+ * The extreme itself may lie anywhere along a flat night.
+ */
+function edge(
+  {points, means, limits}: Smoothed,
+  inside: number,
+  extreme: number,
+  outward: 1 | -1,
+): number {
+  const close = limits[extreme] / 3;
+  let at = inside;
+  while (at !== extreme && (means[extreme] - means[at]) * outward > close) {
+    at += outward;
+  }
+  // Smoothing spreads a sudden rise out; the points themselves show its edge.
+  const {time} = points[at];
+  const level = means[at];
+  while (
+    at !== inside &&
+    Math.abs(points[at - outward].time - time) <= SMOOTHING &&
+    (level - points[at - outward].level) * outward <= close
+  ) {
+    at -= outward;
+  }
+  return at;
+}
+
+/** Every rise above the noise that lasts, however slow. */
+export function* findRises(smoothed: Smoothed): Steps<Rise[]> {
+  const {means, limits} = smoothed;
+  const rises: Rise[] = [];
+  for (let at = 1, low = 0, work = 0; at < means.length; at++) {
+    const gain = means[at] - means[low];
+    if (gain <= 0) {
+      low = at;
+    } else if (gain > limits[at] && gain > limits[low]) {
+      if (stands(smoothed, at, means[low] + limits[at] / 2)) {
+        const peak = peakAfter(smoothed, at);
+        let middle = low + 1;
+        while (means[middle] < (means[low] + means[peak]) / 2) {
+          middle++;
+        }
+        const to = edge(smoothed, middle, peak, 1);
+        rises.push({from: edge(smoothed, middle - 1, low, -1), to});
+        low = at = peak;
+      }
+    }
+    if (++work % BATCH === 0) {
+      yield 0.7;
+    }
+  }
+  return rises;
+}

@@ -1,0 +1,81 @@
+import {indexFrom} from 'analysis/series';
+import {DAY, HOUR} from 'tools/time';
+import {clamp, quantile} from './numbers';
+
+export const WEEK = 7 * DAY;
+
+const FEWEST_READINGS = 50;
+const MOST_SAMPLES = 500;
+/** Half of all normal errors are smaller than this many standard deviations. */
+const MEDIAN_ERROR = 0.6745;
+/** Further apart, uneven use cannot be told from noise. */
+const SPARSE = 1.5 * HOUR;
+
+/** As shares of the tank. */
+const LEAST_NOISE = 0.0002;
+const MOST_SPARSE_NOISE = 0.008;
+const FINE_STEP = 0.02;
+const COARSE_STEP = 0.1;
+
+export interface Readings {
+  times: Float64Array;
+  levels: Float64Array;
+}
+
+export interface Noise {
+  /** One reading's standard deviation. */
+  sigma: number;
+  /** What a sensor that rounds, say to whole cm, rounds to. Otherwise 0. */
+  step: number;
+}
+
+/** A sensor that rounds repeats itself, and otherwise mostly moves by one step. */
+function roundingStep(moves: number[], size: number): number {
+  const changes = moves.filter(move => move > size * 1e-9);
+  if (changes.length > moves.length * 0.8) {
+    return 0;
+  }
+  const step = quantile(changes, 0.25);
+  const isHabit = changes.filter(move => move < step * 1.01).length >= 6;
+  return step <= size * (isHabit ? COARSE_STEP : FINE_STEP) * 1.001 ? step : 0;
+}
+
+/**
+ * The noise in the week from `start`, from how far readings lie off the line
+ * between their neighbours. A median ignores spikes, draws and refills.
+ */
+export function noiseOfWeek(
+  {times, levels}: Readings,
+  start: number,
+  size: number,
+): Noise {
+  const count = times.length;
+  const from = Math.max(times[0], Math.min(start, times[count - 1] - WEEK));
+  let first = indexFrom(times, from);
+  let last = indexFrom(times, from + WEEK);
+  const widen = Math.max(0, Math.ceil((FEWEST_READINGS - last + first) / 2));
+  first = Math.max(1, first - widen);
+  last = Math.min(count - 1, last + widen);
+
+  const errors: number[] = [];
+  const moves: number[] = [];
+  let sparse = 0;
+  const stride = Math.ceil((last - first) / MOST_SAMPLES);
+  for (let at = first; at < last; at += stride) {
+    const span = times[at + 1] - times[at - 1];
+    const share = (times[at] - times[at - 1]) / span;
+    const move = levels[at] - levels[at - 1];
+    const error = move - (levels[at + 1] - levels[at - 1]) * share;
+    errors.push(Math.abs(error) / Math.sqrt(2 - 2 * share * (1 - share)));
+    moves.push(Math.abs(move));
+    sparse += span > 2 * SPARSE ? 1 : 0;
+  }
+  const step = roundingStep(moves, size);
+  const isRough = errors.length < 10 || sparse * 2 > errors.length;
+  const sigma = clamp(
+    quantile(errors, 0.5) / MEDIAN_ERROR,
+    size * LEAST_NOISE,
+    isRough ? size * MOST_SPARSE_NOISE : Infinity,
+  );
+  return {sigma: Math.max(sigma, step * 0.4), step};
+}

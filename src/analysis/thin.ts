@@ -82,8 +82,8 @@ function peakOf(peaks: Peaks, from: number, to: number): number {
   return peak;
 }
 
-/** A row that disagrees with a reading of the same time can be a peak too. */
-function emptyPeaks(series: Series, sign: number, blocks: number): Peaks {
+/** The highest (1) or lowest (-1) of the rows at each time, where rows disagree. */
+export function furthestValues(series: Series, sign: number): Float64Array {
   const {times, conflicts} = series;
   const values = conflicts.length ? series.values.slice() : series.values;
   for (const {time, value} of conflicts) {
@@ -92,7 +92,20 @@ function emptyPeaks(series: Series, sign: number, blocks: number): Peaks {
       values[index] = value;
     }
   }
-  return {sign, values, tree: new Int32Array(2 * blocks)};
+  return values;
+}
+
+const emptyPeaks = (series: Series, sign: number, blocks: number): Peaks => ({
+  sign,
+  values: furthestValues(series, sign),
+  tree: new Int32Array(2 * blocks),
+});
+
+/** The indices of the readings that hold at some time within a period. */
+export function holdingWithin(series: Series, {start, end}: Period) {
+  const next = indexFrom(series.times, start);
+  const from = next > 0 && holdEnd(series, next - 1) > start ? next - 1 : next;
+  return {from, to: start < end ? indexFrom(series.times, end) : from};
 }
 
 /** The sums of value times hold and of the holds, noting where the line breaks. */
@@ -150,10 +163,8 @@ export function statsOf(
   {start, end}: Period,
 ): Thinned['stats'] {
   const {times, values} = series;
-  const next = indexFrom(times, start);
-  const from = next > 0 && holdEnd(series, next - 1) > start ? next - 1 : next;
-  const to = indexFrom(times, end);
-  if (from >= to || start >= end) {
+  const {from, to} = holdingWithin(series, {start, end});
+  if (from >= to) {
     return undefined;
   }
   const upTo = (index: number) => {

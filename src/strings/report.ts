@@ -1,1 +1,214 @@
-export const report = {};
+const count = (amount: number, one: string, many = `${one}s`) =>
+  `${amount} ${amount === 1 ? one : many}`;
+
+/** The words of the cold chain rules, and the texts of the report. */
+export const report = {
+  verdict: {
+    alarm: 'Alarm',
+    incomplete: 'Incomplete',
+    noAlarm: 'No alarm',
+    noData: 'No data',
+  },
+  reason: {
+    alarms: (amount: number) => count(amount, 'alarm'),
+    possibleAlarms: (amount: number) => count(amount, 'possible alarm'),
+    gaps: (time: string) => `${time} with no readings`,
+    conflicts: (amount: number) =>
+      `${count(amount, 'conflicting row')} outside the limits`,
+    outside: (time: string) => `${time} outside the range`,
+    neverOutside: 'No recorded time outside the range',
+    noData: 'No readings in this period',
+  },
+  asOf: (time: string) => `as of ${time}`,
+  noDataSince: (time: string) => `No data since ${time}`,
+  notReviewed: 'Not reviewed',
+  suspect: 'Suspect reading: check the probe',
+  outcome: {
+    alarm: 'Alarm',
+    possible: 'Possible alarm',
+    notYet: 'No alarm yet',
+    short: 'Too short for an alarm',
+  },
+  endedBy: {
+    inRange: 'Back inside the limit',
+    gap: 'Ran into a gap',
+    limitsChanged: 'Limits were changed',
+    endOfData: 'Still out at the last reading',
+  },
+  profile: {
+    'vaccine-fridge': {
+      name: 'Vaccine fridge',
+      basis: 'Limits based on CDC vaccine storage guidance',
+    },
+    'who-fridge': {
+      name: 'Vaccine fridge (WHO)',
+      basis: 'Limits based on the WHO 30-day recorder',
+    },
+    'vaccine-freezer': {
+      name: 'Vaccine freezer',
+      basis: 'Limits based on CDC vaccine storage guidance',
+    },
+    'ultra-cold': {
+      name: 'Ultra-cold freezer',
+      basis: 'Limits based on ultra-cold vaccine storage',
+    },
+    'food-chilled': {
+      name: 'Chilled food',
+      basis: 'Limits based on the FDA Food Code',
+    },
+    'food-frozen': {
+      name: 'Frozen food',
+      basis: 'Limits based on EU rules for quick-frozen food',
+    },
+    'food-frozen-transport': {
+      name: 'Frozen food in transport',
+      basis: 'Limits based on EU rules for quick-frozen food in transport',
+    },
+    room: {
+      name: 'Room temperature',
+      basis: 'Limits based on USP controlled room temperature',
+    },
+    custom: {name: 'Custom limits', basis: 'Limits set by the user'},
+  },
+  range: {
+    between: (min: string, max: string) => `${min} to ${max}`,
+    upTo: (max: string) => `${max} or colder`,
+    from: (min: string) => `${min} or warmer`,
+    open: 'Any temperature',
+  },
+  limit: {
+    high: {
+      beyond: (limit: string) => `Above ${limit}`,
+      atOrBeyond: (limit: string) => `At or above ${limit}`,
+    },
+    low: {
+      beyond: (limit: string) => `Below ${limit}`,
+      atOrBeyond: (limit: string) => `At or below ${limit}`,
+    },
+  },
+  rule: {
+    atOnce: (limit: string) => `${limit}, even for one reading`,
+    single: (limit: string, delay: string) =>
+      `${limit} for ${delay} at a stretch`,
+    cumulative: (limit: string, delay: string) =>
+      `${limit} for ${delay} in total`,
+  },
+
+  title: 'Temperature report',
+  span: (start: string, end: string) => `${start} to ${end}`,
+  none: '–',
+  facts: {
+    device: 'Device',
+    file: 'Log file',
+    serial: (serial: string) => `Serial ${serial}`,
+    probe: 'Probe',
+    period: 'Period',
+    zone: 'Time zone',
+    limits: 'Storage range',
+    rules: 'Alarm rules',
+    changed: (time: string) => `Changed on ${time}`,
+    changes: (amount: number) =>
+      `The limits were changed ${count(amount, 'time')} in this period. These are the last; all are listed under "Changes of limits".`,
+    unreviewed: (amount: number) => `${amount} not reviewed`,
+  },
+  figures: {
+    min: 'Minimum',
+    max: 'Maximum',
+    mean: 'Mean',
+    byTime: 'Weighted by time',
+    mkt: 'MKT',
+    mktWindow: (time: string) => `Over ${time} of readings`,
+    noMkt: 'Not used for these goods',
+    coverage: 'Coverage',
+    gaps: (amount: number) => (amount ? count(amount, 'gap') : 'No gaps'),
+    outside: 'Outside the range',
+    belowAbove: (below: string, above: string) =>
+      `${below} below, ${above} above`,
+  },
+  chart: {
+    title: (unit: string) => `Temperature, ${unit}`,
+    empty: 'No readings',
+    range: 'Storage range',
+    limit: 'Alarm limit',
+    alarm: 'Alarm',
+    excursion: 'Other excursion',
+    gap: 'No readings',
+  },
+  changes: {
+    title: 'Changes of limits',
+    head: ['In force from', 'Profile', 'Storage range', 'Alarm rules'],
+    before: 'Before this period',
+  },
+  excursions: {
+    title: 'Excursions',
+    head: ['Start', 'End', 'Limit', 'Time out', 'Peak', 'Result'],
+    empty: 'No reading was beyond an alarm limit.',
+    open: 'Open',
+    alarmAt: (time: string) => `Alarm raised ${time}`,
+    unknown: (time: string) => `Plus ${time} with no readings`,
+    crossesEdge: 'Runs beyond this period and is shown whole',
+    review: (initials: string, time: string, note: string) =>
+      `${initials}, ${time}: ${note}`,
+  },
+  otherNotes: {
+    title: 'Notes on excursions that the readings no longer show',
+    head: ['Excursion began', 'Note'],
+  },
+  gaps: {
+    title: 'Gaps',
+    head: ['From', 'To', 'Length'],
+    empty: 'Readings cover the whole period.',
+  },
+  conflicts: {
+    title: 'Conflicting rows outside the limits',
+    head: ['Time', 'Earlier row', 'Last row'],
+  },
+  days: {
+    title: 'Day by day',
+    head: [
+      'Day',
+      'Verdict',
+      'Minimum',
+      'Maximum',
+      'Mean',
+      'Below range',
+      'Above range',
+      'Coverage',
+    ],
+  },
+  checks: {
+    title: 'Daily checks',
+    head: [
+      'Time',
+      'Initials',
+      'Current',
+      'Minimum',
+      'Maximum',
+      'Since the check before',
+    ],
+    empty: 'No check was recorded in this period.',
+    notSynced: (verdict: string) => `${verdict} (log not read first)`,
+  },
+  calibration: {
+    title: 'Calibration',
+    head: ['Calibrated on', 'Offset added to readings from then on'],
+    empty: 'No offset was applied.',
+  },
+  sources: {
+    title: 'Source files',
+    head: ['File', 'Size', 'Skipped rows', 'SHA-256'],
+    empty: 'No log file: live readings only.',
+    unreadable: (amount: number) =>
+      `${count(amount, 'row')} held no reading from this probe.`,
+  },
+  more: (amount: number) =>
+    `${amount} more are not listed. They count in every figure. A report on a shorter period lists them.`,
+  method:
+    'A reading holds until the next one if that comes within 2.5 logging intervals. Any other time is a gap, which is unknown and never counted as in range. Readings are not smoothed. Mean kinetic temperature (MKT) uses ΔH/R = 10,000 K and has no part in the verdict. The limits come from published summaries of the standards, and this report is no certificate.',
+  missingGlyphs:
+    'A character that the font lacks is printed as its Unicode number, such as [U+51B7].',
+  signing: {title: 'Sign-off', lines: ['Name', 'Signature', 'Date']},
+  madeBy: (version: string, time: string) =>
+    `Made by Mondev ${version} on ${time}`,
+  page: (page: number, pages: number) => `Page ${page} of ${pages}`,
+};

@@ -1,0 +1,7 @@
+export type {Excursion} from './excursions';
+export * from './judge';
+export {buildLedger, type Ledger, type Resume} from './ledger';
+export * from './profiles';
+export * from './records';
+export * from './rules';
+export * from './wording';

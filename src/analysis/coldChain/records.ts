@@ -1,0 +1,162 @@
+import {indexFrom} from 'analysis/series';
+import {DAY} from 'tools/time';
+import {z} from 'zod';
+import {byStart, toExcursion, type Excursion} from './excursions';
+import {judge, VERDICTS} from './judge';
+import type {Ledger} from './ledger';
+import {isWellBackInside, ruleSchema} from './rules';
+import {countWhile} from './spans';
+import {figuresOf} from './totals';
+
+/**
+ * Names an excursion by moments at which it was known to be out. A sync can move
+ * its start and end, but those moments stay inside it. A span would not do: it
+ * would also take in a separate alarm that a sync finds within one of its gaps.
+ */
+export const markSchema = z.object({
+  lane: z.number(),
+  side: ruleSchema.shape.side,
+  moments: z.array(z.number()).min(1),
+  alarm: z.boolean(),
+});
+
+export const initialsSchema = z.string().trim().min(1).max(12);
+export const noteSchema = z.string().trim().min(1).max(2000);
+
+export const reviewSchema = z.object({
+  mark: markSchema,
+  at: z.number(),
+  note: noteSchema,
+  initials: initialsSchema,
+});
+
+export const dailyCheckSchema = z.object({
+  at: z.number(),
+  since: z.number(),
+  initials: initialsSchema,
+  /** False if the device's log could not be read first: the check is incomplete. */
+  synced: z.boolean(),
+  verdict: z.enum(VERDICTS),
+  currentC: z.number().nullable(),
+  minC: z.number().nullable(),
+  maxC: z.number().nullable(),
+});
+
+export type Mark = z.infer<typeof markSchema>;
+export type Review = z.infer<typeof reviewSchema>;
+export type DailyCheck = z.infer<typeof dailyCheckSchema>;
+
+export const markOf = (excursion: Excursion): Mark => ({
+  lane: excursion.lane,
+  side: excursion.rule.side,
+  moments: [excursion.start, excursion.peak.time, excursion.lastAt],
+  alarm: excursion.alarm,
+});
+
+/** Gives a function that finds the records kept for an excursion, in their order. */
+export function matcher<Kept extends {mark: Mark}>(records: readonly Kept[]) {
+  const moments = records
+    .flatMap(({mark}, index) => mark.moments.map(time => ({time, index})))
+    .sort((a, b) => a.time - b.time);
+  return ({start, end, lane, rule}: Excursion): Kept[] => {
+    const inside = moments.slice(
+      countWhile(moments, ({time}) => time < start),
+      countWhile(moments, ({time}) => time < end),
+    );
+    return [...new Set(inside.map(({index}) => index))]
+      .sort((a, b) => a - b)
+      .map(index => records[index])
+      .filter(({mark}) => mark.lane === lane && mark.side === rule.side);
+  };
+}
+
+/** A note written before an excursion became an alarm is no review of that alarm. */
+export const coversAlarm = (records: readonly {mark: Mark}[]) =>
+  records.some(({mark}) => mark.alarm);
+
+/** Every alarm in the history, by start. */
+export const alarmsOf = (ledger: Ledger, now: number): Excursion[] =>
+  ledger.ruleRuns
+    .flatMap((runs, lane) =>
+      runs
+        .filter(run => run.alarmAt !== null)
+        .map(run => toExcursion(ledger, run, lane, run, now)),
+    )
+    .filter(({alarm}) => alarm)
+    .sort(byStart);
+
+export function unreviewedAlarms(
+  ledger: Ledger,
+  reviews: readonly Review[],
+  now: number,
+): Excursion[] {
+  const reviewsOf = matcher(reviews);
+  return alarmsOf(ledger, now).filter(alarm => !coversAlarm(reviewsOf(alarm)));
+}
+
+/**
+ * The alarms that have yet to be announced, given the marks of those that were.
+ * One that follows another before the temperature has cleared is the same trouble.
+ */
+export function alarmsToAnnounce(
+  ledger: Ledger,
+  announced: readonly Mark[],
+  now: number,
+): Excursion[] {
+  const marksOf = matcher(announced.map(mark => ({mark})));
+  const lastEnds = new Map<number, number>();
+  return alarmsOf(ledger, now).filter(alarm => {
+    const {lane, rule} = alarm;
+    const start = lastEnds.get(lane);
+    lastEnds.set(lane, alarm.end);
+    if (coversAlarm(marksOf(alarm))) {
+      return false;
+    }
+    const between =
+      start !== undefined &&
+      figuresOf(ledger.series, ledger.blocks, {start, end: alarm.start});
+    return (
+      !between ||
+      isWellBackInside(
+        between[rule.side === 'high' ? 'min' : 'max'].value,
+        rule,
+      )
+    );
+  });
+}
+
+/** The verdict since the last check; before any, on the last day of the history. */
+export function judgeSinceCheck(
+  ledger: Ledger,
+  lastCheckAt: number | undefined,
+  now: number,
+) {
+  const {times} = ledger.series;
+  const first = times.length > 0 && times[0] < now ? times[0] : -Infinity;
+  const start = Math.min(now, lastCheckAt ?? Math.max(now - DAY, first));
+  return judge(ledger, {start, end: now}, now);
+}
+
+/** The record of a check made now. A stale reading is not passed off as current. */
+export function dailyCheck(
+  ledger: Ledger,
+  lastCheckAt: number | undefined,
+  {at, initials, synced}: Pick<DailyCheck, 'at' | 'initials' | 'synced'>,
+): DailyCheck {
+  const {times, values} = ledger.series;
+  const {period, verdict, asOf, min, max} = judgeSinceCheck(
+    ledger,
+    lastCheckAt,
+    at,
+  );
+  return {
+    at,
+    since: period.start,
+    initials,
+    synced,
+    verdict: verdict === 'noAlarm' && !synced ? 'incomplete' : verdict,
+    currentC: asOf === null ? null : values[indexFrom(times, asOf)],
+    minC: min?.value ?? null,
+    maxC: max?.value ?? null,
+  };
+}

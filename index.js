@@ -1,9 +1,11 @@
-/**
- * @format
- */
-
+import './src/platform/globals';
+import {createElement} from 'react';
 import {AppRegistry} from 'react-native';
-import App from './App';
-import {name as appName} from './app.json';
+import {name} from './app.json';
+import App from './src/App';
+import {platform} from './src/platform';
 
-AppRegistry.registerComponent(appName, () => App);
+// Made now rather than on first render: a tapped alert can wake the app with no screen.
+const props = {platform};
+
+AppRegistry.registerComponent(name, () => () => createElement(App, props));

@@ -1,0 +1,5 @@
+<?xml version="1.0" encoding="utf-8"?>
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/page" />
+    <item android:drawable="@mipmap/ic_launcher" android:gravity="center" android:width="96dp" android:height="96dp" />
+</layer-list>

@@ -1,2 +1,68 @@
-export const reducers = {};
-export const tables = [];
+import {createAction, createReducer, type Reducer} from '@reduxjs/toolkit';
+import type {CallFailure} from 'protocol/failure';
+import {createTable, type Rows} from 'tools/table';
+import {z} from 'zod';
+
+const localFileSchema = z.object({
+  id: z.string(),
+  /** The device's serial. */
+  deviceId: z.string(),
+  /** What the device was called then, for when it is no longer saved. */
+  deviceName: z.string(),
+  fileName: z.string(),
+  type: z.enum(['csv', 'json', 'txt', 'pdf', 'other']),
+  sizeBytes: z.number(),
+  /** Relative to the app's folder, which iOS moves. */
+  path: z.string(),
+  downloadedAt: z.number(),
+});
+export type LocalFile = z.infer<typeof localFileSchema>;
+
+/** My Files, by file id. */
+export const files = createTable({name: 'files', schema: localFileSchema});
+
+/** Rows whose file is about to move into place. After a kill, the next start settles them. */
+export const fileMoves = createTable({
+  name: 'fileMoves',
+  schema: localFileSchema,
+});
+
+/** Swaps all of My Files' rows in one step. */
+export const filesReplaced = createAction<Rows<LocalFile>>('files/replaced');
+
+const filesReducer: Reducer<Rows<LocalFile>> = (rows, action) =>
+  filesReplaced.match(action) ? action.payload : files.reducer(rows, action);
+
+export type Download =
+  | {state: 'waiting'}
+  | {state: 'running'; doneBytes: number; totalBytes: number}
+  | {state: 'done'; fileId: string}
+  | {state: 'failed'; failure: CallFailure | 'notSaved' | 'goneFromDevice'};
+
+export const downloadKey = (serial: string, name: string) =>
+  JSON.stringify([serial, name]);
+
+/** Without a `download`, that file is back to never having been asked for. */
+export const downloadChanged = createAction<{
+  key: string;
+  download?: Download;
+}>('downloads/changed');
+
+const downloads = createReducer(
+  {} as Record<string, Download | undefined>,
+  builder =>
+    builder.addCase(downloadChanged, (state, {payload: {key, download}}) => {
+      if (download) {
+        state[key] = download;
+      } else {
+        delete state[key];
+      }
+    }),
+);
+
+export const reducers = {
+  files: filesReducer,
+  fileMoves: fileMoves.reducer,
+  downloads,
+};
+export const tables = [files, fileMoves];

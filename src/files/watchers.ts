@@ -1,3 +1,9 @@
 import type {Watcher} from 'store/context';
+import {recoverFiles} from './recover';
 
-export const filesWatchers: Watcher[] = [];
+const recoverAtStart: Watcher = app => {
+  void recoverFiles(app);
+  return () => {};
+};
+
+export const filesWatchers: Watcher[] = [recoverAtStart];

@@ -14,7 +14,7 @@ import {studyNights} from './nights';
 import {WEEK} from './noise';
 import {quietSpan, type TankSetup} from './setup';
 import type {Contents, Figure, Missing, TankReport, Use} from './types';
-import {faultInWeek, findUnsteady} from './unsteady';
+import {findUnsteady, isUnsteadyWeek} from './unsteady';
 
 /** An inflow of this share of the tank is a refill. */
 const REFILL_SHARE = 0.05;
@@ -151,7 +151,7 @@ export function* analyseTank(
   const lastInRange = trace.times[trace.times.length - 1];
   const capacity = gauge.amountAt(trace.size);
   const contents = contentsAt(gauge, levels[levels.length - 1]);
-  const unsteady = faultInWeek(trace, lastInRange) !== undefined;
+  const unsteady = isUnsteadyWeek(trace, lastInRange);
 
   function currentFigures() {
     const held = series.intervals[total - 1] * HOLD_INTERVALS;

@@ -17,7 +17,7 @@ const SPIKE_SIGMAS = 4;
 /** As shares of the tank. */
 const LEAST_SPIKE = 0.005;
 const LEAST_END_SPIKE = 0.02;
-const WILD = 0.05;
+export const WILD = 0.05;
 
 /** The mean of the sound readings in a few minutes. */
 export interface TracePoint {
@@ -28,13 +28,12 @@ export interface TracePoint {
   noise: Noise;
 }
 
-export interface Trace {
+/** The readings that lie within the tank, and the points made of them. */
+export interface Trace extends Readings {
   points: TracePoint[];
   /** The level of a full tank, or a usual high level where that is unknown. */
   size: number;
-  /** The times of all readings that lie within the tank. */
-  times: Float64Array;
-  /** The times of those that lie far from their neighbours' median. */
+  /** The times of readings that lie far from their neighbours' median. */
   wildTimes: number[];
 }
 
@@ -207,7 +206,7 @@ export function* despike(series: Series, gauge: Gauge): Steps<Trace> {
   const times = room.times.subarray(0, count);
   const readings = {times, levels: room.levels.subarray(0, count)};
 
-  const trace: Trace = {points: [], size, times, wildTimes: []};
+  const trace: Trace = {...readings, points: [], size, wildTimes: []};
   for (let from = 0; from < count;) {
     const week = Math.floor(times[from] / WEEK) * WEEK;
     const noise = noiseOfWeek(readings, week, size);

@@ -1,28 +1,51 @@
 import {indexFrom} from 'analysis/series';
 import {DAY} from 'tools/time';
 import type {Period} from 'types';
-import type {Trace} from './despike';
+import {type Trace, WILD} from './despike';
 import {WEEK} from './noise';
 
 const WILD_SHARE = 0.05;
 /** A few spikes among a few readings do not make a faulty sensor. */
 const FEWEST_WILD = 4;
-/** A failing sensor also gives steady wrong levels, before and after wild ones. */
 const MARGIN = DAY;
 
-/** From the first to the last wild reading of a week, if it has too many. */
-export function faultInWeek(
-  {times, wildTimes}: Trace,
-  weekEnd: number,
-): Period | undefined {
-  const [first, last] = [weekEnd - WEEK, weekEnd].map(time =>
-    indexFrom(wildTimes, time + 1),
-  );
-  const readings =
-    indexFrom(times, weekEnd + 1) - indexFrom(times, weekEnd - WEEK + 1);
-  return last - first >= FEWEST_WILD && last - first > readings * WILD_SHARE
-    ? {start: wildTimes[first], end: wildTimes[last - 1]}
-    : undefined;
+/** The indexes, from and up to, of the times in the week that ends at `end`. */
+const inWeek = (times: ArrayLike<number>, end: number) =>
+  [end - WEEK, end].map(time => indexFrom(times, time + 1));
+
+export function isUnsteadyWeek({times, wildTimes}: Trace, end: number): boolean {
+  const [wild, readings] = [wildTimes, times].map(list => {
+    const [from, to] = inWeek(list, end);
+    return to - from;
+  });
+  return wild >= FEWEST_WILD && wild > readings * WILD_SHARE;
+}
+
+/**
+ * The part of an unsteady week that its fault spans. A failing sensor also
+ * settles on false echoes, which pass a median, so sudden jumps count too.
+ */
+function faultIn(trace: Trace, end: number): Period {
+  const {times, levels, wildTimes, size} = trace;
+  const [firstWild, afterWild] = inWeek(wildTimes, end);
+  const [from, to] = inWeek(times, end);
+  const jumpsTo = (at: number) =>
+    Math.abs(levels[at] - levels[at - 1]) > size * WILD;
+  let first = from;
+  while (times[first] < wildTimes[firstWild] && !jumpsTo(first)) {
+    first++;
+  }
+  let last = to - 1;
+  while (times[last] > wildTimes[afterWild - 1] && !jumpsTo(last)) {
+    last--;
+  }
+  // Out to a reading on either side, so that a gap beside the fault is in it.
+  const before = indexFrom(times, times[first] - MARGIN + 1) - 1;
+  const after = indexFrom(times, times[last] + MARGIN);
+  return {
+    start: times[Math.max(before, 0)],
+    end: times[Math.min(after, times.length - 1)],
+  };
 }
 
 /** The periods in which the sensor cannot be trusted, oldest first. */
@@ -31,16 +54,15 @@ export function findUnsteady(trace: Trace): Period[] {
   const last = trace.times[trace.times.length - 1];
   const periods: Period[] = [];
   const firstEnd = Math.floor((first + WEEK) / DAY) * DAY;
-  for (let end = Math.min(firstEnd, last); end < last + DAY; end += DAY) {
-    const fault = faultInWeek(trace, Math.min(end, last));
-    if (fault) {
-      const start = Math.max(first, fault.start - MARGIN);
-      const until = Math.min(last, fault.end + MARGIN);
+  for (let day = Math.min(firstEnd, last); day < last + DAY; day += DAY) {
+    const end = Math.min(day, last);
+    if (isUnsteadyWeek(trace, end)) {
+      const fault = faultIn(trace, end);
       const open = periods[periods.length - 1];
-      if (open && start <= open.end) {
-        open.end = until;
+      if (open && fault.start <= open.end) {
+        open.end = Math.max(open.end, fault.end);
       } else {
-        periods.push({start, end: until});
+        periods.push(fault);
       }
     }
   }

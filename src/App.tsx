@@ -1,6 +1,6 @@
 import {Button, EmptyState, SnackbarProvider} from 'components';
 import {RunningAppContext, useAppSelector, useJob} from 'hooks';
-import {Navigator} from 'navigation/Navigator';
+import {Navigator, type NavigatorProps} from 'navigation/Navigator';
 import type {Platform} from 'platform/contracts';
 import {useCallback, type ReactNode} from 'react';
 import {StatusBar, StyleSheet, useColorScheme, View} from 'react-native';
@@ -36,21 +36,24 @@ function Themed({
   );
 }
 
-const Screens = () => (
+const Screens = (props: NavigatorProps) => (
   <Themed theme={useAppSelector(selectSettings).theme}>
     <SnackbarProvider>
-      <Navigator />
+      <Navigator {...props} />
     </SnackbarProvider>
   </Themed>
 );
 
 /** The screens of an app that has started. */
-export const AppView = ({running}: {running: RunningApp}) => (
+export const AppView = ({
+  running,
+  navigation,
+}: NavigatorProps & {running: RunningApp}) => (
   <GestureHandlerRootView style={styles.fill}>
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <Provider store={running.store}>
         <RunningAppContext value={running.app}>
-          <Screens />
+          <Screens navigation={navigation} />
         </RunningAppContext>
       </Provider>
     </SafeAreaProvider>

@@ -18,8 +18,10 @@ export interface Bounds {
   high: number | null;
 }
 
-/** What a use case tells the rest of the app. Both read only the store, and are quick. */
+/** What a use case tells the rest of the app. Each reads only the store, and is quick. */
 export interface Monitor {
+  /** Whether the person has asked for this device to be watched. */
+  watches(state: RootState, serial: string): boolean;
   glance(state: RootState, serial: string): Glance | undefined;
   /** By time; the first holds for the past too. Empty if it sets no limits there. */
   bounds(state: RootState, serial: string, seriesKey: string): Bounds[];

@@ -38,3 +38,6 @@ export function selectReachesLimit(
       return value <= (low ?? -Infinity) || value >= (high ?? Infinity);
     });
 }
+
+export const selectIsWatched = (state: RootState, serial: string) =>
+  MONITORS.some(monitor => monitor.watches(state, serial));

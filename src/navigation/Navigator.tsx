@@ -1,6 +1,7 @@
 import {
   NavigationContainer,
   useNavigationContainerRef,
+  type NavigationContainerRefWithCurrent,
   type Theme,
 } from '@react-navigation/native';
 import {
@@ -63,11 +64,17 @@ const navigationTheme = (palette: Palette): Theme => ({
   },
 });
 
-export function Navigator() {
+export interface NavigatorProps {
+  /** A handle for steering the app from outside. */
+  navigation?: NavigationContainerRefWithCurrent<Routes>;
+}
+
+export function Navigator({navigation}: NavigatorProps) {
   const app = useApp();
   const palette = usePalette();
   const theme = useMemo(() => navigationTheme(palette), [palette]);
-  const container = useNavigationContainerRef<Routes>();
+  const own = useNavigationContainerRef<Routes>();
+  const container = navigation ?? own;
   const [ready, setReady] = useState(false);
 
   useEffect(() => {

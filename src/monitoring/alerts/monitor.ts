@@ -1,6 +1,7 @@
 import type {Monitor} from '../monitor';
 
 export const alertsMonitor: Monitor = {
+  watches: () => false,
   glance: () => undefined,
   bounds: () => [],
 };

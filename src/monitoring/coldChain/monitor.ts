@@ -1,6 +1,7 @@
 import type {Monitor} from '../monitor';
 
 export const coldChainMonitor: Monitor = {
+  watches: () => false,
   glance: () => undefined,
   bounds: () => [],
 };

@@ -83,23 +83,34 @@ function medianOfFive(levels: Float64Array, first: number): number {
   return low < high ? clamp(e, low, high) : clamp(e, high, low);
 }
 
-/** How far a reading lies from the median of five; 0 where they are too sparse. */
-function offMedian({times, levels}: Readings, at: number): number {
-  const lastFirst = times.length - 5;
-  const first = clamp(at - 2, 0, lastFirst);
-  if (lastFirst < 0 || times[first + 4] - times[first] > MEDIAN_SPAN) {
-    return 0;
+/**
+ * The first of the five readings that judge one: those around it or, beside a
+ * gap or an end, those on its own side. -1 where they are too sparse.
+ */
+function neighboursOf(times: Float64Array, at: number): number {
+  const spanFrom = (first: number) =>
+    first >= 0 && first + 4 < times.length
+      ? times[first + 4] - times[first]
+      : Infinity;
+  const around = spanFrom(at - 2);
+  if (around <= MEDIAN_SPAN) {
+    return at - 2;
   }
+  const longest = Math.min(MEDIAN_SPAN, around / 2);
+  return [at - 3, at - 1, at - 4, at].find(first => spanFrom(first) <= longest) ?? -1;
+}
+
+/** How far a reading lies from the median of the five from `first`. */
+function offMedian(levels: Float64Array, at: number, first: number): number {
   const median = medianOfFive(levels, first);
   const off = levels[at] - median;
   const outward = at - first - 2;
   if (outward === 0) {
     return Math.abs(off);
   }
-  // At either end the median lags, so a trend that was under way may go on.
-  const inner = clamp(first - Math.sign(outward), 0, lastFirst);
-  const trend =
-    (median - medianOfFive(levels, inner)) * Math.abs(outward) * 1.5;
+  // From one side the median lags, so a trend that was under way may go on.
+  const inner = clamp(first - Math.sign(outward), 0, levels.length - 5);
+  const trend = (median - medianOfFive(levels, inner)) * Math.abs(outward) * 1.5;
   return Math.abs(off - clamp(off, Math.min(0, trend), Math.max(0, trend)));
 }
 
@@ -139,8 +150,9 @@ function addPoints(
         ahead <= near &&
         ahead >= nearBelow;
       if (!isSound) {
-        const off = offMedian(readings, at);
-        isSound = off <= (at < 2 || at > last - 2 ? endLimit : limit);
+        const first = neighboursOf(times, at);
+        const off = first < 0 ? 0 : offMedian(levels, at, first);
+        isSound = off <= (first === at - 2 ? limit : endLimit);
         if (off > wild) {
           wildTimes.push(time);
         }

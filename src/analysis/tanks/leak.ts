@@ -11,12 +11,7 @@ const NIGHTS_IN_RATE = 7;
 type Covered = Period & NightFit;
 
 const rateOf = (nights: Covered[]) =>
-  mean(
-    nights
-      .filter(night => night.verdict !== 'uneven')
-      .slice(-NIGHTS_IN_RATE)
-      .map(night => night.perHour),
-  );
+  mean(nights.slice(-NIGHTS_IN_RATE).map(night => night.perHour));
 
 /** Each rate is given half a standard error, or noise alone would part them. */
 const showLeak = (nights: Covered[]) =>
@@ -27,19 +22,29 @@ const showLeak = (nights: Covered[]) =>
       RATES_AGREE;
 
 /**
- * The nights since a leak showed, if it still does. One doubtful night does
- * not end it; a clearly slower night does, as do three with no steady fall.
+ * The nights since a leak showed, if it still does. A night with a draw
+ * neither shows a leak nor breaks the run. One doubtful night does not end a
+ * leak, but a clearly slower one does.
  */
 function leakingNights(covered: Covered[]): Covered[] {
+  const calm: Covered[] = [];
   let run: Covered[] = [];
-  covered.forEach((night, at) => {
-    const latest = covered.slice(Math.max(0, at + 1 - NIGHTS_RUNNING), at + 1);
+  for (const night of covered) {
+    const isCalm = night.verdict !== 'uneven';
+    if (isCalm) {
+      calm.push(night);
+    }
+    const latest = calm.slice(-NIGHTS_RUNNING);
     const goesOn =
       run.length > 0 &&
-      night.perHour + 2 * night.error >= rateOf(run) / RATES_AGREE &&
+      night.perHour + 2.5 * night.error >= rateOf(run) / RATES_AGREE &&
       latest.some(({verdict}) => verdict === 'falling');
-    run = goesOn ? [...run, night] : showLeak(latest) ? latest : [];
-  });
+    if (!goesOn) {
+      run = isCalm && showLeak(latest) ? latest : [];
+    } else if (isCalm) {
+      run.push(night);
+    }
+  }
   return run;
 }
 

@@ -17,7 +17,7 @@ const LEAST_FALL_CM = 1;
 const LEAST_FALL_SHARE = 0.005;
 const MOST_SCATTER = 1.5;
 /** In variances: by how much one sudden drop must fit better than a line. */
-const DROP_MARGIN = 2;
+const DROP_MARGIN = 4;
 
 /** The part of the levels' squared spread that the best single step explains. */
 function explainedByDrop(offsets: number[]): number {

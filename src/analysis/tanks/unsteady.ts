@@ -11,9 +11,12 @@ const MARGIN = DAY;
 
 /** The indexes, from and up to, of the times in the week that ends at `end`. */
 const inWeek = (times: ArrayLike<number>, end: number) =>
-  [end - WEEK, end].map(time => indexFrom(times, time + 1));
+  [indexFrom(times, end - WEEK + 1), indexFrom(times, end + 1)] as const;
 
-export function isUnsteadyWeek({times, wildTimes}: Trace, end: number): boolean {
+export function isUnsteadyWeek(
+  {times, wildTimes}: Trace,
+  end: number,
+): boolean {
   const [wild, readings] = [wildTimes, times].map(list => {
     const [from, to] = inWeek(list, end);
     return to - from;
@@ -22,26 +25,38 @@ export function isUnsteadyWeek({times, wildTimes}: Trace, end: number): boolean 
 }
 
 /**
- * The part of an unsteady week that its fault spans. A failing sensor also
- * settles on false echoes, which pass a median, so sudden jumps count too.
+ * A failing sensor also settles on false echoes, which pass a median and show
+ * only as sudden jumps. These are the times of the drops, and of all jumps.
  */
-function faultIn(trace: Trace, end: number): Period {
-  const {times, levels, wildTimes, size} = trace;
-  const [firstWild, afterWild] = inWeek(wildTimes, end);
-  const [from, to] = inWeek(times, end);
-  const jumpsTo = (at: number) =>
-    Math.abs(levels[at] - levels[at - 1]) > size * WILD;
-  let first = from;
-  while (times[first] < wildTimes[firstWild] && !jumpsTo(first)) {
-    first++;
+function findJumps({points, size}: Trace) {
+  const drops: number[] = [];
+  const all: number[] = [];
+  const least = size * WILD * 2;
+  for (let at = 1; at < points.length; at++) {
+    const fall = points[at - 1].level - points[at].level;
+    if (fall > least) {
+      drops.push(points[at].time);
+    }
+    if (fall > least || fall < -least) {
+      all.push(points[at].time);
+    }
   }
-  let last = to - 1;
-  while (times[last] > wildTimes[afterWild - 1] && !jumpsTo(last)) {
-    last--;
-  }
+  return {drops, all};
+}
+
+/** The time that the fault of an unsteady week spans. */
+function faultIn(
+  {times, wildTimes}: Trace,
+  {drops, all}: ReturnType<typeof findJumps>,
+  end: number,
+): Period {
+  const wild = wildTimes.slice(...inWeek(wildTimes, end));
+  const start = drops.slice(...inWeek(drops, wild[0]))[0] ?? wild[0];
+  const lastJump = all.slice(...inWeek(all, end)).pop() ?? start;
+  const until = Math.max(wild[wild.length - 1], lastJump);
   // Out to a reading on either side, so that a gap beside the fault is in it.
-  const before = indexFrom(times, times[first] - MARGIN + 1) - 1;
-  const after = indexFrom(times, times[last] + MARGIN);
+  const before = indexFrom(times, start - MARGIN + 1) - 1;
+  const after = indexFrom(times, until + MARGIN);
   return {
     start: times[Math.max(before, 0)],
     end: times[Math.min(after, times.length - 1)],
@@ -53,11 +68,12 @@ export function findUnsteady(trace: Trace): Period[] {
   const first = trace.times[0];
   const last = trace.times[trace.times.length - 1];
   const periods: Period[] = [];
+  let jumps: ReturnType<typeof findJumps> | undefined;
   const firstEnd = Math.floor((first + WEEK) / DAY) * DAY;
   for (let day = Math.min(firstEnd, last); day < last + DAY; day += DAY) {
     const end = Math.min(day, last);
     if (isUnsteadyWeek(trace, end)) {
-      const fault = faultIn(trace, end);
+      const fault = faultIn(trace, (jumps ??= findJumps(trace)), end);
       const open = periods[periods.length - 1];
       if (open && fault.start <= open.end) {
         open.end = Math.max(open.end, fault.end);

@@ -65,8 +65,11 @@ export function simulateTank(seed: number, scenario: Scenario = {}): Simulated {
   };
   const habit = between(100, 300) * given.demand;
   for (let day = 0; day < given.days; day++) {
-    for (let left = habit * between(0.5, 1.5); left > 0; ) {
-      const litres = Math.min(left, random() < 0.1 ? between(30, 80) : between(2, 15));
+    for (let left = habit * between(0.5, 1.5); left > 0;) {
+      const litres = Math.min(
+        left,
+        random() < 0.1 ? between(30, 80) : between(2, 15),
+      );
       const hour = [between(6, 9), between(17, 22), between(6, 23)];
       draw(day, hour[Math.floor(random() * 3)], litres);
       left -= litres;
@@ -124,7 +127,9 @@ export function simulateTank(seed: number, scenario: Scenario = {}): Simulated {
       if (!gaps.some(([first, last]) => minute > first && minute < last)) {
         times.push(START + minute * MINUTE);
         depths.push(
-          given.stepCm ? Math.round(depth / given.stepCm) * given.stepCm : depth,
+          given.stepCm
+            ? Math.round(depth / given.stepCm) * given.stepCm
+            : depth,
         );
       }
     }

@@ -9,7 +9,7 @@ import {SIMULATED_TANK, START} from './testing/simulate';
 
 const TEN = 10 * MINUTE;
 const tankOf = (capacityLitres: number) =>
-  ({setup: {shape: 'capacity', capacityLitres}} as const);
+  ({setup: {shape: 'capacity', capacityLitres}}) as const;
 const missing = (failure: string) => ({ok: false, failure});
 
 function analyse(
@@ -36,7 +36,11 @@ const curve = (days: number, at: (day: number) => number) =>
 
 describe('daily readings', () => {
   test.each([tankOf(2500), {setup: NO_SETUP}])('a refill, with %j', tank => {
-    const report = analyse(DAY, [2100, 2080, 2060, 2460, 2440, 2420, 2400], tank);
+    const report = analyse(
+      DAY,
+      [2100, 2080, 2060, 2460, 2440, 2420, 2400],
+      tank,
+    );
     expect(report.refills).toEqual([
       {start: START + 2 * DAY, end: START + 3 * DAY, amount: 400},
     ]);
@@ -116,15 +120,18 @@ describe('spikes', () => {
 });
 
 describe('inflow', () => {
-  test.each([1, 6, 30])('1,000 L of rain over %d h is not set against use', hours => {
-    const rain = (day: number) =>
-      Math.min(1, Math.max(0, ((day - 4) * 24) / hours)) * 1000;
-    const values = curve(8, day => 15000 - 300 * day + rain(day));
-    const report = analyse(TEN, values, tankOf(22500));
-    expect(valueOf(report.use).perDay).toBeCloseTo(300, -1);
-    expect(report.refills).toEqual([]);
-    expect(report.days.some(day => day.inflow > 500)).toBe(true);
-  });
+  test.each([1, 6, 30])(
+    '1,000 L of rain over %d h is not set against use',
+    hours => {
+      const rain = (day: number) =>
+        Math.min(1, Math.max(0, ((day - 4) * 24) / hours)) * 1000;
+      const values = curve(8, day => 15000 - 300 * day + rain(day));
+      const report = analyse(TEN, values, tankOf(22500));
+      expect(valueOf(report.use).perDay).toBeCloseTo(300, -1);
+      expect(report.refills).toEqual([]);
+      expect(report.days.some(day => day.inflow > 500)).toBe(true);
+    },
+  );
 
   test('time spent full is left out', () => {
     const values = curve(7, day => Math.min(2500, 2500 - 100 * (day - 3)));
@@ -199,7 +206,10 @@ test('rows follow local days through a clock change', () => {
 test('whatever the readings, figures are finite and never negative', () => {
   const reading = fc.tuple(
     fc.constantFrom(1000, MINUTE, TEN, HOUR, 7 * HOUR, DAY, 9 * DAY),
-    fc.oneof(fc.integer({min: -500, max: 3000}), fc.integer({min: 990, max: 1010})),
+    fc.oneof(
+      fc.integer({min: -500, max: 3000}),
+      fc.integer({min: 990, max: 1010}),
+    ),
   );
   const readings = fc.array(reading, {maxLength: 120, size: 'max'});
   fc.assert(
@@ -219,7 +229,9 @@ test('whatever the readings, figures are finite and never negative', () => {
         ...report.refills.map(({start, end}) => end - start - 1),
         ...report.amounts.values,
       ];
-      expect(figures.filter(value => !(value >= 0 && value < Infinity))).toEqual([]);
+      expect(
+        figures.filter(value => !(value >= 0 && value < Infinity)),
+      ).toEqual([]);
     }),
     {seed: 7, numRuns: 300},
   );

@@ -15,6 +15,8 @@ const SHORTEST_HISTORY = 0.9 * DAY;
 /** As shares of the period. */
 const MOST_UNSTEADY = 0.25;
 const LEAST_DRAWING = 0.15;
+/** Noise changes slowly, so a sample of the points finds its worst. */
+const LIMIT_STRIDE = 12;
 
 export interface Consumption {
   usedIn(period: Period): Figure<Use>;
@@ -60,14 +62,18 @@ export function* measureUse(
       return fail('notDrawing');
     }
     const at = indexFrom(times, end);
-    const half = limits[at] / 2;
+    let limit = limits[at];
+    for (let each = indexFrom(times, start); each < at; each += LIMIT_STRIDE) {
+      limit = Math.max(limit, limits[each]);
+    }
+    const half = limit / 2;
     const noise = amountAt(levels[at] + half) - amountAt(levels[at] - half);
     const perDay = Math.max(0, fall) / drawingDays;
     return ok({
       amount: perDay * days,
       perDay,
       // Each inflow starts a new fall, with noise of its own.
-      withinNoise: fall <= noise * (1 + inflowsIn({start, end}).length / 2),
+      withinNoise: fall <= noise * (1 + inflowsIn({start, end}).length),
     });
   }
 

@@ -97,7 +97,9 @@ function neighboursOf(times: Float64Array, at: number): number {
     return at - 2;
   }
   const longest = Math.min(MEDIAN_SPAN, around / 2);
-  return [at - 3, at - 1, at - 4, at].find(first => spanFrom(first) <= longest) ?? -1;
+  return (
+    [at - 3, at - 1, at - 4, at].find(first => spanFrom(first) <= longest) ?? -1
+  );
 }
 
 /** How far a reading lies from the median of the five from `first`. */
@@ -110,7 +112,8 @@ function offMedian(levels: Float64Array, at: number, first: number): number {
   }
   // From one side the median lags, so a trend that was under way may go on.
   const inner = clamp(first - Math.sign(outward), 0, levels.length - 5);
-  const trend = (median - medianOfFive(levels, inner)) * Math.abs(outward) * 1.5;
+  const trend =
+    (median - medianOfFive(levels, inner)) * Math.abs(outward) * 1.5;
   return Math.abs(off - clamp(off, Math.min(0, trend), Math.max(0, trend)));
 }
 

@@ -20,7 +20,9 @@ const box = {
 
 test.each(volumes.cases)('$shape $dims at $levelCm cm', given => {
   const {litres, percent} = valueOf(read(given, given.levelCm));
-  expect(Math.abs(litres! - given.litres)).toBeLessThan(volumes.toleranceLitres);
+  expect(Math.abs(litres! - given.litres)).toBeLessThan(
+    volumes.toleranceLitres,
+  );
   expect(percent).toBeCloseTo(given.percentOfVolume, 3);
 });
 
@@ -67,7 +69,9 @@ test('percent and litres need no setup, and a capacity joins them', () => {
     roomLitres: 1500,
     levelCm: null,
   });
-  expect(read({capacityLitres: 2500}, 40)).toMatchObject({failure: 'needsShape'});
+  expect(read({capacityLitres: 2500}, 40)).toMatchObject({
+    failure: 'needsShape',
+  });
   expect(read(box, 40, '°C')).toMatchObject({failure: 'notALevel'});
   expect(capacityOf(NO_SETUP)).toBeNull();
 });

@@ -92,7 +92,10 @@ function edge(
   extreme: number,
   outward: 1 | -1,
 ): number {
-  const close = limits[extreme] / 3;
+  const close = Math.min(
+    limits[extreme] / 3,
+    points[extreme].noise.sigma * 1.5,
+  );
   let at = inside;
   while (at !== extreme && (means[extreme] - means[at]) * outward > close) {
     at += outward;

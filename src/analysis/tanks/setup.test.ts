@@ -25,7 +25,9 @@ test('a form’s text is read with a decimal comma, and survives storage', () =>
   expect(setup).toEqual(
     upright({diameterCm: 110.5, heightCm: 130.25}, {sensorToBottomCm: 150}),
   );
-  expect(valueOf(parseTankSetup(JSON.parse(JSON.stringify(setup))))).toEqual(setup);
+  expect(valueOf(parseTankSetup(JSON.parse(JSON.stringify(setup))))).toEqual(
+    setup,
+  );
 });
 
 test.each([

@@ -69,7 +69,8 @@ function drawAndroid(): void {
   save('mipmap-anydpi-v26/ic_launcher.xml', [
     `<adaptive-icon ${XMLNS}>`,
     ...['background', 'foreground', 'monochrome'].map(
-      layer => `  <${layer} android:drawable="@drawable/ic_launcher_${layer}" />`,
+      layer =>
+        `  <${layer} android:drawable="@drawable/ic_launcher_${layer}" />`,
     ),
     '</adaptive-icon>',
   ]);
@@ -83,7 +84,10 @@ async function drawIos(): Promise<void> {
     await page.setContent(
       `<body style="margin:0;display:grid;background:${ground ?? 'none'}">${logo}`,
     );
-    await page.screenshot({path: path.join(IOS, file), omitBackground: !ground});
+    await page.screenshot({
+      path: path.join(IOS, file),
+      omitBackground: !ground,
+    });
   };
   // The App Store refuses an icon with any transparency.
   await draw('AppIcon.appiconset/icon.png', 1024, disc.fill);

@@ -1,6 +1,29 @@
 /** Puts fakes where the phone's native code would be. */
 import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
+import {NativeModules} from 'react-native';
+import {downloadCalls} from './downloader';
+import {fileCalls} from './fileSystem';
+import {NotifeeApiModule} from './notifications';
+import {RNDocumentPicker, RNFileViewer, RNShare} from './otherApps';
+import {RNCNetInfo} from './radio';
+import {RNPermissions, ReactNativeKCKeepAwake} from './system';
+import {WifiManager} from './wifiManager';
+import {RNZeroconf} from './zeroconf';
+
+// Only the native half of these libraries is faked. Their own JavaScript runs.
+Object.assign(NativeModules, {
+  NotifeeApiModule,
+  RNCNetInfo,
+  RNDocumentPicker,
+  RNFileViewer,
+  RNPermissions,
+  RNShare,
+  RNZeroconf,
+  ReactNativeFs: {...fileCalls, ...downloadCalls},
+  ReactNativeKCKeepAwake,
+  WifiManager,
+});
 
 jest.mock(
   'react-native-safe-area-context',

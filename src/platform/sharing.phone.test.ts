@@ -1,0 +1,62 @@
+import {HOUR} from 'tools/time';
+import {storage} from '../../test/native/fileSystem';
+import {otherApps} from '../../test/native/otherApps';
+import {disk} from './disk';
+import {sharing} from './sharing';
+
+const NAME = 'a+b&c#1%? é (2).pdf';
+const PATH = `Fridge #1/${NAME}`;
+
+jest.useFakeTimers();
+beforeEach(() => {
+  storage.reset();
+  otherApps.reset();
+  return disk.write(PATH, new Uint8Array(Buffer.from('report')));
+});
+
+test('shares a file under its own name', async () => {
+  await sharing.share(PATH, 'application/pdf');
+  expect(otherApps.received).toEqual([
+    {name: NAME, type: 'application/pdf', text: 'report'},
+  ]);
+});
+
+test('a dismissed sheet is no error, and a missing file is one', async () => {
+  otherApps.dismissesSheet = true;
+  await expect(sharing.share(PATH, 'text/csv')).resolves.toBeUndefined();
+  await expect(sharing.share('none.csv', 'text/csv')).rejects.toThrow();
+});
+
+test('copies stay for the other app, and go after an hour', async () => {
+  await sharing.share(PATH, 'application/pdf');
+  await sharing.share(PATH, 'application/pdf');
+  expect(storage.files('/caches')).toHaveLength(2);
+  jest.advanceTimersByTime(HOUR + 1);
+  await sharing.share(PATH, 'application/pdf');
+  expect(storage.files('/caches')).toHaveLength(1);
+});
+
+test('the viewer knows the type whatever the name, and its absence rejects', async () => {
+  await sharing.view(PATH, 'application/pdf');
+  expect(otherApps.received).toMatchObject([
+    {type: 'application/pdf', text: 'report'},
+  ]);
+  otherApps.hasViewer = false;
+  await expect(sharing.view(PATH, 'application/pdf')).rejects.toThrow('No app');
+});
+
+test('a picked file replaces the last one and leaves no copy', async () => {
+  expect(await sharing.pick('in/backup')).toBe(false);
+  for (const picked of ['first', 'second']) {
+    otherApps.picked = picked;
+    expect(await sharing.pick('in/backup')).toBe(true);
+  }
+  expect(Buffer.from(await disk.read('in/backup')).toString()).toBe('second');
+  expect(storage.files('/caches')).toEqual([]);
+});
+
+test('a picked file that cannot be copied rejects', async () => {
+  otherApps.picked = 'too big';
+  storage.capacity = 8;
+  await expect(sharing.pick('in/backup')).rejects.toThrow('No space');
+});

@@ -48,18 +48,19 @@ function blocksToKeep(series: Series, terms: Term[], resume?: Resume): number {
   return before[kept * BLOCK] === series.times[kept * BLOCK] ? kept : 0;
 }
 
-/** Passes on progress as a part of some larger work. */
+/** Passes on progress as a part of some larger work. It never runs backwards. */
 export function* asPart<Value>(
   steps: Steps<Value>,
   from: number,
   to: number,
 ): Steps<Value> {
-  for (;;) {
+  for (let furthest = 0; ;) {
     const step = steps.next();
     if (step.done) {
       return step.value;
     }
-    yield from + step.value * (to - from);
+    furthest = Math.max(furthest, step.value);
+    yield from + furthest * (to - from);
   }
 }
 

@@ -1,0 +1,51 @@
+import {
+  coversAlarm,
+  formatTemperature,
+  judge,
+  limitsOf,
+  matcher,
+  type Excursion,
+} from 'analysis/coldChain';
+import {report as text} from 'strings/report';
+import {formatDateTime} from 'tools/format';
+import {DAY} from 'tools/time';
+import {isoInZone} from 'tools/zone';
+import type {ReportInput} from './types';
+
+/** The judgement that every page is drawn from, and one way to write its values. */
+export function gatherFacts(input: ReportInput) {
+  const {ledger, zone, unit, device} = input;
+  const now = device && input.madeAt;
+  const judgement = judge(ledger, input.period, now);
+  const limits = limitsOf(judgement.terms.map(({profile}) => profile));
+  const reviewsOf = matcher(device?.reviews ?? []);
+  const offset = (time: number) =>
+    `UTC${isoInZone(time, zone).match(/[+-]\d\d:\d\d$/)?.[0] ?? ''}`;
+  /** Whether the clock shows this time twice, on the night that it goes back. */
+  const isRepeated = (time: number) => {
+    const shift = zone.offsetAt(time - DAY) - zone.offsetAt(time + DAY);
+    return (
+      shift > 0 && zone.offsetAt(time - shift) !== zone.offsetAt(time + shift)
+    );
+  };
+  return {
+    ...input,
+    now,
+    judgement,
+    limits,
+    reviewsOf,
+    offset,
+    awaitsReview: (excursion: Excursion) =>
+      device !== undefined &&
+      excursion.alarm &&
+      !coversAlarm(reviewsOf(excursion)),
+    when: (time: number) =>
+      formatDateTime(time, zone) + (isRepeated(time) ? ` ${offset(time)}` : ''),
+    degrees: (celsius: number | null | undefined) =>
+      typeof celsius === 'number'
+        ? formatTemperature(celsius, unit, limits)
+        : text.none,
+  };
+}
+
+export type Facts = ReturnType<typeof gatherFacts>;

@@ -1,0 +1,104 @@
+import {asPart} from 'analysis/coldChain/ledger';
+import {holdingWithin, summarise} from 'analysis/thin';
+import {within} from 'analysis/series';
+import {report as text} from 'strings/report';
+import type {Steps} from 'tools/steps';
+import {drawChart} from './chart';
+import {gatherFacts, type Facts} from './facts';
+import {drawFigures, drawParticulars, drawVerdict} from './firstPage';
+import {SECTIONS} from './sections';
+import {INK, PAGE, Sheet} from './sheet';
+import type {ReportFonts, ReportInput} from './types';
+
+export type {ReportFonts, ReportInput, ReportSource} from './types';
+
+const CHART_HEIGHT = {least: 150, most: 330};
+
+/** The period's readings and one more at each end, which is all that the chart needs. */
+function chartSeries({ledger: {series}, judgement}: Facts) {
+  const {from, to} = holdingWithin(series, judgement.period);
+  return within(series, {
+    start: series.times[from - 1] ?? -Infinity,
+    end: series.times[to + 1] ?? Infinity,
+  });
+}
+
+function drawSignOff(sheet: Sheet) {
+  sheet.heading(text.signing.title, 110);
+  sheet.remark(text.method);
+  if (sheet.lackedGlyphs) {
+    sheet.remark(text.missingGlyphs);
+  }
+  const y = sheet.y + 38;
+  const width = (PAGE.width + 18) / text.signing.lines.length;
+  text.signing.lines.forEach((label, index) => {
+    const x = PAGE.left + index * width;
+    sheet.rule(y, x, x + width - 18, INK.text);
+    sheet.write(label, x, y + 3, {size: 8, color: INK.quiet});
+  });
+}
+
+/** A loose page still says whose it is, and whether others are missing. */
+function* drawMargins(sheet: Sheet, facts: Facts): Steps<void> {
+  const {name, device, judgement, appVersion, madeAt, when} = facts;
+  const pages = sheet.doc.getNumberOfPages();
+  const small = {size: 8, color: INK.quiet};
+  const right = {...small, align: 'right'} as const;
+  const span = text.span(
+    when(judgement.period.start),
+    when(judgement.period.end),
+  );
+  for (let page = 1; page <= pages; page++) {
+    sheet.doc.setPage(page);
+    const subject = page > 1 ? ` · ${device?.serial ?? name}` : '';
+    sheet.write(text.title + subject, PAGE.left, 36, {
+      ...small,
+      bold: true,
+      width: 280,
+      maxLines: 1,
+    });
+    sheet.write(span, PAGE.right, 36, right);
+    sheet.rule(51);
+    sheet.rule(PAGE.bottom + 12);
+    sheet.write(
+      text.madeBy(appVersion, when(madeAt)),
+      PAGE.left,
+      PAGE.bottom + 17,
+      small,
+    );
+    sheet.write(text.page(page, pages), PAGE.right, PAGE.bottom + 17, right);
+    yield page / pages;
+  }
+}
+
+/** The cold chain report as a PDF. This module brings in jspdf: load it when needed. */
+export function* writeReport(
+  input: ReportInput,
+  fonts: ReportFonts,
+): Steps<Uint8Array> {
+  const sheet = new Sheet();
+  yield* sheet.loadFonts(fonts);
+  const facts = gatherFacts(input);
+  const summary = yield* asPart(summarise(chartSeries(facts)), 0.1, 0.2);
+  for (const part of [drawVerdict, drawParticulars, drawFigures]) {
+    part(sheet, facts);
+    yield 0.2;
+  }
+  sheet.need(CHART_HEIGHT.least);
+  const height = Math.min(CHART_HEIGHT.most, PAGE.bottom - sheet.y);
+  yield* asPart(drawChart(sheet, facts, summary, height), 0.2, 0.3);
+
+  sheet.need(Infinity);
+  const share = 0.55 / SECTIONS.length;
+  for (const [index, section] of SECTIONS.entries()) {
+    const done = 0.3 + index * share;
+    yield* asPart(section(sheet, facts), done, done + share);
+  }
+  drawSignOff(sheet);
+  yield* asPart(drawMargins(sheet, facts), 0.85, 0.9);
+  sheet.doc.setProperties({
+    title: text.title,
+    creator: `Mondev ${input.appVersion}`,
+  });
+  return new Uint8Array(sheet.doc.output('arraybuffer'));
+}

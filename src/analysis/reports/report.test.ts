@@ -1,0 +1,155 @@
+import {alarmsOf, dailyCheck, markOf, PRESETS} from 'analysis/coldChain';
+import {above, steady, type Row} from 'analysis/coldChain/testing/build';
+import {runAtOnce} from 'tools/steps';
+import {DAY, HOUR} from 'tools/time';
+import {findZone} from 'tools/zone';
+import {writeReport, type ReportInput} from '.';
+import {fonts, inputOf, linesOf, START} from './testing/sample';
+
+const read = (input: ReportInput) =>
+  linesOf(runAtOnce(writeReport(input, fonts)));
+const holds = (...lines: string[]) => expect.arrayContaining(lines);
+
+const rows = [
+  ...steady(0, 120, 10, 5),
+  ...steady(120, 180, 10, 12),
+  ...steady(180, 1500, 10, 5),
+  ...steady(1500, 1520, 10, 1),
+  ...steady(1520, 2000, 10, 5),
+  ...steady(2120, 2880, 10, 5),
+];
+const file = inputOf(rows, 2);
+const [warm] = alarmsOf(file.ledger, Infinity);
+const review = {
+  mark: markOf(warm),
+  at: START + 9 * HOUR,
+  initials: 'QA',
+  note: 'Door (left) ajar \\ 1',
+};
+const device = {
+  serial: 'LG-0042',
+  reviews: [review],
+  checks: [
+    dailyCheck(file.ledger, START, {
+      at: START + 9 * HOUR,
+      initials: 'QB',
+      synced: false,
+    }),
+  ],
+  calibrations: [
+    {from: START - 9 * DAY, offsetC: 2},
+    {from: START - DAY, offsetC: -0.5},
+  ],
+};
+
+test('a report on a device gives the verdict, its figures and its records', () => {
+  const lines = read({...file, name: 'Fridge 1', device});
+  expect(lines).toEqual(
+    holds(
+      '2 alarms',
+      '1 alarm not reviewed',
+      '2 h with no readings',
+      '1 h 20 min outside the range',
+      'Fridge 1 · Serial LG-0042',
+      '1 Oct 2026, 00:00 to 3 Oct 2026, 00:00',
+      'Above 8 °C, even for one reading',
+      '95.8%',
+      '12.0 °C',
+      '1 Oct 2026, 02:00',
+      'Over 46 h of readings',
+      'QA, 1 Oct 2026, 09:00: Door (left) ajar \\ 1',
+      'Alarm, not reviewed',
+      'Alarm (log not read first)',
+      '-0.50 °C',
+      `SHA-256 ${file.sources[0].sha256}`,
+      'Made by Mondev 1.2.3 on 10 Nov 2026, 00:00',
+      'Signature',
+    ),
+  );
+  expect(lines).not.toContain('+2.00 °C');
+});
+
+test('in °F every temperature is converted, and an offset is only scaled', () => {
+  const lines = read({...file, unit: '°F', device});
+  expect(lines).toEqual(holds('53.6 °F', '35.6 °F to 46.4 °F', '-0.90 °F'));
+  expect(lines.join()).not.toContain('°C');
+});
+
+test('a lone file has no reviews or checks', () => {
+  expect(read(file).join()).not.toMatch(/reviewed|Daily checks/);
+});
+
+test('a note outlives its excursion', () => {
+  expect(
+    read({...inputOf(steady(0, 2880, 10, 5), 2), device}).join(),
+  ).toContain(review.note);
+});
+
+test('a change of limits is listed', () => {
+  const changed = inputOf(rows, 2, undefined, {
+    from: START + DAY,
+    profile: above(20, 30),
+  });
+  expect(read(changed)).toEqual(
+    holds('Alarm', 'Changes of limits', '2 Oct 2026, 00:00', '2 °C to 8 °C'),
+  );
+});
+
+test('names print in Latin, Greek and Cyrillic, and no character is dropped', () => {
+  const name = 'Łódź Ψυγείο Холодильник';
+  expect(read({...file, name, probe: 'Cafe\u0301 冷\t🧊 end'})).toEqual(
+    holds(name, 'Café [U+51B7] [U+1F9CA] end'),
+  );
+});
+
+test('with no readings it says so, and claims nothing', () => {
+  const lines = read(inputOf([], 2));
+  expect(lines).toEqual(holds('No data', 'No readings in this period'));
+  expect(lines.join()).not.toMatch(
+    /No alarm|NaN|cover the whole|No reading was/,
+  );
+});
+
+test('frozen goods get no MKT', () => {
+  expect(read(inputOf(rows, 2, PRESETS['food-frozen']))).not.toContain(
+    'Mean kinetic temperature (MKT)',
+  );
+});
+
+test('a time that the clock shows twice carries its offset', () => {
+  const minute = 24 * 1440 + 90;
+  const night = inputOf(
+    [
+      [minute - 10, 5],
+      [minute, 9],
+      [minute + 10, 5],
+    ],
+    31,
+  );
+  expect(read({...night, zone: findZone('Europe/Berlin')!})).toContain(
+    '25 Oct 2026, 02:30 UTC+01:00',
+  );
+});
+
+test('a very long table keeps its alarms and says what it left out, and progress only rises', () => {
+  const flicker = steady(0, 2400, 1, 5).map(([minute]): Row => [
+    minute,
+    minute % 2 ? 9 : 5,
+  ]);
+  const input = inputOf(
+    [...flicker, ...steady(2400, 2440, 1, 14)],
+    2,
+    above(8, 30),
+  );
+  const steps = writeReport(input, fonts);
+  let step = steps.next();
+  for (let done = 0; !step.done; step = steps.next()) {
+    expect(step.value).toBeGreaterThanOrEqual(done - 1e-9);
+    done = step.value;
+  }
+  const lines = linesOf(step.value);
+  expect(lines).toContain(
+    'Alarm raised 2 Oct 2026, 16:29. Still out at the last reading.',
+  );
+  expect(lines.join()).toContain('200 more are not listed');
+});

@@ -1,0 +1,227 @@
+import {
+  describeLimit,
+  describeOutcome,
+  describeRange,
+  describeRule,
+  formatCoverage,
+  inUnit,
+  judgeDays,
+  VERDICT_TONES,
+  type Excursion,
+  type Review,
+  type Verdict,
+} from 'analysis/coldChain';
+import {indexFrom} from 'analysis/series';
+import {report as text} from 'strings/report';
+import {formatDate, formatDuration, formatNumber} from 'tools/format';
+import type {Steps} from 'tools/steps';
+import type {Facts} from './facts';
+import type {Sheet} from './sheet';
+import {drawTable, type Cell} from './table';
+
+type Section = (sheet: Sheet, facts: Facts) => Steps<void>;
+
+const TIME = 88;
+
+const verdictCell = (verdict: Verdict, words = text.verdict[verdict]): Cell =>
+  verdict === 'noAlarm' ? words : {text: words, tone: VERDICT_TONES[verdict]};
+
+const reviewLine = ({when}: Facts, {initials, at, note}: Review) =>
+  text.excursions.review(initials, when(at), note);
+
+const changes: Section = (sheet, {judgement: {terms}, unit, when}) =>
+  drawTable(sheet, {
+    ...text.changes,
+    widths: [TIME + 10, 120, 100],
+    items: terms.length > 1 ? terms : [],
+    cells: term => [
+      term === terms[0] ? text.changes.before : when(term.start),
+      text.profile[term.profile.id].name,
+      describeRange(term.profile, unit),
+      term.profile.rules.map(rule => describeRule(rule, unit)).join('\n'),
+    ],
+  });
+
+const excursions: Section = (sheet, facts) => {
+  const {judgement, unit, when, degrees, reviewsOf, awaitsReview} = facts;
+  const {period, verdict} = judgement;
+  const words = text.excursions;
+  const result = (each: Excursion): Cell => {
+    const outcome = describeOutcome(each);
+    if (each.alarm) {
+      return {
+        text: awaitsReview(each) ? words.awaitsReview : outcome,
+        tone: 'alarm',
+      };
+    }
+    return each.possibleAlarm ? {text: outcome, tone: 'warning'} : outcome;
+  };
+  const remarks = (each: Excursion) =>
+    [
+      each.alarmAt !== null &&
+        each.alarmAt > each.start &&
+        words.alarmAt(when(each.alarmAt)),
+      each.unknownMs > 0 && words.unknown(formatDuration(each.unknownMs)),
+      each.endedBy !== 'inRange' && text.endedBy[each.endedBy],
+      (each.start < period.start || each.end > period.end) && words.crossesEdge,
+      each.suspect && text.suspect,
+    ]
+      .filter(Boolean)
+      .map(remark => `${remark}.`)
+      .join(' ');
+  return drawTable(sheet, {
+    ...words,
+    empty: verdict === 'noData' ? undefined : words.empty,
+    widths: [TIME, TIME, 98, 64, 60],
+    items: judgement.excursions,
+    matters: each => each.alarm || reviewsOf(each).length > 0,
+    cells: each => [
+      when(each.start),
+      each.endedBy === 'endOfData' ? words.open : when(each.end),
+      describeLimit(each.rule, unit),
+      formatDuration(each.durationMs),
+      degrees(each.peak.value),
+      result(each),
+    ],
+    notes: each =>
+      [
+        remarks(each),
+        ...reviewsOf(each).map(review => reviewLine(facts, review)),
+      ].filter(Boolean),
+  });
+};
+
+/** A corrected zone, unit or offset can take an excursion away. Its note stays. */
+const otherNotes: Section = (sheet, facts) => {
+  const {judgement, device, when, reviewsOf} = facts;
+  const {start, end} = judgement.period;
+  const shown = new Set(judgement.excursions.flatMap(reviewsOf));
+  return drawTable(sheet, {
+    ...text.otherNotes,
+    widths: [TIME + 10],
+    items: (device?.reviews ?? []).filter(
+      review =>
+        !shown.has(review) &&
+        review.mark.moments.some(time => time >= start && time < end),
+    ),
+    cells: review => [when(review.mark.moments[0]), reviewLine(facts, review)],
+  });
+};
+
+const gaps: Section = (sheet, {judgement, when}) =>
+  drawTable(sheet, {
+    ...text.gaps,
+    empty: judgement.verdict === 'noData' ? undefined : text.gaps.empty,
+    widths: [2 * TIME, 2 * TIME],
+    items: judgement.gaps,
+    cells: ({start, end}) => [
+      when(start),
+      when(end),
+      formatDuration(end - start),
+    ],
+  });
+
+const conflicts: Section = (sheet, {judgement, ledger, when, degrees}) => {
+  const {times, values} = ledger.series;
+  return drawTable(sheet, {
+    ...text.conflicts,
+    widths: [2 * TIME, 2 * TIME],
+    items: judgement.conflicts,
+    cells: ({time, value}) => [
+      when(time),
+      degrees(value),
+      degrees(values[indexFrom(times, time)]),
+    ],
+  });
+};
+
+function* days(sheet: Sheet, facts: Facts): Steps<void> {
+  const {ledger, period, zone, now, degrees} = facts;
+  const time = (ms: number, verdict: Verdict) =>
+    verdict === 'noData' ? text.none : formatDuration(ms);
+  yield* drawTable(sheet, {
+    ...text.days,
+    widths: [70, 66, 60, 60, 60, 68, 68],
+    items: yield* judgeDays(ledger, period, zone, now),
+    matters: ({verdict}) => verdict === 'alarm' || verdict === 'incomplete',
+    cells: row => [
+      formatDate(row.day.start, zone),
+      verdictCell(row.verdict),
+      degrees(row.min?.value),
+      degrees(row.max?.value),
+      degrees(row.meanC),
+      time(row.belowMs, row.verdict),
+      time(row.aboveMs, row.verdict),
+      formatCoverage(row.coverage),
+    ],
+  });
+}
+
+const checks: Section = (sheet, {device, period, when, degrees}) =>
+  drawTable(sheet, {
+    ...text.checks,
+    empty: device && text.checks.empty,
+    widths: [TIME + 10, 70, 60, 60, 60],
+    items: (device?.checks ?? [])
+      .filter(({at}) => at >= period.start && at <= period.end)
+      .sort((a, b) => a.at - b.at),
+    cells: ({at, initials, currentC, minC, maxC, verdict, synced}) => [
+      when(at),
+      initials,
+      ...[currentC, minC, maxC].map(degrees),
+      verdictCell(
+        verdict,
+        synced ? undefined : text.checks.notSynced(text.verdict[verdict]),
+      ),
+    ],
+  });
+
+const calibration: Section = (sheet, {device, judgement, unit, when}) => {
+  const {start, end} = judgement.period;
+  const made = (device?.calibrations ?? [])
+    .filter(({from}) => from < end)
+    .sort((a, b) => a.from - b.from);
+  return drawTable(sheet, {
+    ...text.calibration,
+    widths: [2 * TIME],
+    items: made.filter((_, index) => (made[index + 1]?.from ?? end) > start),
+    cells: ({from, offsetC}) => {
+      const offset = inUnit(offsetC, unit) - inUnit(0, unit);
+      return [
+        when(from),
+        `${offset > 0 ? '+' : ''}${formatNumber(offset, 2)} ${unit}`,
+      ];
+    },
+  });
+};
+
+function* sources(sheet: Sheet, facts: Facts): Steps<void> {
+  yield* drawTable(sheet, {
+    ...text.sources,
+    widths: [4 * TIME, 90],
+    items: facts.sources,
+    cells: ({name, sizeBytes, skipped}) => [
+      name,
+      formatNumber(sizeBytes),
+      formatNumber(skipped),
+    ],
+    notes: ({sha256}) => [text.sources.hash(sha256)],
+  });
+  if (facts.unreadable) {
+    sheet.y += 4;
+    sheet.remark(text.sources.unreadable(facts.unreadable));
+  }
+}
+
+/** What follows the first page, in order. */
+export const SECTIONS: Section[] = [
+  changes,
+  excursions,
+  otherNotes,
+  gaps,
+  conflicts,
+  days,
+  checks,
+  calibration,
+  sources,
+];

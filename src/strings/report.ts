@@ -109,7 +109,7 @@ export const report = {
     profile: 'Profile',
     changed: 'Changes',
     changes: (amount: number) =>
-      `The limits were changed ${count(amount, 'time')} in this period. These are the last; all are listed under "Changes of limits".`,
+      `The limits were changed ${amount === 1 ? 'once' : `${amount} times`} in this period. The latest are above; see "Changes of limits".`,
     unreviewed: (amount: number) => `${count(amount, 'alarm')} not reviewed`,
   },
   figures: {

@@ -2,7 +2,6 @@ import {formatLimit, inUnit} from 'analysis/coldChain';
 import {clip} from 'analysis/coldChain/spans';
 import type {Point} from 'analysis/series';
 import {thin, type Summary} from 'analysis/thin';
-import {scaleLinear} from 'd3-scale';
 import {report as text} from 'strings/report';
 import {formatClock, formatDate, formatDay} from 'tools/format';
 import type {Steps} from 'tools/steps';
@@ -26,6 +25,20 @@ const SHADES = {
   gap: '#DCDCE2',
 };
 const SMALL = {size: 7.5, color: INK.quiet};
+
+const linear =
+  (min: number, max: number, from: number, to: number) => (value: number) =>
+    from + ((value - min) / (max - min)) * (to - from);
+
+/** Whole degrees in round steps, from below `lowest` to above `highest`. */
+function valueTicks(lowest: number, highest: number): number[] {
+  const least = Math.max(1, (highest - lowest) / MOST_TICKS);
+  const power = 10 ** Math.floor(Math.log10(least));
+  const step = power * ([1, 2, 5].find(each => each * power >= least) ?? 10);
+  const first = Math.floor(lowest / step - 0.2);
+  const length = Math.ceil(highest / step + 0.2) - first + 1;
+  return Array.from({length}, (_, index) => (first + index) * step);
+}
 
 function timeTicks({start, end}: Period, zone: Zone) {
   const least = (end - start) / MOST_TICKS;
@@ -93,13 +106,10 @@ export function* drawChart(
 
   const lowest = inUnit(Math.min(min.value, ...limits), unit);
   const highest = inUnit(Math.max(max.value, ...limits), unit);
-  const margin = Math.max(0.5, (highest - lowest) / 20);
-  const scale = scaleLinear(
-    [lowest - margin, highest + margin],
-    [bottom, top],
-  ).nice();
+  const ticks = valueTicks(lowest, highest);
+  const scale = linear(ticks[0], ticks[ticks.length - 1], bottom, top);
   const yOf = (celsius: number) => scale(inUnit(celsius, unit));
-  const xOf = scaleLinear([period.start, period.end], [LEFT, RIGHT]);
+  const xOf = linear(period.start, period.end, LEFT, RIGHT);
   const across = (span: Period) => {
     const {start, end} = clip(span, period);
     return [xOf(start), xOf(end)];
@@ -138,7 +148,7 @@ export function* drawChart(
   shade(gaps, SHADES.gap);
   yield 0.3;
 
-  for (const value of scale.ticks(6)) {
+  for (const value of ticks) {
     sheet.rule(scale(value), LEFT, RIGHT);
     sheet.write(String(value), LEFT - 5, scale(value) - 4.5, {
       ...SMALL,

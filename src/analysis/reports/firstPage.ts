@@ -68,7 +68,7 @@ export function drawParticulars(sheet: Sheet, facts: Facts) {
     device
       ? [
           labels.device,
-          [name, device.model, labels.serial(device.serial)]
+          [labels.serial(device.serial), device.model, name]
             .filter(Boolean)
             .join(' · '),
         ]

@@ -50,7 +50,7 @@ test('a report on a device gives the verdict, its figures and its records', () =
       '1 alarm not reviewed',
       '2 h with no readings',
       '1 h 20 min outside the range',
-      'Fridge 1 · Serial LG-0042',
+      'Serial LG-0042 · Fridge 1',
       '1 Oct 2026, 00:00 to 3 Oct 2026, 00:00',
       'Above 8 °C, even for one reading',
       '95.8%',

@@ -27,7 +27,7 @@ const verdictCell = (verdict: Verdict, words = text.verdict[verdict]): Cell =>
   verdict === 'noAlarm' ? words : {text: words, tone: VERDICT_TONES[verdict]};
 
 const reviewLine = ({when}: Facts, {initials, at, note}: Review) =>
-  text.excursions.review(initials, when(at), note);
+  text.excursions.review(initials, when(at), note.replace(/\s+/g, ' '));
 
 const changes: Section = (sheet, {judgement: {terms}, unit, when}) =>
   drawTable(sheet, {

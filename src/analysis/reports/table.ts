@@ -22,7 +22,7 @@ export interface Table<Item> {
 }
 
 const MAX_ROWS = 1000;
-const ROWS_A_STEP = 6;
+const ROWS_A_STEP = 4;
 const HEAD_HEIGHT = 16;
 const PADDING = {top: 3, bottom: 3, left: 4, right: 4};
 
@@ -91,9 +91,15 @@ export function* drawTable<Item>(
   drawHead(sheet.y);
   sheet.y += HEAD_HEIGHT;
   const items = listed(table);
-  for (let from = 0; from < items.length; from += ROWS_A_STEP) {
+  for (let from = 0; from < items.length;) {
+    // An item with notes goes in alone, so that no page break parts it from them.
+    const batch = items.slice(from, from + ROWS_A_STEP).map(rowsOf);
+    const noted = batch.findIndex(rows => rows.length > 1);
+    const count = noted < 0 ? batch.length : Math.max(1, noted);
+    from += count;
     autoTable(doc, {
-      body: items.slice(from, from + ROWS_A_STEP).flatMap(rowsOf),
+      body: batch.slice(0, count).flat(),
+      pageBreak: noted === 0 ? 'avoid' : 'auto',
       startY: sheet.y,
       theme: 'plain',
       rowPageBreak: 'avoid',

@@ -4,10 +4,14 @@ import {once} from 'node:events';
 import {isIPv4} from 'node:net';
 import type {StandIn} from './device';
 import type {Advert} from './types';
+import {wait} from './wire';
 
-const SERVICE = '_mondev._tcp.local';
+export const SERVICE = '_mondev._tcp.local';
 const LINK_LOCAL = 'fe80::1';
 const TTL_SECONDS = 120;
+/** Hundreds of replies at once would overflow the asker's socket. */
+const BURST = 25;
+const BURST_GAP_MS = 10;
 
 function txtOf({faults, serial, family, model, fw}: StandIn): Advert['txt'] {
   switch (faults.txt) {
@@ -71,18 +75,31 @@ function packetOf(advert: Advert): ResponseOutgoingPacket {
   };
 }
 
-/** Speaks real mDNS on the one interface that has `address`. */
+/** An mDNS socket on the one interface that has `address`. */
+export const mdnsOn = (address: string) =>
+  makeMdns({
+    interface: address,
+    // Bound to the interface's own address, a socket would hear no multicast.
+    bind: process.platform === 'linux' ? '224.0.0.251' : '0.0.0.0',
+  });
+
+/** Answers real mDNS queries, except those of other sites on loopback. */
 export async function startResponder(address: string, adverts: () => Advert[]) {
-  // Bound to the interface's own address, a socket hears no multicast.
-  const bind = process.platform === 'win32' ? '0.0.0.0' : '224.0.0.251';
-  const mdns = makeMdns({interface: address, bind});
+  const mdns = mdnsOn(address);
   await once(mdns, 'ready');
-  mdns.on('query', ({questions}) => {
+  mdns.on('query', async ({questions}, {address: asker}) => {
+    if (asker.startsWith('127.') && ![address, '127.0.0.1'].includes(asker)) {
+      return;
+    }
     const asked = new Set(questions.map(({name}) => name.toLowerCase()));
-    for (const packet of adverts().map(packetOf)) {
-      if (packet.answers.some(({name}) => asked.has(name.toLowerCase()))) {
-        mdns.respond(packet);
-      }
+    const replies = adverts()
+      .map(packetOf)
+      .filter(({answers}) =>
+        answers.some(({name}) => asked.has(name.toLowerCase())),
+      );
+    while (replies.length > 0) {
+      replies.splice(0, BURST).forEach(packet => mdns.respond(packet));
+      await wait(BURST_GAP_MS);
     }
   });
   return {

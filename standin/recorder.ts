@@ -26,6 +26,20 @@ export class Recorder {
     this.months.clear();
   }
 
+  pinnedAt(key: string, time: number): Pin | undefined {
+    return this.pins.find(
+      pin => pin.key === key && pin.from <= time && time < pin.to,
+    );
+  }
+
+  /** Lets a reading run free again from a moment on. */
+  release(key: string, time: number): void {
+    for (let pin; (pin = this.pinnedAt(key, time));) {
+      pin.to = time;
+    }
+    this.months.clear();
+  }
+
   readingsAt(time: number): Reading[] {
     return this.sensor.channels.map(channel => {
       const {key, label, unit} = channel;
@@ -71,9 +85,7 @@ export class Recorder {
   }
 
   private valueAt(channel: Channel, time: number): number | null {
-    const pin = this.pins.find(
-      ({key, from, to}) => key === channel.key && from <= time && time < to,
-    );
+    const pin = this.pinnedAt(channel.key, time);
     const scale = 10 ** channel.decimals;
     return pin ? pin.value : Math.round(channel.at(time) * scale) / scale;
   }

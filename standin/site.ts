@@ -93,6 +93,10 @@ export class Site implements Surroundings {
     return this.networks[0];
   }
 
+  get speaksMdns(): boolean {
+    return this.closeResponder !== undefined;
+  }
+
   async start(mdns: boolean): Promise<this> {
     const host = this.host ?? '127.0.0.1';
     const catalog = await this.open({host, port: ANY_PORT}, (ask, reply) =>
@@ -194,6 +198,31 @@ export class Site implements Surroundings {
     return joined?.accessPoint.ssid === ssid
       ? (this.accessPoints.get(joined)?.address ?? null)
       : null;
+  }
+
+  /** Ties the app's traffic to the access point that the phone is on. */
+  bind(): void {
+    if (this.phone.joined) {
+      this.phone.update({bound: true});
+    }
+  }
+
+  /** What the phone knows of the network that it is on. */
+  phoneNetwork() {
+    const {onWifi, joined} = this.phone;
+    if (!onWifi) {
+      return {onWifi, ip: null, subnet: null, ssid: null};
+    }
+    const ssid = joined?.accessPoint.ssid ?? this.wifi.ssid;
+    const setup = this.accessPointAddress(ssid);
+    return setup
+      ? {
+          onWifi,
+          ip: setup.host.replace(/1$/, '2'),
+          subnet: '255.255.255.0',
+          ssid,
+        }
+      : {onWifi, ip: this.router, subnet: '255.255.0.0', ssid};
   }
 
   /** Puts the phone back on the site's Wi-Fi, unbound. */

@@ -76,11 +76,7 @@ export function createWifi(site: Site) {
       }
       return address ? ok(undefined) : fail('refused');
     },
-    async adopt() {
-      if (site.phone.joined) {
-        site.phone.update({bound: true});
-      }
-    },
+    adopt: async () => site.bind(),
     async accessPointAddresses(ssid) {
       const address = site.accessPointAddress(ssid);
       return address ? [address] : [];
@@ -89,12 +85,8 @@ export function createWifi(site: Site) {
       leaves++;
       site.leave();
     },
-    async currentSsid() {
-      const {onWifi, joined} = site.phone;
-      return onWifi && controls.tellsSsid
-        ? (joined?.accessPoint.ssid ?? site.wifi.ssid)
-        : null;
-    },
+    currentSsid: async () =>
+      controls.tellsSsid ? site.phoneNetwork().ssid : null,
   };
   return Object.assign(controls, calls);
 }
@@ -104,14 +96,8 @@ export function createNetwork(site: Site) {
   let override: Partial<NetworkState> = {};
 
   function state(): NetworkState {
-    const {onWifi, joined} = site.phone;
-    if (!onWifi) {
-      return {onWifi, ip: null, subnet: null};
-    }
-    const setup = joined && site.accessPointAddress(joined.accessPoint.ssid);
-    return setup
-      ? {onWifi, ip: setup.host.replace(/1$/, '2'), subnet: '255.255.255.0'}
-      : {onWifi, ip: site.router, subnet: '255.255.0.0', ...override};
+    const {onWifi, ip, subnet} = site.phoneNetwork();
+    return {onWifi, ip, subnet, ...(site.phone.reachesSite && override)};
   }
 
   let told = JSON.stringify(state());

@@ -1,0 +1,13 @@
+import {defineConfig} from '@playwright/test';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: !!process.env.CI,
+  timeout: 90_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+  // How Chromium is found and started is in e2e/rig/chromium.ts.
+  use: {viewport: {width: 390, height: 844}, screenshot: 'only-on-failure'},
+});

@@ -1,0 +1,61 @@
+import {addDays} from 'date-fns/addDays';
+import {MINUTE} from 'tools/time';
+import type {Notice, Notifier} from './contracts';
+
+const tapListeners = new Set<(serial: string) => void>();
+const showing = new Map<string, Notification>();
+const timers = new Map<string, ReturnType<typeof setTimeout>>();
+
+const isSupported = 'Notification' in window;
+const isAllowed = () => isSupported && Notification.permission === 'granted';
+
+function show({id, title, body, serial}: Notice): void {
+  if (!isAllowed()) {
+    return;
+  }
+  const notification = new Notification(title, {body, tag: id});
+  notification.onclick = () => {
+    window.focus();
+    notification.close();
+    tapListeners.forEach(listener => listener(serial));
+  };
+  showing.set(id, notification);
+}
+
+/** Looks at the clock every minute, as a long timer stands still while the computer sleeps. */
+function showAt(notice: Notice, at: number, repeat?: 'daily'): void {
+  clearTimeout(timers.get(notice.id));
+  const wake = () => {
+    if (Date.now() < at) {
+      return showAt(notice, at, repeat);
+    }
+    show(notice);
+    if (repeat) {
+      let next = at;
+      while (next <= Date.now()) {
+        next = addDays(next, 1).getTime();
+      }
+      showAt(notice, next, repeat);
+    }
+  };
+  timers.set(notice.id, setTimeout(wake, Math.min(at - Date.now(), MINUTE)));
+}
+
+/** A page can notify only while it is open. */
+export const notifier: Notifier = {
+  isAllowed: async () => isAllowed(),
+  ask: async () =>
+    isSupported && (await Notification.requestPermission()) === 'granted',
+  show: async notice => show(notice),
+  schedule: async (notice, at, repeat) => showAt(notice, at, repeat),
+  async cancel(id) {
+    clearTimeout(timers.get(id));
+    timers.delete(id);
+    showing.get(id)?.close();
+    showing.delete(id);
+  },
+  onTap(listener) {
+    tapListeners.add(listener);
+    return () => tapListeners.delete(listener);
+  },
+};

@@ -1,1 +1,60 @@
-export const charts = {};
+export const charts = {
+  title: 'Chart',
+  period: 'Period',
+  spans: {day: '24 h', week: '7 days', month: '30 days', year: 'Year'},
+  chooseDates: 'Dates',
+  datesTitle: 'Choose dates',
+  datesHint: 'Tap the first day, then the last.',
+  show: 'Show',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  weekdays: ['M', 'T', 'W', 'T', 'F', 'S', 'S'],
+  earlier: 'Earlier',
+  later: 'Later',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  range: (from: string, to: string) => `${from} to ${to}`,
+  noReadings: 'No readings',
+  min: 'Minimum',
+  max: 'Maximum',
+  mean: 'Mean',
+  summary: (
+    label: string,
+    min: string,
+    minAt: string,
+    max: string,
+    maxAt: string,
+    mean: string,
+  ) =>
+    `${label}: minimum ${min} on ${minAt}, maximum ${max} on ${maxAt}, mean ${mean}.`,
+  emptySummary: (label: string) => `${label}: no readings.`,
+  gaps: (count: number) =>
+    count === 1
+      ? 'The readings have a gap.'
+      : `The readings have ${count} gaps.`,
+  suspect: 'suspect',
+  alsoShow: 'Also show',
+  dewPoint: 'Dew point',
+  column: 'Column',
+  limits: 'Alert limits',
+  calibrate: 'Calibrate',
+  exportCsv: 'Export this period as CSV',
+  exported: (name: string) => `Saved to My Files as ${name}`,
+  exportFailed:
+    'The export could not be saved. Check the free space and try again.',
+  csv: {time: 'Time', raw: 'uncalibrated'},
+  readFailed: 'The readings could not be opened.',
+  noHistory:
+    'Nothing is recorded for this reading yet. It fills in as the device reports.',
+  zone: (name: string) => `Times are in ${name}.`,
+  log: {
+    reading: 'Reading the file',
+    missing: "Can't open this file",
+    notALog: "This file can't be read as a log",
+    whichOrder: 'Which comes first in its dates?',
+    dmy: 'Day first (31/01)',
+    mdy: 'Month first (01/31)',
+    rows: (rows: string, skipped: string) =>
+      `${rows} rows read, ${skipped} skipped.`,
+  },
+};

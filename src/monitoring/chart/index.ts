@@ -1,0 +1,7 @@
+export {monthOf} from './calendar';
+export {Chart} from './chart';
+export {DatesSheet} from './datesSheet';
+export {MonthGrid} from './monthGrid';
+export {PeriodChips} from './periodChips';
+export type {ChartLine, ChartMarks} from './types';
+export {useChartPeriod, useLoadedPeriod} from './useChartPeriod';

@@ -1,1 +1,66 @@
-export const alerts = {};
+export const alerts = {
+  title: 'Alerts',
+  button: (unseen: number) => (unseen ? `Alerts, ${unseen} new` : 'Alerts'),
+  empty: 'No alerts',
+  emptyHelp:
+    'Set limits on a reading, pick a cold chain profile or set up a tank, and what needs you is listed here.',
+  ongoing: 'Ongoing',
+  unseen: 'New',
+  ended: (when: string) => `ended ${when}`,
+  more: (title: string, others: number) =>
+    others ? `${title}, and ${others} more` : title,
+  noticeTitle: (device: string, title: string) => `${device}: ${title}`,
+  deniedTitle: 'Notifications are off',
+  denied: 'Alerts are still listed here, but the phone will not tell you.',
+  allow: 'Turn on',
+  watching: {
+    yes: 'Watching while Mondev is open on this network. At other times it cannot alert you, and catches up from the log later.',
+    offline:
+      'Not watching: the device is offline. Mondev catches up from its log when it is back.',
+    general:
+      'Mondev watches only while it is open on the same network as your devices, and catches up from their logs afterwards. It is not a round-the-clock alarm.',
+  },
+  limit: {
+    high: (label: string) => `${label} high`,
+    low: (label: string) => `${label} low`,
+    above: (peak: string, limit: string) =>
+      `Reached ${peak}, above the limit of ${limit}.`,
+    below: (peak: string, limit: string) =>
+      `Reached ${peak}, below the limit of ${limit}.`,
+  },
+  battery: {
+    title: 'Battery low',
+    body: (percent: number) =>
+      `${Math.round(percent)}% is left. Charge or replace it soon.`,
+  },
+  silent: {
+    title: 'Not reporting',
+    body: 'No answer for 30 minutes on its own network. Check its power and Wi-Fi.',
+  },
+  overdue: {
+    title: 'Time to sync',
+    body: (device: string) =>
+      `${device} has not been synced for 3 days. Open Mondev on its network to catch up.`,
+  },
+  form: {
+    title: 'Alert limits',
+    intro: (label: string) =>
+      `Get an alert when ${label} leaves these limits. Leave a field empty for no limit.`,
+    high: 'Alert above',
+    low: 'Alert below',
+    delay: 'Only after it lasts',
+    delayHint: 'A delay lets a short event, such as an open door, pass.',
+    minutes: 'min',
+    order: 'The low limit must be below the high one',
+    badDelay: 'Enter 0 to 1440 minutes',
+    unknownUnit:
+      "Confirm this reading's unit on the device's screen before you set limits.",
+    saved: 'Limits saved',
+    none: 'None set',
+    summary: (sides: string[], delay: string | undefined) =>
+      `${sides.join(' or ')}${delay ? ` for ${delay}` : ''}`,
+    over: (limit: string) => `Over ${limit}`,
+    under: (limit: string, first: boolean) =>
+      `${first ? 'Under' : 'under'} ${limit}`,
+  },
+};

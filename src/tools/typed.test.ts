@@ -1,4 +1,4 @@
-import {parseTyped} from './typed';
+import {parseTyped, typedText} from './typed';
 
 test.each([
   ['4,5', 4.5],
@@ -12,3 +12,7 @@ test.each([
   ['', undefined],
   ['-', undefined],
 ])('"%s" is %s', (text, value) => expect(parseTyped(text)).toBe(value));
+
+test.each([0, -18, 1.125, 2500, 0.001])('%d is read back from a field', value =>
+  expect(parseTyped(typedText(value))).toBe(value),
+);

@@ -9,3 +9,7 @@ export function parseTyped(text: string): number | undefined {
     ? Number(plain.replace(',', '.'))
     : undefined;
 }
+
+/** A number for a field, in a form that `parseTyped` reads back. */
+export const typedText = (value: number) =>
+  String(Number(value.toFixed(6))).replace(/^-?[1-9]\d{0,2}\.\d{3}$/, '$&0');

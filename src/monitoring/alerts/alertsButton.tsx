@@ -1,1 +1,19 @@
-export const AlertsButton = () => null;
+import {IconButton} from 'components';
+import {useAppNavigation, useAppSelector} from 'hooks';
+import {strings} from 'strings';
+import {usePalette} from 'theme';
+import {selectUnseenCount} from './list';
+
+export function AlertsButton() {
+  const navigation = useAppNavigation();
+  const {tone} = usePalette();
+  const unseen = useAppSelector(selectUnseenCount);
+  return (
+    <IconButton
+      icon={unseen ? 'bell-badge' : 'bell-outline'}
+      color={unseen ? tone.alarm : undefined}
+      label={strings.alerts.button(unseen)}
+      onPress={() => navigation.navigate('Alerts')}
+    />
+  );
+}

@@ -16,7 +16,7 @@ export function PeriodChips({view, zone}: {view: ChartPeriod; zone: Zone}) {
   const [picking, setPicking] = useState(false);
   return (
     <>
-      <Chips
+      <Chips<Span | 'dates'>
         label={words.period}
         choices={CHOICES}
         value={view.span ?? 'dates'}

@@ -1,0 +1,7 @@
+export {
+  askToNotify,
+  clearAlert,
+  openAlertOf,
+  quietly,
+  raiseAlert,
+} from './alerts';

@@ -1,0 +1,75 @@
+import type {Breach, Threshold} from 'analysis/breaches';
+import type {AppContext} from 'store/context';
+import {strings} from 'strings';
+import {MINUTE} from 'tools/time';
+import {askToNotify, clearAlert, raiseAlert} from './alerts';
+import {limits, type Limit} from './state';
+
+const SIDES = ['high', 'low'] as const;
+const MARGINS = new Map([
+  ['°C', 0.5],
+  ['%RH', 2],
+  ['%', 2],
+]);
+const MARGIN_SHARE = 0.02;
+
+export const conditionOf = (seriesKey: string, side: Threshold['side']) =>
+  `limit/${side}/${seriesKey}`;
+
+export function thresholdsOf(limit: Limit): Threshold[] {
+  const width = (limit.high ?? Infinity) - (limit.low ?? -Infinity);
+  return SIDES.flatMap(side => {
+    const value = limit[side];
+    if (value === null) {
+      return [];
+    }
+    const margin = Math.min(
+      MARGINS.get(limit.unit) ?? Math.abs(value) * MARGIN_SHARE,
+      width / 4,
+    );
+    return {side, limit: value, margin, delayMs: limit.delayMin * MINUTE};
+  });
+}
+
+export function raiseBreach(
+  app: AppContext,
+  serial: string,
+  {seriesKey, label, unit}: Limit,
+  {side, limit}: Threshold,
+  breach: Breach,
+) {
+  const words = strings.alerts.limit;
+  raiseAlert(app, serial, {
+    condition: conditionOf(seriesKey, side),
+    tone: 'alarm',
+    title: words[side](label),
+    body: (side === 'high' ? words.above : words.below)('{0}', '{1}'),
+    figures: [breach.peak, limit].map(value => ({value, unit})),
+    at: breach.start,
+    endedAt: breach.end,
+  });
+}
+
+/** Sets a reading's limits from now on. With neither side it removes them. */
+export function setLimit(
+  app: AppContext,
+  serial: string,
+  limit: Omit<Limit, 'setAt'>,
+): void {
+  const others = (limits.one(app.getState(), serial) ?? []).filter(
+    ({seriesKey}) => seriesKey !== limit.seriesKey,
+  );
+  const isSet = SIDES.some(side => limit[side] !== null);
+  SIDES.forEach(side =>
+    clearAlert(app, serial, conditionOf(limit.seriesKey, side)),
+  );
+  app.dispatch(
+    limits.put(
+      serial,
+      isSet ? [...others, {...limit, setAt: Date.now()}] : others,
+    ),
+  );
+  if (isSet) {
+    askToNotify(app);
+  }
+}

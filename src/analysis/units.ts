@@ -47,3 +47,33 @@ export function converter(
   const targetZero = target.zero ?? 0;
   return value => tidy((value - sourceZero) * factor + targetZero);
 }
+
+/** Other ways to write a unit, in lower case and without spaces or dots. */
+const SPELLINGS: [string, RegExp][] = [
+  [
+    '°C',
+    /^(?:(?:â?[°º˚*'?\ufffd]|o|deg(?:rees?)?_?|grad)?c(?:elsius|entigrade)?|℃)$/,
+  ],
+  ['°F', /^(?:(?:â?[°º˚*'?\ufffd]|o|deg(?:rees?)?_?)?f(?:ahrenheit)?|℉)$/],
+  ['K', /^°?k(?:elvin)?$/],
+  ['%RH', /^(?:%(?:rh|rf|hr|rv)|rh%)$/],
+  ['%', /^(?:%|pct|percent(?:age)?)$/],
+  ['cm', /^(?:cm|centimet(?:er|re)s?)$/],
+  ['mm', /^(?:mm|millimet(?:er|re)s?)$/],
+  ['m', /^(?:m|met(?:er|re)s?)$/],
+  ['in', /^(?:in|inch(?:es)?)$/],
+  ['ft', /^(?:ft|feet)$/],
+  ['L', /^(?:l|ltr|lit(?:er|re|ro)s?)$/],
+  ['m³', /^m\^?[3³]$/],
+  ['gal', /^gal(?:lons?)?$/],
+  ['V', /^v(?:olts?)?$/],
+  ['hPa', /^(?:hpa|mbar)$/],
+  ['kPa', /^kpa$/],
+  ['dBm', /^dbm$/],
+];
+
+/** Our spelling of a unit as a file writes it (`Deg C`, `litres`), if we know it. */
+export function knownUnit(text: string): string | undefined {
+  const plain = text.toLowerCase().replace(/[\s.]/g, '');
+  return SPELLINGS.find(([, spelling]) => spelling.test(plain))?.[0];
+}

@@ -17,6 +17,13 @@ export interface LogColumn {
   unit: string | null;
   /** One value for each row, in the file's own unit. NaN is "no reading". */
   values: Float64Array;
+  /** The device's own key for the reading, where the file gives one. */
+  key?: string;
+  /**
+   * Where each row names its sensor, the rows of this one. The other rows are
+   * NaN in `values` but are not failed readings: see `rowsOf`.
+   */
+  ownRows?: Uint32Array;
 }
 
 export interface Log {

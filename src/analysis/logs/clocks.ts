@@ -1,0 +1,86 @@
+import {DAY, HOUR, MINUTE, SECOND} from 'tools/time';
+import {findZone} from 'tools/zone';
+import {remembering} from './remember';
+
+/** Zone abbreviations with one meaning, in hours. CST, IST and the like have several. */
+const ABBREVIATIONS = new Map(
+  Object.entries({
+    ...{Z: 0, UTC: 0, GMT: 0, WET: 0, WEST: 1, CET: 1, MEZ: 1},
+    ...{CEST: 2, MESZ: 2, EET: 2, EEST: 3, SAST: 2, JST: 9, AEST: 10},
+    ...{AEDT: 11, NZST: 12, NZDT: 13, EDT: -4, EST: -5, CDT: -5},
+    ...{MDT: -6, MST: -7, PDT: -7, PST: -8},
+  }),
+);
+
+/** The offset that `Z`, `CEST`, `+0200` or `GMT-04:00` states, in milliseconds. */
+export function parseOffset(text: string): number | undefined {
+  const plain = text.replace(/\s/g, '').replace('−', '-').toUpperCase();
+  const hours = ABBREVIATIONS.get(plain);
+  if (hours !== undefined) {
+    return hours * HOUR;
+  }
+  return /^(?:UTC|GMT)?[+-]\d/.test(plain)
+    ? findZone(plain)?.offsetAt(0)
+    : undefined;
+}
+
+const ENDING =
+  /^\s*(?:([ap])\.?\s?m\b\.?)?\s*((?:utc|gmt)?\s?[+−-]\d[\d:]*|[a-z]{1,5})?\s*(?:[[(][^\])]*[\])]|[a-z]{3,5})?\s*$/i;
+
+/** What follows the figures: AM or PM, then an offset. */
+const parseEnding = remembering(text => {
+  const match = ENDING.exec(text);
+  if (!match) {
+    return null;
+  }
+  const zone = match[2] ?? '';
+  const offset = parseOffset(zone);
+  // A lone letter or a broken offset is a damaged time, not an unknown zone.
+  return offset === undefined && /\d|^[ap]$/i.test(zone)
+    ? null
+    : {half: match[1]?.toLowerCase(), offset};
+});
+
+const parseMinute = remembering(text => {
+  const match = /^\s*(\d\d?):([0-5]\d)$/.exec(text);
+  return match && Number(match[1]) * HOUR + Number(match[2]) * MINUTE;
+});
+
+const parseSecond = remembering(text =>
+  /^:(?:[0-5]\d|60)$/.test(text) ? Number(text.slice(1)) * SECOND : null,
+);
+
+export interface Clock {
+  /** Milliseconds from the date's midnight, less the offset if one is stated. */
+  time: number;
+  statesOffset: boolean;
+}
+
+/** A time of day such as `9:05`, `09:05:30.250Z` or `9:05:30 p.m. +02:00`. */
+export function parseClock(text: string): Clock | null {
+  let at = text.indexOf(':') + 3;
+  let time = parseMinute(text.slice(0, at)) ?? NaN;
+  if (text[at] === ':') {
+    time += parseSecond(text.slice(at, (at += 3))) ?? NaN;
+    if (text[at] === '.' || text[at] === ',' || text[at] === ':') {
+      for (let worth = 100; ; worth = (worth / 10) | 0) {
+        const digit = text.charCodeAt(++at) - 48;
+        if (!(digit >= 0 && digit <= 9)) {
+          break;
+        }
+        time += digit * worth;
+      }
+    }
+  }
+  const ending = parseEnding(text.slice(at));
+  if (!ending || !(time <= DAY)) {
+    return null;
+  }
+  if (ending.half && time < 13 * HOUR) {
+    time = (time % (12 * HOUR)) + (ending.half === 'p' ? 12 * HOUR : 0);
+  }
+  return {
+    time: time - (ending.offset ?? 0),
+    statesOffset: ending.offset !== undefined,
+  };
+}

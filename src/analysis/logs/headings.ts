@@ -1,0 +1,125 @@
+import {kindOfUnit, knownUnit} from 'analysis/units';
+import type {Kind} from 'types';
+
+const TEMPERATURE =
+  /temp(?!o\b|s\b|l)|thermo|teplot|lämpö|темп|温度|\b(?:t|tc|tmp|celsius|fahrenheit)\b/;
+const HUMIDITY =
+  /humid|humed|umid|feucht|vocht|fukt|wilgot|vlhk|kosteus|влаж|湿度|\b(?:rh|hum|humi|rf)\b/;
+const LEVEL =
+  /level|depth|dist|volum|niveau|nivel|livello|f(?:ü|ue?)llstand|wasserstand|pegel|水位|\b(?:lvl|fill|tank|height|vol|stage)\b/;
+/** Words for things that share a unit or a word with a reading, but are not one. */
+const SOMETHING_ELSE =
+  /dew|taupunkt|rosée|rocío|heat index|feels|chill\b|wet bulb|set ?point|threshold|batt|signal|rssi|rain(?! ?(?:water|tank|barrel))|precip|snow|elevation|altitude|\b(?:dp|dpt|limit|alarm|target|offset|abs|absolute|light|sound|noise|co|flow)\b/;
+const TIME =
+  /time|date|datum|zeit|fecha|heure|tijd|epoch|unix|czas|日時|时间|時刻|\b(?:ts|dt|t|at|utc|gmt|day|hora|data|when|changed|updated)\b/;
+const BOOKKEEPING =
+  /^(?:#|n[or°º]?|num|number|index|idx|id|seq|sequence|row|line|rec|record|sample|scan|ms|sn|s n|(?:entry|record|rec|row|sample|reading|serial|seq) (?:id|no|nr|num|number)|serial|.* id|notes?|comments?|remarks?|status|version)$/;
+const PLAIN_VALUE =
+  /^(?:value|val|v|state|reading|measurement|data|wert|messwert|valeur|valor)$/;
+/** As a word in a name, these are more often something else than a unit. */
+const DOUBTFUL_WORDS = /^(?:in|k|m|l|v|c|f)$/;
+
+/** A header as lower-case words: `AirTC_Avg` gives `air tc avg`. */
+export const wordsOf = (heading: string) =>
+  heading
+    .slice(0, 200)
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replace(/([a-zA-Z]{2}|^[tT])(\d)/g, '$1 $2')
+    .replace(/[\s_.,:;/()[\]"-]+/g, ' ')
+    .trim()
+    .toLowerCase();
+
+export const namesTime = (heading: string) => TIME.test(wordsOf(heading));
+/** Row numbers, serial numbers and notes are no series. */
+export const namesBookkeeping = (heading: string) =>
+  BOOKKEEPING.test(wordsOf(heading)) && !/^[^(]*[([]/.test(heading);
+/** `Value` and its like, which leave it to other cells to say what was measured. */
+export const namesPlainValue = (heading: string) =>
+  PLAIN_VALUE.test(wordsOf(heading));
+
+function kindByWords(words: string): Kind | undefined {
+  if (SOMETHING_ELSE.test(words)) {
+    return 'other';
+  }
+  // In `temp_humidity_sensor_temperature` the last word says what is measured.
+  for (const word of words.split(' ').reverse()) {
+    if (HUMIDITY.test(word)) {
+      return 'humidity';
+    }
+    if (TEMPERATURE.test(word)) {
+      return 'temperature';
+    }
+  }
+  return LEVEL.test(words) ? 'level' : undefined;
+}
+
+export const withoutBrackets = (text: string) =>
+  text.trim().replace(/^[([]\s*(.*?)\s*[)\]]$/, '$1');
+
+function unitInName(name: string, kind?: Kind): string | undefined {
+  const bracketed = Array.from(name.matchAll(/[([]([^()[\]]*)[)\]]/g), match =>
+    match[1].trim(),
+  );
+  const outside = name.replace(/[([][^()[\]]*[)\]]/g, ' ');
+  const setApart = [...bracketed, ...outside.split(/,| \/ /).slice(1), outside];
+  const marked =
+    /[°º˚\ufffd] ?[CFK]\b|[℃℉]|% ?r\.?[hf]\b/i.exec(name)?.[0] ??
+    setApart.find(knownUnit);
+  if (marked) {
+    return knownUnit(marked);
+  }
+  // A unit that we don't know is kept as written, as `mg/l` is.
+  const unknown = bracketed.find(text =>
+    /^(?:[^\s:]{1,8}\/[^\s:]{1,6}|m[AV]|k?Wh?|ppm|lux|lx|bar|psi|Pa)$/.test(
+      text,
+    ),
+  );
+  if (unknown) {
+    return unknown;
+  }
+  const words = wordsOf(outside.replace('%', ' % ')).split(' ').reverse();
+  for (const [place, word] of words.entries()) {
+    const unit = knownUnit(word.replace(/^temp(?=[cf]$)/, ''));
+    // `Fridge C` and `Tank L` are names; `temp_c` and `level_m` hold units.
+    const fits =
+      !DOUBTFUL_WORDS.test(word) ||
+      (word !== 'in' &&
+        place < words.length - 1 &&
+        !/^(?:tank|probe|sensor|fridge|room|zone|type)$/.test(
+          words[place + 1],
+        ) &&
+        (kindOfUnit(unit ?? '') === kind ||
+          /[a-z]_[cf]$|[a-z][CF]$/.test(name)));
+    if (unit && fits) {
+      return unit;
+    }
+  }
+  return undefined;
+}
+
+export interface Quantity {
+  kind: Kind;
+  unit: string | null;
+}
+
+/** What a column measures, from its name and any unit stated apart from it. */
+export function quantityOf(fullName: string, statedUnit?: string): Quantity {
+  const name = fullName.slice(0, 200);
+  const named = kindByWords(wordsOf(name));
+  const stated = statedUnit && withoutBrackets(statedUnit);
+  const unit = stated ? (knownUnit(stated) ?? stated) : unitInName(name, named);
+  if (unit === undefined || named === 'other') {
+    return {kind: named ?? 'other', unit: unit ?? null};
+  }
+  if (unit === '%' && named === 'humidity') {
+    return {kind: named, unit: '%RH'};
+  }
+  if (unit === '%' || unit === 'gal') {
+    return {kind: named === 'level' ? named : 'other', unit};
+  }
+  const kind = kindOfUnit(unit);
+  // A temperature in a unit that we cannot read is still one, and its unit is asked for.
+  return kind === 'other' && named === 'temperature' && /^(?:°|deg)/i.test(unit)
+    ? {kind: named, unit: null}
+    : {kind, unit};
+}

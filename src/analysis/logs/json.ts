@@ -1,0 +1,176 @@
+import type {Steps} from 'tools/steps';
+import {
+  blankFaults,
+  checkSize,
+  rowsOf,
+  spread,
+  withUniqueNames,
+} from './columns';
+import {startTable} from './delimited';
+import {namesPlainValue, quantityOf} from './headings';
+import {cellOf, envelopeFields, FieldTable, isNested} from './jsonFields';
+import {parseRecord, type Batch} from './jsonRecords';
+import {findLayout} from './layout';
+import {LogBuilder} from './logBuilder';
+import {makePlan} from './plan';
+import {toBlock, type Row} from './rows';
+import type {Log, LogColumn, LogOptions} from './types';
+
+const SAMPLE_RECORDS = 48;
+const RECORDS_PER_STEP = 200;
+/** A list with no time among this many records is not a log. */
+const RECORDS_TRIED = 2000;
+
+/** Reads the records of one list: objects by their fields, arrays as a table's rows. */
+class ListReader {
+  readonly name: string;
+  private readonly around: [string, string][];
+  private readonly fields = new FieldTable();
+  private waiting: Row[] = [];
+  private unreadable = 0;
+  private planned = 0;
+  private builder?: LogBuilder;
+  private addRows?: (rows: Row[], progress: number) => Steps<void>;
+
+  constructor(envelope: string) {
+    this.around = envelopeFields(parseRecord(envelope)).slice(-200);
+    this.name = this.around.at(-1)?.[0] ?? '';
+  }
+
+  *add(records: string[], progress: number): Steps<void> {
+    if (
+      !this.builder &&
+      this.waiting.length + this.unreadable > RECORDS_TRIED
+    ) {
+      return;
+    }
+    for (const text of records) {
+      const record = parseRecord(text);
+      if (Array.isArray(record) && this.fields.headings.length === 0) {
+        this.waiting.push(record.map(cellOf));
+      } else if (isNested(record)) {
+        this.waiting.push(this.fields.rowOf(record));
+      } else {
+        this.unreadable++;
+      }
+    }
+    if (this.builder || this.waiting.length >= SAMPLE_RECORDS) {
+      yield* this.flush(progress);
+    }
+  }
+
+  *finish(options: LogOptions): Steps<Log | undefined> {
+    yield* this.flush(1);
+    const log = this.builder && (yield* this.builder.finish(options));
+    return log && {...log, skipped: log.skipped + this.unreadable};
+  }
+
+  private *flush(progress: number): Steps<void> {
+    const width = this.fields.headings.length;
+    if (width > this.planned) {
+      yield* this.planFields();
+    } else if (!this.builder && width === 0) {
+      const layout = yield* findLayout(this.waiting);
+      const table = layout && (yield* startTable(this.waiting, layout));
+      this.builder = table?.builder;
+      this.addRows = table?.addRows;
+      this.waiting = this.waiting.slice(table ? layout.start : 0);
+    }
+    if (this.addRows) {
+      yield* this.addRows(this.waiting.splice(0), progress);
+    } else {
+      this.builder?.add(toBlock(this.waiting.splice(0), width));
+    }
+  }
+
+  /** Plans the first fields, and later those that only appear further down. */
+  private *planFields(): Steps<void> {
+    // ThingSpeak names its `field1` in the channel that comes before the records.
+    const headings = this.fields.headings.map(heading => ({
+      ...heading,
+      name:
+        (/^field\d$/.test(heading.name) &&
+          this.around.find(([path]) => path.endsWith(heading.name))?.[1]) ||
+        heading.name,
+    }));
+    const plan = yield* makePlan({
+      headings,
+      rows: this.waiting.slice(-SAMPLE_RECORDS),
+      notes: this.around.map(field => field.join(': ').slice(0, 120)),
+      time: this.builder?.plan.time,
+    });
+    if (plan) {
+      this.builder?.addColumns(
+        plan.values.filter(({index}) => index >= this.planned),
+      );
+      this.builder ??= new LogBuilder(plan, () => 'data');
+      this.planned = headings.length;
+    }
+  }
+}
+
+/** One log of several lists, such as `{"temperature": […], "humidity": […]}`. */
+function* joinLists(lists: {name: string; log: Log}[]): Steps<Log> {
+  const logs = lists.map(({log}) => log);
+  const total = (count: (log: Log) => number) =>
+    logs.reduce((sum, log) => sum + count(log), 0);
+  const length = total(log => log.times.length);
+  checkSize(
+    length,
+    total(log => log.columns.length),
+  );
+  const times = new Float64Array(length);
+  const columns: LogColumn[] = [];
+  let first = 0;
+  for (const {name, log} of lists) {
+    times.set(log.times, first);
+    for (const column of log.columns) {
+      const {values} = rowsOf(log, column);
+      const rows = Uint32Array.from(
+        values,
+        (_, own) => first + (column.ownRows?.[own] ?? own),
+      );
+      const named = namesPlainValue(column.name)
+        ? {name, ...quantityOf(name, column.unit ?? undefined)}
+        : {name: `${name} ${column.name}`};
+      const own = {...column, ...named, values};
+      yield* blankFaults(own);
+      columns.push(yield* spread(own, rows, length));
+    }
+    first += log.times.length;
+  }
+  return {
+    times,
+    columns: withUniqueNames(columns),
+    skipped: total(log => log.skipped),
+    statesZone: logs.every(log => log.statesZone),
+  };
+}
+
+/** Reads JSON records. None if no list of them has times. */
+export function* readJson(
+  batches: Iterable<Batch>,
+  options: LogOptions,
+): Steps<Log | undefined> {
+  const readers = new Map<number, ListReader>();
+  for (const {list, envelope, records, progress} of batches) {
+    for (let from = 0; from < records.length; from += RECORDS_PER_STEP) {
+      const reader = readers.get(list) ?? new ListReader(envelope);
+      checkSize(0, readers.set(list, reader).size);
+      yield* reader.add(records.slice(from, from + RECORDS_PER_STEP), progress);
+      yield progress;
+    }
+    yield progress;
+  }
+  const lists = [];
+  for (const reader of readers.values()) {
+    const log = yield* reader.finish(options);
+    if (log) {
+      lists.push({name: reader.name, log});
+    }
+  }
+  const withReadings = lists.filter(({log}) => log.columns.length > 0);
+  return withReadings.length > 1
+    ? yield* joinLists(withReadings)
+    : (withReadings[0] ?? lists[0])?.log;
+}

@@ -1,0 +1,192 @@
+import {knownUnit} from 'analysis/units';
+import type {Steps} from 'tools/steps';
+import {namesTime, quantityOf, withoutBrackets} from './headings';
+import {MAX_COLUMNS} from './limits';
+import {isNumber} from './numbers';
+import {isBlank, splitRows, type Row} from './rows';
+import {parseStamp} from './stamps';
+import {isSerialDate, timeInParts} from './timeColumns';
+
+/** Where the table lies among a file's first rows. */
+export interface Layout {
+  /** The row with the columns' names. */
+  header?: number;
+  unitsRow?: number;
+  /** The first row below the header rows. */
+  start: number;
+  /** Some of the rows that have a time. */
+  sample: Row[];
+}
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const SAMPLE_ROWS = 48;
+const HEADER_ROWS_TRIED = 12;
+const CELLS_PER_STEP = 300;
+/** The time is looked for among this many cells of a row, from each end. */
+const TIME_REACH = 24;
+
+const textAt = (row: Row, column: number) => (row[column] ?? '').trim();
+const isLabel = (cell: string) => /^[^\d+-]/.test(cell) && !isNumber(cell);
+
+/** The rows with a time, grouped by the first column that holds one; the largest group. */
+function* timedRows(rows: Row[]): Steps<{column: number; places: number[]}> {
+  const byColumn = new Map<number, number[]>();
+  let best = {column: 0, places: [] as number[]};
+  let names: Row = [];
+  let partsColumn: number | undefined;
+  let work = 0;
+  for (let place = 0; place < rows.length; place++) {
+    const row = rows[place];
+    if (row.length < 2) {
+      continue;
+    }
+    let column = row.findIndex(
+      (cell, at) =>
+        (at < TIME_REACH || at >= row.length - TIME_REACH) &&
+        (parseStamp(cell) || isSerialDate(cell, names[at])),
+    );
+    if (
+      partsColumn !== undefined &&
+      /^\s*\d{4}\s*$/.test(row[partsColumn] ?? '')
+    ) {
+      column = partsColumn;
+    }
+    if (column >= 0) {
+      const places = byColumn.get(column) ?? [];
+      byColumn.set(column, places);
+      if (places.push(place) > best.places.length) {
+        best = {column, places};
+      }
+      if (places.length === SAMPLE_ROWS) {
+        break;
+      }
+    } else if (
+      row.length <= MAX_COLUMNS &&
+      row.some(cell => /time|date|datum|year|jahr/i.test(cell))
+    ) {
+      names = row;
+      partsColumn = timeInParts(row)?.columns[0];
+    }
+    work += Math.min(row.length, 2 * TIME_REACH);
+    if (work >= CELLS_PER_STEP) {
+      work = 0;
+      yield 0;
+    }
+  }
+  return best;
+}
+
+/** How well a row would do as the names of the columns that hold numbers. */
+function headerScore(row: Row, time: number, numeric: number[]): number {
+  const labels = new Set(
+    numeric
+      .map(column => textAt(row, column))
+      .filter(cell => isLabel(cell) || /[a-z]{3}/i.test(cell)),
+  );
+  let score =
+    namesTime(textAt(row, time)) && row.filter(cell => cell.trim()).length > 1
+      ? 3
+      : 0;
+  for (const label of labels) {
+    if (knownUnit(withoutBrackets(label))) {
+      score += 1;
+    } else if (!/^(?:nan|null|n\/?a|error|none)$/i.test(label)) {
+      score += quantityOf(label).kind === 'other' ? 2 : 3;
+    }
+  }
+  return score;
+}
+
+function isUnitsRow(row: Row, time: number): boolean {
+  const cells = row.map((_, column) => textAt(row, column));
+  return (
+    !/^\d/.test(cells[time] ?? '') &&
+    !cells.some(isNumber) &&
+    cells.some(
+      cell => knownUnit(withoutBrackets(cell)) || /^[([].+[)\]]$/.test(cell),
+    )
+  );
+}
+
+/** Finds the header and first data row. Dates and numbers among the lines above are no data. */
+export function* findLayout(rows: Row[]): Steps<Layout | undefined> {
+  const {column: time, places} = yield* timedRows(rows);
+  if (places.length === 0) {
+    return undefined;
+  }
+  const typical = places
+    .slice(places.length >> 1)
+    .slice(-8)
+    .map(place => rows[place]);
+  const width = Math.min(
+    Math.max(...typical.map(row => row.length)),
+    2 * TIME_REACH,
+  );
+  const others = Array.from({length: width}, (_, column) => column).filter(
+    column => column !== time,
+  );
+  const numeric = others.filter(column =>
+    typical.some(row => isNumber(row[column])),
+  );
+  const isData = (row: Row) =>
+    numeric.some(column => isNumber(row[column])) &&
+    !numeric.some(column => column < time && isLabel(textAt(row, column)));
+  const firstData = places.find(place => isData(rows[place])) ?? places[0];
+  yield 0;
+
+  let header: number | undefined;
+  let best = 0;
+  for (
+    let place = firstData - 1, tried = 0;
+    place >= 0 && tried < HEADER_ROWS_TRIED;
+    place--
+  ) {
+    const row = rows[place];
+    if (!isBlank(row) && !/^\d/.test(textAt(row, time))) {
+      const score = headerScore(row, time, numeric.length ? numeric : others);
+      if (score > best) {
+        best = score;
+        header = place;
+      }
+      tried++;
+      yield 0;
+    }
+  }
+
+  let start = header === undefined ? places[0] : header + 1;
+  let unitsRow: number | undefined;
+  for (; header !== undefined && start < firstData; start++) {
+    const row = rows[start];
+    if (unitsRow === undefined && isUnitsRow(row, time)) {
+      unitsRow = start;
+    } else if (/\w/.test(textAt(row, time)) || row.some(isNumber)) {
+      break;
+    }
+  }
+  const sample = places
+    .filter(place => place >= start)
+    .map(place => rows[place]);
+  return {header, unitsRow, start, sample};
+}
+
+/** Splits a file's first lines by the delimiter that gives the most rows with a time. */
+export function* findTable(
+  text: string,
+  whole: boolean,
+): Steps<
+  {delimiter: string; rows: Row[]; rest: string; layout: Layout} | undefined
+> {
+  let best;
+  for (const delimiter of DELIMITERS.filter(mark => text.includes(mark))) {
+    const split = splitRows(text, delimiter, whole);
+    yield 0;
+    const layout = yield* findLayout(split.rows);
+    if (layout && layout.sample.length > (best?.layout.sample.length ?? 0)) {
+      best = {delimiter, layout, ...split};
+    }
+    if (best && best.layout.sample.length > SAMPLE_ROWS / 2) {
+      break;
+    }
+  }
+  return best;
+}

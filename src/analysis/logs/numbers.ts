@@ -1,0 +1,115 @@
+import {converter, knownUnit} from 'analysis/units';
+import {keep, remembering} from './remember';
+import type {Block} from './rows';
+
+export type Mark = ',' | '.';
+
+const PLAIN = /^-?\d+(?:\.\d+)?$/;
+const WRITTEN =
+  /^[\s="']*([+−–-]?)\s?(\d{1,3}(?:[\s'’]\d{3})+(?:[.,]\d+)?|[\d.,]*\d)(e[+-]?\d+)?\s*((?:deg(?:rees?)? )?[^\s\d.,:;+"\ufffd-][^\s\d"]{0,11}[23]?|\ufffd[cf])?[\s"]*$/i;
+const MAX_NUMBER_LENGTH = 40;
+const GROUPED = {
+  ',': /^[1-9]\d{0,2}(?:,\d{2,3})?(?:,\d{3}){1,2}(?:\.\d+)?$/,
+  '.': /^[1-9]\d{0,2}(?:\.\d{3}){1,3}(?:,\d+)?$/,
+};
+/** `1,234` or `1.234`: only the rest of the file can tell which it means. */
+const EITHER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+const unitOf = remembering(text => knownUnit(text) ?? null);
+
+const matchNumber = (cell: string) =>
+  cell.length > MAX_NUMBER_LENGTH ? null : WRITTEN.exec(cell);
+
+function valueOf(match: RegExpExecArray, thousands?: Mark): number {
+  let figures = match[2].replace(/[\s'’]/g, '');
+  if (EITHER.test(figures)) {
+    figures = thousands ? figures.replace(thousands, '') : figures;
+  } else if (GROUPED[','].test(figures)) {
+    figures = figures.replaceAll(',', '');
+  } else if (GROUPED['.'].test(figures)) {
+    figures = figures.replaceAll('.', '');
+  }
+  const size = Number(figures.replace(',', '.') + (match[3] ?? ''));
+  return match[1] && match[1] !== '+' ? 0 - size : size;
+}
+
+export function isNumber(cell = ''): boolean {
+  const match = matchNumber(cell);
+  return match !== null && !Number.isNaN(valueOf(match));
+}
+
+/** What a sample of a column shows about its commas and points. */
+export interface Marks {
+  /** Marks that some cell can only be using for decimals. */
+  decimal: Set<Mark>;
+  /** A cell that could be read both ways. */
+  unclear?: string;
+  /** Whole numbers in the hundreds, with nothing smaller, stand beside the unclear cells. */
+  hundreds: boolean;
+}
+
+export function marksOf(cells: string[]): Marks {
+  const marks: Marks = {decimal: new Set(), hundreds: false};
+  let small = false;
+  for (const cell of new Set(cells)) {
+    const figures = matchNumber(cell)?.[2] ?? '';
+    const mark = /([.,])\d+$/.exec(figures)?.[1] as Mark | undefined;
+    if (EITHER.test(figures)) {
+      marks.unclear ??= figures;
+    } else if (mark && figures.indexOf(mark) === figures.lastIndexOf(mark)) {
+      marks.decimal.add(mark);
+    } else if (figures) {
+      marks.hundreds ||= figures.length === 3;
+      small ||= figures.length < 3;
+    }
+  }
+  marks.hundreds &&= !small && marks.decimal.size === 0;
+  return marks;
+}
+
+/** Reads one column's cells as numbers, with NaN for anything else. */
+export class NumberReader {
+  /** The first unit met after a value. Later values are converted to it. */
+  unit?: string;
+  /** Whether some value came with a unit that measures something else. */
+  mixesUnits = false;
+  /** Whether any cell held a number. */
+  found = false;
+  private readonly known = new Map<string, number>([['', NaN]]);
+
+  /** `thousands` are the marks to drop from a cell such as `1,234`. */
+  constructor(private readonly thousands: Mark[]) {}
+
+  read({cells, stride, count}: Block, column: number): Float64Array {
+    const values = new Float64Array(count);
+    const {known} = this;
+    for (let row = 0, at = column; row < count; row++, at += stride) {
+      const cell = cells[at];
+      values[row] = known.get(cell) ?? keep(known, cell, this.parse(cell));
+    }
+    return values;
+  }
+
+  private parse(cell: string): number {
+    if (PLAIN.test(cell) && !this.thousands.includes('.')) {
+      this.found = true;
+      return +cell + 0;
+    }
+    const match = matchNumber(cell);
+    if (!match) {
+      return NaN;
+    }
+    const value = valueOf(
+      match,
+      this.thousands.find(mark => match[2].includes(mark)),
+    );
+    this.found ||= !Number.isNaN(value);
+    const unit = match[4] && unitOf(match[4]);
+    if (!unit) {
+      return value;
+    }
+    const convert = converter(unit, (this.unit ??= unit));
+    this.mixesUnits ||= !convert;
+    return convert ? convert(value) : value;
+  }
+}

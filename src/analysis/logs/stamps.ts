@@ -1,0 +1,104 @@
+import {DAY} from 'tools/time';
+import {parseClock, type Clock} from './clocks';
+import {certainDate, parseDate, type WrittenDate} from './dates';
+import {remembering} from './remember';
+
+/** One row's time, before the date order and the zone are known. */
+export interface Stamp extends Clock {
+  date: WrittenDate;
+  form: 'dateAndClock' | 'dateOnly' | 'epoch';
+  /** The text before the clock, where a later row can be matched against it. */
+  prefix?: string;
+  /** Milliseconds in one unit of an epoch number. */
+  scale?: number;
+}
+
+/** A number counts as a moment only from 2000 to 2100, which also tells its unit. */
+export const FIRST_EPOCH = Date.UTC(2000, 0, 1) - DAY;
+export const LAST_EPOCH = Date.UTC(2100, 0, 1);
+const EPOCH_SCALES = [1000, 1, 1e-3, 1e-6];
+const EPOCH_DATE = certainDate(0);
+const MAX_STAMP_LENGTH = 80;
+
+const knownDate = remembering(parseDate);
+
+/** Rarer forms, each rewritten as a date followed by a clock with colons. */
+const REWRITES: [RegExp, string][] = [
+  // 20260304T102030 and 20260304102030
+  [/^((?:19|20)\d{6})[T _-]?(\d\d)(\d\d)(\d\d)(?!\d)/, '$1 $2:$3:$4'],
+  [/^((?:19|20)\d{6})[T _-]?(\d\d)(\d\d)(?!\d)/, '$1 $2:$3'],
+  // 4.3.2026 10.20.30 and 2026-03-04_10-20-30
+  [/^(.{6,}[ T_]\d\d?)[.-](\d\d)[.-](\d\d)/, '$1:$2:$3'],
+  [/^(.{6,} \d\d?)[.h](\d\d)/, '$1:$2'],
+  // 4 Mar 2026 9 AM
+  [/^(.{6,} \d\d?)( ?[ap]m)$/i, '$1:00$2'],
+  // Wed Mar 4 10:20:30 UTC 2026
+  [/^(.+) (\d\d?:\d\d.*) (\d{4})$/, '$1 $3 $2'],
+  // 10:20:30 04/03/2026
+  [/^(\d\d?:[\d:.]+(?: ?[ap]m)?),? (.+)$/i, '$2 $1'],
+];
+
+function dateAndClock(text: string): Stamp | null {
+  const colon = text.indexOf(':');
+  if (colon < 7) {
+    return null;
+  }
+  const tens = text[colon - 2];
+  const prefix = text.slice(0, colon - (tens >= '0' && tens <= '9' ? 2 : 1));
+  const date = /\d$/.test(prefix) ? null : knownDate(prefix);
+  const clock = date && parseClock(text.slice(prefix.length));
+  return (
+    clock && {
+      date,
+      time: clock.time,
+      statesOffset: clock.statesOffset,
+      form: 'dateAndClock',
+      prefix,
+    }
+  );
+}
+
+function epoch(text: string): Stamp | null {
+  const count = /^\d{9,19}(?:[.,]\d+)?$/.test(text)
+    ? Number(text.replace(',', '.'))
+    : NaN;
+  const scale = EPOCH_SCALES.find(
+    unit => count * unit >= FIRST_EPOCH && count * unit < LAST_EPOCH,
+  );
+  return scale
+    ? {
+        date: EPOCH_DATE,
+        time: Math.round(count * scale),
+        statesOffset: true,
+        form: 'epoch',
+        scale,
+      }
+    : null;
+}
+
+/** Reads a cell as a date with or without a clock, or as an epoch number. */
+export function parseStamp(cell: string): Stamp | null {
+  if (cell.length < 6 || cell.length > MAX_STAMP_LENGTH) {
+    return null;
+  }
+  const usual = dateAndClock(cell);
+  if (usual || !/\d\d/.test(cell)) {
+    return usual;
+  }
+  const text = cell.replace(/^[\s="'[]+|[\s"'\]]+$/g, '').replace(/\s+/g, ' ');
+  const counted = epoch(text);
+  if (counted) {
+    return counted;
+  }
+  const date = knownDate(text);
+  if (date) {
+    return {date, time: 0, statesOffset: false, form: 'dateOnly'};
+  }
+  let stamp = dateAndClock(text);
+  for (const [form, usualForm] of REWRITES) {
+    stamp ??= form.test(text)
+      ? dateAndClock(text.replace(form, usualForm))
+      : null;
+  }
+  return stamp && {...stamp, prefix: undefined};
+}

@@ -1,0 +1,41 @@
+import {getBOMEncoding, TextDecoder} from '@exodus/bytes/encoding-lite.js';
+import {detect} from 'jschardet';
+
+const CHUNK_BYTES = 32 * 1024;
+const DETECTION_BYTES = 64 * 1024;
+/** With ASCII among them, a plain file is told without unpacking the language models. */
+const ENCODINGS = ['ascii', 'UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'];
+
+export interface TextChunk {
+  text: string;
+  /** The share of the file that has been decoded, from 0 to 1. */
+  progress: number;
+}
+
+function encodingOf(bytes: Uint8Array): string {
+  const encoding =
+    getBOMEncoding(bytes) ??
+    detect(bytes.subarray(0, DETECTION_BYTES), {detectEncodings: ENCODINGS})
+      .encoding;
+  return encoding === null || encoding === 'ascii' ? 'utf-8' : encoding;
+}
+
+/** A file's text, piece by piece. With `partial`, a character cut off at the end is left out. */
+export function* decodeChunks(
+  bytes: Uint8Array,
+  {partial = false} = {},
+): Generator<TextChunk, void, void> {
+  const decoder = new TextDecoder(encodingOf(bytes));
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+    const end = Math.min(start + CHUNK_BYTES, bytes.length);
+    const stream = partial || end < bytes.length;
+    yield {
+      text: decoder.decode(bytes.subarray(start, end), {stream}),
+      progress: end / bytes.length,
+    };
+  }
+}
+
+/** The whole text of a small file, or of the first part of a big one. */
+export const decodeText = (bytes: Uint8Array, options?: {partial?: boolean}) =>
+  Array.from(decodeChunks(bytes, options), chunk => chunk.text).join('');

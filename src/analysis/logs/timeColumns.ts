@@ -1,0 +1,176 @@
+import {parseClock} from './clocks';
+import {fromSerialDays} from './dates';
+import {namesBookkeeping, namesTime, wordsOf} from './headings';
+import type {Block, Row} from './rows';
+import {parseStamp} from './stamps';
+
+/** Where a row's time is written. */
+export interface TimeSource {
+  columns: number[];
+  /** Makes one stamp of the row that starts at `at`, unless its cell is one as it stands. */
+  compose?: (cells: string[], at: number) => string;
+}
+
+const ROWS_SAMPLED = 16;
+const PARTS = [
+  /^(?:year|yyyy|yr|jahr)$/,
+  /^(?:month|mon?|monat)$/,
+  /^(?:day|dd|tag)$/,
+  /^(?:hours?|hh|hr|stunde)$/,
+  /^(?:minutes?|min)$/,
+  /^(?:seconds?|sec|ss)$/,
+];
+
+export const isClock = (cell = '') =>
+  cell.length < 30 &&
+  parseClock(cell.trim().replace(/^(\d\d?)\.(\d\d)\./, '$1:$2:')) !== null;
+
+const mostly = (cells: string[], test: (cell: string) => unknown) =>
+  cells.filter(test).length * 2 >= Math.max(cells.length, 1);
+
+const cellsOf = (rows: Row[], column: number) =>
+  rows.map(row => row[column] ?? '');
+
+/** Year, month, day and so on, each under its own header. */
+export function timeInParts(names: string[]): TimeSource | undefined {
+  const words = names.map(wordsOf);
+  const places = PARTS.map(part => words.findIndex(word => part.test(word)));
+  if (places.slice(0, 3).includes(-1)) {
+    return undefined;
+  }
+  const clock = words.indexOf('time');
+  return {
+    columns: [...places, clock].filter(place => place >= 0),
+    compose(cells, at) {
+      const [year, month, day, ...rest] = places.map(place =>
+        place < 0 ? '00' : (cells[at + place] ?? '').trim().padStart(2, '0'),
+      );
+      return `${year}-${month}-${day} ${clock < 0 ? rest.join(':') : cells[at + clock]}`;
+    },
+  };
+}
+
+/** A spreadsheet's count of days. Only a header that says "date" tells it from a reading. */
+export const isSerialDate = (cell = '', name = '') =>
+  /^[3-6]\d{4}(?:[.,]\d+)?\s*$/.test(cell) &&
+  (/date|datum/i.test(name) ||
+    (/[.,]\d{4}/.test(cell) && /^time(?:stamp)?$/i.test(name.trim())));
+
+function serialSource(column: number, clock?: number): TimeSource {
+  return {
+    columns: clock === undefined ? [column] : [column, clock],
+    compose(cells, at) {
+      const cell = cells[at + column];
+      if (!isSerialDate(cell, 'date')) {
+        return '';
+      }
+      const days = Number(cell.replace(',', '.'));
+      const iso = new Date(fromSerialDays(days)).toISOString();
+      return clock === undefined
+        ? iso.slice(0, 19)
+        : iso.slice(0, 11) + cells[at + clock];
+    },
+  };
+}
+
+/** The column of clocks that belongs to a column of dates: the nearest, looking right first. */
+function clockColumn(rows: Row[], date: number, width: number) {
+  return Array.from({length: width}, (_, column) => column)
+    .sort((a, b) => Math.abs(a - date - 0.1) - Math.abs(b - date - 0.1))
+    .slice(1, 9)
+    .find(column => mostly(cellsOf(rows, column), isClock));
+}
+
+function withClock(rows: Row[], date: number, clock: number): TimeSource {
+  const half = mostly(cellsOf(rows, clock + 1), cell =>
+    /^\s*[ap]m\s*$/i.test(cell),
+  );
+  const midnights = cellsOf(rows, date).some(cell => cell.includes(':'));
+  return {
+    columns: half ? [date, clock, clock + 1] : [date, clock],
+    compose(cells, at) {
+      const day = cells[at + date];
+      const time = cells[at + clock];
+      // Without its clock a row has no time; it must not land on midnight.
+      return time === undefined || time.length < 4
+        ? ''
+        : (midnights ? day.replace(/[ T]\d\d?:.*/, '') : day) +
+            ' ' +
+            (half ? time + cells[at + clock + 1] : time);
+    },
+  };
+}
+
+function rate(rows: Row[], names: string[], column: number, width: number) {
+  const name = names[column] ?? '';
+  const cells = cellsOf(rows, column);
+  const stamps = cells.flatMap(cell => parseStamp(cell) ?? []);
+  const named = namesTime(name);
+  if (stamps.length === 0) {
+    return cells.some(cell => isSerialDate(cell, name))
+      ? {
+          source: serialSource(column, clockColumn(rows, column, width)),
+          score: 0,
+        }
+      : undefined;
+  }
+  const inFigures = cells.every(cell => /^[\s\d]*(?:[.,]\d+)?\s*$/.test(cell));
+  const clocks = stamps.some(stamp => stamp.time !== 0);
+  const clock = clocks ? undefined : clockColumn(rows, column, width);
+  const source =
+    clock === undefined ? {columns: [column]} : withClock(rows, column, clock);
+  const varies =
+    new Set(rows.map(row => source.compose?.(row, 0) ?? row[column])).size > 1;
+  // A serial number or a meter's total can pass for an epoch.
+  if (
+    inFigures &&
+    !named &&
+    (name
+      ? namesBookkeeping(name) || !varies || column > 1
+      : !varies && rows.length > 1)
+  ) {
+    return undefined;
+  }
+  const score =
+    (stamps.length * 2 >= rows.length ? 32 : 0) +
+    (varies ? 16 : 0) +
+    (clocks || clock !== undefined ? 8 : 0) +
+    (inFigures && !named ? 0 : 4) +
+    (stamps[0].statesOffset || /utc|gmt/i.test(name) ? 2 : 0);
+  return {source, score};
+}
+
+/**
+ * Finds the time among sample rows. Of several, it takes one that changes
+ * from row to row, has a clock and states its offset.
+ */
+export function findTimeSource(
+  sample: Row[],
+  names: string[],
+): TimeSource | undefined {
+  const every = Math.ceil(sample.length / ROWS_SAMPLED);
+  const rows = sample.filter((_, index) => index % every === 0);
+  const width = Math.max(0, ...rows.map(row => row.length));
+  let best: ReturnType<typeof rate>;
+  for (let column = 0; column < width; column++) {
+    const rated = rate(rows, names, column, width);
+    best = rated && rated.score > (best?.score ?? -1) ? rated : best;
+  }
+  return best?.source ?? timeInParts(names);
+}
+
+/** A block's times as one column of stamps. */
+export function stampsOf(
+  block: Block,
+  {columns, compose}: TimeSource,
+): [Block, number] {
+  if (!compose) {
+    return [block, columns[0]];
+  }
+  const {cells, stride, count} = block;
+  const stamps = new Array<string>(count);
+  for (let row = 0; row < count; row++) {
+    stamps[row] = compose(cells, row * stride);
+  }
+  return [{cells: stamps, stride: 1, count}, 0];
+}

@@ -1,3 +1,76 @@
-import {Page} from 'components';
+import {Card, Page, RadioList, Row, SectionTitle, Sheet} from 'components';
+import {useApp, useAppNavigation, useAppSelector} from 'hooks';
+import {useState} from 'react';
+import {strings} from 'strings';
+import {ClearFilesRow} from './clearFilesRow';
+import {PREFERENCES, type Preference} from './preferences';
+import {selectSettings, settingsChanged} from './state';
 
-export const SettingsScreen = () => <Page>{null}</Page>;
+const words = strings.settings;
+
+export function SettingsScreen() {
+  const app = useApp();
+  const navigation = useAppNavigation();
+  const settings = useAppSelector(selectSettings);
+  const [open, setOpen] = useState<Preference>();
+  return (
+    <Page>
+      <SectionTitle>{words.sections.display}</SectionTitle>
+      <Card flush>
+        {PREFERENCES.map(preference => (
+          <Row
+            opens
+            key={preference.key}
+            icon={preference.icon}
+            title={preference.title}
+            detail={
+              preference.choices.find(
+                ({value}) => value === settings[preference.key],
+              )?.title
+            }
+            onPress={() => setOpen(preference)}
+          />
+        ))}
+      </Card>
+      <SectionTitle>{words.sections.data}</SectionTitle>
+      <Card flush>
+        <Row
+          opens
+          icon="archive-outline"
+          {...words.backup}
+          onPress={() => navigation.navigate('Backup')}
+        />
+        <ClearFilesRow />
+      </Card>
+      <SectionTitle>{words.sections.about}</SectionTitle>
+      <Card flush>
+        <Row
+          icon="information-outline"
+          title={words.version}
+          detail={app.platform.build.version}
+        />
+        <Row
+          opens
+          icon="script-text-outline"
+          title={words.notices}
+          onPress={() => navigation.navigate('Notices')}
+        />
+      </Card>
+      {open && (
+        <Sheet flush title={open.title} onClose={() => setOpen(undefined)}>
+          <RadioList
+            label={open.title}
+            choices={open.choices}
+            value={settings[open.key]}
+            onChange={value => {
+              app.dispatch(
+                settingsChanged(app.getState(), {[open.key]: value}),
+              );
+              setOpen(undefined);
+            }}
+          />
+        </Sheet>
+      )}
+    </Page>
+  );
+}

@@ -1,1 +1,35 @@
-export const settings = {};
+export const settings = {
+  sections: {display: 'Display', data: 'Your data', about: 'About'},
+  refresh: {
+    title: 'Status refresh interval',
+    seconds: (count: number) => `${count} seconds`,
+  },
+  theme: {
+    title: 'Theme',
+    system: 'Same as the phone',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  unit: {
+    title: 'Temperature unit',
+    celsius: 'Celsius (°C)',
+    fahrenheit: 'Fahrenheit (°F)',
+  },
+  backup: {
+    title: 'Backup and restore',
+    detail: 'Devices, history and records in one file',
+  },
+  clear: {
+    title: 'Clear all files',
+    detail: (count: number, size: string) =>
+      count === 0
+        ? 'My Files is empty'
+        : `${count} ${count === 1 ? 'file' : 'files'}, ${size}`,
+    question: 'Clear all files?',
+    body: 'Everything in My Files is deleted from this phone. History and alarm records stay.',
+    confirm: 'Clear',
+    done: 'My Files is empty',
+  },
+  version: 'App version',
+  notices: 'Open-source notices',
+};

@@ -30,3 +30,8 @@ body {
   max-width: 560px;
   margin: 0 auto;
 }
+
+/* A screen that lies behind another must not take the keyboard's focus. */
+[aria-hidden='true']:has(button, input, [tabindex='0']) {
+  visibility: hidden;
+}

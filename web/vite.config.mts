@@ -31,7 +31,14 @@ export default defineConfig({
     outDir: here('../dist/web'),
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
-    // react-native-progress ships JSX in .js files.
-    rolldownOptions: {moduleTypes: {'.js': 'jsx'}},
+    rolldownOptions: {
+      // react-native-progress ships JSX in .js files.
+      moduleTypes: {'.js': 'jsx'},
+      onLog(level, log, report) {
+        if (level !== 'warn' || !log.id?.includes('node_modules')) {
+          report(level, log);
+        }
+      },
+    },
   },
 });

@@ -41,7 +41,7 @@ export function Row(props: Props) {
   const palette = usePalette();
   const tone = disabled ? 'muted' : danger ? 'alarm' : undefined;
   const body = (
-    <ListItem pad={0} containerStyle={styles.item}>
+    <ListItem pad={SPACE.l} containerStyle={styles.item}>
       {icon && <Icon name={icon} tone={tone ?? props.tone} />}
       <View style={styles.fill}>
         <Text tone={tone}>{title}</Text>
@@ -93,9 +93,8 @@ const styles = StyleSheet.create({
   item: {
     minHeight: 56,
     padding: 0,
-    paddingVertical: SPACE.s,
+    paddingVertical: 10,
     paddingHorizontal: CARD.padding,
-    gap: SPACE.l,
     backgroundColor: 'transparent',
   },
   action: {marginLeft: -SPACE.s, marginRight: SPACE.s, flexShrink: 1},

@@ -2,8 +2,9 @@ import {holdEnd, indexFrom, type Point} from 'analysis/series';
 import type {Period} from 'types';
 import type {Ledger} from './ledger';
 import {hasLastedLongEnough, looksLikeProbeFault, type Rule} from './rules';
-import type {Run} from './runs';
+
 import {timeWithin, touching} from './spans';
+import type {Run} from './timekeeper';
 
 /** Always whole: one that crosses the edge of a period is not cut or timed anew. */
 export interface Excursion extends Period {

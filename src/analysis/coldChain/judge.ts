@@ -107,7 +107,7 @@ function conflictsOutside({series}: Ledger, terms: Term[], period: Period) {
 }
 
 function judgeExactly(ledger: Ledger, period: Period, now?: number): Judgement {
-  const figures = figuresOf(ledger.series, ledger.blocks, period);
+  const figures = figuresOf(ledger, period);
   const terms = touching(ledger.terms, {
     start: period.start,
     end: Math.max(period.end, period.start + 1),

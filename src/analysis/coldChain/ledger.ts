@@ -4,16 +4,14 @@ import type {Steps} from 'tools/steps';
 import type {Period} from 'types';
 import {lanesOf, type Lane} from './lanes';
 import {rangeRules, termsOf, type ProfileChange, type Term} from './profiles';
-import {findRuns, type Run} from './runs';
+import {findRuns} from './runs';
 import {countWhile} from './spans';
-import {BLOCK, total, type Totals} from './totals';
+import type {Run} from './timekeeper';
+import {BLOCK, total, type Readings} from './totals';
 
 /** A whole history, read once against its profiles. Any period is judged from this. */
-export interface Ledger {
-  /** In °C, with calibration applied. */
-  series: Series;
+export interface Ledger extends Readings {
   terms: Term[];
-  blocks: Totals[];
   /** Between readings only. */
   gaps: Period[];
   /** The excursions of each alarm rule, and those from the storage range. */
@@ -119,9 +117,8 @@ export function* buildLedger(
     runs.push(twin ?? (yield* asPart(finding, done, done + share)));
   }
   return {
-    series,
+    ...readings,
     terms,
-    blocks,
     gaps,
     ruleRuns: runs.slice(0, ruleLanes.length),
     rangeRuns: runs.slice(ruleLanes.length),

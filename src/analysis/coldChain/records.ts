@@ -113,8 +113,7 @@ export function alarmsToAnnounce(
       return false;
     }
     const between =
-      start !== undefined &&
-      figuresOf(ledger.series, ledger.blocks, {start, end: alarm.start});
+      start !== undefined && figuresOf(ledger, {start, end: alarm.start});
     return (
       !between ||
       isWellBackInside(

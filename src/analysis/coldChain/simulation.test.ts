@@ -161,6 +161,9 @@ test('any period agrees with a minute-by-minute simulation, and no gap passes as
           expect(result.verdict).toBe('noData');
           return;
         }
+        expect(
+          [result.min!, result.max!].map(({time}) => known[time / MINUTE]),
+        ).toEqual([result.min?.value, result.max?.value]);
         expect(result.min?.value).toBe(Math.min(...seen));
         expect(result.max?.value).toBe(Math.max(...seen));
         expect(result.meanC).toBeCloseTo(

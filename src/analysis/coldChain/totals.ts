@@ -6,6 +6,7 @@ import {
 } from 'analysis/series';
 import {holdingWithin} from 'analysis/thin';
 import type {Period} from 'types';
+import type {Side} from './rules';
 import {countWhile} from './spans';
 
 /** Readings are totalled in blocks, so that a period or a rule can pass over most. */
@@ -16,8 +17,8 @@ const KELVIN = 273.15;
 const ACTIVATION = 10_000;
 
 export interface Totals {
-  min: Point;
-  max: Point;
+  min: number;
+  max: number;
   /** The time for which readings hold. */
   held: number;
   /** Sums over that time: of the temperature, and of the Arrhenius rate. */
@@ -25,21 +26,26 @@ export interface Totals {
   decay: number;
 }
 
+export interface Readings {
+  /** In °C, with calibration applied. */
+  series: Series;
+  blocks: readonly Totals[];
+  /** Where rows share a time, each side is judged on the worst of them. */
+  worst: Record<Side, Float64Array>;
+}
+
 /** Rows that share a time with the readings `from` up to `to`, and disagree with them. */
 export function conflictsAmong(series: Series, from: number, to: number) {
   const {times, conflicts} = series;
-  return conflicts.length === 0 || from >= to
-    ? []
-    : conflicts.slice(
-        countWhile(conflicts, ({time}) => time < times[from]),
-        countWhile(conflicts, ({time}) => time <= times[to - 1]),
-      );
+  const upTo = (index: number) =>
+    countWhile(conflicts, ({time}) => index > 0 && time <= times[index - 1]);
+  return conflicts.length ? conflicts.slice(upTo(from), upTo(to)) : [];
 }
 
 /**
- * Totals one reading or more, and adds the gaps between readings to `gaps`.
- * This is the only loop over a whole history, so it spells out `holdEnd` and
- * weighs a run of equal readings once.
+ * Totals the readings `from` up to `to`, and adds the gaps between readings to
+ * `gaps`. This is the only loop over a whole history. On Hermes each call and
+ * variable in it shows, so it spells out `holdEnd` and keeps no times.
  */
 export function total(
   series: Series,
@@ -49,61 +55,45 @@ export function total(
 ): Totals {
   const {times, values, intervals} = series;
   const exp = Math.exp;
-  const reach = HOLD_INTERVALS;
-  const kelvin = KELVIN;
+  const reach = +HOLD_INTERVALS;
   const activation = -ACTIVATION;
-  let time = times[from];
-  let value = values[from];
-  let min = value;
-  let max = value;
-  let minAt = time;
-  let maxAt = time;
-  let runStart = time;
+  const kelvin = +KELVIN;
+  const last = Math.min(to, times.length - 1);
+  let time = +times[from];
+  let min = +values[to - 1];
+  let max = min;
   let unknown = 0;
   let area = 0;
   let decay = 0;
-  const last = to - 1;
   for (let index = from; index < last;) {
+    const value = +values[index];
     const interval = intervals[index];
     const next = times[++index];
-    if (next - time > reach * interval) {
-      const gap = next - time - interval;
+    let hold = next - time;
+    if (hold > reach * interval) {
+      unknown += hold - interval;
+      hold = interval;
       gaps?.push({start: time + interval, end: next});
-      unknown += gap;
-      runStart += gap;
     }
     time = next;
-    const nextValue = values[index];
-    if (nextValue !== value) {
-      const run = time - runStart;
-      area += run * value;
-      decay += run * exp(activation / (value + kelvin));
-      runStart = time;
-      value = nextValue;
-      if (value < min) {
-        min = value;
-        minAt = time;
-      } else if (value > max) {
-        max = value;
-        maxAt = time;
-      }
+    area += hold * value;
+    decay += hold * exp(activation / (value + kelvin));
+    if (value < min) {
+      min = value;
+    }
+    if (value > max) {
+      max = value;
     }
   }
-  const end = holdEnd(series, last);
-  if (end < times[to]) {
-    gaps?.push({start: end, end: times[to]});
+  const held = time - times[from] - unknown;
+  const totals = {min, max, held, area, decay};
+  if (last < to) {
+    addHold(totals, values[last], intervals[last]);
   }
-  const totals = {
-    min: {time: minAt, value: min},
-    max: {time: maxAt, value: max},
-    held: runStart - times[from] - unknown,
-    area,
-    decay,
-  };
-  addHold(totals, value, end - runStart);
-  for (const conflict of conflictsAmong(series, from, to)) {
-    widen(totals, conflict, conflict);
-  }
+  conflictsAmong(series, from, to).forEach(({value}) => {
+    totals.min = Math.min(totals.min, value);
+    totals.max = Math.max(totals.max, value);
+  });
   return totals;
 }
 
@@ -113,14 +103,16 @@ function addHold(totals: Totals, celsius: number, time: number): void {
   totals.decay += time * Math.exp(-ACTIVATION / (celsius + KELVIN));
 }
 
-function widen(totals: Totals, min: Point, max: Point): void {
-  if (min.value < totals.min.value) {
-    totals.min = min;
-  }
-  if (max.value > totals.max.value) {
-    totals.max = max;
-  }
-}
+/** The first reading from an index on that has a block's lowest or highest value. */
+export const findPeak = (
+  {series, worst}: Readings,
+  side: Side,
+  value: number,
+  from: number,
+): Point => ({
+  time: series.times[worst[side].indexOf(value, from)],
+  value,
+});
 
 export interface Figures {
   /** Either may be a reading from before the period that holds into it. */
@@ -133,23 +125,32 @@ export interface Figures {
 
 /** The figures of a period, weighted by time; undefined if no reading holds in it. */
 export function figuresOf(
-  series: Series,
-  blocks: readonly Totals[],
+  readings: Readings,
   period: Period,
 ): Figures | undefined {
+  const {series, blocks} = readings;
   const {from, to} = holdingWithin(series, period);
   if (from >= to) {
     return undefined;
   }
   let index = Math.min(to, (Math.floor(from / BLOCK) + 1) * BLOCK);
   const sum = total(series, from, index);
+  let minFrom = from;
+  let maxFrom = from;
   for (; index < to; index += BLOCK) {
     const part =
       index + BLOCK <= to ? blocks[index / BLOCK] : total(series, index, to);
     sum.held += part.held;
     sum.area += part.area;
     sum.decay += part.decay;
-    widen(sum, part.min, part.max);
+    if (part.min < sum.min) {
+      sum.min = part.min;
+      minFrom = index;
+    }
+    if (part.max > sum.max) {
+      sum.max = part.max;
+      maxFrom = index;
+    }
   }
   const {times, values} = series;
   const early = Math.max(0, period.start - times[from]);
@@ -159,11 +160,10 @@ export function figuresOf(
 
   const {min, max, held} = sum;
   // Rounding must not put the mean of a steady 8 °C above 8 °C.
-  const bound = (mean: number) =>
-    Math.min(max.value, Math.max(min.value, mean));
+  const bound = (mean: number) => Math.min(max, Math.max(min, mean));
   return {
-    min,
-    max,
+    min: findPeak(readings, 'low', min, minFrom),
+    max: findPeak(readings, 'high', max, maxFrom),
     meanC: bound(sum.area / held),
     mktC: bound(-ACTIVATION / Math.log(sum.decay / held) - KELVIN),
     coveredMs: held,

@@ -4,6 +4,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {CARD, SPACE, usePalette} from 'theme';
 import type {Tone} from 'types';
 import {Icon, type IconName} from './icon';
+import {Line} from './layout';
 import {Text} from './text';
 
 interface Props {
@@ -41,26 +42,28 @@ export function Row(props: Props) {
   const palette = usePalette();
   const tone = disabled ? 'muted' : danger ? 'alarm' : undefined;
   const body = (
-    <ListItem pad={SPACE.l} containerStyle={styles.item}>
-      {icon && <Icon name={icon} tone={tone ?? props.tone} />}
-      <View style={styles.fill}>
-        <Text tone={tone}>{title}</Text>
-        {!!detail && (
-          <Text variant="detail" tone="muted">
-            {detail}
-          </Text>
+    <ListItem containerStyle={styles.item}>
+      <Line gap="l" style={styles.fill}>
+        {icon && <Icon name={icon} tone={tone ?? props.tone} />}
+        <View style={styles.fill}>
+          <Text tone={tone}>{title}</Text>
+          {!!detail && (
+            <Text variant="detail" tone="muted">
+              {detail}
+            </Text>
+          )}
+          {props.children}
+        </View>
+        {props.trailing}
+        {role && (
+          <Icon
+            name={MARKS[role][checked ? 1 : 0]}
+            size={role === 'switch' ? 40 : 24}
+            tone={checked ? 'info' : 'muted'}
+          />
         )}
-        {props.children}
-      </View>
-      {props.trailing}
-      {role && (
-        <Icon
-          name={MARKS[role][checked ? 1 : 0]}
-          size={role === 'switch' ? 40 : 24}
-          tone={checked ? 'info' : 'muted'}
-        />
-      )}
-      {props.opens && <Icon name="chevron-right" />}
+        {props.opens && <Icon name="chevron-right" />}
+      </Line>
     </ListItem>
   );
   return (

@@ -23,7 +23,10 @@ function scan(engine: Engine): () => void {
     browser.scan('mondev', 'tcp', 'local.', engine);
   };
   const rest = Math.min(REST_MS, stoppedAt[engine] + REST_MS - Date.now());
-  const timer = rest > 0 ? setTimeout(begin, rest) : void begin();
+  const timer = rest > 0 ? setTimeout(begin, rest) : undefined;
+  if (timer === undefined) {
+    begin();
+  }
   return () => {
     clearTimeout(timer);
     if (isScanning) {

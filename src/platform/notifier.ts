@@ -118,6 +118,8 @@ export const notifier: Notifier = {
       unheardTap = null;
       listener(serial);
     }
-    return () => void listeners.delete(listener);
+    return () => {
+      listeners.delete(listener);
+    };
   },
 };

@@ -30,7 +30,9 @@ afterEach(async () => {
 });
 
 describe.each(isAndroid ? [28, 29, 36] : [0])('API level %i', androidApi => {
-  beforeEach(() => void (system.androidApi = androidApi));
+  beforeEach(() => {
+    system.androidApi = androidApi;
+  });
 
   test('with mobile data on, traffic takes the setup network until it is left', async () => {
     expect(await wifi.join('Tank:1', KEY)).toEqual(JOINED);

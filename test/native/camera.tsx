@@ -35,7 +35,9 @@ function Camera({ref, ...props}: any) {
   }));
   useEffect(() => {
     mounted.add(latest);
-    return () => void mounted.delete(latest);
+    return () => {
+      mounted.delete(latest);
+    };
   }, []);
   useEffect(() => {
     const session = latest.current;

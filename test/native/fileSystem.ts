@@ -19,7 +19,9 @@ const defaults = () => ({
 
 export const storage = {
   ...defaults(),
-  reset: () => void Object.assign(storage, defaults()),
+  reset: () => {
+    Object.assign(storage, defaults());
+  },
   /** The paths of all files at or below a folder. */
   files: (folder = '') =>
     below(folder).filter(path => storage.entries.get(path) !== FOLDER),

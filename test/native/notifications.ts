@@ -14,7 +14,9 @@ const defaults = () => ({
 
 export const tray = {
   ...defaults(),
-  reset: () => void Object.assign(tray, defaults()),
+  reset: () => {
+    Object.assign(tray, defaults());
+  },
   tap(id: string) {
     const notification = tray.shown.get(id);
     // On Android a notification opens the app only if it has a press action.
@@ -55,14 +57,17 @@ export const NotifeeApiModule = {
   },
   getInitialNotification: async () =>
     tray.initial && {notification: tray.initial},
-  createChannel: async ({id}) => void tray.channels.add(id),
+  createChannel: async ({id}) => {
+    tray.channels.add(id);
+  },
   async displayNotification(notification) {
     if (!isAndroid || tray.channels.has(notification.android.channelId)) {
       tray.shown.set(notification.id, notification);
     }
   },
-  createTriggerNotification: async (notification, trigger) =>
-    void tray.scheduled.set(notification.id, {notification, trigger}),
+  createTriggerNotification: async (notification, trigger) => {
+    tray.scheduled.set(notification.id, {notification, trigger});
+  },
   cancelAllNotificationsWithIds: ([id], kind) => cancel(id, kind),
   cancelNotification: id => cancel(id, ALL),
   cancelTriggerNotification: id => cancel(id, 2),

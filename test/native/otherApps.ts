@@ -13,7 +13,9 @@ const defaults = () => ({
 
 export const otherApps = {
   ...defaults(),
-  reset: () => void Object.assign(otherApps, defaults()),
+  reset: () => {
+    Object.assign(otherApps, defaults());
+  },
 };
 
 const receive = (path: string, type?: string) =>

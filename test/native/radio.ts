@@ -43,7 +43,9 @@ const watchers = new Set<() => void>();
 
 export const radio = {
   ...defaults(),
-  reset: () => void Object.assign(radio, defaults()),
+  reset: () => {
+    Object.assign(radio, defaults());
+  },
 
   /** Puts the phone on a network, or on none. */
   moveTo(link: Link | null) {
@@ -126,7 +128,9 @@ function stateOf(asked?: string) {
 }
 
 export const RNCNetInfo = {
-  configure: options => void (tellsSsid = 'shouldFetchWiFiSSID' in options),
+  configure: options => {
+    tellsSsid = 'shouldFetchWiFiSSID' in options;
+  },
   getCurrentState: async (asked?: string) => stateOf(asked),
   addListener() {},
   removeListeners() {},

@@ -25,7 +25,9 @@ const defaults = () => ({
 
 export const system = {
   ...defaults(),
-  reset: () => void Object.assign(system, defaults()),
+  reset: () => {
+    Object.assign(system, defaults());
+  },
   ask(topic: Topic): boolean {
     if (!system.granted.has(topic)) {
       system.prompts.push(topic);
@@ -55,10 +57,16 @@ export const RNPermissions = {
       [COARSE]: isFine || system.answer === 'roughly' ? 'granted' : 'denied',
     };
   },
-  openSettings: async () => void system.settingsOpened++,
+  openSettings: async () => {
+    system.settingsOpened++;
+  },
 };
 
 export const ReactNativeKCKeepAwake = {
-  activate: () => void (system.isKeptAwake = true),
-  deactivate: () => void (system.isKeptAwake = false),
+  activate: () => {
+    system.isKeptAwake = true;
+  },
+  deactivate: () => {
+    system.isKeptAwake = false;
+  },
 };

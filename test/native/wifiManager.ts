@@ -119,7 +119,10 @@ const android = {
     }
     while (useWifi && !joinedNetwork && !radio.link) {
       await new Promise<void>(resolve => {
-        const stop = radio.watch(() => (stop(), resolve()));
+        const stop = radio.watch(() => {
+          stop();
+          resolve();
+        });
       });
     }
     radio.bound = useWifi ? (joinedNetwork ?? radio.link) : null;

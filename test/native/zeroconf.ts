@@ -51,13 +51,17 @@ function report(engine: string, service: Announcement) {
 
 export const bonjour = {
   ...defaults(),
-  reset: () => void Object.assign(bonjour, defaults()),
+  reset: () => {
+    Object.assign(bonjour, defaults());
+  },
   /** A service appears, for the running scan and all later ones. */
   announce(service: Announcement) {
     bonjour.services.set(service.name, service);
     bonjour.scanning.forEach(engine => report(engine, service));
   },
-  withdraw: (name: string) => void bonjour.services.delete(name),
+  withdraw: (name: string) => {
+    bonjour.services.delete(name);
+  },
 };
 
 const complain = (message: string) =>

@@ -240,12 +240,16 @@ export class Site implements Surroundings {
   /** Hears later announcements in-process, with or without real mDNS. */
   onAdvert(listener: (advert: Advert) => void): () => void {
     this.browsers.add(listener);
-    return () => void this.browsers.delete(listener);
+    return () => {
+      this.browsers.delete(listener);
+    };
   }
 
   onPhoneMove(listener: () => void): () => void {
     this.watchers.add(listener);
-    return () => void this.watchers.delete(listener);
+    return () => {
+      this.watchers.delete(listener);
+    };
   }
 
   /** Applies a change in a device to its open links, and announces it. */

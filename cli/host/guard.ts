@@ -66,7 +66,7 @@ export function breakLink(response: ServerResponse): void {
 export const guarded =
   (handle: (ask: IncomingMessage, reply: ServerResponse) => Promise<void>) =>
   (request: IncomingMessage, response: ServerResponse) =>
-    void handle(request, response).catch((error: unknown) => {
+    handle(request, response).catch((error: unknown) => {
       if (error instanceof Refusal && !response.headersSent) {
         response.setHeader('Connection', 'close');
         send(response, error.status, 'text/plain', error.message);

@@ -31,8 +31,6 @@ export const test = base.extend<Fixtures, {workerCamera: Camera}>({
   permissions: ['camera'],
 
   workerCamera: [
-    // Playwright reads a fixture's needs from this pattern.
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const folder = mkdtempSync(join(tmpdir(), 'mondev-camera-'));
       await provide(createCamera(join(folder, 'picture.y4m')));

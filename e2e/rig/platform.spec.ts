@@ -11,7 +11,6 @@ declare const film: (active: boolean) => void;
 
 const test = base.extend<{}, {probeFolder: string}>({
   probeFolder: [
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const outDir = mkdtempSync(join(tmpdir(), 'mondev-probe-'));
       const {build} = await import('vite');
@@ -191,6 +190,7 @@ test('a join needs the key, and a reload lets go of the network', async ({
 const POSES = {
   plain: {},
   tilted: {tilt: 35, lean: 35},
+  'leaning far back': {tilt: 35, lean: 45, size: 0.25},
   small: {size: 0.09},
   dim: {brightness: 0.07},
   'tilted, small and dim': {tilt: 20, lean: 20, size: 0.14, brightness: 0.1},

@@ -4,8 +4,6 @@ import {pause} from 'tools/steps';
 import type {CodeCameraProps} from './contracts';
 
 const LOOK_EVERY_MS = 80;
-/** A close look costs more, so most looks are plain ones. */
-const CLOSE_LOOK_EVERY = 3;
 const REAR_CAMERA = {facingMode: 'environment', width: 1280, height: 720};
 
 const FILL: CSSProperties = {
@@ -49,7 +47,7 @@ export function CodeCamera({active, torch, ...props}: CodeCameraProps) {
         onReady({hasTorch});
       }
       for (let look = 1; track.readyState === 'live'; look++) {
-        const codes = await readCodes(into, look % CLOSE_LOOK_EVERY === 0);
+        const codes = await readCodes(into, look);
         codes.forEach(text => stopped || onCode(text));
         await pause(LOOK_EVERY_MS);
       }

@@ -24,5 +24,7 @@ export const handset: Handset = {
     };
   },
 
-  buzz: () => void navigator.vibrate?.(BUZZ_MS),
+  buzz: () => {
+    navigator.vibrate?.(BUZZ_MS);
+  },
 };

@@ -4,7 +4,9 @@ export function createListeners<Value>() {
     add(hear: (value: Value) => void) {
       const listener = {hear};
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+      };
     },
     tell: (value: Value) => [...listeners].forEach(({hear}) => hear(value)),
   };

@@ -27,7 +27,9 @@ export function createPermissions() {
     hasCamera: async () => controls.camera === 'granted',
     askCamera: async () =>
       (controls.camera = afterPrompt(controls.camera)) === 'granted',
-    openSettings: async page => void controls.opened.push(page),
+    openSettings: async page => {
+      controls.opened.push(page);
+    },
   };
   return Object.assign(controls, calls);
 }
@@ -120,7 +122,9 @@ export function createHandset() {
         held = false;
       };
     },
-    buzz: () => void controls.buzzes++,
+    buzz: () => {
+      controls.buzzes++;
+    },
   };
   return Object.assign(controls, calls);
 }

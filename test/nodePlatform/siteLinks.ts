@@ -26,7 +26,7 @@ export function createMdns(site: Site) {
     browse(onRecord) {
       let running = true;
       const hear = (record: ServiceRecord) =>
-        void Promise.resolve().then(
+        Promise.resolve().then(
           () => running && !controls.blocked && onRecord(record),
         );
       const stops = [site.onAdvert(hear), injected.add(hear)];

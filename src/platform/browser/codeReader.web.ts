@@ -4,20 +4,27 @@ import wasm from 'zxing-wasm/reader/zxing_reader.wasm?url';
 // By default the library would fetch this from a CDN.
 prepareZXingModule({overrides: {locateFile: () => wasm}});
 
+/** A close look costs more, so most looks are plain ones. */
+const CLOSE_LOOK_EVERY = 3;
+/** In radians. A leaning label that is missed at one angle is found at another. */
+const TURN_EACH_LOOK = 0.2;
+
 const detector = new BarcodeDetector({formats: ['qr_code']});
 const closeUp = document.createElement('canvas');
 
-/** Draws the middle of the frame at twice the size, stretched from black to white. */
-function enhanced(video: HTMLVideoElement): ImageData | null {
+/** Draws the middle of the frame turned, at twice the size, and stretched from black to white. */
+function enhanced(video: HTMLVideoElement, turn: number): ImageData | null {
   const {videoWidth: width, videoHeight: height} = video;
-  const side = Math.round(Math.min(width, height) * 0.75);
+  const side = Math.round(Math.min(width, height) * Math.SQRT1_2);
   closeUp.width = closeUp.height = 2 * side;
   const pen = closeUp.getContext('2d', {willReadFrequently: true});
   if (!pen) {
     return null;
   }
+  pen.translate(side, side);
+  pen.rotate(turn);
   pen.scale(2, 2);
-  pen.drawImage(video, (side - width) / 2, (side - height) / 2);
+  pen.drawImage(video, -width / 2, -height / 2);
   const image = pen.getImageData(0, 0, 2 * side, 2 * side);
   const {data} = image;
   let darkest = 255;
@@ -33,10 +40,10 @@ function enhanced(video: HTMLVideoElement): ImageData | null {
   return image;
 }
 
-/** The texts of the QR codes in a frame. A close look finds small and dim ones. */
-export async function readCodes(video: HTMLVideoElement, lookClosely: boolean) {
-  const codes = await detector.detect(
-    (lookClosely && enhanced(video)) || video,
-  );
+/** The texts of the QR codes in a frame. `look` counts the frames read so far. */
+export async function readCodes(video: HTMLVideoElement, look: number) {
+  const isClose = look % CLOSE_LOOK_EVERY === 0;
+  const picture = isClose && enhanced(video, look * TURN_EACH_LOOK);
+  const codes = await detector.detect(picture || video);
   return codes.map(({rawValue}) => rawValue);
 }

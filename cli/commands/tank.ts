@@ -1,3 +1,160 @@
+import {readFile} from 'node:fs/promises';
 import type {Command} from 'commander';
+import {
+  analyseTank,
+  type Figure,
+  NO_SETUP,
+  parseTankSetup,
+  type TankReport,
+  type TankSetup,
+} from 'analysis/tanks';
+import {converter} from 'analysis/units';
+import {runAtOnce} from 'tools/steps';
+import type {Period, Zone} from 'types';
+import {
+  addLogCommand,
+  chooseColumn,
+  jsonTime,
+  type LogFlags,
+  openLog,
+  printable,
+  printJson,
+  seriesOf,
+} from '../logInput';
+import {describeTank} from './tankText';
 
-export function addTank(_program: Command): void {}
+async function readSetup(file: string): Promise<TankSetup> {
+  const refuse = (cause: string) => new Error(printable(`${file}: ${cause}`));
+  let input: object;
+  try {
+    input = JSON.parse(new TextDecoder().decode(await readFile(file)));
+  } catch (error) {
+    throw refuse(
+      `${(error as Error).message}. Give --tank a JSON file such as {"shape": "sphere", "dims": {"diameterCm": 200}}.`,
+    );
+  }
+  const setup = parseTankSetup(input);
+  if (!setup.ok) {
+    const problems = Object.entries(setup.failure).map(([field, problem]) =>
+      field ? `${field}: ${problem}.` : `${problem}.`,
+    );
+    throw refuse(problems.join(' '));
+  }
+  // Passing over a misspelt `sensorToBottomCm` would turn the tank upside down.
+  const stray = Object.keys(input).find(
+    key => /sensor|outlet|quiet/i.test(key) && !(key in setup.value),
+  );
+  if (stray) {
+    throw refuse(
+      `"${stray}" is not a setting of this tank. Use quietHours or, with a shape or table, sensorToBottomCm and outletCm.`,
+    );
+  }
+  return setup.value;
+}
+
+const known = <Value>(figure: Figure<Value>) =>
+  figure.ok ? figure.value : null;
+
+function toJson(report: TankReport, zone: Zone) {
+  const [contents, use] = [known(report.contents), known(report.use)];
+  const leak = known(report.leak);
+  const time = (moment: number) => jsonTime(moment, zone);
+  const period = ({start, end}: Period) => ({
+    start: time(start),
+    end: time(end),
+  });
+  // With percent and no capacity, amounts come in percent and litres are unknown.
+  const amount = (suffix: string, value?: number | null) => ({
+    [`litres${suffix}`]: report.unit === 'L' ? (value ?? null) : null,
+    ...(report.unit === '%' && {[`percent${suffix}`]: value ?? null}),
+  });
+  const figures = ['contents', 'use', 'daysLeft', 'leak'] as const;
+  return {
+    asOf: report.asOf === null ? null : time(report.asOf),
+    litres: contents?.litres ?? null,
+    percent: contents?.percent ?? null,
+    levelCm: contents?.levelCm ?? null,
+    roomLitres: contents?.roomLitres ?? null,
+    ...amount('PerDay', use?.perDay),
+    daysLeft: known(report.daysLeft),
+    refills: report.refills.map(refill => ({
+      at: time(refill.end),
+      ...amount('', refill.amount),
+      ...period(refill),
+    })),
+    possibleLeak: leak?.possible
+      ? {
+          ...amount('PerHour', leak.possible.perHour),
+          since: time(leak.possible.since),
+        }
+      : null,
+    smallestVisibleLeak: leak && amount('PerHour', leak.detectablePerHour),
+    fastFall: report.fastFall && {
+      ...period(report.fastFall),
+      ...amount('PerHour', report.fastFall.perHour),
+      ongoing: report.fastFall.ongoing,
+    },
+    sensorUnsteady: report.unsteady,
+    unsteadyPeriods: report.unsteadyPeriods.map(period),
+    missing: Object.fromEntries(
+      figures.flatMap(name => {
+        const figure = report[name];
+        return figure.ok ? [] : [[name, figure.failure]];
+      }),
+    ),
+    dropped: report.dropped,
+    nights: report.nights.map(night => ({
+      ...period(night),
+      verdict: night.verdict,
+      ...amount('PerHour', 'perHour' in night ? night.perHour : null),
+    })),
+    days: report.days.map(day => ({
+      ...period(day),
+      ...amount('Used', known(day.used)),
+    })),
+  };
+}
+
+export function addTank(program: Command): void {
+  addLogCommand(program, 'tank')
+    .description('work out volume, use, refills and leaks from a log of levels')
+    .option(
+      '--tank <file>',
+      "the tank's shape and size, as JSON; not needed for % or litres",
+    )
+    .action(async (file: string, flags: LogFlags & {tank?: string}) => {
+      const setup =
+        flags.tank === undefined ? NO_SETUP : await readSetup(flags.tank);
+      const {log, zone} = await openLog(file, flags);
+      const column = chooseColumn(log, 'level', flags);
+      const report = runAtOnce(
+        analyseTank(seriesOf(log, column), {setup, unit: column.unit, zone}),
+      );
+      const name = printable(`"${column.name}" (${column.unit})`);
+      const failure = report.contents.ok ? undefined : report.contents.failure;
+      if (failure === 'needsShape') {
+        throw new Error(
+          `${name} is a length. Give --tank a file with the tank's shape and dims, or a table.`,
+        );
+      }
+      if (failure === 'notALevel') {
+        throw new Error(
+          `${name} is not a length, a volume or a percentage. Choose another column with --series.`,
+        );
+      }
+      if (
+        /distance/i.test(column.name) &&
+        converter(column.unit, 'cm') &&
+        !('sensorToBottomCm' in setup && setup.sensorToBottomCm)
+      ) {
+        throw new Error(
+          `${name} is a distance, not a depth. Add sensorToBottomCm to the tank's file.`,
+        );
+      }
+      if (flags.json) {
+        printJson(toJson(report, zone));
+      } else {
+        console.log(describeTank(report, zone));
+      }
+    });
+}

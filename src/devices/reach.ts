@@ -9,12 +9,21 @@ import {devices, type Device} from './state';
 export const addressOf = (device: Device | undefined): Address | undefined =>
   device?.ip ? {host: device.ip, port: device.port} : undefined;
 
+export const isSameAddress = (one?: Address, other?: Address) =>
+  one?.host === other?.host && one?.port === other?.port;
+
+/** What a device said of itself, and where. */
+export interface Answer {
+  address: Address;
+  info: DeviceInfo;
+}
+
 /** A saved device's address, once it has answered there with its own serial. */
 export async function reach(
   app: AppContext,
   serial: string,
   options?: CallOptions,
-): Reply<{address: Address; info: DeviceInfo}> {
+): Reply<Answer> {
   const address = addressOf(devices.one(app.getState(), serial));
   if (!address) {
     return fail({reason: 'noAddress'});

@@ -1,4 +1,5 @@
-import {createAction, createReducer} from '@reduxjs/toolkit';
+import {createAction, createReducer, isAnyOf} from '@reduxjs/toolkit';
+import type {CallFailure} from 'protocol/failure';
 import {serialSchema, type DeviceStatus} from 'protocol/replies';
 import {DEVICE_PORT} from 'tools/address';
 import {createTable} from 'tools/table';
@@ -51,6 +52,16 @@ export const presenceChanged = createAction<{serial: string; online: boolean}>(
   'status/presenceChanged',
 );
 
+/** After time in the background, these may or may not still be online. */
+export const presenceForgotten = createAction<string[]>(
+  'status/presenceForgotten',
+);
+
+export const pollMissed = createAction<{
+  serial: string;
+  reason: CallFailure['reason'];
+}>('status/pollMissed');
+
 /** Follows a device's removal. Its records go too only where the person chose that. */
 export const deviceRemoved = createAction<{
   serial: string;
@@ -80,10 +91,29 @@ const presence = createReducer(
       .addCase(presenceChanged, (state, {payload}) => {
         state[payload.serial] = payload.online;
       })
+      .addCase(presenceForgotten, (state, {payload}) => {
+        payload.forEach(serial => delete state[serial]);
+      })
       .addCase(deviceRemoved, (state, {payload}) => {
         delete state[payload.serial];
       }),
 );
 
-export const reducers = {devices: devices.reducer, statuses, presence};
+/** The devices whose last poll failed, and why. They may still count as online. */
+const misses = createReducer(
+  {} as Record<string, CallFailure['reason'] | undefined>,
+  builder =>
+    builder
+      .addCase(pollMissed, (state, {payload}) => {
+        state[payload.serial] = payload.reason;
+      })
+      .addMatcher(
+        isAnyOf(statusReceived, deviceRemoved),
+        (state, {payload}) => {
+          delete state[payload.serial];
+        },
+      ),
+);
+
+export const reducers = {devices: devices.reducer, statuses, presence, misses};
 export const tables = [devices];

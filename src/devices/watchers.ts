@@ -1,3 +1,4 @@
 import type {Watcher} from 'store/context';
+import {pollDevices} from './polling/poller';
 
-export const devicesWatchers: Watcher[] = [];
+export const devicesWatchers: Watcher[] = [pollDevices];

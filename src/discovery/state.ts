@@ -1,2 +1,11 @@
-export const reducers = {};
+import {createAction, createReducer} from '@reduxjs/toolkit';
+
+export const wifiChanged = createAction<boolean>('discovery/wifiChanged');
+
+/** Whether the phone is on Wi-Fi; null until that is known. */
+const onWifi = createReducer(null as boolean | null, builder =>
+  builder.addCase(wifiChanged, (_, {payload}) => payload),
+);
+
+export const reducers = {onWifi};
 export const tables = [];

@@ -1,3 +1,26 @@
+import type {NetworkState} from 'platform/contracts';
 import type {Watcher} from 'store/context';
+import {followMoves} from './follow';
+import {keepLookout} from './lookout';
+import {wifiChanged} from './state';
 
-export const discoveryWatchers: Watcher[] = [];
+const trackWifi: Watcher = ({platform, dispatch, getState}) => {
+  const note = ({onWifi}: NetworkState) => {
+    if (getState().onWifi !== onWifi) {
+      dispatch(wifiChanged(onWifi));
+    }
+  };
+  const look = () => void platform.network.current().then(note, () => {});
+  const stops = [
+    platform.network.onChange(note),
+    platform.handset.onFrontChange(inFront => inFront && look()),
+  ];
+  look();
+  return () => stops.forEach(stop => stop());
+};
+
+export const discoveryWatchers: Watcher[] = [
+  trackWifi,
+  followMoves,
+  keepLookout,
+];

@@ -1,0 +1,9 @@
+import {strings} from 'strings';
+import type {Family} from './family';
+
+export const logger: Family = {
+  id: 'logger',
+  label: strings.devices.families.logger,
+  icon: 'thermometer',
+  mainUnits: ['°C', '°F', 'K'],
+};

@@ -1,0 +1,9 @@
+import {strings} from 'strings';
+import type {Family} from './family';
+
+export const tank: Family = {
+  id: 'tank',
+  label: strings.devices.families.tank,
+  icon: 'storage-tank-outline',
+  mainUnits: ['%', 'L', 'cm'],
+};

@@ -1,0 +1,30 @@
+import type {DeviceInfo} from 'protocol/replies';
+import {strings} from 'strings';
+import {z} from 'zod';
+import {MAX_NAME_LENGTH} from './state';
+
+// eslint-disable-next-line no-control-regex
+const BLANKS = /[\s\x00-\x1f\x7f]+/g;
+
+const oneLine = (text: string) => text.replace(BLANKS, ' ').trim();
+
+const {empty, tooLong} = strings.devices.name;
+
+export const nameRule = z
+  .string()
+  .transform(oneLine)
+  .refine(name => name !== '', empty)
+  .refine(
+    name => [...name].length <= MAX_NAME_LENGTH,
+    tooLong(MAX_NAME_LENGTH),
+  );
+
+/** The name that a device is saved under: its own, made to fit the rule. */
+export const firstName = ({
+  name,
+  serial,
+}: Pick<DeviceInfo, 'name' | 'serial'>) =>
+  [...(oneLine(name) || oneLine(serial) || strings.devices.name.unnamed)]
+    .slice(0, MAX_NAME_LENGTH)
+    .join('')
+    .trim();

@@ -1,0 +1,85 @@
+import type {AppContext} from 'store/context';
+import {pause} from 'tools/steps';
+import {SECOND} from 'tools/time';
+import {pollMissed, statusReceived} from '../state';
+import {askStatus} from './askStatus';
+import {toLiveStatus} from './liveStatus';
+import type {Presence} from './presence';
+
+const SLOWEST_POLL_MS = 30 * SECOND;
+
+interface Rhythm {
+  intervalMs: number;
+  /** The first wait as a share of the others, which keeps devices out of step. */
+  firstShare: number;
+}
+
+export type PollLoop = ReturnType<typeof startPollLoop>;
+
+/** Polls one device by itself, so that no other device can hold it up. */
+export function startPollLoop(
+  app: AppContext,
+  serial: string,
+  presence: Presence,
+  {intervalMs, firstShare}: Rhythm,
+) {
+  const life = new AbortController();
+  const {signal} = life;
+  const askers: (() => void)[] = [];
+  let nap = new AbortController();
+  let isConfirmed = false;
+  let waitMs = intervalMs;
+
+  async function poll() {
+    const options = {signal, priority: 'poll', isConfirmed} as const;
+    const reply = await askStatus(app, serial, options);
+    if (signal.aborted) {
+      return;
+    }
+    isConfirmed = reply.ok;
+    if (reply.ok) {
+      const status = toLiveStatus(reply.value, Date.now());
+      waitMs = intervalMs;
+      presence.heard(serial);
+      app.dispatch(statusReceived({serial, status}));
+      return;
+    }
+    presence.missed(serial);
+    app.dispatch(pollMissed({serial, reason: reply.failure.reason}));
+    if (app.getState().presence[serial] === false) {
+      waitMs = Math.min(2 * waitMs, Math.max(2 * intervalMs, SLOWEST_POLL_MS));
+    }
+  }
+
+  async function run() {
+    for (let share = firstShare; !signal.aborted; share = 1) {
+      const startedAt = Date.now();
+      const answered = askers.splice(0);
+      nap = new AbortController();
+      if (answered.length > 0) {
+        isConfirmed = false;
+        waitMs = intervalMs;
+      }
+      await poll();
+      answered.forEach(resolve => resolve());
+      const spent = Math.max(0, Date.now() - startedAt);
+      await pause(Math.max(0, waitMs * share - spent), nap.signal);
+    }
+  }
+  // Not at once: a loop starts inside a change of state, and may end in the same one.
+  void Promise.resolve().then(run);
+
+  return {
+    /** Resolves after a poll that began after the call. */
+    now: () =>
+      new Promise<void>(resolve => {
+        askers.push(resolve);
+        nap.abort();
+      }),
+    stop() {
+      life.abort();
+      nap.abort();
+      askers.splice(0).forEach(resolve => resolve());
+    },
+  };
+}

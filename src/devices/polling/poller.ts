@@ -1,0 +1,110 @@
+import {perApp, type AppContext, type Watcher} from 'store/context';
+import type {Address} from 'types';
+import {addressOf, isSameAddress} from '../reach';
+import {devices, type Device} from '../state';
+import {isWatching, onWatchingChange} from '../watching';
+import {startPollLoop, type PollLoop} from './pollLoop';
+import {createPresence, intervalOf} from './presence';
+
+const GOLDEN_RATIO = 0.618;
+
+const loopsOf = perApp(
+  () => new Map<string, {loop: PollLoop; address: Address | undefined}>(),
+);
+
+/** Polls one device, or all, and resolves when each has answered or missed. */
+export async function pollNow(app: AppContext, serial?: string): Promise<void> {
+  const loops = loopsOf(app);
+  const serials = serial === undefined ? [...loops.keys()] : [serial];
+  await Promise.all(serials.map(one => loops.get(one)?.loop.now()));
+}
+
+/** Keeps one poll loop for each saved device while the app is watching. */
+export const pollDevices: Watcher = app => {
+  const loops = loopsOf(app);
+  const presence = createPresence(app);
+  let saved = devices.all(app.getState());
+  let intervalMs = intervalOf(app);
+
+  function follow(device: Device) {
+    const address = addressOf(device);
+    const running = loops.get(device.id);
+    if (running && isSameAddress(running.address, address)) {
+      return;
+    }
+    if (running) {
+      running.loop.stop();
+    } else {
+      presence.expect(device.id);
+    }
+    const firstShare = 1 - 0.8 * ((loops.size * GOLDEN_RATIO) % 1);
+    const rhythm = {intervalMs, firstShare};
+    const loop = startPollLoop(app, device.id, presence, rhythm);
+    loops.set(device.id, {loop, address});
+  }
+
+  function matchSaved() {
+    for (const [serial, {loop}] of loops) {
+      if (!Object.hasOwn(saved, serial)) {
+        loop.stop();
+        loops.delete(serial);
+        presence.drop(serial);
+      }
+    }
+    if (isWatching(app)) {
+      // The likeliest to answer ask first, as a phone opens only so many connections.
+      Object.values(saved)
+        .sort((a, b) => (b.lastSeenAt ?? 0) - (a.lastSeenAt ?? 0))
+        .forEach(follow);
+    }
+  }
+
+  function restart() {
+    const stopped = [...loops];
+    loops.clear();
+    stopped.forEach(([, {loop}]) => loop.stop());
+    stopped.forEach(([serial]) => presence.rest(serial));
+    stopped.forEach(([serial]) => isWatching(app) && presence.expect(serial));
+    matchSaved();
+  }
+
+  function onChange() {
+    const [savedBefore, intervalBefore] = [saved, intervalMs];
+    saved = devices.all(app.getState());
+    intervalMs = intervalOf(app);
+    if (intervalMs !== intervalBefore) {
+      restart();
+    } else if (saved !== savedBefore) {
+      matchSaved();
+    }
+  }
+
+  /** An old address of one device may be the present one of another. */
+  function onTransfer(address: Address) {
+    const {misses} = app.getState();
+    const [holder] = [...loops]
+      .filter(([, running]) => isSameAddress(running.address, address))
+      .map(([serial]) => serial)
+      .filter(serial => misses[serial] !== 'otherDevice')
+      .sort((a, b) => presence.lastSeen(b) - presence.lastSeen(a));
+    if (holder !== undefined) {
+      presence.heard(holder);
+    }
+  }
+
+  const stops = [
+    app.subscribe(onChange),
+    app.client.onTransfer(onTransfer),
+    app.platform.network.onChange(() => void pollNow(app)),
+    app.platform.handset.onFrontChange(
+      inFront => inFront && presence.forgetStale(),
+    ),
+    onWatchingChange(app, restart),
+  ];
+  matchSaved();
+  return () => {
+    stops.forEach(stop => stop());
+    saved = {};
+    matchSaved();
+  };
+};

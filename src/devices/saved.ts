@@ -1,0 +1,66 @@
+import type {DeviceInfo} from 'protocol/replies';
+import type {AppContext} from 'store/context';
+import {DEVICE_PORT} from 'tools/address';
+import {fail, ok} from 'tools/result';
+import type {Address, Result} from 'types';
+import {firstName, nameRule} from './names';
+import {pollNow} from './polling/poller';
+import {deviceRemoved, devices, type Device} from './state';
+import {updateDevice} from './update';
+
+interface NewDevice {
+  info: DeviceInfo;
+  /** Where it has just answered on the site network, or null if it has not. */
+  address: Address | null;
+  hostname?: string | null;
+  setupSsid?: string | null;
+}
+
+/** Saves a device and polls it at once. One that is saved already keeps its name. */
+export function saveDevice(
+  app: AppContext,
+  {info, address, hostname, setupSsid}: NewDevice,
+): Device {
+  const before = devices.one(app.getState(), info.serial);
+  const now = Date.now();
+  const device: Device = {
+    id: info.serial,
+    name: before?.name ?? firstName(info),
+    family: info.family.toLowerCase(),
+    model: info.model,
+    firmwareVersion: info.fw,
+    ip: address?.host ?? null,
+    port: address?.port ?? before?.port ?? DEVICE_PORT,
+    hostname: hostname ?? before?.hostname ?? null,
+    lastSeenAt: address ? now : (before?.lastSeenAt ?? null),
+    addedAt: before?.addedAt ?? now,
+    setupSsid: setupSsid ?? before?.setupSsid ?? null,
+  };
+  app.dispatch(devices.put(device.id, device));
+  void pollNow(app, device.id);
+  return device;
+}
+
+/** Sets this phone's nickname for a device. The failure is a message for the field. */
+export function renameDevice(
+  app: AppContext,
+  serial: string,
+  typed: string,
+): Result<string, string> {
+  const name = nameRule.safeParse(typed);
+  if (!name.success) {
+    return fail(name.error.issues[0].message);
+  }
+  updateDevice(app, serial, {name: name.data});
+  return ok(name.data);
+}
+
+/** Its downloaded files always stay; its history and alarms unless `withRecords`. */
+export function removeDevice(
+  app: AppContext,
+  serial: string,
+  {withRecords}: {withRecords: boolean},
+): void {
+  app.dispatch(devices.drop(serial));
+  app.dispatch(deviceRemoved({serial, withRecords}));
+}

@@ -1,8 +1,55 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {offsetAt, shifted} from 'analysis/history/calibration';
+import {isNoReading} from 'analysis/noReading';
+import {converter, knownUnit} from 'analysis/units';
 import type {Reading} from 'protocol/replies';
 import type {RootState} from 'store/parts';
+import {describeChannel, outputUnit} from './history/plan';
+import {selectChoices} from './history/selectors';
 
 const NONE: Reading[] = [];
 
+/** A reading with its unit in our spelling, and no value where it holds a fault code. */
+export function cleanReading(reading: Reading): Reading {
+  const {value} = reading;
+  const unit = knownUnit(reading.unit) ?? reading.unit;
+  const {kind} = describeChannel({...reading, unit});
+  const isFault = value === null || isNoReading(value, kind, unit || null);
+  return {...reading, unit, value: isFault ? null : value};
+}
+
+export const toOutputUnit = (value: number, unit: string) =>
+  converter(unit, outputUnit(unit) ?? unit)?.(value) ?? value;
+
+/** A device's last readings with temperatures in °C, before any calibration. */
+export const selectRawReadings = createSelector(
+  [(state: RootState, serial: string) => state.statuses[serial]?.readings],
+  (readings): Reading[] =>
+    readings?.map(cleanReading).map(({value, unit, ...names}) => ({
+      ...names,
+      value: value === null ? null : toOutputUnit(value, unit),
+      unit: outputUnit(unit) ?? unit,
+    })) ?? NONE,
+);
+
 /** A device's last readings as every screen and alert takes them: calibrated, and temperatures in °C. */
-export const selectReadings = (state: RootState, serial: string): Reading[] =>
-  state.statuses[serial]?.readings ?? NONE;
+export const selectReadings = createSelector(
+  [
+    selectRawReadings,
+    (state: RootState, serial: string) =>
+      selectChoices(state, serial).calibrations,
+    (state: RootState, serial: string) => state.statuses[serial],
+  ],
+  (readings, calibrations, status): Reading[] =>
+    !status || calibrations.length === 0
+      ? readings
+      : readings.map(reading => {
+          const own = calibrations.filter(({key}) => key === reading.key);
+          const offset = offsetAt(own, status.readingAt);
+          const {value} = reading;
+          return {
+            ...reading,
+            value: value === null ? null : shifted(value, offset),
+          };
+        }),
+);

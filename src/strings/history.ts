@@ -1,1 +1,91 @@
-export const history = {};
+const counted = (count: number, noun: string) =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export const history = {
+  title: 'History',
+  sync: 'Sync',
+  cancelSync: 'Cancel sync',
+  syncing: "Reading the device's log",
+  neverSynced: 'Not synced yet',
+  synced: (when: string) => `Synced ${when}`,
+  since: (date: string) => `Logged readings since ${date}`,
+  firstSync: "Sync copies the device's log to this phone.",
+  noLog:
+    'No readable log so far. Live readings are kept while the app is open.',
+  taken: (files: number) =>
+    files === 0
+      ? 'History is up to date'
+      : `Synced ${counted(files, 'log file')}`,
+  syncFailed: 'Sync did not finish',
+  unread: (name: string) => `Can't read ${name}`,
+  logOnly: 'Only in the log',
+  dateQuestion: {
+    title: 'Day or month first?',
+    text: (name: string) =>
+      `The dates in ${name} can be read both ways. How does this device write 3 April?`,
+  },
+  dateOrders: {dmy: 'Day first', mdy: 'Month first'},
+  dateExamples: {dmy: '03/04', mdy: '04/03'},
+  unitQuestion: {
+    title: 'Which unit?',
+    text: (name: string) =>
+      `The log gives no unit for “${name}”, so it is not checked against limits yet.`,
+  },
+  settings: {
+    title: 'History settings',
+    times: 'Times in the log',
+    clock: 'Device clock',
+    timesHint:
+      'These apply where a file leaves its zone or date order open. A change reads the stored files again.',
+    phoneZone: "This phone's time zone",
+    otherClock: 'Another zone or a fixed offset',
+    zoneLabel: 'Zone or offset',
+    zoneHint: 'Such as Europe/Berlin or +02:00',
+    unknownZone:
+      'Enter a zone such as Europe/Berlin, or an offset such as +02:00',
+    dateOrder: 'Date order',
+    askDateOrder: 'Ask if a file leaves it open',
+    columns: 'Columns',
+    noUnit: 'no unit',
+    joins: (label: string) => `Joins the live reading ${label}`,
+    ownSeries: 'A series of its own',
+    kind: 'What it measures',
+    unit: 'Unit in the log',
+    reading: 'Live reading that it joins',
+    noReading: 'None',
+    kinds: {
+      temperature: 'Temperature',
+      humidity: 'Humidity',
+      level: 'Level',
+      other: 'Other',
+    },
+    sources: 'Source files',
+    noSources:
+      'No log files yet. Go back and tap Sync while the device is online.',
+    readingSources: 'Reading the stored files',
+    sourcesFailed:
+      "Can't read the stored files. Check that the phone has free space.",
+    showOlder: 'Show older files',
+    skipped: (rows: number) => `${counted(rows, 'row')} skipped`,
+    joined: 'Joined from versions of a log that drops its oldest rows',
+    span: (first: string, last: string) =>
+      first === last ? first : `${first} to ${last}`,
+  },
+  calibration: {
+    title: (label: string) => `Calibrate ${label}`,
+    sensorReads: (time: string) => `The sensor at ${time}, with no offset`,
+    reference: 'Your reference instrument reads',
+    hint: 'Let both settle side by side first.',
+    preview: (offset: string) =>
+      `The offset will be ${offset} from this reading on. Earlier readings stay as they are.`,
+    save: 'Save offset',
+    saved: (offset: string) => `Offset set to ${offset}`,
+    remove: 'Stop using an offset',
+    current: (date: string) => `Offset since ${date}`,
+    earlier: (date: string) => `Earlier, from ${date}`,
+    noReading:
+      'Calibrating needs a reading from the last hour. Bring the device online, or sync it.',
+    noUnit:
+      "Confirm this temperature's unit first, under History on the device's page.",
+  },
+};

@@ -1,1 +1,141 @@
-export const HistoryPanel = (_: {serial: string}) => null;
+import {
+  Banner,
+  Button,
+  Card,
+  Line,
+  ProgressBar,
+  Row,
+  Stack,
+  Text,
+  useSnackbar,
+} from 'components';
+import {useApp, useAppNavigation, useAppSelector, useNow} from 'hooks';
+import {explain} from 'protocol/failure';
+import {StyleSheet, View} from 'react-native';
+import {strings} from 'strings';
+import {CARD, SPACE} from 'theme';
+import {formatDate, formatDuration} from 'tools/format';
+import {MINUTE} from 'tools/time';
+import {localZone} from 'tools/zone';
+import {QuestionBanner} from './questionBanner';
+import {selectPlan, selectSummary, selectSync} from './selectors';
+import {cancelSync, syncNow} from './sync';
+
+const words = strings.history;
+
+function whenText(time: number, now: number) {
+  return now - time < MINUTE
+    ? strings.common.justNow
+    : strings.common.ago(formatDuration(now - time));
+}
+
+function SyncLine({serial}: {serial: string}) {
+  const app = useApp();
+  const say = useSnackbar();
+  const now = useNow(MINUTE / 2);
+  const {progress, lastSyncAt} = useAppSelector(state =>
+    selectSync(state, serial),
+  );
+  const since = useAppSelector(state =>
+    Math.min(...selectSummary(state, serial).columns.map(({first}) => first)),
+  );
+  const sync = async () => {
+    const result = await syncNow(app, serial);
+    if (result.ok) {
+      say(words.taken(result.value.files));
+    }
+  };
+  const state =
+    lastSyncAt === null
+      ? words.neverSynced
+      : words.synced(whenText(lastSyncAt, now));
+  const empty = lastSyncAt === null ? words.firstSync : words.noLog;
+  return (
+    <>
+      <Line>
+        <Stack fill gap="xs">
+          <Text>{progress === null ? state : words.syncing}</Text>
+          <Text variant="detail" tone="muted">
+            {since < Infinity
+              ? words.since(formatDate(since, localZone()))
+              : empty}
+          </Text>
+        </Stack>
+        {progress === null ? (
+          <Button kind="tonal" icon="sync" title={words.sync} onPress={sync} />
+        ) : (
+          <Button
+            kind="text"
+            title={strings.common.cancel}
+            label={words.cancelSync}
+            onPress={() => cancelSync(app, serial)}
+          />
+        )}
+      </Line>
+      {progress !== null && (
+        <ProgressBar label={words.syncing} fraction={progress || undefined} />
+      )}
+    </>
+  );
+}
+
+/** Device Detail's card for Sync, and for the series that have no live reading. */
+export function HistoryPanel({serial}: {serial: string}) {
+  const navigation = useAppNavigation();
+  const {failure, question} = useAppSelector(state =>
+    selectSync(state, serial),
+  );
+  const {list, readings} = useAppSelector(state => selectPlan(state, serial));
+  const unread = useAppSelector(state =>
+    selectSummary(state, serial).unread.find(
+      ({reason}) => reason !== 'dateOrderUnknown',
+    ),
+  );
+  const logOnly = list.filter(
+    series => !readings.some(({key}) => key === series.key),
+  );
+  return (
+    <Card title={words.title}>
+      <SyncLine serial={serial} />
+      {failure && (
+        <Banner
+          tone="warning"
+          title={words.syncFailed}
+          text={explain(failure)}
+        />
+      )}
+      {question && <QuestionBanner serial={serial} question={question} />}
+      {unread && (
+        <Banner
+          tone="warning"
+          title={words.unread(unread.name)}
+          text={unread.message}
+        />
+      )}
+      <View style={styles.rows}>
+        {logOnly.map(({key, label}) => (
+          <Row
+            key={key}
+            opens
+            icon="chart-line"
+            title={label}
+            detail={words.logOnly}
+            onPress={() =>
+              navigation.navigate('ReadingChart', {serial, seriesKey: key})
+            }
+          />
+        ))}
+        <Row
+          opens
+          icon="tune-variant"
+          title={words.settings.title}
+          onPress={() => navigation.navigate('HistorySettings', {serial})}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: {marginHorizontal: -CARD.padding, marginBottom: -SPACE.s},
+});

@@ -1,3 +1,91 @@
-import type {Watcher} from 'store/context';
+import {deviceRemoved, statusReceived} from 'devices/state';
+import type {AppContext, Watcher} from 'store/context';
+import {MINUTE} from 'tools/time';
+import {currentCatalog, openCatalogs} from './archive';
+import {autoSync} from './autoSync';
+import {clearIncoming, folderOf, inTurn} from './folders';
+import {flush, recordStatus, watches} from './recorder';
+import {
+  historyChanged,
+  historyChoices,
+  historySummaries,
+  NO_CHOICES,
+  syncChanged,
+} from './state';
+import {cancelSync, runs} from './sync';
 
-export const historyWatchers: Watcher[] = [];
+const FLUSH_EVERY_MS = 2 * MINUTE;
+
+const recordPolls: Watcher = app => {
+  const flushAll = async () => {
+    for (const serial of [...watches(app).keys()]) {
+      await flush(app, serial).catch(() => {});
+    }
+  };
+  void clearIncoming(app);
+  const timer = setInterval(flushAll, FLUSH_EVERY_MS);
+  const stops = [
+    app.on(statusReceived, ({payload}) =>
+      recordStatus(app, payload.serial, payload.status),
+    ),
+    app.platform.handset.onFrontChange(inFront => inFront || flushAll()),
+  ];
+  return () => {
+    clearInterval(timer);
+    stops.forEach(stop => stop());
+  };
+};
+
+/** Choices change by the person's hand and by a restored backup. */
+const followChoices: Watcher = app => {
+  let seen = historyChoices.all(app.getState());
+  return app.on(historyChoices.put, ({payload: {id: serial, row}}) => {
+    const before = seen[serial] ?? NO_CHOICES;
+    seen = historyChoices.all(app.getState());
+    if (
+      row.corrections !== before.corrections ||
+      row.calibrations !== before.calibrations
+    ) {
+      app.dispatch(historyChanged({serial, cause: 'rebuilt', from: -Infinity}));
+    }
+    if (row.zone !== before.zone || row.dateOrder !== before.dateOrder) {
+      // If this fails, the next read tries again and shows why.
+      currentCatalog(app, serial).catch(() => {});
+    }
+  });
+};
+
+async function deleteHistory(app: AppContext, serial: string) {
+  const dropRows = () => {
+    app.dispatch(historyChoices.drop(serial));
+    app.dispatch(historySummaries.drop(serial));
+  };
+  watches(app).delete(serial);
+  dropRows();
+  await runs(app).get(serial)?.result;
+  await inTurn(app, serial, async () => {
+    openCatalogs(app).delete(serial);
+    // A file that was being taken has put the rows back.
+    dropRows();
+    await app.platform.disk.remove(folderOf(serial));
+  });
+}
+
+const followRemovals: Watcher = app => {
+  const stop = app.on(deviceRemoved, ({payload: {serial, withRecords}}) => {
+    cancelSync(app, serial);
+    app.dispatch(syncChanged({serial, progress: null, failure: null}));
+    (withRecords ? deleteHistory : flush)(app, serial).catch(() => {});
+  });
+  return () => {
+    stop();
+    [...runs(app).keys()].forEach(serial => cancelSync(app, serial));
+  };
+};
+
+export const historyWatchers: Watcher[] = [
+  recordPolls,
+  followChoices,
+  followRemovals,
+  autoSync,
+];

@@ -1,0 +1,50 @@
+/** Append-only lines of JSON, each with a checksum. */
+import {utf8fromStringLoose, utf8toStringLoose} from '@exodus/bytes/utf8.js';
+import type {Steps} from 'tools/steps';
+import type {ZodType} from 'zod';
+
+const FORMAT = 1;
+const CLOSE = ';';
+
+function checkOf(text: string): string {
+  let check = 0x811c9dc5;
+  for (let index = 0; index < text.length; index++) {
+    check = Math.imul(check ^ text.charCodeAt(index), 0x01000193);
+  }
+  return (check >>> 0).toString(16).padStart(8, '0');
+}
+
+/** Every line opens with its line break, so it stands clear of a torn one. */
+export const encodeLines = (entries: unknown[]): Uint8Array =>
+  utf8fromStringLoose(
+    entries
+      .map(entry => JSON.stringify({format: FORMAT, entry}))
+      .map(json => `\n${json}\t${checkOf(json)}${CLOSE}`)
+      .join(''),
+  );
+
+/** Lines that a kill cut short are skipped; any other bad line counts as damage. */
+export function* decodeLines<Entry>(
+  bytes: Uint8Array,
+  schema: ZodType<Entry>,
+): Steps<{entries: Entry[]; damaged: boolean}> {
+  const entries: Entry[] = [];
+  let damaged = bytes.length > 0 && bytes[0] !== 10;
+  for (let start = 1, end = 0; start < bytes.length; start = end + 1) {
+    end = bytes.indexOf(10, start);
+    end = end < 0 ? bytes.length : end;
+    const line = utf8toStringLoose(bytes.subarray(start, end));
+    const [json, check = ''] = line.split('\t');
+    if (check.length > 8) {
+      const stored = check === checkOf(json) + CLOSE && JSON.parse(json);
+      const entry = stored?.format === FORMAT && schema.safeParse(stored.entry);
+      if (entry && entry.success) {
+        entries.push(entry.data);
+      } else {
+        damaged = true;
+      }
+    }
+    yield start / bytes.length;
+  }
+  return {entries, damaged};
+}

@@ -12,6 +12,8 @@ interface Rhythm {
   intervalMs: number;
   /** The first wait as a share of the others, which keeps devices out of step. */
   firstShare: number;
+  /** Whether the device may be asked less often while it is offline. */
+  maySlow(): boolean;
 }
 
 export type PollLoop = ReturnType<typeof startPollLoop>;
@@ -21,7 +23,7 @@ export function startPollLoop(
   app: AppContext,
   serial: string,
   presence: Presence,
-  {intervalMs, firstShare}: Rhythm,
+  {intervalMs, firstShare, maySlow}: Rhythm,
 ) {
   const life = new AbortController();
   const {signal} = life;
@@ -46,7 +48,7 @@ export function startPollLoop(
     }
     presence.missed(serial);
     app.dispatch(pollMissed({serial, reason: reply.failure.reason}));
-    if (app.getState().presence[serial] === false) {
+    if (app.getState().presence[serial] === false && maySlow()) {
       waitMs = Math.min(2 * waitMs, Math.max(2 * intervalMs, SLOWEST_POLL_MS));
     }
   }

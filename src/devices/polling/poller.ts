@@ -1,5 +1,5 @@
 import {perApp, type AppContext, type Watcher} from 'store/context';
-import type {Address} from 'types';
+import type {Address, Unsubscribe} from 'types';
 import {addressOf, isSameAddress} from '../reach';
 import {devices, type Device} from '../state';
 import {isWatching, onWatchingChange} from '../watching';
@@ -17,6 +17,17 @@ export async function pollNow(app: AppContext, serial?: string): Promise<void> {
   const loops = loopsOf(app);
   const serials = serial === undefined ? [...loops.keys()] : [serial];
   await Promise.all(serials.map(one => loops.get(one)?.loop.now()));
+}
+
+const closelyWatchedOf = perApp(() => new Set<string>());
+
+/** Stops a silent device from being asked less often, until the result is called. */
+export function watchClosely(app: AppContext, serial: string): Unsubscribe {
+  closelyWatchedOf(app).add(serial);
+  if (app.getState().misses[serial]) {
+    void pollNow(app, serial);
+  }
+  return () => void closelyWatchedOf(app).delete(serial);
 }
 
 /** Keeps one poll loop for each saved device while the app is watching. */
@@ -38,7 +49,8 @@ export const pollDevices: Watcher = app => {
       presence.expect(device.id);
     }
     const firstShare = 1 - 0.8 * ((loops.size * GOLDEN_RATIO) % 1);
-    const rhythm = {intervalMs, firstShare};
+    const maySlow = () => !closelyWatchedOf(app).has(device.id);
+    const rhythm = {intervalMs, firstShare, maySlow};
     const loop = startPollLoop(app, device.id, presence, rhythm);
     loops.set(device.id, {loop, address});
   }
@@ -60,11 +72,9 @@ export const pollDevices: Watcher = app => {
   }
 
   function restart() {
-    const stopped = [...loops];
+    loops.forEach(({loop}) => loop.stop());
     loops.clear();
-    stopped.forEach(([, {loop}]) => loop.stop());
-    stopped.forEach(([serial]) => presence.rest(serial));
-    stopped.forEach(([serial]) => isWatching(app) && presence.expect(serial));
+    presence.rest();
     matchSaved();
   }
 
@@ -104,7 +114,6 @@ export const pollDevices: Watcher = app => {
   matchSaved();
   return () => {
     stops.forEach(stop => stop());
-    saved = {};
-    matchSaved();
+    restart();
   };
 };

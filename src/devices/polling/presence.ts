@@ -76,10 +76,10 @@ export function createPresence(app: AppContext) {
       }
     },
 
-    /** Stops judging a device for now. */
-    rest(serial: string) {
-      disarm(serial);
-      storeLastSeen(serial);
+    /** Takes nobody offline until they are expected again. */
+    rest() {
+      [...timers.keys()].forEach(disarm);
+      [...heardAt.keys()].forEach(storeLastSeen);
     },
 
     drop(serial: string) {

@@ -1,0 +1,82 @@
+import {Badge, Card, Cluster, Line, Stack, Text} from 'components';
+import {useAppNavigation, useAppSelector, useNow} from 'hooks';
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import {strings} from 'strings';
+import {CARD, SPACE} from 'theme';
+import {SECOND} from 'tools/time';
+import {FamilyMark} from '../familyMark';
+import {lastSeenInWords, presenceInWords} from '../health';
+import {looksTheSame, selectRow} from './standing';
+
+const MARK_TONES = {
+  alarm: 'alarm',
+  offline: 'muted',
+  warning: 'warning',
+  none: 'info',
+} as const;
+
+function LastSeen({at}: {at: number | null}) {
+  return lastSeenInWords(at, useNow(20 * SECOND));
+}
+
+export const DeviceRow = memo(({serial}: {serial: string}) => {
+  const navigation = useAppNavigation();
+  const row = useAppSelector(state => selectRow(state, serial), looksTheSame);
+  if (!row) {
+    return null;
+  }
+  const presence = presenceInWords(row.online);
+  return (
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate('DeviceDetail', {serial})}>
+      <Line style={styles.top}>
+        <FamilyMark family={row.family} tone={MARK_TONES[row.concern]} />
+        <Stack fill gap="s">
+          <Cluster style={styles.spread}>
+            <Stack style={styles.words}>
+              <Text variant="title">{row.name}</Text>
+              <Cluster style={styles.state}>
+                <Text variant="label" tone={presence.tone}>
+                  {presence.text}
+                </Text>
+                <Text variant="detail" tone="muted" style={styles.shrink}>
+                  {row.online ? (
+                    strings.devices.seen(strings.common.justNow)
+                  ) : (
+                    <LastSeen at={row.lastSeenAt} />
+                  )}
+                </Text>
+              </Cluster>
+            </Stack>
+            {!!row.value && (
+              <Text
+                variant="heading"
+                tone={row.isOld ? 'muted' : undefined}
+                style={styles.shrink}>
+                {row.value}
+              </Text>
+            )}
+          </Cluster>
+          {row.notes.length > 0 && (
+            <Cluster gap="xs">
+              {row.notes.map(note => (
+                <Badge key={note.text} {...note} />
+              ))}
+            </Cluster>
+          )}
+        </Stack>
+      </Line>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {padding: SPACE.l, marginBottom: CARD.gap},
+  top: {alignItems: 'flex-start'},
+  spread: {rowGap: 0},
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: '50%', gap: 2},
+  state: {rowGap: 0, columnGap: 6},
+  shrink: {flexShrink: 1},
+});

@@ -1,0 +1,128 @@
+import {displayOf} from 'monitoring/display';
+import type {Glance} from 'monitoring/monitor';
+import {selectGlances} from 'monitoring/monitors';
+import {selectReadings} from 'monitoring/readings';
+import {selectSettings} from 'settings/state';
+import type {RootState} from 'store/parts';
+import {strings} from 'strings';
+import {formatDuration} from 'tools/format';
+import type {Tone} from 'types';
+import {familyOf, mainReading} from '../families';
+import {isOldReading} from '../health';
+import {readingText} from '../readingWords';
+import {devices, type Device} from '../state';
+
+/** Why a device comes where it does in the list, most pressing first. */
+const CONCERNS = ['alarm', 'offline', 'warning', 'none'] as const;
+type Concern = (typeof CONCERNS)[number];
+
+/** What the list needs to order, search and filter a device. A new value changes none of it. */
+export interface Standing {
+  serial: string;
+  family: string;
+  online: boolean | undefined;
+  concern: Concern;
+  /** Lower case. */
+  searchText: string;
+}
+
+export type Filter =
+  'all' | 'attention' | 'online' | 'offline' | `family:${string}`;
+
+function selectNotes(state: RootState, {id, family}: Device) {
+  const status = state.presence[id] ? state.statuses[id] : undefined;
+  const main = status && mainReading(family, selectReadings(state, id));
+  const notes: Glance[] = selectGlances(state, id);
+  if (status && isOldReading(status)) {
+    const age = formatDuration(status.receivedAt - status.readingAt);
+    const text = strings.devices.reading.isOld(age);
+    notes.push({tone: 'warning', text, icon: 'clock-alert-outline'});
+  } else if (main?.value === null) {
+    notes.push({tone: 'warning', text: strings.common.noReading});
+  }
+  return {notes, main, isOld: !!status && isOldReading(status)};
+}
+
+function concernOf(notes: Glance[], online: boolean | undefined): Concern {
+  const has = (tone: Tone) => notes.some(note => note.tone === tone);
+  if (has('alarm')) {
+    return 'alarm';
+  }
+  return online === false ? 'offline' : has('warning') ? 'warning' : 'none';
+}
+
+/** Puts Fridge 2 before Fridge 10, without `Intl`, which is slow on phones. */
+const sortKey = ({name, id}: Device) =>
+  `${name.toLowerCase().replace(/\d+/g, digits => digits.padStart(12, '0'))} ${id}`;
+
+/** Every saved device: what needs attention first, then by name. */
+export function selectStandings(state: RootState): Standing[] {
+  return Object.values(devices.all(state))
+    .map(device => {
+      const {id, name, family, model, ip} = device;
+      const online = state.presence[id];
+      const concern = concernOf(selectNotes(state, device).notes, online);
+      const searchText = [name, id, model, ip, familyOf(family).label]
+        .join(' ')
+        .toLowerCase();
+      return {
+        key: CONCERNS.indexOf(concern) + sortKey(device),
+        standing: {serial: id, family, online, concern, searchText},
+      };
+    })
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({standing}) => standing);
+}
+
+function passes({family, online, concern}: Standing, filter: Filter) {
+  switch (filter) {
+    case 'all':
+      return true;
+    case 'attention':
+      return concern !== 'none';
+    case 'online':
+    case 'offline':
+      return online === (filter === 'online');
+    default:
+      return filter === `family:${family}`;
+  }
+}
+
+export function narrow(standings: Standing[], filter: Filter, query = '') {
+  const words = query.toLowerCase().split(/\s+/);
+  return standings.filter(
+    standing =>
+      passes(standing, filter) &&
+      words.every(word => standing.searchText.includes(word)),
+  );
+}
+
+/** All that one row shows. */
+export function selectRow(state: RootState, serial: string) {
+  const device = devices.one(state, serial);
+  if (!device) {
+    return undefined;
+  }
+  const online = state.presence[serial];
+  const {notes, main, isOld} = selectNotes(state, device);
+  const {temperatureUnit} = selectSettings(state);
+  const value =
+    main && main.value !== null
+      ? (notes.find(note => note.value && !isOld)?.value ??
+        readingText(main, displayOf(main.unit, temperatureUnit)))
+      : undefined;
+  return {
+    name: device.name,
+    family: device.family,
+    online,
+    lastSeenAt: online ? null : device.lastSeenAt,
+    concern: concernOf(notes, online),
+    notes: notes.map(({tone, text, icon}) => ({tone, text, icon})),
+    value,
+    isOld,
+  };
+}
+
+/** For the small plain values above, which are made anew on every change of state. */
+export const looksTheSame = (one: unknown, other: unknown) =>
+  JSON.stringify(one) === JSON.stringify(other);

@@ -1,0 +1,69 @@
+import {Card, Cluster, Icon, Line, Text} from 'components';
+import {useDisplay} from 'monitoring/useDisplay';
+import {textScale} from 'platform/textScale';
+import type {Reading} from 'protocol/replies';
+import type {ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {strings} from 'strings';
+import {SPACE} from 'theme';
+import {readingIcon, readingText, type Verdict} from './readingWords';
+
+const NARROWEST_CARD = 150;
+/** A longer value would break across lines at the largest size. */
+const LONGEST_LARGE_VALUE = 8;
+
+interface Props extends Partial<Verdict> {
+  reading: Reading;
+  onPress?(): void;
+}
+
+export function ReadingCard({
+  reading,
+  tone = 'info',
+  word = strings.devices.reading.live,
+  onPress,
+}: Props) {
+  const value = readingText(reading, useDisplay(reading.unit));
+  const {fontScale} = useWindowDimensions();
+  const flexBasis = NARROWEST_CARD * fontScale * textScale;
+  return (
+    <Card
+      tone={tone}
+      onPress={onPress}
+      label={`${reading.label}, ${value}, ${word}`}
+      style={[styles.card, {flexBasis}]}>
+      <Text variant="title" style={styles.label}>
+        {reading.label}
+      </Text>
+      <Text
+        variant={value.length > LONGEST_LARGE_VALUE ? 'heading' : 'value'}
+        tone={tone === 'muted' || reading.value === null ? 'muted' : undefined}>
+        {value}
+      </Text>
+      <Line gap="xs" style={styles.foot}>
+        <Text
+          variant="label"
+          tone={tone === 'info' ? 'muted' : tone}
+          style={styles.word}>
+          {word}
+        </Text>
+        <Icon name={readingIcon(reading)} />
+      </Line>
+    </Card>
+  );
+}
+
+/** Holds `ReadingCard`s two to a row, or one where text is large. */
+export const ReadingGrid = ({children}: {children: ReactNode}) => (
+  <Cluster gap="m" style={styles.grid}>
+    {children}
+  </Cluster>
+);
+
+const styles = StyleSheet.create({
+  grid: {alignItems: 'stretch'},
+  card: {flexGrow: 1, flexShrink: 1, minWidth: '40%', gap: SPACE.xs},
+  label: {marginTop: SPACE.s},
+  foot: {flexGrow: 1, alignItems: 'flex-end'},
+  word: {flex: 1},
+});

@@ -1,0 +1,155 @@
+import {FlashList} from '@shopify/flash-list';
+import {
+  Button,
+  Cluster,
+  EmptyState,
+  Page,
+  PAGE_PADDING,
+  ProgressBar,
+  Text,
+  useSnackbar,
+} from 'components';
+import {isSupported} from 'devices/families';
+import {devices} from 'devices/state';
+import {useAppSelector, useNow} from 'hooks';
+import type {ScreenProps} from 'navigation/routes';
+import {useCallback, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
+import {strings} from 'strings';
+import {SPACE, TOUCH} from 'theme';
+import {AddressSheet} from './addressSheet';
+import {FindRow} from './findRow';
+import {NothingFound, NoWifi} from './notices';
+import {SEARCH_MS, type Find} from './search';
+import {useAdding} from './useAdding';
+import {useSearch} from './useSearch';
+
+const words = strings.discovery;
+const PROGRESS_STEP_MS = 100;
+
+function SearchProgress() {
+  const [startedAt] = useState(Date.now);
+  const elapsed = useNow(PROGRESS_STEP_MS) - startedAt;
+  const fraction = Math.min(1, Math.max(0, elapsed / SEARCH_MS));
+  return <ProgressBar label={words.searching} fraction={fraction} />;
+}
+
+export function DiscoverScreen({navigation}: ScreenProps<'Discover'>) {
+  const say = useSnackbar();
+  const {finds, running, onWifi, round, searchAgain} = useSearch();
+  const {attempts, add} = useAdding(round);
+  const [typing, setTyping] = useState(false);
+  const addable = useAppSelector(
+    state =>
+      finds.filter(
+        find =>
+          find.state === 'answered' &&
+          isSupported(find.family) &&
+          !devices.one(state, find.key),
+      ),
+    shallowEqual,
+  );
+
+  const open = useCallback(
+    (serial: string | undefined) => {
+      if (serial !== undefined && navigation.isFocused()) {
+        navigation.navigate('DeviceDetail', {serial});
+      }
+    },
+    [navigation],
+  );
+  const addOne = useCallback((find: Find) => add(find).then(open), [add, open]);
+  async function addAll() {
+    const added = (await Promise.all(addable.map(add))).filter(Boolean);
+    if (added.length > 0) {
+      say(words.added(added.length));
+    }
+    if (added.length === addable.length && navigation.isFocused()) {
+      navigation.popTo('Tabs', {screen: 'Devices'});
+    }
+  }
+
+  const footer = (
+    <Cluster>
+      <Button
+        grow
+        kind="text"
+        title={words.byAddress.action}
+        onPress={() => setTyping(true)}
+      />
+      <Button
+        grow
+        kind={finds.length > 0 || running ? 'tonal' : 'filled'}
+        icon="refresh"
+        title={words.searchAgain}
+        disabled={!onWifi}
+        onPress={searchAgain}
+      />
+    </Cluster>
+  );
+  const hasFinds = onWifi && finds.length > 0;
+  return (
+    <>
+      <View style={styles.progress}>
+        {onWifi && running && <SearchProgress key={round} />}
+      </View>
+      <Page list={hasFinds} footer={footer}>
+        {hasFinds ? (
+          <FlashList
+            data={finds}
+            keyExtractor={({key}) => key}
+            renderItem={({item}) => (
+              <FindRow
+                find={item}
+                attempt={attempts.get(item.key)}
+                onAdd={addOne}
+              />
+            )}
+            maintainVisibleContentPosition={{disabled: true}}
+            contentContainerStyle={PAGE_PADDING}
+            ListHeaderComponent={
+              <Cluster style={styles.head}>
+                <Text role="heading" variant="title" style={styles.count}>
+                  {(running ? words.foundSoFar : words.found)(finds.length)}
+                </Text>
+                {addable.length > 1 && (
+                  <Button
+                    title={words.addAll}
+                    busy={addable.some(({key}) => attempts.get(key)?.busy)}
+                    onPress={addAll}
+                  />
+                )}
+              </Cluster>
+            }
+          />
+        ) : !onWifi ? (
+          <NoWifi />
+        ) : running ? (
+          <EmptyState
+            icon="radar"
+            title={words.searching}
+            text={words.lookingText}
+          />
+        ) : (
+          <NothingFound />
+        )}
+      </Page>
+      {typing && (
+        <AddressSheet onAdded={open} onClose={() => setTyping(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {
+    position: 'absolute',
+    top: -SPACE.xs,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+  },
+  head: {minHeight: TOUCH, marginBottom: SPACE.m, paddingLeft: SPACE.s},
+  count: {flexGrow: 1, flexShrink: 1},
+});

@@ -1,0 +1,148 @@
+import {powerInWords, signalBars} from 'devices/health';
+import {pollNow} from 'devices/polling/poller';
+import {addressOf, isSameAddress} from 'devices/reach';
+import {devices} from 'devices/state';
+import {noteAnswer} from 'devices/update';
+import type {NetworkState} from 'platform/contracts';
+import type {CallFailure} from 'protocol/failure';
+import type {AppContext} from 'store/context';
+import {strings} from 'strings';
+import {addressText, isIpv4} from 'tools/address';
+import {pause} from 'tools/steps';
+import {SECOND} from 'tools/time';
+import type {Address} from 'types';
+import {browseOf} from './browse';
+
+const words = strings.discovery.why;
+
+export const CHECKS = ['wifi', 'address', 'mdns', 'reply'] as const;
+export type Cause = keyof typeof words.causes;
+
+export interface Finding {
+  passed: boolean;
+  text: string;
+}
+
+/** Long enough for Android to try both of its mDNS engines. */
+const LISTEN_MS = 5 * SECOND;
+const UNREADABLE = ['refused', 'notProtocol', 'tooLarge'];
+
+/** Undefined where either address is unknown or a name. */
+function isOnSubnet(host: string, {ip, subnet}: NetworkState) {
+  if (!ip || !subnet || ![host, ip, subnet].every(isIpv4)) {
+    return undefined;
+  }
+  const [theirs, ours, mask] = [host, ip, subnet].map(text =>
+    text.split('.').map(Number),
+  );
+  return mask.every((bits, at) => (theirs[at] & bits) === (ours[at] & bits));
+}
+
+function judgeAddress(address: Address | undefined, isNear?: boolean): Finding {
+  if (!address) {
+    return {passed: false, text: words.noAddress};
+  }
+  const known = isNear ? words.addressHere : words.addressKnown;
+  const say = isNear === false ? words.addressElsewhere : known;
+  return {passed: isNear !== false, text: say(addressText(address))};
+}
+
+async function listenFor(app: AppContext, serial: string, signal: AbortSignal) {
+  const heard: {address?: Address; anyone: boolean} = {anyone: false};
+  const saved = addressOf(devices.one(app.getState(), serial));
+  const done = new AbortController();
+  const finish = () => done.abort();
+  const stop = browseOf(app).search(({address, serial: claimed}) => {
+    heard.anyone = true;
+    if (claimed ? claimed === serial : isSameAddress(address, saved)) {
+      heard.address = address;
+      finish();
+    }
+  });
+  signal.addEventListener('abort', finish);
+  await pause(signal.aborted ? 0 : LISTEN_MS, done.signal);
+  signal.removeEventListener('abort', finish);
+  stop();
+  return heard;
+}
+
+interface Clues {
+  address: Address | undefined;
+  isNear: boolean | undefined;
+  heard: {address?: Address; anyone: boolean};
+  miss: CallFailure['reason'];
+}
+
+function likeliestCause(
+  app: AppContext,
+  serial: string,
+  {address, isNear, heard, miss}: Clues,
+): Cause {
+  const state = app.getState();
+  const last = state.statuses[serial];
+  const others = Object.keys(devices.all(state)).filter(one => one !== serial);
+  const seesNobody = !heard.anyone && !others.some(one => state.presence[one]);
+  const suspects: [Cause, unknown][] = [
+    ['addressTaken', miss === 'otherDevice'],
+    ['announcedOnly', heard.address && !UNREADABLE.includes(miss)],
+    ['otherNetwork', isNear === false && !heard.address],
+    ['badReply', UNREADABLE.includes(miss)],
+    ['allSilent', seesNobody && others.length > 0 && last],
+    [
+      'localNetwork',
+      seesNobody && !last && app.platform.permissions.guardsLocalNetwork,
+    ],
+    ['neverFound', !address],
+    ['allSilent', seesNobody && others.length > 0],
+    ['flatBattery', last && powerInWords(last)?.tone === 'alarm'],
+    ['weakSignal', last?.rssi && signalBars(last.rssi) === 1],
+  ];
+  return suspects.find(([, fits]) => fits)?.[0] ?? 'noPower';
+}
+
+/** Makes each of `CHECKS` in turn, reports what it found, and names the likely cause. */
+export async function diagnose(
+  app: AppContext,
+  serial: string,
+  signal: AbortSignal,
+  report: (finding: Finding) => void,
+): Promise<Cause> {
+  const savedAddress = () => addressOf(devices.one(app.getState(), serial));
+  const address = savedAddress();
+
+  const network = await app.platform.network.current();
+  const {onWifi} = network;
+  report({passed: onWifi, text: onWifi ? words.onWifi : words.offWifi});
+  if (!onWifi) {
+    return 'offWifi';
+  }
+
+  const isNear = address && isOnSubnet(address.host, network);
+  report(judgeAddress(address, isNear));
+
+  const heard = await listenFor(app, serial, signal);
+  report(
+    heard.address
+      ? {passed: true, text: words.announced(addressText(heard.address))}
+      : {passed: false, text: words.notAnnounced},
+  );
+
+  if (heard.address && !isSameAddress(heard.address, savedAddress())) {
+    const reply = await app.client.info(heard.address, {signal});
+    if (reply.ok && reply.value.serial === serial) {
+      noteAnswer(app, {address: heard.address, info: reply.value});
+    }
+  }
+  await pollNow(app, serial);
+  const {misses, presence} = app.getState();
+  const now = savedAddress();
+  if (now && presence[serial] && !misses[serial]) {
+    report({passed: true, text: words.answers(addressText(now))});
+    return isSameAddress(now, address) ? 'back' : 'moved';
+  }
+  const miss = misses[serial] ?? 'unreachable';
+  const didReply = miss === 'otherDevice' || UNREADABLE.includes(miss);
+  const text = didReply ? strings.common.failures[miss] : words.noAnswer;
+  report({passed: false, text});
+  return likeliestCause(app, serial, {address, isNear, heard, miss});
+}

@@ -1,0 +1,94 @@
+import {
+  Badge,
+  Button,
+  Card,
+  Cluster,
+  Icon,
+  Line,
+  Stack,
+  Text,
+} from 'components';
+import {familyOf, isSupported} from 'devices/families';
+import {FamilyMark} from 'devices/familyMark';
+import {devices} from 'devices/state';
+import {useAppNavigation, useAppSelector} from 'hooks';
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import {strings} from 'strings';
+import {CARD, SPACE} from 'theme';
+import {addressText} from 'tools/address';
+import type {Find} from './search';
+import type {Attempt} from './useAdding';
+
+const words = strings.discovery;
+
+interface Props {
+  find: Find;
+  attempt: Attempt | undefined;
+  onAdd(find: Find): void;
+}
+
+export const FindRow = memo(({find, attempt, onAdd}: Props) => {
+  const navigation = useAppNavigation();
+  const saved = useAppSelector(state => devices.one(state, find.key));
+  const isOnline = useAppSelector(state => !!saved && state.presence[saved.id]);
+  const name = saved?.name ?? find.name;
+  const family = saved?.family ?? find.family;
+  const problem = attempt?.busy === false && !saved && attempt.problem;
+  const isSilent = find.state === 'silent' && !isOnline;
+  const isUnsupported = find.state === 'answered' && !isSupported(family);
+  const open =
+    saved && (() => navigation.navigate('DeviceDetail', {serial: saved.id}));
+  const kind = [familyOf(family).label, find.serial];
+  return (
+    <Card onPress={open} style={styles.card}>
+      <Line>
+        <FamilyMark
+          family={family}
+          tone={isSilent || isUnsupported ? 'muted' : 'info'}
+        />
+        <Cluster style={styles.fill}>
+          <Stack style={styles.words}>
+            <Text variant="title">{name}</Text>
+            <Text variant="detail" tone="muted">
+              {kind.filter(Boolean).join(' · ')}
+            </Text>
+            <Text variant="detail" tone="muted">
+              {addressText(find.address)}
+            </Text>
+            {isSilent && <Badge tone="warning" text={words.notResponding} />}
+            {isUnsupported && <Badge tone="muted" text={words.unsupported} />}
+          </Stack>
+          {saved && (
+            <Line gap="xs">
+              <Line>
+                <Badge tone="good" text={words.saved} />
+              </Line>
+              <Icon name="chevron-right" />
+            </Line>
+          )}
+          {!saved && !isUnsupported && (
+            <Button
+              kind="tonal"
+              title={problem ? strings.common.retry : strings.common.add}
+              label={problem ? words.retry(name) : words.add(name)}
+              busy={attempt?.busy}
+              onPress={() => onAdd(find)}
+            />
+          )}
+        </Cluster>
+      </Line>
+      {!!problem && (
+        <Text role="alert" variant="detail" tone="alarm">
+          {problem}
+        </Text>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {padding: SPACE.l, marginBottom: CARD.gap, gap: SPACE.s},
+  fill: {flex: 1},
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: '50%', gap: 2},
+});

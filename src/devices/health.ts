@@ -2,7 +2,7 @@ import type {IconName} from 'components';
 import {strings} from 'strings';
 import {formatDate, formatDuration} from 'tools/format';
 import {DAY, MINUTE} from 'tools/time';
-import {phoneZone} from 'tools/zone';
+import {localZone} from 'tools/zone';
 import type {Tone} from 'types';
 import type {LiveStatus} from './state';
 
@@ -83,7 +83,7 @@ export function timeAgo(time: number, now: number): string {
   }
   return age < 7 * DAY
     ? strings.common.ago(formatDuration(age))
-    : formatDate(time, phoneZone());
+    : formatDate(time, localZone());
 }
 
 export const lastSeenInWords = (lastSeenAt: number | null, now: number) =>

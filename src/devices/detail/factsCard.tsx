@@ -3,7 +3,7 @@ import {useAppSelector} from 'hooks';
 import {strings} from 'strings';
 import {addressText} from 'tools/address';
 import {formatDate} from 'tools/format';
-import {phoneZone} from 'tools/zone';
+import {localZone} from 'tools/zone';
 import {familyOf} from '../families';
 import {addressOf} from '../reach';
 import type {Device} from '../state';
@@ -31,7 +31,7 @@ export function FactsCard({device}: {device: Device}) {
       )}
       <Fact
         name={facts.added}
-        value={formatDate(device.addedAt, phoneZone())}
+        value={formatDate(device.addedAt, localZone())}
       />
     </Card>
   );

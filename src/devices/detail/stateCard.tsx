@@ -7,7 +7,7 @@ import {strings} from 'strings';
 import {SPACE} from 'theme';
 import {formatClock, formatDuration} from 'tools/format';
 import {SECOND} from 'tools/time';
-import {phoneZone} from 'tools/zone';
+import {localZone} from 'tools/zone';
 import {FamilyMark} from '../familyMark';
 import {
   isOldReading,
@@ -27,7 +27,7 @@ function readingAge(status: LiveStatus, now: number): string {
     ? reading.isOld(formatDuration(receivedAt - readingAt))
     : reading.taken(
         timeAgo(readingAt, now),
-        formatClock(readingAt, phoneZone()),
+        formatClock(readingAt, localZone()),
       );
 }
 

@@ -1,4 +1,6 @@
-import type {DeviceStatus} from 'protocol/replies';
+import {isNoReading} from 'analysis/noReading';
+import {kindOfUnit} from 'analysis/units';
+import type {DeviceStatus, Reading} from 'protocol/replies';
 import {MINUTE} from 'tools/time';
 import type {LiveStatus} from '../state';
 
@@ -6,9 +8,18 @@ import type {LiveStatus} from '../state';
 const EARLIEST_READING = Date.UTC(2020, 0, 1);
 const CLOCK_SLACK_MS = 5 * MINUTE;
 
+function blankFault(reading: Reading, before: Reading[] = []): Reading {
+  const {key, value, unit} = reading;
+  const beside = before.find(one => one.key === key)?.value ?? undefined;
+  return value !== null && isNoReading(value, kindOfUnit(unit), unit, beside)
+    ? {...reading, value: null}
+    : reading;
+}
+
 export function toLiveStatus(
   {rssi, power, batteryPct, wifiState, readings, readingAt}: DeviceStatus,
   receivedAt: number,
+  before?: LiveStatus,
 ): LiveStatus {
   const stated = readingAt ?? receivedAt;
   const clockIsWrong =
@@ -19,7 +30,7 @@ export function toLiveStatus(
     power,
     batteryPct,
     wifiState,
-    readings,
+    readings: readings.map(reading => blankFault(reading, before?.readings)),
     receivedAt,
     readingAt: clockIsWrong ? receivedAt : Math.min(stated, receivedAt),
     clockIsWrong,

@@ -40,7 +40,8 @@ export function startPollLoop(
     }
     isConfirmed = reply.ok;
     if (reply.ok) {
-      const status = toLiveStatus(reply.value, Date.now());
+      const before = app.getState().statuses[serial];
+      const status = toLiveStatus(reply.value, Date.now(), before);
       waitMs = intervalMs;
       presence.heard(serial);
       app.dispatch(statusReceived({serial, status}));

@@ -26,7 +26,7 @@ export const browseOf = perApp(app => {
   /** Hears what any browse finds, and starts none. */
   function overhear(listener: Listener): Unsubscribe {
     listeners.add(listener);
-    return () => void listeners.delete(listener);
+    return () => listeners.delete(listener);
   }
 
   /** Keeps a browse running, without disturbing one that runs already. */

@@ -10,7 +10,7 @@ const trackWifi: Watcher = ({platform, dispatch, getState}) => {
       dispatch(wifiChanged(onWifi));
     }
   };
-  const look = () => void platform.network.current().then(note, () => {});
+  const look = () => platform.network.current().then(note, () => {});
   const stops = [
     platform.network.onChange(note),
     platform.handset.onFrontChange(inFront => inFront && look()),

@@ -27,7 +27,7 @@ export function watchClosely(app: AppContext, serial: string): Unsubscribe {
   if (app.getState().misses[serial]) {
     void pollNow(app, serial);
   }
-  return () => void closelyWatchedOf(app).delete(serial);
+  return () => closelyWatchedOf(app).delete(serial);
 }
 
 /** Keeps one poll loop for each saved device while the app is watching. */
@@ -105,7 +105,7 @@ export const pollDevices: Watcher = app => {
   const stops = [
     app.subscribe(onChange),
     app.client.onTransfer(onTransfer),
-    app.platform.network.onChange(() => void pollNow(app)),
+    app.platform.network.onChange(() => pollNow(app)),
     app.platform.handset.onFrontChange(
       inFront => inFront && presence.forgetStale(),
     ),

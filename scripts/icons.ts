@@ -3,6 +3,7 @@ import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {chromium} from '@playwright/test';
 import {XMLParser} from 'fast-xml-parser';
+import {chromiumOptions} from '../e2e/rig/chromium';
 
 type Shape = Record<string, string>;
 
@@ -77,7 +78,7 @@ function drawAndroid(): void {
 }
 
 async function drawIos(): Promise<void> {
-  const browser = await chromium.launch({executablePath: process.env.CHROMIUM});
+  const browser = await chromium.launch(chromiumOptions());
   const page = await browser.newPage();
   const draw = async (file: string, size: number, ground?: string) => {
     await page.setViewportSize({width: size, height: size});

@@ -4,6 +4,7 @@
  */
 import {checkAndroidProject} from './android';
 import {checkBundle} from './bundles';
+import {checkAnalysisOnHermes} from './hermes';
 import {checkIosProject} from './ios';
 import {checkAutolinking, checkCodegen, checkPatches} from './modules';
 import type {Check} from './project';
@@ -14,6 +15,7 @@ const CHECKS: Record<string, Check> = {
   patches: checkPatches,
   autolinking: checkAutolinking,
   codegen: checkCodegen,
+  hermes: checkAnalysisOnHermes,
   'android bundle': () => checkBundle('android'),
   'ios bundle': () => checkBundle('ios'),
 };

@@ -81,6 +81,6 @@ export function holdForSetup(isHeld: boolean): Promise<void> {
   return isHeld ? deciding : decide();
 }
 
-/** Whether traffic now goes to the Wi-Fi network that the phone is on. */
+/** Binds to the Wi-Fi network that the phone is on, if setup is under way. False if that fails. */
 export const bindForSetup = async (): Promise<boolean> =>
-  Platform.OS !== 'android' || (isHeldBySetup && bind());
+  Platform.OS !== 'android' || !isHeldBySetup || bind();

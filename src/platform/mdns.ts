@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
 import Zeroconf, {type Engine, type Service} from 'react-native-zeroconf';
+import {isIpv4} from 'tools/address';
 import type {Mdns, ServiceRecord} from './contracts';
 
 /** A scan that starts while the last one is still stopping finds nothing. */
@@ -8,7 +9,6 @@ const REST_MS = 500;
 const NSD_PATIENCE_MS = 3000;
 /** The errors that mean a scan never began. Others concern one service, or a stop. */
 const SCAN_FAILED = /^(Starting service discovery|Exception During Scan)/;
-const IPV4 = /^\d+(\.\d+){3}$/;
 
 /** There is one native browser, and every instance would hear its events. */
 const browser = new Zeroconf();
@@ -65,7 +65,7 @@ function scanWithFallback(): () => void {
   browser
     .on('found', name => hasIpv4.set(name, hasIpv4.get(name) ?? false))
     .on('resolved', ({name, addresses = []}) => {
-      if (addresses.some(address => IPV4.test(address))) {
+      if (addresses.some(isIpv4)) {
         hasIpv4.set(name, true);
       }
     })

@@ -96,6 +96,12 @@ test.each([
   expect(await hosts('Tank:1')).toEqual(expected);
 });
 
+test('outside setup, asking for the addresses binds nothing', async () => {
+  radio.joinByHand('Tank:1');
+  expect(await hosts('Tank:1')).toContain('127.0.7.1');
+  expect(radio.isBound()).toBe(false);
+});
+
 test('a name with quotes is still recognised', async () => {
   await wifi.join('Tank "1"', KEY);
   expect(await hosts('Tank "1"')).toHaveLength(2);

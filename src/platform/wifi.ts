@@ -1,3 +1,4 @@
+import {DEVICE_PORT} from 'tools/address';
 import {fail, ok} from 'tools/result';
 import {pause} from 'tools/steps';
 import {MINUTE} from 'tools/time';
@@ -9,7 +10,6 @@ import {readWifiLink} from './wifiLink';
 
 /** Includes the time that the person takes over the system's prompts. */
 const JOIN_PATIENCE_MS = 2 * MINUTE;
-const DEVICE_PORT = 80;
 
 /** The time from a join or an adoption until the network is left. */
 interface Visit {

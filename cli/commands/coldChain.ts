@@ -1,3 +1,155 @@
+import {readFile} from 'node:fs/promises';
 import type {Command} from 'commander';
+import {
+  buildLedger,
+  customProfile,
+  judge,
+  logInCelsius,
+  MAX_RULES,
+  PRESET_IDS,
+  PRESETS,
+  rulesSchema,
+  type Profile,
+} from 'analysis/coldChain';
+import {rowsOf} from 'analysis/logs/columns';
+import {runAtOnce} from 'tools/steps';
+import {DAY, MINUTE} from 'tools/time';
+import {
+  addLogCommand,
+  chooseColumn,
+  openLog,
+  printable,
+  printJson,
+  type LogFlags,
+} from '../logInput';
+import {toJson, toText} from './coldChainOutput';
 
-export function addColdChain(_program: Command): void {}
+interface Flags extends LogFlags {
+  profile?: string;
+  rules?: string;
+  interval?: string;
+  pdf?: string;
+}
+
+const MAX_INTERVAL = 366 * DAY;
+const PROFILE_NAMES = PRESET_IDS.join(', ');
+const RULES_EXAMPLE =
+  '[{"side": "high", "limitC": 8, "limitItselfIsOut": false, "delayMin": 30, "mode": "single"}]';
+
+async function readRules(file: string): Promise<Profile> {
+  const refuse = (cause: string) =>
+    new Error(
+      printable(
+        `${file}: ${cause}. Give --rules a JSON list of 1 to ${MAX_RULES} rules, such as ${RULES_EXAMPLE}.`,
+      ),
+    );
+  const input: unknown = await readFile(file)
+    .then(bytes => JSON.parse(new TextDecoder().decode(bytes)))
+    .catch(({message}: Error) => Promise.reject(refuse(message)));
+  const parsed = rulesSchema.safeParse(input);
+  if (!parsed.success) {
+    const [{path, message}] = parsed.error.issues;
+    const [index, field = ''] = path;
+    const place =
+      typeof index === 'number'
+        ? `rule ${index + 1} ${String(field)}`.trim()
+        : 'the list';
+    throw refuse(`${place}: ${message}`);
+  }
+  return customProfile(parsed.data);
+}
+
+async function chooseProfile({profile, rules}: Flags): Promise<Profile> {
+  if ((profile === undefined) === (rules === undefined)) {
+    throw new Error(`Give either --profile (${PROFILE_NAMES}) or --rules.`);
+  }
+  if (rules !== undefined) {
+    return readRules(rules);
+  }
+  const id = PRESET_IDS.find(each => each === profile);
+  if (!id) {
+    throw new Error(
+      printable(
+        `"${profile}" is not a profile. Give --profile one of: ${PROFILE_NAMES}.`,
+      ),
+    );
+  }
+  return PRESETS[id];
+}
+
+function chooseInterval({interval}: Flags): number | undefined {
+  if (interval === undefined) {
+    return undefined;
+  }
+  const ms = Math.round(Number(interval) * MINUTE);
+  if (!(ms > 0 && ms <= MAX_INTERVAL)) {
+    throw new Error(
+      printable(
+        `"${interval}" is not a logging interval. Give --interval a number of minutes, such as 10.`,
+      ),
+    );
+  }
+  return ms;
+}
+
+async function run(file: string, flags: Flags): Promise<void> {
+  const profile = await chooseProfile(flags);
+  const interval = chooseInterval(flags);
+  const input = await openLog(file, flags);
+  const column = chooseColumn(input.log, 'temperature', flags);
+  const read = logInCelsius(rowsOf(input.log, column), column.unit, interval);
+  if (!read) {
+    throw new Error(
+      printable(
+        `The column "${column.name}" is in ${column.unit}, which is no temperature. Choose another with --series, or give --unit C or --unit F.`,
+      ),
+    );
+  }
+  const {series, period, unreadable} = read;
+  const ledger = runAtOnce(
+    buildLedger(series, [{from: period.start, profile}]),
+  );
+  const probe = printable(column.name);
+  const unit = column.unit === '°F' ? '°F' : '°C';
+  if (flags.pdf !== undefined) {
+    const {savePdf} = await import('./coldChainPdf');
+    await savePdf(flags.pdf, file, input, {
+      ledger,
+      period,
+      unit,
+      probe,
+      unreadable,
+    });
+  }
+
+  const judgement = judge(ledger, period);
+  const {zone, log} = input;
+  if (flags.json) {
+    printJson({
+      ...toJson(judgement, profile, zone),
+      series: column.name,
+      skipped: log.skipped,
+      unreadable,
+    });
+    return;
+  }
+  console.log(toText(judgement, profile, {probe, unit, zone}));
+  if (log.skipped + unreadable > 0) {
+    console.log(
+      `\nRows with no valid time: ${log.skipped}. Rows with no reading: ${unreadable}.`,
+    );
+  }
+}
+
+export function addColdChain(program: Command): void {
+  addLogCommand(program, 'cold-chain')
+    .description('judge a temperature log, and write its report')
+    .option('--profile <name>', PROFILE_NAMES)
+    .option('--rules <file>', 'a JSON list of your own alarm rules')
+    .option(
+      '--interval <minutes>',
+      'the logging interval (default: found from the rows)',
+    )
+    .option('--pdf <file>', 'write the report there')
+    .action(run);
+}

@@ -189,25 +189,3 @@ export function* judgeDays(
   }
   return rows;
 }
-
-/**
- * The period that a log covers, given the times of all its rows. Rows with no
- * reading at either end are a gap, bar the one missed row that is always allowed.
- */
-export function periodOfLog(series: Series, rowTimes: Float64Array): Period {
-  const first = rowTimes.reduce((a, b) => (b < a ? b : a), rowTimes[0] ?? 0);
-  const final = rowTimes.reduce((a, b) => (b > a ? b : a), first);
-  const {times, intervals} = series;
-  const last = times.length - 1;
-  if (last < 0) {
-    return {start: first, end: final + 1};
-  }
-  const oneMissedRow = HOLD_INTERVALS - 1;
-  return {
-    start: times[0] - first > oneMissedRow * intervals[0] ? first : times[0],
-    end:
-      (final - times[last] > oneMissedRow * intervals[last]
-        ? final
-        : times[last]) + intervals[last],
-  };
-}

@@ -6,7 +6,7 @@ import {
   buildLedger,
   customProfile,
   judge,
-  periodOfLog,
+  logInCelsius,
   type Profile,
   type ProfileChange,
   type Rule,
@@ -59,7 +59,12 @@ export function judgeRows(
   profile: Profile,
   intervalMin?: number,
 ) {
-  const series = seriesOf(rows, intervalMin);
-  const rowTimes = Float64Array.from(rows, ([minute]) => minute * MINUTE);
-  return judge(ledgerOf(series, profile), periodOfLog(series, rowTimes));
+  const times = Float64Array.from(rows, ([minute]) => minute * MINUTE);
+  const values = Float64Array.from(rows, ([, celsius]) => celsius ?? NaN);
+  const {series, period} = logInCelsius(
+    {times, values},
+    '°C',
+    intervalMin && intervalMin * MINUTE,
+  )!;
+  return judge(ledgerOf(series, profile), period);
 }

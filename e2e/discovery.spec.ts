@@ -1,0 +1,90 @@
+import {expect, expectAccessible, takeShots, test} from './rig';
+import {
+  addThroughDiscover,
+  backToDevices,
+  button,
+  deviceRow,
+} from './steps/devices';
+
+test('acceptance 6: both devices are found, and the saved one says so', async ({
+  page,
+  site,
+}) => {
+  const fridge = await site.add({kind: 'fridge'});
+  const tank = await site.add({kind: 'tank'});
+  await page.goto('/');
+  await addThroughDiscover(page, fridge);
+  await backToDevices(page);
+  await takeShots(page, 'devices');
+
+  await button(page, 'Discover').click();
+  await expect(page.getByText('Searching, 2 found')).toBeVisible();
+  await expect(deviceRow(page, fridge.name)).toContainText('Saved');
+  await expect(deviceRow(page, fridge.name)).toContainText(fridge.address.host);
+  await expect(button(page, `Add ${tank.name}`)).toBeVisible();
+  await expect(page.getByText('Saved', {exact: true})).toHaveCount(1);
+  await takeShots(page, 'discover');
+  await expectAccessible(page);
+});
+
+test('a stale record cannot be added until its device has power', async ({
+  page,
+  site,
+}) => {
+  await page.setViewportSize({width: 360, height: 640});
+  const dead = await site.add({
+    kind: 'fridge',
+    faults: {record: 'stale', powerOff: true},
+  });
+  await site.add({kind: 'fridge', family: 'kettle', name: 'Kettle'});
+  await site.add({kind: 'tank'});
+  await site.add({kind: 'industrial'});
+  await page.goto('/');
+  await button(page, 'Discover').click();
+  await expect(page.getByText('Not responding')).toBeVisible();
+  await expect(page.getByText('Unsupported')).toBeVisible();
+  await button(page, `Add ${dead.name}`).click();
+  await expect(page.getByRole('alert')).toContainText("Can't reach the device");
+  await takeShots(page, 'discover-trouble');
+  await expectAccessible(page);
+
+  dead.heal();
+  await button(page, `Retry ${dead.name}`).click();
+  await expect(page.getByRole('heading', {name: dead.name})).toBeVisible();
+});
+
+test('where multicast is blocked, hints show and a device is added by address', async ({
+  page,
+  site,
+}) => {
+  const tank = await site.add({kind: 'tank', faults: {record: 'absent'}});
+  await page.goto('/');
+  await button(page, 'Discover').click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(page.getByText('No devices found')).toBeVisible();
+  await takeShots(page, 'discover-nothing');
+  await expectAccessible(page);
+
+  await button(page, 'Add by address').click();
+  const field = page.getByRole('textbox', {name: 'IP address or host name'});
+  await field.fill('192.168.1');
+  await field.press('Enter');
+  await expect(page.getByRole('alert')).toContainText('Enter an address');
+  await takeShots(page, 'discover-address');
+  await field.fill(tank.origin);
+  await button(page, 'Add').click();
+  await expect(page.getByRole('button', {name: /^Level, /})).toBeVisible();
+});
+
+test('a saved device is followed to a new address with no tap', async ({
+  page,
+  site,
+}) => {
+  const tank = await site.add({kind: 'tank'});
+  await page.goto('/');
+  await addThroughDiscover(page, tank);
+  await tank.move();
+  const {host, port} = tank.address;
+  await expect(page.getByText(`${host}:${port}`).last()).toBeVisible();
+  await expect.poll(() => tank.received.at(-1)?.path).toBe('/api/status');
+});

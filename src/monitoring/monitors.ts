@@ -41,3 +41,21 @@ export function selectReachesLimit(
 
 export const selectIsWatched = (state: RootState, serial: string) =>
   MONITORS.some(monitor => monitor.watches(state, serial));
+
+/** Every limit on a series, with the time in which it held. */
+export const selectLimitLines = (
+  state: RootState,
+  serial: string,
+  seriesKey: string,
+) =>
+  selectAllBounds(state, serial, seriesKey).flatMap(bounds =>
+    bounds.flatMap(({from, low, high}, index) => {
+      const during = {
+        start: index ? from : -Infinity,
+        end: bounds[index + 1]?.from ?? Infinity,
+      };
+      return [low, high].flatMap(value =>
+        value === null ? [] : {value, during},
+      );
+    }),
+  );

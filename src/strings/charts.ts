@@ -33,15 +33,14 @@ export const charts = {
       ? 'The readings have a gap.'
       : `The readings have ${count} gaps.`,
   suspect: 'suspect',
-  alsoShow: 'Also show',
+  showLine: (label: string) => `Show ${label}`,
+  showDewPoint: 'Show dew point',
   dewPoint: 'Dew point',
   column: 'Column',
   limits: 'Alert limits',
   calibrate: 'Calibrate',
   exportCsv: 'Export this period as CSV',
   exported: (name: string) => `Saved to My Files as ${name}`,
-  exportFailed:
-    'The export could not be saved. Check the free space and try again.',
   csv: {time: 'Time', raw: 'uncalibrated'},
   readFailed: 'The readings could not be opened.',
   noHistory:

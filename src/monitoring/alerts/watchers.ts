@@ -1,3 +1,23 @@
+import {deviceRemoved} from 'devices/state';
 import type {Watcher} from 'store/context';
+import {alerts, limits} from './state';
+import {watchBatteries, watchSilence} from './watchDevices';
+import {watchLiveLimits, watchLoggedLimits} from './watchLimits';
+import {watchOverdueSync} from './watchOverdue';
 
-export const alertsWatchers: Watcher[] = [];
+const forgetRemoved: Watcher = app =>
+  app.on(deviceRemoved, ({payload: {serial, withRecords}}) => {
+    if (withRecords) {
+      app.dispatch(alerts.drop(serial));
+      app.dispatch(limits.drop(serial));
+    }
+  });
+
+export const alertsWatchers = [
+  forgetRemoved,
+  watchBatteries,
+  watchSilence,
+  watchLiveLimits,
+  watchLoggedLimits,
+  watchOverdueSync,
+];

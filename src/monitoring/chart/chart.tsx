@@ -35,6 +35,8 @@ interface Props {
   moves?: {latest: number; onMove(change: (period: Period) => Period): void};
   /** Leaves out minimum, mean and maximum, for a screen with figures of its own. */
   hideStats?: boolean;
+  /** More readings are on their way, so the figures wait. */
+  loading?: boolean;
 }
 
 /** Readings over time, with a cursor, and a summary for screen readers. */
@@ -45,6 +47,7 @@ export function Chart({
   marks = NO_MARKS,
   moves,
   hideStats,
+  loading,
 }: Props) {
   const palette = usePalette();
   const {temperatureUnit} = useAppSelector(selectSettings);
@@ -168,7 +171,7 @@ export function Chart({
               />
               {!hideStats && (
                 <LineStats
-                  stats={own[0].thinned.stats}
+                  stats={loading ? undefined : own[0].thinned.stats}
                   display={own[0].display}
                 />
               )}

@@ -1,4 +1,4 @@
-import type {Point} from 'analysis/series';
+import {isSuspect} from 'analysis/noReading';
 import type {Thinned} from 'analysis/thin';
 import {Cluster, Line, Stack, Text} from 'components';
 import {StyleSheet, View} from 'react-native';
@@ -6,19 +6,27 @@ import {strings} from 'strings';
 import {formatDateTime} from 'tools/format';
 import type {Zone} from 'types';
 import type {Display} from '../display';
+import type {Picked} from './plotGeometry';
+import type {ChartLine} from './types';
 
 const words = strings.charts;
 
-interface KeyProps {
-  label: string;
+interface KeyProps extends ChartLine {
   color: string;
   display: Display;
   /** The reading at the cursor: null in a gap, undefined with no cursor. */
-  picked: Point | null | undefined;
+  picked: Picked | null | undefined;
 }
 
 /** Names a line, and gives its value at the cursor. */
-export const LineKey = ({label, color, display, picked}: KeyProps) => (
+export const LineKey = ({
+  label,
+  series,
+  unit,
+  color,
+  display,
+  picked,
+}: KeyProps) => (
   <Line gap="s">
     <View style={[styles.swatch, {backgroundColor: color}]} />
     <Text variant="label" style={styles.name}>
@@ -29,7 +37,13 @@ export const LineKey = ({label, color, display, picked}: KeyProps) => (
         {display.unit}
       </Text>
     ) : (
-      <Text variant="label">{display.text(picked && picked.value)}</Text>
+      <Text variant="label">
+        {display.text(picked && picked.value)}
+        {picked &&
+          unit === '°C' &&
+          isSuspect(series.values, picked.index, unit) &&
+          ` (${words.suspect})`}
+      </Text>
     )}
   </Line>
 );

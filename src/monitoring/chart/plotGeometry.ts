@@ -70,12 +70,15 @@ export const gapsBetween = (pieces: Point[][]): Period[] =>
     end: piece[0].time,
   }));
 
+/** A reading at the cursor. */
+export type Picked = Point & {index: number};
+
 /** The reading nearest to a moment; none inside a gap, unless one lies within `reach`. */
 export function readingNear(
   series: Series,
   time: number,
   reach: number,
-): Point | undefined {
+): Picked | undefined {
   const {times, values} = series;
   const next = indexFrom(times, time);
   const index =
@@ -84,6 +87,6 @@ export function readingNear(
       : next;
   const held = next > 0 && holdEnd(series, next - 1) > time;
   return held || Math.abs(times[index] - time) <= reach
-    ? {time: times[index], value: values[index]}
+    ? {time: times[index], value: values[index], index}
     : undefined;
 }

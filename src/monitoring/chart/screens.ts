@@ -1,8 +1,17 @@
 import type {Screens} from 'navigation/routes';
+import {strings} from 'strings';
+import {LogChartScreen} from './LogChartScreen';
+import {ReadingChartScreen} from './ReadingChartScreen';
 
 export type ChartRoutes = {
   ReadingChart: {serial: string; seriesKey: string};
   LogChart: {fileId: string};
 };
 
-export const chartScreens: Screens<ChartRoutes> = {};
+// iOS's swipe back would take a pan of the chart for its own.
+const options = {title: strings.charts.title, gestureResponseDistance: 16};
+
+export const chartScreens: Screens<ChartRoutes> = {
+  ReadingChart: {component: ReadingChartScreen, options},
+  LogChart: {component: LogChartScreen, options},
+};

@@ -31,7 +31,7 @@ function ownerOf(app: AppContext, folderName: string) {
       .filter(({name}) => fold(safeName(name)) === fold(folderName))
       .map(({id}) => id),
   ]);
-  return serials.size === 1 ? [...serials][0] : `${FILES_FOLDER}/${folderName}`;
+  return serials.size === 1 ? [...serials][0] : folderName;
 }
 
 async function listUnlistedFiles(app: AppContext) {

@@ -1,5 +1,6 @@
 import {createAction, createReducer, type Reducer} from '@reduxjs/toolkit';
 import type {CallFailure} from 'protocol/failure';
+import type {RemoteFile} from 'protocol/replies';
 import {createTable, type Rows} from 'tools/table';
 import {z} from 'zod';
 
@@ -33,11 +34,27 @@ export const filesReplaced = createAction<Rows<LocalFile>>('files/replaced');
 const filesReducer: Reducer<Rows<LocalFile>> = (rows, action) =>
   filesReplaced.match(action) ? action.payload : files.reducer(rows, action);
 
+export const deviceListed = createAction<{
+  serial: string;
+  listing: RemoteFile[];
+}>('listings/received');
+
+/** Each device's files, as it last listed them. */
+const listings = createReducer(
+  {} as Record<string, RemoteFile[] | undefined>,
+  builder =>
+    builder.addCase(deviceListed, (state, {payload}) => {
+      state[payload.serial] = payload.listing;
+    }),
+);
+
+export type DownloadFailure = CallFailure | 'notSaved' | 'goneFromDevice';
+
 export type Download =
   | {state: 'waiting'}
   | {state: 'running'; doneBytes: number; totalBytes: number}
   | {state: 'done'; fileId: string}
-  | {state: 'failed'; failure: CallFailure | 'notSaved' | 'goneFromDevice'};
+  | {state: 'failed'; failure: DownloadFailure};
 
 export const downloadKey = (serial: string, name: string) =>
   JSON.stringify([serial, name]);
@@ -63,6 +80,7 @@ const downloads = createReducer(
 export const reducers = {
   files: filesReducer,
   fileMoves: fileMoves.reducer,
+  listings,
   downloads,
 };
 export const tables = [files, fileMoves];

@@ -1,0 +1,153 @@
+import {reach} from 'devices/reach';
+import {devices} from 'devices/state';
+import {takeDownloadedFile} from 'monitoring/history/sources';
+import type {Reply} from 'protocol/failure';
+import type {RemoteFile} from 'protocol/replies';
+import {perApp, type AppContext} from 'store/context';
+import {fail, ok} from 'tools/result';
+import type {Result} from 'types';
+import {addFile, withPartialFile} from './folder';
+import {
+  deviceListed,
+  downloadChanged,
+  downloadKey,
+  type Download,
+  type DownloadFailure,
+  type LocalFile,
+} from './state';
+
+/** A device's files, newest first. */
+export async function listDeviceFiles(
+  app: AppContext,
+  serial: string,
+  signal?: AbortSignal,
+): Reply<RemoteFile[]> {
+  const reached = await reach(app, serial, {signal});
+  const listed = reached.ok
+    ? await app.client.files(reached.value.address, {signal})
+    : reached;
+  if (!listed.ok) {
+    return listed;
+  }
+  const byName = new Map(listed.value.map(file => [file.name, file]));
+  const listing = [...byName.values()].sort(
+    (one, other) => (other.modifiedAt ?? 0) - (one.modifiedAt ?? 0),
+  );
+  app.dispatch(deviceListed({serial, listing}));
+  return ok(listing);
+}
+
+interface Request {
+  serial: string;
+  file: RemoteFile;
+  signal: AbortSignal;
+  report(download: Download): void;
+}
+
+type Outcome = Promise<Result<LocalFile, DownloadFailure>>;
+
+async function fetchFile(
+  app: AppContext,
+  {serial, file, signal, report}: Request,
+): Outcome {
+  const reached = await reach(app, serial, {signal});
+  if (!reached.ok) {
+    return reached;
+  }
+  return withPartialFile(app, async (path): Outcome => {
+    let shownPct = -1;
+    const size = await app.client.download(reached.value.address, file, {
+      path,
+      signal,
+      onProgress(doneBytes, totalBytes) {
+        const pct = Math.floor((100 * doneBytes) / totalBytes);
+        if (pct !== shownPct) {
+          shownPct = pct;
+          report({state: 'running', doneBytes, totalBytes});
+        }
+      },
+    });
+    if (!size.ok || signal.aborted) {
+      return size.ok ? fail({reason: 'cancelled'}) : size;
+    }
+    const saved = await addFile(app, path, {
+      serial,
+      deviceName: devices.one(app.getState(), serial)?.name ?? serial,
+      fileName: file.name,
+      type: file.type,
+      sizeBytes: size.value,
+    });
+    void takeDownloadedFile(app, serial, {...file, path: saved.path});
+    return ok(saved);
+  });
+}
+
+/** A log that rolled over is shorter than it was listed, which would look cut off for ever. */
+async function listAgainAndFetch(app: AppContext, request: Request): Outcome {
+  const listed = await listDeviceFiles(app, request.serial, request.signal);
+  if (!listed.ok) {
+    return listed;
+  }
+  const file = listed.value.find(({name}) => name === request.file.name);
+  return file ? fetchFile(app, {...request, file}) : fail('goneFromDevice');
+}
+
+/** Each device's downloads run in the order asked for, whichever screen is open. */
+export const downloads = perApp(app => {
+  const active = new Map<string, {serial: string; stop: AbortController}>();
+  const lines = new Map<string, Promise<void>>();
+
+  function start(serial: string, file: RemoteFile) {
+    const key = downloadKey(serial, file.name);
+    if (active.has(key)) {
+      return;
+    }
+    const isRetry = app.getState().downloads[key]?.state === 'failed';
+    const stop = new AbortController();
+    const {signal} = stop;
+    const report = (download: Download) => {
+      if (!signal.aborted) {
+        app.dispatch(downloadChanged({key, download}));
+      }
+    };
+    const run = async () => {
+      report({state: 'running', doneBytes: 0, totalBytes: file.sizeBytes});
+      const attempt = isRetry ? listAgainAndFetch : fetchFile;
+      const saved = await attempt(app, {serial, file, signal, report}).catch(
+        () => fail('notSaved'),
+      );
+      if (!signal.aborted) {
+        active.delete(key);
+      }
+      report(
+        saved.ok
+          ? {state: 'done', fileId: saved.value.id}
+          : {state: 'failed', failure: saved.failure},
+      );
+    };
+    active.set(key, {serial, stop});
+    report({state: 'waiting'});
+    lines.set(serial, (lines.get(serial) ?? Promise.resolve()).then(run));
+  }
+
+  function cancelKey(key: string) {
+    active.get(key)?.stop.abort();
+    active.delete(key);
+    app.dispatch(downloadChanged({key}));
+  }
+
+  return {
+    /** Also retries. A file that is already on its way is not fetched twice. */
+    start,
+    cancel: (serial: string, name: string) =>
+      cancelKey(downloadKey(serial, name)),
+    /** Cancels one device's downloads, or every device's. */
+    cancelAll(serial?: string) {
+      for (const [key, download] of [...active]) {
+        if (serial === undefined || download.serial === serial) {
+          cancelKey(key);
+        }
+      }
+    },
+  };
+});

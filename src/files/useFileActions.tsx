@@ -1,0 +1,153 @@
+import {
+  Banner,
+  Button,
+  Confirm,
+  Prompt,
+  Row,
+  Sheet,
+  useSnackbar,
+} from 'components';
+import {useApp, useAppNavigation} from 'hooks';
+import {useCallback, useState} from 'react';
+import {strings} from 'strings';
+import type {Result} from 'types';
+import {
+  deleteFile,
+  explainFileFailure,
+  openInViewer,
+  renameFile,
+  shareFile,
+  type FileFailure,
+} from './myFiles';
+import type {LocalFile} from './state';
+
+const words = strings.files.actions;
+
+interface Asking {
+  step: 'menu' | 'rename' | 'delete';
+  file: LocalFile;
+}
+
+/** Open, Share, Rename and Delete. The screen renders `sheets`, and `banner` where it stays in view. */
+export function useFileActions() {
+  const app = useApp();
+  const navigation = useAppNavigation();
+  const say = useSnackbar();
+  const [asking, setAsking] = useState<Asking>();
+  const [problem, setProblem] = useState<{
+    file: LocalFile;
+    failure: FileFailure;
+  }>();
+
+  const close = () => setAsking(undefined);
+  const attempt = useCallback(
+    async (file: LocalFile, action: Promise<Result<void, FileFailure>>) => {
+      setProblem(undefined);
+      const result = await action;
+      if (!result.ok) {
+        setProblem({file, failure: result.failure});
+      }
+      return result.ok;
+    },
+    [],
+  );
+  const share = useCallback(
+    (file: LocalFile) => attempt(file, shareFile(app, file)),
+    [app, attempt],
+  );
+  const remove = async (file: LocalFile) => {
+    if (await attempt(file, deleteFile(app, file.id))) {
+      say(words.deleted(file.fileName));
+    }
+  };
+
+  const sheetFor = ({step, file}: Asking) => {
+    switch (step) {
+      case 'menu':
+        return (
+          <Sheet flush title={file.fileName} onClose={close}>
+            <Row
+              icon="share-variant"
+              title={strings.common.share}
+              onPress={() => {
+                close();
+                void share(file);
+              }}
+            />
+            <Row
+              icon="pencil-outline"
+              title={words.rename}
+              onPress={() => setAsking({step: 'rename', file})}
+            />
+            <Row
+              danger
+              icon="delete-outline"
+              title={strings.common.delete}
+              onPress={() => setAsking({step: 'delete', file})}
+            />
+          </Sheet>
+        );
+      case 'rename':
+        return (
+          <Prompt
+            title={words.rename}
+            label={words.fileName}
+            initial={file.fileName}
+            onSave={async name => {
+              const result = await renameFile(app, file.id, name);
+              return result.ok ? undefined : explainFileFailure(result.failure);
+            }}
+            onClose={close}
+          />
+        );
+      case 'delete':
+        return (
+          <Confirm
+            danger
+            title={words.deleteTitle(file.fileName)}
+            body={words.deleteBody}
+            confirm={strings.common.delete}
+            onConfirm={() => remove(file)}
+            onClose={close}
+          />
+        );
+    }
+  };
+
+  return {
+    share,
+    remove,
+    open: (file: LocalFile) =>
+      file.type === 'pdf'
+        ? void attempt(file, openInViewer(app, file))
+        : navigation.navigate('FilePreview', {fileId: file.id}),
+    showMenu: (file: LocalFile) => setAsking({step: 'menu', file}),
+    sheets: asking && sheetFor(asking),
+    banner: problem && (
+      <Banner
+        tone="alarm"
+        title={problem.file.fileName}
+        text={explainFileFailure(problem.failure)}>
+        {problem.failure === 'missing' && (
+          <Button
+            kind="text"
+            title={words.removeMissing}
+            onPress={() => remove(problem.file)}
+          />
+        )}
+        {problem.failure === 'noViewer' && (
+          <Button
+            kind="text"
+            title={strings.common.share}
+            onPress={() => share(problem.file)}
+          />
+        )}
+        <Button
+          kind="text"
+          title={strings.common.close}
+          onPress={() => setProblem(undefined)}
+        />
+      </Banner>
+    ),
+  };
+}

@@ -1,0 +1,148 @@
+import {reach, type Answer} from 'devices/reach';
+import {noteAnswer} from 'devices/update';
+import {withPartialFile} from 'files/folder';
+import {downloadRelease, type Release} from 'protocol/catalog';
+import {syncChanged} from 'monitoring/history/state';
+import {cancelSync, syncNow} from 'monitoring/history/sync';
+import type {AppContext} from 'store/context';
+import {fail, ok} from 'tools/result';
+import type {OnProgress, Result} from 'types';
+import {awaitNewVersion, type Update} from './awaitNewVersion';
+import {batteryBlock, compareVersions, isMadeFor, isSameVersion} from './rules';
+import type {OtaFailure, Stage} from './state';
+
+type Step<Value = void> = Promise<Result<Value, OtaFailure>>;
+
+const progressOf =
+  ({report}: Update, stage: Stage): OnProgress =>
+  (done, total) =>
+    report(stage, total > 0 ? Math.floor((100 * done) / total) : null);
+
+/** Asks the device itself whether it is the right one, needs this release, and has the power for it. */
+async function checkDevice(
+  app: AppContext,
+  {serial, signal}: Update,
+  release: Release,
+): Step<Answer> {
+  const before = await reach(app, serial, {signal});
+  const status = before.ok
+    ? await app.client.status(before.value.address, {signal})
+    : before;
+  if (!status.ok) {
+    return fail({reason: 'notReached', call: status.failure});
+  }
+  // The serial comes last, so that nothing lies between it and the binary.
+  const reached = await reach(app, serial, {signal});
+  if (!reached.ok) {
+    return fail({reason: 'notReached', call: reached.failure});
+  }
+  noteAnswer(app, reached.value);
+  const {info} = reached.value;
+  const lead = compareVersions(release.version, info.fw);
+  if (!isMadeFor(release, info) || lead === null || lead < 0) {
+    return fail({reason: 'notOffered'});
+  }
+  const block = lead > 0 && batteryBlock(status.value);
+  return block ? fail({reason: block}) : reached;
+}
+
+async function syncLogs(app: AppContext, update: Update): Promise<boolean> {
+  const {serial, signal} = update;
+  const cancel = () => cancelSync(app, serial);
+  signal.addEventListener('abort', cancel);
+  const stopListening = app.on(syncChanged, ({payload}) => {
+    if (payload.serial === serial && payload.progress !== null) {
+      progressOf(update, 'syncing')(payload.progress, 1);
+    }
+  });
+  const synced = await syncNow(app, serial);
+  stopListening();
+  signal.removeEventListener('abort', cancel);
+  return synced.ok;
+}
+
+/** The binary, once its SHA-256 is the catalog's. */
+async function fetchBinary(
+  app: AppContext,
+  update: Update,
+  {url, sizeBytes, sha256}: Release,
+): Step<Uint8Array> {
+  update.report('downloading', 0);
+  if (url === null) {
+    return fail({reason: 'unsafeUrl'});
+  }
+  return withPartialFile(app, async (path): Step<Uint8Array> => {
+    const {disk} = app.platform;
+    const fetched = await downloadRelease(
+      app.platform,
+      {url, sizeBytes},
+      {
+        path,
+        signal: update.signal,
+        onProgress: progressOf(update, 'downloading'),
+      },
+    );
+    if (!fetched.ok) {
+      return fail({reason: 'notDownloaded', call: fetched.failure});
+    }
+    return fetched.value > 0 && (await disk.sha256(path)) === sha256
+      ? ok(await disk.read(path))
+      : fail({reason: 'corrupt'});
+  });
+}
+
+/** Sends once. A link that ends after the last byte may be the reboot, so that is no failure yet. */
+async function sendBinary(
+  app: AppContext,
+  update: Update,
+  {address}: Answer,
+  binary: {bytes: Uint8Array; sha256: string},
+): Step {
+  let sentAll = false;
+  const sent = await app.client.sendFirmware(address, binary, {
+    signal: update.signal,
+    onProgress(done, total) {
+      sentAll = done >= total;
+      progressOf(update, 'transferring')(done, total);
+    },
+  });
+  return sent.ok || (sentAll && sent.failure.reason !== 'refused')
+    ? ok(undefined)
+    : fail({reason: 'notSent', call: sent.failure});
+}
+
+/** One whole update. With `sync`, the device's logs are saved first, in case it erases them. */
+export async function install(
+  app: AppContext,
+  update: Update,
+  release: Release,
+  sync: boolean,
+): Step {
+  const atFirst = await checkDevice(app, update, release);
+  if (!atFirst.ok) {
+    return atFirst;
+  }
+  if (isSameVersion(atFirst.value.info.fw, release.version)) {
+    return ok(undefined);
+  }
+  if (sync && !(await syncLogs(app, update))) {
+    return fail({reason: 'notSynced'});
+  }
+  const binary = await fetchBinary(app, update, release);
+  if (!binary.ok) {
+    return binary;
+  }
+  update.report('transferring', 0);
+  const device = await checkDevice(app, update, release);
+  if (!device.ok) {
+    return device;
+  }
+  if (isSameVersion(device.value.info.fw, release.version)) {
+    return ok(undefined);
+  }
+  const sent = await sendBinary(app, update, device.value, {
+    bytes: binary.value,
+    sha256: release.sha256,
+  });
+  return sent.ok ? awaitNewVersion(app, update, release.version) : sent;
+}

@@ -1,0 +1,76 @@
+import {deviceRemoved} from 'devices/state';
+import type {Release} from 'protocol/catalog';
+import {perApp} from 'store/context';
+import {fail} from 'tools/result';
+import type {Update} from './awaitNewVersion';
+import {install} from './install';
+import {otaJobChanged, type OtaJob, type Stage} from './state';
+
+/** Until the binary starts on its way, stopping leaves the device as it was. */
+export const canCancel = (job: OtaJob | undefined) =>
+  job?.state === 'syncing' || job?.state === 'downloading';
+
+/** One update at a time for each device. It runs to its end whichever screen is open. */
+export const updates = perApp(app => {
+  const running = new Map<string, AbortController>();
+  const stop = (serial: string) => {
+    running.get(serial)?.abort();
+    running.delete(serial);
+  };
+  app.on(deviceRemoved, ({payload}) => stop(payload.serial));
+  app.signal.addEventListener('abort', () => [...running.keys()].forEach(stop));
+
+  async function start(serial: string, release: Release, {sync = true} = {}) {
+    if (running.has(serial)) {
+      return;
+    }
+    const controller = new AbortController();
+    const {signal} = controller;
+    running.set(serial, controller);
+    const plan = {targetVersion: release.version, syncs: sync};
+    const show = (job: OtaJob) => {
+      if (!signal.aborted) {
+        app.dispatch(otaJobChanged({serial, job}));
+      }
+    };
+    let during: Stage = sync ? 'syncing' : 'downloading';
+    let shownPct: number | null | undefined;
+    const report: Update['report'] = (state, progressPct = null) => {
+      if (state !== during || progressPct !== shownPct) {
+        [during, shownPct] = [state, progressPct];
+        show({...plan, state, progressPct});
+      }
+    };
+
+    const letSleep = app.platform.handset.keepAwake();
+    signal.addEventListener('abort', letSleep);
+    report(during);
+    const result = await install(
+      app,
+      {serial, signal, report},
+      release,
+      sync,
+    ).catch(() => fail({reason: 'phoneFailed'}));
+    if (signal.aborted) {
+      return;
+    }
+    letSleep();
+    running.delete(serial);
+    show(
+      result.ok
+        ? {...plan, state: 'done'}
+        : {...plan, state: 'failed', during, failure: result.failure},
+    );
+  }
+
+  return {
+    start,
+    /** Forgets a job that has ended, or cancels one that can be. */
+    dismiss(serial: string) {
+      if (!running.has(serial) || canCancel(app.getState().otaJobs[serial])) {
+        stop(serial);
+        app.dispatch(otaJobChanged({serial}));
+      }
+    },
+  };
+});

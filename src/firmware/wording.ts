@@ -1,0 +1,31 @@
+import {explain, type CallFailure} from 'protocol/failure';
+import {strings} from 'strings';
+import type {OtaFailure} from './state';
+
+const words = strings.firmware;
+
+/** The protocol's own sentences speak of a device, and this failure is a server's. */
+const downloadCause = ({reason}: CallFailure) =>
+  reason === 'noSpace' || reason === 'tooLarge' || reason === 'refused'
+    ? words.downloadCauses[reason]
+    : words.needsInternet;
+
+export function describeFailure(failure: OtaFailure) {
+  switch (failure.reason) {
+    case 'notDownloaded':
+      return {
+        title: words.notDownloaded,
+        text: `${downloadCause(failure.call)} ${words.unchanged}`,
+      };
+    case 'notReached':
+    case 'notSent':
+      return {title: words[failure.reason], text: explain(failure.call)};
+    case 'otherVersion':
+      return {
+        title: words.otherVersion,
+        text: words.stillRuns(failure.running),
+      };
+    default:
+      return words.failures[failure.reason];
+  }
+}

@@ -1,0 +1,131 @@
+import type {Platform} from 'platform/contracts';
+import {isIpv4} from 'tools/address';
+import {fail, ok} from 'tools/result';
+import type {JobOptions} from 'tools/steps';
+import {SECOND} from 'tools/time';
+import type {Result} from 'types';
+import {z} from 'zod';
+import {withDeadline} from './deadline';
+import {downloadWhole} from './download';
+import type {CallFailure, Reply} from './failure';
+import {readJson, send} from './http';
+import {listOf} from './replies';
+
+const CATALOG_MS = 10 * SECOND;
+const MOST_REDIRECTS = 5;
+/** The whole binary is held in memory while it is sent. */
+const MAX_FIRMWARE_BYTES = 32_000_000;
+
+/** A release with a bad address or hash still counts as the latest, and fails when it is fetched. */
+const releaseSchema = z.object({
+  family: z.string(),
+  model: z.string(),
+  version: z.string().max(200),
+  url: z.string().nullable().catch(null),
+  sha256: z.string().trim().toLowerCase().catch(''),
+  sizeBytes: z.number().int().min(0).catch(0),
+  notes: z.string().trim().catch(''),
+});
+/** Its `url` is null where the catalog gave none that is safe to fetch. */
+export type Release = z.infer<typeof releaseSchema>;
+
+/** By pattern, because React Native's `URL` takes almost any text. */
+const WEB_URL =
+  /^((https?):\/\/([a-z\d.-]+|\[[\da-f:]+\])(?::\d{1,5})?)(\/[^?#\s\\]*)?([?#][^\s\\]*)?$/i;
+
+function partsOf(url: string) {
+  const [, origin, scheme = '', host = '', path = '/'] =
+    WEB_URL.exec(url) ?? [];
+  return {
+    origin,
+    path,
+    isHttps: scheme.toLowerCase() === 'https',
+    isLoopback:
+      ['localhost', '[::1]'].includes(host.toLowerCase()) ||
+      (isIpv4(host) && host.startsWith('127.')),
+  };
+}
+
+export function isSafeUrl(url: string): boolean {
+  const {isHttps, isLoopback} = partsOf(url);
+  return isHttps || isLoopback;
+}
+
+/** Where a link in the reply from `base` leads, if that is safe. Only loopback may lead to plain HTTP. */
+export function followLink(base: string, link: string): string | null {
+  const {origin, path, isLoopback} = partsOf(base);
+  let url = origin + path.slice(0, path.lastIndexOf('/') + 1) + link;
+  if (/^[a-z][a-z\d+.-]*:/i.test(link)) {
+    url = link;
+  } else if (link.startsWith('//')) {
+    url = `https:${link}`;
+  } else if (link.startsWith('/')) {
+    url = origin + link;
+  }
+  return link && (isLoopback ? isSafeUrl(url) : partsOf(url).isHttps)
+    ? url
+    : null;
+}
+
+/** Follows redirects here, because the phone's HTTP client follows none. */
+const readCatalog = (
+  network: Platform['network'],
+  firstUrl: string,
+  signal?: AbortSignal,
+) =>
+  withDeadline<Release[]>(CATALOG_MS, signal, async deadline => {
+    for (let url = firstUrl, redirects = 0; ; redirects++) {
+      const reply = await send(deadline, {url: network.internetUrl(url)});
+      const next =
+        [301, 302, 303, 307, 308].includes(reply.status) &&
+        redirects < MOST_REDIRECTS &&
+        followLink(url, String(reply.headers.location ?? ''));
+      if (!next) {
+        const listed = readJson(reply, listOf(releaseSchema));
+        return listed.ok
+          ? ok(
+              listed.value.map(release => ({
+                ...release,
+                url: followLink(url, release.url ?? ''),
+              })),
+            )
+          : listed;
+      }
+      url = next;
+    }
+  });
+
+/** Every release in the build's catalog. Never throws. */
+export async function fetchCatalog(
+  {build, network}: Pick<Platform, 'build' | 'network'>,
+  signal?: AbortSignal,
+): Promise<Result<Release[], CallFailure | 'noCatalog'>> {
+  try {
+    const url = await build.catalogUrl();
+    return url !== null && isSafeUrl(url)
+      ? await network.withInternet(() => readCatalog(network, url, signal))
+      : fail('noCatalog');
+  } catch {
+    return fail({reason: 'unreachable'});
+  }
+}
+
+/** Downloads a release's binary and gives its length. The caller checks the hash. */
+export async function downloadRelease(
+  {disk, network}: Pick<Platform, 'disk' | 'network'>,
+  {url, sizeBytes}: {url: string; sizeBytes: number},
+  job: JobOptions & {path: string},
+): Reply<number> {
+  if (sizeBytes > MAX_FIRMWARE_BYTES) {
+    return fail({reason: 'tooLarge'});
+  }
+  const size = await network.withInternet(() =>
+    downloadWhole(disk, async () => network.internetUrl(url), {
+      ...job,
+      listedBytes: sizeBytes,
+    }),
+  );
+  return size.ok && size.value > MAX_FIRMWARE_BYTES
+    ? fail({reason: 'tooLarge'})
+    : size;
+}

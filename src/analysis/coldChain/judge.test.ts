@@ -268,6 +268,15 @@ describe('a change of profile', () => {
     ]);
   });
 
+  test('an excursion that is open at the change counts towards a new cumulative rule', () => {
+    const ledger = ledgerOf(
+      seriesOf(rowsOf('0:9 10:9 20:5 30:9 40:5')),
+      above(8, 30),
+      {from: 20 * MINUTE, profile: above(8, 30, 'cumulative')},
+    );
+    expect(judge(ledger, minutes(0, 50)).verdict).toBe('alarm');
+  });
+
   test('tighter limits do not reach back', () => {
     expect(changed(above(20, 0), 200, fridge).verdict).toBe('noAlarm');
   });

@@ -48,6 +48,8 @@ export function timekeeper(runs: Run[], carriedMs: number) {
         if (open) {
           open.timerMs = open.durationMs;
         }
+      } else if (open) {
+        carried = open.timerMs;
       }
     },
 

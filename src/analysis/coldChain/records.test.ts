@@ -1,3 +1,5 @@
+import {overlayLive} from 'analysis/history/overlay';
+import {runAtOnce} from 'tools/steps';
 import {MINUTE} from 'tools/time';
 import {
   alarmsOf,
@@ -81,6 +83,19 @@ test('a temperature that hovers at the limit is announced again only once it has
     );
   });
   expect(announced.map(({moments}) => moments[0] / MINUTE)).toEqual([0, 60]);
+});
+
+test('a live alarm and its review stay when the synced log missed it', () => {
+  const profile = PRESETS['vaccine-fridge'];
+  const live = seriesOf(rowsOf('13:9 14:9 15:9 16:9'));
+  const reviews = alarmsOf(ledgerOf(live, profile), NOW).map(review);
+  const log = seriesOf(rowsOf('0:5 10:5 20:5'));
+  const synced = ledgerOf(
+    runAtOnce(overlayLive(log, live, (_, celsius) => celsius > 8)),
+    profile,
+  );
+  expect(alarmsOf(synced, NOW)).toMatchObject([{start: 13 * MINUTE}]);
+  expect(unreviewedAlarms(synced, reviews, NOW)).toEqual([]);
 });
 
 describe('the daily check', () => {

@@ -6,7 +6,7 @@ import type {Period} from 'types';
  * The period that a log covers, given the times of all its rows. Rows with no
  * reading at either end are a gap, bar the one missed row that is always allowed.
  */
-function periodOfLog(series: Series, rowTimes: Float64Array): Period {
+export function periodOfLog(series: Series, rowTimes: Float64Array): Period {
   const first = rowTimes.reduce((a, b) => (b < a ? b : a), rowTimes[0] ?? 0);
   const final = rowTimes.reduce((a, b) => (b > a ? b : a), first);
   const {times, intervals} = series;

@@ -17,6 +17,9 @@ import {
   type LogFlags,
 } from '../logInput';
 
+const counted = (count: number, noun: string) =>
+  `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+
 function describeColumn(column: ColumnSummary): string {
   const {name, kind, unit, count, noReading, min, max, mean} = column;
   const figures =
@@ -26,7 +29,7 @@ function describeColumn(column: ColumnSummary): string {
   const missing = noReading
     ? `, ${formatNumber(noReading)} with no reading`
     : '';
-  return `${printable(`${name} [${kind}, ${unit ?? 'no unit'}]`)}\n  ${formatNumber(count)} readings${missing}${figures}`;
+  return `${printable(`${name} [${kind}, ${unit ?? 'no unit'}]`)}\n  ${counted(count, 'reading')}${missing}${figures}`;
 }
 
 const describe = (
@@ -34,7 +37,7 @@ const describe = (
   zone: Zone,
 ) =>
   [
-    `${formatNumber(rows)} rows, ${formatNumber(skipped)} skipped`,
+    `${counted(rows, 'row')}, ${formatNumber(skipped)} skipped`,
     `${formatDateTime(first, zone)} to ${formatDateTime(last, zone)} (${zone.name})`,
     ...series.map(describeColumn),
   ].join('\n');

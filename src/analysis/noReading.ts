@@ -53,14 +53,25 @@ export function blankNoReadings(
 ): void {
   const lowestSafe = unit === 'K' ? KELVIN_UNPLUGGED : UNPLUGGED_C;
   const lowestHighCode = FAULT_CODES[0];
-  for (let row = from; row < to; row++) {
+  let first = from;
+  while (first > 0 && first < to && values[first] === values[first - 1]) {
+    first++;
+  }
+  for (let row = first; row < to; row++) {
     const value = values[row];
-    if (
-      (value <= lowestSafe || value >= lowestHighCode) &&
-      isNoReading(value, kind, unit, values[row - 1]) &&
-      isNoReading(value, kind, unit, values[row + 1])
-    ) {
-      values[row] = NaN;
+    if (value <= lowestSafe || value >= lowestHighCode) {
+      // Equal rows stand or fall together, by the readings on either side of them.
+      let end = row + 1;
+      while (values[end] === value) {
+        end++;
+      }
+      if (
+        isNoReading(value, kind, unit, values[row - 1]) &&
+        isNoReading(value, kind, unit, values[end])
+      ) {
+        values.fill(NaN, row, end);
+      }
+      row = end - 1;
     }
   }
 }

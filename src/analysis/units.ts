@@ -52,9 +52,9 @@ export function converter(
 const SPELLINGS: [string, RegExp][] = [
   [
     '°C',
-    /^(?:(?:â?[°º˚*'?\ufffd]|o|deg(?:rees?)?_?|grad)?c(?:elsius|entigrade)?|℃)$/,
+    /^(?:(?:â?[°\u030a*'?\ufffd]|o|deg(?:rees?)?_?|grad)?c(?:elsius|entigrade)?)$/,
   ],
-  ['°F', /^(?:(?:â?[°º˚*'?\ufffd]|o|deg(?:rees?)?_?)?f(?:ahrenheit)?|℉)$/],
+  ['°F', /^(?:(?:â?[°\u030a*'?\ufffd]|o|deg(?:rees?)?_?)?f(?:ahrenheit)?)$/],
   ['K', /^°?k(?:elvin)?$/],
   ['%RH', /^(?:%(?:rh|rf|hr|rv)|rh%)$/],
   ['%', /^(?:%|pct|percent(?:age)?)$/],
@@ -64,7 +64,7 @@ const SPELLINGS: [string, RegExp][] = [
   ['in', /^(?:in|inch(?:es)?)$/],
   ['ft', /^(?:ft|feet)$/],
   ['L', /^(?:l|ltr|lit(?:er|re|ro)s?)$/],
-  ['m³', /^m\^?[3³]$/],
+  ['m³', /^m\^?3$/],
   ['gal', /^gal(?:lons?)?$/],
   ['V', /^v(?:olts?)?$/],
   ['hPa', /^(?:hpa|mbar)$/],
@@ -74,6 +74,6 @@ const SPELLINGS: [string, RegExp][] = [
 
 /** Our spelling of a unit as a file writes it (`Deg C`, `litres`), if we know it. */
 export function knownUnit(text: string): string | undefined {
-  const plain = text.toLowerCase().replace(/[\s.]/g, '');
+  const plain = text.normalize('NFKC').toLowerCase().replace(/[\s.]/g, '');
   return SPELLINGS.find(([, spelling]) => spelling.test(plain))?.[0];
 }

@@ -25,7 +25,8 @@ export function parseOffset(text: string): number | undefined {
 }
 
 const ENDING =
-  /^\s*(?:([ap])\.?\s?m\b\.?)?\s*((?:utc|gmt)?\s?[+−-]\d[\d:]*|[a-z]{1,5})?\s*(?:[[(][^\])]*[\])]|[a-z]{3,5})?\s*$/i;
+  /^\s*(?:([AaPp])\.?\s?[Mm]\b\.?|(dop|vorm)\.|(odp|nachm)\.)?\s*((?:UTC|GMT)?\s?[+−-]\d[\d:]*|[A-Z]{3,5}|[Zz]|utc|gmt|Uhr|h(?:rs)?)?\s*(?:[[(][^\])]*[\])]|[A-Z]{3,5})?\s*$/;
+const MAX_CLOCK_LENGTH = 64;
 
 /** What follows the figures: AM or PM, then an offset. */
 const parseEnding = remembering(text => {
@@ -33,12 +34,10 @@ const parseEnding = remembering(text => {
   if (!match) {
     return null;
   }
-  const zone = match[2] ?? '';
+  const [, letter, morning, afternoon, zone = ''] = match;
   const offset = parseOffset(zone);
-  // A lone letter or a broken offset is a damaged time, not an unknown zone.
-  return offset === undefined && /\d|^[ap]$/i.test(zone)
-    ? null
-    : {half: match[1]?.toLowerCase(), offset};
+  const half = morning ? 'a' : afternoon ? 'p' : letter?.toLowerCase();
+  return offset === undefined && /\d/.test(zone) ? null : {half, offset};
 });
 
 const parseMinute = remembering(text => {
@@ -58,6 +57,9 @@ export interface Clock {
 
 /** A time of day such as `9:05`, `09:05:30.250Z` or `9:05:30 p.m. +02:00`. */
 export function parseClock(text: string): Clock | null {
+  if (text.length > MAX_CLOCK_LENGTH) {
+    return null;
+  }
   let at = text.indexOf(':') + 3;
   let time = parseMinute(text.slice(0, at)) ?? NaN;
   if (text[at] === ':') {

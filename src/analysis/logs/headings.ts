@@ -1,8 +1,9 @@
 import {kindOfUnit, knownUnit} from 'analysis/units';
 import type {Kind} from 'types';
+import {MAX_TEXT_LENGTH} from './rows';
 
 const TEMPERATURE =
-  /temp(?!o\b|s\b|l)|thermo|teplot|lämpö|темп|温度|\b(?:t|tc|tmp|celsius|fahrenheit)\b/;
+  /temp(?!t|o\b|s\b|l)|thermo|teplot|lämpö|темп|温度|\b(?:t|tc|tmp|celsius|fahrenheit)\b/;
 const HUMIDITY =
   /humid|humed|umid|feucht|vocht|fukt|wilgot|vlhk|kosteus|влаж|湿度|\b(?:rh|hum|humi|rf)\b/;
 const LEVEL =
@@ -13,16 +14,16 @@ const SOMETHING_ELSE =
 const TIME =
   /time|date|datum|zeit|fecha|heure|tijd|epoch|unix|czas|日時|时间|時刻|\b(?:ts|dt|t|at|utc|gmt|day|hora|data|when|changed|updated)\b/;
 const BOOKKEEPING =
-  /^(?:#|n[or°º]?|num|number|index|idx|id|seq|sequence|row|line|rec|record|sample|scan|ms|sn|s n|(?:entry|record|rec|row|sample|reading|serial|seq) (?:id|no|nr|num|number)|serial|.* id|notes?|comments?|remarks?|status|version)$/;
+  /^(?:#|n[or°º]?|num|number|index|idx|id|seq|sequence|row|line|rec|record|sample|scan|ms|sn|s n|(?:entry|record|rec|row|sample|reading|serial|seq) (?:id|no|nr|num|number)|serial|.* id|.* name|notes?|comments?|remarks?|status|version)$/;
 const PLAIN_VALUE =
   /^(?:value|val|v|state|reading|measurement|data|wert|messwert|valeur|valor)$/;
 /** As a word in a name, these are more often something else than a unit. */
-const DOUBTFUL_WORDS = /^(?:in|k|m|l|v|c|f)$/;
+const DOUBTFUL_WORDS = /^(?:k|m|l|v|c|f|oc|of)$/;
 
 /** A header as lower-case words: `AirTC_Avg` gives `air tc avg`. */
 export const wordsOf = (heading: string) =>
   heading
-    .slice(0, 200)
+    .slice(0, MAX_TEXT_LENGTH)
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .replace(/([a-zA-Z]{2}|^[tT])(\d)/g, '$1 $2')
     .replace(/[\s_.,:;/()[\]"-]+/g, ' ')
@@ -54,7 +55,10 @@ function kindByWords(words: string): Kind | undefined {
 }
 
 export const withoutBrackets = (text: string) =>
-  text.trim().replace(/^[([]\s*(.*?)\s*[)\]]$/, '$1');
+  text
+    .trim()
+    .replace(/^[([](.*)[)\]]$/, '$1')
+    .trim();
 
 function unitInName(name: string, kind?: Kind): string | undefined {
   const bracketed = Array.from(name.matchAll(/[([]([^()[\]]*)[)\]]/g), match =>
@@ -63,7 +67,7 @@ function unitInName(name: string, kind?: Kind): string | undefined {
   const outside = name.replace(/[([][^()[\]]*[)\]]/g, ' ');
   const setApart = [...bracketed, ...outside.split(/,| \/ /).slice(1), outside];
   const marked =
-    /[°º˚\ufffd] ?[CFK]\b|[℃℉]|% ?r\.?[hf]\b/i.exec(name)?.[0] ??
+    /[°\ufffd] ?[CFK]\b|% ?r\.?[hf]\b/i.exec(name)?.[0] ??
     setApart.find(knownUnit);
   if (marked) {
     return knownUnit(marked);
@@ -83,14 +87,17 @@ function unitInName(name: string, kind?: Kind): string | undefined {
     // `Fridge C` and `Tank L` are names; `temp_c` and `level_m` hold units.
     const fits =
       !DOUBTFUL_WORDS.test(word) ||
-      (word !== 'in' &&
-        place < words.length - 1 &&
+      (place < words.length - 1 &&
         !/^(?:tank|probe|sensor|fridge|room|zone|type)$/.test(
           words[place + 1],
         ) &&
         (kindOfUnit(unit ?? '') === kind ||
           /[a-z]_[cf]$|[a-z][CF]$/.test(name)));
-    if (unit && fits) {
+    if (
+      unit &&
+      fits &&
+      (!/^(?:in|of)$/.test(word) || (place === 0 && kindOfUnit(unit) === kind))
+    ) {
       return unit;
     }
   }
@@ -104,7 +111,7 @@ export interface Quantity {
 
 /** What a column measures, from its name and any unit stated apart from it. */
 export function quantityOf(fullName: string, statedUnit?: string): Quantity {
-  const name = fullName.slice(0, 200);
+  const name = fullName.slice(0, MAX_TEXT_LENGTH).normalize('NFKC');
   const named = kindByWords(wordsOf(name));
   const stated = statedUnit && withoutBrackets(statedUnit);
   const unit = stated ? (knownUnit(stated) ?? stated) : unitInName(name, named);

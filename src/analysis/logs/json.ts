@@ -6,7 +6,7 @@ import {
   spread,
   withUniqueNames,
 } from './columns';
-import {startTable} from './delimited';
+
 import {namesPlainValue, quantityOf} from './headings';
 import {cellOf, envelopeFields, FieldTable, isNested} from './jsonFields';
 import {parseRecord, type Batch} from './jsonRecords';
@@ -14,6 +14,7 @@ import {findLayout} from './layout';
 import {LogBuilder} from './logBuilder';
 import {makePlan} from './plan';
 import {toBlock, type Row} from './rows';
+import {startTable} from './tableReader';
 import type {Log, LogColumn, LogOptions} from './types';
 
 const SAMPLE_RECORDS = 48;

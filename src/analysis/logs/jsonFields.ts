@@ -1,7 +1,8 @@
 import {strings} from 'strings';
-import {MAX_COLUMNS, MAX_JSON_DEPTH, Unreadable} from './limits';
+import {checkSize} from './columns';
+import {MAX_JSON_DEPTH, Unreadable} from './limits';
 import type {Heading} from './plan';
-import type {Row} from './rows';
+import {MAX_TEXT_LENGTH, type Row} from './rows';
 
 type Fields = Record<string, unknown>;
 
@@ -12,7 +13,9 @@ export const cellOf = (value: unknown) =>
   value === null || typeof value === 'object' ? '' : String(value);
 
 const textOf = (value: unknown) =>
-  typeof value === 'string' && value !== '' ? value : undefined;
+  typeof value === 'string' && value !== ''
+    ? value.slice(0, MAX_TEXT_LENGTH)
+    : undefined;
 
 /** Lays JSON records out as rows, with a column for each field met so far. */
 export class FieldTable {
@@ -88,14 +91,10 @@ export class FieldTable {
   }
 
   private addColumn(id: string, heading: Heading): number {
-    if (this.headings.length >= MAX_COLUMNS) {
-      throw new Unreadable(
-        'tooLarge',
-        strings.logs.tooManyColumns(MAX_COLUMNS),
-      );
-    }
+    checkSize(0, this.headings.length + 1);
     this.places.set(id, this.headings.length);
-    return this.headings.push(heading) - 1;
+    const name = heading.name.slice(0, MAX_TEXT_LENGTH);
+    return this.headings.push({...heading, name}) - 1;
   }
 }
 

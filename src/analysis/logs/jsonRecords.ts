@@ -126,6 +126,8 @@ export function* listedRecords(
   }
 }
 
+export const REMARK = /^(?:#|\/\/|```)/;
+
 /** JSON Lines: each line stands alone, so a torn one spoils no other. */
 export function* lineRecords(
   chunks: Iterable<TextChunk>,
@@ -135,24 +137,27 @@ export function* lineRecords(
       .split('\n')
       .map(line => line.trim())
       .map(line => (line.endsWith(',') ? line.slice(0, -1) : line))
-      .filter(Boolean);
+      .filter(line => line !== '' && !REMARK.test(line));
     yield {list: 0, envelope: '', records, progress};
   }
 }
 
-/** Firmware prints a failed reading as a bare `nan`, which JSON does not allow. */
-export function parseRecord(text: string): unknown {
-  for (const mend of [false, true]) {
-    try {
-      return JSON.parse(
-        mend
-          ? text.replace(
-              /([:,[]\s*)[+-]?(?:nan|inf(?:inity)?|ovf)(?=\s*[,}\]])/gi,
-              '$1null',
-            )
-          : text,
-      );
-    } catch {}
+/** Firmware prints a failed reading as a bare `nan`, and a comma after the last field. */
+const mended = (text: string) =>
+  text
+    .replace(
+      /([:,[]\s*)[+-]?(?:nan|inf(?:inity)?|ovf)(?=\s*[,}\]])/gi,
+      '$1null',
+    )
+    .replace(/,(?=\s*[}\]])/g, '');
+
+function parsed(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
   }
-  return undefined;
 }
+
+export const parseRecord = (text: string) =>
+  parsed(text) ?? parsed(mended(text));

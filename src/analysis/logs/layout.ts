@@ -3,7 +3,7 @@ import type {Steps} from 'tools/steps';
 import {namesTime, quantityOf, withoutBrackets} from './headings';
 import {MAX_COLUMNS} from './limits';
 import {isNumber} from './numbers';
-import {isBlank, splitRows, type Row} from './rows';
+import {isBlank, splitRows, textAt, type Row} from './rows';
 import {parseStamp} from './stamps';
 import {isSerialDate, timeInParts} from './timeColumns';
 
@@ -18,14 +18,14 @@ export interface Layout {
   sample: Row[];
 }
 
-const DELIMITERS = [',', ';', '\t', '|'];
+/** The comma comes last, because it also turns up in the numbers and dates of the others. */
+const DELIMITERS = [';', '\t', '|', ','];
 const SAMPLE_ROWS = 48;
 const HEADER_ROWS_TRIED = 12;
 const CELLS_PER_STEP = 300;
 /** The time is looked for among this many cells of a row, from each end. */
 const TIME_REACH = 24;
 
-const textAt = (row: Row, column: number) => (row[column] ?? '').trim();
 const isLabel = (cell: string) => /^[^\d+-]/.test(cell) && !isNumber(cell);
 
 /** The rows with a time, grouped by the first column that holds one; the largest group. */
@@ -169,6 +169,9 @@ export function* findLayout(rows: Row[]): Steps<Layout | undefined> {
   return {header, unitsRow, start, sample};
 }
 
+export const isWellSampled = ({sample}: Layout) =>
+  sample.length > SAMPLE_ROWS / 2;
+
 /** Splits a file's first lines by the delimiter that gives the most rows with a time. */
 export function* findTable(
   text: string,
@@ -184,7 +187,7 @@ export function* findTable(
     if (layout && layout.sample.length > (best?.layout.sample.length ?? 0)) {
       best = {delimiter, layout, ...split};
     }
-    if (best && best.layout.sample.length > SAMPLE_ROWS / 2) {
+    if (best && isWellSampled(best.layout)) {
       break;
     }
   }

@@ -13,6 +13,9 @@ const ZONE_NOTE =
 const UNIT_NOTE =
   /^(.*?)(?:\b|_)(?:units?|einheit)\b(.*?)[:=\s]+(\S+(?: [CF])?)$/i;
 
+/** `Temperature = °C` */
+const NAMED_UNIT = /^([^:=]+)()[:=] ?([°%].{0,3})$/;
+
 function zoneIn(text: string): Zone | undefined {
   const written = OFFSET.exec(text)?.[0];
   const offsets = (written ? [written] : text.split(/[^A-Za-z]+/))
@@ -47,9 +50,9 @@ interface UnitNote {
 
 export function unitNotes(notes: string[]): UnitNote[] {
   return notes.flatMap((note, line) => {
-    const match =
-      /unit|einheit/i.test(note) &&
-      UNIT_NOTE.exec(note.replace(/([a-z])Unit/, '$1 unit'));
+    const match = /unit|einheit/i.test(note)
+      ? UNIT_NOTE.exec(note.replace(/([a-z])Unit/, '$1 unit'))
+      : NAMED_UNIT.exec(note);
     const unit = match && knownUnit(withoutBrackets(match[3]));
     return unit
       ? {unit, about: [match[1] + match[2], notes[line - 1] ?? ''].map(wordsOf)}

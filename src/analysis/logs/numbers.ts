@@ -4,9 +4,11 @@ import type {Block} from './rows';
 
 export type Mark = ',' | '.';
 
-const PLAIN = /^-?\d+(?:\.\d+)?$/;
+const PLAIN = /^ ?-?\d{1,20}(?:([.,])\d{1,20})?\r?$/;
 const WRITTEN =
   /^[\s="']*([+−–-]?)\s?(\d{1,3}(?:[\s'’]\d{3})+(?:[.,]\d+)?|[\d.,]*\d)(e[+-]?\d+)?\s*((?:deg(?:rees?)? )?[^\s\d.,:;+"\ufffd-][^\s\d"]{0,11}[23]?|\ufffd[cf])?[\s"]*$/i;
+/** Full-width figures, as East Asian keyboards type them. */
+const WIDE = /[\uff01-\uff5e]/;
 const MAX_NUMBER_LENGTH = 40;
 const GROUPED = {
   ',': /^[1-9]\d{0,2}(?:,\d{2,3})?(?:,\d{3}){1,2}(?:\.\d+)?$/,
@@ -18,7 +20,10 @@ const EITHER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const unitOf = remembering(text => knownUnit(text) ?? null);
 
 const matchNumber = (cell: string) =>
-  cell.length > MAX_NUMBER_LENGTH ? null : WRITTEN.exec(cell);
+  cell.length > MAX_NUMBER_LENGTH
+    ? null
+    : (WRITTEN.exec(cell) ??
+      (WIDE.test(cell) ? WRITTEN.exec(cell.normalize('NFKC')) : null));
 
 function valueOf(match: RegExpExecArray, thousands?: Mark): number {
   let figures = match[2].replace(/[\s'’]/g, '');
@@ -91,9 +96,10 @@ export class NumberReader {
   }
 
   private parse(cell: string): number {
-    if (PLAIN.test(cell) && !this.thousands.includes('.')) {
+    const plain = PLAIN.exec(cell);
+    if (plain && !this.thousands.includes(plain[1] as Mark)) {
       this.found = true;
-      return +cell + 0;
+      return +(plain[1] === ',' ? cell.replace(',', '.') : cell) + 0;
     }
     const match = matchNumber(cell);
     if (!match) {

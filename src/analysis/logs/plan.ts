@@ -2,20 +2,15 @@ import {kindOfUnit, knownUnit} from 'analysis/units';
 import {strings} from 'strings';
 import type {Steps} from 'tools/steps';
 import type {Zone} from 'types';
+import {checkSize} from './columns';
 import {statedOrder} from './dateOrder';
 import type {Order} from './dates';
-import {
-  namesBookkeeping,
-  namesPlainValue,
-  namesTime,
-  quantityOf,
-  wordsOf,
-} from './headings';
-import {MAX_COLUMNS, Unreadable} from './limits';
+import {namesPlainValue, quantityOf} from './headings';
+import {Unreadable} from './limits';
 import {statedZone, unitFromNotes, unitNotes} from './notes';
 import {isNumber, marksOf, type Mark, type Marks} from './numbers';
-import type {Row} from './rows';
-import {parseStamp} from './stamps';
+import {roleOf} from './roles';
+import {textAt, type Row} from './rows';
 import {findTimeSource, type TimeSource} from './timeColumns';
 
 export interface Heading {
@@ -51,20 +46,6 @@ interface Sample {
   /** Given where it was found among earlier rows. */
   time?: TimeSource;
 }
-
-const SENSOR =
-  /^(?:entity|sensor|device|probe|channel|logger|tank|metric|parameter|variable|quantity|topic|field|key|serial)(?: (?:id|name|no|number))?$/;
-const SENSOR_BESIDE_VALUE = /^(?:name|label|type|id|location|measurement|tag)$/;
-const UNIT = /^(?:.* )?(?:units?|uom|einheit|unit of measurement)$/;
-
-/** Row numbers: 1, 2, 3 in front of the time. */
-const counts = (cells: string[]) =>
-  cells.length > 1 &&
-  cells.every(cell => /^\s*\d+\s*$/.test(cell)) &&
-  cells.every(
-    (cell, row) => row === 0 || Math.abs(+cell - +cells[row - 1]) === 1,
-  ) &&
-  new Set(cells).size === cells.length;
 
 /** The marks that a column's cells such as `1,234` use for thousands. */
 function thousandsMarks(
@@ -104,7 +85,7 @@ function attachUnits(
       !quantityOf(name, unit).unit && cells[index].some(isNumber),
   );
   for (const column of unitColumns) {
-    const kind = kindOfUnit(knownUnit(cells[column][0]) ?? '');
+    const kind = kindOfUnit(cells[column].map(knownUnit).find(Boolean) ?? '');
     const free = open.filter(value => value.unitColumn === undefined);
     const alike = free.filter(
       ({name}) =>
@@ -123,58 +104,34 @@ function attachUnits(
 /** Works out from a table's first rows how to read all of them. None if they have no time. */
 export function* makePlan(sample: Sample): Steps<Plan | undefined> {
   const {headings, rows, notes, delimiter} = sample;
-  if (headings.length > MAX_COLUMNS) {
-    throw new Unreadable('tooLarge', strings.logs.tooManyColumns(MAX_COLUMNS));
-  }
+  checkSize(0, headings.length);
   const names = headings.map(({name}) => name);
   const time = sample.time ?? findTimeSource(rows, names);
   if (!time) {
     return undefined;
   }
-  const cells = names.map((_, column) =>
-    rows.map(row => (row[column] ?? '').trim()),
+  const cells = names.map((_, column) => rows.map(row => textAt(row, column)));
+  const stamps = rows.map(row =>
+    time.columns.map(column => row[column]).join(),
   );
-  const hasPlainValue = names.some(namesPlainValue);
+  const around = {
+    hasPlainValue: names.some(namesPlainValue),
+    repeatsTimes: new Set(stamps).size * 3 <= stamps.length * 2,
+  };
   const sensors: number[] = [];
   const unitColumns: number[] = [];
   const candidates: {index: number; marks: Marks}[] = [];
   for (const [index, name] of names.entries()) {
     yield 0;
-    const words = wordsOf(name);
-    const own = cells[index];
-    const isText = own.every(cell => cell && !isNumber(cell));
-    if (
-      time.columns.includes(index) ||
-      (namesTime(name) && own.some(parseStamp))
-    ) {
-      continue;
-    }
-    if (
-      UNIT.test(words)
-        ? isText && own.some(cell => hasPlainValue || knownUnit(cell))
-        : !name && own.every(knownUnit)
-    ) {
+    const role = time.columns.includes(index)
+      ? 'ignored'
+      : roleOf(name, index, cells[index], around);
+    if (role === 'unit') {
       unitColumns.push(index);
-    } else if (
-      SENSOR.test(words)
-        ? isText ||
-          (/ (?:id|no|number)$|^serial$/.test(words) && own.every(Boolean))
-        : isText &&
-          hasPlainValue &&
-          SENSOR_BESIDE_VALUE.test(words) &&
-          (words !== 'id' || new Set(own).size < own.length)
-    ) {
+    } else if (role === 'sensor') {
       sensors.push(index);
-    } else if (
-      !namesBookkeeping(name) &&
-      !(
-        index < time.columns[0] &&
-        counts(own) &&
-        !hasPlainValue &&
-        quantityOf(name).kind === 'other'
-      )
-    ) {
-      candidates.push({index, marks: marksOf(own)});
+    } else if (role === 'value') {
+      candidates.push({index, marks: marksOf(cells[index])});
     }
   }
 

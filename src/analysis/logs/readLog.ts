@@ -4,8 +4,9 @@ import type {Steps} from 'tools/steps';
 import type {Result} from 'types';
 import {readDelimited} from './delimited';
 import {readJson} from './json';
-import {lineRecords, listedRecords, parseRecord} from './jsonRecords';
+import {lineRecords, listedRecords, parseRecord, REMARK} from './jsonRecords';
 import {MAX_LOG_BYTES, Unreadable} from './limits';
+import {mendLineEnds} from './lines';
 import {decodeChunks, type TextChunk} from './text';
 import type {Log, LogFailure, LogOptions} from './types';
 
@@ -28,41 +29,46 @@ function isJsonLines(head: string): boolean {
 }
 
 function* readAnyShape(
-  bytes: Uint8Array,
+  text: Iterable<TextChunk>,
   options: LogOptions,
 ): Steps<Log | undefined> {
-  const decoded = decodeChunks(bytes);
+  const decoded = (function* () {
+    yield* text;
+  })();
   const first = decoded.next().value;
   if (!first || (first.progress === 1 && first.text.trim() === '')) {
     throw new Unreadable('notALog', strings.logs.empty);
   }
+  const {progress} = first;
   yield 0;
-  const chunks = (function* (): Generator<TextChunk> {
-    yield first;
+  const lines = mendLineEnds(first.text).split('\n');
+  const start = lines.findIndex(
+    line => line.trim() !== '' && !REMARK.test(line),
+  );
+  const body = lines.slice(Math.max(start, 0)).join('\n');
+  function* chunksFrom(opening: string): Generator<TextChunk> {
+    yield {text: opening, progress};
     yield* decoded;
-  })();
-  if (isJsonLines(first.text)) {
-    return yield* readJson(lineRecords(chunks), options);
   }
-  if (!JSON_START.test(first.text)) {
-    return yield* readDelimited(chunks, options);
+  if (isJsonLines(body)) {
+    return yield* readJson(lineRecords(chunksFrom(body)), options);
   }
-  const log = yield* readJson(listedRecords(chunks), options);
+  if (!JSON_START.test(body)) {
+    return yield* readDelimited(chunksFrom(first.text), options);
+  }
+  const log = yield* readJson(listedRecords(chunksFrom(body)), options);
   // JSON Lines with one line so far is a document with no list of times.
-  const lone = {list: 0, envelope: '', records: [first.text], progress: 1};
-  return log ?? (first.progress === 1 ? yield* readJson([lone], options) : log);
+  const lone = {list: 0, envelope: '', records: [body], progress};
+  return log ?? (progress === 1 ? yield* readJson([lone], options) : log);
 }
 
-/** Reads a logger's file, whatever its shape. Run it with `runInSlices` or `runAtOnce`. */
-export function* readLog(
-  bytes: Uint8Array,
+/** Reads a log that is already text. */
+export function* readText(
+  text: Iterable<TextChunk>,
   options: LogOptions,
 ): Steps<Result<Log, LogFailure>> {
-  if (bytes.length > MAX_LOG_BYTES) {
-    return fail({reason: 'tooLarge', message: strings.logs.tooLarge});
-  }
   try {
-    const steps = readAnyShape(bytes, options);
+    const steps = readAnyShape(text, options);
     let step = steps.next();
     for (let progress = 0; !step.done; step = steps.next()) {
       progress = Math.max(progress, step.value * READING_SHARE);
@@ -81,4 +87,14 @@ export function* readLog(
     }
     throw error;
   }
+}
+
+/** Reads a logger's file, whatever its shape. Run it with `runInSlices` or `runAtOnce`. */
+export function* readLog(
+  bytes: Uint8Array,
+  options: LogOptions,
+): Steps<Result<Log, LogFailure>> {
+  return bytes.length > MAX_LOG_BYTES
+    ? fail({reason: 'tooLarge', message: strings.logs.tooLarge})
+    : yield* readText(decodeChunks(bytes), options);
 }

@@ -12,6 +12,12 @@ export interface Block {
 /** A quote that stays open for longer than this was never closed. */
 const MAX_QUOTED_LENGTH = 16_384;
 
+/** Of a name, or of a cell whose meaning is being worked out, only this much counts. */
+export const MAX_TEXT_LENGTH = 200;
+
+export const textAt = (row: Row | undefined, column: number) =>
+  (row?.[column] ?? '').trim().slice(0, MAX_TEXT_LENGTH);
+
 export const isBlank = (row: Row) => row.every(cell => cell.trim() === '');
 
 const parse = (
@@ -56,17 +62,30 @@ export function toBlock(rows: Row[], width: number): Block {
 export const rowAt = ({cells, stride}: Block, row: number): Row =>
   cells.slice(row * stride, (row + 1) * stride);
 
+/** The text with its quotes dropped, unless they guard a delimiter or a line end. */
+function unquoted(text: string, delimiter: string): string | undefined {
+  const parts = text.split('"');
+  let inside = '';
+  for (let at = 1; at < parts.length; at += 2) {
+    inside += parts[at];
+  }
+  return inside.includes(delimiter) || inside.includes('\n')
+    ? undefined
+    : parts.join('');
+}
+
 /**
- * Whole lines with no quotes and `width` cells each are split as one long row,
- * with each line end as a cell. That spares an array for every row, which on
- * Hermes is over half the cost of splitting.
+ * Whole lines of `width` cells each are split as one long row, with each line
+ * end as a cell. That spares an array for every row, which on Hermes is over
+ * half the cost of splitting.
  */
 export function splitEvenRows(
-  text: string,
+  lines: string,
   delimiter: string,
   width: number,
 ): Block | undefined {
-  if (text.includes('"')) {
+  const text = lines.includes('"') ? unquoted(lines, delimiter) : lines;
+  if (text === undefined) {
     return undefined;
   }
   const joined = text.replaceAll('\n', `${delimiter}\0${delimiter}`);

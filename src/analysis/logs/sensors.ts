@@ -1,6 +1,6 @@
-import {strings} from 'strings';
+import {checkSize} from './columns';
 import {namesPlainValue, quantityOf} from './headings';
-import {MAX_COLUMNS, Unreadable} from './limits';
+
 import type {Plan, ValueColumn} from './plan';
 import type {Block} from './rows';
 
@@ -54,19 +54,14 @@ export class Sensors {
     return {
       name: label && plain ? label : `${label} ${column.name}`.trim(),
       ...quantityOf(
-        about || [column.key, column.name].join(' ').trim(),
+        about || [column.name, column.key].join(' ').trim(),
         cellUnit ?? (cell(column.unitColumn) || column.unit),
       ),
     };
   }
 
   private create(name: string, cells: string[], at: number): Sensor {
-    if (this.byName.size >= MAX_COLUMNS) {
-      throw new Unreadable(
-        'tooLarge',
-        strings.logs.tooManyColumns(MAX_COLUMNS),
-      );
-    }
+    checkSize(0, this.byName.size + 1);
     const sensor = {
       cells: new Map(
         this.columns.map(column => [column, cells[at + column].trim()]),

@@ -82,10 +82,13 @@ export function parseStamp(cell: string): Stamp | null {
     return null;
   }
   const usual = dateAndClock(cell);
-  if (usual || !/\d\d/.test(cell)) {
+  if (usual || !/[\d０-９]{2}/.test(cell)) {
     return usual;
   }
-  const text = cell.replace(/^[\s="'[]+|[\s"'\]]+$/g, '').replace(/\s+/g, ' ');
+  const text = cell
+    .normalize('NFKC')
+    .replace(/^[\s="'[]+|[\s"'\]]+$/g, '')
+    .replace(/\s+/g, ' ');
   const counted = epoch(text);
   if (counted) {
     return counted;

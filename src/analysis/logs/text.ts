@@ -17,7 +17,10 @@ function encodingOf(bytes: Uint8Array): string {
     getBOMEncoding(bytes) ??
     detect(bytes.subarray(0, DETECTION_BYTES), {detectEncodings: ENCODINGS})
       .encoding;
-  return encoding === null || encoding === 'ascii' ? 'utf-8' : encoding;
+  // The detector writes `utf-16-le` where the decoder wants `utf-16le`.
+  return encoding === null || encoding === 'ascii'
+    ? 'utf-8'
+    : encoding.replace('16-', '16');
 }
 
 /** A file's text, piece by piece. With `partial`, a character cut off at the end is left out. */

@@ -1,7 +1,6 @@
-import {parseClock} from './clocks';
 import {fromSerialDays} from './dates';
 import {namesBookkeeping, namesTime, wordsOf} from './headings';
-import type {Block, Row} from './rows';
+import {textAt, type Block, type Row} from './rows';
 import {parseStamp} from './stamps';
 
 /** Where a row's time is written. */
@@ -21,15 +20,15 @@ const PARTS = [
   /^(?:seconds?|sec|ss)$/,
 ];
 
-export const isClock = (cell = '') =>
-  cell.length < 30 &&
-  parseClock(cell.trim().replace(/^(\d\d?)\.(\d\d)\./, '$1:$2:')) !== null;
+/** By its looks alone: rows whose clock cannot be read must not all land on midnight. */
+const isClock = (cell: string) =>
+  /^\D{0,4}\d\d?(?::\d\d|\.\d\d\.\d\d$)/.test(cell);
 
 const mostly = (cells: string[], test: (cell: string) => unknown) =>
   cells.filter(test).length * 2 >= Math.max(cells.length, 1);
 
 const cellsOf = (rows: Row[], column: number) =>
-  rows.map(row => row[column] ?? '');
+  rows.map(row => textAt(row, column));
 
 /** Year, month, day and so on, each under its own header. */
 export function timeInParts(names: string[]): TimeSource | undefined {
@@ -82,9 +81,7 @@ function clockColumn(rows: Row[], date: number, width: number) {
 }
 
 function withClock(rows: Row[], date: number, clock: number): TimeSource {
-  const half = mostly(cellsOf(rows, clock + 1), cell =>
-    /^\s*[ap]m\s*$/i.test(cell),
-  );
+  const half = mostly(cellsOf(rows, clock + 1), cell => /^[ap]m$/i.test(cell));
   const midnights = cellsOf(rows, date).some(cell => cell.includes(':'));
   return {
     columns: half ? [date, clock, clock + 1] : [date, clock],

@@ -23,6 +23,7 @@ export class TimeReader {
   private statesOffset = false;
   private prefix?: string;
   private scale?: number;
+  private isoMidnight?: number;
   private readonly localClocks = new Map<string, number>();
   private readonly offsetClocks = new Map<string, number>();
 
@@ -39,7 +40,7 @@ export class TimeReader {
       let time: number | undefined;
       if (prefix !== undefined && cell.startsWith(prefix)) {
         const clock = cell.slice(cut);
-        time = known.get(clock) ?? this.newClock(clock, known);
+        time = known.get(clock) ?? this.newClock(cell, clock, known);
       } else if (scale !== undefined) {
         const moment = +cell * scale;
         if (moment >= FIRST_EPOCH && moment < LAST_EPOCH) {
@@ -66,7 +67,16 @@ export class TimeReader {
     return this.statesOffset ? this.offsetClocks : this.localClocks;
   }
 
-  private newClock(text: string, known: Map<string, number>) {
+  private newClock(cell: string, text: string, known: Map<string, number>) {
+    // Times with milliseconds seldom repeat, and the engine reads their ISO form faster.
+    if (
+      this.isoMidnight !== undefined &&
+      text.length === 13 &&
+      text[12] === 'Z'
+    ) {
+      const time = Date.parse(cell) - this.isoMidnight;
+      return time >= 0 ? time : undefined;
+    }
     const clock = parseClock(text);
     return clock?.statesOffset === this.statesOffset
       ? keep(known, text, clock.time)
@@ -88,6 +98,9 @@ export class TimeReader {
     this.statesOffset = statesOffset;
     this.prefix = stamp.prefix;
     this.scale = stamp.scale;
+    this.isoMidnight = /^\d{4}-\d\d-\d\dT.*Z$/.test(cell)
+      ? date.ymd
+      : undefined;
     return stamp.time;
   }
 }

@@ -1,0 +1,56 @@
+import {blankNoReadings, isNoReading, isSuspect} from './noReading';
+
+const blanked = (cells: number[], unit = '°C') => {
+  const values = Float64Array.from(cells);
+  blankNoReadings(values, 'temperature', unit);
+  return [...values];
+};
+
+test.each([NaN, Infinity, 7999, -7999, -888.88, -9999])(
+  '%d is no reading of any kind',
+  value => {
+    expect(isNoReading(value, 'level', 'L')).toBe(true);
+  },
+);
+
+test('temperature faults are told in any unit, and real cold is kept', () => {
+  expect(blanked([5, -127, -127, 5, -201, -196, -80, 0])).toEqual([
+    5,
+    NaN,
+    NaN,
+    5,
+    NaN,
+    -196,
+    -80,
+    0,
+  ]);
+  expect(blanked([41, -196.6, -127, -320, -330], '°F')).toEqual([
+    41,
+    NaN,
+    -127,
+    -320,
+    NaN,
+  ]);
+  expect(blanked([278, 146.15, 0], 'K')).toEqual([278, NaN, NaN]);
+  expect(isNoReading(-127, 'level', 'cm')).toBe(false);
+});
+
+test('a freezer that cools through -127 °C is believed', () => {
+  expect(blanked([-125, -127, -127, -127, -129])).toEqual([
+    -125, -127, -127, -127, -129,
+  ]);
+});
+
+test('85.0 is suspect among fridge readings, but not on a stove', () => {
+  const fridge = [5, 85, 5.1, NaN, NaN, 5];
+  expect(fridge.map((_, row) => isSuspect(fridge, row, '°C'))).toEqual([
+    false,
+    true,
+    false,
+    false,
+    false,
+    false,
+  ]);
+  expect(isSuspect([41, 185], 1, '°F')).toBe(true);
+  expect(isSuspect([60, 81, 85, 110], 2, '°C')).toBe(false);
+});

@@ -21,6 +21,7 @@ const transpiled = [
 ];
 
 const common = {
+  transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${transpiled.join('|')})/)`],
   modulePathIgnorePatterns: ['<rootDir>/dist'],
 };

@@ -1,0 +1,69 @@
+import fc from 'fast-check';
+import {runAtOnce} from 'tools/steps';
+import {MINUTE} from 'tools/time';
+import {findZone, UTC} from 'tools/zone';
+import {csvLine, seriesCsv} from './csvExport';
+import {readLog} from './logs/readLog';
+import {toSeries} from './series';
+
+const berlin = findZone('Europe/Berlin');
+const column = (header, times, values) => ({
+  header,
+  series: toSeries(times, values),
+  convert: Number,
+});
+const write = (columns, zone = berlin) =>
+  runAtOnce(seriesCsv('Time', columns, zone));
+const linesOf = bytes =>
+  new TextDecoder().decode(bytes).trimEnd().split('\r\n');
+const readBack = bytes => runAtOnce(readLog(bytes, {zone: UTC})).value;
+
+test('the repeated autumn hour reads back 60 minutes apart', () => {
+  const times = ['2026-10-25T00:30Z', '2026-10-25T01:30Z'].map(Date.parse);
+  const bytes = write([column('Temp (°C)', times, [-3, 0])]);
+  expect(linesOf(bytes)).toEqual([
+    'Time,Temp (°C)',
+    '2026-10-25T02:30:00+02:00,-3',
+    '2026-10-25T02:30:00+01:00,0',
+  ]);
+  expect([...readBack(bytes).times]).toEqual(times);
+});
+
+test('series with different times share rows, and disagreeing rows are kept', () => {
+  const bytes = write(
+    [column('A', [0, 0, 2000], [9, 1, 2]), column('B', [1000, 2000], [3, 4])],
+    UTC,
+  );
+  expect(
+    linesOf(bytes)
+      .slice(1)
+      .map(line => line.slice(17)),
+  ).toEqual(['00Z,9,', '00Z,1,', '01Z,,3', '02Z,2,4']);
+});
+
+test.each(['=1+1', '+A1', '-A1', '@SUM(A1)', ' =1', '=1\n+1', '\tx'])(
+  'the text %j cannot run as a formula',
+  text => expect(csvLine([text, -1])).toBe(`"'${text}",-1\r\n`),
+);
+
+test('any series reads back as it was', () => {
+  fc.assert(
+    fc.property(
+      fc.array(fc.integer({min: -9000, max: 9000}), {
+        minLength: 2,
+        maxLength: 1200,
+        size: 'max',
+      }),
+      hundredths => {
+        const times = hundredths.map(
+          (_, row) => Date.UTC(2026, 9, 24) + row * 7 * MINUTE,
+        );
+        const values = hundredths.map(value => value / 100);
+        const log = readBack(write([column('Temp (°C)', times, values)]));
+        expect([...log.times]).toEqual(times);
+        expect([...log.columns[0].values]).toEqual(values);
+      },
+    ),
+    {seed: 1, numRuns: 20},
+  );
+});

@@ -18,6 +18,8 @@ export const history = {
       : `Synced ${counted(files, 'log file')}`,
   syncFailed: 'Sync did not finish',
   unread: (name: string) => `Can't read ${name}`,
+  oversized: (limit: string) =>
+    `It is larger than ${limit}, so Sync leaves it out. Have the device begin a new log file.`,
   logOnly: 'Only in the log',
   dateQuestion: {
     title: 'Day or month first?',

@@ -35,7 +35,7 @@ export function* decodeLines<Entry>(
     end = end < 0 ? bytes.length : end;
     const line = utf8toStringLoose(bytes.subarray(start, end));
     const [json, check = ''] = line.split('\t');
-    if (check.length > 8) {
+    if (check.length > 8 || /[0-9a-f]{8};$/.test(line.slice(-9))) {
       const stored = check === checkOf(json) + CLOSE && JSON.parse(json);
       const entry = stored?.format === FORMAT && schema.safeParse(stored.entry);
       if (entry && entry.success) {

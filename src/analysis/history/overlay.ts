@@ -70,7 +70,10 @@ export function* overlayLive(
   const merged =
     count === 0
       ? log
-      : yield* mergePieces([...inPieces(kept), ...inPieces(log)]);
+      : yield* mergePieces([
+          ...inPieces(kept),
+          ...inPieces({...log, conflicts: []}),
+        ]);
   return {
     ...merged,
     conflicts: [...log.conflicts, ...conflicts].sort((a, b) => a.time - b.time),

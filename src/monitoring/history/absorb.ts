@@ -1,5 +1,6 @@
 /** Keeps storage in step with new rows: a file takes in the stored versions of itself. */
-import {beginsWith, holdsAll, PROBES, splice} from 'analysis/history/versions';
+import {concatBytes} from '@noble/hashes/utils.js';
+import {beginsWith, holdsAll, waysToJoin} from 'analysis/history/versions';
 import {runInSlices} from 'tools/steps';
 import {
   bytesPath,
@@ -81,20 +82,12 @@ async function unite(
       return version;
     }
   }
-  for (const probe of PROBES) {
-    // A log grows at its end, or at its start if it is newest first.
-    for (const [first, second] of [
-      [earlier, later],
-      [later, earlier],
-    ]) {
-      const bytes = await runInSlices(
-        splice(first.bytes, second.bytes, probe),
-        {signal},
-      );
-      const version = bytes && (await readVersion(catalog, bytes, signal));
-      if (version && (await holdsBoth(version))) {
-        return version;
-      }
+  for (const way of await runInSlices(waysToJoin(earlier.bytes, later.bytes), {
+    signal,
+  })) {
+    const version = await readVersion(catalog, concatBytes(...way), signal);
+    if (await holdsBoth(version)) {
+      return version;
     }
   }
   return undefined;
@@ -144,6 +137,16 @@ async function combine(
   return united && from({...origin, joined}, united);
 }
 
+/** A source whose bytes were damaged gives way to a fresh copy that spans it. */
+function standsInFor({origin, version}: Arrival, lost: Source) {
+  const {first, last} = spanOf(version.facts);
+  return (
+    origin.name === lost.name &&
+    first <= spanOf(lost).first &&
+    last >= spanOf(lost).last
+  );
+}
+
 /** What to store for a file that has come, and the sources that this makes needless. */
 export async function absorb(
   catalog: Catalog,
@@ -153,9 +156,9 @@ export async function absorb(
   const replaces: Source[] = [];
   let kept = arrival;
   for (const source of relativesOf(catalog, arrival)) {
-    const combined =
-      (await checkBytes(catalog, source)) &&
-      (await combine(catalog, kept, source, signal));
+    const combined = (await checkBytes(catalog, source))
+      ? await combine(catalog, kept, source, signal)
+      : standsInFor(kept, source) && kept;
     if (combined) {
       kept = combined;
       replaces.push(source);

@@ -19,14 +19,8 @@ export interface Admitted {
   from?: number;
 }
 
-const noteOrigin = (
-  catalog: Catalog,
-  {sha256, name, modifiedAt, joined}: Source,
-) =>
-  catalog.app.platform.disk.append(
-    originPath(catalog, sha256),
-    encodeLines([{name, modifiedAt, joined}]),
-  );
+const originLine = ({name, modifiedAt, joined}: Source) =>
+  encodeLines([{name, modifiedAt, joined}]);
 
 /** The same bytes again can only bring a later date, and with it their present name. */
 async function redate(catalog: Catalog, known: Source, origin: Origin) {
@@ -35,8 +29,11 @@ async function redate(catalog: Catalog, known: Source, origin: Origin) {
     return undefined;
   }
   const source = {...known, name: origin.name, modifiedAt};
-  await noteOrigin(catalog, source);
   await record(catalog, {source});
+  await catalog.app.platform.disk.write(
+    originPath(catalog, source.sha256),
+    originLine(source),
+  );
   return spanOf(source).first;
 }
 
@@ -58,8 +55,7 @@ export async function admit(
     return {isLog: true, from: await redate(catalog, known, from)};
   }
   const read = await readVersion(catalog, await disk.read(path), signal);
-  const reason = read.facts.problem?.reason;
-  if (reason === 'notALog' || reason === 'tooLarge') {
+  if (read.facts.problem?.reason === 'notALog') {
     return {isLog: false};
   }
   const {origin, version, replaces} = await absorb(
@@ -70,7 +66,7 @@ export async function admit(
 
   const keep = async (file: string, sha256: string) => {
     const source = await storeSeries(catalog, sha256, origin, version);
-    await noteOrigin(catalog, source);
+    await disk.append(originPath(catalog, sha256), originLine(source));
     if ((await disk.size(bytesPath(catalog, sha256))) === null) {
       await disk.move(file, bytesPath(catalog, sha256));
     }

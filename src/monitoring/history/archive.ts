@@ -94,7 +94,9 @@ async function tidy(catalog: Catalog): Promise<boolean> {
     }
   }
   for (const sha256 of strays) {
-    await adopt(catalog, sha256);
+    if ((await disk.size(bytesPath(catalog, sha256))) !== null) {
+      await adopt(catalog, sha256);
+    }
   }
   const kept = strays.length > 0 ? await namesIn('sources') : stored;
   for (const name of kept) {

@@ -1,3 +1,4 @@
+import {MAX_LOG_BYTES} from 'analysis/logs/readLog';
 import {
   Banner,
   Button,
@@ -14,7 +15,7 @@ import {explain} from 'protocol/failure';
 import {StyleSheet, View} from 'react-native';
 import {strings} from 'strings';
 import {CARD, SPACE} from 'theme';
-import {formatDate, formatDuration} from 'tools/format';
+import {formatBytes, formatDate, formatDuration} from 'tools/format';
 import {MINUTE} from 'tools/time';
 import {localZone} from 'tools/zone';
 import {QuestionBanner} from './questionBanner';
@@ -91,6 +92,7 @@ export function HistoryPanel({serial}: {serial: string}) {
       ({reason}) => reason !== 'dateOrderUnknown',
     ),
   );
+  const {oversized} = useAppSelector(state => selectSummary(state, serial));
   const logOnly = list.filter(
     series => !readings.some(({key}) => key === series.key),
   );
@@ -110,6 +112,13 @@ export function HistoryPanel({serial}: {serial: string}) {
           tone="warning"
           title={words.unread(unread.name)}
           text={unread.message}
+        />
+      )}
+      {oversized !== undefined && (
+        <Banner
+          tone="warning"
+          title={words.unread(oversized)}
+          text={words.oversized(formatBytes(MAX_LOG_BYTES))}
         />
       )}
       <View style={styles.rows}>

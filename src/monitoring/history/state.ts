@@ -107,6 +107,8 @@ const summarySchema = z.object({
   /** The first few log files that could not be read. */
   unread: z.array(problemSchema.extend({name: z.string()})),
   lastSyncAt: z.number().nullable(),
+  /** The name of a file that the device lists and that is too large to fetch. */
+  oversized: z.string().optional(),
 });
 export type Summary = z.infer<typeof summarySchema>;
 

@@ -13,7 +13,7 @@ import type {Address, OnProgress} from 'types';
 import {currentCatalog, withCatalog} from './archive';
 import {record, type Fetched} from './catalog';
 import {withTemporaryFile} from './folders';
-import {selectSync} from './selectors';
+import {selectSummary, selectSync} from './selectors';
 import {mayBeLog, takeFile} from './sources';
 import {syncChanged, syncEnded} from './state';
 import {updateSummary} from './summary';
@@ -69,7 +69,7 @@ function filesToFetch(
   byPerson: boolean,
 ) {
   const logs = listed
-    .filter(({name, type}) => type !== 'pdf' && mayBeLog(name))
+
     .filter(({sizeBytes}) => sizeBytes > 0 && sizeBytes <= MAX_LOG_BYTES)
     .sort(
       (a, b) =>
@@ -135,11 +135,14 @@ async function sync(
     return listed;
   }
   const {fetched} = await currentCatalog(app, serial);
-  const files = filesToFetch(
-    listed.value,
-    fetched,
-    options.priority === 'person',
+  const logs = listed.value.filter(
+    ({name, type}) => type !== 'pdf' && mayBeLog(name),
   );
+  const oversized = logs.find(({sizeBytes}) => sizeBytes > MAX_LOG_BYTES)?.name;
+  if (oversized !== selectSummary(app.getState(), serial).oversized) {
+    updateSummary(app, serial, {oversized});
+  }
+  const files = filesToFetch(logs, fetched, options.priority === 'person');
   const total = files.reduce((sum, {sizeBytes}) => sum + sizeBytes, 0);
   let done = 0;
   let outcome: Awaited<Reply<SyncOutcome>> | undefined;

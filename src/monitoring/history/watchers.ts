@@ -32,6 +32,7 @@ const recordPolls: Watcher = app => {
   ];
   return () => {
     clearInterval(timer);
+    void flushAll();
     stops.forEach(stop => stop());
   };
 };

@@ -41,7 +41,7 @@ export const gapsOf = series =>
     .filter(([start, end]) => start < end)
     .map(gap => gap.map(time => (time - T0) / MINUTE));
 
-function withHelpers(running) {
+export function withHelpers(running) {
   const {app, platform} = running;
   return {
     ...running,

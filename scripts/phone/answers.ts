@@ -3,7 +3,7 @@ import {
   buildLedger,
   judge,
   judgeDays,
-  periodOfLog,
+  logInCelsius,
   PRESETS,
 } from 'analysis/coldChain';
 import {readLog} from 'analysis/logs/readLog';
@@ -79,15 +79,16 @@ function open(bytes: Uint8Array) {
   if (!result.ok) {
     throw new Error(result.failure.message);
   }
-  const log = result.value;
-  return {log, series: toSeries(log.times, log.columns[0].values)};
+  return result.value;
 }
 
 function judgeFridge(bytes: Uint8Array) {
-  const {log, series} = open(bytes);
+  const log = open(bytes);
+  const rows = {times: log.times, values: log.columns[0].values};
+  const {series, period} = logInCelsius(rows, '°C')!;
   const changes = [{from: START, profile: PRESETS['who-fridge']}];
   const ledger = runAtOnce(buildLedger(series, changes));
-  return {log, ledger, period: periodOfLog(series, log.times)};
+  return {log, ledger, period};
 }
 
 /** Each line of text in the PDF, as glyph numbers. */
@@ -118,8 +119,9 @@ export function answers(fonts: ReportFonts): string {
     const days = runAtOnce(judgeDays(ledger, period, zone));
     return {name, log, judgement: judge(ledger, period), days};
   });
+  const levels = open(TANK_LOG);
   const tank = runAtOnce(
-    analyseTank(open(TANK_LOG).series, {
+    analyseTank(toSeries(levels.times, levels.columns[0].values), {
       setup: {
         shape: 'horizontalFlat',
         dims: {diameterCm: 120, straightLengthCm: 250},

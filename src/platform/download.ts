@@ -19,11 +19,13 @@ const REDIRECTS = [301, 302, 303, 307, 308];
 
 interface Head {
   statusCode: number;
-  headers?: Record<string, string>;
+  headers?: Record<string, string> | null;
 }
 
-const header = ({headers = {}}: Head, name: string) =>
-  Object.entries(headers).find(([key]) => key.toLowerCase() === name)?.[1];
+const header = ({headers}: Head, name: string) =>
+  Object.entries(headers ?? {}).find(
+    ([key]) => key.toLowerCase() === name,
+  )?.[1];
 
 const isSuccess = ({statusCode}: Head) => statusCode >= 200 && statusCode < 300;
 

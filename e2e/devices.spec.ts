@@ -37,8 +37,8 @@ test('acceptance 11: a device that loses power shows offline within 3 intervals'
   await expect(temperature).toHaveAccessibleName(/°C, Live$/);
 
   fridge.set({powerOff: true});
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2000));
-  await page.clock.runFor(3 * INTERVAL_MS - 2000);
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await page.clock.runFor(2 * INTERVAL_MS);
   const offline = page.getByText('Offline', {exact: true});
   await expect(offline.last()).toBeVisible();
   await expect(temperature).toHaveAccessibleName(/°C, \d+ s old$/);

@@ -1,7 +1,7 @@
 import type {IconName} from 'components';
 import {strings} from 'strings';
 import {formatDate, formatDuration} from 'tools/format';
-import {DAY, MINUTE} from 'tools/time';
+import {DAY, MINUTE, SECOND} from 'tools/time';
 import {localZone} from 'tools/zone';
 import type {Tone} from 'types';
 import type {LiveStatus} from './state';
@@ -18,6 +18,8 @@ const LOW_BATTERY_PCT = 30;
 const EMPTY_BATTERY_PCT = 10;
 /** Longer than the 15 minutes that slow loggers leave between readings. */
 const OLD_READING_MS = 30 * MINUTE;
+
+const JUST_NOW_MS = 10 * SECOND;
 
 const SIGNAL_ICONS = [
   'wifi-strength-1',
@@ -71,14 +73,13 @@ export function presenceInWords(online: boolean | undefined): InWords {
     : {tone: 'warning', text: words.offline, icon: 'wifi-off'};
 }
 
-/** Whether the device's reading was old already when it sent it. */
-export const isOldReading = ({readingAt, receivedAt}: LiveStatus) =>
-  receivedAt - readingAt > OLD_READING_MS;
+export const isOldReading = ({readingAt}: LiveStatus, now: number) =>
+  now - readingAt > OLD_READING_MS;
 
 /** `just now`, `5 min ago`, or after a week the date. */
 export function timeAgo(time: number, now: number): string {
   const age = now - time;
-  if (age < MINUTE) {
+  if (age < JUST_NOW_MS) {
     return strings.common.justNow;
   }
   return age < 7 * DAY

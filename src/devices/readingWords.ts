@@ -57,7 +57,7 @@ export function selectVerdict(
   const words = strings.devices.reading;
   const status = state.statuses[serial];
   const online = state.presence[serial];
-  if (status && (!online || isOldReading(status))) {
+  if (status && (!online || isOldReading(status, now))) {
     const age = Math.max(SECOND, now - status.readingAt);
     const tone = online ? 'warning' : 'muted';
     return {tone, word: words.old(formatDuration(age))};

@@ -6,8 +6,7 @@ import {
   Page,
   PAGE_PADDING,
   ProgressBar,
-  Text,
-  useSnackbar,
+  SectionTitle,
 } from 'components';
 import {isSupported} from 'devices/families';
 import {devices} from 'devices/state';
@@ -17,7 +16,7 @@ import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {strings} from 'strings';
-import {SPACE, TOUCH} from 'theme';
+import {SPACE} from 'theme';
 import {AddressSheet} from './addressSheet';
 import {FindRow} from './findRow';
 import {NothingFound, NoWifi} from './notices';
@@ -36,7 +35,6 @@ function SearchProgress() {
 }
 
 export function DiscoverScreen({navigation}: ScreenProps<'Discover'>) {
-  const say = useSnackbar();
   const {finds, running, onWifi, round, searchAgain} = useSearch();
   const {attempts, add} = useAdding(round);
   const [typing, setTyping] = useState(false);
@@ -44,7 +42,7 @@ export function DiscoverScreen({navigation}: ScreenProps<'Discover'>) {
     state =>
       finds.filter(
         find =>
-          find.state === 'answered' &&
+          find.state !== 'silent' &&
           isSupported(find.family) &&
           !devices.one(state, find.key),
       ),
@@ -62,31 +60,38 @@ export function DiscoverScreen({navigation}: ScreenProps<'Discover'>) {
   const addOne = useCallback((find: Find) => add(find).then(open), [add, open]);
   async function addAll() {
     const added = (await Promise.all(addable.map(add))).filter(Boolean);
-    if (added.length > 0) {
-      say(words.added(added.length));
-    }
+
     if (added.length === addable.length && navigation.isFocused()) {
       navigation.popTo('Tabs', {screen: 'Devices'});
     }
   }
 
   const footer = (
-    <Cluster>
-      <Button
-        grow
-        kind="text"
-        title={words.byAddress.action}
-        onPress={() => setTyping(true)}
-      />
-      <Button
-        grow
-        kind={finds.length > 0 || running ? 'tonal' : 'filled'}
-        icon="refresh"
-        title={words.searchAgain}
-        disabled={!onWifi}
-        onPress={searchAgain}
-      />
-    </Cluster>
+    <>
+      {addable.length > 1 && (
+        <Button
+          title={words.addAll}
+          busy={addable.some(({key}) => attempts.get(key)?.busy)}
+          onPress={addAll}
+        />
+      )}
+      <Cluster>
+        <Button
+          grow
+          kind="text"
+          title={words.byAddress.action}
+          onPress={() => setTyping(true)}
+        />
+        <Button
+          grow
+          kind={finds.length > 0 || running ? 'tonal' : 'filled'}
+          icon="refresh"
+          title={words.searchAgain}
+          disabled={!onWifi}
+          onPress={searchAgain}
+        />
+      </Cluster>
+    </>
   );
   const hasFinds = onWifi && finds.length > 0;
   return (
@@ -108,19 +113,11 @@ export function DiscoverScreen({navigation}: ScreenProps<'Discover'>) {
             )}
             maintainVisibleContentPosition={{disabled: true}}
             contentContainerStyle={PAGE_PADDING}
+            ListHeaderComponentStyle={styles.head}
             ListHeaderComponent={
-              <Cluster style={styles.head}>
-                <Text role="heading" variant="title" style={styles.count}>
-                  {(running ? words.foundSoFar : words.found)(finds.length)}
-                </Text>
-                {addable.length > 1 && (
-                  <Button
-                    title={words.addAll}
-                    busy={addable.some(({key}) => attempts.get(key)?.busy)}
-                    onPress={addAll}
-                  />
-                )}
-              </Cluster>
+              <SectionTitle>
+                {(running ? words.foundSoFar : words.found)(finds.length)}
+              </SectionTitle>
             }
           />
         ) : !onWifi ? (
@@ -150,6 +147,5 @@ const styles = StyleSheet.create({
     right: 0,
     zIndex: 1,
   },
-  head: {minHeight: TOUCH, marginBottom: SPACE.m, paddingLeft: SPACE.s},
-  count: {flexGrow: 1, flexShrink: 1},
+  head: {marginBottom: SPACE.s},
 });

@@ -30,11 +30,13 @@ interface Props {
 
 export const FindRow = memo(({find, attempt, onAdd}: Props) => {
   const navigation = useAppNavigation();
-  const saved = useAppSelector(state => devices.one(state, find.key));
+  const saved = useAppSelector(state =>
+    devices.one(state, attempt?.savedAs ?? find.key),
+  );
   const isOnline = useAppSelector(state => !!saved && state.presence[saved.id]);
   const name = saved?.name ?? find.name;
   const family = saved?.family ?? find.family;
-  const problem = attempt?.busy === false && !saved && attempt.problem;
+  const problem = !saved && attempt?.problem;
   const isSilent = find.state === 'silent' && !isOnline;
   const isUnsupported = find.state === 'answered' && !isSupported(family);
   const open =

@@ -34,7 +34,7 @@ export const followMoves: Watcher = app => {
     return reply.ok && isWatching(app) ? reply.value : undefined;
   }
 
-  async function check(address: Address, hostname: string | null = null) {
+  async function check(address: Address, sighting?: Sighting) {
     const key = addressText(address);
     if (checking.has(key) || checking.size >= MAX_CHECKS) {
       return;
@@ -53,8 +53,8 @@ export const followMoves: Watcher = app => {
     const tookAnothersPlace = Object.values(devices.all(app.getState())).some(
       other => isSameAddress(addressOf(other), address),
     );
-    noteAnswer(app, {address, info}, hostname);
-    if (!hasMoved && isMissing(info.serial)) {
+    noteAnswer(app, {address, info}, sighting?.hostname);
+    if (sighting && !hasMoved && isMissing(info.serial)) {
       void pollNow(app, info.serial);
     }
     // Two devices that swapped are both found, even where multicast is blocked.
@@ -81,7 +81,7 @@ export const followMoves: Watcher = app => {
   const stops = [
     browseOf(app).overhear(sighting => {
       if (isWatching(app) && isNews(sighting)) {
-        void check(sighting.address, sighting.hostname);
+        void check(sighting.address, sighting);
       }
     }),
     app.on(pollMissed, ({payload: {serial, reason}}) => {

@@ -31,7 +31,7 @@ export const keepLookout: Watcher = app => {
   function reviewIn(waitMs: number, thenMs = 2 * waitMs) {
     clearTimeout(timer);
     timer = setTimeout(() => {
-      hasAskedLately = waitMs <= FIRST_WAIT_MS;
+      hasAskedLately = waitMs === GATHER_MS;
       if (Object.keys(misses).length === 0) {
         return stop();
       }
@@ -51,14 +51,18 @@ export const keepLookout: Watcher = app => {
   function onChange() {
     const before = misses;
     misses = app.getState().misses;
-    if (misses === before || Object.keys(misses).every(one => before[one])) {
+    if (misses === before) {
       return;
     }
-    if (!release) {
+    const missing = Object.keys(misses);
+    const isNews = missing.some(serial => !before[serial]);
+    if (isNews && !release) {
       begin();
-    } else if (!hasAskedLately) {
+    } else if (isNews && !hasAskedLately) {
       hasAskedLately = true;
       reviewIn(GATHER_MS, FIRST_WAIT_MS);
+    } else if (missing.length === 0 && !hasAskedLately) {
+      stop();
     }
   }
 

@@ -3,7 +3,11 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 import {addDeviceAt} from './add';
 import type {Find} from './search';
 
-export type Attempt = {busy: true} | {busy: false; problem?: string};
+export interface Attempt {
+  busy?: boolean;
+  problem?: string;
+  savedAs?: string;
+}
 
 /** Adds found devices, and remembers how it went for each. Leaving the screen cancels. */
 export function useAdding(round: number) {
@@ -32,7 +36,7 @@ export function useAdding(round: number) {
       if (own?.aborted) {
         return undefined;
       }
-      note({busy: false, problem: added.ok ? undefined : added.failure});
+      note(added.ok ? {savedAs: added.value.id} : {problem: added.failure});
       return added.ok ? added.value.id : undefined;
     },
     [app],

@@ -10,7 +10,7 @@ export const devices = {
     unnamed: 'Device',
   },
   presence: {online: 'Online', offline: 'Offline', checking: 'Checking'},
-  seen: (when: string) => `seen ${when}`,
+  seenNow: 'Seen just now',
   lastSeen: (when: string) => `Last seen ${when}`,
   neverSeen: 'Not found yet',
   signal: {
@@ -39,15 +39,15 @@ export const devices = {
   list: {
     emptyTitle: 'No devices yet',
     emptyText:
-      'Scan the code on a new device to put it on Wi-Fi, or discover the ones that are on it already.',
+      'Scan the code on a new device to set it up, or discover devices already on your Wi-Fi.',
     scan: 'Scan QR',
     discover: 'Discover',
     refresh: 'Refresh',
-    refreshing: 'Refreshing',
+
     search: 'Search devices',
     filter: 'Show',
     all: 'All',
-    attention: 'Needs attention',
+    attention: 'Attention',
     onlineCount: (online: number, all: number) => `${online} of ${all} online`,
     attentionCount: (count: number) =>
       `${count} ${count === 1 ? 'needs' : 'need'} attention`,
@@ -88,6 +88,5 @@ export const devices = {
       'The device keeps running, and its downloaded files stay in My Files. Its history and alarm records are deleted for good.',
     withRecords: 'Also delete its history and alarm records',
     confirm: 'Remove',
-    done: (name: string) => `${name} removed`,
   },
 };

@@ -1,11 +1,9 @@
-const devices = (count: number) =>
-  `${count} ${count === 1 ? 'device' : 'devices'}`;
-
 export const discovery = {
   title: 'Discover',
   searching: 'Searching this network',
   foundSoFar: (count: number) => `Searching, ${count} found`,
-  found: (count: number) => `${devices(count)} found`,
+  found: (count: number) =>
+    `${count} ${count === 1 ? 'device' : 'devices'} found`,
   lookingText: 'Devices appear here as they answer.',
   searchAgain: 'Search again',
   saved: 'Saved',
@@ -14,7 +12,7 @@ export const discovery = {
   add: (name: string) => `Add ${name}`,
   retry: (name: string) => `Retry ${name}`,
   addAll: 'Add all',
-  added: (count: number) => `${devices(count)} added`,
+
   unsupportedFamily: 'This app does not support that kind of device.',
   noWifi: {
     title: 'Not on Wi-Fi',

@@ -1,4 +1,4 @@
-import {Card, Confirm, Row, useSnackbar} from 'components';
+import {Card, Confirm, Row} from 'components';
 import {useApp, useAppNavigation} from 'hooks';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -12,7 +12,7 @@ const words = strings.devices.remove;
 function RemoveSheet({device, onClose}: {device: Device; onClose(): void}) {
   const app = useApp();
   const navigation = useAppNavigation();
-  const say = useSnackbar();
+
   const [withRecords, setWithRecords] = useState(false);
   return (
     <Confirm
@@ -24,7 +24,6 @@ function RemoveSheet({device, onClose}: {device: Device; onClose(): void}) {
       onConfirm={() => {
         navigation.popTo('Tabs', {screen: 'Devices'});
         removeDevice(app, device.id, {withRecords});
-        say(words.done(device.name));
       }}>
       <View style={styles.edgeToEdge}>
         <Row

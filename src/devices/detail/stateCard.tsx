@@ -22,9 +22,9 @@ import type {Device, LiveStatus} from '../state';
 const {detail: words, reading} = strings.devices;
 
 function readingAge(status: LiveStatus, now: number): string {
-  const {readingAt, receivedAt} = status;
-  return isOldReading(status)
-    ? reading.isOld(formatDuration(receivedAt - readingAt))
+  const {readingAt} = status;
+  return isOldReading(status, now)
+    ? reading.isOld(formatDuration(now - readingAt))
     : reading.taken(
         timeAgo(readingAt, now),
         formatClock(readingAt, localZone()),
@@ -52,7 +52,7 @@ export function StateCard({device}: {device: Device}) {
             </Text>
             <Text
               variant="detail"
-              tone={live && isOldReading(live) ? 'warning' : 'muted'}>
+              tone={live && isOldReading(live, now) ? 'warning' : 'muted'}>
               {live ? readingAge(live, now) : lastSeenInWords(lastSeenAt, now)}
             </Text>
           </Stack>

@@ -4,6 +4,6 @@ import type {Family} from './family';
 export const tank: Family = {
   id: 'tank',
   label: strings.devices.families.tank,
-  icon: 'storage-tank-outline',
+  icon: 'water',
   mainUnits: ['%', 'L', 'cm'],
 };

@@ -17,7 +17,7 @@ const MARK_TONES = {
 } as const;
 
 function LastSeen({at}: {at: number | null}) {
-  return lastSeenInWords(at, useNow(20 * SECOND));
+  return lastSeenInWords(at, useNow(10 * SECOND));
 }
 
 export const DeviceRow = memo(({serial}: {serial: string}) => {
@@ -43,7 +43,7 @@ export const DeviceRow = memo(({serial}: {serial: string}) => {
                 </Text>
                 <Text variant="detail" tone="muted" style={styles.shrink}>
                   {row.online ? (
-                    strings.devices.seen(strings.common.justNow)
+                    strings.devices.seenNow
                   ) : (
                     <LastSeen at={row.lastSeenAt} />
                   )}

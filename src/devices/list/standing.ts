@@ -33,14 +33,16 @@ function selectNotes(state: RootState, {id, family}: Device) {
   const status = state.presence[id] ? state.statuses[id] : undefined;
   const main = status && mainReading(family, selectReadings(state, id));
   const notes: Glance[] = selectGlances(state, id);
-  if (status && isOldReading(status)) {
-    const age = formatDuration(status.receivedAt - status.readingAt);
+  const now = Date.now();
+  const isOld = !!status && isOldReading(status, now);
+  if (isOld) {
+    const age = formatDuration(now - status.readingAt);
     const text = strings.devices.reading.isOld(age);
     notes.push({tone: 'warning', text, icon: 'clock-alert-outline'});
   } else if (main?.value === null) {
     notes.push({tone: 'warning', text: strings.common.noReading});
   }
-  return {notes, main, isOld: !!status && isOldReading(status)};
+  return {notes, main, isOld};
 }
 
 function concernOf(notes: Glance[], online: boolean | undefined): Concern {

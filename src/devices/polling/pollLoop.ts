@@ -1,7 +1,7 @@
 import type {AppContext} from 'store/context';
 import {pause} from 'tools/steps';
 import {SECOND} from 'tools/time';
-import {pollMissed, statusReceived} from '../state';
+import {pollMissed} from '../state';
 import {askStatus} from './askStatus';
 import {toLiveStatus} from './liveStatus';
 import type {Presence} from './presence';
@@ -41,10 +41,9 @@ export function startPollLoop(
     isConfirmed = reply.ok;
     if (reply.ok) {
       const before = app.getState().statuses[serial];
-      const status = toLiveStatus(reply.value, Date.now(), before);
+
       waitMs = intervalMs;
-      presence.heard(serial);
-      app.dispatch(statusReceived({serial, status}));
+      presence.heard(serial, toLiveStatus(reply.value, Date.now(), before));
       return;
     }
     presence.missed(serial);
@@ -62,6 +61,7 @@ export function startPollLoop(
       if (answered.length > 0) {
         isConfirmed = false;
         waitMs = intervalMs;
+        share = firstShare;
       }
       await poll();
       answered.forEach(resolve => resolve());

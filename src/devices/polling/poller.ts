@@ -97,7 +97,7 @@ export const pollDevices: Watcher = app => {
       .map(([serial]) => serial)
       .filter(serial => misses[serial] !== 'otherDevice')
       .sort((a, b) => presence.lastSeen(b) - presence.lastSeen(a));
-    if (holder !== undefined) {
+    if (holder !== undefined && isWatching(app)) {
       presence.heard(holder);
     }
   }

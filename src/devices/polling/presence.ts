@@ -1,7 +1,13 @@
 import {selectSettings} from 'settings/state';
 import type {AppContext} from 'store/context';
 import {MINUTE, SECOND} from 'tools/time';
-import {devices, presenceChanged, presenceForgotten} from '../state';
+import {
+  devices,
+  presenceChanged,
+  presenceForgotten,
+  statusReceived,
+  type LiveStatus,
+} from '../state';
 import {updateDevice} from '../update';
 
 const INTERVALS_UNTIL_OFFLINE = 3;
@@ -31,15 +37,11 @@ export function createPresence(app: AppContext) {
     }
   }
 
-  function set(serial: string, online: boolean) {
-    if (app.getState().presence[serial] !== online) {
-      app.dispatch(presenceChanged({serial, online}));
-    }
-  }
-
   function goOffline(serial: string) {
     storeLastSeen(serial);
-    set(serial, false);
+    if (app.getState().presence[serial] !== false) {
+      app.dispatch(presenceChanged({serial, online: false}));
+    }
   }
 
   function disarm(serial: string) {
@@ -60,13 +62,20 @@ export function createPresence(app: AppContext) {
     expect,
     lastSeen,
 
-    heard(serial: string) {
+    /** Any sign of life. The status goes first, so that an old one never looks current. */
+    heard(serial: string, status?: LiveStatus) {
+      const wasOnline = app.getState().presence[serial];
       heardAt.set(serial, Date.now());
       expect(serial);
+      if (status) {
+        app.dispatch(statusReceived({serial, status}));
+      }
+      if (!wasOnline) {
+        app.dispatch(presenceChanged({serial, online: true}));
+      }
       if (Math.abs(Date.now() - storedAt(serial)) >= STORE_LAST_SEEN_MS) {
         storeLastSeen(serial);
       }
-      set(serial, true);
     },
 
     /** A device that has not answered lately has no grace to wait out. */

@@ -67,8 +67,14 @@ async function fetchFile(
         }
       },
     });
-    if (!size.ok || signal.aborted) {
-      return size.ok ? fail({reason: 'cancelled'}) : size;
+    if (!size.ok) {
+      // The device answered a moment ago, and a small file may break before any progress is told.
+      return size.failure.reason === 'unreachable'
+        ? fail({reason: 'cutOff'})
+        : size;
+    }
+    if (signal.aborted) {
+      return fail({reason: 'cancelled'});
     }
     const saved = await addFile(app, path, {
       serial,

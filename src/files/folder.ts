@@ -22,12 +22,12 @@ export function inTurn<Value>(app: AppContext, change: () => Promise<Value>) {
 /** Lends a path for bytes that are not whole yet. What is left there is removed. */
 export async function withPartialFile<Value>(
   app: AppContext,
-  use: (path: string) => Promise<Value>,
+  job: (path: string) => Promise<Value>,
 ): Promise<Value> {
   // Waits its turn, because start-up empties this folder.
   const path = await inTurn(app, async () => `${PARTIAL_FOLDER}/${uuid()}`);
   try {
-    return await use(path);
+    return await job(path);
   } finally {
     await app.platform.disk.remove(path).catch(() => {});
   }

@@ -29,10 +29,10 @@ async function withFile<Value>(
   app: AppContext,
   file: LocalFile,
   ifItThrows: FileFailure,
-  use: () => Promise<Value>,
+  job: () => Promise<Value>,
 ): Outcome<Value> {
   try {
-    return (await isMissing(app, file)) ? fail('missing') : ok(await use());
+    return (await isMissing(app, file)) ? fail('missing') : ok(await job());
   } catch {
     return fail(ifItThrows);
   }

@@ -119,7 +119,7 @@ export function useFileActions() {
     remove,
     open: (file: LocalFile) =>
       file.type === 'pdf'
-        ? void attempt(file, openInViewer(app, file))
+        ? attempt(file, openInViewer(app, file))
         : navigation.navigate('FilePreview', {fileId: file.id}),
     showMenu: (file: LocalFile) => setAsking({step: 'menu', file}),
     sheets: asking && sheetFor(asking),

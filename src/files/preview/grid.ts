@@ -2,16 +2,15 @@ import {isNumber} from 'analysis/logs/numbers';
 import type {Table} from 'analysis/logs/table';
 
 export const MAX_COLUMNS = 64;
-/** A cell with more letters than this wraps. */
-const WIDEST = 26;
-const NARROWEST = 3;
-/** Columns keep the width of their first cells, so that they do not jump as more rows load. */
-const SAMPLE_CELLS = 100;
+/** In ems. A cell that is wider wraps. */
+const WIDEST = 16;
+const NARROWEST = 2;
+const TITLE_LINES = 3;
+const SAMPLE_CELLS = 20;
 
 export interface Column {
   title: string;
-  /** Its width, in letters. */
-  letters: number;
+  ems: number;
   isNumeric: boolean;
 }
 
@@ -24,24 +23,38 @@ export interface Grid {
   rows: string[][];
 }
 
+/** A little over Roboto's width for each kind of letter. */
+function emsOf(text: string): number {
+  const letters = text.trim().slice(0, 4 * WIDEST);
+  const count = (kind: RegExp) => letters.match(kind)?.length ?? 0;
+  return (
+    0.59 * letters.length +
+    0.1 * count(/[A-Z]/g) +
+    0.3 * count(/[MWmw%\u0100-\uffff]/g) -
+    0.24 * count(/[ .,:;'()il-]/g)
+  );
+}
+
 function columnOf(title: string, rows: string[][], place: number): Column {
-  const cells = rows
-    .slice(0, SAMPLE_CELLS)
-    .map(row => row[place]?.trim())
-    .filter(Boolean);
-  const letters = Math.max(
-    // A long title takes two lines, but is not broken inside a word.
-    Math.ceil(title.length / 2) + 2,
-    title.split(/\s/).reduce((most, word) => Math.max(most, word.length), 0),
-    ...cells.map(cell => cell.length),
+  const sample: string[] = [];
+  let longest = '';
+  for (const row of rows) {
+    const cell = row[place] ?? '';
+    longest = cell.length > longest.length ? cell : longest;
+    if (sample.length < SAMPLE_CELLS && cell.trim()) {
+      sample.push(cell);
+    }
+  }
+  const titleWords = title.split(/\s/, SAMPLE_CELLS);
+  const ems = Math.max(
+    NARROWEST,
+    emsOf(title) / TITLE_LINES,
+    ...[...titleWords, longest, ...sample].map(emsOf),
   );
   return {
     title,
-    letters: Math.min(
-      WIDEST,
-      Math.max(NARROWEST, cells.length ? letters : Math.max(letters, 8)),
-    ),
-    isNumeric: 2 * cells.filter(isNumber).length > cells.length,
+    ems: Math.min(WIDEST, ems),
+    isNumeric: 2 * sample.filter(isNumber).length > sample.length,
   };
 }
 

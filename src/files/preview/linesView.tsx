@@ -1,7 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
-import {Text} from 'components';
-import {Platform, StyleSheet, View} from 'react-native';
-import {SPACE, usePalette} from 'theme';
+import {Card, Text} from 'components';
+import {Platform, StyleSheet} from 'react-native';
+import {CARD, SPACE} from 'theme';
 
 interface Props {
   lines: string[];
@@ -15,7 +15,7 @@ const renderLine = ({item}: {item: string}) => (
 );
 
 export const LinesView = ({lines, onEndReached}: Props) => (
-  <View style={[styles.fill, {backgroundColor: usePalette().card}]}>
+  <Card flush style={styles.card}>
     <FlashList
       tabIndex={0}
       data={lines}
@@ -25,11 +25,11 @@ export const LinesView = ({lines, onEndReached}: Props) => (
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={styles.page}
     />
-  </View>
+  </Card>
 );
 
 const styles = StyleSheet.create({
-  fill: {flex: 1},
+  card: {flex: 1, margin: CARD.gap},
   page: {padding: SPACE.l},
   line: {fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace'},
 });

@@ -66,7 +66,7 @@ describe('a table', () => {
     await fc.assert(
       fc.asyncProperty(fc.uint8Array({maxLength: 200}), async bytes => {
         const grid = await gridFor(bytes);
-        expect(grid.columns.every(({letters}) => letters > 0)).toBe(true);
+        expect(grid.columns.every(({ems}) => ems > 0)).toBe(true);
       }),
       {seed: 8, numRuns: 50},
     );

@@ -8,8 +8,6 @@ import {MAX_COLUMNS, type Column, type Grid} from './grid';
 
 const words = strings.files.preview;
 
-/** Roboto's digits are 0.56 of its size wide, and its capitals a little more. */
-const LETTER_WIDTH = 0.6 * TYPE.detail.fontSize;
 const MAX_CELL_LENGTH = 500;
 
 const clipped = (cell = '') =>
@@ -29,8 +27,8 @@ export function TableView({name, grid, onEndReached}: Props) {
   const {fontScale} = useWindowDimensions();
   const [showsPreamble, setShowsPreamble] = useState(false);
   const {columns, preamble} = grid;
-  const widthOf = ({letters}: Column) =>
-    Math.ceil(letters * LETTER_WIDTH * fontScale) + 2 * SPACE.s;
+  const widthOf = ({ems}: Column) =>
+    Math.ceil(ems * TYPE.detail.fontSize * fontScale) + 2 * SPACE.s;
   const looks = columns.map(column => [
     styles.cell,
     column.isNumeric && styles.number,
@@ -39,7 +37,11 @@ export function TableView({name, grid, onEndReached}: Props) {
   const width = columns.reduce((sum, one) => sum + widthOf(one), 2 * SPACE.s);
 
   return (
-    <View style={[styles.fill, {backgroundColor: palette.card}]}>
+    <View
+      style={[
+        styles.frame,
+        {backgroundColor: palette.card, borderColor: palette.divider},
+      ]}>
       {preamble.length > 0 && (
         <Row
           opens
@@ -74,7 +76,7 @@ export function TableView({name, grid, onEndReached}: Props) {
                   key={place}
                   role={title ? 'columnheader' : 'cell'}
                   variant="label"
-                  numberOfLines={4}
+                  numberOfLines={5}
                   style={looks[place]}>
                   {clipped(title)}
                 </Text>
@@ -114,7 +116,11 @@ export function TableView({name, grid, onEndReached}: Props) {
 }
 
 const styles = StyleSheet.create({
-  fill: {flex: 1},
+  frame: {
+    flex: 1,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   grow: {flexGrow: 1},
   note: {paddingHorizontal: SPACE.l, paddingVertical: SPACE.s},
   row: {

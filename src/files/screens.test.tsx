@@ -1,0 +1,153 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {startTestApp} from '../../test/app';
+import {press, renderApp, type} from '../../test/screens';
+import {myPaths, save} from './testing/saved';
+import {filesWatchers} from './watchers';
+
+const start = () => startTestApp({watchers: filesWatchers});
+
+async function openMyFiles(files) {
+  const started = await start();
+  for (const [name, content] of Object.entries(files)) {
+    await save(started.app, name, content);
+  }
+  const running = await renderApp(started);
+  await running.open('Tabs', {screen: 'MyFiles'});
+  return running;
+}
+
+async function openDeviceFiles(faults = {}) {
+  const started = await start();
+  const device = await started.addSaved({
+    kind: 'fridge',
+    name: 'Fridge',
+    faults,
+  });
+  device.setFiles({'a.csv': 'x'.repeat(2000), 'b.txt': 'y'.repeat(3000)});
+  const running = await renderApp(started);
+  await running.open('DeviceFiles', {serial: device.serial});
+  return {...running, device};
+}
+
+const shownNames = () =>
+  screen.queryAllByText(/^\w+\.csv$/).map(text => text.props.children);
+
+describe('Files on device', () => {
+  test('downloads go on after the person leaves', async () => {
+    const {app, device, navigation} = await openDeviceFiles();
+    await screen.findByText(/^CSV · 2\sKB · \d+\s\w{3}\s\d{4}/);
+    expect(screen.getByRole('button', {name: 'Download'})).toBeDisabled();
+    await press('Select all');
+    screen.getByText('2 selected · 5 KB');
+    device.set({downloadMs: 200});
+    await press('Download');
+    await act(async () => navigation.goBack());
+    await waitFor(() =>
+      expect(myPaths(app)).toEqual([
+        'Files/Fridge/a.csv',
+        'Files/Fridge/b.txt',
+      ]),
+    );
+  });
+
+  test('says "Not enough storage", and Retry works once there is room', async () => {
+    const {platform} = await openDeviceFiles();
+    platform.disk.capacity = 100;
+    await press(/^b\.txt/, 'checkbox');
+    await press('Download');
+    await screen.findByText('Not enough storage');
+    platform.disk.capacity = 1e9;
+    await press('Retry b.txt');
+    await screen.findByText('Saved to My Files');
+  });
+
+  test('a device that does not answer offers Retry', async () => {
+    const {device} = await openDeviceFiles({powerOff: true});
+    await screen.findByText("Can't list the files");
+    device.heal();
+    await press('Retry');
+    await screen.findByText('a.csv');
+  });
+});
+
+describe('My Files', () => {
+  test('starts empty', async () => {
+    await openMyFiles({});
+    expect(
+      await screen.findByText('Downloaded files appear here'),
+    ).toBeVisible();
+  });
+
+  test('is searched by name', async () => {
+    await openMyFiles({'april.csv': '1', 'may.csv': '2'});
+    await screen.findByRole('heading', {name: 'Fridge'});
+    await type('Search files', 'MAY');
+    await waitFor(() => expect(shownNames()).toEqual(['may.csv']));
+    await type('Search files', 'june');
+    await screen.findByText('No files match');
+  });
+
+  test('a long press shares, renames without overwriting, and deletes', async () => {
+    const {app, platform} = await openMyFiles({'a.csv': '1', 'b.csv': '2'});
+    fireEvent(await screen.findByText('a.csv'), 'longPress');
+    await press('Share');
+    await waitFor(() =>
+      expect(platform.sharing.shared).toMatchObject([
+        {path: 'Files/Fridge/a.csv', mimeType: 'text/csv'},
+      ]),
+    );
+
+    await press('More for a.csv');
+    await press('Rename');
+    await type('File name', 'b.csv');
+    await press('Save');
+    await screen.findByText('Another file already has that name');
+    await type('File name', 'c');
+    await press('Save');
+    await waitFor(() =>
+      expect(screen.queryByLabelText('File name')).toBeNull(),
+    );
+
+    await press('More for b.csv');
+    await press('Delete');
+    await press('Delete');
+    await waitFor(() => expect(myPaths(app)).toEqual(['Files/Fridge/c.csv']));
+  });
+
+  test("a PDF opens in the system's viewer, or can be shared where there is none", async () => {
+    const {platform} = await openMyFiles({'report.pdf': '%PDF'});
+    await press(/^report\.pdf/);
+    await waitFor(() =>
+      expect(platform.sharing.viewed).toMatchObject([
+        {mimeType: 'application/pdf'},
+      ]),
+    );
+    platform.sharing.hasViewer = false;
+    await press(/^report\.pdf/);
+    await press('Share');
+    await waitFor(() => expect(platform.sharing.shared).toHaveLength(1));
+  });
+
+  test('a file that has gone missing says so, and can be removed', async () => {
+    const {platform} = await openMyFiles({'a.csv': '1'});
+    await platform.disk.remove('Files/Fridge/a.csv');
+    await press(/^a\.csv/);
+    await screen.findByText('This file has gone missing');
+    await press('Remove from My Files');
+    await screen.findByText('Downloaded files appear here');
+  });
+});
+
+describe('a preview', () => {
+  test.each([
+    ['log.csv', 'Time;Level\n10:00;4,5\n', '4,5'],
+    ['log.json', '{"level":4.50}', '"level": 4.50'],
+    ['log.txt', 'Probe: passed\n', 'Probe: passed'],
+    ['log.csv', '', 'This file is empty'],
+    ['dump.bin', 'x', 'No preview for this kind of file'],
+  ])('of %s holding %j shows %j', async (name, content, shown) => {
+    await openMyFiles({[name]: content});
+    await press(new RegExp(`^${name}`));
+    expect(await screen.findByText(shown)).toBeOnTheScreen();
+  });
+});

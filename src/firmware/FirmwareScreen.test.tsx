@@ -1,0 +1,59 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {startTestApp} from '../../test/app';
+import {press, renderApp} from '../../test/screens';
+
+async function openFirmware(deviceOptions = {}, prepare = _started => {}) {
+  const started = await startTestApp({watchers: []});
+  const device = await started.addSaved({
+    kind: 'fridge',
+    logDays: 1,
+    ...deviceOptions,
+  });
+  prepare(started);
+  const running = await renderApp(started);
+  const reopen = () => running.open('Firmware', {serial: device.serial});
+  await reopen();
+  return {...running, device, reopen};
+}
+
+test('an update warns first, and goes on after the person leaves', async () => {
+  const {app, device, navigation, reopen} = await openFirmware({}, ({site}) =>
+    site.catalog.set({downloadMs: 300}),
+  );
+  await press('Update');
+  screen.getByText('Keep the phone near and the device powered');
+  expect(app.getState().otaJobs).toEqual({});
+  await press('Start update');
+  await act(async () => navigation.goBack());
+  await waitFor(() => expect(device.fw).toBe('1.3.0'));
+  await reopen();
+  await screen.findByText('Up to date');
+  screen.getByLabelText('Current 1.3.0');
+});
+
+test('a sync that fails lets the person choose', async () => {
+  const {device} = await openFirmware({faults: {download: 'cutOff'}});
+  await press('Update');
+  await press('Start update');
+  await screen.findByText('The logs were not synced');
+  screen.getByRole('button', {name: 'Retry'});
+  expect(device.sent('POST', '/api/ota')).toEqual([]);
+  await press('Update without syncing');
+  await screen.findByText('Update done');
+});
+
+test('a device with no version is unknown, never up to date', async () => {
+  await openFirmware({fw: ''});
+  await screen.findByLabelText('Latest 1.3.0');
+  screen.getByLabelText('Current Unknown');
+  expect(screen.queryByText('Up to date')).toBeNull();
+  expect(screen.queryByRole('button', {name: 'Update'})).toBeNull();
+});
+
+test('a build with no catalog cannot check, and still shows the current version', async () => {
+  await openFirmware({}, ({platform}) => {
+    platform.build.catalogUrl = async () => null;
+  });
+  await screen.findByText("Can't check for updates");
+  expect(screen.getByLabelText('Current 1.2.0')).toBeVisible();
+});

@@ -242,3 +242,25 @@ test.each([
 ])('%j is not a log', file => {
   expect(failureOf(file)?.reason).toBe('notALog');
 });
+
+test('a summary table above the log is left out, and one below it is named', () => {
+  const log = table('Temp (°C)', [5, 6, 7]);
+  const summary = lines('Date,Min,Max', '2026-03-13,1,9', '2026-03-14,2,8');
+  expect(read(`${summary}\n${log}`)).toEqual(read(log));
+  expect(
+    failureOf(`${log}Start,Duration\n${stamp(1)},45\n`)?.message,
+  ).toContain('"Start, Duration"');
+  expect(read(`${log}Start,Duration\n`)).toEqual(read(log));
+});
+
+test.each([
+  lines('Date,Temp,RH', '3/14/2026, 7:56 AM,22.5,71'),
+  lines('Temp,RH', '2026-03-14 07:56,22.5,71'),
+  lines('time,tz,Temp,RH', '2026-03-14 09:56,+02:00,22.5,71'),
+])('names stay over their own values in %j', file => {
+  expect(read(file)).toMatchObject({
+    times: ['2026-03-14T07:56:00Z'],
+    names: ['Temp', 'RH'],
+    values: [[22.5], [71]],
+  });
+});

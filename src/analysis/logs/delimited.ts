@@ -11,6 +11,19 @@ import type {Log, LogOptions} from './types';
 const HEAD_LENGTH = 64_000;
 const ROWS_BEFORE_LAST = 60;
 
+const isOpen = (text: string) => /[^\r\n]/.test(text.slice(-1));
+
+function mendEnd(rows: Row[], earlier: Row[]): Row[] {
+  const whole = rows.slice(0, -1);
+  const before = [...earlier, ...whole]
+    .filter(row => row.length > 1)
+    .slice(-ROWS_BEFORE_LAST);
+  return [
+    ...whole,
+    ...rows.slice(-1).map(last => withoutCutCell(last, before)),
+  ];
+}
+
 /** Reads comma, semicolon, tab or bar separated text. None if it has no table with times. */
 export function* readDelimited(
   chunks: Iterable<TextChunk>,
@@ -42,19 +55,14 @@ export function* readDelimited(
   }
   const {delimiter, layout} = found;
   const {builder, width, addRows} = table;
-  const mendEnd = (rows: Row[], earlier: Row[]) => {
-    const last = rows.pop();
-    const before = [...earlier, ...rows]
-      .filter(row => row.length > 1)
-      .slice(-ROWS_BEFORE_LAST);
-    return last ? [...rows, withoutCutCell(last, before)] : rows;
-  };
-  const isOpen = (text: string) => /[^\r\n]/.test(text.slice(-1));
-
   const first = found.rows.slice(layout.start);
   yield* addRows(next.done && isOpen(head) ? mendEnd(first, []) : first, 0);
   let {rest} = found;
-  let previous = head;
+  const recent: string[] = [];
+  const rowsBefore = () => [
+    ...(recent.length < 2 ? first : []),
+    ...splitRows(recent.join(''), delimiter, false).rows,
+  ];
   for (; !next.done; next = pieces.next()) {
     const {progress} = next.value;
     const text = rest + next.value.text;
@@ -67,13 +75,13 @@ export function* readDelimited(
       const split = splitRows(text, delimiter, open);
       rest = split.rest;
       yield* addRows(
-        open
-          ? mendEnd(split.rows, splitRows(previous, delimiter, false).rows)
-          : split.rows,
+        open ? mendEnd(split.rows, rowsBefore()) : split.rows,
         progress,
       );
     }
-    previous = text || previous;
+    if (next.value.text && recent.push(next.value.text) > 2) {
+      recent.shift();
+    }
     yield progress;
   }
   yield* addRows(splitRows(rest, delimiter, true).rows, 1);

@@ -8,11 +8,14 @@ const HUMIDITY =
   /humid|humed|umid|feucht|vocht|fukt|wilgot|vlhk|kosteus|влаж|湿度|\b(?:rh|hum|humi|rf)\b/;
 const LEVEL =
   /level|depth|dist|volum|niveau|nivel|livello|f(?:ü|ue?)llstand|wasserstand|pegel|水位|\b(?:lvl|fill|tank|height|vol|stage)\b/;
-/** Words for things that share a unit or a word with a reading, but are not one. */
-const SOMETHING_ELSE =
-  /dew|taupunkt|rosée|rocío|heat index|feels|chill\b|wet bulb|set ?point|threshold|batt|signal|rssi|rain(?! ?(?:water|tank|barrel))|precip|snow|elevation|altitude|\b(?:dp|dpt|limit|alarm|target|offset|abs|absolute|light|sound|noise|co|flow)\b/;
+/** Words for figures that share a reading's unit, but were not measured. */
+const NOT_MEASURED =
+  /dew|taupunkt|rosée|rocío|heat index|feels|wind ?chill|wet bulb|set ?point|threshold|\b(?:dp|dpt|limit|alarm|target|offset|abs|absolute)\b/;
+/** Other things that have a level, a length or a percentage. */
+const OTHER_QUANTITY =
+  /batt|signal|rssi|precip|snow|elevation|altitude|\b(?:rain|rainfall|light|sound|noise|co|flow)\b/;
 const TIME =
-  /time|date|datum|zeit|fecha|heure|tijd|epoch|unix|czas|日時|时间|時刻|\b(?:ts|dt|t|at|utc|gmt|day|hora|data|when|changed|updated)\b/;
+  /time|date|datum|zeit|fecha|heure|tijd|epoch|unix|czas|日時|时间|時刻|\b(?:ts|dt|t|at|utc|gmt|day|hora|data|when|changed|updated|created|recorded|logged)\b/;
 const BOOKKEEPING =
   /^(?:#|n[or°º]?|num|number|index|idx|id|seq|sequence|row|line|rec|record|sample|scan|ms|sn|s n|(?:entry|record|rec|row|sample|reading|serial|seq) (?:id|no|nr|num|number)|serial|.* id|.* name|notes?|comments?|remarks?|status|version)$/;
 const PLAIN_VALUE =
@@ -39,7 +42,7 @@ export const namesPlainValue = (heading: string) =>
   PLAIN_VALUE.test(wordsOf(heading));
 
 function kindByWords(words: string): Kind | undefined {
-  if (SOMETHING_ELSE.test(words)) {
+  if (NOT_MEASURED.test(words)) {
     return 'other';
   }
   // In `temp_humidity_sensor_temperature` the last word says what is measured.
@@ -49,6 +52,12 @@ function kindByWords(words: string): Kind | undefined {
     }
     if (TEMPERATURE.test(word)) {
       return 'temperature';
+    }
+    if (
+      OTHER_QUANTITY.test(word) &&
+      !/rain (?:water|tank|barrel)/.test(words)
+    ) {
+      return 'other';
     }
   }
   return LEVEL.test(words) ? 'level' : undefined;
@@ -130,3 +139,9 @@ export function quantityOf(fullName: string, statedUnit?: string): Quantity {
     ? {kind: named, unit: null}
     : {kind, unit};
 }
+
+/** The first cell of a table's header, as opposed to a remark that mentions time. */
+export const opensTable = (cell: string) =>
+  /^(?:(?:start|begin|from)(?: (?:date|time))?|date ?time|date|time(?:stamp)?|datum|zeit)$/.test(
+    wordsOf(cell),
+  );

@@ -43,6 +43,14 @@ describe.each([1, 3, 2000])('%i records', count => {
         ...list.map(record => [record.time, record.temp_c]),
       ]),
     ],
+    [
+      'arrays under named columns',
+      JSON.stringify({
+        columns: ['time', 'temp_c'],
+        rows: list.map(record => [record.time, record.temp_c]),
+      }),
+    ],
+    ['a list inside a record', JSON.stringify([{device: 'a', data: list}])],
     ['JSON Lines', jsonLines(list)],
     [
       'JSON Lines with a remark and old line ends',
@@ -134,6 +142,7 @@ test.each([
   '{}',
   '[]',
   '[1,2]',
+  '{"time":["2026-03-14","2026-03-15"],"temp":[5,6]}',
   '{"ssid":"Site","interval":60}',
   '[{"name":"a","size":3}]',
 ])('%s is not a log', file => {

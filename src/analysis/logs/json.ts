@@ -1,22 +1,24 @@
 import type {Steps} from 'tools/steps';
-import {
-  blankFaults,
-  checkSize,
-  rowsOf,
-  spread,
-  withUniqueNames,
-} from './columns';
+import {checkSize} from './columns';
 
-import {namesPlainValue, quantityOf} from './headings';
-import {cellOf, envelopeFields, FieldTable, isNested} from './jsonFields';
+import {joinLists} from './joinLists';
+import {
+  cellOf,
+  envelopeFields,
+  FieldTable,
+  innerRecords,
+  isNested,
+} from './jsonFields';
 import {parseRecord, type Batch} from './jsonRecords';
 import {findLayout} from './layout';
 import {LogBuilder} from './logBuilder';
 import {makePlan} from './plan';
 import {toBlock, type Row} from './rows';
 import {startTable} from './tableReader';
-import type {Log, LogColumn, LogOptions} from './types';
+import type {Log, LogOptions} from './types';
 
+const NAMES_FIELD = /(?:^|\.)(?:columns|cols|fields|headers?)$/i;
+const FIELDS_KEPT = 200;
 const SAMPLE_RECORDS = 48;
 const RECORDS_PER_STEP = 200;
 /** A list with no time among this many records is not a log. */
@@ -26,6 +28,8 @@ const RECORDS_TRIED = 2000;
 class ListReader {
   readonly name: string;
   private readonly around: [string, string][];
+  /** A header for records that are arrays, if the file gives one apart from them. */
+  private readonly names: Row[];
   private readonly fields = new FieldTable();
   private waiting: Row[] = [];
   private unreadable = 0;
@@ -34,7 +38,11 @@ class ListReader {
   private addRows?: (rows: Row[], progress: number) => Steps<void>;
 
   constructor(envelope: string) {
-    this.around = envelopeFields(parseRecord(envelope)).slice(-200);
+    const fields = envelopeFields(parseRecord(envelope)).slice(-FIELDS_KEPT);
+    this.around = fields.map(([path, value]) => [path, cellOf(value ?? null)]);
+    const names = fields.find(([path]) => NAMES_FIELD.test(path))?.[1];
+    this.names =
+      Array.isArray(names) && names.length > 0 ? [names.map(cellOf)] : [];
     this.name = this.around.at(-1)?.[0] ?? '';
   }
 
@@ -47,12 +55,10 @@ class ListReader {
     }
     for (const text of records) {
       const record = parseRecord(text);
-      if (Array.isArray(record) && this.fields.headings.length === 0) {
-        this.waiting.push(record.map(cellOf));
-      } else if (isNested(record)) {
-        this.waiting.push(this.fields.rowOf(record));
+      if (text.includes('[')) {
+        innerRecords(record).forEach(inner => this.take(inner));
       } else {
-        this.unreadable++;
+        this.take(record);
       }
     }
     if (this.builder || this.waiting.length >= SAMPLE_RECORDS) {
@@ -64,6 +70,19 @@ class ListReader {
     yield* this.flush(1);
     const log = this.builder && (yield* this.builder.finish(options));
     return log && {...log, skipped: log.skipped + this.unreadable};
+  }
+
+  private take(record: unknown): void {
+    if (Array.isArray(record) && this.fields.headings.length === 0) {
+      if (!this.builder && this.waiting.length === 0) {
+        this.waiting.push(...this.names);
+      }
+      this.waiting.push(record.map(cellOf));
+    } else if (isNested(record)) {
+      this.waiting.push(this.fields.rowOf(record));
+    } else {
+      this.unreadable++;
+    }
   }
 
   private *flush(progress: number): Steps<void> {
@@ -108,44 +127,6 @@ class ListReader {
       this.planned = headings.length;
     }
   }
-}
-
-/** One log of several lists, such as `{"temperature": […], "humidity": […]}`. */
-function* joinLists(lists: {name: string; log: Log}[]): Steps<Log> {
-  const logs = lists.map(({log}) => log);
-  const total = (count: (log: Log) => number) =>
-    logs.reduce((sum, log) => sum + count(log), 0);
-  const length = total(log => log.times.length);
-  checkSize(
-    length,
-    total(log => log.columns.length),
-  );
-  const times = new Float64Array(length);
-  const columns: LogColumn[] = [];
-  let first = 0;
-  for (const {name, log} of lists) {
-    times.set(log.times, first);
-    for (const column of log.columns) {
-      const {values} = rowsOf(log, column);
-      const rows = Uint32Array.from(
-        values,
-        (_, own) => first + (column.ownRows?.[own] ?? own),
-      );
-      const named = namesPlainValue(column.name)
-        ? {name, ...quantityOf(name, column.unit ?? undefined)}
-        : {name: `${name} ${column.name}`};
-      const own = {...column, ...named, values};
-      yield* blankFaults(own);
-      columns.push(yield* spread(own, rows, length));
-    }
-    first += log.times.length;
-  }
-  return {
-    times,
-    columns: withUniqueNames(columns),
-    skipped: total(log => log.skipped),
-    statesZone: logs.every(log => log.statesZone),
-  };
 }
 
 /** Reads JSON records. None if no list of them has times. */

@@ -3,11 +3,15 @@ import {checkSize} from './columns';
 import {MAX_JSON_DEPTH, Unreadable} from './limits';
 import type {Heading} from './plan';
 import {MAX_TEXT_LENGTH, type Row} from './rows';
+import {parseStamp} from './stamps';
 
 type Fields = Record<string, unknown>;
 
 export const isNested = (value: unknown): value is Fields =>
   typeof value === 'object' && value !== null;
+
+const isObject = (value: unknown): value is Fields =>
+  isNested(value) && !Array.isArray(value);
 
 export const cellOf = (value: unknown) =>
   value === null || typeof value === 'object' ? '' : String(value);
@@ -98,11 +102,35 @@ export class FieldTable {
   }
 }
 
-/** The plain fields around a list, as `[path, value]`. An empty list gives an empty value. */
-export function envelopeFields(value: unknown, path = ''): [string, string][] {
-  return isNested(value) && !Array.isArray(value)
+/** The fields around a list, as `[path, value]`. */
+export function envelopeFields(value: unknown, path = ''): [string, unknown][] {
+  return isObject(value)
     ? Object.entries(value).flatMap(([field, inner]) =>
         envelopeFields(inner, path ? `${path}.${field}` : field),
       )
-    : [[path, cellOf(value ?? null)]];
+    : [[path, value]];
+}
+
+const isStamp = (value: unknown) => parseStamp(cellOf(value)) !== null;
+const isTimedList = (value: unknown): value is unknown[] =>
+  Array.isArray(value) &&
+  isObject(value[0]) &&
+  !('key' in value[0]) &&
+  Object.values(value[0]).some(isStamp);
+
+/** A record that holds a list of timed records stands for those, each with its names. */
+export function innerRecords(record: unknown): unknown[] {
+  if (!isObject(record)) {
+    return isTimedList(record) ? record : [record];
+  }
+  const list = Object.values(record).find(isTimedList);
+  if (!list) {
+    return [record];
+  }
+  const names = Object.fromEntries(
+    Object.entries(record).filter(
+      ([, value]) => textOf(value) && !isStamp(value),
+    ),
+  );
+  return list.map(inner => (isObject(inner) ? {...names, ...inner} : inner));
 }

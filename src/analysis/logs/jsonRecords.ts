@@ -16,6 +16,8 @@ export interface Batch {
 const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] =
   Array.from('"\\[]{}', mark => mark.charCodeAt(0));
 
+const MAX_PLAIN_LIST = 4096;
+
 /** The end of the string that opens at `at`, or -1 if it goes on. */
 function endOfString(text: string, at: number): number {
   for (
@@ -45,6 +47,8 @@ class ListScanner {
   /** The depth of the open list's own brackets; 0 while none is open. */
   private listDepth = 0;
   private list = 0;
+  /** Whether the open list has held only plain values, such as the columns' names. */
+  private plain = false;
   private envelope = '';
 
   get inRecord(): boolean {
@@ -83,15 +87,17 @@ class ListScanner {
           this.outside += text.slice(from, at + 1);
           this.envelope = `${this.outside}]${'}'.repeat(depth - 1)}`;
           this.list++;
+          this.plain = true;
           batches.push((batch = batchOf()));
           from = at + 1;
         } else if (listDepth > 0 && depth === listDepth + 1) {
+          this.plain = false;
           from = at;
         }
       } else if ((code === CLOSE_OBJECT || code === CLOSE_LIST) && depth > 0) {
         if (depth === listDepth) {
           listDepth = 0;
-          from = at;
+          from = this.plain && at - from <= MAX_PLAIN_LIST ? from : at;
         } else if (listDepth > 0 && depth === listDepth + 1) {
           batch.records.push(text.slice(from, at + 1));
           from = at + 1;
@@ -100,7 +106,8 @@ class ListScanner {
       }
     }
     Object.assign(this, {depth, listDepth});
-    from = listDepth > 0 && !this.inRecord ? at : from;
+    this.plain &&= at - from <= MAX_PLAIN_LIST;
+    from = listDepth > 0 && !this.inRecord && !this.plain ? at : from;
     this.text = text.slice(from);
     this.at = at - from;
     if (this.text.length + this.outside.length > MAX_LINE_LENGTH) {

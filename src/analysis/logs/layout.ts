@@ -1,6 +1,12 @@
 import {knownUnit} from 'analysis/units';
 import type {Steps} from 'tools/steps';
-import {namesTime, quantityOf, withoutBrackets} from './headings';
+import {
+  namesTime,
+  opensTable,
+  quantityOf,
+  withoutBrackets,
+  wordsOf,
+} from './headings';
 import {MAX_COLUMNS} from './limits';
 import {isNumber} from './numbers';
 import {isBlank, splitRows, textAt, type Row} from './rows';
@@ -108,9 +114,36 @@ function isUnitsRow(row: Row, time: number): boolean {
   );
 }
 
+/** Leaves out the rows of a shorter table, such as a summary, above the log's own header. */
+function largestTable(rows: Row[], places: number[], time: number): number[] {
+  const above = (place: number) => rows.slice(Math.max(0, place - 3), place);
+  const heading = (row: Row) => wordsOf(textAt(row, time));
+  const firstHeader = above(places[0])
+    .filter(row => row.length > 1)
+    .at(-1);
+  const second = places.findIndex(
+    (place, index) =>
+      index > 0 &&
+      place > places[index - 1] + 1 &&
+      rows
+        .slice(places[index - 1] + 1, place)
+        .some(
+          row =>
+            row.length > 1 &&
+            opensTable(heading(row)) &&
+            firstHeader &&
+            heading(row) !== heading(firstHeader),
+        ),
+  );
+  return second > 0 && second * 2 < places.length
+    ? places.slice(second)
+    : places;
+}
+
 /** Finds the header and first data row. Dates and numbers among the lines above are no data. */
 export function* findLayout(rows: Row[]): Steps<Layout | undefined> {
-  const {column: time, places} = yield* timedRows(rows);
+  const {column: time, places: timed} = yield* timedRows(rows);
+  const places = largestTable(rows, timed, time);
   if (places.length === 0) {
     return undefined;
   }
@@ -142,6 +175,9 @@ export function* findLayout(rows: Row[]): Steps<Layout | undefined> {
     place--
   ) {
     const row = rows[place];
+    if (place < places[0] && timed.includes(place) && best > 0) {
+      break;
+    }
     if (!isBlank(row) && !/^\d/.test(textAt(row, time))) {
       const score = headerScore(row, time, numeric.length ? numeric : others);
       if (score > best) {

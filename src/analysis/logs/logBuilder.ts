@@ -1,3 +1,4 @@
+import {strings} from 'strings';
 import type {Steps} from 'tools/steps';
 import {
   blankFaults,
@@ -8,6 +9,7 @@ import {
   withUniqueNames,
 } from './columns';
 import {decideOrder} from './dateOrder';
+import {Unreadable} from './limits';
 import {toMoments} from './moments';
 import {NumberReader} from './numbers';
 import type {Plan, ValueColumn} from './plan';
@@ -17,8 +19,8 @@ import {stampsOf} from './timeColumns';
 import {TimeReader} from './timeReader';
 import type {Log, LogColumn, LogOptions} from './types';
 
-/** What a row without a valid time is: lost data, a line of text, or nothing. */
-export type Untimed = 'data' | 'text' | 'nothing';
+/** What a row without a valid time is: lost data, text, nothing, or another table's header. */
+export type Untimed = 'data' | 'text' | 'nothing' | {header: string};
 
 interface Gathered {
   column: ValueColumn;
@@ -46,6 +48,7 @@ export class LogBuilder {
   skipped = 0;
   /** Lines of text since the last timed row. If no such row follows, they are a footer. */
   private textLines = 0;
+  private otherHeader?: string;
   private readonly timeReader = new TimeReader();
   private readonly clocks = new Pieces();
   private readonly gathered: Gathered[] = [];
@@ -108,11 +111,20 @@ export class LogBuilder {
     let previous = -1;
     for (const row of [...rejected, block.count]) {
       if (row > previous + 1) {
+        if (this.otherHeader !== undefined) {
+          throw new Unreadable(
+            'ambiguous',
+            strings.logs.headerChanges(this.otherHeader),
+          );
+        }
         this.skipped += this.textLines;
         this.textLines = 0;
       }
       previous = row;
       const untimed = row < block.count && this.classify(rowAt(block, row));
+      if (typeof untimed === 'object') {
+        this.otherHeader = untimed.header;
+      }
       this.skipped += untimed === 'data' ? 1 : 0;
       this.textLines += untimed === 'text' ? 1 : 0;
     }

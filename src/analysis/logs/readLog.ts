@@ -59,7 +59,8 @@ function* readAnyShape(
   const log = yield* readJson(listedRecords(chunksFrom(body)), options);
   // JSON Lines with one line so far is a document with no list of times.
   const lone = {list: 0, envelope: '', records: [body], progress};
-  return log ?? (progress === 1 ? yield* readJson([lone], options) : log);
+  const isRecord = progress === 1 && !/\[\s*["\d]/.test(body);
+  return log ?? (isRecord ? yield* readJson([lone], options) : log);
 }
 
 /** Reads a log that is already text. */

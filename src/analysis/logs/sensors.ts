@@ -2,7 +2,7 @@ import {checkSize} from './columns';
 import {namesPlainValue, quantityOf} from './headings';
 
 import type {Plan, ValueColumn} from './plan';
-import type {Block} from './rows';
+import {textAt, type Block} from './rows';
 
 /** The rows of one sensor, in a file whose rows each name their sensor or unit. */
 export interface Sensor {
@@ -49,7 +49,12 @@ export class Sensors {
     const differs = (index = -1) =>
       all.some(other => other.cells.get(index) !== sensor?.cells.get(index));
     const plain = namesPlainValue(column.name);
-    const label = this.plan.sensors.filter(differs).map(cell).join(' ');
+    const telling = this.plan.sensors.filter(differs);
+    // Of a key and a label, the last alone will do if no other sensor shares it.
+    const last = telling.at(-1) ?? -1;
+    const isOwn =
+      all.filter(other => other.cells.get(last) === cell(last)).length === 1;
+    const label = (isOwn ? [last] : telling).map(cell).join(' ');
     const about = plain ? this.plan.sensors.map(cell).join(' ') : '';
     return {
       name: label && plain ? label : `${label} ${column.name}`.trim(),
@@ -64,7 +69,7 @@ export class Sensors {
     checkSize(0, this.byName.size + 1);
     const sensor = {
       cells: new Map(
-        this.columns.map(column => [column, cells[at + column].trim()]),
+        this.columns.map(column => [column, textAt(cells, at + column)]),
       ),
       rows: [],
     };

@@ -1,12 +1,14 @@
 import {strings} from 'strings';
 import type {Steps} from 'tools/steps';
 import {checkSize} from './columns';
+import {namesTime, opensTable, quantityOf} from './headings';
 import type {Layout} from './layout';
 import {Unreadable} from './limits';
 import {LogBuilder, type Untimed} from './logBuilder';
 import {isNumber} from './numbers';
 import {makePlan, type Plan} from './plan';
 import {isBlank, MAX_TEXT_LENGTH, textAt, toBlock, type Row} from './rows';
+import {findTimeSource} from './timeColumns';
 
 const CELLS_PER_BLOCK = 2048;
 const NOTES_KEPT = 100;
@@ -16,6 +18,22 @@ const SUMMARY =
 
 const tidy = (cell = '') =>
   cell.slice(0, MAX_TEXT_LENGTH).replace(/\s+/g, ' ').trim();
+
+/** A header lacks a cell where the time has no name, or has a comma before its clock. */
+function aligned(header: Row | undefined, sample: Row[]): Row | undefined {
+  if (
+    !header ||
+    !sample.every(
+      row => row.length === header.length + 1 && textAt(row, header.length),
+    )
+  ) {
+    return header;
+  }
+  const last = findTimeSource(sample, [])?.columns.at(-1);
+  return last === undefined || namesTime(textAt(header, last))
+    ? header
+    : [...header.slice(0, last), '', ...header.slice(last)];
+}
 
 /** The header's width, unless most rows go beyond it. */
 function widthOf(
@@ -66,16 +84,20 @@ function classifier(plan: Plan, headerRows: Row[], header?: Row) {
     ) {
       return 'data';
     }
-    if (
-      cell &&
-      cell === tidy(header?.[time]) &&
-      !spell(header ?? []).startsWith(line) &&
-      !/\d:\d/.test(line)
-    ) {
-      throw new Unreadable(
-        'ambiguous',
-        strings.logs.headerChanges(line.slice(0, 80)),
-      );
+    const labels = plan.values
+      .map(({index}) => tidy(row[index]))
+      .filter(Boolean);
+    const isHeader =
+      cell === tidy(header?.[time])
+        ? cell !== '' && !spell(header ?? []).startsWith(line)
+        : opensTable(cell) &&
+          labels.some(
+            label =>
+              quantityOf(label).kind !== 'other' ||
+              /duration|^m(?:in|ax)/i.test(label),
+          );
+    if (isHeader && labels.length > 0 && !/\d:\d/.test(line)) {
+      return {header: line.slice(0, 80)};
     }
     return 'text';
   };
@@ -83,7 +105,7 @@ function classifier(plan: Plan, headerRows: Row[], header?: Row) {
 
 /** Reads rows that are already split, by the layout found among them. */
 export function* startTable(rows: Row[], layout: Layout, delimiter?: string) {
-  const header = rows[layout.header ?? -1] as Row | undefined;
+  const header = aligned(rows[layout.header ?? -1], layout.sample);
   const units = rows[layout.unitsRow ?? -1] as Row | undefined;
   const width = widthOf(header, layout.sample, delimiter ?? '');
   checkSize(0, width);

@@ -1,3 +1,4 @@
+import {parseOffset} from './clocks';
 import {fromSerialDays} from './dates';
 import {namesBookkeeping, namesTime, wordsOf} from './headings';
 import {textAt, type Block, type Row} from './rows';
@@ -122,9 +123,7 @@ function rate(rows: Row[], names: string[], column: number, width: number) {
   if (
     inFigures &&
     !named &&
-    (name
-      ? namesBookkeeping(name) || !varies || column > 1
-      : !varies && rows.length > 1)
+    (name ? namesBookkeeping(name) || !varies : !varies && rows.length > 1)
   ) {
     return undefined;
   }
@@ -135,6 +134,27 @@ function rate(rows: Row[], names: string[], column: number, width: number) {
     (inFigures && !named ? 0 : 4) +
     (stamps[0].statesOffset || /utc|gmt/i.test(name) ? 2 : 0);
   return {source, score};
+}
+
+/** Some files give each row's offset a column of its own. */
+function withOffsetColumn(
+  source: TimeSource,
+  rows: Row[],
+  names: string[],
+): TimeSource {
+  const {columns, compose = (cells, at) => cells[at + columns[0]]} = source;
+  const column = names.findIndex(
+    (name, place) =>
+      /^(?:(?:utc|tz|gmt) offset|time ?zone|tz)$/.test(wordsOf(name)) &&
+      mostly(cellsOf(rows, place), cell => parseOffset(cell) !== undefined),
+  );
+  const stamp = parseStamp(compose(rows[0] ?? [], 0) ?? '');
+  return column < 0 || stamp?.form !== 'dateAndClock' || stamp.statesOffset
+    ? source
+    : {
+        columns: [...columns, column],
+        compose: (cells, at) => `${compose(cells, at)} ${cells[at + column]}`,
+      };
 }
 
 /**
@@ -153,7 +173,8 @@ export function findTimeSource(
     const rated = rate(rows, names, column, width);
     best = rated && rated.score > (best?.score ?? -1) ? rated : best;
   }
-  return best?.source ?? timeInParts(names);
+  const source = best?.source ?? timeInParts(names);
+  return source && withOffsetColumn(source, rows, names);
 }
 
 /** A block's times as one column of stamps. */

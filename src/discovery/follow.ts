@@ -26,7 +26,7 @@ export const followMoves: Watcher = app => {
     const ask = () => app.client.info(address, {priority: 'poll'});
     let reply = await ask();
     for (const waitMs of WAITS_MS) {
-      if (!reply.ok) {
+      if (!reply.ok && isWatching(app)) {
         await pause(waitMs, app.signal);
         reply = isWatching(app) ? await ask() : reply;
       }

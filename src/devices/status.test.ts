@@ -1,0 +1,75 @@
+import {discoveryWatchers} from 'discovery/watchers';
+import {settingsChanged} from 'settings/state';
+import {eventually, startTestApp} from '../../test/app';
+import {pollNow} from './polling/poller';
+import {devices, presenceChanged, statusReceived} from './state';
+import {devicesWatchers} from './watchers';
+
+const start = () =>
+  startTestApp({watchers: [...discoveryWatchers, ...devicesWatchers]});
+
+describe.each([
+  ['and say who they are', {}, false],
+  ['and give no serial in their status', {noDeviceId: true}, false],
+  ['where multicast is blocked', {}, true],
+])('two devices swap addresses %s', (_, faults, blocked) => {
+  test("neither shows the other's readings, and both are found again", async () => {
+    const {app, site, platform, addSaved} = await start();
+    platform.mdns.blocked = blocked;
+    const seen = new Set();
+    app.on(statusReceived, ({payload: {serial, status}}) =>
+      seen.add(`${serial} ${status.readings[0].key}`),
+    );
+    const fridge = await addSaved({kind: 'fridge', serial: 'F', faults});
+    const tank = await addSaved({kind: 'tank', serial: 'T', faults});
+    await pollNow(app);
+
+    site.swap(fridge, tank, {announce: false});
+    await pollNow(app);
+    await eventually(() => {
+      const state = app.getState();
+      expect(devices.one(state, 'F').port).toBe(fridge.address.port);
+      expect(devices.one(state, 'T').port).toBe(tank.address.port);
+      expect(state.misses).toEqual({});
+    });
+    expect(seen).toEqual(new Set(['F temperature', 'T level']));
+  });
+});
+
+test.each([
+  ['notJson', 'notProtocol'],
+  ['wrongShape', 'notProtocol'],
+  ['oversized', 'tooLarge'],
+  ['error', 'refused'],
+  ['redirect', 'refused'],
+])('a %s status is a miss that harms nothing', async (badReply, reason) => {
+  const {app, addSaved} = await start();
+  const fridge = await addSaved({kind: 'fridge', serial: 'F'});
+  await pollNow(app);
+  fridge.set({badReply, badReplyPath: '/api/status'});
+  await pollNow(app);
+  const good = app.getState().statuses.F;
+  await pollNow(app);
+  expect(app.getState().misses.F).toBe(reason);
+  expect(app.getState().statuses.F).toBe(good);
+  expect(good.readings).toHaveLength(2);
+});
+
+test('a download that outlasts 3 intervals keeps its device online, on one connection', async () => {
+  const {app, addSaved} = await start();
+  app.dispatch(settingsChanged(app.getState(), {refreshSeconds: 2}));
+  const faults = {oneAtATime: true, downloadMs: 7000};
+  const fridge = await addSaved({kind: 'fridge', serial: 'F', faults});
+  fridge.putFile('long.csv', 'x'.repeat(200_000));
+  await pollNow(app);
+  const changes = jest.fn();
+  app.on(presenceChanged, changes);
+
+  const file = {name: 'long.csv', sizeBytes: 200_000};
+  const done = await app.client.download(fridge.address, file, {
+    path: 'long.csv',
+  });
+  expect(done.ok).toBe(true);
+  expect(changes).not.toHaveBeenCalled();
+  expect([app.getState().presence.F, fridge.mostAtOnce]).toEqual([true, 1]);
+});

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import {concatBytes} from '@noble/hashes/utils.js';
 import type {Steps} from 'tools/steps';
 import {isoInZone} from 'tools/zone';
 import type {Zone} from 'types';
@@ -65,12 +66,5 @@ export function* seriesCsv(
     });
     lines += `${stamp},${cells}\r\n`;
   }
-  const bytes = new Uint8Array(
-    pieces.reduce((sum, {length}) => sum + length, 0),
-  );
-  pieces.reduce(
-    (offset, piece) => (bytes.set(piece, offset), offset + piece.length),
-    0,
-  );
-  return bytes;
+  return concatBytes(...pieces);
 }

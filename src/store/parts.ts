@@ -8,7 +8,7 @@ import * as history from 'monitoring/history/state';
 import * as alerts from 'monitoring/alerts/state';
 import * as coldChain from 'monitoring/coldChain/state';
 import * as tanks from 'monitoring/tanks/state';
-import type {TableSpec} from 'tools/table';
+import type {Rows, Table} from 'tools/table';
 import {storageHealth} from './storageHealth';
 
 export const reducer = combineReducers({
@@ -27,7 +27,7 @@ export const reducer = combineReducers({
 export type RootState = ReturnType<typeof reducer>;
 
 /** The parts of the state that are stored. */
-export const tables: TableSpec<string, unknown>[] = [
+export const tables: Table[] = [
   ...settings.tables,
   ...devices.tables,
   ...discovery.tables,
@@ -38,3 +38,10 @@ export const tables: TableSpec<string, unknown>[] = [
   ...coldChain.tables,
   ...tanks.tables,
 ];
+
+/** The same state, for code that treats every table alike. */
+export const asTables = (state: RootState) =>
+  state as unknown as Record<string, Rows<unknown>>;
+
+export const rowOf = (state: RootState, table: string, id: string) =>
+  asTables(state)[table][id];

@@ -6,7 +6,7 @@ import {z} from 'zod';
 const FORMAT = 1;
 const SET_ASIDE = 'damaged';
 
-export type Tables = Record<string, Rows<unknown>>;
+type Tables = Record<string, Rows<unknown>>;
 type Specs = readonly TableSpec<string, unknown>[];
 
 const envelope = z.object({format: z.literal(FORMAT), row: z.unknown()});

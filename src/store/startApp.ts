@@ -9,8 +9,8 @@ import {createDeviceClient} from 'protocol/deviceClient';
 import {rowsLoaded} from 'tools/table';
 import {SECOND} from 'tools/time';
 import type {AppContext, Watcher} from './context';
-import {reducer, tables} from './parts';
-import {createSaver, loadTables, type Tables} from './persistence';
+import {asTables, reducer, tables} from './parts';
+import {createSaver, loadTables} from './persistence';
 import {damageFound, saveEnded} from './storageHealth';
 import {watchers as allWatchers} from './watchers';
 
@@ -41,7 +41,7 @@ export async function startApp(
   store.dispatch(rowsLoaded(loaded.tables));
   loaded.damaged.forEach(() => store.dispatch(damageFound()));
 
-  const currentTables = () => store.getState() as unknown as Tables;
+  const currentTables = () => asTables(store.getState());
   const app: AppContext = {
     platform,
     client: createDeviceClient(platform, lifetime.signal),

@@ -1,1 +1,34 @@
-export const backup = {};
+const count = (devices: number) =>
+  `${devices} ${devices === 1 ? 'device' : 'devices'}`;
+
+export const backup = {
+  title: 'Backup and restore',
+  fileName: (date: string) => `Mondev backup ${date}.mondev`,
+  save: {
+    title: 'Back up',
+    text: 'One file with each chosen device, its settings, history, reviews and checks. Keep it off this phone, or hand it to the next owner. It holds no Wi-Fi password.',
+    none: 'Add a device first, and it can be backed up.',
+    all: 'All devices',
+    button: (devices: number) => `Back up ${count(devices)}`,
+    working: 'Making the backup',
+    done: (size: string) =>
+      `The backup is ready (${size}). It is safe only once a copy is off this phone.`,
+    failed: 'The backup could not be made. Check the free space and try again.',
+  },
+  restore: {
+    title: 'Restore',
+    text: 'Adds what a backup holds to this phone. Nothing here is removed, and where both have a setting, this phone keeps its own.',
+    button: 'Choose a backup',
+    working: 'Restoring',
+    done: (devices: number) => `Restored ${count(devices)}.`,
+    failures: {
+      notABackup: 'This file is not a Mondev backup. Nothing was changed.',
+      tooNew:
+        'This backup is from a newer Mondev. Update the app, then restore it.',
+      damaged:
+        'This backup is damaged or cut short. All before the damage was restored. Try another copy.',
+      notSaved:
+        'The backup could not be restored in full. Check the free space and restore it again.',
+    },
+  },
+};

@@ -1,4 +1,4 @@
-import {createAction, type Reducer} from '@reduxjs/toolkit';
+import {createAction, type Reducer, type UnknownAction} from '@reduxjs/toolkit';
 import type {ZodType} from 'zod';
 
 export type Rows<Row> = Readonly<Record<string, Row>>;
@@ -47,4 +47,9 @@ export function createTable<Name extends string, Row>(
     Object.hasOwn(all(state), id) ? all(state)[id] : undefined;
 
   return {...spec, reducer, put, drop, all, one};
+}
+
+/** Any table, whatever its rows. */
+export interface Table extends TableSpec<string, unknown> {
+  put(id: string, row: unknown): UnknownAction;
 }

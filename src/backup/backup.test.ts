@@ -1,0 +1,123 @@
+import {devices} from 'devices/state';
+import {setLimit} from 'monitoring/alerts/limits';
+import {limits} from 'monitoring/alerts/state';
+import {
+  csv,
+  SERIAL,
+  startHistory,
+  written,
+} from 'monitoring/history/testing/rig';
+import {gunzipSync, gzipSync} from 'node:zlib';
+import {makeBackup} from './makeBackup';
+import {restoreBackup} from './restoreBackup';
+
+async function phone(name, rows, seriesKey = name) {
+  const running = await startHistory();
+  await running.addSaved({kind: 'fridge', serial: SERIAL, name});
+  await running.take(`${name}.csv`, csv(rows));
+  setLimit(running.app, SERIAL, {
+    seriesKey,
+    label: name,
+    unit: '°C',
+    low: 2,
+    high: 8,
+    delayMin: 0,
+  });
+  return running;
+}
+
+async function backUp({app, disk}, serials = [SERIAL]) {
+  return Buffer.from(
+    await disk.read((await makeBackup(app, serials)).value.path),
+  );
+}
+
+async function restore({app, disk}, bytes) {
+  await disk.write('picked', bytes);
+  return restoreBackup(app, 'picked');
+}
+
+test('a restore keeps all of both sides, and a second one changes nothing', async () => {
+  const theirs = await phone('Theirs', '0:5 10:9');
+  theirs.poll(100, 6);
+  theirs.poll(102, 7);
+  const mine = await phone('Mine', '10:9 20:4');
+  const bytes = await backUp(theirs);
+
+  expect(await restore(mine, bytes)).toEqual({ok: true, value: {devices: 1}});
+  expect(await restore(mine, bytes)).toEqual({ok: true, value: {devices: 1}});
+  const after = await mine.restart();
+  const state = after.app.getState();
+  expect(written(await after.read('temp'))).toBe('0:5 10:9 20:4 100:6 102:7');
+  expect(devices.one(state, SERIAL).name).toBe('Mine');
+  expect(limits.one(state, SERIAL).map(({label}) => label)).toEqual([
+    'Mine',
+    'Theirs',
+  ]);
+});
+
+test('only the chosen devices go, and a long log arrives whole', async () => {
+  const rows = Array.from({length: 40_000}, (_, minute) => [
+    minute,
+    (minute * 7919) % 1000,
+  ]);
+  const theirs = await phone('Theirs', rows);
+  await theirs.addSaved({kind: 'tank'});
+  const fresh = await startHistory();
+  await restore(fresh, await backUp(theirs));
+  expect(Object.keys(devices.all(fresh.app.getState()))).toEqual([SERIAL]);
+  expect(written(await fresh.read())).toBe(written(await theirs.read()));
+});
+
+test('a backup that is cut or changed anywhere brings nothing wrong', async () => {
+  const plain = gunzipSync(await backUp(await phone('Theirs', '0:5 10:9')));
+  const fresh = await startHistory();
+  for (let at = 0; at < plain.length; at += 11) {
+    const changed = Buffer.from(plain);
+    changed[at] ^= 1;
+    const packed = gzipSync(plain);
+    for (const bytes of [
+      gzipSync(changed),
+      packed.subarray(
+        0,
+        Math.floor((at / plain.length) * (packed.length - 12)),
+      ),
+    ]) {
+      expect((await restore(fresh, bytes)).ok).toBe(false);
+      expect(['', '0:5 10:9']).toContain(written(await fresh.read()));
+      expect([undefined, 'Theirs']).toContain(
+        devices.one(fresh.app.getState(), SERIAL)?.name,
+      );
+    }
+  }
+});
+
+test.each([
+  ['an empty file', Buffer.alloc(0), 'notABackup'],
+  ['a log', Buffer.from(csv('0:5')), 'notABackup'],
+  ['a gzip of zeros', gzipSync(Buffer.alloc(5e7)), 'notABackup'],
+  ['a later format', gzipSync('Mondev backup 2\n'), 'tooNew'],
+  [
+    'an endless entry',
+    gzipSync(`Mondev backup 1\n${'['.repeat(5e7)}`),
+    'damaged',
+  ],
+])('%s is refused', async (_, bytes, failure) => {
+  expect(await restore(await startHistory(), bytes)).toEqual({
+    ok: false,
+    failure,
+  });
+});
+
+test('a full disk leaves no half backup', async () => {
+  const {app, disk} = await phone('Mine', '0:5');
+  const append = jest
+    .spyOn(disk, 'append')
+    .mockRejectedValue(new Error('ENOSPC'));
+  expect(await makeBackup(app, [SERIAL])).toEqual({
+    ok: false,
+    failure: 'notSaved',
+  });
+  append.mockRestore();
+  expect(await disk.list('Backup')).toEqual([]);
+});

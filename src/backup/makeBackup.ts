@@ -1,0 +1,67 @@
+import {withPrimaryFiles} from 'monitoring/history/primaryFiles';
+import type {AppContext} from 'store/context';
+import {rowOf} from 'store/parts';
+import {strings} from 'strings';
+import {fail, ok} from 'tools/result';
+import type {JobOptions} from 'tools/steps';
+import {isoInZone, localZone} from 'tools/zone';
+import type {Result} from 'types';
+import {deviceTables, encodeEntry, FORMAT, lineOf, TITLE} from './format';
+import {gzipWriter} from './gzipFile';
+
+/** Holds the latest backup only, until it is shared. */
+const FOLDER = 'Backup';
+
+export interface BackupFile {
+  path: string;
+  size: number;
+}
+
+/** Writes the chosen devices to one file. A failure or a cancel leaves none. */
+export async function makeBackup(
+  app: AppContext,
+  serials: string[],
+  {signal, onProgress}: JobOptions = {},
+): Promise<Result<BackupFile, 'notSaved'>> {
+  const {disk} = app.platform;
+  const path = `${FOLDER}/${strings.backup.fileName(isoInZone(Date.now(), localZone()).slice(0, 10))}`;
+  try {
+    await disk.remove(FOLDER);
+    const out = gzipWriter(disk, path, signal);
+    await out.write(lineOf(TITLE + FORMAT));
+    for (const [done, serial] of serials.entries()) {
+      await withPrimaryFiles(app, serial, async files => {
+        const rows = Object.fromEntries(
+          deviceTables.map(({name}) => [
+            name,
+            rowOf(app.getState(), name, serial),
+          ]),
+        );
+        await out.write(encodeEntry({kind: 'rows', serial, rows}));
+        const total = files.reduce((sum, {size}) => sum + size, 1);
+        let copied = 0;
+        for (const {path: source, size, about} of files) {
+          await out.write(
+            encodeEntry({
+              kind: 'file',
+              serial,
+              about,
+              size,
+              sha256: await disk.sha256(source),
+            }),
+          );
+          await out.copyFrom(source, size, bytes =>
+            onProgress?.(done + (copied + bytes) / total, serials.length),
+          );
+          copied += size;
+        }
+      });
+    }
+    await out.write(encodeEntry({kind: 'end'}));
+    await out.end();
+    return ok({path, size: (await disk.size(path)) ?? 0});
+  } catch {
+    await disk.remove(FOLDER).catch(() => {});
+    return fail('notSaved');
+  }
+}

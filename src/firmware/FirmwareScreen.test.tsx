@@ -2,6 +2,9 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {startTestApp} from '../../test/app';
 import {press, renderApp} from '../../test/screens';
 
+// Jest has no XMLHttpRequest, and its fetch sends an upload without the length that a phone gives.
+jest.mock('axios', () => require('axios/dist/node/axios.cjs'));
+
 async function openFirmware(deviceOptions = {}, prepare = _started => {}) {
   const started = await startTestApp({watchers: []});
   const device = await started.addSaved({

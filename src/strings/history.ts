@@ -10,8 +10,7 @@ export const history = {
   synced: (when: string) => `Synced ${when}`,
   since: (date: string) => `Logged readings since ${date}`,
   firstSync: "Sync copies the device's log to this phone.",
-  noLog:
-    'No readable log so far. Live readings are kept while the app is open.',
+  noLog: 'No logged readings yet',
   taken: (files: number) =>
     files === 0
       ? 'History is up to date'
@@ -32,6 +31,7 @@ export const history = {
     title: 'Which unit?',
     text: (name: string) =>
       `The log gives no unit for “${name}”, so it is not checked against limits yet.`,
+    sample: (value: number) => `Its last value is ${value}.`,
   },
   settings: {
     title: 'History settings',

@@ -1,6 +1,6 @@
 /** How two versions of one log file relate. */
 import type {Log} from 'analysis/logs/types';
-import type {Point, Series} from 'analysis/series';
+import {indexFrom, NO_READINGS, type Point, type Series} from 'analysis/series';
 import type {Steps} from 'tools/steps';
 import {seriesOfColumn, STEP_READINGS} from './pieces';
 
@@ -40,42 +40,43 @@ export function* contentsOf(log: Log): Steps<Contents> {
 
 const idOf = ({time, value}: Point) => `${time} ${value}`;
 
-/** Whether every reading of `part` is in `whole`, as a value or a conflict. */
-export function* holdsAll(whole: Contents, part: Contents): Steps<boolean> {
+const valueAt = ({times, values}: Series, time: number) => {
+  const index = indexFrom(times, time);
+  return times[index] === time ? values[index] : undefined;
+};
+
+/** How the readings of `part` stand in `whole`, where a conflict counts as much as a value. */
+export function* compare(
+  whole: Contents,
+  part: Contents,
+): Steps<'holdsAll' | 'lacksSome' | 'disagrees'> {
+  let lacks = false;
   for (const [column, {times, values, conflicts}] of part) {
-    const held = whole.get(column);
-    const others = new Set(held?.conflicts.map(idOf));
-    const standing = new Map<number, number>();
-    const disputed = new Set(conflicts.map(({time}) => time));
-    let at = 0;
+    const held = whole.get(column) ?? NO_READINGS;
+    const others = new Set(held.conflicts.map(idOf));
+    let at = indexFrom(held.times, times[0]);
     for (let index = 0; index < times.length; index++) {
       const time = times[index];
-      while (held && held.times[at] < time) {
-        if (++at % STEP_BYTES === 0) {
-          yield 0;
-        }
-      }
-      if (
-        held?.times[at] !== time ||
-        (held.values[at] !== values[index] &&
-          !others.has(idOf({time, value: values[index]})))
+      const value = values[index];
+      at = held.times[at] < time ? indexFrom(held.times, time) : at;
+      if (held.times[at] !== time) {
+        lacks = true;
+      } else if (
+        held.values[at++] !== value &&
+        !others.has(idOf({time, value}))
       ) {
-        return false;
-      }
-      if (disputed.size > 0 && disputed.has(time)) {
-        standing.set(time, held.values[at]);
+        return 'disagrees';
       }
       if (index % STEP_READINGS === 0) {
         yield index / times.length;
       }
     }
-    const isLost = (point: Point) =>
-      standing.get(point.time) !== point.value && !others.has(idOf(point));
-    if (conflicts.some(isLost)) {
-      return false;
-    }
+    lacks ||= conflicts.some(
+      point =>
+        valueAt(held, point.time) !== point.value && !others.has(idOf(point)),
+    );
   }
-  return true;
+  return lacks ? 'lacksSome' : 'holdsAll';
 }
 
 function* lastPlaceOf(probe: Uint8Array, bytes: Uint8Array): Steps<number> {
@@ -170,7 +171,7 @@ function* appendNewLines(
  * Ways to make one file of two versions of a ring buffer, each as its parts:
  * for one that grows at its end, one that is newest first, and one that
  * overwrites its oldest rows in place. The shortest comes first, since it
- * repeats the fewest rows. Any may be nonsense, so check it with `holdsAll`.
+ * repeats the fewest rows. Any may be nonsense, so check it with `compare`.
  */
 export function* waysToJoin(
   earlier: Uint8Array,

@@ -1,6 +1,6 @@
 /** Keeps storage in step with new rows: a file takes in the stored versions of itself. */
 import {concatBytes} from '@noble/hashes/utils.js';
-import {beginsWith, holdsAll, waysToJoin} from 'analysis/history/versions';
+import {beginsWith, compare, waysToJoin} from 'analysis/history/versions';
 import {runInSlices} from 'tools/steps';
 import {
   bytesPath,
@@ -58,6 +58,14 @@ async function unite(
       ? readVersion(catalog, version.bytes, signal, 'dmy')
       : version;
   const parts = [await comparable(earlier), await comparable(later)];
+  const relation = await runInSlices(
+    compare(parts[1].contents, parts[0].contents),
+    {signal},
+  );
+  // In one file both values would count; between two, the later wins.
+  if (relation === 'disagrees' || parts.some(({facts}) => facts.problem)) {
+    return undefined;
+  }
   const holdsBoth = async (version: Version) => {
     if (
       version.facts.problem &&
@@ -66,11 +74,11 @@ async function unite(
       return false;
     }
     const whole = await comparable(version);
-    for (const {facts, contents} of parts) {
+    for (const {contents} of parts) {
       if (
-        facts.problem ||
-        (contents !== whole.contents &&
-          !(await runInSlices(holdsAll(whole.contents, contents), {signal})))
+        contents !== whole.contents &&
+        (await runInSlices(compare(whole.contents, contents), {signal})) !==
+          'holdsAll'
       ) {
         return false;
       }

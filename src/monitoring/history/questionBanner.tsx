@@ -2,7 +2,9 @@ import {Banner, Button} from 'components';
 import {useApp} from 'hooks';
 import {strings} from 'strings';
 import {choose, correctColumn} from './choices';
+import type {PlannedColumn} from './plan';
 import type {Question} from './selectors';
+import {useSeries} from './useSeries';
 
 const words = strings.history;
 
@@ -11,42 +13,53 @@ export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export const dateOrderText = (order: (typeof DATE_ORDERS)[number]) =>
   `${words.dateOrders[order]} (${words.dateExamples[order]})`;
 
-/** Asks what only the person knows, with the answers as buttons. */
-export function QuestionBanner({
+function DateOrderQuestion({
   serial,
-  question,
+  fileName,
 }: {
   serial: string;
-  question: Question;
+  fileName: string;
 }) {
   const app = useApp();
-  if (question.about === 'dateOrder') {
-    const {title, text} = words.dateQuestion;
-    return (
-      <Banner
-        tone="info"
-        icon="help-circle-outline"
-        title={title}
-        text={text(question.fileName)}>
-        {DATE_ORDERS.map(dateOrder => (
-          <Button
-            key={dateOrder}
-            kind="text"
-            title={dateOrderText(dateOrder)}
-            onPress={() => choose(app, serial, {dateOrder})}
-          />
-        ))}
-      </Banner>
-    );
-  }
-  const {title, text} = words.unitQuestion;
-  const {id, name, kind, joins} = question.column;
+  const {title, text} = words.dateQuestion;
   return (
     <Banner
       tone="info"
       icon="help-circle-outline"
       title={title}
-      text={text(name)}>
+      text={text(fileName)}>
+      {DATE_ORDERS.map(dateOrder => (
+        <Button
+          key={dateOrder}
+          kind="text"
+          title={dateOrderText(dateOrder)}
+          onPress={() => choose(app, serial, {dateOrder})}
+        />
+      ))}
+    </Banner>
+  );
+}
+
+function UnitQuestion({
+  serial,
+  column,
+}: {
+  serial: string;
+  column: PlannedColumn;
+}) {
+  const app = useApp();
+  const {title, text, sample} = words.unitQuestion;
+  const {id, name, kind, joins, seriesKey, last} = column;
+  const value = useSeries(serial, seriesKey, {start: last + 1, end: last + 1})
+    .value?.values[0];
+  return (
+    <Banner
+      tone="info"
+      icon="help-circle-outline"
+      title={title}
+      text={
+        value === undefined ? text(name) : `${text(name)} ${sample(value)}`
+      }>
       {['°C', '°F'].map(unit => (
         <Button
           key={unit}
@@ -60,3 +73,17 @@ export function QuestionBanner({
     </Banner>
   );
 }
+
+/** Asks what only the person knows, with the answers as buttons. */
+export const QuestionBanner = ({
+  serial,
+  question,
+}: {
+  serial: string;
+  question: Question;
+}) =>
+  question.about === 'dateOrder' ? (
+    <DateOrderQuestion serial={serial} fileName={question.fileName} />
+  ) : (
+    <UnitQuestion serial={serial} column={question.column} />
+  );

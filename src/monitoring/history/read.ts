@@ -3,7 +3,7 @@ import {calibrate, offsetAt, shifted} from 'analysis/history/calibration';
 import {seriesOfPoints, shareCadence} from 'analysis/history/livePoints';
 import {mergePieces} from 'analysis/history/merge';
 import {cutTo, overlayLive, reaching} from 'analysis/history/overlay';
-import {NO_READINGS, type Series} from 'analysis/series';
+import {indexFrom, NO_READINGS, type Series} from 'analysis/series';
 import {converter} from 'analysis/units';
 import {selectReachesLimit} from 'monitoring/monitors';
 import type {AppContext} from 'store/context';
@@ -66,10 +66,17 @@ async function readLogged(
       const from = units.get(columnId(column));
       return from === undefined
         ? []
-        : column.blocks.map(block => ({source, block, from}));
+        : column.blocks.map(block => ({source, column, block, from}));
     }),
   );
-  const wanted = blocksAround(all, start, end);
+  // A file with one reading shows no interval, so it takes that of the reading before.
+  const isLone = ({column}: (typeof all)[number]) =>
+    column.first === column.last;
+  const lone = blocksAround(all, start, end)
+    .filter(isLone)
+    .map(({column}) => column.first)
+    .sort((a, b) => a - b);
+  const wanted = blocksAround(all, Math.min(start, lone[0] ?? start), end);
   const bytes = await readStored(catalog, wanted, job);
   function* decode(): Steps<Series> {
     const pieces = [];
@@ -77,7 +84,11 @@ async function readLogged(
       pieces.push(converted(decodeBlock(bytes[index]), from, unit));
       yield 1;
     }
-    return yield* mergePieces(pieces);
+    const series = yield* mergePieces(pieces);
+    for (const index of lone.map(time => indexFrom(series.times, time))) {
+      series.intervals[index] = series.intervals[Math.max(0, index - 1)];
+    }
+    return series;
   }
   return runInSlices(decode(), {signal: job.signal});
 }

@@ -44,6 +44,24 @@ test('where files disagree the later one wins, whichever came first', async () =
   expect(written(await read())).toBe('0:5 10:7 20:7');
 });
 
+test('a file that the device rewrote wins over its earlier versions, with no conflicts', async () => {
+  const {take, read} = await startHistory();
+  for (const [date, value] of [5, 9, 5].entries()) {
+    await take('a.csv', csv(`${date}:1 10:${value} ${20 + date}:1`), date);
+  }
+  const series = await read(LOGGED, {start: at(10), end: at(11)});
+  expect(written(series)).toBe('2:1 10:5');
+  expect(series.conflicts).toEqual([]);
+});
+
+test("a new file's only row holds as long as the rows before it", async () => {
+  const {take, read} = await startHistory();
+  await take('a.csv', csv('0:5 10:5'));
+  await take('b.csv', csv('20:5'));
+  const series = await read(LOGGED, {start: at(25), end: at(99)});
+  expect(series.times[0] + series.intervals[0]).toBe(at(30));
+});
+
 test('a period brings the reading before it, and holds to its end', async () => {
   const {take, read} = await startHistory();
   await take('a.csv', csv('0:1 10:2'));

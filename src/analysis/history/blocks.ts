@@ -24,7 +24,7 @@ function isWholeAt(numbers: Float64Array, scale: number): boolean {
   return true;
 }
 
-/** The narrowest `(base + n * step) / scale` that gives every number back exactly. */
+/** The narrowest `(base + n * step) / scale` that gives every number back exactly. At a width of 0, `n` is the index. */
 function findGrid(numbers: Float64Array) {
   const scale = SCALES.find(tried => isWholeAt(numbers, tried));
   if (!scale || numbers.length === 0) {
@@ -34,8 +34,11 @@ function findGrid(numbers: Float64Array) {
   let base = first;
   let top = first;
   let step = 0;
+  const slope = Math.round(numbers[1] * scale) - first || 0;
+  let isEven = true;
   for (let index = 1; index < numbers.length; index++) {
     const whole = Math.round(numbers[index] * scale);
+    isEven &&= whole === first + index * slope;
     base = whole < base ? whole : base;
     top = whole > top ? whole : top;
     for (let rest = whole < first ? first - whole : whole - first; rest;) {
@@ -44,8 +47,11 @@ function findGrid(numbers: Float64Array) {
       rest = next;
     }
   }
-  const span = step && (top - base) / step;
-  const width = [0, 1, 2, 4].find(bytes => span < 256 ** bytes) ?? WIDE;
+  if (isEven) {
+    return {width: 0, base: first, step: slope, scale};
+  }
+  const width =
+    [1, 2, 4].find(bytes => (top - base) / step < 256 ** bytes) ?? WIDE;
   return {width, base, step, scale};
 }
 
@@ -82,8 +88,12 @@ function unpack(buffer: ArrayBufferLike, at: number) {
     HEAD_NUMBERS,
   );
   const numbers = new Float64Array(count);
-  if (width === 0) {
+  if (width === 0 && step === 0) {
     numbers.fill(base / scale);
+  } else if (width === 0) {
+    for (let index = 0; index < count; index++) {
+      numbers[index] = (base + index * step) / scale;
+    }
   } else if (width === WIDE) {
     numbers.set(viewOf(buffer, at + HEAD_BYTES, count, width));
   } else {

@@ -46,7 +46,7 @@ describe('stored series', () => {
     }
   });
 
-  test('take about three bytes for a steady reading', () => {
+  test('take about one byte for a steady reading', () => {
     const series = seriesOf(
       Array.from({length: 20000}, (_, n) => [
         1.7e12 + n * 6e4,
@@ -54,7 +54,7 @@ describe('stored series', () => {
       ]),
     );
     const {size, back} = stored(series);
-    expect(size).toBeLessThan(3.1 * 20000);
+    expect(size).toBeLessThan(1.1 * 20000);
     expect(
       Buffer.from(back.values.buffer).equals(Buffer.from(series.values.buffer)),
     ).toBe(true);

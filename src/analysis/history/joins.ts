@@ -11,7 +11,7 @@ export interface JoiningColumn extends Quantity {
   joins?: string | null;
 }
 
-export interface JoinableReading extends Quantity {
+interface JoinableReading extends Quantity {
   key: string;
   label: string;
 }

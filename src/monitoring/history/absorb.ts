@@ -17,7 +17,7 @@ const JOINED_SPARE_BYTES = 1_000_000;
 /** Versions that cannot be joined all stay, and must not make every sync slower. */
 const MOST_RELATIVES = 4;
 
-export interface Arrival {
+interface Arrival {
   origin: Origin;
   version: Version;
 }

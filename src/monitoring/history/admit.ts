@@ -13,7 +13,7 @@ import {
 import {checkBytes, readVersion, storeSeries} from './derive';
 import {withTemporaryFile} from './folders';
 
-export interface Admitted {
+interface Admitted {
   isLog: boolean;
   /** The earliest time that may have changed, if anything did. */
   from?: number;

@@ -28,7 +28,7 @@ import {
 import {readStored, StoredSeriesGone} from './storedSeries';
 import {columnId} from './state';
 
-export interface ReadOptions extends JobOptions {
+interface ReadOptions extends JobOptions {
   /** The same readings in the same unit, without their calibration offsets. */
   raw?: boolean;
 }

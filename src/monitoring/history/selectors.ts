@@ -61,7 +61,7 @@ export type Question =
   | {about: 'dateOrder'; fileName: string}
   | {about: 'unit'; column: PlannedColumn};
 
-export interface SyncState extends SyncRun {
+interface SyncState extends SyncRun {
   /** When a sync last ran to its end. */
   lastSyncAt: number | null;
   question: Question | null;

@@ -125,7 +125,7 @@ export const historySummaries = createTable({
   schema: summarySchema,
 });
 
-export interface HistoryChange {
+interface HistoryChange {
   serial: string;
   /** A live point came; a file was taken; or anything may differ, series keys too. */
   cause: 'live' | 'source' | 'rebuilt';

@@ -31,7 +31,7 @@ interface Run {
   result: Reply<SyncOutcome>;
 }
 
-export interface SyncOutcome {
+interface SyncOutcome {
   /** How many log files were new or had changed. */
   files: number;
 }

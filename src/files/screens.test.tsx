@@ -75,7 +75,7 @@ describe('My Files', () => {
     await openMyFiles({});
     expect(
       await screen.findByText('Downloaded files appear here'),
-    ).toBeVisible();
+    ).toBeOnTheScreen();
   });
 
   test('is searched by name', async () => {

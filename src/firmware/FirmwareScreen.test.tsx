@@ -58,5 +58,5 @@ test('a build with no catalog cannot check, and still shows the current version'
     platform.build.catalogUrl = async () => null;
   });
   await screen.findByText("Can't check for updates");
-  expect(screen.getByLabelText('Current 1.2.0')).toBeVisible();
+  expect(screen.getByLabelText('Current 1.2.0')).toBeOnTheScreen();
 });

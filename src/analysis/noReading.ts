@@ -2,7 +2,8 @@ import type {Kind} from 'types';
 import {converter} from './units';
 
 /** What loggers write for a sensor that is out of range or absent. */
-const FAULT_CODES = [7999, -7999, -888.88, -9999];
+const HIGH_FAULT_CODE = 7999;
+const FAULT_CODES = [HIGH_FAULT_CODE, -7999, -888.88, -9999];
 /** A DS18B20 probe gives the first when unplugged, the second just after power-on. */
 const UNPLUGGED_C = -127;
 const POWER_ON_C = 85;
@@ -43,6 +44,16 @@ export function isNoReading(
   );
 }
 
+const lowestSafeIn = (unit: string | null) =>
+  unit === 'K' ? KELVIN_UNPLUGGED : UNPLUGGED_C;
+
+/** Whether numbers within these extremes can include a "no reading" at all. */
+export const mayHoldFaults = (
+  lowest: number,
+  highest: number,
+  unit: string | null,
+) => lowest <= lowestSafeIn(unit) || highest >= HIGH_FAULT_CODE;
+
 /** Turns each "no reading" among the rows `from` to `to` of a column into NaN. */
 export function blankNoReadings(
   values: Float64Array,
@@ -51,15 +62,14 @@ export function blankNoReadings(
   from = 0,
   to = values.length,
 ): void {
-  const lowestSafe = unit === 'K' ? KELVIN_UNPLUGGED : UNPLUGGED_C;
-  const lowestHighCode = FAULT_CODES[0];
+  const lowestSafe = lowestSafeIn(unit);
   let first = from;
   while (first > 0 && first < to && values[first] === values[first - 1]) {
     first++;
   }
   for (let row = first; row < to; row++) {
     const value = values[row];
-    if (value <= lowestSafe || value >= lowestHighCode) {
+    if (value <= lowestSafe || value >= HIGH_FAULT_CODE) {
       // Equal rows stand or fall together, by the readings on either side of them.
       let end = row + 1;
       while (values[end] === value) {

@@ -1,5 +1,6 @@
 import {HOLD_INTERVALS} from 'analysis/series';
 import {strings} from 'strings';
+import {DAY} from 'tools/time';
 import type {Order, WrittenDate} from './dates';
 import {Unreadable} from './limits';
 import type {DateRuns} from './timeReader';
@@ -61,6 +62,17 @@ function orderByMidnights(
   return fitting.length === 1 ? fitting[0] : undefined;
 }
 
+/** `26-03-04`, `26-03-05`, `26-03-06` are three days, and not one day of three years. */
+const onlyYearsChange = (dates: WrittenDate[]) =>
+  dates.length > 2 &&
+  dates
+    .slice(0, MIDNIGHTS_SAMPLED)
+    .every(
+      ({text, ymd}, index) =>
+        text.includes('-') &&
+        (index === 0 || Math.abs(ymd - dates[index - 1].ymd) === DAY),
+    );
+
 /** Decides the order for a whole file from what it holds, and never by a guess. */
 export function decideOrder(
   runs: DateRuns,
@@ -86,8 +98,8 @@ export function decideOrder(
   }
   const byMidnights = orderByMidnights(possible, runs, clocks);
   // Year first with two figures is rare, so it needs the rows to show it.
-  if (byMidnights === 'ymd') {
-    return byMidnights;
+  if (byMidnights === 'ymd' || (!against.ymd && onlyYearsChange(runs.dates))) {
+    return 'ymd';
   }
   if (against.dmy && against.mdy) {
     throw new Unreadable(

@@ -16,7 +16,9 @@ export interface Batch {
 const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] =
   Array.from('"\\[]{}', mark => mark.charCodeAt(0));
 
+/** Names and units around a list count only within these lengths. */
 const MAX_PLAIN_LIST = 4096;
+const MAX_ENVELOPE = 8192;
 
 /** The end of the string that opens at `at`, or -1 if it goes on. */
 function endOfString(text: string, at: number): number {
@@ -85,7 +87,10 @@ class ListScanner {
         if (listDepth === 0 && code === OPEN_LIST) {
           listDepth = depth;
           this.outside += text.slice(from, at + 1);
-          this.envelope = `${this.outside}]${'}'.repeat(depth - 1)}`;
+          this.envelope =
+            this.outside.length > MAX_ENVELOPE
+              ? ''
+              : `${this.outside}]${'}'.repeat(depth - 1)}`;
           this.list++;
           this.plain = true;
           batches.push((batch = batchOf()));

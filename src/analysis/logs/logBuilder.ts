@@ -1,3 +1,4 @@
+import {mayHoldFaults} from 'analysis/noReading';
 import {strings} from 'strings';
 import type {Steps} from 'tools/steps';
 import {
@@ -144,7 +145,9 @@ export class LogBuilder {
       if (reader.found || about.kind !== 'other') {
         checkSize(count, columns.length + 1);
         const whole = {...about, ...key, values: yield* pieces.join(count)};
-        yield* blankFaults(whole);
+        if (mayHoldFaults(reader.lowest, reader.highest, whole.unit)) {
+          yield* blankFaults(whole);
+        }
         columns.push(whole);
       }
     } else if (reader.found) {

@@ -78,27 +78,39 @@ export class NumberReader {
   unit?: string;
   /** Whether some value came with a unit that measures something else. */
   mixesUnits = false;
-  /** Whether any cell held a number. */
-  found = false;
+  /** The extremes of the numbers met so far. */
+  lowest = Infinity;
+  highest = -Infinity;
   private readonly known = new Map<string, number>([['', NaN]]);
 
   /** `thousands` are the marks to drop from a cell such as `1,234`. */
   constructor(private readonly thousands: Mark[]) {}
+
+  /** Whether any cell held a number. */
+  get found(): boolean {
+    return this.lowest <= this.highest;
+  }
 
   read({cells, stride, count}: Block, column: number): Float64Array {
     const values = new Float64Array(count);
     const {known} = this;
     for (let row = 0, at = column; row < count; row++, at += stride) {
       const cell = cells[at];
-      values[row] = known.get(cell) ?? keep(known, cell, this.parse(cell));
+      values[row] = known.get(cell) ?? this.learn(cell);
     }
     return values;
+  }
+
+  private learn(cell: string): number {
+    const value = this.parse(cell);
+    this.lowest = value < this.lowest ? value : this.lowest;
+    this.highest = value > this.highest ? value : this.highest;
+    return keep(this.known, cell, value);
   }
 
   private parse(cell: string): number {
     const plain = PLAIN.exec(cell);
     if (plain && !this.thousands.includes(plain[1] as Mark)) {
-      this.found = true;
       return +(plain[1] === ',' ? cell.replace(',', '.') : cell) + 0;
     }
     const match = matchNumber(cell);
@@ -109,7 +121,7 @@ export class NumberReader {
       match,
       this.thousands.find(mark => match[2].includes(mark)),
     );
-    this.found ||= !Number.isNaN(value);
+
     const unit = match[4] && unitOf(match[4]);
     if (!unit) {
       return value;

@@ -151,6 +151,11 @@ test.each([
   ],
   ['line length', 'x'.repeat(400_000), /250,000 characters/],
   ['record length', `[{"a":"${'x'.repeat(400_000)}`, /250,000 characters/],
+  [
+    'text around the lists',
+    `{${'"a":[],'.repeat(50_000)}`,
+    /250,000 characters/,
+  ],
   ['nesting', '['.repeat(100_000), /nested more than 32/],
   [
     'nesting in a line',

@@ -20,16 +20,22 @@ export const textAt = (row: Row | undefined, column: number) =>
 
 export const isBlank = (row: Row) => row.every(cell => cell.trim() === '');
 
+const parserFor = (delimiter: string) =>
+  new Papa.Parser({delimiter, newline: '\n'});
+
 const parse = (
   text: string,
   delimiter: string,
   leaveOpenRow = false,
-): Papa.ParseResult<Row> =>
-  new Papa.Parser({delimiter, newline: '\n'}).parse(text, 0, leaveOpenRow);
+): Papa.ParseResult<Row> => parserFor(delimiter).parse(text, 0, leaveOpenRow);
 
 /** Line by line, so that a stray quote spoils its own row and no other. */
-const splitEachLine = (text: string, delimiter: string): Row[] =>
-  text.split('\n').flatMap(line => parse(line.trimEnd(), delimiter).data);
+const splitEachLine = (text: string, delimiter: string): Row[] => {
+  const parser = parserFor(delimiter);
+  return text
+    .split('\n')
+    .flatMap((line): Row[] => parser.parse(line.trimEnd(), 0, false).data);
+};
 
 /**
  * The rows of a piece of text. Unless it is the `last`, `rest` is a row that

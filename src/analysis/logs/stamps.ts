@@ -23,7 +23,7 @@ const MAX_STAMP_LENGTH = 80;
 const knownDate = remembering(parseDate);
 
 /** Rarer forms, each rewritten as a date followed by a clock with colons. */
-const REWRITES: [RegExp, string][] = [
+const WITHOUT_COLONS: [RegExp, string][] = [
   // 20260304T102030 and 20260304102030
   [/^((?:19|20)\d{6})[T _-]?(\d\d)(\d\d)(\d\d)(?!\d)/, '$1 $2:$3:$4'],
   [/^((?:19|20)\d{6})[T _-]?(\d\d)(\d\d)(?!\d)/, '$1 $2:$3'],
@@ -32,8 +32,10 @@ const REWRITES: [RegExp, string][] = [
   [/^(.{6,} \d\d?)[.h](\d\d)/, '$1:$2'],
   // 4 Mar 2026 9 AM
   [/^(.{6,} \d\d?)( ?[ap]m)$/i, '$1:00$2'],
+];
+const OUT_OF_ORDER: [RegExp, string][] = [
   // Wed Mar 4 10:20:30 UTC 2026
-  [/^(.+) (\d\d?:\d\d.*) (\d{4})$/, '$1 $3 $2'],
+  [/^([^:]+) (\d\d?:\d\d.*) (\d{4})$/, '$1 $3 $2'],
   // 10:20:30 04/03/2026
   [/^(\d\d?:[\d:.]+(?: ?[ap]m)?),? (.+)$/i, '$2 $1'],
 ];
@@ -93,12 +95,13 @@ export function parseStamp(cell: string): Stamp | null {
   if (counted) {
     return counted;
   }
-  const date = knownDate(text);
+  const hasColon = text.includes(':');
+  const date = hasColon ? null : knownDate(text);
   if (date) {
     return {date, time: 0, statesOffset: false, form: 'dateOnly'};
   }
-  let stamp = dateAndClock(text);
-  for (const [form, usualForm] of REWRITES) {
+  let stamp = text === cell ? null : dateAndClock(text);
+  for (const [form, usualForm] of hasColon ? OUT_OF_ORDER : WITHOUT_COLONS) {
     stamp ??= form.test(text)
       ? dateAndClock(text.replace(form, usualForm))
       : null;

@@ -27,18 +27,21 @@ function extent(values: Float64Array) {
   let min = Infinity;
   let max = -Infinity;
   let sum = 0;
-  let count = 0;
+  let missing = 0;
   for (let row = 0, {length} = values; row < length; row++) {
     const value = values[row];
-    // NaN fails every comparison, which leaves "no reading" out.
-    if (value >= min || value < min) {
+    // Most values pass the first test. NaN alone fails both.
+    if (!(value >= min && value <= max)) {
+      if (!(value < min || value > max)) {
+        missing++;
+        continue;
+      }
       min = value < min ? value : min;
       max = value > max ? value : max;
-      sum += value;
-      count++;
     }
+    sum += value;
   }
-  return {min, max, sum, count};
+  return {min, max, sum, count: values.length - missing};
 }
 
 function summarizeColumn(column: LogColumn): ColumnSummary {

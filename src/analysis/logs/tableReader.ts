@@ -70,18 +70,18 @@ function classifier(plan: Plan, headerRows: Row[], header?: Row) {
     ['', ...headerRows.map(spell)].map(line => line.toLowerCase()),
   );
   return (row: Row): Untimed => {
+    const cell = tidy(row[time]);
+    if (/^\d/.test(cell)) {
+      return 'data';
+    }
     const line = spell(row);
     if (repeats.has(line.toLowerCase())) {
       return 'nothing';
     }
-    const cell = tidy(row[time]);
     if (SUMMARY.test(line)) {
       return 'text';
     }
-    if (
-      /^\d/.test(cell) ||
-      plan.values.some(({index}) => isNumber(row[index]))
-    ) {
+    if (plan.values.some(({index}) => isNumber(row[index]))) {
       return 'data';
     }
     const labels = plan.values

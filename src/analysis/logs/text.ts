@@ -1,9 +1,9 @@
 import {getBOMEncoding, TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import {detect} from 'jschardet';
 
-const CHUNK_BYTES = 32 * 1024;
+const CHUNK_BYTES = 16 * 1024;
 const DETECTION_BYTES = 64 * 1024;
-/** With ASCII among them, a plain file is told without unpacking the language models. */
+/** With ASCII among them, a plain file is told at once, without scoring the others. */
 const ENCODINGS = ['ascii', 'UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'];
 
 export interface TextChunk {

@@ -140,6 +140,12 @@ describe('day or month first', () => {
       'time',
       '03-04',
     ],
+    [
+      'daily rows, year first',
+      ['26-03-04', '26-03-05', '26-03-06'],
+      'time',
+      '03-04',
+    ],
     ['equal figures', ['05/05/2026 08:00'], 'time', '05-05'],
   ])('is told by %s, whatever the answer', (_, stamps, header, day) => {
     for (const dateOrder of [undefined, 'dmy', 'mdy']) {

@@ -18,7 +18,7 @@ export const FILE_ICONS: Record<FileType, IconName> = {
   other: 'file-outline',
 };
 
-/** `CSV · 2.1 MB · 6 Jan 2027, 09:40`, breaking only between the parts. */
+/** `CSV · 2.1 MB · 6 Jan 2027, 09:40`, with no line break inside a size or a date. */
 export const fileFacts = (
   bytes: number,
   time: number | null,
@@ -30,7 +30,7 @@ export const fileFacts = (
     formatBytes(bytes),
     ...(time === null ? [] : [formatDateTime(time, zone)]),
   ]
-    .map(part => part.replace(/ /g, '\u00a0'))
+    .map(part => part.replace(/(\w) /g, '$1\u00a0'))
     .join(' · ');
 
 interface Props extends Omit<ComponentProps<typeof Row>, 'children'> {

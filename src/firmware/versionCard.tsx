@@ -38,6 +38,6 @@ export const VersionCard = ({deviceName, current, latest, standing}: Props) => (
 );
 
 const styles = StyleSheet.create({
-  versions: {columnGap: SPACE.xl},
+  versions: {columnGap: 2 * SPACE.xl},
   version: {flexGrow: 1, flexShrink: 1},
 });

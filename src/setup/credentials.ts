@@ -13,6 +13,7 @@ const MAX_NAME_BYTES = 32;
 const MIN_KEY_LENGTH = 8;
 const MAX_KEY_LENGTH = 63;
 const MAX_NETWORKS = 60;
+const WEAK_BELOW_DBM = -75;
 /** Radios report a hidden network's name as nothing, or as zero bytes. */
 // eslint-disable-next-line no-control-regex
 const NAMELESS = /^\x00*$/;
@@ -26,6 +27,8 @@ export function fitsAsKey(key: string): boolean {
 }
 
 export const hasEdgeSpace = (text: string) => text !== text.trim();
+
+export const isWeak = (rssi: number) => rssi < WEAK_BELOW_DBM;
 
 /** A network that the device did not list may be open or secured. */
 export function checkCredentials(

@@ -27,20 +27,13 @@ export const setupLogOf = perApp(() => {
   };
 });
 
-/** With milliseconds, since steps follow each other closely. */
-export const logTime = (at: number) =>
-  isoInZone(at - (at % 1000), localZone()).replace(
-    /T[\d:]{8}/,
-    clock => `${clock}.${String(at % 1000).padStart(3, '0')}`,
-  );
-
 /** Hands the log to another app as a text file. False if that failed. */
 export function shareSetupLog(app: AppContext): Promise<boolean> {
   const {disk, sharing, build} = app.platform;
   const lines = setupLogOf(app)
     .get()
     .entries.map(({at, serial, text}) =>
-      [logTime(at), serial ?? '-', text].join('  '),
+      [isoInZone(at, localZone()), serial ?? '-', text].join('  '),
     );
   const text = [strings.setup.log.head(build.version), ...lines, ''].join('\n');
   return withPartialFile(app, async folder => {

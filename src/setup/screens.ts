@@ -1,8 +1,17 @@
 import type {Screens} from 'navigation/routes';
+import {strings} from 'strings';
+import {SetupLogScreen} from './SetupLogScreen';
+import {SetupScreen} from './SetupScreen';
 
 export type SetupRoutes = {
   /** With a serial, only that device's label is taken, to reconfigure its Wi-Fi. */
   Scan: {serial: string} | undefined;
+  SetupLog: undefined;
 };
 
-export const setupScreens: Screens<SetupRoutes> = {};
+const {titles} = strings.setup;
+
+export const setupScreens: Screens<SetupRoutes> = {
+  Scan: {component: SetupScreen, options: {title: titles.scan}},
+  SetupLog: {component: SetupLogScreen, options: {title: titles.log}},
+};

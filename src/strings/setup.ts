@@ -108,6 +108,8 @@ export const setup = {
     maybeOpen: 'Leave empty if the network is open.',
     keptPassword: 'Leave empty to use the same password as before.',
     open: 'This network is open, so it needs no password.',
+    notOpen:
+      'Wrong password: this network wants one after all. Rescan, or choose another.',
     wrongPassword: 'Wrong password',
     noAp: 'The device cannot find this network. It needs 2.4 GHz Wi-Fi within range: check the name, or move it closer to the router.',
     failedTitle: 'The device could not join',
@@ -119,7 +121,6 @@ export const setup = {
   networks: {
     title: 'Networks the device sees',
     rescan: 'Rescan',
-    scanning: 'Looking for networks',
     none: 'The device sees no networks. Rescan, or type the name above.',
     failed:
       'The device could not list networks. Rescan, or type the name above.',
@@ -163,6 +164,10 @@ export const setup = {
       `The device answers${ip ? ` at ${ip}` : ''}, but did not say that it joined ${ssid}. It may be back on its earlier network.`,
     savedOn: (ssid: string) => `Saved, and on ${ssid}`,
     awaitingReading: 'Waiting for the first reading',
+    quietTitle: 'It is not reporting',
+    quiet: 'Check that it is powered, and move it nearer the router.',
+    signal: 'Signal',
+    strongEnough: 'Strong enough',
     weakTitle: 'Move it before you fix it in place',
     weak: 'The signal is too weak here for steady reports. Try nearer the router, away from metal and water.',
     another: 'Set up another',
@@ -175,10 +180,13 @@ export const setup = {
     silent: 'Not reporting',
     checking: 'Checking',
     unseen: 'Not found yet',
+    show: 'Show',
+    showLabel: 'Show the devices that are set up',
     count: (reporting: number) => `${reporting} reporting`,
   },
   log: {
-    intro: 'What setup did since the app was opened. It holds no password or key.',
+    intro:
+      'What setup did since the app was opened. It holds no password or key.',
     emptyTitle: 'Nothing logged yet',
     emptyText: 'Each step appears here once you scan a device.',
     share: 'Share with support',

@@ -1,0 +1,79 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {IconButton} from 'components';
+import {useApp, useAppNavigation} from 'hooks';
+import type {ScreenProps} from 'navigation/routes';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import {strings} from 'strings';
+import {setupOf, type Setup} from './flow/machine';
+import type {Step} from './flow/types';
+import {DeviceSteps} from './views/deviceSteps';
+import {ScanView} from './views/scanView';
+
+const {titles} = strings.setup;
+
+const TITLES: Record<Step['name'], string> = {
+  scanning: titles.scan,
+  known: titles.connect,
+  connecting: titles.connect,
+  blocked: titles.connect,
+  byHand: titles.connect,
+  form: titles.wifi,
+  waiting: titles.wifi,
+  timedOut: titles.wifi,
+  done: titles.wifi,
+};
+
+function LogButton() {
+  const navigation = useAppNavigation();
+  return (
+    <IconButton
+      icon="text-box-outline"
+      label={titles.log}
+      onPress={() => navigation.navigate('SetupLog')}
+    />
+  );
+}
+
+const headerRight = () => <LogButton />;
+
+function Steps({setup, onlySerial}: {setup: Setup; onlySerial?: string}) {
+  const navigation = useAppNavigation();
+  const state = useSyncExternalStore(setup.subscribe, setup.get);
+  const title = TITLES[state.step.name];
+  useLayoutEffect(() => {
+    navigation.setOptions({title, headerRight});
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [navigation, title]);
+  const props = {setup, state, onlySerial};
+  return state.label ? (
+    <DeviceSteps {...props} label={state.label} />
+  ) : (
+    <ScanView {...props} />
+  );
+}
+
+/**
+ * Scan QR, Connect and Wi-Fi Setup share one route. So however the person
+ * leaves, setup closes with it, and Back never leads into a finished step.
+ */
+export function SetupScreen({route}: ScreenProps<'Scan'>) {
+  const app = useApp();
+  const onlySerial = route.params?.serial;
+  const [setup, setSetup] = useState<Setup>();
+  useFocusEffect(
+    useCallback(() => {
+      if (!setup?.isOpen()) {
+        setSetup(setupOf(app).open(onlySerial));
+      }
+    }, [app, onlySerial, setup]),
+  );
+  useEffect(() => setup?.close, [setup]);
+  return setup && <Steps setup={setup} onlySerial={onlySerial} />;
+}

@@ -1,0 +1,30 @@
+import {Line, Stack, Text} from 'components';
+import {familyOf} from 'devices/families';
+import {FamilyMark} from 'devices/familyMark';
+import {devices} from 'devices/state';
+import {useAppSelector} from 'hooks';
+import type {ReactNode} from 'react';
+import type {Label} from '../code';
+
+/** Which device this is: its name once it has one, and the serial on its label. */
+export function DeviceHead({
+  label: {family, serial},
+  children,
+}: {
+  label: Label;
+  children?: ReactNode;
+}) {
+  const name = useAppSelector(state => devices.one(state, serial)?.name);
+  return (
+    <Line>
+      <FamilyMark family={family} tone="info" />
+      <Stack fill gap="xs">
+        <Text variant="title">{name ?? familyOf(family).label}</Text>
+        <Text variant="detail" tone="muted">
+          {serial}
+        </Text>
+      </Stack>
+      {children}
+    </Line>
+  );
+}

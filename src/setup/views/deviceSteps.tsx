@@ -1,0 +1,58 @@
+import {useState} from 'react';
+import type {Credentials} from '../credentials';
+import {BackGuard} from './backGuard';
+import {ByHandView} from './byHandView';
+import {BlockedView, ConnectView, KnownView} from './connectViews';
+import type {DeviceViewProps} from './props';
+import {ResultView} from './resultView';
+import {TimedOutView, WaitView} from './waitViews';
+import {WifiForm} from './wifiForm';
+
+/** The steps of one device. What was typed outlasts a failure or a rejoin, and goes with the result. */
+export function DeviceSteps(props: DeviceViewProps) {
+  const {step} = props.state;
+  return step.name === 'done' ? (
+    <ResultView {...props} {...step} />
+  ) : (
+    <Unfinished {...props} />
+  );
+}
+
+function Unfinished(props: DeviceViewProps) {
+  const {setup, state} = props;
+  const {step} = state;
+  const [draft, setDraft] = useState<Partial<Credentials>>({});
+  const [firstKept] = useState(state.keptSsid);
+
+  function view() {
+    switch (step.name) {
+      case 'known':
+        return <KnownView {...props} answer={step.answer} />;
+      case 'connecting':
+        return <ConnectView {...props} stage={step.stage} />;
+      case 'blocked':
+        return <BlockedView {...props} obstacle={step.obstacle} />;
+      case 'byHand':
+        return <ByHandView {...props} check={step.check} />;
+      case 'waiting':
+        return <WaitView {...props} stage={step.stage} ssid={step.ssid} />;
+      case 'timedOut':
+        return <TimedOutView {...props} ssid={step.ssid} />;
+      default: {
+        const phones = state.networks.find(one => one.ssid === state.phoneSsid);
+        const ssid = draft.ssid ?? firstKept ?? phones?.ssid ?? '';
+        const shown = {ssid, password: draft.password ?? ''};
+        return <WifiForm {...props} draft={shown} onChange={setDraft} />;
+      }
+    }
+  }
+
+  const typed = step.name === 'form' && draft.password ? 'typed' : undefined;
+  const question = step.name === 'waiting' ? 'waiting' : typed;
+  return (
+    <>
+      {view()}
+      <BackGuard key={question} question={question} onBack={setup.scanAgain} />
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import {Banner, Card, Line, Text, Waiting} from 'components';
+import {mainReading} from 'devices/families';
+import {signalInWords} from 'devices/health';
+import {pollNow} from 'devices/polling/poller';
+import {ReadingCard, ReadingGrid} from 'devices/readingCard';
+import {selectVerdict} from 'devices/readingWords';
+import {SignalBars} from 'devices/signal';
+import {useApp, useAppSelector, useNow} from 'hooks';
+import {selectReadings} from 'monitoring/readings';
+import {useEffect} from 'react';
+import {StyleSheet} from 'react-native';
+import {shallowEqual} from 'react-redux';
+import {strings} from 'strings';
+import {SPACE} from 'theme';
+import {pause} from 'tools/steps';
+import {SECOND} from 'tools/time';
+import {isWeak} from '../credentials';
+
+/** Quick enough to follow a device that is being carried about. */
+const REFRESH_MS = 2 * SECOND;
+
+const words = strings.setup.result;
+
+function SignalCard({rssi}: {rssi: number}) {
+  const tone = isWeak(rssi) ? 'warning' : 'good';
+  return (
+    <Card tone={tone} style={styles.card}>
+      <Text variant="title" style={styles.title}>
+        {words.signal}
+      </Text>
+      <Text variant="value">{strings.devices.signal.dbm(rssi)}</Text>
+      <Line gap="xs" style={styles.foot}>
+        <Text variant="label" tone={tone} style={styles.fill}>
+          {isWeak(rssi) ? signalInWords(rssi).text : words.strongEnough}
+        </Text>
+        <SignalBars rssi={rssi} />
+      </Line>
+    </Card>
+  );
+}
+
+/** The device's main reading and its signal, live, as proof that it reports from where it is. */
+export function Proof({serial, family}: {serial: string; family: string}) {
+  const app = useApp();
+  const now = useNow(REFRESH_MS);
+  const status = useAppSelector(state => state.statuses[serial]);
+  const online = useAppSelector(state => state.presence[serial]);
+  const isMissing = useAppSelector(state => !!state.misses[serial]);
+  const reading = useAppSelector(state =>
+    mainReading(family, selectReadings(state, serial)),
+  );
+  const verdict = useAppSelector(
+    state => reading && selectVerdict(state, serial, reading, now),
+    shallowEqual,
+  );
+
+  useEffect(() => {
+    const shown = new AbortController();
+    async function refresh() {
+      while (!shown.signal.aborted) {
+        await pollNow(app, serial);
+        await pause(REFRESH_MS, shown.signal);
+      }
+    }
+    void refresh();
+    return () => shown.abort();
+  }, [app, serial]);
+
+  if (!status || !online) {
+    return isMissing ? (
+      <Banner tone="warning" title={words.quietTitle} text={words.quiet} />
+    ) : (
+      <Waiting text={words.awaitingReading} />
+    );
+  }
+  const {rssi} = status;
+  return (
+    <>
+      {rssi !== null && isWeak(rssi) && (
+        <Banner tone="warning" title={words.weakTitle} text={words.weak} />
+      )}
+      <ReadingGrid>
+        {reading && <ReadingCard reading={reading} {...verdict} />}
+        {rssi !== null && <SignalCard rssi={rssi} />}
+      </ReadingGrid>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: SPACE.xs},
+  title: {marginTop: SPACE.s},
+  foot: {flexGrow: 1, alignItems: 'flex-end'},
+  fill: {flex: 1},
+});

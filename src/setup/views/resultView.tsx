@@ -1,0 +1,98 @@
+import {
+  Banner,
+  Button,
+  Card,
+  Cluster,
+  Icon,
+  Line,
+  Page,
+  Stack,
+  Text,
+  TONE_ICON,
+} from 'components';
+import {RenameButton} from 'devices/detail/renameButton';
+import {devices} from 'devices/state';
+import {useAppNavigation, useAppSelector} from 'hooks';
+import {StyleSheet} from 'react-native';
+import {strings} from 'strings';
+import type {Tone} from 'types';
+import type {SetupState} from '../flow/types';
+import {DeviceHead} from './deviceHead';
+import {FinishedList} from './finishedList';
+import {Proof} from './proof';
+import type {DeviceViewProps} from './props';
+
+const words = strings.setup.result;
+
+interface Ending {
+  ssid: string;
+  isConfirmed: boolean;
+}
+
+function inWords(
+  {ssid, isConfirmed}: Ending,
+  ip: string | null,
+  {phoneSsid}: SetupState,
+): {tone: Tone; title: string; text: string} {
+  if (!isConfirmed) {
+    const text = words.unconfirmedText(ssid, ip);
+    return {tone: 'warning', title: words.unconfirmed, text};
+  }
+  if (ip) {
+    const text = words.savedOn(ssid);
+    return {tone: 'good', title: words.connected(ip), text};
+  }
+  const isApart = phoneSsid !== null && phoneSsid !== ssid;
+  const text = isApart ? words.apart(ssid, phoneSsid) : words.isolated(ssid);
+  return {tone: 'warning', title: words.unseen, text};
+}
+
+export function ResultView(props: DeviceViewProps & Ending) {
+  const {setup, state, label, onlySerial} = props;
+  const {serial} = label;
+  const navigation = useAppNavigation();
+  const device = useAppSelector(root => devices.one(root, serial));
+  const ip = device?.ip ?? null;
+  const {tone, title, text} = inWords(props, ip, state);
+  const isOnlyOne = onlySerial !== undefined;
+  return (
+    <Page
+      footer={
+        <Cluster>
+          <Button
+            grow
+            kind={isOnlyOne ? 'filled' : 'tonal'}
+            title={words.open}
+            onPress={() => navigation.popTo('DeviceDetail', {serial})}
+          />
+          {!isOnlyOne && (
+            <Button grow title={words.another} onPress={setup.scanAgain} />
+          )}
+        </Cluster>
+      }>
+      <Card>
+        <Line style={styles.verdict}>
+          <Icon name={TONE_ICON[tone]} tone={tone} size={44} />
+          <Stack fill gap="xs" accessible role="alert">
+            <Text variant="heading">{title}</Text>
+            <Text variant="detail" tone="muted">
+              {text}
+            </Text>
+          </Stack>
+        </Line>
+      </Card>
+      {state.isByHand && !ip && (
+        <Banner tone="info" text={strings.setup.byHand.goBack} />
+      )}
+      <Card>
+        <DeviceHead label={label}>
+          {device && <RenameButton serial={serial} name={device.name} />}
+        </DeviceHead>
+      </Card>
+      {ip !== null && <Proof serial={serial} family={label.family} />}
+      {state.finished.length > 1 && <FinishedList serials={state.finished} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({verdict: {alignItems: 'flex-start'}});

@@ -151,6 +151,12 @@ export const report = {
     review: (initials: string, time: string, note: string) =>
       `${initials}, ${time}: ${note}`,
   },
+  withdrawn: {
+    title: 'Alarms that the readings no longer show',
+    head: ['Start', 'End', 'Limit', 'Time out', 'Peak', 'Result'],
+    count: (amount: number) =>
+      `${count(amount, 'earlier alarm')} not reviewed, and no longer in the readings`,
+  },
   otherNotes: {
     title: 'Notes on excursions that the readings no longer show',
     head: ['Excursion began', 'Note'],

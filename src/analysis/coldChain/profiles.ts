@@ -90,6 +90,17 @@ export function customProfile(rules: Rule[], range?: Range): Profile {
   return {id: 'custom', minC, maxC, rules};
 }
 
+const termsText = ({id, minC, maxC, rules}: Profile) =>
+  JSON.stringify([
+    id,
+    minC,
+    maxC,
+    rules.map(one => Object.entries(one).sort()),
+  ]);
+
+export const sameProfile = (a: Profile, b: Profile) =>
+  termsText(a) === termsText(b);
+
 /** MKT models the slow decay of medicines. It says nothing of food or frozen goods. */
 export const mktApplies = ({id, maxC}: Profile) =>
   !id.startsWith('food') && (maxC === null || maxC > 0);

@@ -2,10 +2,11 @@ import {indexFrom} from 'analysis/series';
 import {DAY} from 'tools/time';
 import {z} from 'zod';
 import {byStart, toExcursion, type Excursion} from './excursions';
-import {judge, VERDICTS} from './judge';
+import {judge, VERDICTS, type Judgement} from './judge';
+import {lanesOf} from './lanes';
 import type {Ledger} from './ledger';
 import {isWellBackInside, ruleSchema} from './rules';
-import {countWhile} from './spans';
+import {countWhile, touching} from './spans';
 import {figuresOf} from './totals';
 
 /**
@@ -122,6 +123,43 @@ export function alarmsToAnnounce(
       )
     );
   });
+}
+
+/** When a trouble that began at `start` was over: well inside its limit, or that limit gone. */
+export function clearedAt(
+  {series: {times, values}, terms}: Ledger,
+  lane: number,
+  start: number,
+): number | null {
+  const stretches = lanesOf(terms, ({rules}) => rules)[lane];
+  if (!stretches) {
+    return start;
+  }
+  for (const {rule, ...during} of touching(stretches, {start, end: Infinity})) {
+    const from = Math.max(start, during.start);
+    if (!rule) {
+      return from;
+    }
+    for (let at = indexFrom(times, from); times[at] < during.end; at++) {
+      if (isWellBackInside(values[at], rule)) {
+        return times[at];
+      }
+    }
+  }
+  return null;
+}
+
+/** A corrected zone, unit or offset can take an excursion away. These are the notes that it leaves. */
+export function strayReviews(
+  {period, excursions}: Judgement,
+  reviews: readonly Review[],
+): Review[] {
+  const placed = new Set(excursions.flatMap(matcher(reviews)));
+  return reviews.filter(
+    review =>
+      !placed.has(review) &&
+      review.mark.moments.some(at => at >= period.start && at < period.end),
+  );
 }
 
 /** The verdict since the last check; before any, on the last day of the history. */

@@ -35,6 +35,9 @@ export function gatherFacts(input: ReportInput) {
     limits,
     reviewsOf,
     offset,
+    withdrawn: (device?.withdrawn ?? []).filter(
+      ({start, end}) => start < input.period.end && end > input.period.start,
+    ),
     awaitsReview: (excursion: Excursion) =>
       device !== undefined &&
       excursion.alarm &&

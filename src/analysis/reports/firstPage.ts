@@ -14,7 +14,7 @@ import {INK, PAGE, TONES, type Sheet} from './sheet';
 const LABEL_WIDTH = 84;
 
 export function drawVerdict(sheet: Sheet, facts: Facts) {
-  const {judgement, name, when, awaitsReview} = facts;
+  const {judgement, name, when, awaitsReview, withdrawn} = facts;
   const {verdict, asOf, noDataSince, excursions} = judgement;
   const {ink, wash} = TONES[VERDICT_TONES[verdict]];
   sheet.y +=
@@ -29,6 +29,7 @@ export function drawVerdict(sheet: Sheet, facts: Facts) {
   const reasons = [
     ...explainVerdict(judgement),
     ...(unreviewed ? [text.facts.unreviewed(unreviewed)] : []),
+    ...(withdrawn.length ? [text.withdrawn.count(withdrawn.length)] : []),
     ...(noDataSince === null ? [] : [text.noDataSince(when(noDataSince))]),
   ];
   const height = Math.max(58, 20 + reasons.length * 13);

@@ -6,6 +6,7 @@ import {
   formatCoverage,
   inUnit,
   judgeDays,
+  strayReviews,
   VERDICT_TONES,
   type Excursion,
   type Review,
@@ -42,8 +43,16 @@ const changes: Section = (sheet, {judgement: {terms}, unit, when}) =>
     ],
   });
 
+const excursionCells = ({when, unit, degrees}: Facts, each: Excursion) => [
+  when(each.start),
+  each.endedBy === 'endOfData' ? text.excursions.open : when(each.end),
+  describeLimit(each.rule, unit),
+  formatDuration(each.durationMs),
+  degrees(each.peak.value),
+];
+
 const excursions: Section = (sheet, facts) => {
-  const {judgement, unit, when, degrees, reviewsOf, awaitsReview} = facts;
+  const {judgement, when, reviewsOf, awaitsReview} = facts;
   const {period, verdict} = judgement;
   const words = text.excursions;
   const result = (each: Excursion): Cell => {
@@ -75,14 +84,7 @@ const excursions: Section = (sheet, facts) => {
     widths: [TIME, TIME, 98, 64, 60],
     items: judgement.excursions,
     matters: each => each.alarm || reviewsOf(each).length > 0,
-    cells: each => [
-      when(each.start),
-      each.endedBy === 'endOfData' ? words.open : when(each.end),
-      describeLimit(each.rule, unit),
-      formatDuration(each.durationMs),
-      degrees(each.peak.value),
-      result(each),
-    ],
+    cells: each => [...excursionCells(facts, each), result(each)],
     notes: each =>
       [
         remarks(each),
@@ -91,22 +93,27 @@ const excursions: Section = (sheet, facts) => {
   });
 };
 
-/** A corrected zone, unit or offset can take an excursion away. Its note stays. */
-const otherNotes: Section = (sheet, facts) => {
-  const {judgement, device, when, reviewsOf} = facts;
-  const {start, end} = judgement.period;
-  const shown = new Set(judgement.excursions.flatMap(reviewsOf));
-  return drawTable(sheet, {
+const withdrawn: Section = (sheet, facts) =>
+  drawTable(sheet, {
+    ...text.withdrawn,
+    widths: [TIME, TIME, 98, 64, 60],
+    items: facts.withdrawn,
+    cells: each => [
+      ...excursionCells(facts, each),
+      {text: text.notReviewed, tone: 'alarm'},
+    ],
+  });
+
+const otherNotes: Section = (sheet, facts) =>
+  drawTable(sheet, {
     ...text.otherNotes,
     widths: [TIME + 10],
-    items: (device?.reviews ?? []).filter(
-      review =>
-        !shown.has(review) &&
-        review.mark.moments.some(time => time >= start && time < end),
-    ),
-    cells: review => [when(review.mark.moments[0]), reviewLine(facts, review)],
+    items: strayReviews(facts.judgement, facts.device?.reviews ?? []),
+    cells: review => [
+      facts.when(review.mark.moments[0]),
+      reviewLine(facts, review),
+    ],
   });
-};
 
 const gaps: Section = (sheet, {judgement, when}) =>
   drawTable(sheet, {
@@ -217,6 +224,7 @@ function* sources(sheet: Sheet, facts: Facts): Steps<void> {
 export const SECTIONS: Section[] = [
   changes,
   excursions,
+  withdrawn,
   otherNotes,
   gaps,
   conflicts,

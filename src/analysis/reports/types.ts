@@ -1,4 +1,4 @@
-import type {DailyCheck, Ledger, Review} from 'analysis/coldChain';
+import type {DailyCheck, Excursion, Ledger, Review} from 'analysis/coldChain';
 import type {Period, TemperatureUnit, Zone} from 'types';
 
 export interface ReportSource {
@@ -28,6 +28,8 @@ export interface ReportInput {
     /** All of them: the report picks those of its period. */
     reviews: readonly Review[];
     checks: readonly DailyCheck[];
+    /** Alarms that were raised and never reviewed, and that the ledger no longer shows. */
+    withdrawn?: readonly Excursion[];
     calibrations: readonly {from: number; offsetC: number}[];
   };
   appVersion: string;

@@ -1,8 +1,36 @@
 import type {Screens} from 'navigation/routes';
+import {strings} from 'strings';
+import {ColdChainScreen} from './ColdChainScreen';
+import {CustomLimitsScreen} from './CustomLimitsScreen';
+import {LogReportScreen} from './LogReportScreen';
+import {ReportScreen} from './ReportScreen';
+import {ReviewScreen} from './ReviewScreen';
+import type {Finding} from './state';
 
 export type ColdChainRoutes = {
   ColdChain: {serial: string};
+  ColdChainLimits: {serial: string; probe: string};
+  /** The note covers what the person was shown, and no alarm that comes meanwhile. */
+  ColdChainReview: {serial: string; excursions: Finding[]; withdrawn?: boolean};
+  ColdChainReport: {serial: string};
   LogReport: {fileId: string};
 };
 
-export const coldChainScreens: Screens<ColdChainRoutes> = {};
+const words = strings.coldChain;
+
+export const coldChainScreens: Screens<ColdChainRoutes> = {
+  ColdChain: {component: ColdChainScreen, options: {title: words.title}},
+  ColdChainLimits: {
+    component: CustomLimitsScreen,
+    options: {title: words.rules.title},
+  },
+  ColdChainReview: {
+    component: ReviewScreen,
+    options: {title: words.review.title},
+  },
+  ColdChainReport: {
+    component: ReportScreen,
+    options: {title: words.report.title},
+  },
+  LogReport: {component: LogReportScreen, options: {title: words.log.title}},
+};

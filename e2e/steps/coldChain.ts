@@ -1,0 +1,46 @@
+import type {Page} from '@playwright/test';
+import {expect} from '../rig';
+import {button} from './devices';
+
+/** Device Detail's cold chain card, whose name holds the verdict. */
+export const coldChainCard = (page: Page) =>
+  page.getByRole('button', {name: /^Cold chain/});
+
+/** From Device Detail, in two taps. Ends there. */
+export async function pickProfile(page: Page, name = 'Vaccine fridge') {
+  await coldChainCard(page).click();
+  await page
+    .getByRole('radio')
+    .filter({has: page.getByText(name, {exact: true})})
+    .click();
+  await expect(page.getByRole('button', {name: /^Cold chain\./})).toBeVisible();
+}
+
+/** From Device Detail. */
+export async function openColdChain(page: Page) {
+  await coldChainCard(page).click();
+  await expect(button(page, 'Daily check')).toBeVisible();
+}
+
+/** From the cold chain screen, with one alarm waiting. Ends there. */
+export async function reviewAlarm(page: Page, note: string, initials: string) {
+  await button(page, 'Review alarm').click();
+  await page.getByLabel('What happened, and what was done').fill(note);
+  await page.getByLabel('Initials').fill(initials);
+  await button(page, 'Save review').click();
+  await expect(page.getByText('Review saved')).toBeVisible();
+}
+
+/** From the cold chain screen, with the initials used last. Ends there. */
+export async function doDailyCheck(page: Page) {
+  await button(page, 'Daily check').click();
+  await button(page, 'Save check').click();
+  await expect(page.getByText('Check saved')).toBeVisible();
+}
+
+/** From a report's screen. Gives the path of the PDF that was shared. */
+export async function shareReport(page: Page): Promise<string> {
+  const shared = page.waitForEvent('download');
+  await button(page, 'Save and share PDF').click();
+  return (await shared).path();
+}

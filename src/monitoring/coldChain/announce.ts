@@ -1,0 +1,90 @@
+/** Turns alarms into alerts: one for each trouble, and never a flood. */
+import {
+  alarmsToAnnounce,
+  clearedAt,
+  type Excursion,
+  type Ledger,
+} from 'analysis/coldChain';
+import {clearAlert, raiseAlert} from 'monitoring/alerts';
+import {alerts, isOpen} from 'monitoring/alerts/state';
+import {selectDeviceZone} from 'monitoring/history/selectors';
+import type {AppContext} from 'store/context';
+import type {RootState} from 'store/parts';
+import {strings} from 'strings';
+import {formatDateTime, formatDuration} from 'tools/format';
+import {heldMarks, reviewsOf} from './backlog';
+
+const words = strings.coldChain.alert;
+const PREFIX = 'coldChain/';
+
+export const selectOpenAlerts = (state: RootState, serial: string) =>
+  (alerts.one(state, serial) ?? []).filter(
+    alert => isOpen(alert) && alert.condition.startsWith(PREFIX),
+  );
+
+function wordsFor(app: AppContext, serial: string, alarms: Excursion[]) {
+  const {rule, peak, start, durationMs, endedBy} = alarms[alarms.length - 1];
+  const zone = selectDeviceZone(app.getState(), serial);
+  const from = formatDateTime(start, zone);
+  const latest =
+    endedBy === 'endOfData'
+      ? words.ongoing(from)
+      : words.ended(from, formatDuration(durationMs));
+  return {
+    tone: 'alarm' as const,
+    title: words.title[rule.side],
+    body: alarms.length > 1 ? words.more(latest, alarms.length - 1) : latest,
+    figures: [peak.value, rule.limitC].map(value => ({value, unit: '°C'})),
+  };
+}
+
+/**
+ * Call before the alarms are held. Those that began before `knownBefore` have
+ * been told of already, and those over by `watchedFrom` share one alert for good.
+ */
+export function announce(
+  app: AppContext,
+  serial: string,
+  ledger: Ledger,
+  when: {now: number; watchedFrom: number; knownBefore: number},
+): void {
+  const state = app.getState();
+  for (const {condition, at} of selectOpenAlerts(state, serial)) {
+    const ended = clearedAt(ledger, Number(condition.slice(PREFIX.length)), at);
+    if (ended !== null) {
+      clearAlert(app, serial, condition, ended);
+    }
+  }
+
+  const told = [...heldMarks(state, serial), ...reviewsOf(state, serial)];
+  const news = alarmsToAnnounce(
+    ledger,
+    told.map(({mark}) => mark),
+    when.now,
+  )
+    .filter(({start}) => start >= when.knownBefore)
+    .map(alarm => ({
+      ...alarm,
+      cleared: clearedAt(ledger, alarm.lane, alarm.start) ?? Infinity,
+    }));
+  const past = news.filter(({cleared}) => cleared <= when.watchedFrom);
+  if (past.length > 0) {
+    raiseAlert(app, serial, {
+      ...wordsFor(app, serial, past),
+      condition: `${PREFIX}past`,
+      at: when.watchedFrom,
+      endedAt: when.watchedFrom,
+    });
+  }
+  const recent = news.filter(({cleared}) => cleared > when.watchedFrom);
+  for (const lane of new Set(recent.map(alarm => alarm.lane))) {
+    const own = recent.filter(alarm => alarm.lane === lane);
+    const {start, cleared} = own[own.length - 1];
+    raiseAlert(app, serial, {
+      ...wordsFor(app, serial, own),
+      condition: PREFIX + lane,
+      at: start,
+      endedAt: cleared < Infinity ? cleared : null,
+    });
+  }
+}

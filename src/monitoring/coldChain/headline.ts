@@ -1,0 +1,117 @@
+import {VERDICT_TONES} from 'analysis/coldChain/judge';
+import {selectDeviceZone} from 'monitoring/history/selectors';
+import type {RootState} from 'store/parts';
+import {strings} from 'strings';
+import {formatDuration} from 'tools/format';
+import {MINUTE} from 'tools/time';
+import type {Tone} from 'types';
+import {selectHeld, selectObstacle} from './selectors';
+import {standings, type Standing} from './state';
+import {formatMoment} from './wording';
+
+const words = strings.coldChain.headline;
+const {report} = strings;
+
+/** A fridge's state in words: `title` is shown large, and `brief` in lists. */
+export interface Headline {
+  tone: Tone;
+  title: string;
+  brief: string;
+  lines: string[];
+}
+
+/** A verdict from before the phone's clock was set back is not fresh either. */
+export const isFresh = ({freshUntil, judgedAt}: Standing, now: number) =>
+  freshUntil !== null && now <= freshUntil && now > judgedAt - MINUTE;
+
+const plain = (tone: Tone, title: string, ...lines: string[]): Headline => ({
+  tone,
+  title,
+  brief: title,
+  lines,
+});
+
+function verdictOf(state: RootState, serial: string): Headline {
+  const standing = standings.one(state, serial);
+  const obstacle = selectObstacle(state, serial);
+  if (obstacle || standing?.work === 'failed') {
+    const {title, text} = words.blocked[obstacle ?? 'unreadable'];
+    return plain('warning', title, text);
+  }
+  if (!standing) {
+    return plain('muted', words.checking);
+  }
+  const {verdict, reasons, ongoing, lastReadingAt, outsideMs} = standing;
+  const now = Date.now();
+  const when = (time: number) =>
+    formatMoment(time, selectDeviceZone(state, serial), now);
+  if (lastReadingAt === null) {
+    return plain('warning', report.verdict.noData, report.reason.noData);
+  }
+  const fresh = isFresh(standing, now);
+  const silence = report.noDataSince(when(lastReadingAt));
+  const window = fresh
+    ? words.window(when(standing.since), when(lastReadingAt))
+    : silence;
+  const title = report.verdict[verdict];
+  if (verdict === 'alarm') {
+    return ongoing === 'alarm'
+      ? {
+          tone: 'alarm',
+          title,
+          brief: words.stillOut,
+          lines: [report.endedBy.endOfData, ...reasons, window],
+        }
+      : plain('warning', words.reviewed, ...reasons, window);
+  }
+  if (!fresh) {
+    return {
+      tone: 'warning',
+      title: verdict === 'noData' ? title : report.verdict.incomplete,
+      brief: silence,
+      lines: [silence, words.catchUp],
+    };
+  }
+  if (ongoing) {
+    return plain('warning', words.outOfRange, words.notYet, ...reasons, window);
+  }
+  if (verdict === 'noAlarm' && standing.work === 'due') {
+    return plain('muted', words.checking);
+  }
+  return {
+    tone: VERDICT_TONES[verdict],
+    title,
+    brief: outsideMs
+      ? `${title}, ${report.reason.outside(formatDuration(outsideMs))}`
+      : title,
+    lines: [...reasons, window],
+  };
+}
+
+/** Any alarm not yet reviewed, or else the verdict since the last check. */
+export function selectHeadline(state: RootState, serial: string): Headline {
+  const standing = standings.one(state, serial);
+  const unreviewed = Math.max(
+    selectHeld(state, serial).length,
+    standing?.unreviewed ?? 0,
+  );
+  const since = verdictOf(state, serial);
+  if (unreviewed === 0) {
+    return since;
+  }
+  const brief = report.facts.unreviewed(unreviewed);
+  return {
+    tone: 'alarm',
+    title: report.verdict.alarm,
+    brief,
+    lines:
+      standing?.verdict === 'alarm'
+        ? [
+            brief,
+            ...since.lines.filter(
+              line => line !== report.reason.alarms(unreviewed),
+            ),
+          ]
+        : [brief, ...since.lines],
+  };
+}

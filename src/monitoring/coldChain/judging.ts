@@ -1,0 +1,174 @@
+/** Keeps each watched device judged, one piece of work at a time. */
+import type {Ledger} from 'analysis/coldChain';
+import type {historyChanged} from 'monitoring/history/state';
+import {perApp, type AppContext} from 'store/context';
+import {DAY, HOUR} from 'tools/time';
+import {selectOpenAlerts} from './announce';
+import {readLedger, type Window} from './readLedger';
+import {
+  selectObstacle,
+  selectProbe,
+  selectSetup,
+  selectSince,
+} from './selectors';
+import {selectOverflows, settle} from './settle';
+import {standings, type Standing} from './state';
+
+interface Desk {
+  window?: Window;
+  /** The earliest time that has changed since the window was read. */
+  changedFrom: number;
+  /** More than live readings have changed. */
+  mustReread: boolean;
+  /** Each wants the whole history. Null tells them that it could not be read. */
+  readers: Set<(ledger: Ledger | null) => void>;
+  running?: Promise<unknown>;
+  waiting?: Promise<Ledger | undefined>;
+}
+
+const desks = perApp(() => new Map<string, Desk>());
+
+function deskOf(app: AppContext, serial: string): Desk {
+  const desk = desks(app).get(serial) ?? {
+    changedFrom: Infinity,
+    mustReread: false,
+    readers: new Set(),
+  };
+  desks(app).set(serial, desk);
+  return desk;
+}
+
+export const hasLedger = (app: AppContext, serial: string) =>
+  desks(app).get(serial)?.window !== undefined;
+
+export function forgetLedger(app: AppContext, serial: string) {
+  deskOf(app, serial).window = undefined;
+}
+
+export function amendStanding(
+  app: AppContext,
+  serial: string,
+  change: Partial<Standing>,
+) {
+  const standing = standings.one(app.getState(), serial);
+  if (standing) {
+    app.dispatch(standings.put(serial, {...standing, ...change}));
+  }
+}
+
+/** A kill before the next judgement leaves the standing marked, and the next start makes it. */
+export function noteChange(
+  app: AppContext,
+  {serial, cause, from}: ReturnType<typeof historyChanged>['payload'],
+) {
+  const desk = deskOf(app, serial);
+  desk.changedFrom = Math.min(desk.changedFrom, from);
+  if (cause !== 'live') {
+    desk.mustReread = true;
+    amendStanding(app, serial, {work: 'due'});
+  }
+}
+
+/** What lies before this was judged earlier, and its alarms are held or reviewed. */
+function earliestNeeded(app: AppContext, serial: string, desk: Desk) {
+  const state = app.getState();
+  const now = Date.now();
+  if (desk.readers.size > 0 || selectOverflows(state, serial)) {
+    return -Infinity;
+  }
+  const needed = Math.min(
+    desk.changedFrom,
+    standings.one(state, serial)?.judgedAt ?? -Infinity,
+    selectSince(state, serial, now) ?? now - DAY,
+    ...selectOpenAlerts(state, serial).map(({at}) => at),
+  );
+  return Math.floor((needed - HOUR) / DAY) * DAY;
+}
+
+async function judgeNow(app: AppContext, serial: string, desk: Desk) {
+  const state = app.getState();
+  const setup = selectSetup(state, serial);
+  if (!setup || app.signal.aborted) {
+    return undefined;
+  }
+  const wanted = {
+    serial,
+    key: selectObstacle(state, serial)
+      ? undefined
+      : selectProbe(state, serial)?.key,
+    changes: setup.changes,
+    start: earliestNeeded(app, serial, desk),
+  };
+  const {changedFrom} = desk;
+  const before = desk.mustReread ? undefined : desk.window;
+  desk.changedFrom = Infinity;
+  desk.mustReread = false;
+  const window = await readLedger(app, wanted, before, changedFrom).catch(
+    () => undefined,
+  );
+  const isOutdated =
+    app.signal.aborted || selectSetup(app.getState(), serial) !== setup;
+  desk.window = isOutdated ? undefined : window;
+  if (!desk.window) {
+    desk.changedFrom = Math.min(desk.changedFrom, changedFrom);
+    if (!isOutdated) {
+      app.dispatch(
+        standings.put(serial, {
+          ...(standings.one(app.getState(), serial) ?? UNJUDGED),
+          work: 'failed',
+        }),
+      );
+      desk.readers.forEach(tell => tell(null));
+    }
+    return undefined;
+  }
+  const {ledger, start} = desk.window;
+  settle(app, serial, setup, ledger, desk.mustReread ? 'due' : 'done');
+  if (start === -Infinity) {
+    desk.readers.forEach(tell => tell(ledger));
+  }
+  return ledger;
+}
+
+const UNJUDGED: Omit<Standing, 'work'> = {
+  judgedAt: 0,
+  verdict: 'noData',
+  reasons: [],
+  since: 0,
+  outsideMs: 0,
+  lastReadingAt: null,
+  freshUntil: null,
+  ongoing: null,
+  unreviewed: 0,
+};
+
+/**
+ * Judges a device as its history now stands. The ledger reaches back at least to
+ * the last check; it is undefined if the history cannot be read. Never rejects.
+ */
+export function judgeDevice(app: AppContext, serial: string) {
+  const desk = deskOf(app, serial);
+  desk.waiting ??= Promise.resolve(desk.running).then(() => {
+    desk.waiting = undefined;
+    return judgeNow(app, serial, desk);
+  });
+  desk.running = desk.waiting;
+  return desk.waiting;
+}
+
+/** Gives the ledger of the whole history, now and after each change, until it is let go. */
+export function followLedger(
+  app: AppContext,
+  serial: string,
+  tell: (ledger: Ledger | null) => void,
+) {
+  const {readers} = deskOf(app, serial);
+  readers.add(tell);
+  void judgeDevice(app, serial);
+  return () => {
+    readers.delete(tell);
+    if (readers.size === 0) {
+      forgetLedger(app, serial);
+    }
+  };
+}

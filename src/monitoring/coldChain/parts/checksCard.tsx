@@ -1,0 +1,37 @@
+import {VERDICT_TONES} from 'analysis/coldChain';
+import {Row, TONE_ICON} from 'components';
+import {useAppSelector} from 'hooks';
+import {strings} from 'strings';
+import {formatDateTime} from 'tools/format';
+import {selectChecks, selectProfile} from '../selectors';
+import {useUnit, useZone} from '../useColdChain';
+import {degreesOrNone, describeCheckVerdict} from '../wording';
+import {ListCard} from './listCard';
+
+export function ChecksCard({serial}: {serial: string}) {
+  const unit = useUnit();
+  const zone = useZone(serial);
+  const profile = useAppSelector(state => selectProfile(state, serial));
+  const degrees = (celsius: number | null) =>
+    degreesOrNone(celsius, unit, profile);
+  return (
+    <ListCard
+      title={strings.report.checks.title}
+      items={useAppSelector(state => selectChecks(state, serial))}
+      renderRow={(check, key) => (
+        <Row
+          key={key}
+          icon={TONE_ICON[VERDICT_TONES[check.verdict]]}
+          tone={VERDICT_TONES[check.verdict]}
+          title={`${formatDateTime(check.at, zone)} · ${check.initials}`}
+          detail={strings.coldChain.check.figures(
+            describeCheckVerdict(check),
+            degrees(check.currentC),
+            degrees(check.minC),
+            degrees(check.maxC),
+          )}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import {
+  describeRule,
+  judge,
+  type Excursion,
+  type Ledger,
+  type Review,
+} from 'analysis/coldChain';
+import {Card, Fact, Stack, Text} from 'components';
+import {useMemo} from 'react';
+import {strings} from 'strings';
+import {formatDateTime, formatDuration} from 'tools/format';
+import {HOUR} from 'tools/time';
+import type {Zone} from 'types';
+import {useUnit} from '../useColdChain';
+import {describeExcursion, describePeak, formatMoment} from '../wording';
+import {ExcursionBadges} from './excursionRow';
+import {JudgedChart} from './judgedChart';
+
+const words = strings.coldChain.excursion;
+const {report} = strings;
+
+interface Props {
+  excursion: Excursion;
+  zone: Zone;
+}
+
+export function ExcursionFacts({
+  zone,
+  ...shown
+}: Props & {reviews: Review[]; withdrawn?: boolean}) {
+  const unit = useUnit();
+  const {excursion, withdrawn} = shown;
+  const {start, end, endedBy, peak, rule, unknownMs} = excursion;
+  const when = (time: number) => formatDateTime(time, zone);
+  const remarks = [
+    endedBy !== 'inRange' && `${report.endedBy[endedBy]}.`,
+    unknownMs > 0 && `${report.excursions.unknown(formatDuration(unknownMs))}.`,
+    withdrawn && words.withdrawnWhy,
+  ].filter(Boolean);
+  return (
+    <Card>
+      <Stack gap="xs">
+        <Text role="heading" variant="heading">
+          {describeExcursion(excursion, unit)}
+        </Text>
+        <ExcursionBadges {...shown} />
+      </Stack>
+      <Stack gap="s">
+        <Fact name={words.facts.start} value={when(start)} />
+        {endedBy !== 'endOfData' && (
+          <Fact name={words.facts.end} value={when(end)} />
+        )}
+        <Fact
+          name={words.facts.peak}
+          value={words.peak(
+            describePeak(excursion, unit),
+            formatMoment(peak.time, zone, start),
+          )}
+        />
+        <Fact name={words.facts.rule} value={describeRule(rule, unit)} />
+      </Stack>
+      {remarks.length > 0 && (
+        <Text variant="detail" tone="muted">
+          {remarks.join(' ')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+/** The excursion with some time on both sides. */
+export function ExcursionChart({
+  excursion: {start, end},
+  zone,
+  ledger,
+  now,
+  label,
+}: Props & {ledger: Ledger; now: number; label: string}) {
+  const {period, judgement} = useMemo(() => {
+    const margin = Math.max(HOUR, (end - start) / 2);
+    const around = {start: start - margin, end: Math.min(now, end + margin)};
+    return {period: around, judgement: judge(ledger, around, now)};
+  }, [ledger, start, end, now]);
+  return (
+    <Card>
+      <JudgedChart {...{ledger, judgement, label, period, zone}} />
+    </Card>
+  );
+}

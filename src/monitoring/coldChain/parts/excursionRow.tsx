@@ -1,0 +1,84 @@
+import {
+  coversAlarm,
+  describeOutcome,
+  type Excursion,
+  type Review,
+} from 'analysis/coldChain';
+import {Badge, Cluster, Row, Text} from 'components';
+import {StyleSheet} from 'react-native';
+import {strings} from 'strings';
+import {SPACE} from 'theme';
+import {formatDateTime} from 'tools/format';
+import type {Tone, Zone} from 'types';
+import {useUnit} from '../useColdChain';
+import {describeExcursion, describePeak} from '../wording';
+
+const words = strings.coldChain.excursion;
+const {report} = strings;
+
+interface Props {
+  excursion: Excursion;
+  /** Undefined for a lone log, whose alarms nobody reviews here. */
+  reviews?: Review[];
+  withdrawn?: boolean;
+}
+
+export const toneOf = ({alarm, possibleAlarm}: Excursion): Tone =>
+  alarm ? 'alarm' : possibleAlarm ? 'warning' : 'muted';
+
+export function ExcursionBadges({excursion, reviews, withdrawn}: Props) {
+  const reviewed = excursion.alarm && reviews && coversAlarm(reviews);
+  return (
+    <Cluster gap="xs" style={styles.below}>
+      <Badge
+        tone={toneOf(excursion)}
+        text={
+          excursion.alarm && reviews && !reviewed
+            ? report.notReviewed
+            : describeOutcome(excursion)
+        }
+      />
+      {reviewed && <Badge tone="info" icon="check" text={words.reviewed} />}
+      {withdrawn ? (
+        <Badge tone="muted" text={words.withdrawn} />
+      ) : (
+        excursion.endedBy === 'endOfData' && (
+          <Badge tone="warning" text={report.excursions.open} />
+        )
+      )}
+      {excursion.suspect && <Badge tone="warning" text={report.suspect} />}
+    </Cluster>
+  );
+}
+
+export const noteText = ({initials, at, note}: Review, zone: Zone) =>
+  report.excursions.review(initials, formatDateTime(at, zone), note);
+
+export function ExcursionRow({
+  zone,
+  onPress,
+  ...shown
+}: Props & {zone: Zone; onPress?(): void}) {
+  const unit = useUnit();
+  const {excursion, reviews} = shown;
+  const latest = reviews?.[reviews.length - 1];
+  return (
+    <Row
+      opens={!!onPress}
+      title={describeExcursion(excursion, unit)}
+      detail={words.brief(
+        formatDateTime(excursion.start, zone),
+        describePeak(excursion, unit),
+      )}
+      onPress={onPress}>
+      <ExcursionBadges {...shown} />
+      {latest && (
+        <Text variant="detail" numberOfLines={3} style={styles.below}>
+          {noteText(latest, zone)}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({below: {marginTop: SPACE.xs}});

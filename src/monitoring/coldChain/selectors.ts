@@ -1,0 +1,85 @@
+/** What the store alone says about a device's cold chain. */
+import {createSelector} from '@reduxjs/toolkit';
+import type {DailyCheck} from 'analysis/coldChain';
+import {selectPlan, selectSeries} from 'monitoring/history/selectors';
+import type {RootState} from 'store/parts';
+import {DAY} from 'tools/time';
+import {checks, heldAlarms, notes, setups} from './state';
+
+const NONE: never[] = [];
+
+/** Undefined unless the device is being judged. */
+export function selectSetup(state: RootState, serial: string) {
+  const setup = setups.one(state, serial);
+  return setup?.stopped ? undefined : setup;
+}
+
+export const selectProfile = (state: RootState, serial: string) =>
+  selectSetup(state, serial)?.changes.slice(-1)[0].profile;
+
+export const selectNotes = (state: RootState, serial: string) =>
+  notes.one(state, serial) ?? NONE;
+
+export const selectHeld = (state: RootState, serial: string) =>
+  heldAlarms.one(state, serial) ?? NONE;
+
+export const selectChecks = (state: RootState, serial: string): DailyCheck[] =>
+  checks.one(state, serial) ?? NONE;
+
+export const selectLastCheck = (
+  state: RootState,
+  serial: string,
+): DailyCheck | undefined => selectChecks(state, serial).slice(-1)[0];
+
+/** A log's column keeps being the same probe when it joins a live reading. */
+export const selectKeyOf = (state: RootState, serial: string, probe: string) =>
+  selectPlan(state, serial).columns.find(({id}) => `log:${id}` === probe)
+    ?.seriesKey ?? probe;
+
+export const selectHasLog = (state: RootState, serial: string, key: string) =>
+  selectPlan(state, serial).columns.some(({seriesKey}) => seriesKey === key);
+
+/** The temperatures that could be judged. Those that can be at once, from a log, come first. */
+export const selectProbes = createSelector([selectPlan], ({list, columns}) => {
+  const rank = ({key, unit}: (typeof list)[number]) =>
+    unit === null ? 2 : Number(!columns.some(one => one.seriesKey === key));
+  return list
+    .filter(({kind}) => kind === 'temperature')
+    .sort((a, b) => rank(a) - rank(b));
+});
+
+export function selectProbe(state: RootState, serial: string) {
+  const probe = setups.one(state, serial)?.probe;
+  return probe === undefined
+    ? undefined
+    : selectSeries(state, serial, selectKeyOf(state, serial, probe));
+}
+
+/** Why there can be no verdict, if so. */
+export function selectObstacle(state: RootState, serial: string) {
+  const probe = selectProbe(state, serial);
+  if (probe?.kind !== 'temperature') {
+    return 'noProbe';
+  }
+  return probe.unit === '°C' ? undefined : 'unit';
+}
+
+/**
+ * Where the present verdict starts; undefined leaves that to the history. A few
+ * live readings must not pass for a day whose log has not been read.
+ */
+export function selectSince(state: RootState, serial: string, now: number) {
+  const key = selectProbe(state, serial)?.key ?? '';
+  // A check that is dated ahead of the clock vouches for nothing yet.
+  const check = selectChecks(state, serial).filter(({at}) => at <= now);
+  return (
+    check.pop()?.at ??
+    (selectHasLog(state, serial, key) ? undefined : now - DAY)
+  );
+}
+
+/** Those of the newest note or check, on any device. */
+export const selectLastInitials = (state: RootState) =>
+  [...Object.values(notes.all(state)), ...Object.values(checks.all(state))]
+    .flatMap((list): {at: number; initials: string}[] => list.slice(-1))
+    .sort((a, b) => b.at - a.at)[0]?.initials ?? '';

@@ -1,0 +1,63 @@
+import {
+  describeLimit,
+  formatTemperature,
+  limitsOf,
+  type DailyCheck,
+  type Excursion,
+  type Profile,
+} from 'analysis/coldChain';
+import {strings} from 'strings';
+import {
+  formatClock,
+  formatDate,
+  formatDateTime,
+  formatDay,
+  formatDuration,
+} from 'tools/format';
+import {DAY} from 'tools/time';
+import {startOfDay} from 'tools/zone';
+import type {Period, TemperatureUnit, Zone} from 'types';
+
+const words = strings.coldChain;
+const NEEDS_YEAR = 300 * DAY;
+
+/** `09:40` today, `5 Jan, 09:40` before, and with the year when that could be in doubt. */
+export function formatMoment(time: number, zone: Zone, now: number): string {
+  if (Math.abs(now - time) > NEEDS_YEAR) {
+    return formatDateTime(time, zone);
+  }
+  return startOfDay(time, zone) === startOfDay(now, zone)
+    ? formatClock(time, zone)
+    : `${formatDay(time, zone)}, ${formatClock(time, zone)}`;
+}
+
+/** `Above 8 °C for 2 h 5 min` */
+export const describeExcursion = (
+  {rule, durationMs}: Excursion,
+  unit: TemperatureUnit,
+) =>
+  words.excursion.lasted(describeLimit(rule, unit), formatDuration(durationMs));
+
+export const describePeak = ({peak, rule}: Excursion, unit: TemperatureUnit) =>
+  formatTemperature(peak.value, unit, [rule.limitC]);
+
+/** `6 Jan 2027` or `1 Jan 2027 to 6 Jan 2027`, up to today at most. */
+export function describeDays({start, end}: Period, zone: Zone, now = Infinity) {
+  const first = formatDate(start, zone);
+  const last = formatDate(Math.max(start, Math.min(end - 1, now)), zone);
+  return first === last ? first : strings.report.span(first, last);
+}
+
+export const degreesOrNone = (
+  celsius: number | null,
+  unit: TemperatureUnit,
+  profile: Profile | undefined,
+) =>
+  celsius === null
+    ? strings.report.none
+    : formatTemperature(celsius, unit, limitsOf(profile ? [profile] : []));
+
+export function describeCheckVerdict({verdict, synced}: DailyCheck) {
+  const text = strings.report.verdict[verdict];
+  return synced ? text : strings.report.checks.notSynced(text);
+}

@@ -14,7 +14,7 @@ export function checkSize(rows: number, columns: number): void {
 }
 
 /** Runs a pass over `count` rows a stretch at a time. */
-export function* inStretches(
+function* inStretches(
   count: number,
   pass: (from: number, to: number) => void,
 ): Steps<void> {

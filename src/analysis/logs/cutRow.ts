@@ -1,5 +1,6 @@
 import {isNumber} from './numbers';
 import type {Row} from './rows';
+import {parseStamp} from './stamps';
 
 /** This many rows with the same decimals show that a logger always writes them. */
 const HABIT_ROWS = 30;
@@ -9,18 +10,19 @@ const decimalsOf = (cell: string) =>
 const wholeDigitsOf = (cell: string) => /\d+/.exec(cell)?.[0].length ?? 0;
 
 function isCutShort(cell: string, earlier: string[]): boolean {
-  if (!earlier.every(isNumber) || /^\d{9}/.test(earlier[0])) {
-    return (
-      earlier.every(other => cell.length < other.length) &&
-      !earlier.some(other => isNumber(other) && other.length < 9)
-    );
+  if (earlier.every(other => parseStamp(other))) {
+    return earlier.every(other => cell.length < other.length);
   }
-  const decimals = decimalsOf(earlier[0]);
+  const numbers = earlier.filter(isNumber);
+  if (numbers.length < 2) {
+    return false;
+  }
+  const decimals = decimalsOf(numbers[0]);
   return (
     decimalsOf(cell) < decimals &&
-    earlier.every(other => decimalsOf(other) === decimals) &&
-    (earlier.length >= HABIT_ROWS ||
-      earlier.every(other => wholeDigitsOf(cell) < wholeDigitsOf(other)))
+    numbers.every(other => decimalsOf(other) === decimals) &&
+    (numbers.length >= HABIT_ROWS ||
+      numbers.every(other => wholeDigitsOf(cell) < wholeDigitsOf(other)))
   );
 }
 

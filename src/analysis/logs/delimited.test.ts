@@ -264,3 +264,13 @@ test.each([
     values: [[22.5], [71]],
   });
 });
+
+test('a cut time in the last column is skipped, and a reading after failures is kept', () => {
+  const log = read(
+    `temp,time\n5,${stamp(0)}\n6,${stamp(1)}\n7,${stamp(2).slice(0, 16)}`,
+  );
+  expect([log.values, log.skipped]).toEqual([[[5, 6]], 1]);
+  expect(read(table('temp', ['error', 'error', 9]).trim()).values).toEqual([
+    [NaN, NaN, 9],
+  ]);
+});

@@ -21,7 +21,6 @@ async function printedUrl(output) {
 
 const test = base.extend({
   // Playwright reads a fixture's needs from this pattern.
-  // eslint-disable-next-line no-empty-pattern
   async baseURL({}, provide) {
     const demo = spawn(
       process.execPath,

@@ -3,7 +3,7 @@ import type {LocalFile} from './state';
 
 export type Order = 'date' | 'name';
 
-export interface Group {
+interface Group {
   serial: string;
   name: string;
   files: LocalFile[];

@@ -2,7 +2,7 @@ import type {Release} from 'protocol/catalog';
 import type {DeviceStatus} from 'protocol/replies';
 import parse from 'semver/functions/parse';
 
-export const MIN_BATTERY_PCT = 30;
+const MIN_BATTERY_PCT = 30;
 
 /** Semver, where a `v` and missing parts are forgiven: `v1.3` is 1.3.0. */
 function readVersion(text: string) {
@@ -29,7 +29,7 @@ export const isMadeFor = (release: Release, {family, model}: Hardware) =>
   release.family.toLowerCase() === family.toLowerCase() &&
   release.model === model;
 
-export type Offer =
+type Offer =
   | {kind: 'notListed'}
   | {kind: 'update' | 'upToDate' | 'unknownVersion'; latest: Release};
 

@@ -61,8 +61,13 @@ test('acceptance 9: an update goes through its states to done, and Device Detail
   expect(device.sent('POST', '/api/ota')).toHaveLength(1);
 });
 
-test('a device that resets the link after the last byte is updated, and sent it once', async ({page, site}) => {
-  const device = await openFirmware(page, site, {faults: {ota: 'resetsAfterLastByte'}});
+test('a device that resets the link after the last byte is updated, and sent it once', async ({
+  page,
+  site,
+}) => {
+  const device = await openFirmware(page, site, {
+    faults: {ota: 'resetsAfterLastByte'},
+  });
   await button(page, 'Update').click();
   await button(page, 'Start update').click();
   await expect(page.getByText('Update done')).toBeVisible();

@@ -43,8 +43,6 @@ export async function checkAnalysisOnHermes(): Promise<string> {
 
   const printed = await runOnHermes(
     inProject('scripts/phone/answersOnHermes.ts'),
-    // The VM cannot parse the `import()` of jspdf's optional parts.
-    {esbuild: {supported: {'dynamic-import': false}}},
   );
   return `${compare(JSON.parse(printed), inNode, 'answers')} values agree with Node`;
 }

@@ -1,3 +1,4 @@
+import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import axios, {type AxiosRequestConfig} from 'axios';
 import {fail, ok} from 'tools/result';
 import type {Result} from 'types';
@@ -8,8 +9,13 @@ import type {CallFailure} from './failure';
 export const MAX_REPLY_BYTES = 1_000_000;
 
 const http = axios.create({
-  responseType: 'text',
-  transformResponse: [],
+  // As text, React Native drops a whole packet for one byte that is not UTF-8,
+  // such as in the name of a neighbour's network.
+  responseType: 'arraybuffer',
+  transformResponse: (bytes: ArrayBuffer) =>
+    new TextDecoder().decode(new Uint8Array(bytes)),
+  // React Native would open the system's cookie store.
+  withCredentials: false,
   validateStatus: null,
   maxRedirects: 0,
   proxy: false,

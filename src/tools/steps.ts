@@ -45,6 +45,20 @@ export interface JobOptions {
 
 const SLICE_MS = 16;
 
+const host = globalThis as {
+  RN$Bridgeless?: boolean;
+  requestIdleCallback?(task: () => void): unknown;
+};
+
+/**
+ * Lets waiting touches, replies and renders go first. On a phone a timer would
+ * idle until the next frame, and on Android for as long as the app is hidden.
+ */
+const giveWay = () =>
+  host.RN$Bridgeless
+    ? new Promise<void>(resolve => host.requestIdleCallback?.(() => resolve()))
+    : pause(0);
+
 /** Runs steps a frame's worth at a time, so the screen stays live. Throws `Cancelled`. */
 export async function runInSlices<Value>(
   steps: Steps<Value>,
@@ -59,7 +73,7 @@ export async function runInSlices<Value>(
     }
     if (Date.now() - sliceStart >= SLICE_MS) {
       onProgress?.(step.value, 1);
-      await pause(0);
+      await giveWay();
       sliceStart = Date.now();
     }
   }

@@ -47,3 +47,20 @@ test('a wall time leads back to a moment that shows it', () => {
     {seed: 1},
   );
 });
+
+test.each([
+  ['h12', 'Asia/Tokyo', 9],
+  ['h12', 'Etc/GMT+12', -12],
+  ['h12', 'Africa/Abidjan', 0],
+  ['h24', 'Africa/Dakar', 0],
+])('a formatter that insists on %s reads %s', (hourCycle, name, hours) => {
+  const Real = Intl.DateTimeFormat;
+  const spy = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(
+      (locale, rest) => new Real(locale, {...rest, hourCycle}),
+    );
+  const zone = findZone(name);
+  spy.mockRestore();
+  expect(zone.offsetAt(at('2026-06-01T00:00Z'))).toBe(hours * HOUR);
+});

@@ -29,10 +29,14 @@ function namedZone(name: string): Zone {
     second: 'numeric',
   });
   const ask = (time: number) => {
-    const [month, day, year, hour, minute, second] = (
-      formatter.format(time).match(/\d+/g) ?? []
+    const text = formatter.format(time);
+    const [month, day, year, shown, minute, second] = (
+      text.match(/\d+/g) ?? []
     ).map(Number);
-    return Date.UTC(year, month - 1, day, hour % 24, minute, second) - time;
+    // A phone's own formatter writes the text, and may not heed `hourCycle`.
+    const half = /[AP](?=M)/.exec(text)?.[0];
+    const hour = half ? (shown % 12) + (half === 'P' ? 12 : 0) : shown % 24;
+    return Date.UTC(year, month - 1, day, hour, minute, second) - time;
   };
   const WEEK = 7 * DAY;
   const study = (week: number) => {
@@ -88,10 +92,19 @@ export function findZone(name: string): Zone | undefined {
   }
 }
 
-/** The zone that this phone or computer is in now. */
-export const localZone = (): Zone =>
-  findZone(new Intl.DateTimeFormat().resolvedOptions().timeZone) ??
-  fixedZone(-new Date().getTimezoneOffset() * MINUTE);
+let local: {zone: Zone; offset: number; minute: number} | undefined;
+
+/** The zone that this phone or computer is in now. Asking for its name is slow on a phone. */
+export function localZone(): Zone {
+  const now = new Date();
+  const offset = 0 - now.getTimezoneOffset() * MINUTE;
+  const minute = Math.floor(now.getTime() / MINUTE);
+  if (local?.offset !== offset || local.minute !== minute) {
+    const {timeZone} = new Intl.DateTimeFormat().resolvedOptions();
+    local = {zone: findZone(timeZone) ?? fixedZone(offset), offset, minute};
+  }
+  return local.zone;
+}
 
 /** What a clock shows at a moment, as milliseconds that read right in UTC. */
 export const toWall = (time: number, zone: Zone) => time + zone.offsetAt(time);

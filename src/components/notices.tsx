@@ -6,6 +6,7 @@ import type {Tone} from 'types';
 import {Icon, TONE_ICON, type IconName} from './icon';
 import {Cluster, Line, Stack} from './layout';
 import {Text} from './text';
+import {useAnnouncement} from './useAnnouncement';
 
 interface BadgeProps {
   tone: Tone;
@@ -42,16 +43,12 @@ export function Banner({
 }: BannerProps) {
   const {tint} = usePalette();
   const urgent = tone === 'warning' || tone === 'alarm';
+  useAnnouncement(urgent ? (title ?? text) : '');
   return (
     <View style={[styles.banner, {backgroundColor: tint[tone]}]}>
       <Line style={styles.top}>
         <Icon name={icon} size={22} tone={tone} />
-        <Stack
-          fill
-          gap="xs"
-          accessible
-          role={urgent ? 'alert' : undefined}
-          aria-live={urgent ? 'polite' : undefined}>
+        <Stack fill gap="xs" accessible role={urgent ? 'alert' : undefined}>
           {!!title && <Text variant="title">{title}</Text>}
           <Text variant="detail">{text}</Text>
         </Stack>

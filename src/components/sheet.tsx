@@ -1,7 +1,8 @@
-import type {ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -24,6 +25,27 @@ interface Props {
   holdsInput?: boolean;
 }
 
+const HANDOVER_MS = 60;
+let openSheets = 0;
+
+/** iOS refuses a modal that arrives as another leaves, and the screen then takes no touches. */
+function useTurn(): boolean {
+  const [hasTurn, setHasTurn] = useState(
+    Platform.OS !== 'ios' || openSheets === 0,
+  );
+  useEffect(() => {
+    openSheets++;
+    const timer = hasTurn
+      ? undefined
+      : setTimeout(() => setHasTurn(true), HANDOVER_MS);
+    return () => {
+      openSheets--;
+      clearTimeout(timer);
+    };
+  }, [hasTurn]);
+  return hasTurn;
+}
+
 /**
  * A bottom sheet, open while it is rendered. It does not animate, because iOS
  * will not present a share sheet or another modal while one is leaving.
@@ -33,6 +55,7 @@ export function Sheet({title, onClose, children, flush, holdsInput}: Props) {
   const insets = useSafeAreaInsets();
   return (
     <Modal
+      visible={useTurn()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -48,6 +71,7 @@ export function Sheet({title, onClose, children, flush, holdsInput}: Props) {
           style={[styles.outside, {minHeight: insets.top + TOUCH}]}
         />
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             {backgroundColor: palette.raised, paddingBottom: insets.bottom},

@@ -5,11 +5,12 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACE, usePalette} from 'theme';
 import {SECOND} from 'tools/time';
 import {Text} from './text';
+import {useAnnouncement} from './useAnnouncement';
 
 const SHOWN_MS = 4 * SECOND;
 const ABOVE_BOTTOM_BAR = 84;
@@ -23,9 +24,9 @@ export function SnackbarProvider({children}: {children: ReactNode}) {
   const palette = usePalette();
   const bottom = useSafeAreaInsets().bottom + ABOVE_BOTTOM_BAR;
   const [text, setText] = useState('');
+  useAnnouncement(text);
   useEffect(() => {
     if (text) {
-      AccessibilityInfo.announceForAccessibility(text);
       const timer = setTimeout(() => setText(''), SHOWN_MS);
       return () => clearTimeout(timer);
     }

@@ -1,8 +1,10 @@
 import {Text as NativeText, type TextProps} from 'react-native';
 import {TYPE, usePalette} from 'theme';
 import type {Tone} from 'types';
+import {useAnnouncement} from './useAnnouncement';
 
 interface Props extends TextProps {
+  'aria-live'?: 'polite';
   variant?: keyof typeof TYPE;
   tone?: Tone;
   centered?: boolean;
@@ -19,6 +21,11 @@ export function Text({
 }: Props) {
   const palette = usePalette();
   const color = tone ? palette.tone[tone] : palette.text;
+  // On a phone, neither of these makes a text speak.
+  const isLive = rest.role === 'alert' || !!rest['aria-live'];
+  useAnnouncement(
+    isLive && typeof rest.children === 'string' ? rest.children : '',
+  );
   return (
     <NativeText
       {...rest}

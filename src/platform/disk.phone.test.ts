@@ -16,7 +16,7 @@ test('a big file crosses in small pieces and comes back whole', async () => {
   const read = await disk.read('a/b/big.bin');
   expect(Buffer.compare(read, big)).toBe(0);
   expect(read.buffer.byteLength).toBe(big.length);
-  expect(storage.longestCrossing).toBeLessThanOrEqual(256 * 1024);
+  expect(storage.longestCrossing).toBeLessThanOrEqual(64 * 1024);
   expect(await disk.sha256('a/b/big.bin')).toBe(
     createHash('sha256').update(big).digest('hex'),
   );

@@ -14,8 +14,8 @@ import {discard, locate, makeRoomFor} from './appFolder';
 import type {Disk} from './contracts';
 import {download} from './download';
 
-/** Bytes cross to the system as base64. A piece this big converts within a frame. */
-const PIECE_BYTES = 192 * 1024;
+/** Bytes cross to the system as base64. A piece this big converts in a frame or two. */
+const PIECE_BYTES = 48 * 1024;
 
 const pieceAt = (bytes: Uint8Array, start: number) =>
   toBase64(bytes.subarray(start, start + PIECE_BYTES));

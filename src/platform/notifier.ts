@@ -10,7 +10,7 @@ import notifee, {
   type NotificationSettings,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
-import {phone} from 'strings/phone';
+import {strings} from 'strings';
 import {DAY, SECOND} from 'tools/time';
 import type {Notice, Notifier} from './contracts';
 
@@ -57,7 +57,7 @@ async function compose(notice: Notice): Promise<Notification> {
       : text;
   const channelId = await notifee.createChannel({
     id: 'alerts',
-    name: phone.alertChannel,
+    name: strings.phone.alertChannel,
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });

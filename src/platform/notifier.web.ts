@@ -1,5 +1,5 @@
-import {addDays} from 'date-fns/addDays';
-import {MINUTE} from 'tools/time';
+import {DAY, MINUTE} from 'tools/time';
+import {fromWall, localZone, toWall} from 'tools/zone';
 import type {Notice, Notifier} from './contracts';
 
 const tapListeners = new Set<(serial: string) => void>();
@@ -31,11 +31,12 @@ function showAt(notice: Notice, at: number, repeat?: 'daily'): void {
     }
     show(notice);
     if (repeat) {
-      let next = at;
-      while (next <= Date.now()) {
-        next = addDays(next, 1).getTime();
+      const zone = localZone();
+      let wall = toWall(at, zone);
+      while (fromWall(wall, zone) <= Date.now()) {
+        wall += DAY;
       }
-      showAt(notice, next, repeat);
+      showAt(notice, fromWall(wall, zone), repeat);
     }
   };
   timers.set(notice.id, setTimeout(wake, Math.min(at - Date.now(), MINUTE)));

@@ -9,6 +9,7 @@ import {files} from './files';
 import {firmware} from './firmware';
 import {history} from './history';
 import {logs} from './logs';
+import {phone} from './phone';
 import {report} from './report';
 import {settings} from './settings';
 import {setup} from './setup';
@@ -28,6 +29,7 @@ export const strings = {
   firmware,
   history,
   logs,
+  phone,
   report,
   settings,
   setup,

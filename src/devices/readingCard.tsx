@@ -1,12 +1,12 @@
 import {Card, Cluster, Icon, Line, Text} from 'components';
 import {useDisplay} from 'monitoring/useDisplay';
-import {textScale} from 'platform/textScale';
 import type {Reading} from 'protocol/replies';
 import type {ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {strings} from 'strings';
 import {SPACE} from 'theme';
 import {readingIcon, readingText, type Verdict} from './readingWords';
+import {useTextWidth} from './useTextWidth';
 
 const NARROWEST_CARD = 150;
 /** A longer value would break across lines at the largest size. */
@@ -24,8 +24,7 @@ export function ReadingCard({
   onPress,
 }: Props) {
   const value = readingText(reading, useDisplay(reading.unit));
-  const {fontScale} = useWindowDimensions();
-  const flexBasis = NARROWEST_CARD * fontScale * textScale;
+  const flexBasis = useTextWidth(NARROWEST_CARD);
   return (
     <Card
       tone={tone}

@@ -4,7 +4,7 @@ import {HOUR} from 'tools/time';
 import {powerInWords, signalInWords} from './health';
 import {readingText, selectVerdict} from './readingWords';
 
-jest.mock('monitoring/monitors');
+jest.mock('monitoring/monitors', () => ({selectBounds: jest.fn()}));
 
 test.each([
   [-60, 'Strong signal'],

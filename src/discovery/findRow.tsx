@@ -11,6 +11,7 @@ import {
 import {familyOf, isSupported} from 'devices/families';
 import {FamilyMark} from 'devices/familyMark';
 import {devices} from 'devices/state';
+import {useTextWidth} from 'devices/useTextWidth';
 import {useAppNavigation, useAppSelector} from 'hooks';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
@@ -21,6 +22,7 @@ import type {Find} from './search';
 import type {Attempt} from './useAdding';
 
 const words = strings.discovery;
+const NARROWEST_NAME = 130;
 
 interface Props {
   find: Find;
@@ -34,6 +36,7 @@ export const FindRow = memo(({find, attempt, onAdd}: Props) => {
     devices.one(state, attempt?.savedAs ?? find.key),
   );
   const isOnline = useAppSelector(state => !!saved && state.presence[saved.id]);
+  const flexBasis = useTextWidth(NARROWEST_NAME);
   const name = saved?.name ?? find.name;
   const family = saved?.family ?? find.family;
   const problem = !saved && attempt?.problem;
@@ -50,7 +53,7 @@ export const FindRow = memo(({find, attempt, onAdd}: Props) => {
           tone={isSilent || isUnsupported ? 'muted' : 'info'}
         />
         <Cluster style={styles.fill}>
-          <Stack style={styles.words}>
+          <Stack style={[styles.words, {flexBasis}]}>
             <Text variant="title">{name}</Text>
             <Text variant="detail" tone="muted">
               {kind.filter(Boolean).join(' · ')}
@@ -92,5 +95,5 @@ export const FindRow = memo(({find, attempt, onAdd}: Props) => {
 const styles = StyleSheet.create({
   card: {padding: SPACE.l, marginBottom: CARD.gap, gap: SPACE.s},
   fill: {flex: 1},
-  words: {flexGrow: 1, flexShrink: 1, flexBasis: '50%', gap: 2},
+  words: {flexGrow: 1, flexShrink: 1, gap: 2},
 });

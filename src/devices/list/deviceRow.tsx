@@ -7,8 +7,10 @@ import {CARD, SPACE} from 'theme';
 import {SECOND} from 'tools/time';
 import {FamilyMark} from '../familyMark';
 import {lastSeenInWords, presenceInWords} from '../health';
+import {useTextWidth} from '../useTextWidth';
 import {looksTheSame, selectRow} from './standing';
 
+const NARROWEST_NAME = 130;
 const MARK_TONES = {
   alarm: 'alarm',
   offline: 'muted',
@@ -23,6 +25,7 @@ function LastSeen({at}: {at: number | null}) {
 export const DeviceRow = memo(({serial}: {serial: string}) => {
   const navigation = useAppNavigation();
   const row = useAppSelector(state => selectRow(state, serial), looksTheSame);
+  const flexBasis = useTextWidth(NARROWEST_NAME);
   if (!row) {
     return null;
   }
@@ -35,7 +38,7 @@ export const DeviceRow = memo(({serial}: {serial: string}) => {
         <FamilyMark family={row.family} tone={MARK_TONES[row.concern]} />
         <Stack fill gap="s">
           <Cluster style={styles.spread}>
-            <Stack style={styles.words}>
+            <Stack style={[styles.words, {flexBasis}]}>
               <Text variant="title">{row.name}</Text>
               <Cluster style={styles.state}>
                 <Text variant="label" tone={presence.tone}>
@@ -76,7 +79,7 @@ const styles = StyleSheet.create({
   card: {padding: SPACE.l, marginBottom: CARD.gap},
   top: {alignItems: 'flex-start'},
   spread: {rowGap: 0},
-  words: {flexGrow: 1, flexShrink: 1, flexBasis: '50%', gap: 2},
+  words: {flexGrow: 1, flexShrink: 1, gap: 2},
   state: {rowGap: 0, columnGap: 6},
   shrink: {flexShrink: 1},
 });

@@ -62,7 +62,7 @@ axios.defaults.adapter = config =>
         '/api/status': statusOf(device),
         '/api/files': [],
       }[pathname];
-      const data = JSON.stringify(body);
+      const data = Buffer.from(JSON.stringify(body));
       const reply = {status: 200, statusText: '', headers: {}, config, data};
       setTimeout(() => resolve(reply), REPLY_MS);
     }

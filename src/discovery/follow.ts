@@ -23,7 +23,8 @@ export const followMoves: Watcher = app => {
   const isMissing = (serial: string) => !!app.getState().misses[serial];
 
   async function askWhoIsAt(address: Address) {
-    const ask = () => app.client.info(address, {priority: 'poll'});
+    const ask = () =>
+      app.client.info(address, {priority: 'poll', signal: app.signal});
     let reply = await ask();
     for (const waitMs of WAITS_MS) {
       if (!reply.ok && isWatching(app)) {

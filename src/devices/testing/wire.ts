@@ -50,9 +50,11 @@ axios.defaults.adapter = config =>
   new Promise((resolve, reject) => {
     const {hostname, pathname} = new URL(config.url ?? '');
     const device = wired.find(({host}) => host === hostname);
-    config.signal?.addEventListener?.('abort', () =>
-      reject(new Error('Ended')),
-    );
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    config.signal?.addEventListener?.('abort', () => {
+      clearTimeout(timer);
+      reject(new Error('Ended'));
+    });
     device?.onRequest?.(pathname);
     if (device?.mode === 'off') {
       reject(new Error('Refused'));
@@ -64,6 +66,6 @@ axios.defaults.adapter = config =>
       }[pathname];
       const data = Buffer.from(JSON.stringify(body));
       const reply = {status: 200, statusText: '', headers: {}, config, data};
-      setTimeout(() => resolve(reply), REPLY_MS);
+      timer = setTimeout(() => resolve(reply), REPLY_MS);
     }
   });

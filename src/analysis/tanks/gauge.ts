@@ -34,6 +34,10 @@ export function capacityOf(setup: TankSetup): number | null {
   return geometry ? geometry.litresAt(geometry.heightCm) : null;
 }
 
+/** What a full tank holds, in the unit of a report's amounts. */
+export const fullAmountOf = (setup: TankSetup, unit: AmountUnit) =>
+  unit === '%' ? 100 : capacityOf(setup);
+
 /** For readings in a length, a volume or `%`, spelled as in `analysis/units`. */
 export function gaugeFor(setup: TankSetup, unit: string): Figure<Gauge> {
   const geometry = geometryOf(setup);

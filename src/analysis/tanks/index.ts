@@ -1,5 +1,5 @@
 export {analyseTank, type TankOptions, timeDownTo} from './analyse';
-export {capacityOf, contentsOf} from './gauge';
+export {capacityOf, contentsOf, fullAmountOf} from './gauge';
 export {
   DEFAULT_QUIET_HOURS,
   geometryOf,

@@ -3,6 +3,7 @@ import {strings} from 'strings';
 import {formatNumber} from 'tools/format';
 import {fail, ok} from 'tools/result';
 import {DAY, HOUR, MINUTE} from 'tools/time';
+import {parseTyped} from 'tools/typed';
 import type {Result} from 'types';
 import {
   type Dimension,
@@ -31,10 +32,7 @@ function fromText(input: unknown, context: z.RefinementCtx): unknown {
   if (/^[1-9]\d{0,2}([.,]\d{3})+$/.test(text)) {
     context.addIssue({code: 'custom', message: problems.ambiguousNumber});
   }
-  if (/^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/.test(text)) {
-    return Number(text.replace(',', '.'));
-  }
-  return text || undefined;
+  return parseTyped(text) ?? (text || undefined);
 }
 
 const upTo = (most: number) =>

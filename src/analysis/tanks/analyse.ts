@@ -4,7 +4,14 @@ import type {Steps} from 'tools/steps';
 import {DAY} from 'tools/time';
 import type {Zone} from 'types';
 import {measureUse} from './consumption';
-import {BATCH, despike, POINT_SPACING, STANDS_FOR, type Trace} from './despike';
+import {
+  BATCH,
+  despike,
+  endsInDoubt,
+  POINT_SPACING,
+  STANDS_FOR,
+  type Trace,
+} from './despike';
 import {findFastFall} from './fastFall';
 import {contentsAt, type Gauge, gaugeFor} from './gauge';
 import {findRises, smooth} from './inflow';
@@ -48,6 +55,7 @@ const emptyReport = (reason: Missing): TankReport => ({
   refills: [],
   days: [],
   unsteady: false,
+  unconfirmed: false,
   unsteadyPeriods: [],
   amounts: NO_READINGS,
   dropped: {spikes: 0, outOfRange: 0},
@@ -184,6 +192,7 @@ export function* analyseTank(
     ),
     days,
     unsteady,
+    unconfirmed: endsInDoubt(trace, series.intervals[total - 1]),
     unsteadyPeriods,
     amounts,
     usedIn,

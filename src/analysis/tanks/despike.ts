@@ -14,6 +14,7 @@ export const BATCH = 8192;
 
 const MEDIAN_SPAN = 6 * HOUR;
 const SPIKE_SIGMAS = 4;
+const POLLS_AN_EXTREME = 4;
 /** As shares of the tank. */
 const LEAST_SPIKE = 0.005;
 const LEAST_END_SPIKE = 0.02;
@@ -205,6 +206,32 @@ function* withoutBursts({points, size}: Trace): Steps<TracePoint[]> {
   return kept;
 }
 
+/**
+ * Live history keeps the lowest and highest of each minute's polls, so every
+ * spike is in it but few of the sound polls are. Only a share of those counts.
+ */
+function withoutBias(wildTimes: number[], {times, intervals}: Series) {
+  let extremes = 0;
+  return wildTimes.filter(time => {
+    const at = indexFrom(times, time);
+    const minute = time - (time % MINUTE);
+    const isExtreme =
+      intervals[at] >= MINUTE &&
+      (times[at - 1] >= minute || times[at + 1] < minute + MINUTE);
+    return !isExtreme || ++extremes % POLLS_AN_EXTREME === 0;
+  });
+}
+
+/** Whether the last few readings jump, and the ones that would tell a spike are still to come. */
+export function endsInDoubt({times, levels, size}: Trace, interval: number) {
+  const last = levels.subarray(-4);
+  return (
+    interval * 4 <= MEDIAN_SPAN &&
+    neighboursOf(times, times.length - 1) < 0 &&
+    Math.max(...last) - Math.min(...last) > size * WILD
+  );
+}
+
 /** Turns readings into levels, without spikes and those outside the tank. */
 export function* despike(series: Series, gauge: Gauge): Steps<Trace> {
   const total = series.times.length;
@@ -233,5 +260,9 @@ export function* despike(series: Series, gauge: Gauge): Steps<Trace> {
       yield 0.1 + (0.5 * from) / count;
     }
   }
-  return {...trace, points: yield* withoutBursts(trace)};
+  return {
+    ...trace,
+    points: yield* withoutBursts(trace),
+    wildTimes: withoutBias(trace.wildTimes, series),
+  };
 }

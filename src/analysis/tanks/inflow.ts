@@ -113,6 +113,15 @@ function edge(
   return at;
 }
 
+/** The means level off before the last point does, so a filling that goes on would seem over. */
+function orStillFilling({points, limits}: Smoothed, end: number): number {
+  const last = points.length - 1;
+  return points[last].time - points[end].time <= SMOOTHING &&
+    points[last].level > points[end].level + limits[last]
+    ? last
+    : end;
+}
+
 /** Every rise above the noise that lasts, however slow. */
 export function* findRises(smoothed: Smoothed): Steps<Rise[]> {
   const {means, limits} = smoothed;
@@ -128,9 +137,9 @@ export function* findRises(smoothed: Smoothed): Steps<Rise[]> {
         while (means[middle] < (means[low] + means[peak]) / 2) {
           middle++;
         }
-        const to = edge(smoothed, middle, peak, 1);
+        const to = orStillFilling(smoothed, edge(smoothed, middle, peak, 1));
         rises.push({from: edge(smoothed, middle - 1, low, -1), to});
-        low = at = peak;
+        low = at = Math.max(peak, to);
       }
     }
     if (++work % BATCH === 0) {

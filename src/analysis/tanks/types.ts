@@ -110,6 +110,8 @@ export interface TankReport {
   days: DayUse[];
   /** The last week's readings cannot be trusted, and so neither can `contents`. */
   unsteady: boolean;
+  /** The latest reading may be a spike: it has too few neighbours yet to tell. */
+  unconfirmed: boolean;
   unsteadyPeriods: Period[];
   /** Amounts without spikes, about one in 10 minutes at most, for a chart. */
   amounts: Series;

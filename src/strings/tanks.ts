@@ -31,7 +31,7 @@ export const tanks = {
     },
     waiting: 'The level shows here once the device reports.',
     inviteTitle: 'See litres and days',
-    invite: 'Give the tank’s shape and size, and Mondev works out the rest.',
+    invite: 'Give the tank’s shape and size, once.',
     setUp: 'Set up tank',
   },
   alerts: {
@@ -143,7 +143,7 @@ export const tanks = {
     possible: (amount: string) => `Possible leak: ${amount} an hour`,
     since: (day: string, perDay: string) =>
       `A steady fall in the quiet hours since ${day}, which makes about ${perDay} a day. Close the outlet for a night to tell the tank from the pipes.`,
-    notSeen: 'The nights show no steady fall',
+    notSeen: 'No run of nights shows a steady fall.',
     smallest: (amount: string) =>
       `A leak slower than about ${amount} an hour would not show in these readings.`,
     nights: (from: string, to: string) => `Quiet hours, ${from} to ${to}`,

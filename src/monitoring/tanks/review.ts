@@ -79,7 +79,7 @@ async function review(app: AppContext, serial: string): Promise<void> {
   judgeTank(app, serial, report);
 }
 
-const queues = perApp(() => ({
+export const reviews = perApp(() => ({
   waiting: new Set<string>(),
   running: undefined as Promise<void> | undefined,
 }));
@@ -89,7 +89,7 @@ const queues = perApp(() => ({
  * take turns, and the promise resolves when none is left waiting.
  */
 export function reviewTank(app: AppContext, serial: string): Promise<void> {
-  const queue = queues(app);
+  const queue = reviews(app);
   queue.waiting.add(serial);
   return (queue.running ??= (async () => {
     for (const next of queue.waiting) {

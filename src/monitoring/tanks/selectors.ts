@@ -83,7 +83,7 @@ export function selectTankNow(
   const figures = tankFigures.one(state, serial);
   const status = state.presence[serial] ? state.statuses[serial] : undefined;
   const level = state.liveLevels[serial];
-  if (!status || !level || isOldReading(status)) {
+  if (!status || !level || isOldReading(status, Date.now())) {
     return figures;
   }
   const {setup} = selectTankSettings(state, serial);

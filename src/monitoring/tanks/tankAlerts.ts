@@ -107,6 +107,9 @@ function judgeLeak(app: AppContext, serial: string, report: TankReport) {
 
 /** Raises and ends a tank's alerts. What the report cannot tell stays as it was. */
 export function judgeTank(app: AppContext, serial: string, report: TankReport) {
+  if (report.unconfirmed) {
+    return;
+  }
   if (report.contents.ok && !report.unsteady) {
     judgeLevel(app, serial, report.contents.value);
   }

@@ -23,6 +23,7 @@ import {localZone} from 'tools/zone';
 import type {Tone} from 'types';
 import {ShapeSketch} from './drawing/shapePictures';
 import {TankPicture} from './drawing/tankPicture';
+import {SIDES} from './levels';
 import {reviewTank} from './review';
 import {
   selectIsTank,
@@ -33,6 +34,7 @@ import {
   type TankNow,
 } from './selectors';
 import type {TankSettings} from './state';
+import {CONDITIONS} from './tankAlerts';
 import {amountText, daysLeftText, flowText, unitOf} from './wording';
 
 const words = strings.tanks.panel;
@@ -111,7 +113,9 @@ function Tank({serial}: {serial: string}) {
     shallowEqual,
   );
   const key = useAppSelector(state => selectLevelReading(state, serial)?.key);
-  useEffect(() => void reviewTank(app, serial), [app, serial, key]);
+  useEffect(() => {
+    void reviewTank(app, serial);
+  }, [app, serial, key]);
 
   const setUp = () => navigation.navigate('TankSetup', {serial});
   const contents = tank?.contents;
@@ -119,7 +123,7 @@ function Tank({serial}: {serial: string}) {
     return (
       <Card>
         <Line>
-          <ShapeSketch shape="verticalCylinder" height={92} />
+          <ShapeSketch shape="verticalCylinder" height={80} />
           <Stack fill gap="xs">
             <Text role="heading" variant="title">
               {words.inviteTitle}
@@ -133,7 +137,10 @@ function Tank({serial}: {serial: string}) {
       </Card>
     );
   }
-  const liveTone = open[0]?.tone ?? (tank?.unsteady ? 'warning' : 'info');
+  const ofLevel = open.find(({condition}) =>
+    SIDES.some(side => CONDITIONS[side] === condition),
+  );
+  const liveTone = ofLevel?.tone ?? (tank?.unsteady ? 'warning' : 'info');
   const {shape} = settings.setup;
   return (
     <>

@@ -1,3 +1,4 @@
+import {looksTheSame} from 'devices/list/standing';
 import {deviceRemoved, statusReceived} from 'devices/state';
 import type {Watcher} from 'store/context';
 import {MINUTE, SECOND} from 'tools/time';
@@ -58,10 +59,15 @@ const watchSettings: Watcher = app => {
       ? seen[serial]
       : DEFAULT_SETTINGS;
     seen = tankSettings.all(app.getState());
+    // An alert whose figures no longer hold ends, and the review states it anew.
+    const isResized = !looksTheSame(row.setup, before.setup);
     for (const side of SIDES) {
-      if (row.levels[side] !== before.levels[side]) {
+      if (isResized || row.levels[side] !== before.levels[side]) {
         clearAlert(app, serial, CONDITIONS[side]);
       }
+    }
+    if (isResized) {
+      clearAlert(app, serial, CONDITIONS.leak);
     }
     keepFigures(app, serial, undefined);
     void reviewTank(app, serial);

@@ -17,11 +17,11 @@ const GAP = 14;
 /** A shape alone, as small as `height`. */
 export const ShapeSketch = memo(
   ({shape, height}: {shape: Shape; height: number}) => {
-    const width = height * 1.3;
+    const width = height * 1.35;
     const inset = height / 9;
     const frame = {
-      left: 2,
-      right: width - 2,
+      left: inset,
+      right: width - inset,
       top: inset,
       bottom: height - inset,
     };
@@ -78,7 +78,7 @@ export function MeasuredPicture({shape, dims, complete, focused}: Props) {
     return {
       body: solid,
       view: viewOf(solid, {
-        left: 12,
+        left: 18,
         right: size.width - (has('right') ? (isCone ? 108 : 82) : 12),
         top: has('top') ? 54 : 14,
         bottom: HEIGHT - (has('bottom') ? 54 : 14),

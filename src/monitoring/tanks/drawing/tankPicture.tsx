@@ -13,7 +13,8 @@ import {Vessel} from './vessel';
 import {lineThrough, viewOf} from './view';
 
 const words = strings.tanks.panel;
-const HEIGHT = 190;
+const HEIGHT = 212;
+const MARK_LABELS = 40;
 const TAG = {width: 48, height: 26, gap: 10};
 
 interface Props {
@@ -24,7 +25,7 @@ interface Props {
 }
 
 /** The share of the height that holds a share of the volume. Unknown shapes are drawn upright. */
-export function heightShare({setup}: TankSettings, percent: number): number {
+function heightShare({setup}: TankSettings, percent: number): number {
   const contents = contentsOf(setup, {value: percent, unit: '%'});
   return 'dims' in setup && contents.ok && percent > 0
     ? (contents.value.levelCm ?? 0) / (geometryOf(setup)?.heightCm ?? 1)
@@ -39,13 +40,17 @@ export function TankPicture({settings, percent, tone}: Props) {
   const view = useMemo(() => {
     const {shape, dims} =
       'dims' in setup ? setup : {shape: 'verticalCylinder' as const, dims: {}};
-    const right = size.width - TAG.width - TAG.gap;
-    return viewOf(bodyOf(shape, dims), {
-      left: 40,
-      right,
+    const body = bodyOf(shape, dims);
+    const beside = TAG.width + TAG.gap;
+    const frame = {
+      left: beside,
+      right: size.width - beside,
       top: 14,
       bottom: HEIGHT - 14,
-    });
+    };
+    const centred = viewOf(body, frame);
+    const isWide = centred.box.left < frame.left + 1;
+    return isWide ? viewOf(body, {...frame, left: MARK_LABELS}) : centred;
   }, [setup, size.width]);
   const level = heightShare(settings, percent);
   const [edgeX, edgeY] = view.frontAt(level).slice(-1)[0];
@@ -71,7 +76,9 @@ export function TankPicture({settings, percent, tone}: Props) {
             <Path
               d={lineThrough(edge)}
               fill="none"
-              stroke={height < level ? palette.card : palette.subtle}
+              stroke={
+                height < level && !palette.dark ? palette.card : palette.text
+              }
               strokeWidth={1.25}
               strokeDasharray="4 4"
             />

@@ -58,19 +58,19 @@ export function Vessel({view, level, faded}: Props) {
           <Path d={outline} />
         </ClipPath>
         <RadialGradient id={`${id}ground`}>
-          <Stop offset={0.55} stopColor={palette.outline} stopOpacity={0.35} />
+          <Stop offset={0.7} stopColor={palette.outline} stopOpacity={0.35} />
           <Stop offset={1} stopColor={palette.outline} stopOpacity={0} />
         </RadialGradient>
         <LinearGradient id={`${id}depth`} x1={0} y1={0} x2={0} y2={1}>
           <Stop
             offset={0}
             stopColor={colour}
-            stopOpacity={palette.dark ? 0.9 : 0.62}
+            stopOpacity={palette.dark ? 0.95 : 0.62}
           />
           <Stop
             offset={1}
             stopColor={colour}
-            stopOpacity={palette.dark ? 0.5 : 1}
+            stopOpacity={palette.dark ? 0.55 : 1}
           />
         </LinearGradient>
         <LinearGradient id={`${id}gleam`} x1={0} y1={0} x2={1} y2={0}>
@@ -89,7 +89,7 @@ export function Vessel({view, level, faded}: Props) {
           />
         </LinearGradient>
       </Defs>
-      <Ellipse {...ellipseIn(view.shadow, 1.4)} fill={use('ground')} />
+      <Ellipse {...ellipseIn(view.shadow, 1.18)} fill={use('ground')} />
       <Path
         d={view.legs}
         {...lines}
@@ -131,7 +131,7 @@ export function Vessel({view, level, faded}: Props) {
         d={view.ribs}
         {...lines}
         stroke={light}
-        strokeOpacity={palette.dark ? 0.16 : 0.45}
+        strokeOpacity={palette.dark ? 0.1 : 0.25}
         strokeWidth={stroke}
       />
       <Path

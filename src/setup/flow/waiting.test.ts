@@ -1,0 +1,166 @@
+import {saveDevice} from 'devices/saved';
+import {devices} from 'devices/state';
+import {isWatching} from 'devices/watching';
+import {drive} from '../testing/drive';
+import {GUEST, OLD, SITE, startWorld} from '../testing/world';
+
+const WRONG = {...SITE, password: 'not-the-password'};
+const wait = ms => jest.advanceTimersByTimeAsync(ms);
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+/** A device whose form is open. One with a network is being reconfigured. */
+async function atForm(options: any = {}) {
+  const world = await startWorld();
+  const device = world.add(options);
+  const {serial, address} = device;
+  if (options.network) {
+    const info = {serial, family: 'tank', model: '', fw: '', name: 'Barn'};
+    saveDevice(world.app, {info, address});
+  }
+  const {setup} = drive(world.app, options.network && serial);
+  setup.see(device.code);
+  await wait(1000);
+  expect(setup.get().step.name).toBe('form');
+  return {
+    ...world,
+    device,
+    setup,
+    saved: () => devices.one(world.app.getState(), serial),
+    async send(credentials, ms = 44_000) {
+      setup.send(credentials);
+      await wait(ms);
+      return setup.get();
+    },
+  };
+}
+
+test('a device that stays "connecting" times out at 45 s, and can be checked again', async () => {
+  const {send, setup, device, phone, saved} = await atForm({joinMs: 50_000});
+  expect((await send(SITE, 45_000)).step.name).toBe('waiting');
+  await wait(500);
+  expect(setup.get().step.name).toBe('timedOut');
+  expect(saved()).toBeUndefined();
+  expect(phone.isBound).toBe(false);
+
+  setup.checkAgain();
+  await wait(6000);
+  expect(setup.get().step).toMatchObject({name: 'done', isConfirmed: true});
+  expect(device.posts).toHaveLength(1);
+});
+
+test('the state is polled every 2 s', async () => {
+  const {send, app} = await atForm({joinMs: 60_000});
+  await send(SITE, 1000);
+  const status = jest.spyOn(app.client, 'status');
+  await wait(20_000);
+  expect(status).toHaveBeenCalledTimes(10);
+});
+
+test('a leftover "wrong_password" does not fail the right password', async () => {
+  const {send, saved} = await atForm({faults: {staleWifiPolls: 1}});
+  expect((await send(WRONG)).setback).toEqual({kind: 'wrong_password'});
+  expect((await send(SITE)).step.name).toBe('done');
+  expect(saved().ip).toBe('127.0.0.10');
+});
+
+test('a leftover "connected" does not pass a wrong password', async () => {
+  const {send} = await atForm({network: OLD, faults: {staleWifiPolls: 3}});
+  expect((await send(WRONG)).setback).toEqual({kind: 'wrong_password'});
+});
+
+test('a state that never went through "connecting" counts after 10 s', async () => {
+  const faults = {skipsConnecting: true};
+  const {send, setup} = await atForm({network: OLD, faults, joinMs: 0});
+  expect((await send(SITE, 9500)).step.name).toBe('waiting');
+  await wait(1500);
+  expect(setup.get().step).toMatchObject({name: 'done', isConfirmed: true});
+});
+
+test('a wrong password is learned by rejoining an access point that went', async () => {
+  const faults = {accessPointVanishes: 'whileConnecting'};
+  const {send, phone, saved} = await atForm({faults});
+  expect((await send(WRONG)).setback).toEqual({kind: 'wrong_password'});
+  expect(phone.joins).toBe(2);
+  expect(saved()).toBeUndefined();
+  expect((await send(SITE)).step).toMatchObject({isConfirmed: true});
+});
+
+test('a slow device is found although its access point cannot be rejoined', async () => {
+  const faults = {accessPointVanishes: 'forGood'};
+  const {send, phone} = await atForm({faults, joinMs: 38_000});
+  phone.joinMs = 120_000;
+  expect((await send(SITE)).step.name).toBe('done');
+});
+
+test('a reconfigured device that is only found is unconfirmed, unless it owns up to a failure', async () => {
+  const faults = {accessPointVanishes: 'forGood'};
+  const right = await atForm({network: OLD, faults});
+  expect(await right.send(SITE)).toMatchObject({
+    step: {name: 'done', isConfirmed: false},
+    keptSsid: null,
+  });
+  const wrong = await atForm({network: OLD, faults});
+  expect((await wrong.send(WRONG)).setback).toEqual({kind: 'wrong_password'});
+});
+
+test('a device on another network is saved with no address', async () => {
+  const {send, saved, app} = await atForm();
+  expect((await send(GUEST)).step).toMatchObject({isConfirmed: true});
+  expect(saved()).toMatchObject({ip: null, setupSsid: 'AP-T1'});
+  expect(isWatching(app)).toBe(true);
+});
+
+test('leaving after "connected" still saves the device', async () => {
+  const {send, setup, saved} = await atForm();
+  expect((await send(GUEST, 6000)).step.stage).toBe('locating');
+  setup.close();
+  await wait(0);
+  expect(saved()).toMatchObject({ip: null});
+});
+
+test('credentials whose reply was lost are not sent again, and still succeed', async () => {
+  const {send, device} = await atForm({faults: {post: 'unanswered'}});
+  expect((await send(SITE)).step.name).toBe('done');
+  expect(device.posts).toHaveLength(1);
+});
+
+test('credentials that never arrived do not take the old "connected" for theirs', async () => {
+  const {send} = await atForm({network: OLD, faults: {post: 'neverArrives'}});
+  expect((await send(SITE)).setback).toEqual({kind: 'notReceived'});
+});
+
+test("nothing is sent once the phone has slipped onto another device's network", async () => {
+  const {send, add, phone, device} = await atForm();
+  const other = add();
+  phone.joined = phone.strayTo = other;
+  expect((await send(SITE)).step).toEqual({
+    name: 'blocked',
+    obstacle: 'otherDevice',
+  });
+  expect([...other.posts, ...device.posts]).toEqual([]);
+  expect(phone.isBound).toBe(false);
+});
+
+test('time that the app spent asleep is not held against the device', async () => {
+  const {send, setup} = await atForm({joinMs: 50_000});
+  await send(SITE, 1000);
+  jest.setSystemTime(Date.now() + 60_000);
+  await wait(55_000);
+  expect(setup.get().step.name).toBe('done');
+});
+
+test('a label acts again only after it has left the view', async () => {
+  const {setup, device, phone} = await atForm();
+  setup.scanAgain();
+  for (let frame = 0; frame < 30; frame++) {
+    await wait(100);
+    setup.see(device.code);
+  }
+  expect(setup.get().refusal).toEqual({kind: 'repeat', serial: 'T1'});
+  await wait(2000);
+  setup.see(device.code);
+  await wait(1000);
+  expect([setup.get().step.name, phone.joins]).toEqual(['form', 2]);
+});

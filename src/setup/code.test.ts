@@ -13,7 +13,8 @@ const SEEDED = {seed: 3, numRuns: 500};
 
 test.each([CODE, `\ufeff${CODE}`, `${CODE}\n`, `\ufeff${CODE}\r\n`])(
   'the key is all that follows its tag in %j',
-  text => SOURCES.forEach(from => expect(parseCode(text, from)).toEqual(PARSED)),
+  text =>
+    SOURCES.forEach(from => expect(parseCode(text, from)).toEqual(PARSED)),
 );
 
 test('only a typed code is forgiven spaces and case, and never in its values', () => {

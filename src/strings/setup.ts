@@ -6,9 +6,9 @@ export const setup = {
     log: 'Setup log',
   },
   scan: {
-    aim: 'Point the camera at the QR code on the device',
-    aimNext: 'Point the camera at the next device',
-    aimAt: (name: string) => `Point the camera at the QR code on ${name}`,
+    aim: "Point at the device's QR code",
+    aimNext: "Point at the next device's QR code",
+    aimAt: (name: string) => `Point at the QR code on ${name}`,
     torchOn: 'Turn the torch on',
     torchOff: 'Turn the torch off',
     manual: 'Enter code manually',
@@ -127,6 +127,8 @@ export const setup = {
     other: 'Other network',
     otherDetail: 'Hidden, or not in the list',
     phones: 'This phone uses it',
+    phonesUnseen: (ssid: string) =>
+      `The device does not see ${ssid}, which this phone uses. It may be 5 GHz or hidden: choose its 2.4 GHz twin, or type the name.`,
     spaced: 'Has a space at one end',
     weak: 'Weak here',
     secured: 'secured',
@@ -163,6 +165,7 @@ export const setup = {
     unconfirmedText: (ssid: string, ip: string | null) =>
       `The device answers${ip ? ` at ${ip}` : ''}, but did not say that it joined ${ssid}. It may be back on its earlier network.`,
     savedOn: (ssid: string) => `Saved, and on ${ssid}`,
+    nameHint: 'Name it after its place, so that it is easy to find.',
     awaitingReading: 'Waiting for the first reading',
     quietTitle: 'It is not reporting',
     quiet: 'Check that it is powered, and move it nearer the router.',

@@ -172,6 +172,10 @@ export function createAttempt(app: AppContext, code: SetupCode, owner: Owner) {
       return backToForm(outcome, signal);
     }
 
+    const isConfirmed = outcome.kind === 'connected' || watch.isBlank;
+    if (isConfirmed) {
+      owner.onVerdict(credentials, true);
+    }
     watch.onStage('locating');
     const found =
       outcome.kind === 'found' ? outcome.found : await locate(watch, signal);
@@ -180,13 +184,9 @@ export function createAttempt(app: AppContext, code: SetupCode, owner: Owner) {
       saveDevice(app, {info, address: null, ...found, setupSsid: apSsid});
       note(events.saved(found && addressText(found.address)));
     }
+    owner.update({finished: [...new Set([...owner.get().finished, serial])]});
     throwIfCancelled(signal);
-    const isConfirmed = outcome.kind === 'connected' || watch.isBlank;
-    if (isConfirmed) {
-      owner.onVerdict(credentials, true);
-    }
-    const finished = [...new Set([...owner.get().finished, serial])];
-    owner.update({finished, step: {name: 'done', ssid, isConfirmed}});
+    show({name: 'done', ssid, isConfirmed});
   }
 
   return {

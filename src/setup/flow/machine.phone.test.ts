@@ -1,7 +1,12 @@
 /** The machine on the real Wi-Fi, network, mDNS and permission adapters. */
 import {devices} from 'devices/state';
 import {permissions} from 'platform/permissions';
-import {afterTest, eventually, startTestApp, startTestSite} from '../../../test/app';
+import {
+  afterTest,
+  eventually,
+  startTestApp,
+  startTestSite,
+} from '../../../test/app';
 import {startPhone} from '../../../test/native/phone';
 import {radio} from '../../../test/native/radio';
 import {isAndroid, system} from '../../../test/native/system';
@@ -10,6 +15,9 @@ import {drive} from '../testing/drive';
 
 const onAndroid = isAndroid ? test : test.skip;
 const onIos = isAndroid ? test.skip : test;
+
+// The mDNS fake reports its last stop a moment later.
+afterAll(() => new Promise(resolve => setTimeout(resolve, 300)));
 
 async function start(faults = {}) {
   const site = await startTestSite();
@@ -24,7 +32,11 @@ async function start(faults = {}) {
     }
   });
   const tank = await site.add({kind: 'tank', boxed: true, faults});
-  const platform = {...createNodePlatform(site), ...phone.adapters, permissions};
+  const platform = {
+    ...createNodePlatform(site),
+    ...phone.adapters,
+    permissions,
+  };
   const {app} = await startTestApp({site, platform});
   const driver = drive(app);
   afterTest(async () => {
@@ -155,13 +167,16 @@ test.each(
         ['wifiOff', wifiOff],
       ]
     : [['perhapsWifiOff', wifiOff]],
-)('%s is named, and coming back from Settings carries on', async (name, set) => {
-  const {tank, scan, settled, goAwayAndReturn} = await start();
-  set(true);
-  expect((await scan(tank.setupCode)).step.obstacle).toBe(name);
-  goAwayAndReturn(() => set(false));
-  expect((await settled()).step.name).toBe('form');
-});
+)(
+  '%s is named, and coming back from Settings carries on',
+  async (name, set) => {
+    const {tank, scan, settled, goAwayAndReturn} = await start();
+    set(true);
+    expect((await scan(tank.setupCode)).step.obstacle).toBe(name);
+    goAwayAndReturn(() => set(false));
+    expect((await settled()).step.name).toBe('form');
+  },
+);
 
 onAndroid("the permission dialog's own return asks nothing again", async () => {
   const {tank, platform, setup, settled} = await start();

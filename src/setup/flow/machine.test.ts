@@ -1,15 +1,23 @@
 import {renameDevice} from 'devices/saved';
 import {devices} from 'devices/state';
-import {eventually, startTestApp} from '../../../test/app';
+import {eventually, startTestApp, startTestSite} from '../../../test/app';
 import {drive} from '../testing/drive';
+
+/** Its result is there at the first poll. */
+const QUICK = {
+  kind: 'tank',
+  boxed: true,
+  faults: {skipsConnecting: true},
+} as const;
 
 const posted = device =>
   device.sent('POST', '/api/wifi').map(({body}) => JSON.parse(body));
 
 async function start(options = {}) {
-  const started = await startTestApp();
-  const {app, site} = started;
-  const tank = await site.add({kind: 'tank', boxed: true, ...options});
+  const site = await startTestSite({delays: {join: 0}});
+  const started = await startTestApp({site});
+  const {app} = started;
+  const tank = await site.add({...QUICK, ...options});
   const saved = (device = tank) => devices.one(app.getState(), device.serial);
   return {...started, ...drive(app), tank, saved};
 }
@@ -47,9 +55,7 @@ test('names that differ by a space are separate rows, and exact bytes are sent',
   const password = ' pässword ';
   site.networks = names.map(ssid => ({ssid, password, rssi: -50}));
   for (const ssid of names) {
-    const device = await site.add({kind: 'tank', boxed: true});
-    device.delays.join = 0;
-    device.set({skipsConnecting: true});
+    const device = await site.add(QUICK);
     const {networks} = await scan(device.setupCode);
     expect(networks.map(network => network.ssid)).toEqual(names);
     await send({ssid, password});
@@ -118,9 +124,7 @@ test('a redirect is not followed with the password', async () => {
 
 test('the next device gets the same network unasked, until setup is left', async () => {
   const {app, site, tank, setup, scan, send} = await start();
-  const [second, third] = await Promise.all(
-    [1, 2].map(() => site.add({kind: 'fridge', boxed: true})),
-  );
+  const [second, third] = await Promise.all([1, 2].map(() => site.add(QUICK)));
   await scan(tank.setupCode);
   await send(site.wifi);
   setup.scanAgain();
@@ -138,7 +142,7 @@ test('the next device gets the same network unasked, until setup is left', async
 
 test('a kept network that fails brings the form, where an empty password is the kept one', async () => {
   const {site, tank, setup, scan, send, until} = await start();
-  const far = await site.add({kind: 'tank', boxed: true});
+  const far = await site.add(QUICK);
   far.set({wifiResult: 'no_ap'});
   await scan(tank.setupCode);
   await send(site.wifi);

@@ -152,7 +152,7 @@ function createSetup(app: AppContext, onlySerial: string | undefined) {
       }
     },
     connect() {
-      if (isAt('known', 'blocked', 'byHand')) {
+      if (isAt('known', 'blocked')) {
         attempt?.connect(false);
       }
     },

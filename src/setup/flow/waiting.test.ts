@@ -50,6 +50,25 @@ test('a device that stays "connecting" times out at 45 s, and can be checked aga
   expect(device.posts).toHaveLength(1);
 });
 
+test('Ready waits out a link that drops at 1 s and is back at 3 s', async () => {
+  const {app, add, phone} = await startWorld();
+  const {setup} = drive(app);
+  const info = jest.spyOn(app.client, 'info');
+  phone.joinMs = 0;
+  // The device starts to serve only after the link has gone.
+  phone.loss = 2;
+  setup.see(add().code);
+  await wait(1000);
+  expect(info).toHaveBeenCalled();
+  const {joined} = phone;
+  Object.assign(phone, {joined: null, loss: 0});
+  await wait(2000);
+  expect(setup.get().step.stage).toBe('reading');
+  phone.joined = joined;
+  await wait(600);
+  expect([setup.get().step.name, phone.joins]).toEqual(['form', 1]);
+});
+
 test('the state is polled every 2 s', async () => {
   const {send, app} = await atForm({joinMs: 60_000});
   await send(SITE, 1000);

@@ -48,7 +48,8 @@ function Unfinished(props: DeviceViewProps) {
   }
 
   const typed = step.name === 'form' && draft.password ? 'typed' : undefined;
-  const question = step.name === 'waiting' ? 'waiting' : typed;
+  const isUndecided = step.name === 'waiting' && step.stage !== 'locating';
+  const question = isUndecided ? 'waiting' : typed;
   return (
     <>
       {view()}

@@ -28,6 +28,8 @@ interface Props {
 
 export function NetworkList({state, chosen, onChoose, onRescan}: Props) {
   const {networks, listing, phoneSsid} = state;
+  const isPhonesUnseen =
+    phoneSsid !== null && networks.every(({ssid}) => ssid !== phoneSsid);
   return (
     <>
       <Line style={styles.head}>
@@ -45,6 +47,9 @@ export function NetworkList({state, chosen, onChoose, onRescan}: Props) {
       {listing === 'failed' && <Banner tone="warning" text={words.failed} />}
       {listing === 'done' && networks.length === 0 && (
         <Banner tone="info" text={words.none} />
+      )}
+      {networks.length > 0 && isPhonesUnseen && (
+        <Banner tone="info" text={words.phonesUnseen(phoneSsid)} />
       )}
       <Card flush>
         {networks.length > 0 && (

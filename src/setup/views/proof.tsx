@@ -66,7 +66,7 @@ export function Proof({serial, family}: {serial: string; family: string}) {
     return () => shown.abort();
   }, [app, serial]);
 
-  if (!status || !online) {
+  if (!status || !online || isMissing) {
     return isMissing ? (
       <Banner tone="warning" title={words.quietTitle} text={words.quiet} />
     ) : (

@@ -88,6 +88,11 @@ export function ResultView(props: DeviceViewProps & Ending) {
         <DeviceHead label={label}>
           {device && <RenameButton serial={serial} name={device.name} />}
         </DeviceHead>
+        {!isOnlyOne && (
+          <Text variant="detail" tone="muted">
+            {words.nameHint}
+          </Text>
+        )}
       </Card>
       {ip !== null && <Proof serial={serial} family={label.family} />}
       {state.finished.length > 1 && <FinishedList serials={state.finished} />}

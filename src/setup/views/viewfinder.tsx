@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: '18%',
     height: '18%',
-    borderColor: DARK.text,
+    borderColor: DARK.primary,
   },
   torch: {borderRadius: TOUCH, padding: 4, backgroundColor: DARK.pressed},
   lit: {backgroundColor: DARK.text},

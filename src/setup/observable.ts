@@ -12,7 +12,9 @@ export function createObservable<State extends object>(initial: State) {
     },
     subscribe(listener: () => void): Unsubscribe {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+      };
     },
   };
 }

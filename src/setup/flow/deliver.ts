@@ -18,7 +18,7 @@ export const wasSentTo = (app: AppContext, serial: string) =>
 
 /** For a device that had no network and has turned one down. */
 export const noteStillBlank = (app: AppContext, serial: string) =>
-  void blanksOf(app).set(serial, true);
+  blanksOf(app).set(serial, true);
 
 interface Delivery {
   serial: string;

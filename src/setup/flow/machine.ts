@@ -94,6 +94,15 @@ function createSetup(app: AppContext, onlySerial: string | undefined) {
     return undefined;
   }
 
+  /** A device that is done may well stay in view while the next one is unpacked. */
+  function noteRepeat(code: SetupCode | undefined): Refusal | undefined {
+    const {refusal, finished} = get();
+    const isLast = code !== undefined && code.serial === lastCode?.serial;
+    return isLast && !refusal && !finished.includes(code.serial)
+      ? {kind: 'repeat', serial: code.serial}
+      : undefined;
+  }
+
   function endAttempt() {
     attempt?.end();
     attempt = undefined;
@@ -130,11 +139,7 @@ function createSetup(app: AppContext, onlySerial: string | undefined) {
         return;
       }
       const code = parseCode(text, 'scanned');
-      const refusal = gate.isNew(text)
-        ? take(code)
-        : code &&
-          code.serial === lastCode?.serial &&
-          !get().refusal && {kind: 'repeat' as const, serial: code.serial};
+      const refusal = gate.isNew(text) ? take(code) : noteRepeat(code);
       if (refusal) {
         update({refusal});
       }

@@ -96,10 +96,11 @@ async function searchSite(
     }
     const state = await askWifiState(app, label.serial, found.address, signal);
     const kind = evidence.weigh(state);
-    if (kind && kind !== 'connected') {
+    // "connected" there is as true of the old network as of the new.
+    if (kind && kind !== 'connected' && state !== 'connected') {
       return {kind};
     }
-    if (evidence.isRipe() && state !== 'connecting' && !signal.aborted) {
+    if (state !== null && state !== 'connecting' && evidence.isRipe()) {
       return {kind: 'found', found};
     }
     await pause(POLL_MS, signal);

@@ -42,6 +42,7 @@ async function run(seed: number): Promise<string[]> {
   const current = () =>
     box.find(({serial}) => serial === setup.get().label?.serial);
   const faults = [];
+  const saved = new Set();
   const taps = new Map(box.map(device => [device, 0]));
 
   const {sendWifi} = app.client;
@@ -61,8 +62,13 @@ async function run(seed: number): Promise<string[]> {
     }
   });
   app.on(devices.put, ({payload}) => {
-    const {radio, posts} = box.find(({serial}) => serial === payload.id);
-    if (posts.length === 0 || !radio.network) {
+    const {radio} = box.find(({serial}) => serial === payload.id);
+    const hasFailed = ['wrong_password', 'no_ap', 'failed'].includes(
+      radio.state,
+    );
+    const isNew = !saved.has(payload.id);
+    saved.add(payload.id);
+    if (isNew && (!radio.network || hasFailed)) {
       faults.push('a device was saved that had not joined');
     }
   });

@@ -150,6 +150,18 @@ test('credentials that never arrived do not take the old "connected" for theirs'
   expect((await send(SITE)).setback).toEqual({kind: 'notReceived'});
 });
 
+test('a reconfigured device that goes before it replies is unconfirmed, not failed', async () => {
+  const {send, phone, setup} = await atForm({
+    network: OLD,
+    faults: {post: 'unanswered', skipsConnecting: true},
+    joinMs: 0,
+  });
+  await send(SITE, 1000);
+  phone.joined = null;
+  await wait(20_000);
+  expect(setup.get().step).toMatchObject({name: 'done', isConfirmed: false});
+});
+
 test("nothing is sent once the phone has slipped onto another device's network", async () => {
   const {send, add, phone, device} = await atForm();
   const other = add();

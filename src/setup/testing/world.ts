@@ -20,6 +20,8 @@ export const GUEST = {ssid: 'Guest', password: '', rssi: -70, apart: true};
 /** Every access point has the same address, as real ones do. */
 const ACCESS_POINT = {host: '127.0.4.1', port: 80};
 const LATENCY_MS = 30;
+/** The protocol gives no way to tell a leftover state that lasts 10 s from a result. */
+const LONGEST_LAG_MS = 9000;
 
 export async function startWorld(random = () => 1) {
   const devices = [];
@@ -95,8 +97,9 @@ export async function startWorld(random = () => 1) {
     networks: call(({radio, faults}) =>
       faults.scan ? fail({reason: 'refused', status: 500}) : ok(radio.scan()),
     ),
-    status: call(({serial, radio, faults}, isDirect) => {
-      const wifiState = isDirect ? radio.report() : radio.state;
+    status: call(({serial, radio, faults, postedAt}, isDirect) => {
+      const mayLag = isDirect && Date.now() - postedAt < LONGEST_LAG_MS;
+      const wifiState = mayLag ? radio.report() : radio.state;
       if (wifiState === 'connecting') {
         radio.afterConnectingWasSeen();
       }
@@ -110,6 +113,7 @@ export async function startWorld(random = () => 1) {
       if (device.faults.post === 'refused') {
         return fail({reason: 'refused', status: 500});
       }
+      device.postedAt = Date.now();
       device.radio.join(credentials.ssid, credentials.password);
       return device.faults.post === 'unanswered' ? fail('lost') : ok(undefined);
     }),

@@ -76,13 +76,13 @@ export function Proof({serial, family}: {serial: string; family: string}) {
   const {rssi} = status;
   return (
     <>
-      {rssi !== null && isWeak(rssi) && (
-        <Banner tone="warning" title={words.weakTitle} text={words.weak} />
-      )}
       <ReadingGrid>
         {reading && <ReadingCard reading={reading} {...verdict} />}
         {rssi !== null && <SignalCard rssi={rssi} />}
       </ReadingGrid>
+      {rssi !== null && isWeak(rssi) && (
+        <Banner tone="warning" title={words.weakTitle} text={words.weak} />
+      )}
     </>
   );
 }

@@ -4,7 +4,6 @@ import {
   Card,
   Cluster,
   Icon,
-  Line,
   Page,
   Stack,
   Text,
@@ -71,19 +70,20 @@ export function ResultView(props: DeviceViewProps & Ending) {
         </Cluster>
       }>
       <Card>
-        <Line style={styles.verdict}>
-          <Icon name={TONE_ICON[tone]} tone={tone} size={44} />
-          <Stack fill gap="xs" accessible role="alert">
-            <Text variant="heading">{title}</Text>
-            <Text variant="detail" tone="muted">
-              {text}
-            </Text>
-          </Stack>
-        </Line>
+        <Stack gap="xs" accessible role="alert" style={styles.verdict}>
+          <Icon name={TONE_ICON[tone]} tone={tone} size={48} />
+          <Text variant="heading" centered maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
+          <Text variant="detail" tone="muted" centered>
+            {text}
+          </Text>
+        </Stack>
       </Card>
       {state.isByHand && !ip && (
         <Banner tone="info" text={strings.setup.byHand.goBack} />
       )}
+      {ip !== null && <Proof serial={serial} family={label.family} />}
       <Card>
         <DeviceHead label={label}>
           {device && <RenameButton serial={serial} name={device.name} />}
@@ -94,10 +94,9 @@ export function ResultView(props: DeviceViewProps & Ending) {
           </Text>
         )}
       </Card>
-      {ip !== null && <Proof serial={serial} family={label.family} />}
       {state.finished.length > 1 && <FinishedList serials={state.finished} />}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({verdict: {alignItems: 'flex-start'}});
+const styles = StyleSheet.create({verdict: {alignItems: 'center'}});

@@ -1,81 +1,99 @@
-import {Banner, Button, Card, Page} from 'components';
+import {Banner, Button, Page} from 'components';
 import {devices} from 'devices/state';
 import {useApp, useAppSelector} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';
-import type {Refusal} from '../flow/types';
-import {BackGuard} from './backGuard';
 import {BoxBar} from './finishedList';
+import {ManualEntry} from './manualEntry';
 import type {ViewProps} from './props';
-import {SecretField} from './secretField';
 import {useCamera} from './useCamera';
 import {Viewfinder} from './viewfinder';
 
 const words = strings.setup.scan;
 
-export function ScanView({setup, state, onlySerial}: ViewProps) {
+function NoCamera({isDenied, onRetry}: {isDenied: boolean; onRetry(): void}) {
   const {permissions} = useApp().platform;
+  return (
+    <Banner
+      tone="warning"
+      icon="camera-off-outline"
+      title={isDenied ? words.deniedTitle : words.noCameraTitle}
+      text={isDenied ? words.denied : words.noCamera}>
+      {isDenied ? (
+        permissions.canOpenSettings && (
+          <Button
+            kind="text"
+            title={strings.common.openSettings}
+            onPress={() => permissions.openSettings('app')}
+          />
+        )
+      ) : (
+        <Button kind="text" title={strings.common.retry} onPress={onRetry} />
+      )}
+    </Banner>
+  );
+}
+
+export function ScanView({setup, state, onlySerial = ''}: ViewProps) {
+  const {refusal, finished} = state;
   const {access, isActive, onUnavailable, retry} = useCamera();
   const [isTyping, setIsTyping] = useState(false);
-  const [text, setText] = useState('');
-  const [mistake, setMistake] = useState<Refusal>();
   const name = useAppSelector(
-    root => onlySerial && (devices.one(root, onlySerial)?.name ?? onlySerial),
+    root => devices.one(root, onlySerial)?.name ?? onlySerial,
   );
-  const whose = (serial: string) =>
-    words.otherDeviceHelp(serial, name ?? '', onlySerial ?? '');
+  const whose = (read: string) => words.otherDeviceHelp(read, name, onlySerial);
+  const hasNoCamera = access === 'denied' || access === 'unavailable';
   const box = <BoxBar setup={setup} state={state} />;
 
-  if (isTyping || access === 'denied' || access === 'unavailable') {
-    const submit = () => setMistake(setup.type(text));
-    const error =
-      mistake?.kind === 'unsupported'
-        ? words.unsupported
-        : mistake && `${words.otherDevice}. ${whose(mistake.serial)}`;
-    return (
-      <Page footer={<Button title={words.connect} onPress={submit} />}>
-        {access === 'denied' && (
+  function submit(text: string) {
+    const mistake = setup.type(text);
+    return mistake?.kind === 'unsupported'
+      ? words.unsupported
+      : mistake && `${words.otherDevice}. ${whose(mistake.serial)}`;
+  }
+
+  function message() {
+    switch (refusal?.kind) {
+      case 'unsupported':
+        return (
           <Banner
             tone="warning"
-            icon="camera-off-outline"
-            title={words.deniedTitle}
-            text={words.denied}>
-            {permissions.canOpenSettings && (
-              <Button
-                kind="text"
-                title={strings.common.openSettings}
-                onPress={() => permissions.openSettings('app')}
-              />
-            )}
-          </Banner>
-        )}
-        {access === 'unavailable' && (
-          <Banner
-            tone="warning"
-            icon="camera-off-outline"
-            title={words.noCameraTitle}
-            text={words.noCamera}>
-            <Button kind="text" title={strings.common.retry} onPress={retry} />
-          </Banner>
-        )}
-        <Card>
-          <SecretField
-            autoFocus={isTyping}
-            label={words.manual}
-            placeholder={words.manualExample}
-            hint={words.manualHint}
-            error={error}
-            value={text}
-            onChangeText={typed => {
-              setText(typed);
-              setMistake(undefined);
-            }}
-            onSubmitEditing={submit}
-            enterKeyHint="go"
+            title={words.unsupported}
+            text={words.unsupportedHelp}
           />
-        </Card>
+        );
+      case 'otherDevice':
+        return (
+          <Banner
+            tone="warning"
+            title={words.otherDevice}
+            text={whose(refusal.serial)}
+          />
+        );
+      case 'repeat':
+        return (
+          <Banner tone="info" text={words.repeat(refusal.serial)}>
+            <Button
+              kind="text"
+              title={words.repeatAction}
+              onPress={setup.repeatLast}
+            />
+          </Banner>
+        );
+    }
+  }
+
+  if (isTyping || hasNoCamera) {
+    return (
+      <ManualEntry
+        onSubmit={submit}
+        notice={
+          hasNoCamera && (
+            <NoCamera isDenied={access === 'denied'} onRetry={retry} />
+          )
+        }>
         {box}
-        {access === 'allowed' && (
+        {!hasNoCamera && (
           <Button
             kind="text"
             icon="qrcode-scan"
@@ -83,16 +101,11 @@ export function ScanView({setup, state, onlySerial}: ViewProps) {
             onPress={() => setIsTyping(false)}
           />
         )}
-        <BackGuard question={text === '' ? undefined : 'typed'} />
-      </Page>
+      </ManualEntry>
     );
   }
 
-  const {refusal, finished} = state;
   const aim = finished.length > 0 ? words.aimNext : words.aim;
-  // A device that is done may well stay in view while the next one is unpacked.
-  const isDone =
-    refusal?.kind === 'repeat' && finished.includes(refusal.serial);
   return (
     <Page
       list
@@ -114,30 +127,7 @@ export function ScanView({setup, state, onlySerial}: ViewProps) {
         onCode={setup.see}
         onStarted={setup.cameraStarted}
         onUnavailable={onUnavailable}>
-        {refusal?.kind === 'unsupported' ? (
-          <Banner
-            tone="warning"
-            title={words.unsupported}
-            text={words.unsupportedHelp}
-          />
-        ) : refusal?.kind === 'otherDevice' ? (
-          <Banner
-            tone="warning"
-            title={words.otherDevice}
-            text={whose(refusal.serial)}
-          />
-        ) : (
-          refusal &&
-          !isDone && (
-            <Banner tone="info" text={words.repeat(refusal.serial)}>
-              <Button
-                kind="text"
-                title={words.repeatAction}
-                onPress={setup.repeatLast}
-              />
-            </Banner>
-          )
-        )}
+        {message()}
       </Viewfinder>
     </Page>
   );

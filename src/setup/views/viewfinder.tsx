@@ -56,11 +56,12 @@ export function Viewfinder({
       )}
       <PaletteContext value={DARK}>
         <View style={[styles.surround, styles.above]}>
-          {!children && (
-            <Text centered maxFontSizeMultiplier={1.5}>
-              {hint}
-            </Text>
-          )}
+          <Text
+            centered
+            aria-hidden={!!children}
+            style={!!children && styles.covered}>
+            {hint}
+          </Text>
         </View>
         <View style={styles.middle}>
           <View style={styles.surround} />
@@ -98,10 +99,11 @@ const CORNERS = [
 
 const styles = StyleSheet.create({
   view: {flex: 1, backgroundColor: DARK.raised, overflow: 'hidden'},
-  surround: {flex: 1, backgroundColor: DARK.scrim},
-  above: {justifyContent: 'flex-end', padding: SPACE.xl},
+  surround: {flexGrow: 1, backgroundColor: DARK.scrim},
+  above: {justifyContent: 'flex-end', padding: SPACE.l},
+  covered: {opacity: 0},
   middle: {flexDirection: 'row'},
-  below: {alignItems: 'center', padding: SPACE.xl},
+  below: {alignItems: 'center', padding: SPACE.l},
   corner: {
     position: 'absolute',
     width: '18%',

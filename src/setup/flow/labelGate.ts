@@ -1,7 +1,7 @@
 import {SECOND} from 'tools/time';
 
-/** A code that the camera has not reported for this long has left the view. */
-const OUT_OF_VIEW_MS = 1.5 * SECOND;
+/** A code that the camera has not reported for this long has left the view, and is not just out of focus. */
+const OUT_OF_VIEW_MS = 3 * SECOND;
 
 /** Lets a code through once, for as long as it stays in view. */
 export function createLabelGate() {

@@ -13,9 +13,6 @@ import {isAndroid, system} from '../../../test/native/system';
 import {createNodePlatform} from '../../../test/nodePlatform';
 import {drive} from '../testing/drive';
 
-const onAndroid = isAndroid ? test : test.skip;
-const onIos = isAndroid ? test.skip : test;
-
 // The mDNS fake reports its last stop a moment later.
 afterAll(() => new Promise(resolve => setTimeout(resolve, 300)));
 
@@ -178,25 +175,30 @@ test.each(
   },
 );
 
-onAndroid("the permission dialog's own return asks nothing again", async () => {
-  const {tank, platform, setup, settled} = await start();
-  system.answer = 'deny';
-  setup.see(tank.setupCode);
-  platform.handset.setInFront(false);
-  await settled();
-  platform.handset.setInFront(true);
-  expect((await settled()).step.obstacle).toBe('locationDenied');
-  expect(system.prompts).toEqual(['location']);
-});
-
-onIos('silence on the right network points to the local network', async () => {
-  const {tank, platform, setup, expectBackOnSite} = await start();
-  platform.network.deviceOrigin = () => Promise.reject(new Error('Denied'));
-  await platform.wifi.join(tank.accessPoint.ssid, tank.accessPoint.key);
-  jest.useFakeTimers();
-  setup.see(tank.setupCode);
-  await jest.advanceTimersByTimeAsync(16_000);
-  jest.useRealTimers();
-  expect(setup.get().step).toEqual({name: 'blocked', obstacle: 'localNetwork'});
-  await expectBackOnSite();
-});
+if (isAndroid) {
+  test("the permission dialog's own return asks nothing again", async () => {
+    const {tank, platform, setup, settled} = await start();
+    system.answer = 'deny';
+    setup.see(tank.setupCode);
+    platform.handset.setInFront(false);
+    await settled();
+    platform.handset.setInFront(true);
+    expect((await settled()).step.obstacle).toBe('locationDenied');
+    expect(system.prompts).toEqual(['location']);
+  });
+} else {
+  test('silence on the right network points to the local network', async () => {
+    const {tank, platform, setup, expectBackOnSite} = await start();
+    platform.network.deviceOrigin = () => Promise.reject(new Error('Denied'));
+    await platform.wifi.join(tank.accessPoint.ssid, tank.accessPoint.key);
+    jest.useFakeTimers();
+    setup.see(tank.setupCode);
+    await jest.advanceTimersByTimeAsync(16_000);
+    jest.useRealTimers();
+    expect(setup.get().step).toEqual({
+      name: 'blocked',
+      obstacle: 'localNetwork',
+    });
+    await expectBackOnSite();
+  });
+}

@@ -190,7 +190,7 @@ test('a label acts again only after it has left the view', async () => {
     setup.see(device.code);
   }
   expect(setup.get().refusal).toEqual({kind: 'repeat', serial: 'T1'});
-  await wait(2000);
+  await wait(3500);
   setup.see(device.code);
   await wait(1000);
   expect([setup.get().step.name, phone.joins]).toEqual(['form', 2]);

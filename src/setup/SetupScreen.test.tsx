@@ -230,3 +230,16 @@ test("Reconfigure Wi-Fi refuses another device's label, and ends at its Device D
   await press('Open device');
   expect(routes()).toEqual(['Tabs', 'DeviceDetail']);
 });
+
+test('a reconfigured device that never said "connected" is not called connected', async () => {
+  let fridge;
+  const {site} = await openScan(async ({addSaved}) => {
+    const faults = {accessPointVanishes: 'forGood'};
+    fridge = await addSaved({kind: 'fridge', faults});
+    return {serial: fridge.serial};
+  });
+  await film(fridge.setupCode);
+  await send(site.wifi.password);
+  await screen.findByText('New network not confirmed');
+  expect(screen.queryByText(/^Connected/)).toBeNull();
+});

@@ -1,7 +1,8 @@
-import {Banner, Button, Card, Cluster, Page, Stack, Text} from 'components';
+import {Banner, Card, Page, Stack, Text} from 'components';
 import {useApp} from 'hooks';
 import {strings} from 'strings';
 import type {Step} from '../flow/types';
+import {SettingsButton, WayOn} from './buttons';
 import type {DeviceViewProps} from './props';
 
 const words = strings.setup.byHand;
@@ -29,20 +30,12 @@ export function ByHandView({
   return (
     <Page
       footer={
-        <Cluster>
-          <Button
-            grow
-            kind="tonal"
-            title={strings.common.cancel}
-            onPress={setup.scanAgain}
-          />
-          <Button
-            grow
-            busy={check === 'running'}
-            title={words.joined}
-            onPress={setup.haveJoined}
-          />
-        </Cluster>
+        <WayOn
+          busy={check === 'running'}
+          title={words.joined}
+          onPress={setup.haveJoined}
+          onOther={setup.scanAgain}
+        />
       }>
       {check === 'silent' && <Banner tone="warning" text={silence} />}
       {check === 'otherDevice' && (
@@ -52,14 +45,7 @@ export function ByHandView({
         <Text tone="muted">{words.text}</Text>
         <ToCopy name={words.network} value={apSsid} />
         <ToCopy name={words.key} value={setup.accessPointKey()} />
-        {permissions.canOpenSettings && (
-          <Button
-            kind="tonal"
-            icon="cog-outline"
-            title={strings.common.openSettings}
-            onPress={() => permissions.openSettings('wifi')}
-          />
-        )}
+        <SettingsButton page="wifi" />
       </Card>
     </Page>
   );

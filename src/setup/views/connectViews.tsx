@@ -1,17 +1,11 @@
-import {
-  Button,
-  Card,
-  Cluster,
-  EmptyState,
-  Page,
-  type IconName,
-} from 'components';
+import {Button, Card, EmptyState, Page, type IconName} from 'components';
 import type {Answer} from 'devices/reach';
 import {devices} from 'devices/state';
-import {useApp, useAppNavigation, useAppSelector} from 'hooks';
+import {useAppNavigation, useAppSelector} from 'hooks';
 import type {SettingsPage} from 'platform/contracts';
 import {strings} from 'strings';
 import type {Obstacle} from '../flow/types';
+import {SettingsButton, WayOn} from './buttons';
 import {DeviceHead} from './deviceHead';
 import {Progress} from './progress';
 import type {DeviceViewProps} from './props';
@@ -55,30 +49,18 @@ export function BlockedView({
   setup,
   obstacle,
 }: DeviceViewProps & {obstacle: Obstacle}) {
-  const {permissions} = useApp().platform;
   const {icon, page, byHand} = WAYS_OUT[obstacle];
   return (
     <Page
       footer={
-        <Cluster>
-          <Button
-            grow
-            kind="tonal"
-            title={common.cancel}
-            onPress={setup.scanAgain}
-          />
-          <Button grow title={common.retry} onPress={setup.connect} />
-        </Cluster>
+        <WayOn
+          title={common.retry}
+          onPress={setup.connect}
+          onOther={setup.scanAgain}
+        />
       }>
       <EmptyState tone="warning" icon={icon} {...words.obstacles[obstacle]}>
-        {page && permissions.canOpenSettings && (
-          <Button
-            kind="tonal"
-            icon="cog-outline"
-            title={common.openSettings}
-            onPress={() => permissions.openSettings(page)}
-          />
-        )}
+        {page && <SettingsButton page={page} />}
         {byHand && (
           <Button
             kind="text"
@@ -106,19 +88,12 @@ export function KnownView({
   return (
     <Page
       footer={
-        <Cluster>
-          <Button
-            grow
-            kind="tonal"
-            title={words.known.again}
-            onPress={setup.connect}
-          />
-          <Button
-            grow
-            title={isSaved ? common.open : common.add}
-            onPress={open}
-          />
-        </Cluster>
+        <WayOn
+          title={isSaved ? common.open : common.add}
+          onPress={open}
+          other={words.known.again}
+          onOther={setup.connect}
+        />
       }>
       <Card>
         <DeviceHead label={label} />

@@ -2,7 +2,6 @@ import {
   Banner,
   Button,
   Card,
-  Cluster,
   Icon,
   Page,
   Stack,
@@ -16,6 +15,7 @@ import {StyleSheet} from 'react-native';
 import {strings} from 'strings';
 import type {Tone} from 'types';
 import type {SetupState} from '../flow/types';
+import {WayOn} from './buttons';
 import {DeviceHead} from './deviceHead';
 import {FinishedList} from './finishedList';
 import {Proof} from './proof';
@@ -54,20 +54,20 @@ export function ResultView(props: DeviceViewProps & Ending) {
   const ip = device?.ip ?? null;
   const {tone, title, text} = inWords(props, ip, state);
   const isOnlyOne = onlySerial !== undefined;
+  const open = () => navigation.popTo('DeviceDetail', {serial});
   return (
     <Page
       footer={
-        <Cluster>
-          <Button
-            grow
-            kind={isOnlyOne ? 'filled' : 'tonal'}
-            title={words.open}
-            onPress={() => navigation.popTo('DeviceDetail', {serial})}
+        isOnlyOne ? (
+          <Button title={words.open} onPress={open} />
+        ) : (
+          <WayOn
+            title={words.another}
+            onPress={setup.scanAgain}
+            other={words.open}
+            onOther={open}
           />
-          {!isOnlyOne && (
-            <Button grow title={words.another} onPress={setup.scanAgain} />
-          )}
-        </Cluster>
+        )
       }>
       <Card>
         <Stack gap="xs" accessible role="alert" style={styles.verdict}>

@@ -1,8 +1,9 @@
 import {Banner, Button, Page} from 'components';
 import {devices} from 'devices/state';
-import {useApp, useAppSelector} from 'hooks';
+import {useAppSelector} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';
+import {SettingsButton} from './buttons';
 import {BoxBar} from './finishedList';
 import {ManualEntry} from './manualEntry';
 import type {ViewProps} from './props';
@@ -12,7 +13,6 @@ import {Viewfinder} from './viewfinder';
 const words = strings.setup.scan;
 
 function NoCamera({isDenied, onRetry}: {isDenied: boolean; onRetry(): void}) {
-  const {permissions} = useApp().platform;
   return (
     <Banner
       tone="warning"
@@ -20,13 +20,7 @@ function NoCamera({isDenied, onRetry}: {isDenied: boolean; onRetry(): void}) {
       title={isDenied ? words.deniedTitle : words.noCameraTitle}
       text={isDenied ? words.denied : words.noCamera}>
       {isDenied ? (
-        permissions.canOpenSettings && (
-          <Button
-            kind="text"
-            title={strings.common.openSettings}
-            onPress={() => permissions.openSettings('app')}
-          />
-        )
+        <SettingsButton kind="text" page="app" />
       ) : (
         <Button kind="text" title={strings.common.retry} onPress={onRetry} />
       )}

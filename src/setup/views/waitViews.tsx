@@ -1,7 +1,8 @@
-import {Banner, Button, Cluster, EmptyState, Page} from 'components';
+import {Banner, Button, EmptyState, Page} from 'components';
 import {useAppNavigation} from 'hooks';
 import {strings} from 'strings';
 import type {WaitStage} from '../flow/types';
+import {WayOn} from './buttons';
 import {Progress} from './progress';
 import type {DeviceViewProps} from './props';
 
@@ -48,15 +49,11 @@ export const TimedOutView = ({
 }: DeviceViewProps & {ssid: string}) => (
   <Page
     footer={
-      <Cluster>
-        <Button
-          grow
-          kind="tonal"
-          title={strings.common.cancel}
-          onPress={setup.scanAgain}
-        />
-        <Button grow title={words.checkAgain} onPress={setup.checkAgain} />
-      </Cluster>
+      <WayOn
+        title={words.checkAgain}
+        onPress={setup.checkAgain}
+        onOther={setup.scanAgain}
+      />
     }>
     <EmptyState
       tone="warning"

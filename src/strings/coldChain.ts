@@ -13,7 +13,8 @@ export const coldChain = {
     outOfRange: 'Out of range',
     notYet: 'No alarm yet',
     catchUp: 'Mondev catches up from the log when it reaches the device.',
-    window: (since: string, asOf: string) => `Since ${since}, as of ${asOf}`,
+    window: (since: string | false, asOf: string) =>
+      since ? `Since ${since}, as of ${asOf}` : `As of ${asOf}`,
     blocked: {
       unit: {
         title: 'Unit not confirmed',
@@ -43,7 +44,13 @@ export const coldChain = {
     otherProbe: 'Another probe is judged from its first reading.',
     anyReading: (range: string) => `${range}. Alarm on any reading outside.`,
     withRules: (range: string, rules: string[]) =>
-      `${range}. Alarm: ${rules.map(rule => rule[0].toLowerCase() + rule.slice(1)).join('; ')}.`,
+      `${range}. Alarm: ${rules.map(rule => rule[0].toLowerCase() + rule.slice(1)).join(', or ')}.`,
+    summary: (
+      name: string,
+      limits: string,
+      probe: string | undefined,
+      basis: string,
+    ) => `${name}, ${limits} ${basis}.${probe ? ` Probe: ${probe}.` : ''}`,
     custom: 'Your own range, limits and delays',
     unlikely: {
       title: (name: string) => `Use ${name}?`,
@@ -55,7 +62,7 @@ export const coldChain = {
       title: 'Stop watching',
       blocked: 'Review every alarm first',
       ask: 'Stop watching?',
-      body: 'There will be no cold chain alarms or reminders for this device. Its history, notes and checks are kept.',
+      body: 'There will be no cold chain alarms or reminders for this device. Its history, notes and checks are kept. If you start again, the time between is judged too.',
     },
   },
   rules: {
@@ -74,7 +81,7 @@ export const coldChain = {
     mode: 'How the time counts',
     modes: {single: 'At a stretch', cumulative: 'In total'},
     totalHint: 'Adds up every excursion since the first reading.',
-    limitIsOut: 'The limit itself is out',
+    limitIsOut: 'Exactly on the limit counts too',
     fix: 'Correct the marked fields',
     implausible: 'That is not a storage temperature',
     badDelay: 'Enter minutes, such as 30',
@@ -134,7 +141,7 @@ export const coldChain = {
   reminder: {
     row: 'Daily reminder',
     at: (time: string) => `Every day at ${time}`,
-    hint: 'It is left out on a day whose check is done.',
+    hint: 'You are not reminded on a day when the check is already done.',
     title: 'Daily temperature check',
     body: (device: string) => `Time to check ${device}.`,
   },

@@ -1,7 +1,7 @@
 export type {Excursion} from './excursions';
 export * from './judge';
 export {buildLedger, type Ledger, type Resume} from './ledger';
-export {logInCelsius, periodOfLog} from './loneLog';
+export {logInCelsius, readyLog} from './loneLog';
 export * from './profiles';
 export * from './records';
 export * from './rules';

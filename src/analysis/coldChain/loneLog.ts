@@ -1,14 +1,14 @@
+import {seriesOfColumn, STEP_READINGS} from 'analysis/history/pieces';
 import {HOLD_INTERVALS, toSeries, type Series} from 'analysis/series';
 import {converter} from 'analysis/units';
+import {runAtOnce} from 'tools/steps';
 import type {Period} from 'types';
 
 /**
- * The period that a log covers, given the times of all its rows. Rows with no
+ * The period that a log covers, given its earliest and latest row. Rows with no
  * reading at either end are a gap, bar the one missed row that is always allowed.
  */
-export function periodOfLog(series: Series, rowTimes: Float64Array): Period {
-  const first = rowTimes.reduce((a, b) => (b < a ? b : a), rowTimes[0] ?? 0);
-  const final = rowTimes.reduce((a, b) => (b > a ? b : a), first);
+function periodOfLog(series: Series, first: number, final: number): Period {
   const {times, intervals} = series;
   const last = times.length - 1;
   if (last < 0) {
@@ -28,8 +28,8 @@ export function periodOfLog(series: Series, rowTimes: Float64Array): Period {
  * A log's column made ready to be judged, or undefined if `unit` is not one of
  * temperature. The rows are in file order, with NaN for "no reading".
  */
-export function logInCelsius(
-  rows: {times: Float64Array; values: Float64Array},
+export function* readyLog(
+  {times, values: own}: {times: Float64Array; values: Float64Array},
   unit: string,
   interval?: number,
 ) {
@@ -37,14 +37,30 @@ export function logInCelsius(
   if (!convert) {
     return undefined;
   }
-  const values = unit === '°C' ? rows.values : rows.values.map(convert);
-  const series = toSeries(rows.times, values, interval);
-  return {
-    series,
-    period: periodOfLog(series, rows.times),
-    unreadable: values.reduce(
-      (count, value) => count + Number(Number.isNaN(value)),
-      0,
-    ),
+  const values = unit === '°C' ? own : new Float64Array(own.length);
+  const found = {first: times[0] ?? 0, final: times[0] ?? 0, unreadable: 0};
+  const pass = (from: number, to: number) => {
+    for (let row = from; row < to; row++) {
+      found.first = Math.min(found.first, times[row]);
+      found.final = Math.max(found.final, times[row]);
+      found.unreadable += Number(Number.isNaN(own[row]));
+      if (values !== own) {
+        values[row] = convert(own[row]);
+      }
+    }
   };
+  for (let from = 0; from < times.length; from += STEP_READINGS) {
+    pass(from, Math.min(times.length, from + STEP_READINGS));
+    yield 0;
+  }
+  const series =
+    interval === undefined
+      ? yield* seriesOfColumn({times}, {values})
+      : toSeries(times, values, interval);
+  const {first, final, unreadable} = found;
+  return {series, period: periodOfLog(series, first, final), unreadable};
 }
+
+/** The same in one go. */
+export const logInCelsius = (...given: Parameters<typeof readyLog>) =>
+  runAtOnce(readyLog(...given));

@@ -153,3 +153,20 @@ test('a very long table keeps its alarms and says what it left out, and progress
   );
   expect(lines.join()).toContain('200 more are not listed');
 });
+
+test('an unreviewed alarm that the readings no longer show is still reported', () => {
+  const calm = inputOf(steady(0, 2880, 10, 5), 2);
+  const later = {...warm, start: START + 5 * DAY, end: START + 6 * DAY};
+  const lines = read({
+    ...calm,
+    device: {...device, reviews: [], withdrawn: [warm, later]},
+  });
+  expect(lines).toEqual(
+    holds(
+      '1 earlier alarm not reviewed, and no longer in the readings',
+      'Alarms that the readings no longer show',
+      '12.0 °C',
+      'Not reviewed',
+    ),
+  );
+});

@@ -5,6 +5,7 @@ import {
   EmptyState,
   IconButton,
   Page,
+  SectionTitle,
   Waiting,
 } from 'components';
 import {devices} from 'devices/state';
@@ -12,9 +13,10 @@ import {useApp, useAppNavigation, useAppSelector} from 'hooks';
 import {WatchingNote} from 'monitoring/alerts/watchingNote';
 import {syncNow} from 'monitoring/history/sync';
 import type {ScreenProps} from 'navigation/routes';
-import {useLayoutEffect, useState} from 'react';
+import {useEffect, useLayoutEffect, useState} from 'react';
 import type {AppContext} from 'store/context';
 import {strings} from 'strings';
+import {fillGaps} from './actions';
 import {judgeDevice} from './judging';
 import {CheckSheet} from './parts/checkSheet';
 import {ChecksCard} from './parts/checksCard';
@@ -22,14 +24,10 @@ import {Evidence} from './parts/evidence';
 import {ExcursionRow} from './parts/excursionRow';
 import {ListCard} from './parts/listCard';
 import {LogNotices} from './parts/logNotices';
+import {MonthCard} from './parts/monthCard';
 import {SettingsCard} from './parts/settingsCard';
 import {VerdictCard} from './parts/verdictCard';
-import {
-  selectLastCheck,
-  selectObstacle,
-  selectProbe,
-  selectProfile,
-} from './selectors';
+import {selectLastCheck, selectObstacle, selectProfile} from './selectors';
 import type {Finding} from './state';
 import {useBacklog} from './useBacklog';
 import {useHeadline, useLedger, useUnit, useZone} from './useColdChain';
@@ -58,8 +56,7 @@ function Watched({serial, name, profile}: Props) {
   const zone = useZone(serial);
   const headline = useHeadline(serial);
   const {ledger, now} = useLedger(serial);
-  const {reviews, waiting, withdrawn} = useBacklog(serial, ledger, now);
-  const probe = useAppSelector(state => selectProbe(state, serial));
+  const {waiting, withdrawn} = useBacklog(serial, ledger, now);
   const blocked = useAppSelector(state => !!selectObstacle(state, serial));
   const lastCheck = useAppSelector(state => selectLastCheck(state, serial));
   const [checking, setChecking] = useState(false);
@@ -139,15 +136,17 @@ function Watched({serial, name, profile}: Props) {
         </ListCard>
       )}
       {ledger === undefined && <Waiting text={words.reading} />}
-      {ledger && probe && !blocked && (
-        <Evidence
-          ledger={ledger}
-          probe={probe.label}
-          reviews={reviews}
-          zone={zone}
-          now={now}
-          onOpen={excursion => review([{...excursion, probe: probe.key}])}
-        />
+      {ledger && !blocked && (
+        <>
+          <Evidence serial={serial} ledger={ledger} now={now} />
+          <SectionTitle>{strings.report.days.title}</SectionTitle>
+          <MonthCard
+            ledger={ledger}
+            zone={zone}
+            now={now}
+            onDay={day => navigation.navigate('ColdChainDay', {serial, day})}
+          />
+        </>
       )}
       <ChecksCard serial={serial} />
       <SettingsCard serial={serial} profile={profile} />
@@ -164,6 +163,7 @@ export function ColdChainScreen({navigation, route}: ScreenProps<'ColdChain'>) {
   const app = useApp();
   const name = useAppSelector(state => devices.one(state, serial)?.name);
   const profile = useAppSelector(state => selectProfile(state, serial));
+  useEffect(() => fillGaps(app, serial), [app, serial]);
   useLayoutEffect(
     () => navigation.setOptions({headerRight: syncAction(app, serial)}),
     [app, navigation, serial],

@@ -1,4 +1,4 @@
-import {explainVerdict, judge, VERDICT_TONES} from 'analysis/coldChain';
+import {judge} from 'analysis/coldChain';
 import {Card, Page, RadioList} from 'components';
 import {useApp, useAppSelector} from 'hooks';
 import {DatesSheet} from 'monitoring/chart';
@@ -13,7 +13,7 @@ import {REPORT_PERIODS, reportPeriods, saveDeviceReport} from './reports';
 import {selectProbe} from './selectors';
 import {useBacklog} from './useBacklog';
 import {useLedger, useZone} from './useColdChain';
-import {describeDays} from './wording';
+import {describeDays, verdictWords} from './wording';
 
 const words = strings.coldChain.report;
 const {report} = strings;
@@ -70,12 +70,10 @@ export function ReportScreen({route}: ScreenProps<'ColdChainReport'>) {
       {judgement && (
         <VerdictCard
           subject={words.preview}
-          tone={VERDICT_TONES[judgement.verdict]}
-          title={report.verdict[judgement.verdict]}
-          lines={[
-            ...explainVerdict(judgement),
+          {...verdictWords(
+            judgement,
             ...(unreviewed ? [report.facts.unreviewed(unreviewed)] : []),
-          ]}
+          )}
         />
       )}
       {picking && (

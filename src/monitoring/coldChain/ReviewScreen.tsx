@@ -13,12 +13,12 @@ import type {ScreenProps} from 'navigation/routes';
 import {useState} from 'react';
 import {strings} from 'strings';
 import {saveNote} from './actions';
-import {reviewsOf} from './backlog';
 import {ExcursionChart, ExcursionFacts} from './parts/excursionFacts';
 import {ExcursionRow, noteText} from './parts/excursionRow';
 import {useInitialsField} from './parts/initialsField';
 import {ListCard} from './parts/listCard';
 import {selectProbe} from './selectors';
+import {useReviews} from './useBacklog';
 import {useLedger, useZone} from './useColdChain';
 
 const words = strings.coldChain.review;
@@ -35,11 +35,8 @@ export function ReviewScreen({
   const zone = useZone(serial);
   const {ledger, now} = useLedger(serial);
   const label = useAppSelector(state => selectProbe(state, serial)?.label);
-  const [earlier] = useState(() =>
-    isLone
-      ? matcher(reviewsOf(app.getState(), serial, first.probe))(first)
-      : [],
-  );
+  const reviews = useReviews(serial, first.probe);
+  const [earlier] = useState(() => (isLone ? matcher(reviews)(first) : []));
   const initials = useInitialsField();
   const [text, setText] = useState('');
   const [stage, setStage] = useState<'typing' | 'tried' | 'saving'>('typing');

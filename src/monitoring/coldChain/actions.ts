@@ -8,11 +8,19 @@ import {
   type Review,
 } from 'analysis/coldChain';
 import {askToNotify, clearAlert} from 'monitoring/alerts';
+import {syncNow} from 'monitoring/history/sync';
 import type {AppContext} from 'store/context';
 import {selectOpenAlerts} from './announce';
 import {judgeDevice} from './judging';
 import {selectChecks, selectNotes, selectSince} from './selectors';
-import {checks, notes, setups, type Finding, type Note} from './state';
+import {
+  checks,
+  notes,
+  setups,
+  standings,
+  type Finding,
+  type Note,
+} from './state';
 
 /** The first profile covers the past too; a later one counts from now. */
 export function pickProfile(
@@ -29,6 +37,15 @@ export function pickProfile(
       : [...before, {from: Date.now(), profile}];
   app.dispatch(setups.put(serial, {probe, changes, stopped: false}));
   askToNotify(app);
+}
+
+/** A gap from while the app was closed is likely in the device's log, so that is fetched at once. */
+export function fillGaps(app: AppContext, serial: string): void {
+  const state = app.getState();
+  const verdict = standings.one(state, serial)?.verdict;
+  if (state.presence[serial] && verdict === 'incomplete') {
+    void syncNow(app, serial);
+  }
 }
 
 export function stopWatching(app: AppContext, serial: string): void {

@@ -12,7 +12,7 @@ import type {AppContext} from 'store/context';
 import type {RootState} from 'store/parts';
 import {strings} from 'strings';
 import {formatDateTime, formatDuration} from 'tools/format';
-import {heldMarks, reviewsOf} from './backlog';
+import {heldMarks, reviewsOf, selectRecords} from './backlog';
 
 const words = strings.coldChain.alert;
 const PREFIX = 'coldChain/';
@@ -56,7 +56,8 @@ export function announce(
     }
   }
 
-  const told = [...heldMarks(state, serial), ...reviewsOf(state, serial)];
+  const records = selectRecords(state, serial);
+  const told = [...heldMarks(records), ...reviewsOf(records)];
   const news = alarmsToAnnounce(
     ledger,
     told.map(({mark}) => mark),

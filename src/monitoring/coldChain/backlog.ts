@@ -1,4 +1,5 @@
 /** Which alarms still wait for a review, and which notes belong to what. */
+import {createSelector} from '@reduxjs/toolkit';
 import {
   alarmsOf,
   coversAlarm,
@@ -8,44 +9,51 @@ import {
   type Ledger,
   type Mark,
 } from 'analysis/coldChain';
+import {selectPlan} from 'monitoring/history/selectors';
 import type {RootState} from 'store/parts';
-import {selectHeld, selectKeyOf, selectNotes} from './selectors';
+import {keyOf, selectHeld, selectNotes} from './selectors';
 import {setups, type Finding} from './state';
 
 const NO_LANE = -1;
 
-const sameProbe = (state: RootState, serial: string, a: string, b: string) =>
-  a === b || selectKeyOf(state, serial, a) === selectKeyOf(state, serial, b);
+export const selectRecords = createSelector(
+  [
+    selectNotes,
+    selectHeld,
+    (state: RootState, serial: string) => setups.one(state, serial)?.probe,
+    (state: RootState, serial: string) => selectPlan(state, serial).columns,
+  ],
+  (notes, held, probe = '', columns) => ({notes, held, probe, columns}),
+);
+
+type Records = ReturnType<typeof selectRecords>;
 
 /** A record from another probe is kept, but must never be taken for one of this probe. */
 const seenFrom = <Kept extends {probe: string; mark: Mark}>(
-  state: RootState,
-  serial: string,
-  records: Kept[],
-  probe = setups.one(state, serial)?.probe ?? '',
+  {probe, columns}: Records,
+  kept: Kept[],
 ) =>
-  records.map(record =>
-    sameProbe(state, serial, record.probe, probe)
-      ? record
-      : {...record, mark: {...record.mark, lane: NO_LANE}},
+  kept.map(one =>
+    keyOf(columns, one.probe) === keyOf(columns, probe)
+      ? one
+      : {...one, mark: {...one.mark, lane: NO_LANE}},
   );
 
 /** Every note, ready to be matched with a probe's excursions; by default the judged one's. */
-export const reviewsOf = (state: RootState, serial: string, probe?: string) =>
-  seenFrom(state, serial, selectNotes(state, serial), probe);
+export const reviewsOf = (records: Records, probe = records.probe) =>
+  seenFrom({...records, probe}, records.notes);
 
-export const heldMarks = (state: RootState, serial: string) =>
+export const heldMarks = (records: Records) =>
   seenFrom(
-    state,
-    serial,
-    selectHeld(state, serial).map(alarm => ({
+    records,
+    records.held.map(alarm => ({
       alarm,
       probe: alarm.probe,
       mark: markOf(alarm),
     })),
   );
 
-export interface Backlog {
+interface Backlog {
   /** In the ledger, by start. */
   shown: Finding[];
   /** Raised earlier, but not in the ledger: before its start, or since taken away. */
@@ -53,25 +61,22 @@ export interface Backlog {
 }
 
 export function backlogOf(
-  state: RootState,
-  serial: string,
+  records: Records,
   ledger: Ledger,
   now: number,
 ): Backlog {
-  const probe = setups.one(state, serial)?.probe ?? '';
-  const held = heldMarks(state, serial);
+  const held = heldMarks(records);
   const present = new Set(alarmsOf(ledger, now).flatMap(matcher(held)));
   const missing = held.filter(one => !present.has(one));
   const absent = [...new Set(missing.map(one => one.probe))].flatMap(own => {
-    const notesOn = matcher(reviewsOf(state, serial, own));
+    const notesOn = matcher(reviewsOf(records, own));
     return missing
       .map(({alarm}) => alarm)
       .filter(alarm => alarm.probe === own && !coversAlarm(notesOn(alarm)));
   });
+  const shown = unreviewedAlarms(ledger, reviewsOf(records), now);
   return {
-    shown: unreviewedAlarms(ledger, reviewsOf(state, serial), now).map(
-      alarm => ({...alarm, probe}),
-    ),
+    shown: shown.map(alarm => ({...alarm, probe: records.probe})),
     absent,
   };
 }

@@ -13,7 +13,7 @@ const words = strings.coldChain.headline;
 const {report} = strings;
 
 /** A fridge's state in words: `title` is shown large, and `brief` in lists. */
-export interface Headline {
+interface Headline {
   tone: Tone;
   title: string;
   brief: string;
@@ -50,9 +50,8 @@ function verdictOf(state: RootState, serial: string): Headline {
   }
   const fresh = isFresh(standing, now);
   const silence = report.noDataSince(when(lastReadingAt));
-  const window = fresh
-    ? words.window(when(standing.since), when(lastReadingAt))
-    : silence;
+  const since = standing.since < lastReadingAt && when(standing.since);
+  const window = fresh ? words.window(since, when(lastReadingAt)) : silence;
   const title = report.verdict[verdict];
   if (verdict === 'alarm') {
     return ongoing === 'alarm'

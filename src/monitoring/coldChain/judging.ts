@@ -11,7 +11,7 @@ import {
   selectSetup,
   selectSince,
 } from './selectors';
-import {selectOverflows, settle} from './settle';
+import {markUnreadable, selectOverflows, settle} from './settle';
 import {standings, type Standing} from './state';
 
 interface Desk {
@@ -88,7 +88,9 @@ function earliestNeeded(app: AppContext, serial: string, desk: Desk) {
 async function judgeNow(app: AppContext, serial: string, desk: Desk) {
   const state = app.getState();
   const setup = selectSetup(state, serial);
-  if (!setup || app.signal.aborted) {
+  const isWanted = () =>
+    !app.signal.aborted && selectSetup(app.getState(), serial) === setup;
+  if (!setup || !isWanted()) {
     return undefined;
   }
   const wanted = {
@@ -101,46 +103,27 @@ async function judgeNow(app: AppContext, serial: string, desk: Desk) {
   };
   const {changedFrom} = desk;
   const before = desk.mustReread ? undefined : desk.window;
-  desk.changedFrom = Infinity;
-  desk.mustReread = false;
-  const window = await readLedger(app, wanted, before, changedFrom).catch(
-    () => undefined,
-  );
-  const isOutdated =
-    app.signal.aborted || selectSetup(app.getState(), serial) !== setup;
-  desk.window = isOutdated ? undefined : window;
-  if (!desk.window) {
-    desk.changedFrom = Math.min(desk.changedFrom, changedFrom);
-    if (!isOutdated) {
-      app.dispatch(
-        standings.put(serial, {
-          ...(standings.one(app.getState(), serial) ?? UNJUDGED),
-          work: 'failed',
-        }),
-      );
+  Object.assign(desk, {changedFrom: Infinity, mustReread: false});
+  try {
+    const window = await readLedger(app, wanted, before, changedFrom);
+    if (isWanted()) {
+      const {ledger, start} = (desk.window = window);
+      settle(app, serial, setup, ledger, desk.mustReread ? 'due' : 'done');
+      if (start === -Infinity) {
+        desk.readers.forEach(tell => tell(ledger));
+      }
+      return ledger;
+    }
+  } catch {
+    if (isWanted()) {
+      markUnreadable(app, serial);
       desk.readers.forEach(tell => tell(null));
     }
-    return undefined;
   }
-  const {ledger, start} = desk.window;
-  settle(app, serial, setup, ledger, desk.mustReread ? 'due' : 'done');
-  if (start === -Infinity) {
-    desk.readers.forEach(tell => tell(ledger));
-  }
-  return ledger;
+  desk.window = undefined;
+  desk.changedFrom = Math.min(desk.changedFrom, changedFrom);
+  return undefined;
 }
-
-const UNJUDGED: Omit<Standing, 'work'> = {
-  judgedAt: 0,
-  verdict: 'noData',
-  reasons: [],
-  since: 0,
-  outsideMs: 0,
-  lastReadingAt: null,
-  freshUntil: null,
-  ongoing: null,
-  unreviewed: 0,
-};
 
 /**
  * Judges a device as its history now stands. The ledger reaches back at least to

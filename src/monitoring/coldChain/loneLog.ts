@@ -1,10 +1,5 @@
 /** The verdict and the report for one file of My Files. */
-import {
-  buildLedger,
-  judge,
-  logInCelsius,
-  type Profile,
-} from 'analysis/coldChain';
+import {buildLedger, judge, readyLog, type Profile} from 'analysis/coldChain';
 import {rowsOf} from 'analysis/logs/columns';
 import type {Log, LogColumn} from 'analysis/logs/types';
 import {kindOfUnit} from 'analysis/units';
@@ -36,7 +31,9 @@ export async function judgeLog(
   profile: Profile,
   job: JobOptions,
 ) {
-  const read = logInCelsius(rowsOf(log, column), unit);
+  const read = await runInSlices(readyLog(rowsOf(log, column), unit), {
+    signal: job.signal,
+  });
   if (!read) {
     return undefined;
   }

@@ -12,7 +12,7 @@ import type {AppContext} from 'store/context';
 import {runInSlices} from 'tools/steps';
 import {DAY} from 'tools/time';
 
-export interface Wanted {
+interface Wanted {
   serial: string;
   /** Undefined where nothing can be judged. */
   key: string | undefined;

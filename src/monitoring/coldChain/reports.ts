@@ -18,8 +18,9 @@ import {fail} from 'tools/result';
 import {runInSlices, type JobOptions} from 'tools/steps';
 import {isoInZone, startOfDay} from 'tools/zone';
 import type {Period, Zone} from 'types';
-import {backlogOf, reviewsOf} from './backlog';
+import {backlogOf, reviewsOf, selectRecords} from './backlog';
 import {followLedger, judgeDevice} from './judging';
+import {loadReportWriter} from './reportWriter';
 import {selectChecks, selectProbe} from './selectors';
 
 export const REPORT_PERIODS = ['lastMonth', 'thisMonth', 'lastWeek'] as const;
@@ -42,7 +43,7 @@ export async function saveReport(
 ) {
   const {build} = app.platform;
   const [{writeReport}, regular, bold] = await Promise.all([
-    import('analysis/reports'),
+    loadReportWriter(),
     build.font('Roboto-Regular'),
     build.font('Roboto-Bold'),
   ]);
@@ -87,6 +88,7 @@ export async function saveDeviceReport(
   if (!ledger || !device || !probe) {
     return fail('unreadable');
   }
+  const records = selectRecords(state, serial);
   const sources = await listSources(app, serial, period);
   return saveReport(
     app,
@@ -104,9 +106,9 @@ export async function saveDeviceReport(
       device: {
         serial,
         model: device.model,
-        reviews: reviewsOf(state, serial),
+        reviews: reviewsOf(records),
         checks: selectChecks(state, serial),
-        withdrawn: backlogOf(state, serial, ledger, madeAt).absent,
+        withdrawn: backlogOf(records, ledger, madeAt).absent,
         calibrations: selectCalibrations(state, serial, probe.key).map(
           ({from, offset}) => ({from, offsetC: offset}),
         ),

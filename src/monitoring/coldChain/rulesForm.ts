@@ -28,7 +28,7 @@ export interface RulesForm {
 
 export type RuleErrors = Partial<Pick<RuleForm, 'limit' | 'delay'>>;
 
-export interface RulesErrors {
+interface RulesErrors {
   range: Partial<Record<Side, string>>;
   rules: RuleErrors[];
 }

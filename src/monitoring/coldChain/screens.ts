@@ -1,7 +1,9 @@
 import type {Screens} from 'navigation/routes';
 import {strings} from 'strings';
+import type {Period} from 'types';
 import {ColdChainScreen} from './ColdChainScreen';
 import {CustomLimitsScreen} from './CustomLimitsScreen';
+import {DayScreen} from './DayScreen';
 import {LogReportScreen} from './LogReportScreen';
 import {ReportScreen} from './ReportScreen';
 import {ReviewScreen} from './ReviewScreen';
@@ -9,6 +11,7 @@ import type {Finding} from './state';
 
 export type ColdChainRoutes = {
   ColdChain: {serial: string};
+  ColdChainDay: {serial: string; day: Period};
   ColdChainLimits: {serial: string; probe: string};
   /** The note covers what the person was shown, and no alarm that comes meanwhile. */
   ColdChainReview: {serial: string; excursions: Finding[]; withdrawn?: boolean};
@@ -20,6 +23,7 @@ const words = strings.coldChain;
 
 export const coldChainScreens: Screens<ColdChainRoutes> = {
   ColdChain: {component: ColdChainScreen, options: {title: words.title}},
+  ColdChainDay: {component: DayScreen, options: {title: words.title}},
   ColdChainLimits: {
     component: CustomLimitsScreen,
     options: {title: words.rules.title},

@@ -1,6 +1,7 @@
 /** What the store alone says about a device's cold chain. */
 import {createSelector} from '@reduxjs/toolkit';
 import type {DailyCheck} from 'analysis/coldChain';
+import type {PlannedColumn} from 'monitoring/history/plan';
 import {selectPlan, selectSeries} from 'monitoring/history/selectors';
 import type {RootState} from 'store/parts';
 import {DAY} from 'tools/time';
@@ -32,9 +33,11 @@ export const selectLastCheck = (
 ): DailyCheck | undefined => selectChecks(state, serial).slice(-1)[0];
 
 /** A log's column keeps being the same probe when it joins a live reading. */
+export const keyOf = (columns: PlannedColumn[], probe: string) =>
+  columns.find(({id}) => `log:${id}` === probe)?.seriesKey ?? probe;
+
 export const selectKeyOf = (state: RootState, serial: string, probe: string) =>
-  selectPlan(state, serial).columns.find(({id}) => `log:${id}` === probe)
-    ?.seriesKey ?? probe;
+  keyOf(selectPlan(state, serial).columns, probe);
 
 export const selectHasLog = (state: RootState, serial: string, key: string) =>
   selectPlan(state, serial).columns.some(({seriesKey}) => seriesKey === key);

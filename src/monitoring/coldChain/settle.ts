@@ -4,7 +4,7 @@ import {HOLD_INTERVALS, indexFrom} from 'analysis/series';
 import type {AppContext} from 'store/context';
 import type {RootState} from 'store/parts';
 import {announce} from './announce';
-import {backlogOf} from './backlog';
+import {backlogOf, selectRecords} from './backlog';
 import {selectHeld, selectSince} from './selectors';
 import {heldAlarms, standings, type Setup, type Standing} from './state';
 
@@ -59,7 +59,7 @@ export function settle(
       : -Infinity,
   });
 
-  const {shown, absent} = backlogOf(state, serial, ledger, now);
+  const {shown, absent} = backlogOf(selectRecords(state, serial), ledger, now);
   const held = [...absent, ...shown.slice(-MOST_HELD)];
   if (JSON.stringify(held) !== JSON.stringify(before)) {
     app.dispatch(heldAlarms.put(serial, held));
@@ -71,4 +71,21 @@ export function settle(
       work,
     }),
   );
+}
+
+const UNJUDGED: Omit<Standing, 'work'> = {
+  judgedAt: 0,
+  verdict: 'noData',
+  reasons: [],
+  since: 0,
+  outsideMs: 0,
+  lastReadingAt: null,
+  freshUntil: null,
+  ongoing: null,
+  unreviewed: 0,
+};
+
+export function markUnreadable(app: AppContext, serial: string): void {
+  const before = standings.one(app.getState(), serial) ?? UNJUDGED;
+  app.dispatch(standings.put(serial, {...before, work: 'failed'}));
 }

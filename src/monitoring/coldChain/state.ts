@@ -34,7 +34,8 @@ export const setups = createTable({
   name: 'coldChainSetups',
   schema: setupSchema,
   merge: (mine: Setup, theirs: Setup) => ({
-    ...mine,
+    probe: mine.probe,
+    stopped: mine.stopped && theirs.stopped,
     changes: union<Setup['changes'][number]>(({from}) => from)(
       mine.changes,
       theirs.changes,

@@ -1,6 +1,9 @@
 import {
   describeLimit,
+  explainVerdict,
   formatTemperature,
+  VERDICT_TONES,
+  type Judgement,
   limitsOf,
   type DailyCheck,
   type Excursion,
@@ -61,3 +64,9 @@ export function describeCheckVerdict({verdict, synced}: DailyCheck) {
   const text = strings.report.verdict[verdict];
   return synced ? text : strings.report.checks.notSynced(text);
 }
+
+export const verdictWords = (judgement: Judgement, ...more: string[]) => ({
+  tone: VERDICT_TONES[judgement.verdict],
+  title: strings.report.verdict[judgement.verdict],
+  lines: [...explainVerdict(judgement), ...more],
+});

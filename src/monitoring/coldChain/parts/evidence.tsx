@@ -5,35 +5,40 @@ import {
   VERDICT_TONES,
   type Excursion,
   type Ledger,
-  type Review,
 } from 'analysis/coldChain';
-import {Badge, Card, Cluster, Row, Text} from 'components';
+import {Badge, Card, Row} from 'components';
+import {useAppNavigation, useAppSelector} from 'hooks';
 import {PeriodChips, useChartPeriod} from 'monitoring/chart';
 import {useMemo} from 'react';
 import {strings} from 'strings';
 import {formatDateTime} from 'tools/format';
-import type {Zone} from 'types';
-import {describeDays} from '../wording';
+import type {Period} from 'types';
+import {selectProbe} from '../selectors';
+import {useReviews} from '../useBacklog';
+import {useZone} from '../useColdChain';
+import {describeDays, verdictWords} from '../wording';
 import {ExcursionRow, noteText} from './excursionRow';
 import {Figures, JudgedChart} from './judgedChart';
 import {ListCard} from './listCard';
-import {MonthCard} from './monthCard';
+import {VerdictCard} from './verdictCard';
 
 const {report} = strings;
-const APART = {justifyContent: 'space-between'} as const;
 
 interface Props {
+  serial: string;
   ledger: Ledger;
-  probe: string;
-  reviews: Review[];
-  zone: Zone;
   now: number;
-  onOpen(excursion: Excursion): void;
+  /** Without it, the last 24 hours and a choice of period. */
+  day?: Period;
 }
 
-/** The month, and the chart, figures and excursions of the day or period chosen. */
-export function Evidence({ledger, probe, reviews, zone, now, onOpen}: Props) {
-  const view = useChartPeriod(now, 'day');
+/** The chart, verdict, figures and excursions of the period in view. */
+export function Evidence({serial, ledger, now, day}: Props) {
+  const navigation = useAppNavigation();
+  const zone = useZone(serial);
+  const probe = useAppSelector(state => selectProbe(state, serial));
+  const reviews = useReviews(serial);
+  const view = useChartPeriod(now, day ?? 'day');
   const {period} = view;
   const judgement = useMemo(
     () => judge(ledger, period, now),
@@ -41,25 +46,33 @@ export function Evidence({ledger, probe, reviews, zone, now, onOpen}: Props) {
   );
   const reviewsOf = useMemo(() => matcher(reviews), [reviews]);
   const {verdict, excursions} = judgement;
+  const open = (excursion: Excursion) =>
+    navigation.navigate('ColdChainReview', {
+      serial,
+      excursions: [{...excursion, probe: probe?.key ?? ''}],
+    });
   return (
     <>
-      <MonthCard ledger={ledger} zone={zone} now={now} onDay={view.choose} />
+      {day ? (
+        <VerdictCard
+          subject={describeDays(period, zone, now)}
+          {...verdictWords(judgement)}
+        />
+      ) : (
+        <PeriodChips view={view} zone={zone} />
+      )}
       <Card>
-        <Cluster style={APART}>
-          <Text role="heading" variant="title">
-            {describeDays(period, zone, now)}
-          </Text>
-          <Badge tone={VERDICT_TONES[verdict]} text={report.verdict[verdict]} />
-        </Cluster>
         <JudgedChart
           ledger={ledger}
           judgement={judgement}
-          label={probe}
+          label={probe?.label ?? ''}
           period={period}
           zone={zone}
-          moves={view.moves}
+          moves={day ? undefined : view.moves}
         />
-        <PeriodChips view={view} zone={zone} />
+        {!day && (
+          <Badge tone={VERDICT_TONES[verdict]} text={report.verdict[verdict]} />
+        )}
         <Figures judgement={judgement} />
       </Card>
       <ListCard
@@ -74,7 +87,7 @@ export function Evidence({ledger, probe, reviews, zone, now, onOpen}: Props) {
             excursion={excursion}
             reviews={reviewsOf(excursion)}
             zone={zone}
-            onPress={() => onOpen(excursion)}
+            onPress={() => open(excursion)}
           />
         )}
       />

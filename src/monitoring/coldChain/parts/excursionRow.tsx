@@ -23,7 +23,7 @@ interface Props {
   withdrawn?: boolean;
 }
 
-export const toneOf = ({alarm, possibleAlarm}: Excursion): Tone =>
+const toneOf = ({alarm, possibleAlarm}: Excursion): Tone =>
   alarm ? 'alarm' : possibleAlarm ? 'warning' : 'muted';
 
 export function ExcursionBadges({excursion, reviews, withdrawn}: Props) {

@@ -1,11 +1,10 @@
-import {explainVerdict, VERDICT_TONES} from 'analysis/coldChain';
 import {Card, Text} from 'components';
 import {useChartPeriod} from 'monitoring/chart';
 import type {OpenLog} from 'monitoring/chart/logGate';
 import type {ReactNode} from 'react';
 import {strings} from 'strings';
 import type {JudgedLog} from '../loneLog';
-import {describeDays} from '../wording';
+import {describeDays, verdictWords} from '../wording';
 import {ExcursionRow} from './excursionRow';
 import {Figures, JudgedChart} from './judgedChart';
 import {ListCard} from './listCard';
@@ -22,15 +21,12 @@ interface Props {
 
 export function LogVerdict({open: {file, log, zone}, judged, children}: Props) {
   const {ledger, judgement, period, probe, unreadable} = judged;
-  const {verdict, excursions} = judgement;
   const view = useChartPeriod(period.end, period);
   return (
     <>
       <VerdictCard
         subject={file.fileName}
-        tone={VERDICT_TONES[verdict]}
-        title={report.verdict[verdict]}
-        lines={[...explainVerdict(judgement), describeDays(period, zone)]}
+        {...verdictWords(judgement, describeDays(period, zone))}
       />
       {children}
       <Card>
@@ -51,7 +47,7 @@ export function LogVerdict({open: {file, log, zone}, judged, children}: Props) {
       </Card>
       <ListCard
         title={report.excursions.title}
-        items={excursions}
+        items={judgement.excursions}
         renderRow={(excursion, key) => (
           <ExcursionRow key={key} excursion={excursion} zone={zone} />
         )}

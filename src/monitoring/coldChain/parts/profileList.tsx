@@ -1,4 +1,5 @@
 import {
+  describeLimit,
   describeRange,
   describeRule,
   PRESET_IDS,
@@ -21,7 +22,9 @@ export function describeProfile(profile: Profile, unit: TemperatureUnit) {
     ? words.anyReading(range)
     : words.withRules(
         range,
-        profile.rules.map(rule => describeRule(rule, unit)),
+        profile.rules.map(rule =>
+          (rule.delayMin ? describeRule : describeLimit)(rule, unit),
+        ),
       );
 }
 

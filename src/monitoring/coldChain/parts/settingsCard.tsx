@@ -9,7 +9,7 @@ import {HOUR} from 'tools/time';
 import {UTC} from 'tools/zone';
 import {stopWatching} from '../actions';
 import {setReminder} from '../reminder';
-import {selectHeld} from '../selectors';
+import {selectHeld, selectProbe} from '../selectors';
 import {reminders} from '../state';
 import {useUnit} from '../useColdChain';
 import {DeviceProfileSheet} from './deviceProfileSheet';
@@ -41,6 +41,7 @@ export function SettingsCard({
   const awaitsReview = useAppSelector(
     state => selectHeld(state, serial).length > 0,
   );
+  const probe = useAppSelector(state => selectProbe(state, serial)?.label);
   const [open, setOpen] = useState<'profile' | 'reminder' | 'stop'>();
   const close = () => setOpen(undefined);
   return (
@@ -52,7 +53,12 @@ export function SettingsCard({
           opens
           icon="snowflake"
           title={words.profile.title}
-          detail={`${nameOf(profile)}. ${describeProfile(profile, unit)} ${strings.report.profile[profile.id].basis}.`}
+          detail={words.profile.summary(
+            nameOf(profile),
+            describeProfile(profile, unit),
+            probe,
+            strings.report.profile[profile.id].basis,
+          )}
           onPress={() => setOpen('profile')}
         />
         <Row

@@ -63,6 +63,8 @@ export const tanks = {
   setup: {
     title: 'Tank setup',
     shape: 'Shape',
+    change: 'Change',
+    changeShape: 'Change shape',
     /** Short enough for a tile. */
     tiles: {
       verticalCylinder: 'Upright cylinder',
@@ -74,12 +76,12 @@ export const tanks = {
       sphere: 'Sphere',
       table: 'Other, by table',
       capacity: 'Capacity only',
-      none: 'Size unknown',
     },
     size: 'Size',
     inside: 'Measure inside the tank, up to the overflow.',
     drawing: (shape: string) => `${shape}, with its measurements`,
     capacity: 'Capacity',
+    capacityHint: 'What a full tank holds. Leave it empty if you do not know.',
     holds: (litres: string) => `Holds ${litres}`,
     capacityToCome: 'The capacity shows here as you type',
     table: {

@@ -72,9 +72,10 @@ async function review(app: AppContext, serial: string): Promise<void> {
     daysLeft,
     unsteady,
     // Away from the tank, the last estimate is the only warning there is.
-    lowAt: isTooOld
-      ? (tankFigures.one(after, serial)?.lowAt ?? null)
-      : lowAtOf(report, settings),
+    lowAt:
+      isTooOld || report.unconfirmed
+        ? (tankFigures.one(after, serial)?.lowAt ?? null)
+        : lowAtOf(report, settings),
   });
   judgeTank(app, serial, report);
 }

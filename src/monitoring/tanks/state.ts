@@ -71,7 +71,7 @@ export const tankFigures = createTable({
 });
 
 /** The middle one of a tank's latest polls. */
-export interface LiveLevel {
+interface LiveLevel {
   value: number;
   unit: string;
   /** Too few different readings to outvote a spike. */

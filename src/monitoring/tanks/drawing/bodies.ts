@@ -36,9 +36,8 @@ const angles = Array.from(
   {length: STEPS + 1},
   (_, at) => (2 * Math.PI * at) / STEPS,
 );
-const ROUND_HEIGHTS = angles
-  .slice(0, STEPS / 2 + 1)
-  .map(angle => (1 - Math.cos(angle)) / 2);
+const HALF_TURN = angles.slice(0, STEPS / 2 + 1);
+const ROUND_HEIGHTS = HALF_TURN.map(angle => (1 - Math.cos(angle)) / 2);
 
 /** A very slim or very flat tank is drawn less so, to leave room for its water. */
 const across = (size: number, height: number, most = 2.6) =>
@@ -89,9 +88,9 @@ const lying =
     return {
       ...PLAIN,
       slice: y =>
-        angles.flatMap((angle): Spot[] => {
-          const end = Math.abs(Math.cos(angle)) * chord(y) * endDepth;
-          const z = Math.sin(angle) * chord(y);
+        HALF_TURN.flatMap((angle): Spot[] => {
+          const end = Math.sin(angle) * chord(y) * endDepth;
+          const z = Math.cos(angle) * chord(y);
           return [
             [half + end, y, z],
             [-half - end, y, z],

@@ -70,8 +70,9 @@ interface Props {
 export function MeasuredPicture({shape, dims, complete, focused}: Props) {
   const palette = usePalette();
   const size = useWidth();
+  const proportions = complete ? dims : undefined;
   const {body, view} = useMemo(() => {
-    const solid = bodyOf(shape, complete ? dims : {});
+    const solid = bodyOf(shape, proportions);
     const has = (side: Measure['side']) =>
       solid.measures.some(measure => measure.side === side);
     const isCone = shape === 'coneBottom';
@@ -84,7 +85,7 @@ export function MeasuredPicture({shape, dims, complete, focused}: Props) {
         bottom: HEIGHT - (has('bottom') ? 54 : 14),
       }),
     };
-  }, [shape, dims, complete, size.width]);
+  }, [shape, proportions, size.width]);
   return (
     <Canvas
       {...size}

@@ -20,9 +20,15 @@ import {SIDES} from '../levels';
 import {selectLevelReading} from '../selectors';
 import {tankSettings} from '../state';
 import {amountText} from '../wording';
-import {asksMeaning, capacityIn, kindsFor, levelUnitOf} from './form';
+import {
+  asksMeaning,
+  isMeasured,
+  capacityIn,
+  kindsFor,
+  levelUnitOf,
+} from './form';
 import {SensorCard} from './sensorCard';
-import {ShapeTiles} from './shapeTiles';
+import {ShapeCard} from './shapeCard';
 import {FieldRow, SizeCard} from './sizeCard';
 import {useTankForm} from './useTankForm';
 
@@ -69,7 +75,7 @@ export function TankSetupScreen({route, navigation}: ScreenProps<'TankSetup'>) {
               {words.problems.notSaved}
             </Text>
           )}
-          {form.shape !== 'none' && (
+          {isMeasured(form.shape) && (
             <Text
               aria-live="polite"
               centered
@@ -84,13 +90,12 @@ export function TankSetupScreen({route, navigation}: ScreenProps<'TankSetup'>) {
         </>
       }>
       <LeaveGuard unsaved={state.unsaved} />
-      <Card title={words.shape}>
-        <ShapeTiles
-          kinds={kindsFor(units.unmeasured)}
-          value={form.shape}
-          onChange={shape => state.change({shape})}
-        />
-      </Card>
+      <ShapeCard
+        isNew={!saved}
+        kinds={kindsFor(units.unmeasured)}
+        value={form.shape}
+        onChange={shape => state.change({shape})}
+      />
       <SizeCard state={state} />
       {asksMeaning(form, units.measured) && (
         <SensorCard state={state} reading={measured} />

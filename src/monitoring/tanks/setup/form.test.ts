@@ -84,7 +84,7 @@ test('a table passes over empty rows, and marks a wrong one where it stands', ()
 });
 
 test('litres with no size have their levels in litres, and no 20 from percent', () => {
-  expect(filled({'high.L': '1800'}, {shape: 'none'}, 'L').value.levels).toEqual(
-    {unit: 'L', low: null, high: 1800},
-  );
+  expect(
+    filled({'high.L': '1800'}, {shape: 'capacity'}, 'L').value.levels,
+  ).toEqual({unit: 'L', low: null, high: 1800});
 });

@@ -21,7 +21,8 @@ import {DEFAULT_SETTINGS, type Levels, type TankSettings} from '../state';
 
 const words = strings.tanks.setup.problems;
 
-export type Kind = TankSetup['shape'];
+/** A capacity that is left empty makes a tank of unknown size. */
+export type Kind = Exclude<TankSetup['shape'], 'none'>;
 
 /** Named as in `SetupErrors`. Levels have a field for each unit, so 20% never becomes 20 L. */
 export type FieldName =
@@ -49,7 +50,7 @@ export const isMeasured = (kind: Kind) => kind === 'table' || isSolid(kind);
 export const kindsFor = (unit: string | undefined): Kind[] =>
   unit && isLength(unit)
     ? [...SHAPES, 'table']
-    : [...SHAPES, 'table', 'capacity', 'none'];
+    : [...SHAPES, 'table', 'capacity'];
 
 const textOf = (value: number | null | undefined) =>
   typeof value === 'number' ? typedText(value) : '';
@@ -64,8 +65,7 @@ export function formOf(
   const dims = Object.entries('dims' in setup ? setup.dims : {});
   const fallback = kindsFor(unit).includes('capacity') ? 'capacity' : SHAPES[0];
   return {
-    shape:
-      saved && kindsFor(unit).includes(setup.shape) ? setup.shape : fallback,
+    shape: kindsFor(unit).find(kind => kind === setup.shape) ?? fallback,
     measures: measured && (measured.sensorToBottomCm ? 'distance' : 'depth'),
     text: {
       ...Object.fromEntries(
@@ -96,8 +96,11 @@ const filledRows = ({table}: TankForm) =>
     .map((row, place) => ({...row, place}))
     .filter(({levelCm, litres}) => (levelCm + litres).trim() !== '');
 
+const isUnsized = ({shape, text}: TankForm) =>
+  shape === 'capacity' && !text.capacityLitres?.trim();
+
 const sizeOf = (form: TankForm) => ({
-  shape: form.shape,
+  shape: isUnsized(form) ? 'none' : form.shape,
   dims: Object.fromEntries(
     (isSolid(form.shape) ? SHAPE_DIMENSIONS[form.shape] : []).map(key => [
       key,
@@ -119,8 +122,8 @@ export const capacityIn = (form: TankForm) => {
   return tank ? capacityOf(tank) : null;
 };
 
-export const levelUnitOf = ({shape}: TankForm, unit?: string): AmountUnit =>
-  shape === 'none' && unit !== undefined && unit !== '%' ? 'L' : '%';
+export const levelUnitOf = (form: TankForm, unit?: string): AmountUnit =>
+  isUnsized(form) && unit !== undefined && unit !== '%' ? 'L' : '%';
 
 export const asksMeaning = ({shape}: TankForm, unit?: string) =>
   isMeasured(shape) && (unit === undefined || isLength(unit));

@@ -123,26 +123,25 @@ function Table({state}: {state: TankFormState}) {
 export function SizeCard({state}: {state: TankFormState}) {
   const {shape} = state.form;
   return (
-    shape !== 'none' && (
-      <Card title={words.size}>
-        {isSolid(shape) && <Dimensions shape={shape} state={state} />}
-        {shape === 'table' && <Table state={state} />}
-        {isMeasured(shape) ? (
-          <NumberField
-            label={words.outlet}
-            suffix="cm"
-            hint={words.outletHint}
-            {...state.field('outletCm')}
-          />
-        ) : (
-          <NumberField
-            label={words.capacity}
-            suffix="L"
-            {...state.field('capacityLitres')}
-          />
-        )}
-      </Card>
-    )
+    <Card title={words.size}>
+      {isSolid(shape) && <Dimensions shape={shape} state={state} />}
+      {shape === 'table' && <Table state={state} />}
+      {isMeasured(shape) ? (
+        <NumberField
+          label={words.outlet}
+          suffix="cm"
+          hint={words.outletHint}
+          {...state.field('outletCm')}
+        />
+      ) : (
+        <NumberField
+          label={words.capacity}
+          hint={words.capacityHint}
+          suffix="L"
+          {...state.field('capacityLitres')}
+        />
+      )}
+    </Card>
   );
 }
 

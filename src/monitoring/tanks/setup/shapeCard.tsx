@@ -1,4 +1,5 @@
-import {Cluster, Icon, Text} from 'components';
+import {Button, Card, Cluster, Icon, Text} from 'components';
+import {useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {strings} from 'strings';
 import {SPACE, TYPE, usePalette} from 'theme';
@@ -10,7 +11,6 @@ const SKETCH = 56;
 const ICONS = {
   table: 'table-large',
   capacity: 'cup-water',
-  none: 'help-circle-outline',
 } as const;
 
 interface Props {
@@ -19,7 +19,17 @@ interface Props {
   onChange(kind: Kind): void;
 }
 
-export function ShapeTiles({kinds, value, onChange}: Props) {
+const Picture = ({kind}: {kind: Kind}) => (
+  <View style={styles.picture}>
+    {isSolid(kind) ? (
+      <ShapeSketch shape={kind} height={SKETCH} />
+    ) : (
+      <Icon name={ICONS[kind]} size={36} />
+    )}
+  </View>
+);
+
+function Tiles({kinds, value, onChange}: Props) {
   const palette = usePalette();
   return (
     <Cluster role="radiogroup" aria-label={words.shape} style={styles.grid}>
@@ -37,13 +47,7 @@ export function ShapeTiles({kinds, value, onChange}: Props) {
               checked && {boxShadow: `0 0 0 1px ${palette.primary}`},
               pressed && {backgroundColor: palette.pressed},
             ]}>
-            <View style={styles.picture}>
-              {isSolid(kind) ? (
-                <ShapeSketch shape={kind} height={SKETCH} />
-              ) : (
-                <Icon name={ICONS[kind]} size={36} />
-              )}
-            </View>
+            <Picture kind={kind} />
             <Text
               variant="caption"
               centered
@@ -62,7 +66,37 @@ export function ShapeTiles({kinds, value, onChange}: Props) {
   );
 }
 
+/** The shapes to choose from. A choice folds them away, which brings the size into view. */
+export function ShapeCard({isNew, ...tiles}: Props & {isNew: boolean}) {
+  const [choosing, setChoosing] = useState(isNew);
+  const choose = (kind: Kind) => {
+    tiles.onChange(kind);
+    setChoosing(false);
+  };
+  return choosing ? (
+    <Card title={words.shape}>
+      <Tiles {...tiles} onChange={choose} />
+    </Card>
+  ) : (
+    <Card style={styles.folded}>
+      <Cluster>
+        <Text role="heading" variant="title" style={styles.name}>
+          {strings.tankFindings.shapes[tiles.value]}
+        </Text>
+        <Button
+          kind="text"
+          title={words.change}
+          label={words.changeShape}
+          onPress={() => setChoosing(true)}
+        />
+      </Cluster>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
+  folded: {paddingVertical: SPACE.s, paddingRight: SPACE.s},
+  name: {flexGrow: 1, flexShrink: 1, flexBasis: '50%'},
   grid: {alignItems: 'stretch'},
   tile: {
     flexGrow: 1,

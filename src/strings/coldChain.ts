@@ -112,6 +112,8 @@ export const coldChain = {
       waiting > 1 ? 'Review the latest alarm' : 'Review alarm',
     all: (amount: number) => `Review all ${amount} with one note`,
     many: (amount: number) => `${amount} alarms`,
+    longest: (excursion: string, start: string) =>
+      `Longest: ${excursion}, from ${start}.`,
     manyHint: 'Your note is recorded on each of them.',
     notes: 'Notes',
     note: 'What happened, and what was done',

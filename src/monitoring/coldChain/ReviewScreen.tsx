@@ -12,6 +12,7 @@ import {useApp, useAppSelector} from 'hooks';
 import type {ScreenProps} from 'navigation/routes';
 import {useState} from 'react';
 import {strings} from 'strings';
+import {formatDateTime} from 'tools/format';
 import {saveNote} from './actions';
 import {ExcursionChart, ExcursionFacts} from './parts/excursionFacts';
 import {ExcursionRow, noteText} from './parts/excursionRow';
@@ -19,7 +20,8 @@ import {useInitialsField} from './parts/initialsField';
 import {ListCard} from './parts/listCard';
 import {selectProbe} from './selectors';
 import {useReviews} from './useBacklog';
-import {useLedger, useZone} from './useColdChain';
+import {useLedger, useUnit, useZone} from './useColdChain';
+import {describeExcursion} from './wording';
 
 const words = strings.coldChain.review;
 
@@ -32,6 +34,7 @@ export function ReviewScreen({
   const isLone = excursions.length === 1;
   const app = useApp();
   const say = useSnackbar();
+  const unit = useUnit();
   const zone = useZone(serial);
   const {ledger, now} = useLedger(serial);
   const label = useAppSelector(state => selectProbe(state, serial)?.label);
@@ -54,6 +57,9 @@ export function ReviewScreen({
       say(words.saved);
     }
   };
+  const longest = excursions.reduce((a, b) =>
+    b.durationMs > a.durationMs ? b : a,
+  );
   const isReview = first.alarm && !coversAlarm(earlier);
   return (
     <Page
@@ -73,6 +79,12 @@ export function ReviewScreen({
         />
       ) : (
         <Card title={words.many(excursions.length)}>
+          <Text>
+            {words.longest(
+              describeExcursion(longest, unit),
+              formatDateTime(longest.start, zone),
+            )}
+          </Text>
           <Text tone="muted">{words.manyHint}</Text>
         </Card>
       )}

@@ -99,18 +99,12 @@ export function selectHeadline(state: RootState, serial: string): Headline {
     return since;
   }
   const brief = report.facts.unreviewed(unreviewed);
+  // A second count of alarms, for the time since the check, would only confuse.
+  const count = standing?.verdict === 'alarm' && standing.reasons[0];
   return {
     tone: 'alarm',
     title: report.verdict.alarm,
     brief,
-    lines:
-      standing?.verdict === 'alarm'
-        ? [
-            brief,
-            ...since.lines.filter(
-              line => line !== report.reason.alarms(unreviewed),
-            ),
-          ]
-        : [brief, ...since.lines],
+    lines: [brief, ...since.lines.filter(line => line !== count)],
   };
 }

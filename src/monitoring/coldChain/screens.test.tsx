@@ -118,6 +118,7 @@ test('a review needs a note and initials, and the check remembers the initials',
 test('one note for all leaves out an alarm that came while it was typed', async () => {
   const fridge = await show('ColdChain', steady(0, 100, warmAt(20, 60)));
   await press('Review all 2 with one note');
+  expect(screen.getByText(/^Longest: Above 8 °C for 10 min/)).toBeTruthy();
   await act(() => fridge.polls('95:12'));
   await type(NOTE, 'Restocking');
   await type('Initials', 'AB');

@@ -131,11 +131,21 @@ export async function checkIosProject(): Promise<void> {
   await checkXcodeProject(info);
   assert.match(read('ios/Podfile'), /setup_permissions\(\['Camera'\]\)/);
   assert.match(read(`${APP}/AppDelegate.swift`), /isExcludedFromBackup = true/);
+  // Xcode 27 builds nothing without the first, and its app won't start without the others.
+  assert.match(read('ios/Podfile'), /resource_bundle_targets/);
+  assert.match(
+    JSON.stringify(info.UIApplicationSceneManifest),
+    /"\$\(PRODUCT_MODULE_NAME\)\.SceneDelegate"/,
+  );
+  assert.match(
+    read(`${APP}/AppDelegate.swift`),
+    /class SceneDelegate[^]*UIWindow\(windowScene:[^]*startReactNative/,
+  );
   // Networking.m leans on these, so an upgrade of React Native must keep them.
   assert.match(
     read(
       'node_modules/react-native/Libraries/Network/RCTHTTPRequestHandler.mm',
     ),
-    /RCTSetCustomNSURLSessionConfigurationProvider[^]*willPerformHTTPRedirection:/,
+    /void RCTSetCustomNSURLSessionConfigurationProvider\(NSURLSessionConfigurationProvider provider\)[^]*willPerformHTTPRedirection:/,
   );
 }

@@ -30,7 +30,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest'),
+  require('./keyValueStore'),
 );
 jest.mock(
   '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf',

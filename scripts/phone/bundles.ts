@@ -11,6 +11,7 @@ import {
   run,
   type System,
 } from './project';
+import {tryBundle} from './trial';
 
 const COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -28,9 +29,9 @@ const NOT_FOR_A_PHONE = [
   /^(bench|cli|e2e|scripts|standin|test|web)\/|^src\/.*\/testing\//,
 ];
 
-/** Node and browsers have these, so no other test would miss them. */
+/** Node and browsers have these, and a phone has none or a poor one, so no other test would miss them. */
 const NOT_IN_HERMES =
-  /\.toSorted\(|\b(Object|Map)\.groupBy\(|\bstructuredClone\(|\bUint8Array\.fromBase64\(|\bnew Worker\(|\bIntl\.(?!Collator|DateTimeFormat|NumberFormat)[A-Z]/;
+  /\.toSorted\(|\b(Object|Map)\.groupBy\(|\bstructuredClone\(|\bUint8Array\.fromBase64\(|\bAbortSignal\.(any|timeout|abort)\(|\bsignal\??\.(throwIfAborted|reason)\b|\bnew (Worker|URL)\(|\bIntl\.(?!Collator|DateTimeFormat|NumberFormat)[A-Z]/;
 
 function checkSources(system: System, sources: string[]): void {
   expectNone(
@@ -52,7 +53,7 @@ function checkSources(system: System, sources: string[]): void {
   assert(sources.includes('src/App.tsx'), 'The bundle does not hold the app.');
 }
 
-/** Makes the bundle that a release build makes, and compiles it as that build does. */
+/** Makes the bundle that a release build makes, compiles it as that build does, and runs it. */
 export const checkBundle = (system: System) =>
   inScratchFolder(async folder => {
     const [bundle, map, bytecode] = ['js', 'map', 'hbc'].map(ending =>
@@ -75,5 +76,5 @@ export const checkBundle = (system: System) =>
     );
     await run(HERMESC, ['-emit-binary', '-O', '-w', '-out', bytecode, bundle]);
     const megabytes = (statSync(bytecode).size / 1e6).toFixed(1);
-    return `${sources.length} modules, ${megabytes} MB of bytecode`;
+    return `${sources.length} modules, ${megabytes} MB of bytecode, ${await tryBundle(system, bundle, folder)}`;
   });

@@ -2,6 +2,10 @@ import {defineConfig} from '@playwright/test';
 
 export default defineConfig({
   testDir: 'e2e',
+  projects: [
+    {name: 'app', testIgnore: 'package.spec.ts'},
+    {name: 'package', testMatch: 'package.spec.ts'},
+  ],
   fullyParallel: true,
   workers: 2,
   forbidOnly: !!process.env.CI,

@@ -1,38 +1,18 @@
 /** Takes each CSV in the folder that MONDEV_LOGS names from a device of `mondev demo` to the screen. */
-import {spawn} from 'node:child_process';
 import {readdirSync, readFileSync} from 'node:fs';
 import {join, resolve} from 'node:path';
-import {createInterface} from 'node:readline';
 import {expect, takeShots, test as base} from '../rig';
+import {withDemo} from '../rig/demo';
 import {addThroughDiscover, button} from '../steps/devices';
 import {openMyFile, startDownload, tableRow} from '../steps/files';
 
 const folder = process.env.MONDEV_LOGS && resolve(process.env.MONDEV_LOGS);
 const CLI = join(__dirname, '../../dist/cli.mjs');
 
-async function printedUrl(output) {
-  for await (const line of createInterface(output)) {
-    if (line.startsWith('Mondev: ')) {
-      return line.slice('Mondev: '.length);
-    }
-  }
-  throw new Error('The demo ended before it gave its address.');
-}
-
 const test = base.extend({
   // Playwright reads a fixture's needs from this pattern.
-  async baseURL({}, provide) {
-    const demo = spawn(
-      process.execPath,
-      [CLI, 'demo', '--port', '0', '--no-open', '--files', folder],
-      {stdio: ['ignore', 'pipe', 'inherit']},
-    );
-    try {
-      await provide(await printedUrl(demo.stdout));
-    } finally {
-      demo.kill();
-    }
-  },
+  baseURL: ({}, provide) =>
+    withDemo(CLI, ['--files', folder], ({url}) => provide(url)),
 });
 
 /** Digits and letters only, which read the same in any encoding and with any separator. */

@@ -13,5 +13,9 @@ export default defineConfig({
   expect: {timeout: 15_000},
   reporter: 'list',
   // How Chromium is found and started is in e2e/rig/chromium.ts.
-  use: {viewport: {width: 390, height: 844}, screenshot: 'only-on-failure'},
+  use: {
+    viewport: {width: 390, height: 844},
+    actionTimeout: 45_000,
+    screenshot: 'only-on-failure',
+  },
 });

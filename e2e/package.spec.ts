@@ -53,7 +53,7 @@ for (const [name, source] of Object.entries(SOURCES)) {
         await button(page, 'Open device').click();
 
         await backToDevices(page);
-        await addThroughDiscover(page, {name: 'Vaccine fridge'});
+        await addThroughDiscover(page, {name: 'Pharmacy fridge'});
         await downloadFiles(page, 'every-minute.csv');
         await openMyFile(page, 'every-minute.csv');
         await expect(tableRow(page, 0)).toHaveText([

@@ -13,7 +13,8 @@ import {Text} from './text';
 import {useAnnouncement} from './useAnnouncement';
 
 const SHOWN_MS = 4 * SECOND;
-const ABOVE_BOTTOM_BAR = 84;
+/** Clears the tabs and a row of buttons above them. */
+const ABOVE_BOTTOM_BAR = 144;
 
 const SnackbarContext = createContext<(text: string) => void>(() => {});
 

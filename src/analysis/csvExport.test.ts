@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {runAtOnce} from 'tools/steps';
 import {MINUTE} from 'tools/time';
-import {findZone, UTC} from 'tools/zone';
+import {findZone, isoInZone, UTC} from 'tools/zone';
 import {csvLine, seriesCsv} from './csvExport';
 import {readLog} from './logs/readLog';
 import {toSeries} from './series';
@@ -67,3 +67,35 @@ test('any series reads back as it was', () => {
     {seed: 1, numRuns: 20},
   );
 });
+
+test.each(['UTC', 'Europe/Berlin', 'Australia/Lord_Howe', '-03:30'])(
+  'times in %s are written in full, across days and clock changes',
+  name => {
+    const zone = findZone(name);
+    const step = fc.oneof(
+      fc.integer({min: 1, max: 90_000}),
+      fc.integer({min: 1, max: 3000}).map(minutes => minutes * MINUTE),
+    );
+    fc.assert(
+      fc.property(fc.array(step, {minLength: 100, maxLength: 200}), steps => {
+        let time = Date.UTC(2026, 8, 28);
+        const times = steps.map(one => (time += one));
+        expect(
+          linesOf(
+            write(
+              [
+                column(
+                  'A',
+                  times,
+                  times.map(() => 1),
+                ),
+              ],
+              zone,
+            ),
+          ).slice(1),
+        ).toEqual(times.map(one => `${isoInZone(one, zone)},1`));
+      }),
+      {seed: 1, numRuns: 10},
+    );
+  },
+);

@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 import {concatBytes} from '@noble/hashes/utils.js';
 import type {Steps} from 'tools/steps';
-import {isoInZone} from 'tools/zone';
+import {DAY, MINUTE} from 'tools/time';
+import {isoInZone, UTC} from 'tools/zone';
 import type {Zone} from 'types';
 import type {Series} from './series';
 
@@ -12,7 +13,7 @@ export interface ExportColumn {
   convert(value: number): number;
 }
 
-const ROWS_A_STEP = 500;
+const ROWS_A_STEP = 1000;
 /** Tells Excel that the text is UTF-8. */
 const MARK = '\ufeff';
 const FORMULA = /^\s*[=+\-@\t\r]/;
@@ -24,6 +25,82 @@ export const csvLine = (cells: (string | number | null)[]) =>
 export const csvBytes = (lines: string[]) =>
   new TextEncoder().encode(MARK + lines.join(''));
 
+/** `isoInZone` for rising times. A date, a minute and a second are each written once and then reused. */
+function stamper(zone: Zone) {
+  const minutes: string[] = new Array(DAY / MINUTE);
+  const seconds = new Map<number, string>();
+  let offset = NaN;
+  let midnight = NaN;
+  let date = '';
+  let ending = '';
+  return (time: number) => {
+    const present = zone.offsetAt(time);
+    if (present !== offset || time - midnight >= DAY) {
+      const text = isoInZone(time, zone);
+      offset = present;
+      date = text.slice(0, text.indexOf('T') + 1);
+      ending = text.slice(text.endsWith('Z') ? -1 : -6);
+      midnight = Date.parse(`${date}00:00:00${ending}`);
+    }
+    const second = (time - midnight) % MINUTE;
+    const minute = (time - midnight - second) / MINUTE;
+    minutes[minute] ??= isoInZone(minute * MINUTE, UTC).slice(11, 17);
+    let rest = seconds.get(second);
+    if (rest === undefined) {
+      seconds.set(second, (rest = isoInZone(second, UTC).slice(17, -1)));
+    }
+    return date + minutes[minute] + rest + ending;
+  };
+}
+
+/** A column, and how far it has been written. */
+interface Cursor extends Series, Pick<ExportColumn, 'convert'> {
+  row: number;
+  conflict: number;
+}
+
+const rounded = (value: number) => Math.round(value * 1e6) / 1e6;
+
+/** The next rows as text, which is empty at the end. */
+function nextRows(cursors: Cursor[], stampOf: (time: number) => string) {
+  const lines: string[] = [];
+  const count = cursors.length;
+  while (lines.length < ROWS_A_STEP) {
+    let time = Infinity;
+    for (let column = 0; column < count; column++) {
+      const {times, row} = cursors[column];
+      time = times[row] < time ? times[row] : time;
+    }
+    if (time === Infinity) {
+      break;
+    }
+    const stamp = stampOf(time);
+    let line = stamp;
+    for (let column = 0; column < count; column++) {
+      const cursor = cursors[column];
+      const {times, values, conflicts, convert} = cursor;
+      while (
+        cursor.conflict < conflicts.length &&
+        conflicts[cursor.conflict].time === time
+      ) {
+        const value = rounded(convert(conflicts[cursor.conflict++].value));
+        lines.push(
+          stamp +
+            ','.repeat(column + 1) +
+            value +
+            ','.repeat(count - column - 1),
+        );
+      }
+      line +=
+        times[cursor.row] === time
+          ? ',' + rounded(convert(values[cursor.row++]))
+          : ',';
+    }
+    lines.push(line);
+  }
+  return [...lines, ''].join('\r\n');
+}
+
 /** A row for each time, oldest first. Rows that disagree with a reading of their time come before it. */
 export function* seriesCsv(
   timeHeader: string,
@@ -34,37 +111,17 @@ export function* seriesCsv(
   const pieces = [
     csvBytes([csvLine([timeHeader, ...columns.map(({header}) => header)])]),
   ];
-  const next = columns.map(() => ({row: 0, conflict: 0}));
-  const total = columns.reduce((sum, {series}) => sum + series.times.length, 0);
-  const cell = (column: number, value: number) =>
-    Math.round(columns[column].convert(value) * 1e6) / 1e6;
-  let lines = '';
-  for (let written = 1; ; written++) {
-    const time = Math.min(
-      ...columns.map(
-        ({series}, column) => series.times[next[column].row] ?? Infinity,
-      ),
-    );
-    if (time === Infinity || written % ROWS_A_STEP === 0) {
-      pieces.push(encoder.encode(lines));
-      lines = '';
-      if (time === Infinity) {
-        break;
-      }
-      yield next.reduce((sum, {row}) => sum + row, 0) / total;
-    }
-    const stamp = isoInZone(time, zone);
-    const cells = columns.map(({series}, column) => {
-      const at = next[column];
-      while (series.conflicts[at.conflict]?.time === time) {
-        const value = cell(column, series.conflicts[at.conflict++].value);
-        lines += `${stamp},${columns.map((_, own) => (own === column ? value : ''))}\r\n`;
-      }
-      return series.times[at.row] === time
-        ? cell(column, series.values[at.row++])
-        : '';
-    });
-    lines += `${stamp},${cells}\r\n`;
+  const cursors = columns.map(({series, convert}) => ({
+    ...series,
+    convert,
+    row: 0,
+    conflict: 0,
+  }));
+  const total = cursors.reduce((sum, {times}) => sum + times.length, 0);
+  const stampOf = stamper(zone);
+  for (let text; (text = nextRows(cursors, stampOf));) {
+    pieces.push(encoder.encode(text));
+    yield cursors.reduce((sum, {row}) => sum + row, 0) / total;
   }
   return concatBytes(...pieces);
 }

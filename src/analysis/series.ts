@@ -1,5 +1,7 @@
-import {MINUTE} from 'tools/time';
+import {runAtOnce, type Steps} from 'tools/steps';
 import type {Period} from 'types';
+import {findIntervals} from './seriesIntervals';
+import {inStretches, pickRows, timeOrder} from './seriesOrder';
 
 export interface Point {
   time: number;
@@ -21,93 +23,16 @@ export interface Series {
 /** A reading holds until the next if that comes within this many intervals. */
 export const HOLD_INTERVALS = 2.5;
 
-const STEADY_SPACINGS = 5;
-const STEADY_RATIO = 1.1;
-const LONE_READING_INTERVAL = MINUTE;
-
-function medianSpacing(times: Float64Array): number {
-  const counts = new Map<number, number>();
-  for (let from = 1, to = 1; from < times.length; from = to) {
-    const spacing = times[from] - times[from - 1];
-    while (to < times.length && times[to] - times[to - 1] === spacing) {
-      to++;
-    }
-    counts.set(spacing, (counts.get(spacing) ?? 0) + to - from);
-  }
-  let below = 0;
-  // Of two middle spacings the shorter is taken, which never hides a gap.
-  for (const spacing of Float64Array.from(counts.keys()).sort()) {
-    below += counts.get(spacing) ?? 0;
-    if (below * 2 >= times.length - 1) {
-      return spacing;
-    }
-  }
-  return LONE_READING_INTERVAL;
-}
-
-/** A steady run of spacings sets its rows' interval; elsewhere the median does. */
-function findIntervals(times: Float64Array): Float64Array {
-  const count = times.length;
-  const intervals = new Float64Array(count).fill(medianSpacing(times));
-  let first = 0;
-  while (first < count - 1) {
-    let shortest = times[first + 1] - times[first];
-    let longest = shortest;
-    let last = first + 1;
-    for (; last < count - 1; last++) {
-      const spacing = times[last + 1] - times[last];
-      if (spacing > longest) {
-        if (spacing > shortest * STEADY_RATIO) {
-          break;
-        }
-        longest = spacing;
-      } else if (spacing < shortest) {
-        if (longest > spacing * STEADY_RATIO) {
-          break;
-        }
-        shortest = spacing;
-      }
-    }
-    if (last - first >= STEADY_SPACINGS) {
-      const interval = (times[last] - times[first]) / (last - first);
-      intervals.fill(Math.round(interval), first, last + 1);
-      first = last;
-    } else {
-      first++;
-    }
-  }
-  return intervals;
-}
-
-/** Row numbers by time, keeping file order among equal times; none if already so. */
-function timeOrder(times: ArrayLike<number>): number[] | undefined {
-  for (let row = 1; row < times.length; row++) {
-    if (times[row] < times[row - 1]) {
-      return Array.from({length: times.length}, (_, index) => index).sort(
-        (a, b) => times[a] - times[b] || a - b,
-      );
-    }
-  }
-  return undefined;
-}
-
-/**
- * Makes a series of one source's rows, given in file order with NaN for "no
- * reading". Such rows still count towards the logging interval, so a sensor
- * that mostly fails shows gaps and not a slow logger.
- */
-export function toSeries(
-  rowTimes: ArrayLike<number>,
-  rowValues: ArrayLike<number>,
-  interval?: number,
-): Series {
-  const order = timeOrder(rowTimes);
-  const times = new Float64Array(rowTimes.length);
-  const values = new Float64Array(rowTimes.length);
-  const conflicts: Point[] = [];
-  let count = 0;
-  for (let index = 0; index < rowTimes.length; index++) {
-    const row = order ? order[index] : index;
+/** Adds rows in order of time to a series that has `count` so far, and gives the new count. */
+function addRows(
+  {times, values, conflicts}: Omit<Series, 'intervals'>,
+  count: number,
+  rows: {times: ArrayLike<number>; values: ArrayLike<number>},
+  from: number,
+  to: number,
+): number {
+  const {times: rowTimes, values: rowValues} = rows;
+  for (let row = from; row < to; row++) {
     const time = rowTimes[row];
     const value = rowValues[row];
     if (count === 0 || time !== times[count - 1]) {
@@ -121,19 +46,59 @@ export function toSeries(
       values[count - 1] = value;
     }
   }
+  return count;
+}
 
-  const intervals =
-    interval === undefined
-      ? findIntervals(times.subarray(0, count))
-      : new Float64Array(count).fill(interval);
-  let kept = 0;
-  for (let index = 0; index < count; index++) {
+/** Moves readings up over the rows that hold none, and gives how many are kept so far. */
+function closeUp(
+  {times, values, intervals}: Series,
+  kept: number,
+  from: number,
+  to: number,
+): number {
+  for (let index = from; index < to; index++) {
     if (!Number.isNaN(values[index])) {
-      times[kept] = times[index];
-      values[kept] = values[index];
-      intervals[kept++] = intervals[index];
+      if (kept < index) {
+        times[kept] = times[index];
+        values[kept] = values[index];
+        intervals[kept] = intervals[index];
+      }
+      kept++;
     }
   }
+  return kept;
+}
+
+/**
+ * Makes a series of one source's rows, given in file order with NaN for "no
+ * reading". Such rows still count towards the logging interval, so a sensor
+ * that mostly fails shows gaps and not a slow logger.
+ */
+export function* seriesOfRows(
+  rowTimes: ArrayLike<number>,
+  rowValues: ArrayLike<number>,
+  interval?: number,
+): Steps<Series> {
+  const order = yield* timeOrder(rowTimes);
+  const rows = {
+    times: order ? yield* pickRows(rowTimes, order) : rowTimes,
+    values: order ? yield* pickRows(rowValues, order) : rowValues,
+  };
+  const times = new Float64Array(rowTimes.length);
+  const values = new Float64Array(rowTimes.length);
+  const conflicts: Point[] = [];
+  let count = 0;
+  yield* inStretches(times.length, (from, to) => {
+    count = addRows({times, values, conflicts}, count, rows, from, to);
+  });
+  const intervals =
+    interval === undefined
+      ? yield* findIntervals(times.subarray(0, count))
+      : new Float64Array(count).fill(interval);
+  let kept = 0;
+  yield* inStretches(count, (from, to) => {
+    kept = closeUp({times, values, intervals, conflicts}, kept, from, to);
+  });
   return {
     times: times.subarray(0, kept),
     values: values.subarray(0, kept),
@@ -141,6 +106,10 @@ export function toSeries(
     conflicts,
   };
 }
+
+/** The same in one go. */
+export const toSeries = (...given: Parameters<typeof seriesOfRows>) =>
+  runAtOnce(seriesOfRows(...given));
 
 export const NO_READINGS: Series = toSeries([], []);
 

@@ -1,8 +1,8 @@
-import {withPartialFile} from 'files/folder';
 import {mergePrimaryFile} from 'monitoring/history/primaryFiles';
 import {historyChanged} from 'monitoring/history/state';
 import type {AppContext} from 'store/context';
 import {rowOf} from 'store/parts';
+import {withTemporaryFile} from 'store/temporaryFiles';
 import type {strings} from 'strings';
 import {fail, ok} from 'tools/result';
 import type {JobOptions} from 'tools/steps';
@@ -70,7 +70,7 @@ export async function restoreBackup(
         mergeRows(app, entry.serial, entry.rows);
         continue;
       }
-      await withPartialFile(app, async copy => {
+      await withTemporaryFile(app, async copy => {
         await input.copyTo(copy, entry.size);
         if ((await disk.sha256(copy)) !== entry.sha256) {
           throw new BadFile();
@@ -101,7 +101,7 @@ export const restorePicked = (
   app: AppContext,
   job: JobOptions,
 ): Promise<Outcome | undefined> =>
-  withPartialFile(app, async path =>
+  withTemporaryFile(app, async path =>
     (await app.platform.sharing.pick(path))
       ? restoreBackup(app, path, job)
       : undefined,

@@ -1,4 +1,6 @@
 import type {KeyValues} from 'platform/contracts';
+import {checksumOf} from 'tools/checksum';
+import {oneAtATime} from 'tools/oneAtATime';
 import type {Rows, TableSpec} from 'tools/table';
 import {z} from 'zod';
 
@@ -11,9 +13,18 @@ type Specs = readonly TableSpec<string, unknown>[];
 
 const envelope = z.object({format: z.literal(FORMAT), row: z.unknown()});
 
+/** A row as it is stored. Without the checksum, a limit of 8 could turn into 9 unseen. */
+export function encodeRow(row: unknown): string {
+  const json = JSON.stringify({format: FORMAT, row});
+  return `${json}\t${checksumOf(json)}`;
+}
+
 function readRow(text: string, schema: z.ZodType): unknown {
+  const [json, checksum] = text.split('\t');
   try {
-    return schema.parse(envelope.parse(JSON.parse(text)).row);
+    return checksum === checksumOf(json)
+      ? schema.parse(envelope.parse(JSON.parse(json)).row)
+      : undefined;
   } catch {
     return undefined;
   }
@@ -48,7 +59,7 @@ export function createSaver(
 ) {
   let stored: Tables = loaded.tables;
   let {damaged} = loaded;
-  let queue = Promise.resolve(true);
+  const inTurn = oneAtATime();
 
   async function write(tables: Tables) {
     const entries: Record<string, string> = {};
@@ -67,7 +78,7 @@ export function createSaver(
       for (const [id, row] of Object.entries(rows)) {
         gone.delete(`${name}/${id}`);
         if (row !== before[id]) {
-          entries[`${name}/${id}`] = JSON.stringify({format: FORMAT, row});
+          entries[`${name}/${id}`] = encodeRow(row);
         }
       }
     }
@@ -82,10 +93,8 @@ export function createSaver(
   }
 
   return (current: () => Tables) =>
-    (queue = queue
-      .then(() => write(current()))
-      .then(
-        () => true,
-        () => false,
-      ));
+    inTurn(() => write(current())).then(
+      () => true,
+      () => false,
+    );
 }

@@ -1,6 +1,8 @@
 import {devices} from 'devices/state';
 import {selectSettings, settingsChanged} from 'settings/state';
+import {checksumOf} from 'tools/checksum';
 import {startTestApp} from '../../test/app';
+import {encodeRow} from './persistence';
 import {startApp} from './startApp';
 
 const start = () => startTestApp({watchers: []});
@@ -36,8 +38,9 @@ test('a failed save is reported, and is written with the next', async () => {
 
 test.each([
   '{"format":1,"row":{"id',
-  '{"format":1,"row":7}',
-  '{"format":99,"row":{}}',
+  encodeRow(7),
+  encodeRow({refreshSeconds: 8}).replace(':8', ':9'),
+  `{"format":99,"row":{}}\t${checksumOf('{"format":99,"row":{}}')}`,
   '',
 ])('the damaged row %j is set aside, and the rest opens', async text => {
   const first = await start();

@@ -12,6 +12,7 @@ import type {AppContext, Watcher} from './context';
 import {asTables, reducer, tables} from './parts';
 import {createSaver, loadTables} from './persistence';
 import {damageFound, saveEnded} from './storageHealth';
+import {clearTemporaryFiles} from './temporaryFiles';
 import {watchers as allWatchers} from './watchers';
 
 const SAVE_AGAIN_MS = 10 * SECOND;
@@ -78,6 +79,7 @@ export async function startApp(
     }
   }, SAVE_AGAIN_MS);
   void app.saved();
+  void clearTemporaryFiles(app);
 
   const stops = watchers.map(watch => watch(app));
   return {

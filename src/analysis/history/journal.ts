@@ -1,25 +1,18 @@
 /** Append-only lines of JSON, each with a checksum. */
 import {utf8fromStringLoose, utf8toStringLoose} from '@exodus/bytes/utf8.js';
+import {checksumOf} from 'tools/checksum';
 import type {Steps} from 'tools/steps';
 import type {ZodType} from 'zod';
 
 const FORMAT = 1;
 const CLOSE = ';';
 
-function checkOf(text: string): string {
-  let check = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++) {
-    check = Math.imul(check ^ text.charCodeAt(index), 0x01000193);
-  }
-  return (check >>> 0).toString(16).padStart(8, '0');
-}
-
 /** Every line opens with its line break, so it stands clear of a torn one. */
 export const encodeLines = (entries: unknown[]): Uint8Array =>
   utf8fromStringLoose(
     entries
       .map(entry => JSON.stringify({format: FORMAT, entry}))
-      .map(json => `\n${json}\t${checkOf(json)}${CLOSE}`)
+      .map(json => `\n${json}\t${checksumOf(json)}${CLOSE}`)
       .join(''),
   );
 
@@ -36,7 +29,7 @@ export function* decodeLines<Entry>(
     const line = utf8toStringLoose(bytes.subarray(start, end));
     const [json, check = ''] = line.split('\t');
     if (check.length > 8 || /[0-9a-f]{8};$/.test(line.slice(-9))) {
-      const stored = check === checkOf(json) + CLOSE && JSON.parse(json);
+      const stored = check === checksumOf(json) + CLOSE && JSON.parse(json);
       const entry = stored?.format === FORMAT && schema.safeParse(stored.entry);
       if (entry && entry.success) {
         entries.push(entry.data);

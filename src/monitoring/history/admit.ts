@@ -1,4 +1,5 @@
 import {encodeLines} from 'analysis/history/journal';
+import {withTemporaryFile} from 'store/temporaryFiles';
 import {absorb, laterDate} from './absorb';
 import {
   bytesPath,
@@ -11,7 +12,6 @@ import {
   type Source,
 } from './catalog';
 import {checkBytes, readVersion, storeSeries} from './derive';
-import {withTemporaryFile} from './folders';
 
 interface Admitted {
   isLog: boolean;

@@ -4,6 +4,7 @@ import {contentsOf, type Contents} from 'analysis/history/versions';
 import {readLog} from 'analysis/logs/readLog';
 import type {DateOrder} from 'analysis/logs/types';
 import type {AppContext} from 'store/context';
+import {withTemporaryFile} from 'store/temporaryFiles';
 import {runInSlices} from 'tools/steps';
 import {
   bytesPath,
@@ -13,7 +14,7 @@ import {
   type Origin,
   type Source,
 } from './catalog';
-import {setAside, withTemporaryFile} from './folders';
+import {setAside} from './folders';
 import {selectChoices, selectDeviceZone} from './selectors';
 
 /** The choices that a source's series depend on, as text to compare. */

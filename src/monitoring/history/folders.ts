@@ -5,38 +5,19 @@ import {bytesToHex} from '@noble/hashes/utils.js';
 import {decodeLines} from 'analysis/history/journal';
 import {perApp, type AppContext} from 'store/context';
 import {damageFound} from 'store/storageHealth';
+import {withTemporaryFile} from 'store/temporaryFiles';
+import {oneAtATime} from 'tools/oneAtATime';
 import {runInSlices} from 'tools/steps';
+import {v4 as uuid} from 'uuid';
 import type {ZodType} from 'zod';
 
 const ROOT = 'history/v1';
-const INCOMING = 'history/incoming';
 
 /** A folder's name for any text, also on disks that ignore case. */
 export const safeName = (text: string) =>
   bytesToHex(sha256(utf8fromStringLoose(text))).slice(0, 24);
 
 export const folderOf = (serial: string) => `${ROOT}/${safeName(serial)}`;
-
-/** Clears what an earlier run left half done. */
-export const clearIncoming = perApp(app =>
-  app.platform.disk.remove(INCOMING).catch(() => {}),
-);
-
-const counters = perApp(() => ({files: 0}));
-
-/** Lends a free path, and removes whatever is left there afterwards. */
-export async function withTemporaryFile<Value>(
-  app: AppContext,
-  job: (path: string) => Promise<Value>,
-): Promise<Value> {
-  await clearIncoming(app);
-  const path = `${INCOMING}/${counters(app).files++}`;
-  try {
-    return await job(path);
-  } finally {
-    await app.platform.disk.remove(path).catch(() => {});
-  }
-}
 
 /** A file at `path` is whole, or not there at all. */
 export const writeWhole = (app: AppContext, path: string, bytes: Uint8Array) =>
@@ -49,7 +30,7 @@ export const writeWhole = (app: AppContext, path: string, bytes: Uint8Array) =>
 export async function setAside(app: AppContext, serial: string, path: string) {
   const {disk} = app.platform;
   if ((await disk.size(path)) !== null) {
-    const name = `${Date.now()}-${counters(app).files++}-${path.split('/').pop()}`;
+    const name = `${uuid()}-${path.split('/').pop()}`;
     await disk.move(path, `${folderOf(serial)}/damaged/${name}`);
   }
   app.dispatch(damageFound());
@@ -66,7 +47,7 @@ export async function readLines<Entry>(
   return runInSlices(decodeLines(bytes, schema));
 }
 
-const turns = perApp(() => new Map<string, Promise<unknown>>());
+const turns = perApp(() => new Map<string, ReturnType<typeof oneAtATime>>());
 
 /** Changes to one device's folder run one at a time. */
 export function inTurn<Value>(
@@ -74,10 +55,7 @@ export function inTurn<Value>(
   serial: string,
   job: () => Promise<Value>,
 ): Promise<Value> {
-  const result = (turns(app).get(serial) ?? Promise.resolve()).then(job);
-  turns(app).set(
-    serial,
-    result.catch(() => {}),
-  );
-  return result;
+  const run = turns(app).get(serial) ?? oneAtATime();
+  turns(app).set(serial, run);
+  return run(job);
 }

@@ -1,4 +1,5 @@
 import {startApp} from 'store/startApp';
+import {TEMPORARY_FOLDER} from 'store/temporaryFiles';
 import {createNodePlatform} from '../../../test/nodePlatform';
 import {eventually} from '../../../test/app';
 import {choose} from './choices';
@@ -42,9 +43,9 @@ async function cutEverywhere(base, limit, change, check) {
     const next = await startOn(base.site, victim);
     await check(next);
     expect(damage(next)).toBe(0);
-    expect(next.disk.paths().filter(path => path.includes('incoming'))).toEqual(
-      [],
-    );
+    expect(
+      next.disk.paths().filter(path => path.startsWith(TEMPORARY_FOLDER)),
+    ).toEqual([]);
     next.stop();
   }
 }

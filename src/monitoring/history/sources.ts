@@ -2,6 +2,7 @@
 import {MAX_LOG_BYTES} from 'analysis/logs/readLog';
 import type {LogFailure} from 'analysis/logs/types';
 import type {AppContext} from 'store/context';
+import {withTemporaryFile} from 'store/temporaryFiles';
 import {throwIfCancelled} from 'tools/steps';
 import {localZone} from 'tools/zone';
 import type {Period} from 'types';
@@ -9,7 +10,6 @@ import {admit} from './admit';
 import {currentCatalog, publish, withCatalog} from './archive';
 import {byPrecedence, spanOf, type Origin} from './catalog';
 import {choose} from './choices';
-import {withTemporaryFile} from './folders';
 import {selectChoices} from './selectors';
 import {historyChanged} from './state';
 

@@ -3,7 +3,7 @@ import type {AppContext, Watcher} from 'store/context';
 import {MINUTE} from 'tools/time';
 import {currentCatalog, openCatalogs} from './archive';
 import {autoSync} from './autoSync';
-import {clearIncoming, folderOf, inTurn} from './folders';
+import {folderOf, inTurn} from './folders';
 import {flush, recordStatus, watches} from './recorder';
 import {
   historyChanged,
@@ -22,7 +22,6 @@ const recordPolls: Watcher = app => {
       await flush(app, serial).catch(() => {});
     }
   };
-  void clearIncoming(app);
   const timer = setInterval(flushAll, FLUSH_EVERY_MS);
   const stops = [
     app.on(statusReceived, ({payload}) =>

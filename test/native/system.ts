@@ -3,8 +3,11 @@ import {DeviceEventEmitter, Platform} from 'react-native';
 
 export const isAndroid = Platform.OS === 'android';
 
+// Taken now: the getter loads a module, which a late event cannot do once its test has ended.
+const events = DeviceEventEmitter;
+
 export const emit = (name: string, payload?: unknown) =>
-  DeviceEventEmitter.emit(name, payload);
+  events.emit(name, payload);
 
 /** A native module's rejection, as JavaScript receives it. */
 export const nativeError = (code: string, message = code) =>

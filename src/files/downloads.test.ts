@@ -1,5 +1,6 @@
 import {removeDevice} from 'devices/saved';
 import {historyChanged} from 'monitoring/history/state';
+import {alerts} from 'monitoring/alerts/state';
 import {STALL_MS} from 'protocol/download';
 import {eventually, startTestApp} from '../../test/app';
 import {downloads, listDeviceFiles} from './downloads';
@@ -190,4 +191,63 @@ test('a downloaded log also goes into history', async () => {
       from: Date.UTC(2026, 0, 1),
     }),
   );
+});
+
+describe('after a kill', () => {
+  const told = (app, {serial}) =>
+    (alerts.one(app.getState(), serial) ?? []).map(({body}) => body);
+
+  test('the next start tells once of what was not saved, and keeps what was', async () => {
+    const {device, listed, ...run} = await start({
+      'a.csv': 'x'.repeat(1200),
+      'b.csv': 'x'.repeat(1200),
+      'c.csv': 'x'.repeat(1200),
+    });
+    await run.download(listed[2]);
+    device.set({download: 'stalls'});
+    listed.slice(0, 2).forEach(run.begin);
+    await run.underWay();
+    run.platform.disk.dieAfter({calls: 0});
+    await run.app.saved();
+    run.stop();
+    await eventually(() => expect(run.platform.disk.isDead()).toBe(true));
+    run.platform.disk.revive();
+
+    const next = await run.restart();
+    await eventually(() =>
+      expect(told(next.app, device)).toEqual([
+        expect.stringContaining('before 2 files were saved'),
+      ]),
+    );
+    expect(Object.values(next.app.getState().downloads)).toEqual(
+      Array(2).fill({state: 'failed', failure: 'appClosed'}),
+    );
+    expect(pathsOnDisk(next.platform)).toEqual([
+      `Files/Fridge/${listed[2].name}`,
+    ]);
+    expect((await next.restart()).app.getState().downloadsUnderWay).toEqual({});
+  });
+
+  test('a file that had just become whole is not called unfinished', async () => {
+    const {app, platform, device, begin, stop, restart} = await start();
+    const {move} = platform.disk;
+    const killed = new Promise<void>(resolve => {
+      platform.disk.move = async (from, to) => {
+        await move(from, to);
+        platform.disk.move = move;
+        stop();
+        resolve();
+        return new Promise(() => {});
+      };
+    });
+    begin();
+    await killed;
+    expect(app.getState().downloadsUnderWay).not.toEqual({});
+    const next = await restart();
+    await eventually(() =>
+      expect(next.app.getState().downloadsUnderWay).toEqual({}),
+    );
+    expect(myPaths(next.app)).toEqual(['Files/Fridge/log.csv']);
+    expect(told(next.app, device)).toEqual([]);
+  });
 });

@@ -6,11 +6,13 @@ import type {RemoteFile} from 'protocol/replies';
 import {perApp, type AppContext} from 'store/context';
 import {fail, ok} from 'tools/result';
 import type {Result} from 'types';
+import {v4 as uuid} from 'uuid';
 import {addFile, withPartialFile} from './folder';
 import {
   deviceListed,
   downloadChanged,
   downloadKey,
+  downloadsUnderWay,
   type Download,
   type DownloadFailure,
   type LocalFile,
@@ -38,6 +40,8 @@ export async function listDeviceFiles(
 }
 
 interface Request {
+  /** The id that the file gets in My Files. */
+  id: string;
   serial: string;
   file: RemoteFile;
   signal: AbortSignal;
@@ -48,7 +52,7 @@ type Outcome = Promise<Result<LocalFile, DownloadFailure>>;
 
 async function fetchFile(
   app: AppContext,
-  {serial, file, signal, report}: Request,
+  {id, serial, file, signal, report}: Request,
 ): Outcome {
   const reached = await reach(app, serial, {signal});
   if (!reached.ok) {
@@ -77,6 +81,7 @@ async function fetchFile(
       return fail({reason: 'cancelled'});
     }
     const saved = await addFile(app, path, {
+      id,
       serial,
       deviceName: devices.one(app.getState(), serial)?.name ?? serial,
       fileName: file.name,
@@ -100,8 +105,24 @@ async function listAgainAndFetch(app: AppContext, request: Request): Outcome {
 
 /** Each device's downloads run in the order asked for, whichever screen is open. */
 export const downloads = perApp(app => {
-  const active = new Map<string, {serial: string; stop: AbortController}>();
+  const active = new Map<
+    string,
+    {id: string; serial: string; stop: AbortController}
+  >();
   const lines = new Map<string, Promise<void>>();
+  app.signal.addEventListener('abort', () =>
+    active.forEach(({stop}) => stop.abort()),
+  );
+
+  function end(key: string, download?: Download) {
+    const running = active.get(key);
+    if (running) {
+      running.stop.abort();
+      active.delete(key);
+      app.dispatch(downloadsUnderWay.drop(running.id));
+    }
+    app.dispatch(downloadChanged({key, download}));
+  }
 
   function start(serial: string, file: RemoteFile) {
     const key = downloadKey(serial, file.name);
@@ -109,6 +130,7 @@ export const downloads = perApp(app => {
       return;
     }
     const isRetry = app.getState().downloads[key]?.state === 'failed';
+    const id = uuid();
     const stop = new AbortController();
     const {signal} = stop;
     const report = (download: Download) => {
@@ -119,39 +141,38 @@ export const downloads = perApp(app => {
     const run = async () => {
       report({state: 'running', doneBytes: 0, totalBytes: file.sizeBytes});
       const attempt = isRetry ? listAgainAndFetch : fetchFile;
-      const saved = await attempt(app, {serial, file, signal, report}).catch(
-        () => fail('notSaved'),
-      );
+      const saved = await attempt(app, {
+        id,
+        serial,
+        file,
+        signal,
+        report,
+      }).catch(() => fail('notSaved'));
       if (!signal.aborted) {
-        active.delete(key);
+        end(
+          key,
+          saved.ok
+            ? {state: 'done', fileId: id}
+            : {state: 'failed', failure: saved.failure},
+        );
       }
-      report(
-        saved.ok
-          ? {state: 'done', fileId: saved.value.id}
-          : {state: 'failed', failure: saved.failure},
-      );
     };
-    active.set(key, {serial, stop});
+    active.set(key, {id, serial, stop});
+    app.dispatch(
+      downloadsUnderWay.put(id, {serial, name: file.name, at: Date.now()}),
+    );
     report({state: 'waiting'});
     lines.set(serial, (lines.get(serial) ?? Promise.resolve()).then(run));
-  }
-
-  function cancelKey(key: string) {
-    active.get(key)?.stop.abort();
-    active.delete(key);
-    app.dispatch(downloadChanged({key}));
   }
 
   return {
     /** Also retries. A file that is already on its way is not fetched twice. */
     start,
-    cancel: (serial: string, name: string) =>
-      cancelKey(downloadKey(serial, name)),
-    /** Cancels one device's downloads, or every device's. */
-    cancelAll(serial?: string) {
+    cancel: (serial: string, name: string) => end(downloadKey(serial, name)),
+    cancelAll(serial: string) {
       for (const [key, download] of [...active]) {
-        if (serial === undefined || download.serial === serial) {
-          cancelKey(key);
+        if (download.serial === serial) {
+          end(key);
         }
       }
     },

@@ -71,6 +71,7 @@ async function folderFor(app: AppContext, deviceName: string) {
 }
 
 export interface NewFile {
+  id?: string;
   serial: string;
   deviceName: string;
   fileName: string;
@@ -89,7 +90,7 @@ export const addFile = (
     const taken = await namesTaken(app, folder);
     const fileName = freeName(safeName(named.fileName), taken);
     return moveIntoPlace(app, from, {
-      id: uuid(),
+      id: named.id ?? uuid(),
       deviceId: serial,
       deviceName,
       fileName,

@@ -28,6 +28,12 @@ export const fileMoves = createTable({
   schema: localFileSchema,
 });
 
+/** Downloads that have not ended, by the id that the file will get. After a kill, the next start tells of them. */
+export const downloadsUnderWay = createTable({
+  name: 'downloadsUnderWay',
+  schema: z.object({serial: z.string(), name: z.string(), at: z.number()}),
+});
+
 /** Swaps all of My Files' rows in one step. */
 export const filesReplaced = createAction<Rows<LocalFile>>('files/replaced');
 
@@ -48,7 +54,8 @@ const listings = createReducer(
     }),
 );
 
-export type DownloadFailure = CallFailure | 'notSaved' | 'goneFromDevice';
+export type DownloadFailure =
+  CallFailure | 'notSaved' | 'goneFromDevice' | 'appClosed';
 
 export type Download =
   | {state: 'waiting'}
@@ -80,7 +87,8 @@ const downloads = createReducer(
 export const reducers = {
   files: filesReducer,
   fileMoves: fileMoves.reducer,
+  downloadsUnderWay: downloadsUnderWay.reducer,
   listings,
   downloads,
 };
-export const tables = [files, fileMoves];
+export const tables = [files, fileMoves, downloadsUnderWay];

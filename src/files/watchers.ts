@@ -1,17 +1,18 @@
 import {deviceRemoved} from 'devices/state';
+import {tellOfCutUpdates} from 'firmware/cutShort';
 import type {Watcher} from 'store/context';
+import {tellOfCutDownloads} from './cutShort';
 import {downloads} from './downloads';
 import {recoverFiles} from './recover';
+import {downloadsUnderWay} from './state';
 
 const keepFiles: Watcher = app => {
-  void recoverFiles(app);
-  const stopListening = app.on(deviceRemoved, ({payload}) =>
+  const left = downloadsUnderWay.all(app.getState());
+  void recoverFiles(app).then(() => tellOfCutDownloads(app, left));
+  return app.on(deviceRemoved, ({payload}) =>
     downloads(app).cancelAll(payload.serial),
   );
-  return () => {
-    stopListening();
-    downloads(app).cancelAll();
-  };
 };
 
-export const filesWatchers: Watcher[] = [keepFiles];
+/** They look after transfers from a device and to it. */
+export const filesWatchers: Watcher[] = [keepFiles, tellOfCutUpdates];

@@ -24,7 +24,7 @@ test('an update warns first, and goes on after the person leaves', async () => {
     site.catalog.set({downloadMs: 300}),
   );
   await press('Update');
-  screen.getByText('Keep the phone near and the device powered');
+  screen.getByText(/^Keep the phone near and the device powered/);
   expect(app.getState().otaJobs).toEqual({});
   await press('Start update');
   await act(async () => navigation.goBack());

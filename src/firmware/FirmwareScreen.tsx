@@ -126,7 +126,7 @@ export function FirmwareScreen({navigation, route}: ScreenProps<'Firmware'>) {
         standing={
           running
             ? {tone: 'info', text: words.updating}
-            : failure
+            : failure && failure.reason !== 'appClosed'
               ? {tone: 'alarm', text: words.failed}
               : offer && STANDINGS[offer.kind]
         }
@@ -164,8 +164,8 @@ export function FirmwareScreen({navigation, route}: ScreenProps<'Firmware'>) {
       )}
       {isWarning && release && (
         <Confirm
-          title={words.warning}
-          body={words.warningBody(release.version)}
+          title={words.question(release.version)}
+          body={`${words.warning}. ${words.whatHappens}`}
           confirm={words.start}
           onConfirm={() => updates(app).start(serial, release)}
           onClose={() => setWarning(false)}

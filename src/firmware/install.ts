@@ -133,6 +133,8 @@ export async function install(
     return binary;
   }
   update.report('transferring', 0);
+  // After a kill, the next start must not say that nothing was sent.
+  await app.saved();
   const device = await checkDevice(app, update, release);
   if (!device.ok) {
     return device;

@@ -1,6 +1,8 @@
 import {createAction, createReducer} from '@reduxjs/toolkit';
 import {deviceRemoved} from 'devices/state';
 import type {CallFailure} from 'protocol/failure';
+import {createTable} from 'tools/table';
+import {z} from 'zod';
 
 /** The steps of an update, in order. */
 export const STAGES = [
@@ -26,7 +28,8 @@ export type OtaFailure =
         | 'phoneFailed';
     }
   | {reason: 'notDownloaded' | 'notReached' | 'notSent'; call: CallFailure}
-  | {reason: 'otherVersion'; running: string};
+  | {reason: 'otherVersion'; running: string}
+  | {reason: 'appClosed'; during: Stage};
 
 export type OtaJob = {targetVersion: string; syncs: boolean} & (
   | {state: Stage; progressPct: number | null}
@@ -54,5 +57,16 @@ const otaJobs = createReducer(
       }),
 );
 
-export const reducers = {otaJobs};
-export const tables = [];
+/** Each running update by serial, stored so that the next start can tell of one that was killed. */
+export const updatesUnderWay = createTable({
+  name: 'updatesUnderWay',
+  schema: z.object({
+    targetVersion: z.string(),
+    syncs: z.boolean(),
+    during: z.enum(STAGES),
+    at: z.number(),
+  }),
+});
+
+export const reducers = {otaJobs, updatesUnderWay: updatesUnderWay.reducer};
+export const tables = [updatesUnderWay];

@@ -3,14 +3,15 @@ import {devices} from 'devices/state';
 import {pathsOnDisk} from 'files/testing/saved';
 import {fetchCatalog} from 'protocol/catalog';
 import {eventually, startTestApp} from '../../test/app';
+import {tellOfCutUpdates} from './cutShort';
 import {offerFor} from './rules';
-import {otaJobChanged} from './state';
+import {otaJobChanged, STAGES} from './state';
 import {updates} from './updates';
 
 afterEach(() => jest.restoreAllMocks());
 
 async function start(deviceOptions = {}, catalogFaults = {}) {
-  const started = await startTestApp({watchers: []});
+  const started = await startTestApp({watchers: [tellOfCutUpdates]});
   const {app, site, platform} = started;
   site.catalog.set(catalogFaults);
   const device = await started.addSaved({
@@ -50,6 +51,7 @@ async function start(deviceOptions = {}, catalogFaults = {}) {
       await begin(options);
       expect(platform.handset.awake).toBe(0);
       expect(pathsOnDisk(platform)).toEqual([]);
+      expect(app.getState().updatesUnderWay).toEqual({});
       return job();
     },
   };
@@ -228,4 +230,43 @@ test.each([
   expect(job()).toBeUndefined();
   expect(platform.handset.awake).toBe(0);
   expect([...sent(), ...pathsOnDisk(platform)]).toEqual([]);
+});
+
+test.each(STAGES)(
+  'a kill while %s is told at the next start, once',
+  async during => {
+    const {app, device, begin, stop, restart} = await start({
+      faults: {ota: 'neverReturns'},
+    });
+    app.on(
+      otaJobChanged,
+      ({payload}) => payload.job.state === during && stop(),
+    );
+    await begin();
+    const next = await restart();
+    expect(next.app.getState().otaJobs[device.serial]).toMatchObject({
+      state: 'failed',
+      during,
+      targetVersion: '1.3.0',
+      failure: {reason: 'appClosed'},
+    });
+    const {alerts, otaJobs} = (await next.restart()).app.getState();
+    expect(otaJobs).toEqual({});
+    expect(alerts[device.serial]).toMatchObject([
+      {title: 'Update not finished'},
+    ]);
+    expect(alerts[device.serial][0].body.includes('Nothing was sent')).toBe(
+      STAGES.indexOf(during) < STAGES.indexOf('transferring'),
+    );
+  },
+);
+
+test('a full disk stops an update before anything is sent', async () => {
+  const {platform, update, sent} = await start();
+  platform.disk.freeBytes = async () => 1000;
+  expect((await update({sync: false})).failure).toEqual({
+    reason: 'notDownloaded',
+    call: {reason: 'noSpace'},
+  });
+  expect(sent()).toEqual([]);
 });

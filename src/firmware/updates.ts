@@ -4,7 +4,7 @@ import {perApp} from 'store/context';
 import {fail} from 'tools/result';
 import type {Update} from './awaitNewVersion';
 import {install} from './install';
-import {otaJobChanged, type OtaJob, type Stage} from './state';
+import {otaJobChanged, updatesUnderWay, type OtaJob, type Stage} from './state';
 
 /** Until the binary starts on its way, stopping leaves the device as it was. */
 export const canCancel = (job: OtaJob | undefined) =>
@@ -16,9 +16,12 @@ export const updates = perApp(app => {
   const stop = (serial: string) => {
     running.get(serial)?.abort();
     running.delete(serial);
+    app.dispatch(updatesUnderWay.drop(serial));
   };
   app.on(deviceRemoved, ({payload}) => stop(payload.serial));
-  app.signal.addEventListener('abort', () => [...running.keys()].forEach(stop));
+  app.signal.addEventListener('abort', () =>
+    running.forEach(controller => controller.abort()),
+  );
 
   async function start(serial: string, release: Release, {sync = true} = {}) {
     if (running.has(serial)) {
@@ -36,7 +39,13 @@ export const updates = perApp(app => {
     let during: Stage = sync ? 'syncing' : 'downloading';
     let shownPct: number | null | undefined;
     const report: Update['report'] = (state, progressPct = null) => {
-      if (state !== during || progressPct !== shownPct) {
+      const isNext = state !== during || shownPct === undefined;
+      if (isNext && !signal.aborted) {
+        app.dispatch(
+          updatesUnderWay.put(serial, {...plan, during: state, at: Date.now()}),
+        );
+      }
+      if (isNext || progressPct !== shownPct) {
         [during, shownPct] = [state, progressPct];
         show({...plan, state, progressPct});
       }
@@ -54,13 +63,12 @@ export const updates = perApp(app => {
     if (signal.aborted) {
       return;
     }
-    letSleep();
-    running.delete(serial);
     show(
       result.ok
         ? {...plan, state: 'done'}
         : {...plan, state: 'failed', during, failure: result.failure},
     );
+    stop(serial);
   }
 
   return {

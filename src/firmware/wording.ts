@@ -25,6 +25,8 @@ export function describeFailure(failure: OtaFailure) {
         title: words.otherVersion,
         text: words.stillRuns(failure.running),
       };
+    case 'appClosed':
+      return {title: words.cutShort, text: words.closedDuring[failure.during]};
     default:
       return words.failures[failure.reason];
   }

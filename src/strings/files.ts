@@ -55,7 +55,13 @@ export const files = {
     moreColumns: (shown: number) =>
       `Only the first ${shown} columns are shown. Share the file to see all of it.`,
   },
+  cutShort: {
+    title: 'Download not finished',
+    body: (names: string[]) =>
+      `Mondev closed before ${names.length > 1 ? `${names.length} files were` : `${names[0]} was`} saved. Open the device's Files and tap Retry.`,
+  },
   failures: {
+    appClosed: 'Mondev closed during this download.',
     noSpace: common.failures.noSpace,
     notSaved:
       'The file could not be saved. Check that this phone has free space.',

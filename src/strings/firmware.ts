@@ -1,4 +1,7 @@
 const UNCHANGED = 'Nothing was sent to the device.';
+const CLOSED_BEFORE = `Mondev closed during the update. ${UNCHANGED}`;
+const CLOSED_AFTER =
+  'Mondev closed while the device was installing it. Keep the device powered, and check its version under Firmware.';
 
 export const firmware = {
   title: 'Firmware',
@@ -19,8 +22,9 @@ export const firmware = {
     'The device did not give a version that can be compared, so no update is offered.',
   update: 'Update',
   warning: 'Keep the phone near and the device powered',
-  warningBody: (version: string) =>
-    `The device's logs are synced to this phone first. Then it installs ${version} and restarts, so it may miss a few readings.`,
+  question: (version: string) => `Update to ${version}?`,
+  whatHappens:
+    'Its logs are synced to this phone first. Then it restarts, so it may miss a few readings.',
   start: 'Start update',
   withoutSync: 'Update without syncing',
   stages: {
@@ -77,6 +81,15 @@ export const firmware = {
       title: "Can't store the update",
       text: `Check that this phone has free space. ${UNCHANGED}`,
     },
+  },
+  cutShort: 'Update not finished',
+  closedDuring: {
+    syncing: CLOSED_BEFORE,
+    downloading: CLOSED_BEFORE,
+    transferring:
+      "Mondev closed while sending the update. Check the device's version under Firmware, and update again if it is the old one.",
+    verifying: CLOSED_AFTER,
+    rebooting: CLOSED_AFTER,
   },
   notDownloaded: "Can't download the update",
   downloadCauses: {

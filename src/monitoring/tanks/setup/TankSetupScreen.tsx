@@ -61,7 +61,8 @@ export function TankSetupScreen({route, navigation}: ScreenProps<'TankSetup'>) {
     }
     app.dispatch(tankSettings.put(serial, read.value));
     askToNotify(app);
-    say(words.saved);
+    // A failed save has its own banner, and is tried again.
+    void app.saved().then(worked => worked && say(words.saved));
     const [opener] = navigation.getState().routes.slice(-2);
     navigation.dispatch(StackActions.popTo(opener.name, opener.params));
   }

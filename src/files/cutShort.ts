@@ -1,0 +1,36 @@
+import {raiseAlert} from 'monitoring/alerts';
+import type {AppContext} from 'store/context';
+import {strings} from 'strings';
+import {downloadChanged, downloadKey, downloadsUnderWay, files} from './state';
+
+const words = strings.files.cutShort;
+
+/** Says which of these downloads, still on record at start-up, ended with the app. */
+export function tellOfCutDownloads(
+  app: AppContext,
+  left: ReturnType<typeof downloadsUnderWay.all>,
+): void {
+  const cut = new Map<string, {at: number; names: string[]}>();
+  for (const [fileId, {serial, name, at}] of Object.entries(left)) {
+    const key = downloadKey(serial, name);
+    const state = app.getState();
+    if (!files.one(state, fileId) && !state.downloads[key]) {
+      const ofDevice = cut.get(serial) ?? {at, names: []};
+      ofDevice.names.push(name);
+      cut.set(serial, ofDevice);
+      const download = {state: 'failed', failure: 'appClosed'} as const;
+      app.dispatch(downloadChanged({key, download}));
+    }
+    app.dispatch(downloadsUnderWay.drop(fileId));
+  }
+  for (const [serial, {at, names}] of cut) {
+    raiseAlert(app, serial, {
+      condition: 'files/cutShort',
+      tone: 'warning',
+      title: words.title,
+      body: words.body(names),
+      at,
+      endedAt: at,
+    });
+  }
+}

@@ -1,0 +1,26 @@
+import {raiseAlert} from 'monitoring/alerts';
+import type {Watcher} from 'store/context';
+import {otaJobChanged, updatesUnderWay} from './state';
+import {describeFailure} from './wording';
+
+/** An update that is still on record at start-up ended with the app. */
+export const tellOfCutUpdates: Watcher = app => {
+  const left = Object.entries(updatesUnderWay.all(app.getState()));
+  for (const [serial, {at, during, ...plan}] of left) {
+    const failure = {reason: 'appClosed', during} as const;
+    const {title, text} = describeFailure(failure);
+    raiseAlert(app, serial, {
+      condition: 'firmware/cutShort',
+      tone: 'warning',
+      title,
+      body: text,
+      at,
+      endedAt: at,
+    });
+    app.dispatch(
+      otaJobChanged({serial, job: {...plan, state: 'failed', during, failure}}),
+    );
+    app.dispatch(updatesUnderWay.drop(serial));
+  }
+  return () => {};
+};

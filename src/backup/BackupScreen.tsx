@@ -1,11 +1,11 @@
 import {Banner, Button, Card, Page, ProgressBar, Row, Text} from 'components';
-import {devices} from 'devices/state';
+import {looksTheSame} from 'devices/list/standing';
 import {useApp, useAppSelector} from 'hooks';
 import {useEffect, useRef, useState} from 'react';
 import {strings} from 'strings';
 import {formatBytes} from 'tools/format';
 import type {JobOptions} from 'tools/steps';
-import {makeBackup, type BackupFile} from './makeBackup';
+import {makeBackup, selectBackupDevices, type BackupFile} from './makeBackup';
 import {restorePicked} from './restoreBackup';
 
 const {save, restore} = strings.backup;
@@ -18,7 +18,7 @@ interface Outcome {
 
 export function BackupScreen() {
   const app = useApp();
-  const saved = Object.values(useAppSelector(devices.all));
+  const saved = useAppSelector(selectBackupDevices, looksTheSame);
   const [leftOut, setLeftOut] = useState<string[]>([]);
   const [work, setWork] = useState<{label: string; fraction: number}>();
   const [outcome, setOutcome] = useState<Outcome>();

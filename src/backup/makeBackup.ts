@@ -1,6 +1,8 @@
+import {devices} from 'devices/state';
 import {withPrimaryFiles} from 'monitoring/history/primaryFiles';
+import {historySummaries} from 'monitoring/history/state';
 import type {AppContext} from 'store/context';
-import {rowOf} from 'store/parts';
+import {rowOf, type RootState} from 'store/parts';
 import {strings} from 'strings';
 import {fail, ok} from 'tools/result';
 import type {JobOptions} from 'tools/steps';
@@ -16,6 +18,15 @@ export interface BackupFile {
   path: string;
   size: number;
 }
+
+/** The saved devices, then removed ones whose history was kept. */
+export const selectBackupDevices = (state: RootState) =>
+  Object.keys({...devices.all(state), ...historySummaries.all(state)}).map(
+    id => ({
+      id,
+      name: devices.one(state, id)?.name ?? strings.backup.save.removed,
+    }),
+  );
 
 /** Writes the chosen devices to one file. A failure or a cancel leaves none. */
 export async function makeBackup(

@@ -1,22 +1,18 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {offsetAt, shifted} from 'analysis/history/calibration';
-import {isNoReading} from 'analysis/noReading';
 import {converter, knownUnit} from 'analysis/units';
 import type {Reading} from 'protocol/replies';
 import type {RootState} from 'store/parts';
-import {describeChannel, outputUnit} from './history/plan';
+import {outputUnit} from './history/plan';
 import {selectChoices} from './history/selectors';
 
 const NONE: Reading[] = [];
 
-/** A reading with its unit in our spelling, and no value where it holds a fault code. */
-export function cleanReading(reading: Reading): Reading {
-  const {value} = reading;
-  const unit = knownUnit(reading.unit) ?? reading.unit;
-  const {kind} = describeChannel({...reading, unit});
-  const isFault = value === null || isNoReading(value, kind, unit || null);
-  return {...reading, unit, value: isFault ? null : value};
-}
+/** Fault codes are gone already: the poller blanks them, since it knows the reading before. */
+export const withKnownUnit = (reading: Reading): Reading => ({
+  ...reading,
+  unit: knownUnit(reading.unit) ?? reading.unit,
+});
 
 export const toOutputUnit = (value: number, unit: string) =>
   converter(unit, outputUnit(unit) ?? unit)?.(value) ?? value;
@@ -25,7 +21,7 @@ export const toOutputUnit = (value: number, unit: string) =>
 export const selectRawReadings = createSelector(
   [(state: RootState, serial: string) => state.statuses[serial]?.readings],
   (readings): Reading[] =>
-    readings?.map(cleanReading).map(({value, unit, ...names}) => ({
+    readings?.map(withKnownUnit).map(({value, unit, ...names}) => ({
       ...names,
       value: value === null ? null : toOutputUnit(value, unit),
       unit: outputUnit(unit) ?? unit,

@@ -9,6 +9,7 @@ export const backup = {
     text: 'One file with each chosen device, its settings, history, reviews and checks. Keep it off this phone, or hand it to the next owner. It holds no Wi-Fi password.',
     none: 'Add a device first, and it can be backed up.',
     all: 'All devices',
+    removed: 'Records of a removed device',
     button: (devices: number) => `Back up ${count(devices)}`,
     working: 'Making the backup',
     done: (size: string) =>

@@ -52,6 +52,7 @@ export const common = {
     noAddress: 'This device has not been found on the network yet.',
     cutOff: 'The download was cut off.',
     noSpace: 'Not enough storage',
+    notStored: 'The log could not be stored on this phone. Try again.',
     cancelled: 'Cancelled',
   },
 };

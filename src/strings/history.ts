@@ -20,6 +20,8 @@ export const history = {
   oversized: (limit: string) =>
     `It is larger than ${limit}, so Sync leaves it out. Have the device begin a new log file.`,
   logOnly: 'Only in the log',
+  showAll: (count: number) => `Show all ${count} from the log`,
+  showFewer: 'Show fewer',
   dateQuestion: {
     title: 'Day or month first?',
     text: (name: string) =>

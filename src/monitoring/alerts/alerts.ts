@@ -23,6 +23,15 @@ export const bodyOf = (
 /** A notification that fails loses nothing, since every alert is in the list. */
 export const quietly = (call: Promise<unknown>) => void call.catch(() => {});
 
+/** Whether two alerts tell of one event. */
+export const isSameEvent = (
+  one: Pick<Alert, 'condition' | 'at' | 'endedAt'>,
+  known: Alert,
+) =>
+  known.condition === one.condition &&
+  known.at <= (one.endedAt ?? Infinity) &&
+  (known.at === one.at || one.at < (known.endedAt ?? Infinity));
+
 /**
  * Lists an alert and notifies, unless its condition already has an alert that
  * is open or that overlaps it in time. Give `at` and `endedAt` for something
@@ -43,12 +52,7 @@ export function raiseAlert(
     seen: false,
     ...raised,
   };
-  const isKnown = list.some(
-    ({condition, at, endedAt}) =>
-      condition === alert.condition &&
-      at <= (alert.endedAt ?? Infinity) &&
-      (at === alert.at || alert.at < (endedAt ?? Infinity)),
-  );
+  const isKnown = list.some(known => isSameEvent(alert, known));
   const next = tidied([alert, ...list]);
   if (!device || isKnown || !next.includes(alert)) {
     return;
@@ -64,7 +68,7 @@ export function raiseAlert(
   );
 }
 
-function change(
+export function changeAlerts(
   app: AppContext,
   serial: string,
   applies: (alert: Alert) => boolean,
@@ -99,7 +103,7 @@ export const clearAlert = (
   condition: string,
   at = Date.now(),
 ) =>
-  change(
+  changeAlerts(
     app,
     serial,
     alert => alert.condition === condition && isOpen(alert),
@@ -108,7 +112,7 @@ export const clearAlert = (
 
 export function markAlertsSeen(app: AppContext): void {
   for (const serial of Object.keys(alerts.all(app.getState()))) {
-    change(
+    changeAlerts(
       app,
       serial,
       ({seen}) => !seen,

@@ -1,9 +1,15 @@
-import type {Breach, Threshold} from 'analysis/breaches';
+import {isBeyond, type Breach, type Threshold} from 'analysis/breaches';
 import type {AppContext} from 'store/context';
 import {strings} from 'strings';
 import {MINUTE} from 'tools/time';
-import {askToNotify, clearAlert, raiseAlert} from './alerts';
-import {limits, type Limit} from './state';
+import {
+  askToNotify,
+  changeAlerts,
+  clearAlert,
+  isSameEvent,
+  raiseAlert,
+} from './alerts';
+import {limits, type Alert, type Limit} from './state';
 
 const SIDES = ['high', 'low'] as const;
 const MARGINS = new Map([
@@ -31,23 +37,42 @@ export function thresholdsOf(limit: Limit): Threshold[] {
   });
 }
 
+/** Raises a breach, or brings the alert that it already has up to date: its peak, and when it really ended. */
 export function raiseBreach(
   app: AppContext,
   serial: string,
-  {seriesKey, label, unit}: Limit,
-  {side, limit}: Threshold,
-  breach: Breach,
+  {seriesKey, label, unit, setAt}: Limit,
+  threshold: Threshold,
+  {start, end, peak}: Breach,
 ) {
+  const {side, limit} = threshold;
   const words = strings.alerts.limit;
-  raiseAlert(app, serial, {
+  const alert = {
     condition: conditionOf(seriesKey, side),
     tone: 'alarm',
     title: words[side](label),
     body: (side === 'high' ? words.above : words.below)('{0}', '{1}'),
-    figures: [breach.peak, limit].map(value => ({value, unit})),
-    at: breach.start,
-    endedAt: breach.end,
-  });
+    figures: [peak, limit].map(value => ({value, unit})),
+    at: start,
+    endedAt: end,
+  } as const;
+  const isWorse = ({figures}: Alert) =>
+    isBeyond({...threshold, limit: figures[0].value}, peak);
+  const endsSooner = ({at, endedAt}: Alert) =>
+    end !== null && at < end && end < (endedAt ?? Infinity);
+  changeAlerts(
+    app,
+    serial,
+    known =>
+      (known.endedAt ?? Infinity) > setAt &&
+      isSameEvent(alert, known) &&
+      (isWorse(known) || endsSooner(known)),
+    known => ({
+      figures: isWorse(known) ? alert.figures : known.figures,
+      endedAt: endsSooner(known) ? end : known.endedAt,
+    }),
+  );
+  raiseAlert(app, serial, alert);
 }
 
 /** Sets a reading's limits from now on. With neither side it removes them. */

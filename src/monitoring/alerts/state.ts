@@ -1,7 +1,7 @@
 import {createTable} from 'tools/table';
 import {z} from 'zod';
 
-const KEPT_PER_DEVICE = 200;
+export const KEPT_PER_DEVICE = 200;
 export const MAX_DELAY_MIN = 1440;
 
 const alertSchema = z.object({

@@ -8,9 +8,9 @@ import {readSeries} from '../history/read';
 import {selectSeries} from '../history/selectors';
 import {historyChanged} from '../history/state';
 import {selectReadings} from '../readings';
-import {clearAlert, quietly} from './alerts';
+import {clearAlert, openAlertOf, quietly} from './alerts';
 import {conditionOf, raiseBreach, thresholdsOf} from './limits';
-import {limits, type Limit} from './state';
+import {KEPT_PER_DEVICE, limits, type Limit} from './state';
 
 /** After a longer silence the delay starts again, and the log tells what happened meanwhile. */
 const LONGEST_SILENCE = 2 * MINUTE;
@@ -68,7 +68,14 @@ async function catchUp(
   limit: Limit,
   from: number,
 ) {
-  const period = {start: Math.max(limit.setAt, from - DAY), end: Date.now()};
+  const openSince = thresholdsOf(limit).map(
+    ({side}) =>
+      openAlertOf(app, serial, conditionOf(limit.seriesKey, side))?.at ?? from,
+  );
+  const period = {
+    start: Math.max(limit.setAt, Math.min(from, ...openSince) - DAY),
+    end: Date.now(),
+  };
   const {signal} = app;
   const series = within(
     await readSeries(app, serial, limit.seriesKey, period, {signal}),
@@ -83,9 +90,9 @@ async function catchUp(
       limits.one(state, serial)?.includes(limit) &&
       selectSeries(state, serial, limit.seriesKey)?.unit === limit.unit
     ) {
-      breaches.forEach(breach =>
-        raiseBreach(app, serial, limit, threshold, breach),
-      );
+      breaches
+        .slice(-KEPT_PER_DEVICE)
+        .forEach(breach => raiseBreach(app, serial, limit, threshold, breach));
     }
   }
 }

@@ -118,6 +118,48 @@ test('what happened while the app was away is raised once by a sync', async () =
   expect(Math.round((reminder.at - Date.now()) / DAY)).toBe(3);
 });
 
+test('the log ends an open alert at its real time, so a second one overnight is raised too', async () => {
+  const running = await start();
+  const {app, device} = running;
+  const since = Math.floor(Date.now() / HOUR) * HOUR - 5 * HOUR;
+  app.dispatch(
+    limits.put(SERIAL, [{...LIMIT, seriesKey: 'log:Temp (°C)', setAt: since}]),
+  );
+  const syncWith = (values, events) => {
+    device.setFiles({
+      'log.csv': `Time,Temp (°C)\n${values.map((value, row) => `${new Date(since + row * 10 * MINUTE).toISOString()},${value}\n`).join('')}`,
+    });
+    const minute = time => time && (time - since) / MINUTE;
+    return syncNow(app, SERIAL).then(() =>
+      eventually(() =>
+        expect(
+          listed(running).map(({at, endedAt, figures}) => [
+            minute(at),
+            minute(endedAt),
+            figures[0].value,
+          ]),
+        ).toEqual(events),
+      ),
+    );
+  };
+  await syncWith([5, 9], [[10, null, 9]]);
+  await syncWith(
+    [5, 9, 14, 5, 5, 11, 5],
+    [
+      [50, 60, 11],
+      [10, 30, 14],
+    ],
+  );
+  expect(shown(running)).toHaveLength(2);
+});
+
+test('an open alert follows the peak, and notifies no more', async () => {
+  const running = await start();
+  [9, 12, 10].forEach(value => poll(running, value));
+  expect(listed(running)).toMatchObject([{figures: [{value: 12}, {value: 8}]}]);
+  expect(shown(running)).toHaveLength(1);
+});
+
 test('a battery that wavers at its limit notifies once', async () => {
   const running = await start();
   [25, 20, 22, 19, null, 21].forEach(batteryPct =>

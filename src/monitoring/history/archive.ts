@@ -12,9 +12,17 @@ import {
   type Catalog,
   type Source,
 } from './catalog';
-import {checkBytes, currentReading, isIntact, rederive} from './derive';
+import {choose} from './choices';
+import {
+  checkBytes,
+  choicesOf,
+  currentReading,
+  isIntact,
+  rederive,
+} from './derive';
 import {inTurn, readLines, setAside} from './folders';
-import {selectSummary} from './selectors';
+import {recoverChannels} from './liveFiles';
+import {selectChoices, selectSummary} from './selectors';
 import {columnId, historyChanged, type Column} from './state';
 import {updateSummary} from './summary';
 
@@ -122,9 +130,21 @@ function staleSource({app, serial, sources}: Catalog): Source | undefined {
   );
 }
 
+/** A damaged row must not shift the stored times to whatever zone the phone is in. */
+function recoverChoices({app, serial, sources}: Catalog) {
+  const source = [...sources.values()].find(({lost}) => !lost);
+  if (source && selectChoices(app.getState(), serial).zone === null) {
+    choose(app, serial, {...choicesOf(source), zoneIsAssumed: true});
+  }
+}
+
 async function open(app: AppContext, serial: string): Promise<Catalog> {
   const known = openCatalogs(app).get(serial);
   const catalog = known ?? (await loadCatalog(app, serial));
+  if (!known) {
+    recoverChoices(catalog);
+    await recoverChannels(app, serial);
+  }
   // On a full disk the strays wait for the next start, and all else can be read.
   let rebuilt = !known && (await tidy(catalog).catch(() => false));
   for (let source; (source = staleSource(catalog)); rebuilt = true) {

@@ -22,6 +22,8 @@ const sourceSchema = originSchema.extend({
   readWith: z.string(),
   problem: problemSchema.nullable(),
   skipped: z.number(),
+  /** Rows with a time but no reading, for each column that has any, by its id. */
+  noReading: z.array(z.tuple([z.string(), z.number()])),
   /** The SHA-256 of its series file. */
   series: hash.nullable(),
   columns: z.array(

@@ -18,6 +18,7 @@ export function choose(
   app.dispatch(
     historyChoices.put(serial, {
       ...selectChoices(app.getState(), serial),
+      ...(change.zone && {zoneIsAssumed: false}),
       ...change,
     }),
   );

@@ -2,10 +2,11 @@
 import {encodeBlocks} from 'analysis/history/blocks';
 import {contentsOf, type Contents} from 'analysis/history/versions';
 import {readLog} from 'analysis/logs/readLog';
-import type {DateOrder} from 'analysis/logs/types';
+import type {DateOrder, Log} from 'analysis/logs/types';
+import {inStretches} from 'analysis/seriesOrder';
 import type {AppContext} from 'store/context';
 import {withTemporaryFile} from 'store/temporaryFiles';
-import {runInSlices} from 'tools/steps';
+import {runInSlices, type Steps} from 'tools/steps';
 import {
   bytesPath,
   record,
@@ -16,11 +17,18 @@ import {
 } from './catalog';
 import {setAside} from './folders';
 import {selectChoices, selectDeviceZone} from './selectors';
+import {columnId} from './state';
 
 /** The choices that a source's series depend on, as text to compare. */
 export function currentReading(app: AppContext, serial: string): string {
   const state = app.getState();
   return `${selectDeviceZone(state, serial).name} ${selectChoices(state, serial).dateOrder}`;
+}
+
+/** The choices that a source was read with. */
+export function choicesOf({readWith}: Source) {
+  const [zone, order] = readWith.split(' ');
+  return {zone, dateOrder: order === 'null' ? null : (order as DateOrder)};
 }
 
 /** A file in memory, read with the device's choices. */
@@ -29,10 +37,27 @@ export interface Version {
   /** What is known of it before its series are stored. */
   facts: Pick<
     Source,
-    'length' | 'readWith' | 'problem' | 'skipped' | 'columns'
+    'length' | 'readWith' | 'problem' | 'skipped' | 'noReading' | 'columns'
   >;
   /** One series for each of `facts.columns`, in their order. */
   contents: Contents;
+}
+
+function* countNoReadings({columns}: Log): Steps<Source['noReading']> {
+  const counts: Source['noReading'] = [];
+  for (const column of columns) {
+    const {values, ownRows} = column;
+    let rows = (ownRows ?? values).length;
+    yield* inStretches(values.length, (from, to) => {
+      for (let row = from; row < to; row++) {
+        rows -= Number.isNaN(values[row]) ? 0 : 1;
+      }
+    });
+    if (rows > 0) {
+      counts.push([columnId(column), rows]);
+    }
+  }
+  return counts;
 }
 
 export async function readVersion(
@@ -54,7 +79,13 @@ export async function readVersion(
     const {reason, message} = log.failure;
     return {
       bytes,
-      facts: {...facts, problem: {reason, message}, skipped: 0, columns: []},
+      facts: {
+        ...facts,
+        problem: {reason, message},
+        skipped: 0,
+        noReading: [],
+        columns: [],
+      },
       contents: new Map(),
     };
   }
@@ -72,6 +103,7 @@ export async function readVersion(
       ...facts,
       problem: null,
       skipped: log.value.skipped,
+      noReading: await runInSlices(countNoReadings(log.value), {signal}),
       columns: columns.filter(hasReadings),
     },
     contents: new Map(all.filter(hasReadings)),

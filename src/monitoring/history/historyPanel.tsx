@@ -10,25 +10,21 @@ import {
   Text,
   useSnackbar,
 } from 'components';
+import {timeAgo} from 'devices/health';
 import {useApp, useAppNavigation, useAppSelector, useNow} from 'hooks';
 import {explain} from 'protocol/failure';
 import {StyleSheet, View} from 'react-native';
 import {strings} from 'strings';
 import {CARD, SPACE} from 'theme';
-import {formatBytes, formatDate, formatDuration} from 'tools/format';
+import {formatBytes, formatDate} from 'tools/format';
 import {MINUTE} from 'tools/time';
 import {localZone} from 'tools/zone';
+import {LogOnlyRows} from './logOnlyRows';
 import {QuestionBanner} from './questionBanner';
-import {selectPlan, selectSummary, selectSync} from './selectors';
+import {selectSummary, selectSync} from './selectors';
 import {cancelSync, syncNow} from './sync';
 
 const words = strings.history;
-
-function whenText(time: number, now: number) {
-  return now - time < MINUTE
-    ? strings.common.justNow
-    : strings.common.ago(formatDuration(now - time));
-}
 
 function SyncLine({serial}: {serial: string}) {
   const app = useApp();
@@ -49,7 +45,7 @@ function SyncLine({serial}: {serial: string}) {
   const state =
     lastSyncAt === null
       ? words.neverSynced
-      : words.synced(whenText(lastSyncAt, now));
+      : words.synced(timeAgo(lastSyncAt, now));
   const empty = lastSyncAt === null ? words.firstSync : words.noLog;
   return (
     <>
@@ -86,16 +82,12 @@ export function HistoryPanel({serial}: {serial: string}) {
   const {failure, question} = useAppSelector(state =>
     selectSync(state, serial),
   );
-  const {list, readings} = useAppSelector(state => selectPlan(state, serial));
   const unread = useAppSelector(state =>
     selectSummary(state, serial).unread.find(
       ({reason}) => reason !== 'dateOrderUnknown',
     ),
   );
   const {oversized} = useAppSelector(state => selectSummary(state, serial));
-  const logOnly = list.filter(
-    series => !readings.some(({key}) => key === series.key),
-  );
   return (
     <Card title={words.title}>
       <SyncLine serial={serial} />
@@ -122,18 +114,7 @@ export function HistoryPanel({serial}: {serial: string}) {
         />
       )}
       <View style={styles.rows}>
-        {logOnly.map(({key, label}) => (
-          <Row
-            key={key}
-            opens
-            icon="chart-line"
-            title={label}
-            detail={words.logOnly}
-            onPress={() =>
-              navigation.navigate('ReadingChart', {serial, seriesKey: key})
-            }
-          />
-        ))}
+        <LogOnlyRows serial={serial} />
         <Row
           opens
           icon="tune-variant"

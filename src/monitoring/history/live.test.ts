@@ -97,16 +97,17 @@ describe('live points', () => {
     expect(gapsOf(await read('temp'))).toEqual([[1, 130]]);
   });
 
-  test('leave out fault codes, and come out in °C', async () => {
+  test('leave out what the poller blanked, keep what it believed, and come out in °C', async () => {
     const {poll, read, app} = await startHistory();
     const shown = () => selectReadings(app.getState(), SERIAL);
-    poll(0, -127);
+    poll(0, null);
     expect(shown()[0].value).toBeNull();
-    poll(1, 0);
+    poll(1, -127);
+    expect(shown()[0].value).toBe(-127);
     poll(2, 41, {unit: 'deg F'});
     expect(shown()).toMatchObject([{value: 5, unit: '°C'}]);
     expect(shown()).toBe(shown());
-    expect(written(await read('temp'))).toBe('1:0 2:5');
+    expect(written(await read('temp'))).toBe('1:-127 2:5');
   });
 });
 

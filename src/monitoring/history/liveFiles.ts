@@ -134,20 +134,25 @@ export function noteChannels(app: AppContext, serial: string, noted: Noted[]) {
   updateSummary(app, serial, {channels: [...channels.values()]});
 }
 
-/** Finds the channels on disk again, for a summary that was lost. */
+/** Finds the channels on disk that the summary lacks, because it was damaged or never saved. */
 export async function recoverChannels(app: AppContext, serial: string) {
+  const {disk} = app.platform;
   const folder = `${folderOf(serial)}/live`;
+  const {channels} = selectSummary(app.getState(), serial);
   const noted: Noted[] = [];
-  for (const {name} of await app.platform.disk.list(folder)) {
-    const {entries} = await readLines(
-      app,
-      `${folder}/${name}/${ABOUT}`,
-      channelSchema,
-    );
-    for (const channel of entries) {
-      const days = await listDays(app, serial, channel);
-      for (const {path} of [...days.slice(0, 1), ...days.slice(-1)]) {
-        const points = await readPoints(app, serial, path);
+  for (const {name} of await disk.list(folder)) {
+    const known = channels.find(one => safeName(channelId(one)) === name);
+    const about = `${folder}/${name}/${ABOUT}`;
+    const channel =
+      known ?? (await readLines(app, about, channelSchema)).entries[0];
+    if (!channel) {
+      continue;
+    }
+    const days = await listDays(app, serial, channel);
+    const firstKnown = dayOf(known?.span?.first ?? Infinity);
+    if (days[0]?.day < firstKnown) {
+      for (const {path} of [days[0], days[days.length - 1]]) {
+        const {points} = decodePoints(await disk.read(path));
         noted.push({...channel, times: points.map(({time}) => time)});
       }
     }

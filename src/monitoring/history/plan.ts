@@ -31,7 +31,7 @@ const kindOfName = weakMapMemoize(
   (name: string, unit: string) => quantityOf(name, unit || undefined).kind,
 );
 
-export function describeChannel({key, label, unit}: Channel) {
+function describeChannel({key, label, unit}: Channel) {
   const isPlain = unit === '' || unit === '%';
   const kind = isPlain ? kindOfName(label, unit) : kindOfUnit(unit);
   return {key, label, kind, unit: outputUnit(unit || null)};

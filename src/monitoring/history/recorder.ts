@@ -9,17 +9,12 @@ import {
 import {HOLD_INTERVALS} from 'analysis/series';
 import type {LiveStatus} from 'devices/state';
 import {selectReachesLimit} from 'monitoring/monitors';
-import {cleanReading, toOutputUnit} from 'monitoring/readings';
+import {withKnownUnit, toOutputUnit} from 'monitoring/readings';
 import {perApp, type AppContext} from 'store/context';
 import {inTurn} from './folders';
-import {
-  appendPoints,
-  channelId,
-  noteChannels,
-  recoverChannels,
-} from './liveFiles';
+import {appendPoints, channelId, noteChannels} from './liveFiles';
 import {selectCalibrations, selectSummary} from './selectors';
-import {historyChanged, historySummaries, type Channel} from './state';
+import {historyChanged, type Channel} from './state';
 
 /** Polls further apart than this mean that the phone was not watching. */
 const WATCH_MS = HOLD_INTERVALS * LIVE_INTERVAL;
@@ -110,15 +105,12 @@ export function recordStatus(
   status: LiveStatus,
 ) {
   const state = app.getState();
-  if (!historySummaries.one(state, serial) && !watches(app).has(serial)) {
-    recoverChannels(app, serial).catch(() => {});
-  }
   const {tracks, cadence} = follow(app, serial, status);
   const time = status.readingAt;
   const noted = [];
   let from = Infinity;
   let isUrgent = false;
-  for (const {value, ...channel} of status.readings.map(cleanReading)) {
+  for (const {value, ...channel} of status.readings.map(withKnownUnit)) {
     const {key, unit} = channel;
     const known = tracks.get(channelId(channel));
     const track = known ?? {

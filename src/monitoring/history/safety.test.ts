@@ -1,7 +1,6 @@
 import {startApp} from 'store/startApp';
 import {TEMPORARY_FOLDER} from 'store/temporaryFiles';
 import {createNodePlatform} from '../../../test/nodePlatform';
-import {eventually} from '../../../test/app';
 import {choose} from './choices';
 import {flush} from './recorder';
 import {historySummaries} from './state';
@@ -184,7 +183,5 @@ test('a lost summary is found again on disk', async () => {
   first.app.dispatch(historySummaries.drop(SERIAL));
   const {poll, read} = await first.restart();
   poll(50, 9, {unit: '°F'});
-  await eventually(async () =>
-    expect(written(await read('temp'))).toMatch(`${OLD} 40:8 50:-12.7`),
-  );
+  expect(written(await read('temp'))).toMatch(`${OLD} 40:8 50:-12.7`);
 });

@@ -269,3 +269,37 @@ test("another phone's files merge without loss or doubles", async () => {
   expect(mine.disk.usedBytes()).toBe(used);
   expect(written(await mine.read('temp'))).toBe('0:1 10:2 20:3 50:4 51:4 52:4');
 });
+
+test('rows with no reading are counted for the series asked for, also where a file has no others', async () => {
+  const {take, app} = await startHistory();
+  const header = 'Time,Temp (°C),Humidity (%RH)';
+  await take(
+    'a.csv',
+    csv(
+      [
+        [0, 5, ''],
+        [10, -127, 50],
+        [20, '', 51],
+        [30, 6, 52],
+      ],
+      header,
+    ),
+    1,
+  );
+  await take(
+    'b.csv',
+    csv(
+      [
+        [40, -127, 50],
+        [50, -127, 50],
+        [60, -127, 50],
+      ],
+      header,
+    ),
+    2,
+  );
+  const counts = async key =>
+    (await listSources(app, SERIAL, undefined, key)).map(one => one.noReading);
+  expect(await counts('log:Temp (°C)')).toEqual([2, 3]);
+  expect(await counts('log:Humidity (%RH)')).toEqual([1, 0]);
+});

@@ -10,7 +10,7 @@ import {admit} from './admit';
 import {currentCatalog, publish, withCatalog} from './archive';
 import {byPrecedence, spanOf, type Origin} from './catalog';
 import {choose} from './choices';
-import {selectChoices} from './selectors';
+import {selectChoices, selectPlan} from './selectors';
 import {historyChanged} from './state';
 
 const COPY_BYTES = 1 << 20;
@@ -30,7 +30,7 @@ export function takeFile(
   return withCatalog(app, serial, async catalog => {
     throwIfCancelled(signal);
     if (selectChoices(app.getState(), serial).zone === null) {
-      choose(app, serial, {zone: localZone().name});
+      choose(app, serial, {zone: localZone().name, zoneIsAssumed: true});
     }
     const {isLog, from} = await admit(catalog, path, origin, signal);
     publish(catalog);
@@ -88,6 +88,8 @@ export interface SourceInfo extends Origin {
   sha256: string;
   /** Rows that had no valid time. */
   skipped: number;
+  /** Rows of the whole file that had a time but no reading of the series asked for. */
+  noReading: number;
   /** The times of its first and last reading; null if it has none. */
   span: {first: number; last: number} | null;
   /** Why it could not be read, if so. */
@@ -99,15 +101,33 @@ export async function listSources(
   app: AppContext,
   serial: string,
   {start, end}: Period = {start: -Infinity, end: Infinity},
+  seriesKey?: string,
 ): Promise<SourceInfo[]> {
   const {sources} = await currentCatalog(app, serial);
+  const ownColumns = selectPlan(app.getState(), serial)
+    .columns.filter(column => column.seriesKey === seriesKey)
+    .map(({id}) => id);
   return [...sources.values()]
     .sort(byPrecedence)
     .map(source => {
       const {name, modifiedAt, joined, length, sha256, skipped, problem} =
         source;
       const span = source.columns.length > 0 ? spanOf(source) : null;
-      return {name, modifiedAt, joined, length, sha256, skipped, span, problem};
+      const noReading = source.noReading.reduce(
+        (sum, [id, rows]) => sum + (ownColumns.includes(id) ? rows : 0),
+        0,
+      );
+      return {
+        name,
+        modifiedAt,
+        joined,
+        length,
+        sha256,
+        skipped,
+        noReading,
+        span,
+        problem,
+      };
     })
     .filter(({span}) => !span || (span.last >= start && span.first < end));
 }

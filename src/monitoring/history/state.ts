@@ -23,6 +23,8 @@ const choicesSchema = z.object({
     .string()
     .refine(name => findZone(name) !== undefined)
     .nullable(),
+  /** The zone is just the phone's at that time, so a backup that states one knows better. */
+  zoneIsAssumed: z.boolean(),
   dateOrder: z.enum(['dmy', 'mdy']).nullable(),
   corrections: z.array(correctionSchema),
   calibrations: z.array(
@@ -38,6 +40,7 @@ export type Choices = z.infer<typeof choicesSchema>;
 
 export const NO_CHOICES: Choices = {
   zone: null,
+  zoneIsAssumed: true,
   dateOrder: null,
   corrections: [],
   calibrations: [],
@@ -58,7 +61,11 @@ export const historyChoices = createTable({
   name: 'historyChoices',
   schema: choicesSchema,
   merge: (mine: Choices, theirs: Choices) => ({
-    zone: mine.zone ?? theirs.zone,
+    zone:
+      mine.zoneIsAssumed && !theirs.zoneIsAssumed
+        ? theirs.zone
+        : (mine.zone ?? theirs.zone),
+    zoneIsAssumed: mine.zoneIsAssumed && theirs.zoneIsAssumed,
     dateOrder: mine.dateOrder ?? theirs.dateOrder,
     corrections: withCorrection(theirs.corrections, ...mine.corrections),
     calibrations: lastOfEach(

@@ -188,3 +188,15 @@ describe('automatic sync', () => {
     expect(link.mostAtOnce).toBeLessThanOrEqual(3);
   });
 });
+
+test.each([
+  ['notStored', 1e9],
+  ['noSpace', 100_000],
+])('a write that fails is %s with %d bytes free', async (reason, capacity) => {
+  const {app, disk, addSaved} = await startHistory();
+  const device = await addSaved({kind: 'fridge', serial: SERIAL});
+  device.setFiles({'log.csv': csv('0:5 10:6')});
+  disk.capacity = capacity;
+  jest.spyOn(disk, 'append').mockRejectedValue(new Error('EIO'));
+  expect(await syncNow(app, SERIAL)).toEqual({ok: false, failure: {reason}});
+});

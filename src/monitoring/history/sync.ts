@@ -23,6 +23,9 @@ const FIRST_REAL_DATE = Date.UTC(2001, 0);
 /** A new log is often a bare header at first, so it gets a few tries. */
 const FREE_MISSES = 2;
 const PROGRESS_STEP = 0.02;
+/** Storing a file takes room for its series, and for a joined copy. */
+const ROOM_FACTOR = 3;
+const SPARE_BYTES = 1_000_000;
 
 interface Run {
   controller: AbortController;
@@ -69,7 +72,6 @@ function filesToFetch(
   byPerson: boolean,
 ) {
   const logs = listed
-
     .filter(({sizeBytes}) => sizeBytes > 0 && sizeBytes <= MAX_LOG_BYTES)
     .sort(
       (a, b) =>
@@ -83,6 +85,16 @@ function filesToFetch(
       isDue(file, fetched.get(file.name), byPerson) ||
       (byPerson ? undated : undated.slice(0, 1)).includes(file),
   );
+}
+
+/** Each system words a full disk differently, so the free space tells. */
+async function failureOf(app: AppContext, error: unknown, fileBytes = 0) {
+  if (error instanceof Cancelled) {
+    return fail({reason: 'cancelled'});
+  }
+  const free = await app.platform.disk.freeBytes().catch(() => Infinity);
+  const isFull = free < ROOM_FACTOR * fileBytes + SPARE_BYTES;
+  return fail({reason: isFull ? 'noSpace' : 'notStored'});
 }
 
 /** Downloads a file, and takes it once the address has proved to be this device's still. */
@@ -155,12 +167,14 @@ async function sync(
       file,
       options,
       (bytes, all) => report((done + (file.sizeBytes * bytes) / all) / total),
-    );
+    ).catch(error => failureOf(app, error, file.sizeBytes));
     done += file.sizeBytes;
     if (result.ok) {
       taken += result.value ? 1 : 0;
     } else if (
-      ['refused', 'cutOff', 'tooLarge'].includes(result.failure.reason)
+      ['refused', 'cutOff', 'tooLarge', 'notStored'].includes(
+        result.failure.reason,
+      )
     ) {
       // One bad file must not keep the older ones from ever being fetched.
       outcome ??= result;
@@ -195,9 +209,7 @@ export function startSync(
     }
   };
   const result = sync(app, serial, options, report)
-    .catch(error =>
-      fail({reason: error instanceof Cancelled ? 'cancelled' : 'noSpace'}),
-    )
+    .catch(error => failureOf(app, error))
     .then(outcome => {
       runs(app).delete(serial);
       if (outcome.ok && !controller.signal.aborted) {

@@ -1,4 +1,4 @@
-import {deviceRemoved, statusReceived} from 'devices/state';
+import {deviceRemoved, devices, statusReceived} from 'devices/state';
 import type {AppContext, Watcher} from 'store/context';
 import {MINUTE} from 'tools/time';
 import {currentCatalog, openCatalogs} from './archive';
@@ -55,6 +55,17 @@ const followChoices: Watcher = app => {
   });
 };
 
+/** After damage, what lists need is found again on disk, also for a device that is offline. */
+const recoverSummaries: Watcher = app => {
+  const state = app.getState();
+  if (state.storageHealth.damaged > 0) {
+    Object.keys({...devices.all(state), ...historyChoices.all(state)})
+      .filter(serial => !historySummaries.one(state, serial))
+      .forEach(serial => currentCatalog(app, serial).catch(() => {}));
+  }
+  return () => {};
+};
+
 async function deleteHistory(app: AppContext, serial: string) {
   const dropRows = () => {
     app.dispatch(historyChoices.drop(serial));
@@ -87,5 +98,6 @@ export const historyWatchers: Watcher[] = [
   recordPolls,
   followChoices,
   followRemovals,
+  recoverSummaries,
   autoSync,
 ];

@@ -1,0 +1,135 @@
+import {PRESETS} from 'analysis/coldChain';
+import {selectBackupDevices} from 'backup/makeBackup';
+import {deviceRemoved, devices} from 'devices/state';
+import {pickProfile} from 'monitoring/coldChain/actions';
+import {judgeDevice} from 'monitoring/coldChain/judging';
+import {choose} from 'monitoring/history/choices';
+import {selectChoices} from 'monitoring/history/selectors';
+import {tables} from 'store/parts';
+import {startTestApp} from '../app';
+import {backUp, mockClock, restore, startOn, storageOf} from './phone';
+import {
+  at,
+  FRIDGE,
+  FRIDGE_LOG,
+  logOf,
+  makeRecords,
+  readingsOf,
+  reviewAlarms,
+  signCheck,
+  take,
+  TANK,
+} from './site';
+
+const fridgeLog = (...more) =>
+  logOf('Temperature (°C)', [...FRIDGE_LOG, ...more]);
+
+async function startSite() {
+  const phone = await startTestApp();
+  const setClock = mockClock();
+  await makeRecords(phone.app, setClock);
+  return {phone, site: phone.site, setClock};
+}
+
+test("a backup carries every table, but for this phone's own and those that are worked out again", async () => {
+  const {phone, site} = await startSite();
+  const fresh = await startOn(site);
+  await restore(fresh, await backUp(phone));
+  const leftOut = tables.filter(({merge}) => !merge).map(({name}) => name);
+  expect(leftOut.sort()).toEqual([
+    'coldChainStandings',
+    'fileMoves',
+    'files',
+    'historySummaries',
+    'settings',
+    'tankFigures',
+  ]);
+  for (const {name} of tables.filter(({merge}) => merge)) {
+    expect({[name]: fresh.app.getState()[name]}).toEqual({
+      [name]: phone.app.getState()[name],
+    });
+  }
+  expect(fresh.platform.notifier.shown).toEqual([]);
+});
+
+test("two phones that swap backups both hold each one's reviews, checks and profile changes", async () => {
+  const {phone: one, site, setClock} = await startSite();
+  const other = await startOn(site, await storageOf(one));
+
+  setClock(at(90));
+  await take(one.app, FRIDGE, fridgeLog(5, 5, 1, 5), at(90));
+  await reviewAlarms(one.app, 'Thermostat turned down', 'AB');
+  await signCheck(one.app, 'AB');
+  pickProfile(one.app, FRIDGE, 'temp', PRESETS['who-fridge']);
+
+  setClock(at(100));
+  await take(other.app, FRIDGE, fridgeLog(5, 5, 1, 5, 5), at(100));
+  await reviewAlarms(other.app, 'Moved off the back wall', 'CD');
+  await signCheck(other.app, 'CD');
+  pickProfile(other.app, FRIDGE, 'temp', PRESETS['food-chilled']);
+
+  const backups = [await backUp(one), await backUp(other)];
+  for (const phone of [one, other]) {
+    for (const backup of [...backups, ...backups]) {
+      await restore(phone, backup);
+    }
+    await judgeDevice(phone.app, FRIDGE);
+    const state = phone.app.getState();
+    expect(state.coldChainNotes[FRIDGE].map(({note}) => note)).toEqual([
+      'Door left ajar, stock checked',
+      'Thermostat turned down',
+      'Moved off the back wall',
+    ]);
+    expect(
+      state.coldChainChecks[FRIDGE].map(check => [check.at, check.initials]),
+    ).toEqual([
+      [at(60), 'AB'],
+      [at(90), 'AB'],
+      [at(100), 'CD'],
+    ]);
+    expect(
+      state.coldChainSetups[FRIDGE].changes.map(({from, profile}) => [
+        from,
+        profile.id,
+      ]),
+    ).toEqual([
+      [at(60), 'vaccine-fridge'],
+      [at(90), 'who-fridge'],
+      [at(100), 'food-chilled'],
+    ]);
+    expect(state.coldChainStandings[FRIDGE].unreviewed).toBe(0);
+    expect(await readingsOf(phone.app, FRIDGE, 'temp')).toMatch(
+      / 70:4.5 80:0.5 90:4.5 100:4.5$/,
+    );
+  }
+});
+
+test("a new phone that synced first takes the backup's device clock, unless its own was chosen", async () => {
+  const {phone, site} = await startSite();
+  const backup = await backUp(phone);
+  const fresh = await startOn(site);
+  await take(fresh.app, FRIDGE, fridgeLog(), at(50));
+  await restore(fresh, backup);
+  expect(selectChoices(fresh.app.getState(), FRIDGE).zone).toBe('+02:00');
+  expect(await readingsOf(fresh.app, FRIDGE, 'temp')).toBe(
+    await readingsOf(phone.app, FRIDGE, 'temp'),
+  );
+
+  choose(fresh.app, FRIDGE, {zone: 'UTC'});
+  await restore(fresh, backup);
+  expect(selectChoices(fresh.app.getState(), FRIDGE).zone).toBe('UTC');
+});
+
+test('the kept records of a removed device can be backed up', async () => {
+  const {phone, site} = await startSite();
+  phone.app.dispatch(devices.drop(FRIDGE));
+  phone.app.dispatch(deviceRemoved({serial: FRIDGE, withRecords: false}));
+  expect(selectBackupDevices(phone.app.getState())).toEqual([
+    {id: TANK, name: 'Rain tank'},
+    {id: FRIDGE, name: 'Records of a removed device'},
+  ]);
+  const fresh = await startOn(site);
+  await restore(fresh, await backUp(phone));
+  expect(fresh.app.getState().coldChainChecks[FRIDGE]).toHaveLength(1);
+  expect(await readingsOf(fresh.app, FRIDGE, 'temp')).toMatch(/^0:5 10:5.5 /);
+});

@@ -1,0 +1,154 @@
+/** A small site's records, made through the app's own actions. */
+import {PRESETS} from 'analysis/coldChain';
+import {devices, statusReceived} from 'devices/state';
+import {setLimit} from 'monitoring/alerts/limits';
+import {exportPeriod} from 'monitoring/chart/exportPeriod';
+import {
+  draftCheck,
+  pickProfile,
+  saveCheck,
+  saveNote,
+} from 'monitoring/coldChain/actions';
+import {judgeDevice} from 'monitoring/coldChain/judging';
+import {setReminder} from 'monitoring/coldChain/reminder';
+import {heldAlarms} from 'monitoring/coldChain/state';
+import {addCalibration, choose} from 'monitoring/history/choices';
+import {readSeries} from 'monitoring/history/read';
+import {flush} from 'monitoring/history/recorder';
+import {selectSeriesList} from 'monitoring/history/selectors';
+import {takeDownloadedFile} from 'monitoring/history/sources';
+import {reviews} from 'monitoring/tanks/review';
+import {tankSettings} from 'monitoring/tanks/state';
+import {settingsChanged} from 'settings/state';
+import {MINUTE} from 'tools/time';
+
+export const FRIDGE = 'LG-1';
+export const TANK = 'TK-1';
+const START = Date.UTC(2026, 2, 2);
+export const at = minute => START + minute * MINUTE;
+const FIRST_DAY = {start: at(0), end: at(1440)};
+
+/** A row every 10 minutes, by a clock that is two hours ahead of UTC and does not say so. */
+export const logOf = (header, values) =>
+  `Time,${header}\n` +
+  values
+    .map((value, row) => {
+      const wall = new Date(at(120 + row * 10)).toISOString().slice(0, 16);
+      return `${wall.replace('T', ' ')},${value}\n`;
+    })
+    .join('');
+
+export const FRIDGE_LOG = [5, 5.5, 9, 11.5, 6, 5];
+
+export const deviceRow = (id, name, family, model) => ({
+  id,
+  name,
+  family,
+  model,
+  firmwareVersion: '1.2.0',
+  ip: null,
+  port: 80,
+  hostname: null,
+  lastSeenAt: null,
+  addedAt: at(0),
+  setupSsid: null,
+});
+
+export async function take(app, serial, text, modifiedAt) {
+  const {disk} = app.platform;
+  await disk.write('download', Buffer.from(text));
+  const file = {path: 'download', name: 'log.csv', modifiedAt};
+  await takeDownloadedFile(app, serial, file);
+  await disk.remove('download');
+}
+
+export async function reviewAlarms(app, note, initials) {
+  await judgeDevice(app, FRIDGE);
+  const alarms = heldAlarms.one(app.getState(), FRIDGE);
+  await saveNote(app, FRIDGE, alarms, {note, initials});
+}
+
+export async function signCheck(app, initials) {
+  const draft = await draftCheck(app, FRIDGE, true);
+  await saveCheck(app, FRIDGE, {...draft, initials});
+}
+
+/**
+ * A fridge with a profile, a review, a check, a calibration, a limit and an
+ * export, and a tank with its setup. `setClock` must set what `Date.now` gives.
+ */
+export async function makeRecords(app, setClock) {
+  function poll(minute, value) {
+    setClock(at(minute));
+    const status = {
+      readings: [{key: 'temp', label: 'Temperature', value, unit: '°C'}],
+      readingAt: at(minute),
+      receivedAt: at(minute),
+      clockIsWrong: false,
+      rssi: -50,
+      power: 'mains',
+      batteryPct: null,
+    };
+    app.dispatch(statusReceived({serial: FRIDGE, status}));
+  }
+
+  setClock(at(0));
+  app.dispatch(settingsChanged(app.getState(), {refreshSeconds: 10}));
+  for (const row of [
+    deviceRow(FRIDGE, 'Ward fridge', 'logger', 'L200'),
+    deviceRow(TANK, 'Rain tank', 'tank', 'T100'),
+  ]) {
+    app.dispatch(devices.put(row.id, row));
+    choose(app, row.id, {zone: '+02:00'});
+  }
+  app.dispatch(
+    tankSettings.put(TANK, {
+      setup: {
+        shape: 'rectangular',
+        dims: {lengthCm: 100, widthCm: 100, heightCm: 200},
+        outletCm: 10,
+      },
+      levels: {unit: '%', low: 25, high: null},
+    }),
+  );
+  setLimit(app, FRIDGE, {
+    seriesKey: 'temp',
+    label: 'Temperature',
+    unit: '°C',
+    low: 1,
+    high: 10,
+    delayMin: 0,
+  });
+
+  poll(60, 5);
+  await take(app, FRIDGE, logOf('Temperature (°C)', FRIDGE_LOG), at(50));
+  await take(app, TANK, logOf('Level (cm)', [150, 150, 149.5, 149.5]), at(30));
+  pickProfile(app, FRIDGE, 'temp', PRESETS['vaccine-fridge']);
+  await reviewAlarms(app, 'Door left ajar, stock checked', 'AB');
+  await signCheck(app, 'AB');
+  await setReminder(app, FRIDGE, 9);
+  poll(61, 5.5);
+  addCalibration(app, FRIDGE, 'temp', {time: at(61), value: 5.5}, 5);
+  poll(62, 4.5);
+  await flush(app, FRIDGE);
+  const list = selectSeriesList(app.getState(), FRIDGE);
+  await exportPeriod(app, FRIDGE, list, FIRST_DAY);
+  await judgeDevice(app, FRIDGE);
+  await reviews(app).running;
+  await app.saved();
+}
+
+/** A series' first day as `minute:value` pairs. */
+export async function readingsOf(app, serial, key, options = undefined) {
+  const {times, values} = await readSeries(
+    app,
+    serial,
+    key,
+    FIRST_DAY,
+    options,
+  );
+  return Array.from(
+    times,
+    (time, row) => `${(time - START) / MINUTE}:${values[row]}`,
+  ).join(' ');
+}

@@ -46,7 +46,7 @@ export type ScreenProps<Name extends keyof Routes> = StackScreenProps<
 
 /** What a capability adds to the stack. */
 export type Screens<Own> = {
-  [Name in keyof Own & keyof Routes]?: {
+  [Name in keyof Own & keyof Routes]: {
     component: ComponentType<ScreenProps<Name>>;
     options: StackNavigationOptions;
   };

@@ -19,6 +19,7 @@ export const history = {
   unread: (name: string) => `Can't read ${name}`,
   oversized: (limit: string) =>
     `It is larger than ${limit}, so Sync leaves it out. Have the device begin a new log file.`,
+  salvaged: (name: string) => `Readings saved from a damaged ${name}`,
   logOnly: 'Only in the log',
   showAll: (count: number) => `Show all ${count} from the log`,
   showFewer: 'Show fewer',

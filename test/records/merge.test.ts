@@ -38,11 +38,13 @@ test("a backup carries every table, but for this phone's own and those that are 
   const leftOut = tables.filter(({merge}) => !merge).map(({name}) => name);
   expect(leftOut.sort()).toEqual([
     'coldChainStandings',
+    'downloadsUnderWay',
     'fileMoves',
     'files',
     'historySummaries',
     'settings',
     'tankFigures',
+    'updatesUnderWay',
   ]);
   for (const {name} of tables.filter(({merge}) => merge)) {
     expect({[name]: fresh.app.getState()[name]}).toEqual({

@@ -1,13 +1,16 @@
 /** For backups: the files that a device's history is derived from. Choices and calibrations are in a table. */
 import {decodePoints, type LivePoint} from 'analysis/history/livePoints';
 import type {AppContext} from 'store/context';
+import {withTemporaryFile} from 'store/temporaryFiles';
+import {strings} from 'strings';
 import {z} from 'zod';
 import {withCatalog} from './archive';
-import {bytesPath, originSchema} from './catalog';
+import {bytesPath, originSchema, type Catalog} from './catalog';
 import {checkBytes} from './derive';
 import {inTurn} from './folders';
 import {appendPoints, byDay, listDays, noteChannels} from './liveFiles';
 import {flush} from './recorder';
+import {salvage} from './salvage';
 import {selectSummary} from './selectors';
 import {takeCopy} from './sources';
 import {channelSchema, historyChanged, type Channel} from './state';
@@ -25,6 +28,38 @@ export interface PrimaryFile {
   about: PrimaryAbout;
 }
 
+/** `spare` is a folder for what is salvaged from damaged sources. */
+async function listPrimaryFiles(catalog: Catalog, spare: string) {
+  const {app, serial, sources} = catalog;
+  const files: PrimaryFile[] = [];
+  for (const source of [...sources.values()]) {
+    const {sha256, length: size, name, modifiedAt, joined} = source;
+    const about = {kind: 'source', name, modifiedAt, joined} as const;
+    if (await checkBytes(catalog, source)) {
+      files.push({path: bytesPath(catalog, sha256), size, about});
+      continue;
+    }
+    const bytes = await salvage(catalog, source);
+    if (bytes) {
+      const path = `${spare}/${sha256}`;
+      await app.platform.disk.write(path, bytes);
+      files.push({
+        path,
+        size: bytes.length,
+        about: {...about, name: strings.history.salvaged(name)},
+      });
+    }
+  }
+  const {channels} = selectSummary(app.getState(), serial);
+  for (const {key, label, unit} of channels) {
+    const about = {kind: 'live', key, label, unit} as const;
+    for (const {path, size} of await listDays(app, serial, about)) {
+      files.push({path, size, about});
+    }
+  }
+  return files;
+}
+
 /**
  * Gives `job` a device's source files and live points, which stand still until
  * it ends. The job may read the disk, but must not wait on this device's history.
@@ -35,24 +70,11 @@ export async function withPrimaryFiles<Value>(
   job: (files: PrimaryFile[]) => Promise<Value>,
 ): Promise<Value> {
   await flush(app, serial);
-  return withCatalog(app, serial, async catalog => {
-    const files: PrimaryFile[] = [];
-    for (const source of [...catalog.sources.values()]) {
-      if (await checkBytes(catalog, source)) {
-        const {sha256, length: size, name, modifiedAt, joined} = source;
-        const about = {kind: 'source', name, modifiedAt, joined} as const;
-        files.push({path: bytesPath(catalog, sha256), size, about});
-      }
-    }
-    for (const {key, label, unit} of selectSummary(app.getState(), serial)
-      .channels) {
-      const about = {kind: 'live', key, label, unit} as const;
-      for (const {path, size} of await listDays(app, serial, about)) {
-        files.push({path, size, about});
-      }
-    }
-    return job(files);
-  });
+  return withCatalog(app, serial, catalog =>
+    withTemporaryFile(app, async spare =>
+      job(await listPrimaryFiles(catalog, spare)),
+    ),
+  );
 }
 
 /** Many times what a day of polls can leave. */

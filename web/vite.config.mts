@@ -30,6 +30,8 @@ export default defineConfig({
   build: {
     outDir: here('../dist/web'),
     emptyOutDir: true,
+    // A benchmark's profile is of little use without the functions' names.
+    minify: !process.env.BENCH_PROFILES,
     chunkSizeWarningLimit: 4000,
     rolldownOptions: {
       // react-native-progress ships JSX in .js files.

@@ -7,6 +7,10 @@ export const logs = {
     `The file has more than ${limit} columns or sensors. Export fewer.`,
   tooManyValues:
     'The file has too many rows for its number of sensors. Export fewer sensors or a shorter period.',
+  mostlyUntimed:
+    'This is not a log that can be read: over 100,000 of its rows have no valid time, and few have one.',
+  tooManyDates:
+    'The date changes over a million times from one row to the next. Sort the rows by time, or export fewer.',
   nestedTooDeep: (limit: number) =>
     `This is not a log that can be read: its JSON is nested more than ${limit} deep.`,
   empty: 'The file is empty.',

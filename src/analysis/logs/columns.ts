@@ -1,8 +1,17 @@
 import {blankNoReadings} from 'analysis/noReading';
 import {strings} from 'strings';
 import type {Steps} from 'tools/steps';
-import {MAX_COLUMNS, MAX_VALUES, ROWS_PER_STEP, Unreadable} from './limits';
+import {
+  MAX_COLUMNS,
+  MAX_UNTIMED,
+  MAX_VALUES,
+  ROWS_PER_STEP,
+  Unreadable,
+  UNTIMED_PER_ROW,
+} from './limits';
 import type {Log, LogColumn} from './types';
+
+const PAGE_ROWS = ROWS_PER_STEP / 16;
 
 export function checkSize(rows: number, columns: number): void {
   if (columns > MAX_COLUMNS) {
@@ -10,6 +19,12 @@ export function checkSize(rows: number, columns: number): void {
   }
   if (rows * columns > MAX_VALUES) {
     throw new Unreadable('tooLarge', strings.logs.tooManyValues);
+  }
+}
+
+export function checkUntimed(untimed: number, timed: number): void {
+  if (untimed > MAX_UNTIMED + UNTIMED_PER_ROW * timed) {
+    throw new Unreadable('notALog', strings.logs.mostlyUntimed);
   }
 }
 
@@ -24,28 +39,43 @@ function* inStretches(
   }
 }
 
-/** Numbers gathered block by block. Rows that no piece covers are NaN. */
+/** Numbers gathered block by block. Rows that no block covers are NaN. */
 export class Pieces {
-  private pieces: {firstRow: number; values: Float64Array}[] = [];
+  /** Of one size, as a wide file's blocks hold only a few rows each. */
+  private pages = new Map<number, Float64Array>();
 
   add(firstRow: number, values: Float64Array): void {
-    this.pieces.push({firstRow, values});
+    for (let done = 0; done < values.length;) {
+      const place = (firstRow + done) % PAGE_ROWS;
+      const start = firstRow + done - place;
+      const page =
+        this.pages.get(start) ?? new Float64Array(PAGE_ROWS).fill(NaN);
+      const fits = done === 0 && place + values.length <= PAGE_ROWS;
+      const part = fits
+        ? values
+        : values.subarray(done, done + PAGE_ROWS - place);
+      page.set(part, place);
+      done += part.length;
+      this.pages.set(start, page);
+    }
   }
 
-  /** Hands over the whole column and lets go of the pieces. */
+  /** Hands over the whole column and lets go of the pages. */
   *join(length: number): Steps<Float64Array> {
     const joined = new Float64Array(length);
-    const {pieces} = this;
-    this.pieces = [];
-    let filled = 0;
-    for (const [index, {firstRow, values}] of pieces.entries()) {
-      joined.fill(NaN, filled, firstRow).set(values, firstRow);
-      filled = firstRow + values.length;
-      if (index % 64 === 0) {
-        yield 1;
+    const {pages} = this;
+    this.pages = new Map();
+    yield* inStretches(length, (from, to) => {
+      for (let start = from; start < to; start += PAGE_ROWS) {
+        const page = pages.get(start);
+        if (page) {
+          joined.set(page.subarray(0, length - start), start);
+        } else {
+          joined.fill(NaN, start, start + PAGE_ROWS);
+        }
       }
-    }
-    return joined.fill(NaN, filled);
+    });
+    return joined;
   }
 }
 

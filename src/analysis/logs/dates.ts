@@ -62,12 +62,21 @@ function namedMonthDate(text: string): number {
 function readDate(text: string): WrittenDate {
   const plain = text.toLowerCase();
   const numeric = NUMERIC.exec(plain.replace(WEEKDAY, ''));
-  const [, first, second, third] = numeric
-    ? numeric.filter((_, group) => group !== 2)
-    : (COMPACT.exec(plain) ?? EAST_ASIAN.exec(plain) ?? []);
-  if (first === undefined) {
-    return certainDate(namedMonthDate(plain), text);
+  if (numeric) {
+    return inFigures(text, numeric[1], numeric[3], numeric[4]);
   }
+  const yearFirst = COMPACT.exec(plain) ?? EAST_ASIAN.exec(plain);
+  return yearFirst
+    ? inFigures(text, yearFirst[1], yearFirst[2], yearFirst[3])
+    : certainDate(namedMonthDate(plain), text);
+}
+
+function inFigures(
+  text: string,
+  first: string,
+  second: string,
+  third: string,
+): WrittenDate {
   const ymd = midnight(first, Number(second), Number(third));
   return first.length === 4
     ? certainDate(ymd, text)
@@ -81,9 +90,10 @@ function readDate(text: string): WrittenDate {
 
 /** A date in figures or with a month's name, if it exists in some order. */
 export function parseDate(written: string): WrittenDate | null {
-  const date = readDate(
-    written.replace(/(?:[\s,_@-]|T|\bat\b|\bum\b)+$/, '').trim(),
-  );
+  const bare = NUMERIC.exec(written);
+  const date = bare
+    ? inFigures(written, bare[1], bare[3], bare[4])
+    : readDate(written.replace(/(?:[\s,_@-]|T|\bat\b|\bum\b)+$/, '').trim());
   return Number.isNaN(date.dmy) && Number.isNaN(date.mdy) ? null : date;
 }
 

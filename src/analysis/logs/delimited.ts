@@ -11,6 +11,9 @@ import type {Log, LogOptions} from './types';
 const HEAD_LENGTH = 64_000;
 const ROWS_BEFORE_LAST = 60;
 
+/** A spreadsheet may save a million empty rows below its table. */
+const HAS_CELLS = /[^\s,;|"]/;
+
 const isOpen = (text: string) => /[^\r\n]/.test(text.slice(-1));
 
 function mendEnd(rows: Row[], earlier: Row[]): Row[] {
@@ -66,6 +69,10 @@ export function* readDelimited(
   for (; !next.done; next = pieces.next()) {
     const {progress} = next.value;
     const text = rest + next.value.text;
+    if (rest === '' && !HAS_CELLS.test(text)) {
+      yield progress;
+      continue;
+    }
     const open = isOpen(text);
     const even = open ? undefined : splitEvenRows(text, delimiter, width);
     if (even) {

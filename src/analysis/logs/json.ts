@@ -1,6 +1,5 @@
 import type {Steps} from 'tools/steps';
-import {checkSize} from './columns';
-
+import {checkSize, checkUntimed} from './columns';
 import {joinLists} from './joinLists';
 import {
   cellOf,
@@ -51,6 +50,7 @@ class ListReader {
       !this.builder &&
       this.waiting.length + this.unreadable > RECORDS_TRIED
     ) {
+      checkUntimed((this.unreadable += records.length), 0);
       return;
     }
     for (const text of records) {
@@ -68,8 +68,7 @@ class ListReader {
 
   *finish(options: LogOptions): Steps<Log | undefined> {
     yield* this.flush(1);
-    const log = this.builder && (yield* this.builder.finish(options));
-    return log && {...log, skipped: log.skipped + this.unreadable};
+    return this.builder && (yield* this.builder.finish(options));
   }
 
   private take(record: unknown): void {
@@ -100,6 +99,10 @@ class ListReader {
       yield* this.addRows(this.waiting.splice(0), progress);
     } else {
       this.builder?.add(toBlock(this.waiting.splice(0), width));
+    }
+    if (this.builder) {
+      this.builder.passOver(this.unreadable, this.unreadable);
+      this.unreadable = 0;
     }
   }
 

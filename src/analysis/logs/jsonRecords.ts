@@ -20,6 +20,15 @@ const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] =
 const MAX_PLAIN_LIST = 4096;
 const MAX_ENVELOPE = 8192;
 
+/** An object with nothing nested or escaped in it, as most records are. */
+const FLAT_RECORD = /\{[^"{}[\]]*(?:"[^"\\]*"[^"{}[\]]*)*\}/y;
+
+/** The end of the flat record that opens at `at`, or -1. The engine finds it far faster than a loop. */
+function endOfFlatRecord(text: string, at: number): number {
+  FLAT_RECORD.lastIndex = at;
+  return FLAT_RECORD.test(text) ? FLAT_RECORD.lastIndex - 1 : -1;
+}
+
 /** The end of the string that opens at `at`, or -1 if it goes on. */
 function endOfString(text: string, at: number): number {
   for (
@@ -98,6 +107,7 @@ class ListScanner {
         } else if (listDepth > 0 && depth === listDepth + 1) {
           this.plain = false;
           from = at;
+          at = Math.max(at, endOfFlatRecord(text, at) - 1);
         }
       } else if ((code === CLOSE_OBJECT || code === CLOSE_LIST) && depth > 0) {
         if (depth === listDepth) {
@@ -171,5 +181,8 @@ function parsed(text: string): unknown {
   }
 }
 
-export const parseRecord = (text: string) =>
-  parsed(text) ?? parsed(mended(text));
+export function parseRecord(text: string): unknown {
+  const record = parsed(text);
+  const better = record === undefined ? mended(text) : text;
+  return better === text ? record : parsed(better);
+}

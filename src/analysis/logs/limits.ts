@@ -7,6 +7,11 @@ export const MAX_COLUMNS = 500;
 /** Rows times series. Only a file of many sparse series comes near it. */
 export const MAX_VALUES = 50_000_000;
 export const MAX_JSON_DEPTH = 32;
+/** Rows with no time: this many, and a few more for each row that has one. */
+export const MAX_UNTIMED = 100_000;
+export const UNTIMED_PER_ROW = 4;
+/** How often a row's date may differ from the one before. */
+export const MAX_DATE_CHANGES = 1_000_000;
 
 /** How many rows a pass over numbers handles between two pauses. */
 export const ROWS_PER_STEP = 32_768;

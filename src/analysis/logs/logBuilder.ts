@@ -4,13 +4,14 @@ import type {Steps} from 'tools/steps';
 import {
   blankFaults,
   checkSize,
+  checkUntimed,
   pick,
   Pieces,
   spread,
   withUniqueNames,
 } from './columns';
 import {decideOrder} from './dateOrder';
-import {Unreadable} from './limits';
+import {MAX_DATE_CHANGES, Unreadable} from './limits';
 import {toMoments} from './moments';
 import {NumberReader} from './numbers';
 import type {Plan, ValueColumn} from './plan';
@@ -46,7 +47,8 @@ function without(block: Block, rejected: number[]): Block {
 
 /** Gathers blocks of cells into a log, by a plan. */
 export class LogBuilder {
-  skipped = 0;
+  private skipped = 0;
+  private untimed = 0;
   /** Lines of text since the last timed row. If no such row follows, they are a footer. */
   private textLines = 0;
   private otherHeader?: string;
@@ -75,6 +77,10 @@ export class LogBuilder {
     const {clocks, rejected} = this.timeReader.read(
       ...stampsOf(all, this.plan.time),
     );
+    if (this.timeReader.runs.dates.length > MAX_DATE_CHANGES) {
+      throw new Unreadable('tooLarge', strings.logs.tooManyDates);
+    }
+    this.passOver(rejected.length);
     this.countSkipped(all, rejected);
     const block = rejected.length > 0 ? without(all, rejected) : all;
     this.clocks.add(firstRow, clocks);
@@ -88,6 +94,13 @@ export class LogBuilder {
       }
     }
     checkSize(this.timeReader.count, found);
+  }
+
+  /** Counts rows that give nothing. The `damaged` among them are reported as skipped. */
+  passOver(rows: number, damaged = 0): void {
+    this.skipped += damaged;
+    this.untimed += rows;
+    checkUntimed(this.untimed, this.timeReader.count);
   }
 
   *finish({zone, dateOrder}: LogOptions): Steps<Log> {

@@ -9,6 +9,8 @@ export interface Stamp extends Clock {
   form: 'dateAndClock' | 'dateOnly' | 'epoch';
   /** The text before the clock, where a later row can be matched against it. */
   prefix?: string;
+  /** The text after the clock, such as the year of `Wed Mar 4 10:20:30 2026`. */
+  suffix?: string;
   /** Milliseconds in one unit of an epoch number. */
   scale?: number;
 }
@@ -19,6 +21,8 @@ export const LAST_EPOCH = Date.UTC(2100, 0, 1);
 const EPOCH_SCALES = [1000, 1, 1e-3, 1e-6];
 const EPOCH_DATE = certainDate(0);
 const MAX_STAMP_LENGTH = 80;
+
+const IN_FIGURES = /^\d+[-/.]\d+[-/.]\d+$/;
 
 const knownDate = remembering(parseDate);
 
@@ -60,6 +64,22 @@ function dateAndClock(text: string): Stamp | null {
   );
 }
 
+function dateAlone(text: string): Stamp | null {
+  const date = knownDate(text);
+  return date && {date, time: 0, statesOffset: false, form: 'dateOnly'};
+}
+
+/** Reads a cell by its usual spelling, and finds what stands around the clock in the cell itself. */
+function respelled(cell: string, usual: string): Stamp | null {
+  const stamp = dateAndClock(usual);
+  if (!stamp) {
+    return null;
+  }
+  const around = cell.split(usual.slice(stamp.prefix?.length));
+  const [prefix, suffix] = around.length === 2 ? around : [];
+  return {...stamp, prefix, suffix};
+}
+
 function epoch(text: string): Stamp | null {
   const count = /^\d{9,19}(?:[.,]\d+)?$/.test(text)
     ? Number(text.replace(',', '.'))
@@ -83,7 +103,7 @@ export function parseStamp(cell: string): Stamp | null {
   if (cell.length < 6 || cell.length > MAX_STAMP_LENGTH) {
     return null;
   }
-  const usual = dateAndClock(cell);
+  const usual = IN_FIGURES.test(cell) ? dateAlone(cell) : dateAndClock(cell);
   if (usual || !/[\d０-９]{2}/.test(cell)) {
     return usual;
   }
@@ -96,15 +116,11 @@ export function parseStamp(cell: string): Stamp | null {
     return counted;
   }
   const hasColon = text.includes(':');
-  const date = hasColon ? null : knownDate(text);
-  if (date) {
-    return {date, time: 0, statesOffset: false, form: 'dateOnly'};
-  }
-  let stamp = text === cell ? null : dateAndClock(text);
+  let stamp = hasColon ? respelled(cell, text) : dateAlone(text);
   for (const [form, usualForm] of hasColon ? OUT_OF_ORDER : WITHOUT_COLONS) {
     stamp ??= form.test(text)
-      ? dateAndClock(text.replace(form, usualForm))
+      ? respelled(cell, text.replace(form, usualForm))
       : null;
   }
-  return stamp && {...stamp, prefix: undefined};
+  return stamp;
 }

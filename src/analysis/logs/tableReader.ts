@@ -135,8 +135,8 @@ export function* startTable(rows: Row[], layout: Layout, delimiter?: string) {
     const sound = more.filter(
       row => row.length <= width || !row.slice(width).some(isNumber),
     );
-    builder.skipped += more.length - sound.length;
     const filled = sound.filter(row => row.length > 1 || !isBlank(row));
+    builder.passOver(more.length - filled.length, more.length - sound.length);
     const size = Math.ceil(CELLS_PER_BLOCK / width);
     for (let from = 0; from < filled.length; from += size) {
       builder.add(toBlock(filled.slice(from, from + size), width));

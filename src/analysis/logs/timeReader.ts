@@ -22,6 +22,7 @@ export class TimeReader {
   private date?: WrittenDate;
   private statesOffset = false;
   private prefix?: string;
+  private suffix?: string;
   private scale?: number;
   private isoMidnight?: number;
   private readonly localClocks = new Map<string, number>();
@@ -32,14 +33,20 @@ export class TimeReader {
     const clocks = new Float64Array(count);
     const rejected: number[] = [];
     let kept = 0;
-    let {prefix, scale} = this;
+    let {prefix, suffix, scale} = this;
     let cut = prefix?.length ?? 0;
     let known = this.knownClocks();
     for (let row = 0, at = column; row < count; row++, at += stride) {
       const cell = cells[at];
       let time: number | undefined;
-      if (prefix !== undefined && cell.startsWith(prefix)) {
-        const clock = cell.slice(cut);
+      if (
+        prefix !== undefined &&
+        cell.startsWith(prefix) &&
+        (!suffix || cell.endsWith(suffix))
+      ) {
+        const clock = suffix
+          ? cell.slice(cut, -suffix.length)
+          : cell.slice(cut);
         time = known.get(clock) ?? this.newClock(cell, clock, known);
       } else if (scale !== undefined) {
         const moment = +cell * scale;
@@ -49,7 +56,7 @@ export class TimeReader {
       }
       if (time === undefined) {
         time = this.newStamp(cell, this.count + kept);
-        ({prefix, scale} = this);
+        ({prefix, suffix, scale} = this);
         cut = prefix?.length ?? 0;
         known = this.knownClocks();
       }
@@ -97,10 +104,10 @@ export class TimeReader {
     this.date = date;
     this.statesOffset = statesOffset;
     this.prefix = stamp.prefix;
+    this.suffix = stamp.suffix;
     this.scale = stamp.scale;
-    this.isoMidnight = /^\d{4}-\d\d-\d\dT.*Z$/.test(cell)
-      ? date.ymd
-      : undefined;
+    this.isoMidnight =
+      statesOffset && /^\d{4}-\d\d-\d\dT.*Z$/.test(cell) ? date.ymd : undefined;
     return stamp.time;
   }
 }

@@ -6,7 +6,7 @@ import type {TemperatureUnit} from 'types';
 import {displayOf} from '../display';
 import {alerts, isOpen, tidied, type Alert} from './state';
 
-export type NewAlert = Pick<Alert, 'condition' | 'tone' | 'title' | 'body'> &
+type NewAlert = Pick<Alert, 'condition' | 'tone' | 'title' | 'body'> &
   Partial<Pick<Alert, 'figures' | 'at' | 'endedAt'>>;
 
 export const bodyOf = (

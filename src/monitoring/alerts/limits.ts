@@ -1,7 +1,10 @@
 import {isBeyond, type Breach, type Threshold} from 'analysis/breaches';
+import {converter} from 'analysis/units';
 import type {AppContext} from 'store/context';
 import {strings} from 'strings';
 import {MINUTE} from 'tools/time';
+import {logKey} from '../history/plan';
+import {selectPlan} from '../history/selectors';
 import {
   askToNotify,
   changeAlerts,
@@ -75,6 +78,9 @@ export function raiseBreach(
   raiseAlert(app, serial, alert);
 }
 
+const clearAlerts = (app: AppContext, serial: string, seriesKey: string) =>
+  SIDES.forEach(side => clearAlert(app, serial, conditionOf(seriesKey, side)));
+
 /** Sets a reading's limits from now on. With neither side it removes them. */
 export function setLimit(
   app: AppContext,
@@ -85,9 +91,7 @@ export function setLimit(
     ({seriesKey}) => seriesKey !== limit.seriesKey,
   );
   const isSet = SIDES.some(side => limit[side] !== null);
-  SIDES.forEach(side =>
-    clearAlert(app, serial, conditionOf(limit.seriesKey, side)),
-  );
+  clearAlerts(app, serial, limit.seriesKey);
   app.dispatch(
     limits.put(
       serial,
@@ -96,5 +100,36 @@ export function setLimit(
   );
   if (isSet) {
     askToNotify(app);
+  }
+}
+
+/** Keeps limits in force when their column joins a live reading, or their series changes its unit. */
+export function followSeries(app: AppContext, serial: string): void {
+  const before = limits.one(app.getState(), serial) ?? [];
+  const {columns, list} = selectPlan(app.getState(), serial);
+  const after = before.map(limit => {
+    const seriesKey =
+      columns.find(({id}) => logKey(id) === limit.seriesKey)?.seriesKey ??
+      limit.seriesKey;
+    const series = list.find(({key}) => key === seriesKey);
+    const unit = series?.unit ?? '';
+    const convert = converter(limit.unit, unit);
+    const holder = before.find(one => one.seriesKey === seriesKey);
+    if (
+      !series ||
+      !convert ||
+      (holder && (holder !== limit || unit === limit.unit))
+    ) {
+      return limit;
+    }
+    const [low, high] = [limit.low, limit.high].map(value =>
+      value === null ? null : convert(value),
+    );
+    clearAlerts(app, serial, limit.seriesKey);
+    const {label} = series;
+    return {...limit, seriesKey, label, unit, low, high, setAt: Date.now()};
+  });
+  if (after.some((limit, index) => limit !== before[index])) {
+    app.dispatch(limits.put(serial, after));
   }
 }

@@ -9,7 +9,7 @@ import {selectSeries} from '../history/selectors';
 import {historyChanged} from '../history/state';
 import {selectReadings} from '../readings';
 import {clearAlert, openAlertOf, quietly} from './alerts';
-import {conditionOf, raiseBreach, thresholdsOf} from './limits';
+import {conditionOf, followSeries, raiseBreach, thresholdsOf} from './limits';
 import {KEPT_PER_DEVICE, limits, type Limit} from './state';
 
 /** After a longer silence the delay starts again, and the log tells what happened meanwhile. */
@@ -101,6 +101,7 @@ async function catchUp(
 export const watchLoggedLimits: Watcher = app =>
   app.on(historyChanged, ({payload: {serial, cause, from}}) => {
     if (cause !== 'live') {
+      followSeries(app, serial);
       limits
         .one(app.getState(), serial)
         ?.forEach(limit => quietly(catchUp(app, serial, limit, from)));

@@ -3,6 +3,8 @@ import {settingsChanged} from 'settings/state';
 import {DAY, HOUR, MINUTE} from 'tools/time';
 import {eventually, startTestApp} from '../../../test/app';
 import {syncNow} from '../history/sync';
+import {csv, startHistory} from '../history/testing/rig';
+import {historyWatchers} from '../history/watchers';
 import {setLimit} from './limits';
 import {alerts, limits} from './state';
 import {alertsWatchers} from './watchers';
@@ -158,6 +160,31 @@ test('an open alert follows the peak, and notifies no more', async () => {
   [9, 12, 10].forEach(value => poll(running, value));
   expect(listed(running)).toMatchObject([{figures: [{value: 12}, {value: 8}]}]);
   expect(shown(running)).toHaveLength(1);
+});
+
+test("a limit follows its column into a live reading, in that reading's unit", async () => {
+  const {
+    app,
+    addSaved,
+    take,
+    poll: pollLevel,
+  } = await startHistory({watchers: [...alertsWatchers, ...historyWatchers]});
+  await addSaved({kind: 'tank', serial: SERIAL});
+  await take('log.csv', csv('0:900 10:950', 'Time,Depth (mm)'));
+  setLimit(app, SERIAL, {
+    ...LIMIT,
+    seriesKey: 'log:Depth (mm)',
+    unit: 'mm',
+    low: null,
+    high: 1000,
+  });
+  pollLevel(20, 99, {unit: 'cm'});
+  expect(listed({app})).toEqual([]);
+  pollLevel(21, 101, {unit: 'cm'});
+  expect(limits.one(app.getState(), SERIAL)).toMatchObject([
+    {seriesKey: 'temp', unit: 'cm', low: null, high: 100},
+  ]);
+  expect(listed({app})).toMatchObject([{title: 'Fridge high'}]);
 });
 
 test('a battery that wavers at its limit notifies once', async () => {

@@ -23,6 +23,9 @@ export interface PlannedColumn extends JoiningColumn {
   seriesKey: string;
 }
 
+/** The key of a column that is a series of its own. */
+export const logKey = (id: string) => `log:${id}`;
+
 export const outputUnit = (unit: string | null) =>
   unit && (kindOfUnit(unit) === 'temperature' ? '°C' : unit);
 
@@ -59,7 +62,7 @@ export function planSeries(
   const joins = findJoins(corrected, readings);
   const columns = corrected.map((column, index): PlannedColumn => ({
     ...column,
-    seriesKey: joins[index] ?? `log:${column.id}`,
+    seriesKey: joins[index] ?? logKey(column.id),
   }));
   const channels = allChannels.map(channel => ({
     ...channel,

@@ -20,9 +20,9 @@ export const primaryAboutSchema = z.discriminatedUnion('kind', [
   originSchema.extend({kind: z.literal('source')}),
   channelSchema.extend({kind: z.literal('live')}),
 ]);
-export type PrimaryAbout = z.infer<typeof primaryAboutSchema>;
+type PrimaryAbout = z.infer<typeof primaryAboutSchema>;
 
-export interface PrimaryFile {
+interface PrimaryFile {
   path: string;
   size: number;
   about: PrimaryAbout;

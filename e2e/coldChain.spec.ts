@@ -65,7 +65,9 @@ test('an overnight excursion becomes a reviewed alarm and a report', async ({
   await openDetail(page, fridge);
   await openColdChain(page);
   await page.getByRole('radio', {name: '7 days'}).click();
-  await expect(page.getByText(`Above 8 °C for ${time}`)).toBeVisible();
+  await expect(
+    page.getByText(`Above 8 °C for ${time}`, {exact: true}),
+  ).toBeVisible();
   await expectAccessible(page);
   await takeShots(page, 'cold-chain');
 

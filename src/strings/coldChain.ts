@@ -12,6 +12,9 @@ export const coldChain = {
     stillOut: 'Alarm, still out of range',
     outOfRange: 'Out of range',
     notYet: 'No alarm yet',
+    inRange: (asOf: string) => `In range as of ${asOf}`,
+    dated: (alarm: string, start: string) => `${alarm}, from ${start}`,
+    undated: (alarm: string) => `${alarm}, while the logger's clock was wrong`,
     catchUp: 'Mondev catches up from the log when it reaches the device.',
     window: (since: string | false, asOf: string) =>
       since ? `Since ${since}, as of ${asOf}` : `As of ${asOf}`,
@@ -129,6 +132,7 @@ export const coldChain = {
     syncing: "Reading the device's log",
     current: 'Now',
     since: (time: string) => `Since ${time}`,
+    unreviewed: 'A check is no review. Review each alarm too.',
     notSynced: 'The log could not be read',
     incomplete: (why: string) =>
       `${why} A check saved now is marked incomplete.`,
@@ -184,6 +188,8 @@ export const coldChain = {
     title: {high: 'Alarm, too warm', low: 'Alarm, too cold'},
     ongoing: (start: string) =>
       `Reached {0} against a limit of {1}. Out since ${start}.`,
+    undated:
+      "Reached {0} against a limit of {1}, while the logger's clock was wrong.",
     ended: (start: string, time: string) =>
       `Reached {0} against a limit of {1}. Out for ${time} from ${start}.`,
     more: (latest: string, others: number) =>

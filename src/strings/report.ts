@@ -15,6 +15,8 @@ export const report = {
     gaps: (time: string) => `${time} with no readings`,
     conflicts: (amount: number) =>
       `${count(amount, 'conflicting row')} outside the limits`,
+    clockReset: "The logger's clock was reset, so some dates are wrong",
+    clockAhead: "The log's clock is ahead: check the device's time and zone",
     outside: (time: string) => `${time} outside the range`,
     neverOutside: 'No recorded time outside the range',
     noData: 'No readings in this period',
@@ -22,6 +24,7 @@ export const report = {
   asOf: (time: string) => `as of ${time}`,
   noDataSince: (time: string) => `No data since ${time}`,
   notReviewed: 'Not reviewed',
+  wrongDate: "The logger's clock was wrong, so the true time is unknown",
   suspect: 'Suspect reading: check the probe',
   outcome: {
     alarm: 'Alarm',
@@ -151,15 +154,21 @@ export const report = {
     review: (initials: string, time: string, note: string) =>
       `${initials}, ${time}: ${note}`,
   },
+  misdated: {
+    title: 'Alarms with a wrong date',
+    count: (amount: number) =>
+      `${count(amount, 'alarm')} with a wrong date may belong in a gap`,
+  },
   withdrawn: {
     title: 'Alarms that the readings no longer show',
-    head: ['Start', 'End', 'Limit', 'Time out', 'Peak', 'Result'],
     count: (amount: number) =>
       `${count(amount, 'earlier alarm')} not reviewed, and no longer in the readings`,
   },
   otherNotes: {
     title: 'Notes on excursions that the readings no longer show',
     head: ['Excursion began', 'Note'],
+    count: (amount: number) =>
+      `${count(amount, 'review')} of alarms that are no longer in the readings`,
   },
   gaps: {
     title: 'Gaps',
@@ -191,7 +200,8 @@ export const report = {
       'Current',
       'Minimum',
       'Maximum',
-      'Since the check before',
+      'Covers from',
+      'Verdict',
     ],
     empty: 'No check was recorded in this period.',
     notSynced: (verdict: string) => `${verdict} (log not read first)`,
@@ -205,12 +215,17 @@ export const report = {
     title: 'Source files',
     head: ['File', 'Bytes', 'Skipped rows'],
     hash: (sha256: string) => `SHA-256 ${sha256}`,
+    joined:
+      'Joined from several downloads of a log that drops its oldest rows. The size and SHA-256 are those of the joined copy, not of a file on the device.',
+    unread: (why: string) => `Not judged. ${why}`,
     empty: 'No log file: live readings only.',
     unreadable: (amount: number) =>
       `${count(amount, 'row')} held no reading from this probe.`,
   },
   more: (amount: number) =>
     `${amount} more are not listed. They count in every figure. A report on a shorter period lists them.`,
+  liveReadings:
+    'Live readings taken by the phone fill in where the log has nothing, and those beyond a limit always count.',
   method:
     'A reading holds until the next one if that comes within 2.5 logging intervals. Any other time is a gap, which is unknown and never counted as in range. Readings are not smoothed. Mean kinetic temperature (MKT) uses ΔH/R = 10,000 K and has no part in the verdict. The limits come from published summaries of the standards, and this report is no certificate.',
   missingGlyphs:

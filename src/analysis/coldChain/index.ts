@@ -1,3 +1,4 @@
+export * from './audit';
 export type {Excursion} from './excursions';
 export * from './judge';
 export {buildLedger, type Ledger, type Resume} from './ledger';
@@ -6,3 +7,4 @@ export * from './profiles';
 export * from './records';
 export * from './rules';
 export * from './wording';
+export {isMisdated} from './wrongClock';

@@ -7,7 +7,6 @@ import {
 } from 'analysis/series';
 import {holdingWithin} from 'analysis/thin';
 import type {Steps} from 'tools/steps';
-import {DAY} from 'tools/time';
 import {daysOf} from 'tools/zone';
 import type {Period, Tone, Zone} from 'types';
 import {byStart, knownTime, toExcursion, type Excursion} from './excursions';
@@ -16,6 +15,7 @@ import {mktApplies, rangeRules, type Term} from './profiles';
 import {isOut} from './rules';
 import {clip, touching} from './spans';
 import {conflictsAmong, figuresOf} from './totals';
+import {CLOCK_LEAD, runsAhead} from './wrongClock';
 
 export const VERDICTS = ['alarm', 'incomplete', 'noAlarm', 'noData'] as const;
 export type Verdict = (typeof VERDICTS)[number];
@@ -33,6 +33,8 @@ export interface Judgement {
   period: Period;
   /** The last reading's time, where the period ends now and that reading is fresh. */
   asOf: number | null;
+  /** The period ends now, and the log has readings dated well after that. */
+  clockIsAhead: boolean;
   /** Where the readings stop, if they stop before the period does. */
   noDataSince: number | null;
   /** The profiles in force. Each after the first is a change within the period. */
@@ -55,9 +57,6 @@ export interface Judgement {
   /** Also null for food and frozen profiles. */
   mktC: number | null;
 }
-
-/** A device's clock may run ahead of the phone's. Its readings still count. */
-const CLOCK_LEAD = DAY;
 
 /** A period that reaches `now` ends there, or with the hold of a fresh last reading. */
 function upToNow(series: Series, period: Period, now: number) {
@@ -127,12 +126,16 @@ function judgeExactly(ledger: Ledger, period: Period, now?: number): Judgement {
     outside[runs[0].rule.side] += knownTime(ledger, runs, period);
   }
 
+  const clockIsAhead =
+    now !== undefined && period.end >= now && runsAhead(ledger.series, now);
+
   let verdict: Verdict = 'noAlarm';
   if (!figures) {
     verdict = 'noData';
   } else if (excursions.some(({alarm}) => alarm)) {
     verdict = 'alarm';
   } else if (
+    clockIsAhead ||
     gaps.length > 0 ||
     conflicts.length > 0 ||
     excursions.some(({possibleAlarm}) => possibleAlarm)
@@ -144,6 +147,7 @@ function judgeExactly(ledger: Ledger, period: Period, now?: number): Judgement {
     verdict,
     period,
     asOf: null,
+    clockIsAhead,
     noDataSince: figures && lastGap?.end === period.end ? lastGap.start : null,
     terms,
     excursions,

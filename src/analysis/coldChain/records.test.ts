@@ -14,7 +14,7 @@ import {
   markOf,
   PRESETS,
   reviewSchema,
-  unreviewedAlarms,
+  unreviewed,
   type Mark,
 } from '.';
 import {
@@ -25,6 +25,9 @@ import {
   rowsOf,
   seriesOf,
 } from './testing/build';
+
+const unreviewedAlarms = (ledger, reviews, now) =>
+  unreviewed(alarmsOf(ledger, now), reviews);
 
 const NOW = 9999 * MINUTE;
 const fridge = (rows: string, profile = PRESETS['vaccine-fridge']) =>

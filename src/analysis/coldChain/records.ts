@@ -1,5 +1,4 @@
 import {indexFrom} from 'analysis/series';
-import {DAY} from 'tools/time';
 import {z} from 'zod';
 import {byStart, toExcursion, type Excursion} from './excursions';
 import {judge, VERDICTS, type Judgement} from './judge';
@@ -7,6 +6,7 @@ import {lanesOf} from './lanes';
 import type {Ledger} from './ledger';
 import {isWellBackInside, ruleSchema} from './rules';
 import {countWhile, touching} from './spans';
+import type {Run} from './timekeeper';
 import {figuresOf} from './totals';
 
 /**
@@ -56,12 +56,17 @@ export const markOf = (excursion: Excursion): Mark => ({
 
 /** Gives a function that finds the records kept for an excursion, in their order. */
 export function matcher<Kept extends {mark: Mark}>(records: readonly Kept[]) {
-  const moments = records
-    .flatMap(({mark}, index) => mark.moments.map(time => ({time, index})))
-    .sort((a, b) => a.time - b.time);
+  let sorted: {time: number; index: number}[] | undefined;
   return ({start, end, lane, rule}: Excursion): Kept[] => {
+    const moments = (sorted ??= records
+      .flatMap(({mark}, index) => mark.moments.map(time => ({time, index})))
+      .sort((a, b) => a.time - b.time));
+    const from = countWhile(moments, ({time}) => time < start);
+    if (!(moments[from]?.time < end)) {
+      return [];
+    }
     const inside = moments.slice(
-      countWhile(moments, ({time}) => time < start),
+      from,
       countWhile(moments, ({time}) => time < end),
     );
     return [...new Set(inside.map(({index}) => index))]
@@ -75,41 +80,53 @@ export function matcher<Kept extends {mark: Mark}>(records: readonly Kept[]) {
 export const coversAlarm = (records: readonly {mark: Mark}[]) =>
   records.some(({mark}) => mark.alarm);
 
-/** Every alarm in the history, by start. */
-export const alarmsOf = (ledger: Ledger, now: number): Excursion[] =>
+/** Every alarm in the history that lasts beyond `from`, by start. */
+export const alarmsOf = (
+  ledger: Ledger,
+  now: number,
+  from = -Infinity,
+): Excursion[] =>
   ledger.ruleRuns
     .flatMap((runs, lane) =>
-      runs
+      touching(runs, {start: from, end: Infinity})
         .filter(run => run.alarmAt !== null)
         .map(run => toExcursion(ledger, run, lane, run, now)),
     )
     .filter(({alarm}) => alarm)
     .sort(byStart);
 
-export function unreviewedAlarms(
-  ledger: Ledger,
+export function unreviewed(
+  alarms: readonly Excursion[],
   reviews: readonly Review[],
-  now: number,
 ): Excursion[] {
   const reviewsOf = matcher(reviews);
-  return alarmsOf(ledger, now).filter(alarm => !coversAlarm(reviewsOf(alarm)));
+  return alarms.filter(alarm => !coversAlarm(reviewsOf(alarm)));
+}
+
+function lastAlarmEnd(runs: readonly Run[], before: number) {
+  let index = countWhile(runs, ({end}) => end <= before) - 1;
+  while (runs[index]?.alarmAt === null) {
+    index--;
+  }
+  return index < 0 ? undefined : runs[index].end;
 }
 
 /**
- * The alarms that have yet to be announced, given the marks of those that were.
+ * The alarms after `from` that have yet to be announced, given the marks of those that were.
  * One that follows another before the temperature has cleared is the same trouble.
  */
 export function alarmsToAnnounce(
   ledger: Ledger,
   announced: readonly Mark[],
   now: number,
+  from = -Infinity,
 ): Excursion[] {
   const marksOf = matcher(announced.map(mark => ({mark})));
-  const lastEnds = new Map<number, number>();
-  return alarmsOf(ledger, now).filter(alarm => {
+  const lastEnds = ledger.ruleRuns.map(runs => lastAlarmEnd(runs, from));
+  return alarmsOf(ledger, now, from).filter(alarm => {
     const {lane, rule} = alarm;
-    const start = lastEnds.get(lane);
-    lastEnds.set(lane, alarm.end);
+    const start = lastEnds[lane];
+    lastEnds[lane] = alarm.end;
     if (coversAlarm(marksOf(alarm))) {
       return false;
     }
@@ -162,28 +179,16 @@ export function strayReviews(
   );
 }
 
-/** The verdict since the last check; before any, on the last day of the history. */
-export function judgeSinceCheck(
-  ledger: Ledger,
-  lastCheckAt: number | undefined,
-  now: number,
-) {
-  const {times} = ledger.series;
-  const first = times.length > 0 && times[0] < now ? times[0] : -Infinity;
-  const start = Math.min(now, lastCheckAt ?? Math.max(now - DAY, first));
-  return judge(ledger, {start, end: now}, now);
-}
-
 /** The record of a check made now. A stale reading is not passed off as current. */
 export function dailyCheck(
   ledger: Ledger,
-  lastCheckAt: number | undefined,
+  since: number,
   {at, initials, synced}: Pick<DailyCheck, 'at' | 'initials' | 'synced'>,
 ): DailyCheck {
   const {times, values} = ledger.series;
-  const {period, verdict, asOf, min, max} = judgeSinceCheck(
+  const {period, verdict, asOf, min, max} = judge(
     ledger,
-    lastCheckAt,
+    {start: since, end: at},
     at,
   );
   return {

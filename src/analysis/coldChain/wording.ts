@@ -6,6 +6,7 @@ import type {Excursion} from './excursions';
 import type {Judgement} from './judge';
 import type {Profile} from './profiles';
 import {addsUpExcursions, delayOf, type Rule} from './rules';
+import {spansClockReset} from './wrongClock';
 
 const toFahrenheit = converter('°C', '°F');
 
@@ -113,6 +114,8 @@ export function explainVerdict(judgement: Judgement): string[] {
     alarms > 0 && text.reason.alarms(alarms),
     possible > 0 && text.reason.possibleAlarms(possible),
     gaps.length > 0 && text.reason.gaps(missing),
+    spansClockReset(period) && text.reason.clockReset,
+    judgement.clockIsAhead && text.reason.clockAhead,
     conflicts.length > 0 && text.reason.conflicts(conflicts.length),
   ].filter(reason => reason !== false);
   return [

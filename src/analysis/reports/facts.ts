@@ -1,11 +1,4 @@
-import {
-  coversAlarm,
-  formatTemperature,
-  judge,
-  limitsOf,
-  matcher,
-  type Excursion,
-} from 'analysis/coldChain';
+import {audit, formatTemperature, limitsOf} from 'analysis/coldChain';
 import {report as text} from 'strings/report';
 import {formatDateTime} from 'tools/format';
 import {DAY} from 'tools/time';
@@ -15,10 +8,8 @@ import type {ReportInput} from './types';
 /** The judgement that every page is drawn from, and one way to write its values. */
 export function gatherFacts(input: ReportInput) {
   const {ledger, zone, unit, device} = input;
-  const now = device && input.madeAt;
-  const judgement = judge(ledger, input.period, now);
-  const limits = limitsOf(judgement.terms.map(({profile}) => profile));
-  const reviewsOf = matcher(device?.reviews ?? []);
+  const found = audit(ledger, input.period, input.madeAt, device);
+  const limits = limitsOf(found.judgement.terms.map(({profile}) => profile));
   const offset = (time: number) =>
     `UTC${isoInZone(time, zone).match(/[+-]\d\d:\d\d$/)?.[0] ?? ''}`;
   /** Whether the clock shows this time twice, on the night that it goes back. */
@@ -30,18 +21,10 @@ export function gatherFacts(input: ReportInput) {
   };
   return {
     ...input,
-    now,
-    judgement,
+    ...found,
+    now: device && input.madeAt,
     limits,
-    reviewsOf,
     offset,
-    withdrawn: (device?.withdrawn ?? []).filter(
-      ({start, end}) => start < input.period.end && end > input.period.start,
-    ),
-    awaitsReview: (excursion: Excursion) =>
-      device !== undefined &&
-      excursion.alarm &&
-      !coversAlarm(reviewsOf(excursion)),
     when: (time: number) =>
       formatDateTime(time, zone) + (isRepeated(time) ? ` ${offset(time)}` : ''),
     degrees: (celsius: number | null | undefined) =>

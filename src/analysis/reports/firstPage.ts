@@ -1,7 +1,6 @@
 import {
   describeRange,
   describeRule,
-  explainVerdict,
   formatCoverage,
   mktApplies,
   VERDICT_TONES,
@@ -14,8 +13,8 @@ import {INK, PAGE, TONES, type Sheet} from './sheet';
 const LABEL_WIDTH = 84;
 
 export function drawVerdict(sheet: Sheet, facts: Facts) {
-  const {judgement, name, when, awaitsReview, withdrawn} = facts;
-  const {verdict, asOf, noDataSince, excursions} = judgement;
+  const {judgement, name, when} = facts;
+  const {verdict, asOf, noDataSince} = judgement;
   const {ink, wash} = TONES[VERDICT_TONES[verdict]];
   sheet.y +=
     sheet.write(name, PAGE.left, sheet.y, {
@@ -25,11 +24,8 @@ export function drawVerdict(sheet: Sheet, facts: Facts) {
       maxLines: 2,
     }) + 10;
 
-  const unreviewed = excursions.filter(awaitsReview).length;
   const reasons = [
-    ...explainVerdict(judgement),
-    ...(unreviewed ? [text.facts.unreviewed(unreviewed)] : []),
-    ...(withdrawn.length ? [text.withdrawn.count(withdrawn.length)] : []),
+    ...facts.reasons,
     ...(noDataSince === null ? [] : [text.noDataSince(when(noDataSince))]),
   ];
   const height = Math.max(58, 20 + reasons.length * 13);

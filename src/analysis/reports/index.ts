@@ -23,9 +23,9 @@ function chartSeries({ledger: {series}, judgement}: Facts) {
   });
 }
 
-function drawSignOff(sheet: Sheet) {
-  sheet.heading(text.signing.title, 110);
-  sheet.remark(text.method);
+function drawSignOff(sheet: Sheet, {device}: Facts) {
+  sheet.heading(text.signing.title, 122);
+  sheet.remark(device ? `${text.liveReadings} ${text.method}` : text.method);
   if (sheet.lackedGlyphs) {
     sheet.remark(text.missingGlyphs);
   }
@@ -94,7 +94,7 @@ export function* writeReport(
     const done = 0.3 + index * share;
     yield* asPart(section(sheet, facts), done, done + share);
   }
-  drawSignOff(sheet);
+  drawSignOff(sheet, facts);
   yield* asPart(drawMargins(sheet, facts), 0.85, 0.9);
   sheet.doc.setProperties({
     title: text.title,

@@ -1,7 +1,7 @@
 import {alarmsOf, dailyCheck, markOf, PRESETS} from 'analysis/coldChain';
 import {above, steady, type Row} from 'analysis/coldChain/testing/build';
 import {runAtOnce} from 'tools/steps';
-import {DAY, HOUR} from 'tools/time';
+import {DAY, HOUR, MINUTE} from 'tools/time';
 import {findZone} from 'tools/zone';
 import {writeReport, type ReportInput} from '.';
 import {fonts, inputOf, linesOf, START} from './testing/sample';
@@ -169,4 +169,50 @@ test('an unreviewed alarm that the readings no longer show is still reported', (
       'Not reviewed',
     ),
   );
+});
+
+describe('alarms that the period does not hold', () => {
+  const clean = inputOf(steady(0, 2880, 10, 5), 2);
+  const records = {...device, reviews: [], checks: []};
+
+  test('one dated by a reset clock is listed beside a gap, until a review predates the period', () => {
+    const reset = steady(0, 30, 10, 16).map(([minute, celsius]): Row => [
+      minute - START / MINUTE,
+      celsius,
+    ]);
+    const input = inputOf(
+      [...reset, ...steady(0, 600, 10, 5), ...steady(2000, 2880, 10, 5)],
+      2,
+    );
+    const said = '1 alarm with a wrong date may belong in a gap';
+    const lines = read({...input, device: records});
+    expect(lines).toEqual(holds('Incomplete', said, '16.0 °C'));
+    expect(lines).not.toContain('No reading was beyond an alarm limit.');
+
+    const mark = markOf(alarmsOf(input.ledger, Infinity)[0]);
+    const reviewedAt = (at: number) =>
+      read({...input, device: {...records, reviews: [{...review, mark, at}]}});
+    expect(reviewedAt(START + DAY)).toContain(said);
+    expect(reviewedAt(START - DAY)).not.toContain(said);
+  });
+
+  test('one that a correction took away unreviewed rules out "No alarm"', () => {
+    expect(read({...clean, device: records})[1]).toBe('No alarm');
+    expect(read({...clean, device: {...records, withdrawn: [warm]}})[1]).toBe(
+      'Incomplete',
+    );
+  });
+
+  test('a reviewed one is still named beside the verdict', () =>
+    expect(read({...clean, device})).toContain(
+      '1 review of alarms that are no longer in the readings',
+    ));
+});
+
+test("the hash of a joined log is not passed off as that of the device's file", () => {
+  const sources = [{...file.sources[0], joined: true}];
+  expect(read({...file, sources}).join(' ')).toMatch(
+    /those of the joined copy/,
+  );
+  expect(read(file).join(' ')).not.toMatch(/joined/i);
 });

@@ -6,7 +6,7 @@ import {
   formatCoverage,
   inUnit,
   judgeDays,
-  strayReviews,
+  isMisdated,
   VERDICT_TONES,
   type Excursion,
   type Review,
@@ -23,6 +23,7 @@ import {drawTable, type Cell} from './table';
 type Section = (sheet: Sheet, facts: Facts) => Steps<void>;
 
 const TIME = 88;
+const EXCURSION_WIDTHS = [TIME, TIME, 98, 64, 60];
 
 const verdictCell = (verdict: Verdict, words = text.verdict[verdict]): Cell =>
   verdict === 'noAlarm' ? words : {text: words, tone: VERDICT_TONES[verdict]};
@@ -51,9 +52,18 @@ const excursionCells = ({when, unit, degrees}: Facts, each: Excursion) => [
   degrees(each.peak.value),
 ];
 
-const excursions: Section = (sheet, facts) => {
-  const {judgement, when, reviewsOf, awaitsReview} = facts;
-  const {period, verdict} = judgement;
+function drawExcursions(
+  sheet: Sheet,
+  facts: Facts,
+  list: {title: string; items: Excursion[]; empty?: string},
+) {
+  const {
+    judgement: {period},
+    madeAt,
+    when,
+    reviewsOf,
+    awaitsReview,
+  } = facts;
   const words = text.excursions;
   const result = (each: Excursion): Cell => {
     const outcome = describeOutcome(each);
@@ -72,17 +82,19 @@ const excursions: Section = (sheet, facts) => {
         words.alarmAt(when(each.alarmAt)),
       each.unknownMs > 0 && words.unknown(formatDuration(each.unknownMs)),
       each.endedBy !== 'inRange' && text.endedBy[each.endedBy],
-      (each.start < period.start || each.end > period.end) && words.crossesEdge,
+      isMisdated(each.start, madeAt)
+        ? text.wrongDate
+        : (each.start < period.start || each.end > period.end) &&
+          words.crossesEdge,
       each.suspect && text.suspect,
     ]
       .filter(Boolean)
       .map(remark => `${remark}.`)
       .join(' ');
   return drawTable(sheet, {
-    ...words,
-    empty: verdict === 'noData' ? undefined : words.empty,
-    widths: [TIME, TIME, 98, 64, 60],
-    items: judgement.excursions,
+    ...list,
+    head: words.head,
+    widths: EXCURSION_WIDTHS,
     matters: each => each.alarm || reviewsOf(each).length > 0,
     cells: each => [...excursionCells(facts, each), result(each)],
     notes: each =>
@@ -91,12 +103,29 @@ const excursions: Section = (sheet, facts) => {
         ...reviewsOf(each).map(review => reviewLine(facts, review)),
       ].filter(Boolean),
   });
-};
+}
+
+const excursions: Section = (sheet, facts) =>
+  drawExcursions(sheet, facts, {
+    title: text.excursions.title,
+    items: facts.judgement.excursions,
+    empty:
+      facts.judgement.verdict === 'noData' || facts.misdated.length > 0
+        ? undefined
+        : text.excursions.empty,
+  });
+
+const misdated: Section = (sheet, facts) =>
+  drawExcursions(sheet, facts, {
+    title: text.misdated.title,
+    items: facts.misdated,
+  });
 
 const withdrawn: Section = (sheet, facts) =>
   drawTable(sheet, {
-    ...text.withdrawn,
-    widths: [TIME, TIME, 98, 64, 60],
+    title: text.withdrawn.title,
+    head: text.excursions.head,
+    widths: EXCURSION_WIDTHS,
     items: facts.withdrawn,
     cells: each => [
       ...excursionCells(facts, each),
@@ -108,7 +137,7 @@ const otherNotes: Section = (sheet, facts) =>
   drawTable(sheet, {
     ...text.otherNotes,
     widths: [TIME + 10],
-    items: strayReviews(facts.judgement, facts.device?.reviews ?? []),
+    items: facts.otherNotes,
     cells: review => [
       facts.when(review.mark.moments[0]),
       reviewLine(facts, review),
@@ -168,14 +197,15 @@ const checks: Section = (sheet, {device, period, when, degrees}) =>
   drawTable(sheet, {
     ...text.checks,
     empty: device && text.checks.empty,
-    widths: [TIME + 10, 70, 60, 60, 60],
+    widths: [TIME, 56, 52, 52, 52, TIME],
     items: (device?.checks ?? [])
       .filter(({at}) => at >= period.start && at <= period.end)
       .sort((a, b) => a.at - b.at),
-    cells: ({at, initials, currentC, minC, maxC, verdict, synced}) => [
+    cells: ({at, since, initials, currentC, minC, maxC, verdict, synced}) => [
       when(at),
       initials,
       ...[currentC, minC, maxC].map(degrees),
+      when(since),
       verdictCell(
         verdict,
         synced ? undefined : text.checks.notSynced(text.verdict[verdict]),
@@ -212,7 +242,11 @@ function* sources(sheet: Sheet, facts: Facts): Steps<void> {
       formatNumber(sizeBytes),
       formatNumber(skipped),
     ],
-    notes: ({sha256}) => [text.sources.hash(sha256)],
+    notes: ({sha256, joined, problem}) => [
+      text.sources.hash(sha256),
+      ...(joined ? [text.sources.joined] : []),
+      ...(problem ? [text.sources.unread(problem)] : []),
+    ],
   });
   if (facts.unreadable) {
     sheet.y += 4;
@@ -224,6 +258,7 @@ function* sources(sheet: Sheet, facts: Facts): Steps<void> {
 export const SECTIONS: Section[] = [
   changes,
   excursions,
+  misdated,
   withdrawn,
   otherNotes,
   gaps,

@@ -1,4 +1,4 @@
-import type {DailyCheck, Excursion, Ledger, Review} from 'analysis/coldChain';
+import type {DailyCheck, DeviceRecords, Ledger} from 'analysis/coldChain';
 import type {Period, TemperatureUnit, Zone} from 'types';
 
 export interface ReportSource {
@@ -7,6 +7,10 @@ export interface ReportSource {
   sha256: string;
   /** Rows with no valid time. */
   skipped: number;
+  /** Put together from several downloads, so the device holds no file with this hash. */
+  joined?: boolean;
+  /** Why none of it could be judged. */
+  problem?: string;
 }
 
 export interface ReportInput {
@@ -22,14 +26,11 @@ export interface ReportInput {
   /** Rows with a time but no reading from this probe. */
   unreadable?: number;
   /** Left out for a lone log file, which has no reviews, checks or calibration. */
-  device?: {
+  device?: DeviceRecords & {
     serial: string;
     model?: string;
     /** All of them: the report picks those of its period. */
-    reviews: readonly Review[];
     checks: readonly DailyCheck[];
-    /** Alarms that were raised and never reviewed, and that the ledger no longer shows. */
-    withdrawn?: readonly Excursion[];
     calibrations: readonly {from: number; offsetC: number}[];
   };
   appVersion: string;

@@ -1,4 +1,4 @@
-import {judge} from 'analysis/coldChain';
+import {audit} from 'analysis/coldChain';
 import {Card, Page, RadioList} from 'components';
 import {useApp, useAppSelector} from 'hooks';
 import {DatesSheet} from 'monitoring/chart';
@@ -11,12 +11,11 @@ import {ReportAction} from './parts/reportAction';
 import {VerdictCard} from './parts/verdictCard';
 import {REPORT_PERIODS, reportPeriods, saveDeviceReport} from './reports';
 import {selectProbe} from './selectors';
-import {useBacklog} from './useBacklog';
+import {useBacklog, useReviews} from './useBacklog';
 import {useLedger, useZone} from './useColdChain';
 import {describeDays, verdictWords} from './wording';
 
 const words = strings.coldChain.report;
-const {report} = strings;
 
 type Named = (typeof REPORT_PERIODS)[number];
 
@@ -25,7 +24,8 @@ export function ReportScreen({route}: ScreenProps<'ColdChainReport'>) {
   const app = useApp();
   const zone = useZone(serial);
   const {ledger, now} = useLedger(serial);
-  const {waiting} = useBacklog(serial, ledger, now);
+  const {withdrawn} = useBacklog(serial, ledger, now);
+  const reviews = useReviews(serial);
   const first = useAppSelector(state => selectProbe(state, serial)?.first);
   const periods = reportPeriods(now, zone);
   const [choice, choose] = useState<Named | Period>(
@@ -34,10 +34,8 @@ export function ReportScreen({route}: ScreenProps<'ColdChainReport'>) {
   const [picking, setPicking] = useState(false);
   const isNamed = typeof choice === 'string';
   const period = isNamed ? periods[choice] : choice;
-  const judgement = ledger && judge(ledger, period, now);
-  const unreviewed = waiting.filter(
-    ({start, end}) => start < period.end && end > period.start,
-  ).length;
+  const found =
+    ledger && audit(ledger, period, now, {reviews, withdrawn: [...withdrawn]});
   return (
     <Page
       footer={
@@ -67,13 +65,11 @@ export function ReportScreen({route}: ScreenProps<'ColdChainReport'>) {
           }
         />
       </Card>
-      {judgement && (
+      {found && (
         <VerdictCard
           subject={words.preview}
-          {...verdictWords(
-            judgement,
-            ...(unreviewed ? [report.facts.unreviewed(unreviewed)] : []),
-          )}
+          {...verdictWords(found.judgement)}
+          lines={found.reasons}
         />
       )}
       {picking && (

@@ -2,6 +2,7 @@
 import {
   alarmsToAnnounce,
   clearedAt,
+  isMisdated,
   type Excursion,
   type Ledger,
 } from 'analysis/coldChain';
@@ -12,7 +13,7 @@ import type {AppContext} from 'store/context';
 import type {RootState} from 'store/parts';
 import {strings} from 'strings';
 import {formatDateTime, formatDuration} from 'tools/format';
-import {heldMarks, reviewsOf, selectRecords} from './backlog';
+import {heldMarks, reviewsOf, type Records} from './backlog';
 
 const words = strings.coldChain.alert;
 const PREFIX = 'coldChain/';
@@ -26,10 +27,11 @@ function wordsFor(app: AppContext, serial: string, alarms: Excursion[]) {
   const {rule, peak, start, durationMs, endedBy} = alarms[alarms.length - 1];
   const zone = selectDeviceZone(app.getState(), serial);
   const from = formatDateTime(start, zone);
-  const latest =
+  const dated =
     endedBy === 'endOfData'
       ? words.ongoing(from)
       : words.ended(from, formatDuration(durationMs));
+  const latest = isMisdated(start, Date.now()) ? words.undated : dated;
   return {
     tone: 'alarm' as const,
     title: words.title[rule.side],
@@ -39,14 +41,15 @@ function wordsFor(app: AppContext, serial: string, alarms: Excursion[]) {
 }
 
 /**
- * Call before the alarms are held. Those that began before `knownBefore` have
- * been told of already, and those over by `watchedFrom` share one alert for good.
+ * Call before the alarms are held. Those that were over by `from` or began before
+ * `knownBefore` have been told of, and those over by `watchedFrom` share one alert.
  */
 export function announce(
   app: AppContext,
   serial: string,
   ledger: Ledger,
-  when: {now: number; watchedFrom: number; knownBefore: number},
+  records: Records,
+  when: {now: number; from: number; watchedFrom: number; knownBefore: number},
 ): void {
   const state = app.getState();
   for (const {condition, at} of selectOpenAlerts(state, serial)) {
@@ -56,12 +59,12 @@ export function announce(
     }
   }
 
-  const records = selectRecords(state, serial);
   const told = [...heldMarks(records), ...reviewsOf(records)];
   const news = alarmsToAnnounce(
     ledger,
     told.map(({mark}) => mark),
     when.now,
+    when.from,
   )
     .filter(({start}) => start >= when.knownBefore)
     .map(alarm => ({

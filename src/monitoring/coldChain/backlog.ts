@@ -5,7 +5,7 @@ import {
   coversAlarm,
   markOf,
   matcher,
-  unreviewedAlarms,
+  unreviewed,
   type Ledger,
   type Mark,
 } from 'analysis/coldChain';
@@ -26,7 +26,7 @@ export const selectRecords = createSelector(
   (notes, held, probe = '', columns) => ({notes, held, probe, columns}),
 );
 
-type Records = ReturnType<typeof selectRecords>;
+export type Records = ReturnType<typeof selectRecords>;
 
 /** A record from another probe is kept, but must never be taken for one of this probe. */
 const seenFrom = <Kept extends {probe: string; mark: Mark}>(
@@ -60,13 +60,16 @@ interface Backlog {
   absent: Finding[];
 }
 
+/** With `from`, the ledger's alarms that ended by then are not looked at. */
 export function backlogOf(
   records: Records,
   ledger: Ledger,
   now: number,
+  from?: number,
 ): Backlog {
+  const alarms = alarmsOf(ledger, now, from);
   const held = heldMarks(records);
-  const present = new Set(alarmsOf(ledger, now).flatMap(matcher(held)));
+  const present = new Set(alarms.flatMap(matcher(held)));
   const missing = held.filter(one => !present.has(one));
   const absent = [...new Set(missing.map(one => one.probe))].flatMap(own => {
     const notesOn = matcher(reviewsOf(records, own));
@@ -74,7 +77,7 @@ export function backlogOf(
       .map(({alarm}) => alarm)
       .filter(alarm => alarm.probe === own && !coversAlarm(notesOn(alarm)));
   });
-  const shown = unreviewedAlarms(ledger, reviewsOf(records), now);
+  const shown = unreviewed(alarms, reviewsOf(records));
   return {
     shown: shown.map(alarm => ({...alarm, probe: records.probe})),
     absent,

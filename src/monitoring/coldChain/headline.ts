@@ -1,5 +1,7 @@
 import {VERDICT_TONES} from 'analysis/coldChain/judge';
+import {isMisdated} from 'analysis/coldChain/wrongClock';
 import {selectDeviceZone} from 'monitoring/history/selectors';
+import {selectSettings} from 'settings/state';
 import type {RootState} from 'store/parts';
 import {strings} from 'strings';
 import {formatDuration} from 'tools/format';
@@ -7,7 +9,7 @@ import {MINUTE} from 'tools/time';
 import type {Tone} from 'types';
 import {selectHeld, selectObstacle} from './selectors';
 import {standings, type Standing} from './state';
-import {formatMoment} from './wording';
+import {describeExcursion, formatMoment} from './wording';
 
 const words = strings.coldChain.headline;
 const {report} = strings;
@@ -58,10 +60,13 @@ function verdictOf(state: RootState, serial: string): Headline {
       ? {
           tone: 'alarm',
           title,
-          brief: words.stillOut,
+          brief: fresh ? words.stillOut : silence,
           lines: [report.endedBy.endOfData, ...reasons, window],
         }
-      : plain('warning', words.reviewed, ...reasons, window);
+      : {
+          ...plain('warning', words.reviewed, ...reasons, window),
+          brief: fresh ? words.reviewed : silence,
+        };
   }
   if (!fresh) {
     return {
@@ -87,24 +92,59 @@ function verdictOf(state: RootState, serial: string): Headline {
   };
 }
 
+/** How the fridge stands at this moment, whatever went before. */
+function presentOf(state: RootState, serial: string, now: number): string {
+  const standing = standings.one(state, serial);
+  if (
+    !standing?.lastReadingAt ||
+    standing.work === 'failed' ||
+    selectObstacle(state, serial)
+  ) {
+    return verdictOf(state, serial).brief;
+  }
+  const last = formatMoment(
+    standing.lastReadingAt,
+    selectDeviceZone(state, serial),
+    now,
+  );
+  if (!isFresh(standing, now)) {
+    return report.noDataSince(last);
+  }
+  return standing.ongoing ? report.endedBy.endOfData : words.inRange(last);
+}
+
+export const selectUnreviewed = (state: RootState, serial: string) =>
+  Math.max(
+    selectHeld(state, serial).length,
+    standings.one(state, serial)?.unreviewed ?? 0,
+  );
+
 /** Any alarm not yet reviewed, or else the verdict since the last check. */
 export function selectHeadline(state: RootState, serial: string): Headline {
-  const standing = standings.one(state, serial);
-  const unreviewed = Math.max(
-    selectHeld(state, serial).length,
-    standing?.unreviewed ?? 0,
-  );
-  const since = verdictOf(state, serial);
+  const unreviewed = selectUnreviewed(state, serial);
   if (unreviewed === 0) {
-    return since;
+    return verdictOf(state, serial);
   }
+  const now = Date.now();
   const brief = report.facts.unreviewed(unreviewed);
-  // A second count of alarms, for the time since the check, would only confuse.
-  const count = standing?.verdict === 'alarm' && standing.reasons[0];
+  const latest = selectHeld(state, serial)
+    .slice(-1)
+    .map(alarm => {
+      const what = describeExcursion(
+        alarm,
+        selectSettings(state).temperatureUnit,
+      );
+      return isMisdated(alarm.start, now)
+        ? words.undated(what)
+        : words.dated(
+            what,
+            formatMoment(alarm.start, selectDeviceZone(state, serial), now),
+          );
+    });
   return {
     tone: 'alarm',
     title: report.verdict.alarm,
     brief,
-    lines: [brief, ...since.lines.filter(line => line !== count)],
+    lines: [brief, ...latest, presentOf(state, serial, now)],
   };
 }

@@ -3,11 +3,13 @@ import {removeDevice} from 'devices/saved';
 import {alerts} from 'monitoring/alerts/state';
 import {addCalibration, correctColumn} from 'monitoring/history/choices';
 import * as history from 'monitoring/history/read';
+import {historyChanged, syncChanged} from 'monitoring/history/state';
 import {MINUTE} from 'tools/time';
 import {eventually} from '../../../test/app';
 import {draftCheck, saveCheck, saveNote, stopWatching} from './actions';
+import {selectHeadline} from './headline';
 import {selectHeld, selectNotes} from './selectors';
-import {MOST_HELD} from './settle';
+import {NEWEST_HELD} from './settle';
 import {standings, tables} from './state';
 import {at, csv, SERIAL, startFridge, steady} from './testing/rig';
 
@@ -84,6 +86,70 @@ describe('the verdict on the list', () => {
     await fridge.polls('0:5 1:5 2:5');
     await fridge.pick();
     expect(fridge.glance()).toEqual({tone: 'warning', text: 'Incomplete'});
+  });
+
+  test('a weekend gap shows on Monday, though no check was ever made', async () => {
+    const friday = steady(0, DAY);
+    const fridge = await watched(friday);
+    await fridge.log([...friday, ...steady(2 * DAY, 4 * DAY)]);
+    expect(fridge.glance().text).toBe('Incomplete');
+  });
+
+  test('a check that could not read the log does not close its days', async () => {
+    const friday = steady(0, DAY);
+    const fridge = await watched(friday);
+    await fridge.polls(`${3 * DAY}:5`);
+    const blind = await draftCheck(fridge.app, SERIAL, false);
+    await saveCheck(fridge.app, SERIAL, {...blind, initials: 'AB'});
+    await fridge.polls(`${3 * DAY + 1}:5`);
+    expect(fridge.glance().text).toBe('Incomplete');
+    await fridge.log([...friday, ...steady(DAY, 3 * DAY, 7.5)]);
+    expect(await draftCheck(fridge.app, SERIAL, true)).toMatchObject({
+      verdict: 'noAlarm',
+      maxC: 7.5,
+    });
+  });
+
+  test.each([
+    ['hours', 10 * 60],
+    ['a year', 365 * DAY],
+  ])('a log dated %s ahead vouches for nothing', async (_, ahead) => {
+    const fridge = await startFridge(DAY);
+    await fridge.take('log.csv', csv(steady(ahead, ahead + DAY)));
+    await fridge.polls(`${DAY}:5`);
+    await fridge.pick();
+    expect(fridge.glance().text).toBe('Incomplete');
+  });
+
+  test('the one file that a failed sync brought is not the whole log', async () => {
+    const fridge = await watched(steady(0, 60));
+    expect(fridge.glance()).toEqual(NO_ALARM);
+    fridge.app.dispatch(
+      syncChanged({
+        serial: SERIAL,
+        progress: null,
+        failure: {reason: 'cutOff'},
+      }),
+    );
+    await fridge.judged();
+    expect(fridge.glance().text).toBe('Incomplete');
+  });
+
+  test('an alarm from days ago is named, and not set beside a clean day', async () => {
+    const fridge = await watched(steady(0, 3 * DAY, spikeAt(100, 110)));
+    expect(selectHeadline(fridge.app.getState(), SERIAL).lines).toEqual([
+      ONE_WAITS.text,
+      expect.stringMatching(/^Above 8 °C for 20 min, from \d Mar/),
+      expect.stringMatching(/^In range as of/),
+    ]);
+  });
+
+  test('a change of limits tells those who show the history', async () => {
+    const fridge = await watched(steady(0, 60));
+    const heard = jest.fn();
+    fridge.app.on(historyChanged, ({payload}) => heard(payload.cause));
+    await fridge.pick('who-fridge');
+    expect(heard.mock.calls).toEqual([['rebuilt']]);
   });
 
   test('a gap is Incomplete until a sync fills it', async () => {
@@ -336,7 +402,9 @@ describe('notifications', () => {
     await fridge.polls(`${30 * DAY}:5 ${30 * DAY + 1}:5`);
     expect(fridge.shown).toHaveLength(1);
     expect(fridge.glance().text).toBe('720 alarms not reviewed');
-    expect(selectHeld(fridge.app.getState(), SERIAL)).toHaveLength(MOST_HELD);
+    expect(selectHeld(fridge.app.getState(), SERIAL)).toHaveLength(
+      NEWEST_HELD + 26,
+    );
 
     await fridge.polls(`${30 * DAY + 2}:9 ${30 * DAY + 3}:5`);
     expect(fridge.shown).toHaveLength(2);
@@ -344,6 +412,24 @@ describe('notifications', () => {
     expect(fridge.glance().text).toBe('Alarm, reviewed');
     expect(selectNotes(fridge.app.getState(), SERIAL)).toHaveLength(1);
     expect(fridge.shown).toHaveLength(2);
+  });
+
+  test('under a long backlog a poll reads little, and a correction leaves no day clean', async () => {
+    const rows = steady(0, 20 * DAY, minute => (minute % 60 ? 5 : 9));
+    const fridge = await watched(rows);
+    await fridge.polls(`${20 * DAY}:5 ${20 * DAY + 1}:5 ${20 * DAY + 2}:5`);
+    const sizes = countReads();
+    await fridge.polls(
+      `${20 * DAY + 3}:9 ${20 * DAY + 4}:5 ${20 * DAY + 5}:5 ${20 * DAY + 6}:5`,
+    );
+    expect(Math.max(...sizes)).toBeLessThan(10);
+    expect(fridge.glance().text).toBe('481 alarms not reviewed');
+
+    await fridge.log(steady(0, 20 * DAY));
+    const days = selectHeld(fridge.app.getState(), SERIAL).map(({start}) =>
+      Math.floor((start - at(0)) / MINUTE / DAY),
+    );
+    expect(new Set(days).size).toBe(21);
   });
 
   test('alarms take the calibrated value', async () => {

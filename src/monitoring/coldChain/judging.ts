@@ -6,13 +6,14 @@ import {DAY, HOUR} from 'tools/time';
 import {selectOpenAlerts} from './announce';
 import {readLedger, type Window} from './readLedger';
 import {
+  selectNotes,
   selectObstacle,
   selectProbe,
   selectSetup,
   selectSince,
 } from './selectors';
-import {markUnreadable, selectOverflows, settle} from './settle';
-import {standings, type Standing} from './state';
+import {markUnreadable, selectOverflow, settle} from './settle';
+import {standings, type Note, type Standing} from './state';
 
 interface Desk {
   window?: Window;
@@ -20,6 +21,8 @@ interface Desk {
   changedFrom: number;
   /** More than live readings have changed. */
   mustReread: boolean;
+  /** The notes when the window was last settled. */
+  notes?: Note[];
   /** Each wants the whole history. Null tells them that it could not be read. */
   readers: Set<(ledger: Ledger | null) => void>;
   running?: Promise<unknown>;
@@ -69,17 +72,25 @@ export function noteChange(
   }
 }
 
+/** Only live readings have come since the device was last settled. */
+const isCalm = (app: AppContext, serial: string, desk: Desk) =>
+  !!desk.window &&
+  !desk.mustReread &&
+  desk.notes === selectNotes(app.getState(), serial);
+
 /** What lies before this was judged earlier, and its alarms are held or reviewed. */
 function earliestNeeded(app: AppContext, serial: string, desk: Desk) {
   const state = app.getState();
   const now = Date.now();
-  if (desk.readers.size > 0 || selectOverflows(state, serial)) {
+  const mustRecount =
+    selectOverflow(state, serial) > 0 && !isCalm(app, serial, desk);
+  if (desk.readers.size > 0 || mustRecount) {
     return -Infinity;
   }
   const needed = Math.min(
     desk.changedFrom,
     standings.one(state, serial)?.judgedAt ?? -Infinity,
-    selectSince(state, serial, now) ?? now - DAY,
+    selectSince(state, serial, now),
     ...selectOpenAlerts(state, serial).map(({at}) => at),
   );
   return Math.floor((needed - HOUR) / DAY) * DAY;
@@ -103,12 +114,19 @@ async function judgeNow(app: AppContext, serial: string, desk: Desk) {
   };
   const {changedFrom} = desk;
   const before = desk.mustReread ? undefined : desk.window;
+  const calm = isCalm(app, serial, desk);
+  const notes = selectNotes(state, serial);
   Object.assign(desk, {changedFrom: Infinity, mustReread: false});
   try {
     const window = await readLedger(app, wanted, before, changedFrom);
     if (isWanted()) {
-      const {ledger, start} = (desk.window = window);
-      settle(app, serial, setup, ledger, desk.mustReread ? 'due' : 'done');
+      const {ledger, start} = window;
+      const hasWidened = start === -Infinity && before?.start !== start;
+      Object.assign(desk, {window, notes});
+      settle(app, serial, setup, ledger, {
+        work: desk.mustReread ? 'due' : 'done',
+        changedFrom: calm && !hasWidened ? changedFrom : undefined,
+      });
       if (start === -Infinity) {
         desk.readers.forEach(tell => tell(ledger));
       }

@@ -101,8 +101,15 @@ export async function saveDeviceReport(
       name: device.name,
       probe: probe.label,
       sources: sources
-        .filter(({span}) => span)
-        .map(source => ({...source, sizeBytes: source.length})),
+        .filter(
+          ({span, problem}) =>
+            span || (problem && problem.reason !== 'notALog'),
+        )
+        .map(source => ({
+          ...source,
+          sizeBytes: source.length,
+          problem: source.problem?.message,
+        })),
       device: {
         serial,
         model: device.model,

@@ -2,7 +2,12 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {DailyCheck} from 'analysis/coldChain';
 import type {PlannedColumn} from 'monitoring/history/plan';
-import {selectPlan, selectSeries} from 'monitoring/history/selectors';
+import {
+  selectPlan,
+  selectSeries,
+  selectSummary,
+  selectSync,
+} from 'monitoring/history/selectors';
 import type {RootState} from 'store/parts';
 import {DAY} from 'tools/time';
 import {checks, heldAlarms, notes, setups} from './state';
@@ -67,17 +72,45 @@ export function selectObstacle(state: RootState, serial: string) {
   return probe.unit === '°C' ? undefined : 'unit';
 }
 
+/** Whether the log is known to begin where its readings on this phone do. */
+function hasWholeLog(
+  state: RootState,
+  serial: string,
+  key: string,
+  now: number,
+) {
+  const {failure, question} = selectSync(state, serial);
+  return (
+    selectPlan(state, serial).columns.some(
+      ({seriesKey, first}) => seriesKey === key && first <= now,
+    ) &&
+    failure === null &&
+    question?.about !== 'dateOrder' &&
+    selectSummary(state, serial).oversized === undefined
+  );
+}
+
 /**
- * Where the present verdict starts; undefined leaves that to the history. A few
- * live readings must not pass for a day whose log has not been read.
+ * Where the present verdict starts: at the last check that saw the log. Before
+ * any, it takes in the last day and all the time since a profile was picked.
  */
 export function selectSince(state: RootState, serial: string, now: number) {
-  const key = selectProbe(state, serial)?.key ?? '';
   // A check that is dated ahead of the clock vouches for nothing yet.
-  const check = selectChecks(state, serial).filter(({at}) => at <= now);
+  const check = selectChecks(state, serial)
+    .filter(({at, synced}) => synced && at <= now)
+    .pop();
+  const probe = selectProbe(state, serial);
+  const firstReading =
+    probe && hasWholeLog(state, serial, probe.key, now)
+      ? probe.first
+      : -Infinity;
   return (
-    check.pop()?.at ??
-    (selectHasLog(state, serial, key) ? undefined : now - DAY)
+    check?.at ??
+    Math.min(
+      setups.one(state, serial)?.changes[0].from ?? now,
+      Math.max(now - DAY, firstReading),
+      now,
+    )
   );
 }
 

@@ -18,16 +18,18 @@ import {checks, notes, setups, standings, tables} from './state';
 
 const LOOK_EVERY_MS = 15 * SECOND;
 
+const anew = (serial: string) =>
+  ({serial, cause: 'rebuilt', from: -Infinity}) as const;
+
 const judgeChanges: Watcher = app => {
   const judgeIfWatched = (serial: string) =>
     selectSetup(app.getState(), serial) && judgeDevice(app, serial);
-  const judgeAnew = (serial: string) => {
-    noteChange(app, {serial, cause: 'rebuilt', from: -Infinity});
-    void judgeIfWatched(serial);
-  };
   Object.keys(setups.all(app.getState()))
     .filter(serial => standings.one(app.getState(), serial)?.work !== 'done')
-    .forEach(judgeAnew);
+    .forEach(serial => {
+      noteChange(app, anew(serial));
+      void judgeIfWatched(serial);
+    });
 
   const stops = [
     app.on(historyChanged, ({payload}) => {
@@ -42,7 +44,10 @@ const judgeChanges: Watcher = app => {
       }
     }),
     app.on(syncEnded, ({payload}) => judgeIfWatched(payload.serial)),
-    app.on(setups.put, ({payload}) => judgeAnew(payload.id)),
+    // Which live readings a series keeps depends on its limits.
+    app.on(setups.put, ({payload}) =>
+      app.dispatch(historyChanged(anew(payload.id))),
+    ),
     app.on(notes.put, ({payload}) => judgeIfWatched(payload.id)),
     app.on(checks.put, ({payload}) => judgeIfWatched(payload.id)),
     app.on(deviceRemoved, ({payload: {serial, withRecords}}) => {

@@ -1,24 +1,19 @@
-import {
-  alarmsOf,
-  buildLedger,
-  judgeSinceCheck,
-  PRESETS,
-} from 'analysis/coldChain';
+import {alarmsOf, buildLedger, judge, PRESETS} from 'analysis/coldChain';
 import fc from 'fast-check';
 import {ALL_TIME} from 'monitoring/history/testing/rig';
 import {runAtOnce} from 'tools/steps';
-import {selectHeld, selectProbe} from './selectors';
+import {selectHeld, selectProbe, selectSince} from './selectors';
 import {standings} from './state';
 import {SERIAL, startFridge, steady} from './testing/rig';
 
 const HOUR = 60;
 
-/** Some hours at one temperature, learned of by a sync or not at all, and a poll at the end. */
+/** Some hours at one temperature, learned of by a sync or not at all, and polls at the end. */
 const spell = fc.record({
   hours: fc.constantFrom(1, 3, 12, 40, 200),
   celsius: fc.constantFrom(-2, 1, 5, 5, 7.8, 9),
   logged: fc.boolean(),
-  polled: fc.constantFrom(5, 9),
+  polled: fc.array(fc.constantFrom(1, 5, 7.8, 9), {minLength: 1, maxLength: 6}),
   restarts: fc.boolean(),
 });
 
@@ -40,7 +35,11 @@ test('judging piece by piece agrees with judging the whole history at once', () 
             rows.push(...steady(from, minute, celsius, HOUR));
             await fridge.log(rows);
           }
-          await fridge.polls(`${minute - 5}:${polled}`);
+          await fridge.polls(
+            polled
+              .map((value, index) => `${minute - 9 + index}:${value}`)
+              .join(' '),
+          );
           fridge = restarts ? await fridge.restart() : fridge;
         }
 
@@ -53,11 +52,20 @@ test('judging piece by piece agrees with judging the whole history at once', () 
           buildLedger(series, [{from: 0, profile: PRESETS[id]}]),
         );
         const now = Date.now();
-        const times = ({lane, start}) => [lane, start];
+        const times = ({lane, start, durationMs, endedBy}) => [
+          lane,
+          start,
+          durationMs,
+          endedBy,
+        ];
         expect(selectHeld(state, SERIAL).map(times).sort()).toEqual(
           alarmsOf(whole, now).map(times).sort(),
         );
-        const {verdict, outsideMs} = judgeSinceCheck(whole, undefined, now);
+        const {verdict, outsideMs} = judge(
+          whole,
+          {start: selectSince(state, SERIAL, now), end: now},
+          now,
+        );
         expect(standings.one(state, SERIAL)).toMatchObject({
           verdict,
           outsideMs,

@@ -17,6 +17,7 @@ import {explain} from 'protocol/failure';
 import {useCallback} from 'react';
 import {strings} from 'strings';
 import {draftCheck, saveCheck} from '../actions';
+import {selectUnreviewed} from '../headline';
 import {selectProfile} from '../selectors';
 import {useUnit, useZone} from '../useColdChain';
 import {degreesOrNone, formatMoment} from '../wording';
@@ -74,6 +75,7 @@ export function CheckSheet({
   const say = useSnackbar();
   const initials = useInitialsField();
   const progress = useAppSelector(state => selectSync(state, serial).progress);
+  const unreviewed = useAppSelector(state => selectUnreviewed(state, serial));
   const {value, running, rerun} = useJob(
     useCallback(async () => {
       const sync = await syncNow(app, serial);
@@ -102,6 +104,13 @@ export function CheckSheet({
         </>
       )}
       {check && <CheckFigures serial={serial} check={check} />}
+      {check && unreviewed > 0 && (
+        <Banner
+          tone="alarm"
+          title={strings.report.facts.unreviewed(unreviewed)}
+          text={words.unreviewed}
+        />
+      )}
       {check && sync?.ok === false && (
         <Banner
           tone="warning"

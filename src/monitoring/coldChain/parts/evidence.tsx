@@ -10,10 +10,12 @@ import {Badge, Card, Row} from 'components';
 import {useAppNavigation, useAppSelector} from 'hooks';
 import {PeriodChips, useChartPeriod} from 'monitoring/chart';
 import {useMemo} from 'react';
+import type {RootState} from 'store/parts';
 import {strings} from 'strings';
 import {formatDateTime} from 'tools/format';
+import {DAY, HOUR} from 'tools/time';
 import type {Period} from 'types';
-import {selectProbe} from '../selectors';
+import {selectHeld, selectProbe, selectSince} from '../selectors';
 import {useReviews} from '../useBacklog';
 import {useZone} from '../useColdChain';
 import {describeDays, verdictWords} from '../wording';
@@ -28,8 +30,17 @@ interface Props {
   serial: string;
   ledger: Ledger;
   now: number;
-  /** Without it, the last 24 hours and a choice of period. */
+  /** Without it, a choice of period. */
   day?: Period;
+}
+
+/** After a weekend, the chart opens on all of it. A check may be a little late. */
+function selectOpeningSpan(state: RootState, serial: string, now: number) {
+  const alarm = selectHeld(state, serial).slice(-1)[0]?.start ?? now;
+  return alarm < now - DAY ||
+    selectSince(state, serial, now) < now - DAY - 6 * HOUR
+    ? 'week'
+    : 'day';
 }
 
 /** The chart, verdict, figures and excursions of the period in view. */
@@ -38,7 +49,8 @@ export function Evidence({serial, ledger, now, day}: Props) {
   const zone = useZone(serial);
   const probe = useAppSelector(state => selectProbe(state, serial));
   const reviews = useReviews(serial);
-  const view = useChartPeriod(now, day ?? 'day');
+  const span = useAppSelector(state => selectOpeningSpan(state, serial, now));
+  const view = useChartPeriod(now, day ?? span);
   const {period} = view;
   const judgement = useMemo(
     () => judge(ledger, period, now),

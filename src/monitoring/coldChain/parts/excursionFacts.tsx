@@ -1,5 +1,6 @@
 import {
   describeRule,
+  isMisdated,
   judge,
   type Excursion,
   type Ledger,
@@ -33,6 +34,7 @@ export function ExcursionFacts({
   const {start, end, endedBy, peak, rule, unknownMs} = excursion;
   const when = (time: number) => formatDateTime(time, zone);
   const remarks = [
+    isMisdated(start, Date.now()) && `${report.wrongDate}.`,
     endedBy !== 'inRange' && `${report.endedBy[endedBy]}.`,
     unknownMs > 0 && `${report.excursions.unknown(formatDuration(unknownMs))}.`,
     withdrawn && words.withdrawnWhy,
@@ -78,7 +80,10 @@ export function ExcursionChart({
 }: Props & {ledger: Ledger; now: number; label: string}) {
   const {period, judgement} = useMemo(() => {
     const margin = Math.max(HOUR, (end - start) / 2);
-    const around = {start: start - margin, end: Math.min(now, end + margin)};
+    const around = {
+      start: start - margin,
+      end: Math.min(Math.max(now, end), end + margin),
+    };
     return {period: around, judgement: judge(ledger, around, now)};
   }, [ledger, start, end, now]);
   return (

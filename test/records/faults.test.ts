@@ -198,7 +198,10 @@ test('a kill at any point of a sync loses nothing, and the next sync finishes', 
   const {site, stored, entered, sync} = await startWithFridge();
   await killEverywhere(
     () => startOn(site, stored),
-    (phone, arm) => (arm(), sync(phone)),
+    (phone, arm) => {
+      arm();
+      return sync(phone);
+    },
     async phone => {
       expect([WHOLE, SYNCED]).toContainEqual(await seriesOf(phone));
       expect(enteredOf(phone)).toEqual(entered);

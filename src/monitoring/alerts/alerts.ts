@@ -21,7 +21,9 @@ export const bodyOf = (
   });
 
 /** A notification that fails loses nothing, since every alert is in the list. */
-export const quietly = (call: Promise<unknown>) => void call.catch(() => {});
+export function quietly(call: Promise<unknown>): void {
+  call.catch(() => {});
+}
 
 /** Whether two alerts tell of one event. */
 export const isSameEvent = (

@@ -8,6 +8,7 @@ import {
   Text,
   Waiting,
 } from 'components';
+import {looksTheSame} from 'devices/list/standing';
 import {useApp, useAppSelector, useNow} from 'hooks';
 import type {ScreenProps} from 'navigation/routes';
 import {useLayoutEffect, useMemo, useState} from 'react';
@@ -45,9 +46,6 @@ function useLine(serial: string, info: SeriesInfo | undefined, period: Period) {
   };
 }
 
-const sameJson = (a: unknown, b: unknown) =>
-  JSON.stringify(a) === JSON.stringify(b);
-
 function ReadingChart({
   serial,
   info,
@@ -64,7 +62,7 @@ function ReadingChart({
   const limit = useAppSelector(state => selectLimit(state, serial, info.key));
   const limits = useAppSelector(
     state => selectLimitLines(state, serial, info.key),
-    sameJson,
+    looksTheSame,
   );
   const display = useDisplay(info.unit);
   const [calibrating, setCalibrating] = useState(false);

@@ -1,6 +1,7 @@
 import {MAX_LOG_BYTES, readLog} from 'analysis/logs/readLog';
 import type {DateOrder, Log, LogFailure} from 'analysis/logs/types';
 import {Button, EmptyState, Page, ProgressBar} from 'components';
+import {devices} from 'devices/state';
 import {explainFileFailure, readFile} from 'files/myFiles';
 import {files, type LocalFile} from 'files/state';
 import {useApp, useAppSelector, useJob} from 'hooks';
@@ -10,6 +11,7 @@ import {strings} from 'strings';
 import {fail, ok} from 'tools/result';
 import {runInSlices, type JobOptions} from 'tools/steps';
 import type {Result, Zone} from 'types';
+import {choose} from '../history/choices';
 import {selectChoices, selectDeviceZone} from '../history/selectors';
 
 const words = strings.charts.log;
@@ -57,7 +59,12 @@ export function LogGate({fileId, children}: Props) {
     state => selectChoices(state, serial).dateOrder,
   );
   const [answer, setAnswer] = useState<DateOrder>();
-  const dateOrder = answer ?? remembered ?? undefined;
+  const dateOrder = remembered ?? answer;
+  // Only a saved device has History settings, where a wrong answer can be put right.
+  const takeAnswer = (order: DateOrder) =>
+    devices.one(app.getState(), serial)
+      ? choose(app, serial, {dateOrder: order})
+      : setAnswer(order);
   const {value, running, progress, rerun} = useJob(
     useCallback(
       job => openLog(app, file, zone, dateOrder, job),
@@ -84,7 +91,7 @@ export function LogGate({fileId, children}: Props) {
               key={order}
               kind="tonal"
               title={words[order]}
-              onPress={() => setAnswer(order)}
+              onPress={() => takeAnswer(order)}
             />
           ))}
         </EmptyState>

@@ -10,7 +10,7 @@ import {monthOf, weekdayOf} from './calendar';
 
 const words = strings.charts;
 
-export interface DayLook {
+interface DayLook {
   tone?: Tone;
   /** Below the number: an icon that says what the tone does. */
   mark?: ReactNode;

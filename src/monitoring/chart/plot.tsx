@@ -15,6 +15,7 @@ import {strings} from 'strings';
 import {FONT, usePalette} from 'theme';
 import type {Period, Zone} from 'types';
 import type {Display} from '../display';
+import {placeLabels} from './axisLabels';
 import {gapsBetween, overlaps, pathOf, valueAxis} from './plotGeometry';
 import {timeTicks} from './timeTicks';
 import type {ChartMarks} from './types';
@@ -24,7 +25,6 @@ export const AXIS_WIDTH = 40;
 const TOP = 16;
 const TIME_LABELS = 22;
 const TICK_SPACING = 64;
-const EVENT_SPACING = 48;
 const LABEL = {fontFamily: FONT.regular, fontSize: 12};
 
 interface Props {
@@ -202,32 +202,28 @@ export function Plot({
           {tick.label}
         </Text>
       ))}
-      {times.map(({time, label}, index) => (
+      {placeLabels(times, x, width).map(placed => (
         <Text
-          key={index}
+          key={placed.x}
           {...LABEL}
-          x={Math.min(x(time), width - label.length * 3.4)}
+          x={placed.x}
           y={height - 4}
           textAnchor="middle"
           fill={palette.subtle}>
-          {label}
+          {placed.label}
         </Text>
       ))}
-      {inView.map(
-        ({time, label}, index) =>
-          (index === 0 ||
-            x(time) - x(inView[index - 1].time) > EVENT_SPACING) && (
-            <Text
-              key={time}
-              {...LABEL}
-              x={Math.min(x(time), width - label.length * 3.4)}
-              y={TOP - 4}
-              textAnchor="middle"
-              fill={palette.tone.good}>
-              {label}
-            </Text>
-          ),
-      )}
+      {placeLabels(inView, x, width).map(placed => (
+        <Text
+          key={placed.x}
+          {...LABEL}
+          x={placed.x}
+          y={TOP - 4}
+          textAnchor="middle"
+          fill={palette.tone.good}>
+          {placed.label}
+        </Text>
+      ))}
       {lines.every(({thinned}) => !thinned.stats) && (
         <Text
           {...LABEL}

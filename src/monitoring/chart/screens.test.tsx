@@ -5,6 +5,7 @@ import {HOUR, MINUTE} from 'tools/time';
 import {startTestApp} from '../../../test/app';
 import {press, renderApp, type} from '../../../test/screens';
 import {selectLimit} from '../alerts/state';
+import {selectChoices} from '../history/selectors';
 import {historyChoices, NO_CHOICES} from '../history/state';
 import {syncNow} from '../history/sync';
 
@@ -36,12 +37,9 @@ test("the figures are of what is in view, in the person's unit", async () => {
   await expectChart(/maximum 5\.0 °C/);
   await press('7 days', 'radio');
   await expectChart(/maximum 15\.0 °C/);
-  act(
-    () =>
-      void app.dispatch(
-        settingsChanged(app.getState(), {temperatureUnit: '°F'}),
-      ),
-  );
+  act(() => {
+    app.dispatch(settingsChanged(app.getState(), {temperatureUnit: '°F'}));
+  });
   expect(await expectChart(/maximum 59\.0 °F/)).toBeOnTheScreen();
 });
 
@@ -87,16 +85,30 @@ test('limits are checked beside their field, then shown on the chart screen', as
   });
 });
 
-test('a log whose dates fit either order asks before it is drawn', async () => {
-  const {app, open} = await renderApp();
-  const text = 'Date,Temp (°F)\n01/01/2026,41\n01/02/2026,50\n01/03/2026,41\n';
-  const {value: file} = await saveToMyFiles(app, {
-    serial: 'L',
-    deviceName: 'L',
-    fileName: 'a.csv',
-    bytes: Buffer.from(text),
-  });
-  await open('LogChart', {fileId: file.id});
-  await press(/Day first/);
-  expect(await expectChart(/maximum 10\.0 °C on 1 Feb 2026/)).toBeOnTheScreen();
-});
+test.each([
+  ['a saved device, which remembers the answer', true, 'dmy'],
+  ['a removed device', false, null],
+])(
+  'a log whose dates fit either order asks first, for %s',
+  async (_, isSaved, remembered) => {
+    const running = await startTestApp({watchers: []});
+    if (isSaved) {
+      await running.addSaved({kind: 'fridge', serial: 'L'});
+    }
+    const {app, open} = await renderApp(running);
+    const text =
+      'Date,Temp (°F)\n01/01/2026,41\n01/02/2026,50\n01/03/2026,41\n';
+    const {value: file} = await saveToMyFiles(app, {
+      serial: 'L',
+      deviceName: 'L',
+      fileName: 'a.csv',
+      bytes: Buffer.from(text),
+    });
+    await open('LogChart', {fileId: file.id});
+    await press(/Day first/);
+    expect(
+      await expectChart(/maximum 10\.0 °C on 1 Feb 2026/),
+    ).toBeOnTheScreen();
+    expect(selectChoices(app.getState(), 'L').dateOrder).toBe(remembered);
+  },
+);

@@ -2,7 +2,7 @@ import {useMemo, useState} from 'react';
 import {DAY} from 'tools/time';
 import type {Period} from 'types';
 
-export const SPANS = {
+const SPANS = {
   day: DAY,
   week: 7 * DAY,
   month: 30 * DAY,

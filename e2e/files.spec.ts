@@ -69,6 +69,25 @@ test('acceptance 7: a 2 MB CSV appears in My Files under its device, and preview
   await expect.poll(height).toBeGreaterThan(1.5 * firstHeight);
   await expect(tableRow(page, 0).first()).toBeInViewport();
 
+  await button(page, 'Jump to the end').click();
+  const cell = ([time]) => page.getByRole('cell', {name: time});
+  await expect(cell(rows.at(-2))).toBeInViewport();
+  const lastHeight = await height();
+  await body.evaluate(list => (list.scrollTop = 100));
+  await expect.poll(height).toBeGreaterThan(1.5 * lastHeight);
+  await expect
+    .poll(() => body.evaluate(list => list.scrollTop))
+    .toBeGreaterThan(lastHeight / 2);
+  await button(page, 'Jump to the start').click();
+  await expect(cell(rows[1])).toBeInViewport();
+
+  await button(page, 'Chart').click();
+  await expect(page.getByText(/64,801 rows read/)).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Cold chain report').click();
+  await expect(heading(page, 'Cold chain report')).toBeVisible();
+  await button(page, 'Back').click();
+
   const shared = page.waitForEvent('download');
   await button(page, 'Share').click();
   expect(bytes.equals(await readFile(await (await shared).path()))).toBe(true);
@@ -136,6 +155,28 @@ test('each download has its bar and Cancel, and one that is cut off has Retry', 
   await fileRow(page, 'settings.json').click();
   await expect(page.getByText(`"serial": "${device.serial}",`)).toBeVisible();
   await review(page, 'preview-json');
+});
+
+test('a download that ends with the app is told afterwards, and Retry gets it', async ({
+  page,
+  site,
+}) => {
+  const device = await withDevice(page, site);
+  await button(page, 'Files').click();
+  await expect(page.getByText('every-minute.csv')).toBeVisible();
+  device.set({downloadMs: 8000});
+  await startDownload(page, 'every-minute.csv');
+  await expect(page.getByText(/^[1-9]\d* KB of /)).toBeVisible({
+    timeout: 60_000,
+  });
+  await page.reload();
+  device.heal();
+
+  await page.getByRole('button', {name: /^Alerts/}).click();
+  await page.getByText(/closed before every-minute.csv was saved/).click();
+  await button(page, 'Files').click();
+  await button(page, 'Retry every-minute.csv').click();
+  await expect(page.getByText('Saved to My Files')).toBeVisible();
 });
 
 test.describe('on a small phone', () => {

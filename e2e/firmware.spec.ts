@@ -74,6 +74,28 @@ test('a device that resets the link after the last byte is updated, and sent it 
   expect(device.sent('POST', '/api/ota')).toHaveLength(1);
 });
 
+test('an update that outlives the app is told afterwards, and is done once the device is back', async ({
+  page,
+  site,
+}) => {
+  const device = await openFirmware(page, site, {
+    faults: {ota: 'neverReturns'},
+  });
+  await button(page, 'Update').click();
+  await button(page, 'Start update').click();
+  await expect(shown(page, 'Rebooting, in progress')).toBeVisible();
+  await expect.poll(() => device.running).toBe(false);
+  await page.reload();
+
+  await page.getByRole('button', {name: /^Alerts/}).click();
+  await page.getByText(/closed while the device was installing/).click();
+  device.fw = '1.3.0';
+  device.heal();
+  await button(page, 'Firmware').click();
+  await expect(page.getByText('Update done')).toBeVisible();
+  expect(device.sent('POST', '/api/ota')).toHaveLength(1);
+});
+
 test.describe('on a small phone', () => {
   test.use({viewport: {width: 360, height: 640}});
 

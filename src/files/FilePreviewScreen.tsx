@@ -3,24 +3,35 @@ import {
   Cluster,
   EmptyState,
   IconButton,
+  Line,
   Page,
   PAGE_PADDING,
   Stack,
   Waiting,
 } from 'components';
+import {selectSeriesList} from 'monitoring/history/selectors';
+import {selectIsTank} from 'monitoring/tanks/selectors';
 import {useApp, useAppSelector, useJob} from 'hooks';
 import type {ScreenProps} from 'navigation/routes';
-import {useCallback, useEffect, useLayoutEffect} from 'react';
+import {useCallback, useEffect, useLayoutEffect, useState} from 'react';
 import {strings} from 'strings';
 import {formatBytes} from 'tools/format';
 import {FILE_ICONS} from './fileRow';
 import {isMissing} from './myFiles';
 import {FileContent} from './preview/fileContent';
 import {hasPreview} from './preview/load';
+import type {Edge} from './preview/pages';
 import {files} from './state';
 import {useFileActions} from './useFileActions';
 
 const words = strings.files.preview;
+
+/** A smaller file is a few screens long. */
+const JUMPS_FROM_BYTES = 2000;
+const JUMPS = {
+  start: {to: 'end', icon: 'arrow-collapse-down', label: words.toEnd},
+  end: {to: 'start', icon: 'arrow-collapse-up', label: words.toStart},
+} as const;
 
 export function FilePreviewScreen({
   navigation,
@@ -29,6 +40,15 @@ export function FilePreviewScreen({
   const {fileId} = route.params;
   const app = useApp();
   const file = useAppSelector(state => files.one(state, fileId));
+  const isOfWater = useAppSelector(
+    state =>
+      !!file &&
+      selectIsTank(state, file.deviceId) &&
+      !selectSeriesList(state, file.deviceId).some(
+        ({kind}) => kind === 'temperature',
+      ),
+  );
+  const [from, setFrom] = useState<Edge>('start');
   const actions = useFileActions();
   const {share} = actions;
   const {value: isGone, running} = useJob(
@@ -36,17 +56,23 @@ export function FilePreviewScreen({
   );
 
   useLayoutEffect(() => {
+    const {to, ...jump} = JUMPS[from];
     const headerRight = () =>
       file &&
       !isGone && (
-        <IconButton
-          icon="share-variant"
-          label={strings.common.share}
-          onPress={() => share(file)}
-        />
+        <Line style={TIGHT}>
+          {hasPreview(file) && file.sizeBytes > JUMPS_FROM_BYTES && (
+            <IconButton {...jump} onPress={() => setFrom(to)} />
+          )}
+          <IconButton
+            icon="share-variant"
+            label={strings.common.share}
+            onPress={() => share(file)}
+          />
+        </Line>
       );
     navigation.setOptions({title: file?.fileName, headerRight});
-  }, [navigation, file, isGone, share]);
+  }, [navigation, file, isGone, share, from]);
   useEffect(() => {
     if (!file) {
       navigation.goBack();
@@ -106,17 +132,21 @@ export function FilePreviewScreen({
             title={words.chart}
             onPress={() => navigation.navigate('LogChart', {fileId})}
           />
-          <Button
-            grow
-            kind="tonal"
-            icon="snowflake"
-            title={words.report}
-            onPress={() => navigation.navigate('LogReport', {fileId})}
-          />
+          {!isOfWater && (
+            <Button
+              grow
+              kind="tonal"
+              icon="snowflake"
+              title={words.report}
+              onPress={() => navigation.navigate('LogReport', {fileId})}
+            />
+          )}
         </Cluster>
       }>
       {actions.banner && <Stack style={PAGE_PADDING}>{actions.banner}</Stack>}
-      <FileContent key={fileId} file={file} />
+      <FileContent key={fileId + from} file={file} from={from} />
     </Page>
   );
 }
+
+const TIGHT = {gap: 0};

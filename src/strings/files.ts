@@ -51,7 +51,8 @@ export const files = {
     missingHint: 'If the device still has it, you can download it again.',
     preamble: 'Details above the table',
     table: (name: string) => `Rows of ${name}`,
-    partOnly: 'The preview ends here. Share the file to see all of it.',
+    toEnd: 'Jump to the end',
+    toStart: 'Jump to the start',
     moreColumns: (shown: number) =>
       `Only the first ${shown} columns are shown. Share the file to see all of it.`,
   },

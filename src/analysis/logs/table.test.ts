@@ -7,6 +7,7 @@ const tableOf = (text: string, partial = false) =>
 test('any delimited file gives its cells as written', () => {
   expect(tableOf('part;note\r\npump;"a; ""b""\r\nc"\n\nhose;\r\n')).toEqual({
     header: 0,
+    delimiter: ';',
     rows: [
       ['part', 'note'],
       ['pump', 'a; "b"\r\nc'],

@@ -11,9 +11,22 @@ export interface Table {
   rows: string[][];
   /** The place in `rows` of the columns' names, where that can be told. */
   header?: number;
+  delimiter: string;
 }
 
 const HEAD_LENGTH = 64 * 1024;
+
+const cellsOf = (text: string, delimiter: string, last: boolean) =>
+  splitRows(text, delimiter, last).rows.map(row => [
+    ...row.slice(0, -1),
+    row[row.length - 1].replace(/\r$/, ''),
+  ]);
+
+const isShown = (row: string[]) => row.length > 1 || !isBlank(row);
+
+/** The cells of whole rows from anywhere in a table. */
+export const readRows = (text: string, delimiter: string) =>
+  cellsOf(mendLineEnds(text), delimiter, true).filter(isShown);
 
 /**
  * The cells of any delimited file, log or not. It works in one go, so give it
@@ -28,15 +41,8 @@ export function readTable(bytes: Uint8Array, {partial = false} = {}): Table {
     log?.delimiter ??
     /^sep=(.)\r?\n/.exec(head)?.[1] ??
     Papa.parse(head, {preview: 20, skipEmptyLines: true}).meta.delimiter;
-  const lines = splitRows(
-    text,
-    delimiter,
-    !partial || !text.endsWith('\n'),
-  ).rows.map(row => [
-    ...row.slice(0, -1),
-    row[row.length - 1].replace(/\r$/, ''),
-  ]);
-  const rows = lines.filter(row => row.length > 1 || !isBlank(row));
+  const lines = cellsOf(text, delimiter, !partial || !text.endsWith('\n'));
+  const rows = lines.filter(isShown);
   const header = log
     ? rows.indexOf(lines[log.layout.header ?? -1])
     : rows.length > 1 &&
@@ -44,5 +50,5 @@ export function readTable(bytes: Uint8Array, {partial = false} = {}): Table {
         rows[0].length >= rows[1].length
       ? 0
       : -1;
-  return header < 0 ? {rows} : {rows, header};
+  return header < 0 ? {rows, delimiter} : {rows, delimiter, header};
 }

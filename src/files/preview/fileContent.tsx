@@ -1,31 +1,35 @@
-import {
-  Banner,
-  Button,
-  EmptyState,
-  PAGE_PADDING,
-  Stack,
-  Waiting,
-} from 'components';
+import {Button, EmptyState, Waiting} from 'components';
 import {useApp, useJob} from 'hooks';
 import {useCallback, useState} from 'react';
 import {strings} from 'strings';
 import type {JobOptions} from 'tools/steps';
-import type {LocalFile} from '../state';
 import {LinesView} from './linesView';
-import {loadPreview} from './load';
+import {
+  hasMore,
+  openPreview,
+  readMore,
+  type Preview,
+  type TextFile,
+} from './load';
+import type {Edge} from './pages';
 import {TableView} from './tableView';
 
 const words = strings.files.preview;
 
-/** A table or text that loads more of its file as the end comes into view. */
-export function FileContent({file}: {file: LocalFile}) {
+interface Props {
+  file: TextFile & {fileName: string};
+  from: Edge;
+}
+
+/** A table or text that opens at one end of its file, and reads on as it is scrolled. */
+export function FileContent({file, from}: Props) {
   const {disk} = useApp().platform;
-  const [page, setPage] = useState(0);
-  const [isAtLimit, setAtLimit] = useState(false);
+  const [toExtend, setToExtend] = useState<Preview>();
   const {value, failed, rerun} = useJob(
     useCallback(
-      ({signal}: JobOptions) => loadPreview(disk, file, page, {signal}),
-      [disk, file, page],
+      (job: JobOptions) =>
+        toExtend ? readMore(toExtend, job) : openPreview(disk, file, from, job),
+      [disk, file, from, toExtend],
     ),
   );
   if (failed) {
@@ -42,30 +46,18 @@ export function FileContent({file}: {file: LocalFile}) {
     return <Waiting />;
   }
 
-  const {content, rest} = value;
-  const onEndReached = () => {
-    setAtLimit(rest === 'tooLong');
-    setPage(rest === 'nextPage' ? value.page + 1 : value.page);
-  };
-  if (('grid' in content ? content.grid.columns : content.lines).length === 0) {
+  const {grid, rows} = value;
+  const isBlank = grid
+    ? !grid.columns.length
+    : !rows.some(([line]) => line.trim());
+  if (isBlank && !hasMore(value)) {
     return <EmptyState icon="file-hidden" tone="muted" title={words.empty} />;
   }
-  return (
-    <>
-      {'grid' in content ? (
-        <TableView
-          name={file.fileName}
-          grid={content.grid}
-          onEndReached={onEndReached}
-        />
-      ) : (
-        <LinesView lines={content.lines} onEndReached={onEndReached} />
-      )}
-      {isAtLimit && (
-        <Stack style={PAGE_PADDING}>
-          <Banner tone="info" text={words.partOnly} />
-        </Stack>
-      )}
-    </>
+  const onMore = () => hasMore(value) && setToExtend(value);
+  const paging = {rows, from, onMore};
+  return grid ? (
+    <TableView name={file.fileName} grid={grid} {...paging} />
+  ) : (
+    <LinesView {...paging} />
   );
 }

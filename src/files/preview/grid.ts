@@ -20,7 +20,6 @@ export interface Grid {
   hasHeader: boolean;
   columns: Column[];
   hasMoreColumns: boolean;
-  rows: string[][];
 }
 
 /** A little over Roboto's width for each kind of letter. */
@@ -58,23 +57,39 @@ function columnOf(title: string, rows: string[][], place: number): Column {
   };
 }
 
-/** Lays a table out for the screen. It is as wide as its longest row. */
-export function gridOf({rows: all, header = -1}: Table): Grid {
-  const titles = all[header] ?? [];
-  const rows = all.slice(header + 1);
+/** Makes room for more rows. A column never narrows, and keeps its alignment. */
+export function widened(
+  grid: Grid,
+  rows: string[][],
+  titles: string[] = [],
+): Grid {
+  const {columns} = grid;
   const count = rows.reduce(
     (most, row) => Math.max(most, row.length),
-    titles.length,
+    Math.max(titles.length, columns.length),
   );
   return {
-    preamble: all
-      .slice(0, Math.max(0, header))
-      .map(row => row.filter(cell => cell.trim()).join('  ')),
-    hasHeader: header >= 0,
-    columns: Array.from({length: Math.min(count, MAX_COLUMNS)}, (_, place) =>
-      columnOf(titles[place]?.trim() ?? '', rows, place),
-    ),
-    hasMoreColumns: count > MAX_COLUMNS,
-    rows,
+    ...grid,
+    columns: Array.from({length: Math.min(count, MAX_COLUMNS)}, (_, place) => {
+      const fitted = columnOf(titles[place]?.trim() ?? '', rows, place);
+      const column = columns[place] ?? fitted;
+      return {...column, ems: Math.max(column.ems, fitted.ems)};
+    }),
+    hasMoreColumns: grid.hasMoreColumns || count > MAX_COLUMNS,
   };
 }
+
+/** Lays a table out for the screen. It is as wide as its longest row. */
+export const gridOf = ({rows, header = -1}: Table): Grid =>
+  widened(
+    {
+      preamble: rows
+        .slice(0, Math.max(0, header))
+        .map(row => row.filter(cell => cell.trim()).join('  ')),
+      hasHeader: header >= 0,
+      columns: [],
+      hasMoreColumns: false,
+    },
+    rows.slice(header + 1),
+    rows[header],
+  );

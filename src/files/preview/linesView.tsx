@@ -1,28 +1,19 @@
-import {FlashList} from '@shopify/flash-list';
 import {Card, Text} from 'components';
 import {Platform, StyleSheet} from 'react-native';
 import {CARD, SPACE} from 'theme';
+import {RowList, type Paging} from './rowList';
 
-interface Props {
-  lines: string[];
-  onEndReached(): void;
-}
-
-const renderLine = ({item}: {item: string}) => (
+const renderLine = ({item: [line]}: {item: string[]}) => (
   <Text selectable variant="detail" style={styles.line}>
-    {item || ' '}
+    {line || ' '}
   </Text>
 );
 
-export const LinesView = ({lines, onEndReached}: Props) => (
+export const LinesView = (paging: Paging) => (
   <Card flush style={styles.card}>
-    <FlashList
-      tabIndex={0}
-      data={lines}
+    <RowList
+      {...paging}
       renderItem={renderLine}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={styles.page}
     />
   </Card>

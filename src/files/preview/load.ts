@@ -1,64 +1,103 @@
-import {readTable} from 'analysis/logs/table';
+import {readRows, readTable, type Table} from 'analysis/logs/table';
 import {decodeText} from 'analysis/logs/text';
 import type {Disk} from 'platform/contracts';
-import {runInSlices, type JobOptions} from 'tools/steps';
+import {throwIfCancelled, type JobOptions} from 'tools/steps';
 import type {LocalFile} from '../state';
-import {gridOf, type Grid} from './grid';
+import {gridOf, widened, type Grid} from './grid';
 import {jsonLines, textLines} from './lines';
+import {
+  isFinished,
+  readHead,
+  readPage,
+  type Cursor,
+  type Edge,
+  type Source,
+  type TextType,
+} from './pages';
 
-/** Several screens of rows. Each later page doubles what has been read. */
-const FIRST_PAGE_BYTES = 16 * 1024;
-/** Some 25,000 rows of a log. */
-const MAX_PREVIEW_BYTES = 1024 * 1024;
 /** Fewer would not fill a screen, and so would never scroll to ask for more. */
 const FEWEST_ROWS = 60;
 
-type Content = {grid: Grid} | {lines: string[]};
+export type TextFile = Pick<LocalFile, 'path' | 'sizeBytes'> & {type: TextType};
 
-interface Preview {
-  content: Content;
-  /** What follows: nothing, a page to load, or more than a preview shows. */
-  rest: 'none' | 'nextPage' | 'tooLong';
-  page: number;
+/** The part of a file that has been read, from one of its ends. */
+export interface Preview {
+  source: Source;
+  cursor: Cursor;
+  /** A line of text is a row of one cell. */
+  rows: string[][];
+  table?: Table;
+  grid?: Grid;
+  /** How deep JSON is nested at the cursor. */
+  depth: number;
 }
 
-export const hasPreview = ({type}: LocalFile) =>
-  type === 'csv' || type === 'json' || type === 'txt';
+export const hasPreview = (file: LocalFile): file is LocalFile & TextFile =>
+  file.type === 'csv' || file.type === 'json' || file.type === 'txt';
 
-async function contentOf(
-  type: LocalFile['type'],
-  bytes: Uint8Array,
-  partial: boolean,
-  job?: JobOptions,
-): Promise<Content> {
-  if (type === 'csv') {
-    return {grid: gridOf(readTable(bytes, {partial}))};
+export const hasMore = ({source, cursor}: Preview) =>
+  !isFinished(source, cursor);
+
+function rowsOf({source, table, depth}: Preview, text: string) {
+  if (table) {
+    return {rows: readRows(text, table.delimiter), depth};
   }
-  const text = decodeText(bytes, {partial});
+  const read =
+    source.type === 'json'
+      ? jsonLines(text, depth, source.from)
+      : {lines: textLines(text), depth};
+  return {rows: read.lines.map(line => [line]), depth: read.depth};
+}
+
+/** Reads on until there is another screenful. Rejects if the file cannot be read. */
+export async function readMore(
+  before: Preview,
+  {signal}: JobOptions = {},
+): Promise<Preview> {
+  const {source, table} = before;
+  const forwards = source.from === 'start';
+  let preview = before;
+  let added: string[][] = [];
+  while (hasMore(preview) && added.length < FEWEST_ROWS) {
+    throwIfCancelled(signal);
+    const {text, cursor} = await readPage(source, preview.cursor);
+    const {rows, depth} = rowsOf(preview, text);
+    added = forwards ? added.concat(rows) : rows.concat(added);
+    preview = {...preview, cursor, depth};
+  }
+  if (before.cursor.at === 0 || preview.cursor.at === 0) {
+    added = added.slice((table?.header ?? -1) + 1);
+  }
   return {
-    lines:
-      type === 'json'
-        ? await runInSlices(jsonLines(text), job)
-        : textLines(text),
+    ...preview,
+    rows: forwards ? before.rows.concat(added) : added.concat(before.rows),
+    grid: before.grid && widened(before.grid, added),
   };
 }
 
-/** A file from its start to the end of a page, counted from 0. Rejects if it cannot be read. */
-export async function loadPreview(
+/** The first or last rows of a file. Rejects if it cannot be read. */
+export async function openPreview(
   disk: Pick<Disk, 'read'>,
-  file: Pick<LocalFile, 'path' | 'type' | 'sizeBytes'>,
-  page: number,
+  {path, sizeBytes, ...file}: TextFile,
+  from: Edge,
   job?: JobOptions,
 ): Promise<Preview> {
-  const length = Math.min(FIRST_PAGE_BYTES * 2 ** page, MAX_PREVIEW_BYTES);
-  const partial = file.sizeBytes > length;
-  const bytes = await disk.read(file.path, 0, length);
-  const content = await contentOf(file.type, bytes, partial, job);
-  if (!partial || length === MAX_PREVIEW_BYTES) {
-    return {content, rest: partial ? 'tooLong' : 'none', page};
-  }
-  const rows = 'grid' in content ? content.grid.rows : content.lines;
-  return rows.length < FEWEST_ROWS
-    ? loadPreview(disk, file, page + 1, job)
-    : {content, rest: 'nextPage', page};
+  const head = await readHead(disk, path);
+  const partial = head.length < sizeBytes;
+  const type =
+    file.type === 'json' && !/^\s*[[{]/.test(decodeText(head, {partial}))
+      ? 'txt'
+      : file.type;
+  const table = type === 'csv' ? readTable(head, {partial}) : undefined;
+  return readMore(
+    {
+      source: {disk, path, type, sizeBytes, head, from},
+      cursor: {at: from === 'start' ? 0 : sizeBytes, carry: ''},
+      rows: [],
+      table,
+      grid: table && gridOf(table),
+      depth: 0,
+    },
+    job,
+  );
 }

@@ -1,42 +1,105 @@
 import fc from 'fast-check';
-import {runAtOnce} from 'tools/steps';
+import Papa from 'papaparse';
 import {createMemoryDisk} from '../../../test/nodePlatform';
 import {jsonLines, textLines} from './lines';
-import {loadPreview} from './load';
+import {hasMore, openPreview, readMore} from './load';
+import {PAGE_BYTES} from './pages';
 
-async function stored(type, content) {
+async function open(type, content, from = 'start') {
   const disk = createMemoryDisk();
   const bytes = Buffer.from(content);
   await disk.write('file', bytes);
   const file = {path: 'file', type, sizeBytes: bytes.length};
-  return {disk, load: (page = 0) => loadPreview(disk, file, page)};
+  return {disk, preview: await openPreview(disk, file, from)};
 }
-const gridFor = async text =>
-  (await (await stored('csv', text)).load()).content.grid;
-const indented = text => runAtOnce(jsonLines(text));
-const numbered = count =>
-  `n,Note °\n${Array.from({length: count}, (_, n) => `${n},é${n}\n`).join('')}`;
+async function allRows(type, content, from) {
+  let {preview} = await open(type, content, from);
+  while (hasMore(preview)) {
+    preview = await readMore(preview);
+  }
+  return preview.rows;
+}
+async function gridFor(text) {
+  const {grid, rows} = (await open('csv', text)).preview;
+  return {...grid, rows};
+}
+const indented = text => jsonLines(text).lines;
+const numbered = (count, note = n => `é${n}`) =>
+  Array.from({length: count}, (_, n) => [`${n}`, note(n)]);
+const csvOf = (rows, end = '\n') =>
+  Papa.unparse([['n', 'Note °'], ...rows], {newline: end}) + end;
+const utf16 = text => Buffer.from(`\ufeff${text}`, 'utf16le');
 
-describe('a table', () => {
-  test('reads only its first page of a big file, and never shows a cut row', async () => {
-    const {disk, load} = await stored('csv', numbered(100_000));
-    const first = await load();
-    expect(disk.bytesRead).toBe(16 * 1024);
-    expect(first.rest).toBe('nextPage');
-    const {rows} = (await load(1)).content.grid;
-    expect(rows.length).toBeGreaterThan(first.content.grid.rows.length);
-    expect(rows).toEqual(rows.map((_, n) => [`${n}`, `é${n}`]));
-  });
-
-  test('ends with the file, or says that there is more than it shows', async () => {
-    const whole = await (await stored('csv', numbered(2000))).load(1);
-    expect(whole.rest).toBe('none');
-    expect(whole.content.grid.rows).toHaveLength(2000);
-    expect((await (await stored('csv', numbered(100_000))).load(6)).rest).toBe(
-      'tooLong',
+describe.each(['start', 'end'])('read from its %s', from => {
+  test('each page of a big table costs only itself', async () => {
+    const rows = numbered(100_000);
+    const {disk, ...opened} = await open('csv', csvOf(rows), from);
+    let {preview} = opened;
+    expect(disk.bytesRead).toBeLessThan(2.1 * PAGE_BYTES);
+    for (let page = 0; page < 5; page++) {
+      disk.bytesRead = 0;
+      preview = await readMore(preview);
+      expect(disk.bytesRead).toBeLessThan(1.1 * PAGE_BYTES);
+    }
+    const count = preview.rows.length;
+    expect(count).toBeGreaterThan(6000);
+    expect(preview.rows).toEqual(
+      from === 'start' ? rows.slice(0, count) : rows.slice(-count),
     );
   });
 
+  const awkward = n => `🧊上${'é'.repeat(n % 7)}, "${n}"\nnext line`;
+  test.each([
+    ['UTF-8', awkward, csvOf],
+    ['a mark and CRLF', awkward, rows => `\ufeff${csvOf(rows, '\r\n')}`],
+    ['UTF-16LE', awkward, rows => utf16(csvOf(rows))],
+    ['UTF-16BE', awkward, rows => utf16(csvOf(rows)).swap16()],
+    [
+      'Windows-1252',
+      n => `${n} °C`,
+      rows => Buffer.from(csvOf(rows), 'latin1'),
+    ],
+    ['bare CR', undefined, rows => csvOf(rows, '\r')],
+    ['no last line end', undefined, rows => csvOf(rows).trimEnd()],
+  ])('a table in %s gives each row once', async (_, note, write) => {
+    const rows = numbered(6000, note);
+    expect(await allRows('csv', write(rows), from)).toEqual(rows);
+  });
+
+  test('a stray quote spoils no other page', async () => {
+    const text = csvOf(numbered(20_000)).replace('é9000\n', '12" pipe\n');
+    const rows = await allRows('csv', text, from);
+    expect(rows).toEqual(
+      numbered(20_000, n => (n === 9000 ? '12" pipe' : `é${n}`)),
+    );
+  });
+
+  test('JSON and text come out as if read in one piece', async () => {
+    const value = {
+      rows: numbered(2000, n => ({note: `a, "${n}" \\ [`, n: [n]})),
+    };
+    const wanted = JSON.stringify(value, null, 2);
+    const shown = async (type, text) =>
+      (await allRows(type, text, from)).join('\n');
+    expect(await shown('json', JSON.stringify(value))).toBe(wanted);
+    expect(await shown('json', JSON.stringify(value, null, '\t'))).toBe(wanted);
+    const spaced = wanted.replaceAll(',\n', ',\n\n');
+    expect(await shown('txt', spaced.replaceAll('\n', '\r\n'))).toBe(spaced);
+  });
+
+  test('one endless line loses no character', async () => {
+    const line = 'a€🧊'.repeat(40_000);
+    expect((await allRows('txt', line, from)).join('')).toBe(line);
+  });
+
+  test('a file that is not JSON after all shows as text', async () => {
+    expect(await allRows('json', 'Error: no card, try again', from)).toEqual([
+      ['Error: no card, try again'],
+    ]);
+  });
+});
+
+describe('a table', () => {
   test("keeps a logger's title lines apart from the columns' names", async () => {
     const grid = await gridFor(
       'Logger;7\nTime;Temp (°C)\n2026-01-01 10:00;4,5\n2026-01-01 10:10;4,6\n2026-01-01 10:20;4,7\n',
@@ -97,7 +160,7 @@ describe('JSON', () => {
     ]);
   });
 
-  test('shows when broken, one record to a line, or not JSON at all', () => {
+  test('shows when broken, or with one record to a line', () => {
     expect(indented('{"a":[1,"cut')).toEqual([
       '{',
       '  "a": [',
@@ -105,9 +168,6 @@ describe('JSON', () => {
       '    "cut',
     ]);
     expect(indented('{"a":1}\n{}\n')).toEqual(['{', '  "a": 1', '}', '{}']);
-    expect(indented('Error: no card, try again')).toEqual([
-      'Error: no card, try again',
-    ]);
   });
 
   test('stays narrow however deep it nests', () => {
@@ -123,5 +183,4 @@ test('text keeps its empty lines, and a huge line comes in pieces', () => {
     '🧊'.repeat(1000),
     '🧊'.repeat(500),
   ]);
-  expect(textLines(' \n')).toEqual([]);
 });

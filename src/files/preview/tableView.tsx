@@ -1,10 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {Row, Sheet, Text} from 'components';
 import {useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {strings} from 'strings';
 import {SPACE, TYPE, usePalette} from 'theme';
 import {MAX_COLUMNS, type Column, type Grid} from './grid';
+import {RowList, type Paging} from './rowList';
 
 const words = strings.files.preview;
 
@@ -15,14 +15,13 @@ const clipped = (cell = '') =>
     ? `${cell.slice(0, MAX_CELL_LENGTH)}…`
     : cell.trim();
 
-interface Props {
+interface Props extends Paging {
   name: string;
   grid: Grid;
-  onEndReached(): void;
 }
 
 /** Scrolls both ways under a header row that stays. */
-export function TableView({name, grid, onEndReached}: Props) {
+export function TableView({name, grid, ...paging}: Props) {
   const palette = usePalette();
   const {fontScale} = useWindowDimensions();
   const [showsPreamble, setShowsPreamble] = useState(false);
@@ -83,13 +82,9 @@ export function TableView({name, grid, onEndReached}: Props) {
               ))}
             </View>
           )}
-          <FlashList
+          <RowList
+            {...paging}
             role="rowgroup"
-            tabIndex={0}
-            data={grid.rows}
-            onEndReached={onEndReached}
-            onEndReachedThreshold={2}
-            maintainVisibleContentPosition={{disabled: true}}
             renderItem={({item}) => (
               <View
                 role="row"

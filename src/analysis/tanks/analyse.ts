@@ -1,4 +1,9 @@
-import {HOLD_INTERVALS, NO_READINGS, type Series} from 'analysis/series';
+import {
+  HOLD_INTERVALS,
+  indexFrom,
+  NO_READINGS,
+  type Series,
+} from 'analysis/series';
 import {fail, ok} from 'tools/result';
 import type {Steps} from 'tools/steps';
 import {DAY} from 'tools/time';
@@ -87,17 +92,26 @@ function* chartOf(
   const values = new Float64Array(times.length);
   const intervals = new Float64Array(times.length);
   const {times: readingTimes, intervals: logged} = series;
-  for (let at = 0, reading = 0; at < times.length; at++) {
-    const {time, level} = points[at];
-    while (readingTimes[reading] < time) {
-      reading++;
+  // Twice over, so that a dropped spike or two does not break the line.
+  const least = 2 * POINT_SPACING;
+  function fill(from: number, to: number) {
+    for (
+      let at = from, reading = indexFrom(readingTimes, times[from]);
+      at < to;
+      at++
+    ) {
+      const {time, level} = points[at];
+      while (readingTimes[reading] < time) {
+        reading++;
+      }
+      const interval = logged[reading];
+      values[at] = amountAt(level);
+      intervals[at] = interval > least ? interval : least;
     }
-    values[at] = amountAt(level);
-    // Twice over, so that a dropped spike or two does not break the line.
-    intervals[at] = Math.max(logged[reading], 2 * POINT_SPACING);
-    if (at % BATCH === 0) {
-      yield 0.95;
-    }
+  }
+  for (let from = 0; from < times.length; from += BATCH) {
+    fill(from, Math.min(times.length, from + BATCH));
+    yield 0.95;
   }
   return {times, values, intervals, conflicts: []};
 }

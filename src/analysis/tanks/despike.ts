@@ -188,20 +188,35 @@ function skipBurst(points: TracePoint[], before: number, at: number): number {
   return at;
 }
 
+/** Keeps a batch of points from `at`, and gives the next to look at. */
+function keepBatch(
+  points: TracePoint[],
+  at: number,
+  leastJump: number,
+  kept: TracePoint[],
+): number {
+  const to = Math.min(points.length, at + BATCH);
+  let before = points[at - 1].level;
+  for (let count = kept.length; at < to; at++) {
+    let point = points[at];
+    const jump =
+      point.level > before ? point.level - before : before - point.level;
+    if (jump > leastJump && jump > point.noise.sigma * SPIKE_SIGMAS * 1.5) {
+      at = skipBurst(points, before, at);
+      point = points[at];
+    }
+    kept[count++] = point;
+    before = point.level;
+  }
+  return at;
+}
+
 /** Drops runs of false echoes that are too long for a median of five. */
 function* withoutBursts({points, size}: Trace): Steps<TracePoint[]> {
   const kept = points.slice(0, 1);
-  const leastJump = size * LEAST_SPIKE * 2;
-  for (let at = 1; at < points.length; at++) {
-    const before = points[at - 1].level;
-    const {level, noise} = points[at];
-    const jump = level > before ? level - before : before - level;
-    if (jump > leastJump && jump > noise.sigma * SPIKE_SIGMAS * 1.5) {
-      at = skipBurst(points, before, at);
-    }
-    if (kept.push(points[at]) % BATCH === 0) {
-      yield 0.6;
-    }
+  for (let at = 1; at < points.length;) {
+    at = keepBatch(points, at, size * LEAST_SPIKE * 2, kept);
+    yield 0.6;
   }
   return kept;
 }
@@ -222,13 +237,17 @@ function withoutBias(wildTimes: number[], {times, intervals}: Series) {
   });
 }
 
-/** Whether the last few readings jump, and the ones that would tell a spike are still to come. */
+/**
+ * Whether the last reading jumps, and the ones that would tell a spike are
+ * still to come. Where readings have been sparse, none will.
+ */
 export function endsInDoubt({times, levels, size}: Trace, interval: number) {
-  const last = levels.subarray(-4);
+  const last = times.length - 1;
+  const spacing = last > 1 ? times[last - 1] - times[last - 2] : interval;
   return (
-    interval * 4 <= MEDIAN_SPAN &&
-    neighboursOf(times, times.length - 1) < 0 &&
-    Math.max(...last) - Math.min(...last) > size * WILD
+    spacing * 4 <= MEDIAN_SPAN &&
+    neighboursOf(times, last) < 0 &&
+    Math.abs(levels[last] - levels[last - 1]) > size * WILD
   );
 }
 

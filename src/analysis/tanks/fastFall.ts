@@ -13,6 +13,8 @@ const TIMES_USUAL = 3;
 /** As shares of the tank. */
 const LEAST_FALL = 0.03;
 const HOURLY_FALL_WITH_NO_HISTORY = 0.15;
+/** An open tap may take no more than a busy evening does, but it never pauses. */
+const STEADY = {hours: 5, leastFall: 0.1};
 
 /** The latest lasting fall far above the usual, in the last day of the history. */
 export function findFastFall(
@@ -25,8 +27,8 @@ export function findFastFall(
   const dayUpTo = (end: number) =>
     times.subarray(indexFrom(times, end - DAY + 1), indexFrom(times, end + 1));
 
-  /** A multiple of the largest fall that a usual day has in such a window. */
-  function limitFor(window: number): number {
+  /** The most that `measure` reaches on a busy day of the last weeks, if there are enough. */
+  function usual(window: number, measure: (end: number) => number) {
     const peaks: number[] = [];
     for (let back = 1; back <= USUAL_DAYS; back++) {
       const day = dayUpTo(last - back * DAY);
@@ -34,16 +36,41 @@ export function findFastFall(
         let peak = 0;
         for (let at = 0, due = 0; at < day.length; at++) {
           if (at === 0 || day[at] >= due) {
-            peak = Math.max(peak, fallIn(day[at] - window, day[at]));
+            peak = Math.max(peak, measure(day[at]));
             due = day[at] + window / 3;
           }
         }
         peaks.push(peak);
       }
     }
-    return peaks.length < FEWEST_USUAL_DAYS
+    return peaks.length < FEWEST_USUAL_DAYS ? null : quantile(peaks, 0.75);
+  }
+
+  function limitFor(window: number): number {
+    const busy = usual(window, end => fallIn(end - window, end));
+    return busy === null
       ? (capacity * HOURLY_FALL_WITH_NO_HISTORY * window) / HOUR
-      : Math.max(capacity * LEAST_FALL, quantile(peaks, 0.75) * TIMES_USUAL);
+      : Math.max(capacity * LEAST_FALL, busy * TIMES_USUAL);
+  }
+
+  const steadyWindow = STEADY.hours * HOUR;
+  /** The fall in the slowest of the hours before `end`. */
+  function steadyFall(end: number): number {
+    let least = Infinity;
+    for (let to = end; to > end - steadyWindow && least > 0; to -= HOUR) {
+      least = Math.min(least, fallIn(to - HOUR, to));
+    }
+    return least;
+  }
+  let usualSteady: number | undefined;
+  function isSteady(end: number): boolean {
+    const fall = steadyFall(end);
+    return (
+      fall >= (capacity * STEADY.leastFall) / STEADY.hours &&
+      fall >=
+        TIMES_USUAL *
+          (usualSteady ??= usual(steadyWindow, steadyFall) ?? Infinity)
+    );
   }
 
   /** One bath is over too soon to fall in every third of the window. */
@@ -62,7 +89,9 @@ export function findFastFall(
   const limits = WINDOWS.map(limitFor);
   let latest: Period | undefined;
   for (const end of dayUpTo(last)) {
-    const window = WINDOWS.find((span, at) => isFast(end, span, limits[at]));
+    const window =
+      WINDOWS.find((span, at) => isFast(end, span, limits[at])) ??
+      (isSteady(end) && steadyWindow);
     if (window) {
       const start = Math.max(times[0], end - window);
       latest = {

@@ -22,34 +22,64 @@ export interface Smoothed {
   limits: Float64Array;
 }
 
-export function* smooth({points, size}: Trace): Steps<Smoothed> {
+/** Fills in the means and limits of a batch of points. */
+function smoothFrom(
+  from: number,
+  size: number,
+  {points, means, limits}: Smoothed,
+) {
   const count = points.length;
-  const means = new Float64Array(count);
-  const limits = new Float64Array(count);
-  const least = size * LEAST_RISE;
+  const to = Math.min(count, from + BATCH);
+  const reach = SMOOTHING;
+  let first = from;
+  while (first > 0 && points[first - 1].time >= points[from].time - reach) {
+    first--;
+  }
+  let oldest = points[first];
+  let coming = oldest;
+  let next = first;
   let sum = 0;
   let weight = 0;
-  for (let at = 0, first = 0, next = 0; at < count; at++) {
+  let limit = 0;
+  let limitWeight = 0;
+  let limitNoise;
+  for (let at = from; at < to; at++) {
     const {time, noise} = points[at];
-    while (next < count && points[next].time <= time + SMOOTHING) {
-      const point = points[next++];
-      sum += point.level * point.weight;
-      weight += point.weight;
+    for (
+      ;
+      next < count && coming.time <= time + reach;
+      coming = points[++next]
+    ) {
+      sum += coming.level * coming.weight;
+      weight += coming.weight;
     }
-    while (points[first].time < time - SMOOTHING) {
-      const point = points[first++];
-      sum -= point.level * point.weight;
-      weight -= point.weight;
+    for (; oldest.time < time - reach; oldest = points[++first]) {
+      sum -= oldest.level * oldest.weight;
+      weight -= oldest.weight;
+    }
+    if (weight !== limitWeight || noise !== limitNoise) {
+      limitWeight = weight;
+      limitNoise = noise;
+      // Real noise drifts, so averaging is trusted to remove only part of it.
+      const spread = noise.sigma * (2 + 2.5 / Math.sqrt(weight));
+      limit = Math.max(spread, noise.step * 1.25, size * LEAST_RISE);
     }
     means[at] = sum / weight;
-    // Real noise drifts, so averaging is trusted to remove only part of it.
-    const spread = noise.sigma * (2 + 2.5 / Math.sqrt(weight));
-    limits[at] = Math.max(spread, noise.step * 1.25, least);
-    if (at % BATCH === 0) {
-      yield 0.65;
-    }
+    limits[at] = limit;
   }
-  return {points, means, limits};
+}
+
+export function* smooth({points, size}: Trace): Steps<Smoothed> {
+  const smoothed = {
+    points,
+    means: new Float64Array(points.length),
+    limits: new Float64Array(points.length),
+  };
+  for (let from = 0; from < points.length; from += BATCH) {
+    smoothFrom(from, size, smoothed);
+    yield 0.65;
+  }
+  return smoothed;
 }
 
 /** Whether the level is still up an hour later, where a reading can tell. */

@@ -85,6 +85,11 @@ describe.each(SEEDS)('seed %d', seed => {
     expect(valueOf(run(seed, {nightDraws: 3}).report.leak).possible).toBeNull();
   });
 
+  test('a tap left running at 60 L an hour is a fast fall', () => {
+    const leak = (minute: number) => (minute > 9 * DAY_MINUTES - 420 ? 60 : 0);
+    expect(run(seed, {days: 9, leak}).report.fastFall?.ongoing).toBe(true);
+  });
+
   test('a burst pipe is a fast fall within the hour', () => {
     const burstAt = 5 * DAY_MINUTES - 50;
     const leak = (minute: number) => (minute > burstAt ? 600 : 0);

@@ -46,3 +46,18 @@ export function amountAtLevel(
   }
   return full === null ? null : (full * limit) / 100;
 }
+
+/** A side's threshold in the unit of the tank's amounts, where there is one. */
+export function thresholdInAmounts(
+  levels: Levels,
+  side: Side,
+  full: number | null,
+): Threshold | null {
+  const level = levels[side];
+  const limit = amountAtLevel(levels, side, full);
+  if (!level || limit === null) {
+    return null;
+  }
+  const threshold = thresholdOf(levels, side, level);
+  return {...threshold, limit, margin: (threshold.margin * limit) / level};
+}

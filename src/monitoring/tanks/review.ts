@@ -65,7 +65,10 @@ async function review(app: AppContext, serial: string): Promise<void> {
   }
   const {asOf, contents, use, daysLeft, unsteady} = report;
   const isTooOld = !contents.ok && contents.failure === 'tooOld';
+  const kept = tankFigures.one(after, serial);
+  const watchedSince = kept?.watchedSince ?? now;
   keepFigures(app, serial, {
+    watchedSince,
     asOf,
     contents,
     perDay: use.ok ? ok(use.value.perDay) : use,
@@ -74,10 +77,10 @@ async function review(app: AppContext, serial: string): Promise<void> {
     // Away from the tank, the last estimate is the only warning there is.
     lowAt:
       isTooOld || report.unconfirmed
-        ? (tankFigures.one(after, serial)?.lowAt ?? null)
+        ? (kept?.lowAt ?? null)
         : lowAtOf(report, settings),
   });
-  judgeTank(app, serial, report);
+  judgeTank(app, serial, report, watchedSince);
 }
 
 export const reviews = perApp(() => ({

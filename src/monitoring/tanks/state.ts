@@ -61,6 +61,8 @@ const figuresSchema = z.object({
   unsteady: z.boolean(),
   /** When the tank should be down to its low level. */
   lowAt: z.number().nullable(),
+  /** The first analysis with these settings. Earlier levels raise nothing. */
+  watchedSince: z.number().optional(),
 });
 export type TankFigures = z.infer<typeof figuresSchema>;
 

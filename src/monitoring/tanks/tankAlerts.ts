@@ -1,11 +1,22 @@
-import {contentsOf, type Contents, type TankReport} from 'analysis/tanks';
+import {findBreaches} from 'analysis/breaches';
+import {
+  contentsOf,
+  fullAmountOf,
+  type Contents,
+  type TankReport,
+} from 'analysis/tanks';
+import {overlap} from 'analysis/tanks/numbers';
 import type {AppContext} from 'store/context';
 import {strings} from 'strings';
 import {formatDuration} from 'tools/format';
+import {runAtOnce} from 'tools/steps';
+import {HOUR} from 'tools/time';
 import {clearAlert, openAlertOf, raiseAlert} from '../alerts';
-import {SIDES, turnsAlert, type Side} from './levels';
+import {alerts} from '../alerts/state';
+import {SIDES, thresholdInAmounts, turnsAlert, type Side} from './levels';
 import {POLLS_TO_TRUST, recentPolls} from './polls';
 import {selectTankSettings} from './selectors';
+import type {Levels} from './state';
 import {amountText, flowText, unitOf} from './wording';
 
 const words = strings.tanks.alerts;
@@ -16,6 +27,20 @@ export const CONDITIONS = {
   fastFall: 'tank/fastFall',
   leak: 'tank/leak',
 };
+
+/** A shorter spell that is already over may have been a run of false echoes. */
+const LEAST_SPELL = HOUR;
+
+function levelAlert(levels: Levels, side: Side, amount: string) {
+  const level = levels[side] ?? 0;
+  const levelText = amountText(level, levels.unit, level % 1 ? 1 : 0);
+  return {
+    condition: CONDITIONS[side],
+    tone: side === 'low' ? 'alarm' : 'warning',
+    title: words[side].title,
+    body: words[side].body(amount, levelText),
+  } as const;
+}
 
 function turns(app: AppContext, serial: string, side: Side, at: Contents) {
   const {levels} = selectTankSettings(app.getState(), serial);
@@ -49,19 +74,52 @@ function judgeLevel(app: AppContext, serial: string, contents: Contents) {
     if (openAlertOf(app, serial, condition)) {
       clearAlert(app, serial, condition);
     } else {
-      raiseAlert(app, serial, {
-        condition,
-        tone: side === 'low' ? 'alarm' : 'warning',
-        title: words[side].title,
-        body: words[side].body(
-          amountText(contents.amount, unitOf(contents)),
-          amountText(
-            levels[side] ?? 0,
-            levels.unit,
-            (levels[side] ?? 0) % 1 ? 1 : 0,
-          ),
-        ),
-      });
+      const amount = amountText(contents.amount, unitOf(contents));
+      raiseAlert(app, serial, levelAlert(levels, side, amount));
+    }
+  }
+}
+
+/** Spells beyond a level that were over before the app saw them. */
+function judgePastLevels(
+  app: AppContext,
+  serial: string,
+  {amounts, unit, asOf, unsteadyPeriods}: TankReport,
+  since: number,
+) {
+  const {setup, levels} = selectTankSettings(app.getState(), serial);
+  for (const side of SIDES) {
+    const condition = CONDITIONS[side];
+    const threshold = thresholdInAmounts(
+      levels,
+      side,
+      fullAmountOf(setup, unit),
+    );
+    const spells = threshold
+      ? runAtOnce(findBreaches(amounts, {...threshold, delayMs: LEAST_SPELL}))
+      : [];
+    for (const {start, end, peak} of spells) {
+      if (
+        end === null ||
+        end <= since ||
+        overlap({start, end}, unsteadyPeriods) > 0
+      ) {
+        continue;
+      }
+      const open = openAlertOf(app, serial, condition);
+      if (open && open.at < end && end + LEAST_SPELL <= (asOf ?? end)) {
+        clearAlert(app, serial, condition, end);
+      }
+      const isTold = alerts
+        .one(app.getState(), serial)
+        ?.some(
+          told =>
+            told.condition === condition && (told.endedAt ?? Infinity) > start,
+        );
+      if (!isTold) {
+        const alert = levelAlert(levels, side, amountText(peak, unit));
+        raiseAlert(app, serial, {...alert, at: start, endedAt: end});
+      }
     }
   }
 }
@@ -106,10 +164,16 @@ function judgeLeak(app: AppContext, serial: string, report: TankReport) {
 }
 
 /** Raises and ends a tank's alerts. What the report cannot tell stays as it was. */
-export function judgeTank(app: AppContext, serial: string, report: TankReport) {
+export function judgeTank(
+  app: AppContext,
+  serial: string,
+  report: TankReport,
+  watchedSince: number,
+) {
   if (report.unconfirmed) {
     return;
   }
+  judgePastLevels(app, serial, report, watchedSince);
   if (report.contents.ok && !report.unsteady) {
     judgeLevel(app, serial, report.contents.value);
   }

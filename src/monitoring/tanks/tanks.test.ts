@@ -137,6 +137,66 @@ describe('low and high levels', () => {
     },
   );
 
+  const hours = (end, ...runs) =>
+    rowsUpTo(
+      end,
+      HOUR,
+      runs.flatMap(([count, litres]) => times(count, litres)),
+    );
+
+  test('a low spell that came and went while the app was closed is told once', async () => {
+    let tank = await startTank('L');
+    await tank.setUp(THOUSAND);
+    const rows = hours(
+      NOON + 3 * DAY,
+      [12, 100],
+      [36, 300],
+      [12, 190],
+      [12, 150],
+      [24, 900],
+    );
+    await tank.log(rows.slice(0, 24));
+    expect(tank.raised()).toEqual([]);
+    tank.clock.now = NOON + 3 * DAY;
+    await tank.poll(times(9, 900));
+    await tank.log(rows);
+    expect(tank.platform.notifier.shown).toMatchObject([
+      {body: 'The level fell to 150 L, below your low level of 20%.'},
+    ]);
+    tank = await tank.restart();
+    await tank.poll(times(9, 900));
+    expect(tank.raised()).toEqual(['Tank low']);
+    expect(tank.open()).toEqual([]);
+    await tank.setUp(THOUSAND, {low: 40});
+    expect(tank.raised()).toEqual(['Tank low']);
+  });
+
+  test('a tank that was refilled and ran low again meanwhile alerts again', async () => {
+    const tank = await startTank('L');
+    await tank.setUp(THOUSAND);
+    const rows = hours(NOON + 2 * DAY, [36, 150], [24, 400], [12, 180]);
+    await tank.log(rows.slice(0, 24));
+    await tank.log(rows);
+    expect(tank.raised()).toEqual(['Tank low', 'Tank low']);
+    expect(tank.open()).toEqual(['Tank low']);
+  });
+
+  test.each([1, 2, 3])(
+    'a slow device with no log, seen for %d readings every other day, alerts',
+    async readings => {
+      const tank = await startTank('%');
+      for (const percent of [48, 40, 32, 24, 16]) {
+        expect(tank.raised()).toEqual([]);
+        tank.clock.now += 2 * DAY;
+        for (let reading = 0; reading < readings; reading++) {
+          tank.clock.now += 10 * MINUTE;
+          await tank.poll(times(6, percent), tank.clock.now);
+        }
+      }
+      expect(tank.open()).toEqual(['Tank low']);
+    },
+  );
+
   test('a device in percent alerts with no setup, and a lower level ends it', async () => {
     const tank = await startTank('%');
     await tank.poll(times(5, 18));

@@ -89,8 +89,14 @@ function Findings({serial, info, report, settings, view, zone}: Props) {
     end: startOfDay(period.end - 1, zone, 1),
   };
   const days = report.days.filter(day => overlaps(day, wholeDays));
+  const leakCard = (
+    <LeakCard report={report} setup={settings.setup} zone={zone} />
+  );
+  const mayLeak = report.leak.ok && report.leak.value.possible !== null;
   return (
     <>
+      {mayLeak && leakCard}
+      <PeriodChips view={view} zone={zone} />
       <Card>
         <Chart
           hideStats
@@ -117,7 +123,7 @@ function Findings({serial, info, report, settings, view, zone}: Props) {
         unit={unit}
         zone={zone}
       />
-      <LeakCard report={report} setup={settings.setup} zone={zone} />
+      {!mayLeak && leakCard}
       <Card flush>
         {days.length > 0 && (
           <ExportRow
@@ -211,7 +217,6 @@ export function TankScreen({route, navigation}: ScreenProps<'Tank'>) {
   }
   return (
     <Page>
-      <PeriodChips view={view} zone={zone} />
       {report ? (
         <Findings {...{serial, info, report, settings, view, zone}} />
       ) : (

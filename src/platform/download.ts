@@ -4,6 +4,7 @@ import {
   mkdir,
   stopDownload,
 } from '@dr.pogodin/react-native-fs';
+import {isHttps, MOST_REDIRECTS, redirectOf} from 'tools/links';
 import {Cancelled, throwIfCancelled, type JobOptions} from 'tools/steps';
 import {discard, takeIn} from './appFolder';
 import type {Disk} from './contracts';
@@ -14,8 +15,6 @@ import type {Disk} from './contracts';
  */
 const INCOMING = `${DocumentDirectoryPath}/Incoming`;
 const PROGRESS_MS = 200;
-const MOST_REDIRECTS = 5;
-const REDIRECTS = [301, 302, 303, 307, 308];
 
 interface Head {
   statusCode: number;
@@ -34,19 +33,6 @@ function announcedBytes(head: Head): number | null {
   const length = header(head, 'content-length') ?? '';
   const isPacked = /gzip/i.test(header(head, 'content-encoding') ?? '');
   return /^\d+$/.test(length) && !isPacked ? Number(length) : null;
-}
-
-/** Where a redirect leads, if it is from HTTPS to HTTPS. A device's is never followed. */
-function nextUrl(url: string, head: Head): string | null {
-  const origin = /^https:\/\/[^/?#]+/i.exec(url)?.[0];
-  const location = header(head, 'location') ?? '';
-  if (!origin || !REDIRECTS.includes(head.statusCode)) {
-    return null;
-  }
-  if (location.startsWith('/')) {
-    return (location.startsWith('//') ? 'https:' : origin) + location;
-  }
-  return /^https:\/\//i.test(location) ? location : null;
 }
 
 /** One request. The library is patched to follow no redirect by itself. */
@@ -118,7 +104,11 @@ export const download: Disk['download'] = async (firstUrl, path, job) => {
   for (let url = firstUrl, redirects = 0; ; redirects++) {
     const file = await freshFile();
     const head = await transfer(url, file, job);
-    const next = redirects < MOST_REDIRECTS ? nextUrl(url, head) : null;
+    // A device speaks plain HTTP, so its redirect is never followed.
+    const next =
+      isHttps(url) && redirects < MOST_REDIRECTS
+        ? redirectOf(url, head.statusCode, header(head, 'location'))
+        : null;
     if (next === null) {
       if (isSuccess(head)) {
         await takeIn(file, path);

@@ -1,6 +1,8 @@
+import fc from 'fast-check';
+import {offerFor} from 'firmware/rules';
 import {createServer} from 'node:http';
 import {afterTest} from '../../test/app';
-import {downloadRelease, fetchCatalog, followLink, isSafeUrl} from './catalog';
+import {downloadRelease, fetchCatalog} from './catalog';
 
 const RELEASE = {
   family: 'logger',
@@ -45,32 +47,6 @@ async function platformWith(catalogUrl, replies = {}) {
 }
 
 const CATALOG = 'https://maker.example/fw/catalog.json';
-
-test.each([
-  ['https://maker.example/a.json?x=1', true],
-  ['HTTPS://Maker.example:8443', true],
-  ['http://127.0.0.1:4780/a.json', true],
-  ['http://localhost/a.json', true],
-  ['http://maker.example/a.json', false],
-  ['http://127.0.0.1.maker.example/a.json', false],
-  ['http://127.0.0.1@maker.example/a.json', false],
-  ['http://localhost\\@maker.example/', false],
-  ['file:///a.json', false],
-  ['', false],
-])('%j is safe to fetch: %s', (url, isSafe) => {
-  expect(isSafeUrl(url)).toBe(isSafe);
-});
-
-test.each([
-  ['v2.json', 'https://maker.example/fw/v2.json'],
-  ['/v2.json', 'https://maker.example/v2.json'],
-  ['//cdn.example/v2.json', 'https://cdn.example/v2.json'],
-  ['http://maker.example/v2.json', null],
-  ['http://127.0.0.1/v2.json', null],
-  ['', null],
-])('the link %j leads to %j', (link, url) => {
-  expect(followLink(CATALOG, link)).toBe(url);
-});
 
 test('reads the releases, and one bad entry spoils no other', async () => {
   const plain = {...RELEASE, url: 'http://maker.example/l200.bin', notes: null};
@@ -128,4 +104,76 @@ test('a binary over the limit is not fetched', async () => {
     {path: 'binary'},
   );
   expect(result.failure).toEqual({reason: 'tooLarge'});
+});
+
+test('any reply gives a failure, or releases that are safe to act on', async () => {
+  const replies = {};
+  const platform = await platformWith(CATALOG, replies);
+  const link = fc
+    .array(
+      fc.constantFrom(
+        'http:',
+        'https:',
+        '//',
+        '/',
+        '\\',
+        '@',
+        ' ',
+        '\t',
+        '?',
+        '#',
+        '127.0.0.1',
+        'maker.example',
+      ),
+      {maxLength: 6},
+    )
+    .map(parts => parts.join(''));
+  const odd = fc.oneof(
+    fc.jsonValue({maxDepth: 1}),
+    link,
+    fc.constantFrom('1.4', `${'9'.repeat(30)}.0`, '1.4.0-'),
+  );
+  const release = fc
+    .dictionary(fc.constantFrom(...Object.keys(RELEASE), '__proto__'), odd, {
+      maxKeys: 3,
+    })
+    .map(changes => ({...RELEASE, ...changes}));
+  const list = fc.array(release).map(all => JSON.stringify(all));
+  const reply = fc.oneof(
+    list,
+    list,
+    fc.json(),
+    fc.tuple(list, fc.nat(400)).map(([text, end]) => text.slice(0, end)),
+  );
+  await fc.assert(
+    fc.asyncProperty(reply, async text => {
+      replies[CATALOG] = text;
+      const {value: releases = []} = await fetchCatalog(platform);
+      for (const {url, sizeBytes} of releases) {
+        expect(url ?? CATALOG).toMatch(/^https:\/\/[^\s\\@/]+(\/|\?|#|$)/);
+        expect(Number.isSafeInteger(sizeBytes) && sizeBytes >= 0).toBe(true);
+      }
+      const {kind} = offerFor(
+        {...RELEASE, firmwareVersion: '0.0.0-0'},
+        releases,
+      );
+      expect(['update', 'notListed']).toContain(kind);
+    }),
+    {seed: 9, numRuns: 150},
+  );
+});
+
+test.each([
+  ['over 1 MB', JSON.stringify(Array(6000).fill(RELEASE))],
+  ['nested 100,000 deep', '['.repeat(1e5) + ']'.repeat(1e5)],
+])('a catalog %s offers nothing', async (_, text) => {
+  const platform = await platformWith(CATALOG, {[CATALOG]: text});
+  expect((await fetchCatalog(platform)).value ?? []).toEqual([]);
+});
+
+test('release notes are cut to what a screen can lay out', async () => {
+  const platform = await platformWith(CATALOG, {
+    [CATALOG]: [{...RELEASE, notes: 'x'.repeat(500_000)}],
+  });
+  expect((await fetchCatalog(platform)).value[0].notes).toHaveLength(10_000);
 });

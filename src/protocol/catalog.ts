@@ -1,5 +1,5 @@
 import type {Platform} from 'platform/contracts';
-import {isIpv4} from 'tools/address';
+import {followLink, isSafeUrl, MOST_REDIRECTS, redirectOf} from 'tools/links';
 import {fail, ok} from 'tools/result';
 import type {JobOptions} from 'tools/steps';
 import {SECOND} from 'tools/time';
@@ -12,7 +12,7 @@ import {readJson, send} from './http';
 import {listOf} from './replies';
 
 const CATALOG_MS = 10 * SECOND;
-const MOST_REDIRECTS = 5;
+const MAX_NOTES_LENGTH = 10_000;
 /** The whole binary is held in memory while it is sent. */
 const MAX_FIRMWARE_BYTES = 32_000_000;
 
@@ -24,48 +24,14 @@ const releaseSchema = z.object({
   url: z.string().nullable().catch(null),
   sha256: z.string().trim().toLowerCase().catch(''),
   sizeBytes: z.number().int().min(0).catch(0),
-  notes: z.string().trim().catch(''),
+  notes: z
+    .string()
+    .trim()
+    .catch('')
+    .transform(notes => notes.slice(0, MAX_NOTES_LENGTH)),
 });
 /** Its `url` is null where the catalog gave none that is safe to fetch. */
 export type Release = z.infer<typeof releaseSchema>;
-
-/** By pattern, because React Native's `URL` takes almost any text. */
-const WEB_URL =
-  /^((https?):\/\/([a-z\d.-]+|\[[\da-f:]+\])(?::\d{1,5})?)(\/[^?#\s\\]*)?([?#][^\s\\]*)?$/i;
-
-function partsOf(url: string) {
-  const [, origin, scheme = '', host = '', path = '/'] =
-    WEB_URL.exec(url) ?? [];
-  return {
-    origin,
-    path,
-    isHttps: scheme.toLowerCase() === 'https',
-    isLoopback:
-      ['localhost', '[::1]'].includes(host.toLowerCase()) ||
-      (isIpv4(host) && host.startsWith('127.')),
-  };
-}
-
-export function isSafeUrl(url: string): boolean {
-  const {isHttps, isLoopback} = partsOf(url);
-  return isHttps || isLoopback;
-}
-
-/** Where a link in the reply from `base` leads, if that is safe. Only loopback may lead to plain HTTP. */
-export function followLink(base: string, link: string): string | null {
-  const {origin, path, isLoopback} = partsOf(base);
-  let url = origin + path.slice(0, path.lastIndexOf('/') + 1) + link;
-  if (/^[a-z][a-z\d+.-]*:/i.test(link)) {
-    url = link;
-  } else if (link.startsWith('//')) {
-    url = `https:${link}`;
-  } else if (link.startsWith('/')) {
-    url = origin + link;
-  }
-  return link && (isLoopback ? isSafeUrl(url) : partsOf(url).isHttps)
-    ? url
-    : null;
-}
 
 /** Follows redirects here, because the phone's HTTP client follows none. */
 const readCatalog = (
@@ -77,9 +43,8 @@ const readCatalog = (
     for (let url = firstUrl, redirects = 0; ; redirects++) {
       const reply = await send(deadline, {url: network.internetUrl(url)});
       const next =
-        [301, 302, 303, 307, 308].includes(reply.status) &&
         redirects < MOST_REDIRECTS &&
-        followLink(url, String(reply.headers.location ?? ''));
+        redirectOf(url, reply.status, String(reply.headers.location ?? ''));
       if (!next) {
         const listed = readJson(reply, listOf(releaseSchema));
         return listed.ok

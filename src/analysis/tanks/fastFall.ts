@@ -54,11 +54,12 @@ export function findFastFall(
   }
 
   const steadyWindow = STEADY.hours * HOUR;
-  /** The fall in the slowest of the hours before `end`. */
+  /** The fall in the slowest of the hours before `end`. A gap would look steady, so it counts as none. */
   function steadyFall(end: number): number {
     let least = Infinity;
     for (let to = end; to > end - steadyWindow && least > 0; to -= HOUR) {
-      least = Math.min(least, fallIn(to - HOUR, to));
+      const isSeen = times[indexFrom(times, to - 1.5 * HOUR)] <= to;
+      least = Math.min(least, isSeen ? fallIn(to - HOUR, to) : 0);
     }
     return least;
   }

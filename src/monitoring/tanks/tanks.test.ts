@@ -174,7 +174,11 @@ describe('low and high levels', () => {
   test('a tank that was refilled and ran low again meanwhile alerts again', async () => {
     const tank = await startTank('L');
     await tank.setUp(THOUSAND);
-    const rows = hours(NOON + 2 * DAY, [36, 150], [24, 400], [12, 180]);
+    const rows = hours(
+      NOON + 2 * DAY,
+      [36, 150],
+      ...[260, 240, 220, 210, 190, 180].map(litres => [6, litres]),
+    );
     await tank.log(rows.slice(0, 24));
     await tank.log(rows);
     expect(tank.raised()).toEqual(['Tank low', 'Tank low']);

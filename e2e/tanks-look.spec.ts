@@ -1,0 +1,66 @@
+import {expect, expectAccessible, takeShots, test} from './rig';
+import {expectFitsScreen, withLargeText} from './rig/largeText';
+import {addThroughDiscover, button} from './steps/devices';
+import {downloadFiles, fileRow, openMyFiles} from './steps/files';
+import {describeStandInTank, tankPicture} from './steps/tanks';
+
+async function look(page, name) {
+  await expectAccessible(page);
+  await expectFitsScreen(page);
+  await takeShots(page, `large-${name}`);
+}
+
+async function openTank(page, site, options) {
+  test.slow();
+  const tank = await site.add({kind: 'tank', fw: '1.2.0', ...options});
+  await withLargeText(page);
+  await page.goto('/');
+  await addThroughDiscover(page, tank);
+}
+
+test('the tank screens hold at 200% text', async ({page, site}) => {
+  await openTank(page, site, {logDays: 8, leakLitresPerHour: 10});
+  await button(page, 'Set up tank').click();
+  await look(page, 'tank-shapes');
+  await describeStandInTank(page);
+  await look(page, 'tank-setup');
+  await button(page, 'Save').click();
+  await tankPicture(page).scrollIntoViewIfNeeded();
+  await look(page, 'tank-panel');
+  await page.getByRole('button', {name: /^Use, refills and leaks/}).click();
+  await expect(page.getByText(/^Possible leak: /)).toBeInViewport({
+    timeout: 70_000,
+  });
+  await look(page, 'tank');
+});
+
+test('the file screens hold at 200% text', async ({page, site}) => {
+  await openTank(page, site, {logDays: 1, extraFiles: true});
+  await downloadFiles(page, 'every-minute.csv');
+  await look(page, 'device-files');
+  await openMyFiles(page);
+  await look(page, 'my-files');
+  await button(page, 'More for every-minute.csv').click();
+  await button(page, 'Rename').click();
+  await look(page, 'rename');
+  await button(page, 'Cancel').click();
+  await fileRow(page, 'every-minute.csv').click();
+  await button(page, 'Jump to the end').click();
+  await expect(button(page, 'Cold chain report')).toHaveCount(0);
+  await look(page, 'preview');
+});
+
+test('Firmware and Settings hold at 200% text', async ({page, site}) => {
+  await openTank(page, site, {logDays: 1});
+  await button(page, 'Firmware').click();
+  await button(page, 'Update').click();
+  await look(page, 'firmware-warning');
+  await button(page, 'Start update').click();
+  await expect(page.getByText('Update done')).toBeVisible({timeout: 45_000});
+  await look(page, 'firmware');
+  await openMyFiles(page);
+  await page.getByRole('tab', {name: 'Settings'}).click();
+  await look(page, 'settings');
+  await page.getByRole('button', {name: /^Open-source notices/}).click();
+  await look(page, 'notices');
+});

@@ -13,8 +13,8 @@ const TIMES_USUAL = 3;
 /** As shares of the tank. */
 const LEAST_FALL = 0.03;
 const HOURLY_FALL_WITH_NO_HISTORY = 0.15;
-/** An open tap may take no more than a busy evening does, but it never pauses. */
-const STEADY = {hours: 5, leastFall: 0.1};
+/** An open tap may take little more than a busy evening does, but it never pauses. */
+const STEADY = {hours: 5, leastFall: 0.1, timesUsual: 1.5};
 
 /** The latest lasting fall far above the usual, in the last day of the history. */
 export function findFastFall(
@@ -47,31 +47,32 @@ export function findFastFall(
   }
 
   function limitFor(window: number): number {
-    const busy = usual(window, end => fallIn(end - window, end));
-    return busy === null
+    const most = usual(window, end => fallIn(end - window, end));
+    return most === null
       ? (capacity * HOURLY_FALL_WITH_NO_HISTORY * window) / HOUR
-      : Math.max(capacity * LEAST_FALL, busy * TIMES_USUAL);
+      : Math.max(capacity * LEAST_FALL, most * TIMES_USUAL);
   }
 
   const steadyWindow = STEADY.hours * HOUR;
-  /** The fall in the slowest of the hours before `end`. A gap would look steady, so it counts as none. */
+  const wholeFall = (end: number) => fallIn(end - steadyWindow, end);
+  /** The fall in the slowest of the hours before `end`. */
   function steadyFall(end: number): number {
     let least = Infinity;
     for (let to = end; to > end - steadyWindow && least > 0; to -= HOUR) {
-      const isSeen = times[indexFrom(times, to - 1.5 * HOUR)] <= to;
-      least = Math.min(least, isSeen ? fallIn(to - HOUR, to) : 0);
+      least = Math.min(least, fallIn(to - HOUR, to));
     }
     return least;
   }
-  let usualSteady: number | undefined;
+  let busy: number[] | undefined;
   function isSteady(end: number): boolean {
     const fall = steadyFall(end);
-    return (
-      fall >= (capacity * STEADY.leastFall) / STEADY.hours &&
-      fall >=
-        TIMES_USUAL *
-          (usualSteady ??= usual(steadyWindow, steadyFall) ?? Infinity)
-    );
+    if (fall * STEADY.hours < capacity * STEADY.leastFall) {
+      return false;
+    }
+    const [hour, whole] = (busy ??= [steadyFall, wholeFall].map(
+      measure => usual(steadyWindow, measure) ?? Infinity,
+    ));
+    return fall >= hour * TIMES_USUAL && wholeFall(end) >= whole * STEADY.timesUsual;
   }
 
   /** One bath is over too soon to fall in every third of the window. */

@@ -16,6 +16,22 @@ export function runAtOnce<Value>(steps: Steps<Value>): Value {
   }
 }
 
+/** Passes on progress as a part of some larger work. It never runs backwards. */
+export function* asPart<Value>(
+  steps: Steps<Value>,
+  from: number,
+  to: number,
+): Steps<Value> {
+  for (let furthest = 0; ;) {
+    const step = steps.next();
+    if (step.done) {
+      return step.value;
+    }
+    furthest = Math.max(furthest, step.value);
+    yield from + furthest * (to - from);
+  }
+}
+
 export class Cancelled extends Error {
   override name = 'Cancelled';
 }

@@ -50,14 +50,17 @@ function unknownAround({series, gaps}: Ledger, run: Run, period: Period) {
 }
 
 function hasWildPeak({series}: Ledger, {peak, rule}: Run): boolean {
-  if (!looksLikeProbeFault(peak.value, [rule.limitC])) {
+  if (!looksLikeProbeFault(peak.value, rule.limitC)) {
     return false;
   }
   const index = indexFrom(series.times, peak.time);
   const neighbours = [index - 1, index + 1]
     .filter(other => other >= 0 && other < series.values.length)
     .map(other => series.values[other]);
-  return looksLikeProbeFault(peak.value, neighbours);
+  return (
+    neighbours.length > 0 &&
+    neighbours.every(other => looksLikeProbeFault(peak.value, other))
+  );
 }
 
 /** The last reading holds only up to `now`: an alarm is not raised ahead of time. */
@@ -99,14 +102,21 @@ export function toExcursion(
   };
 }
 
-export const byStart = (a: Excursion, b: Excursion) =>
-  a.start - b.start || a.lane - b.lane;
+/** Joins each lane's excursions into one list, by start. Sorting is slow on Hermes. */
+export function inOrder(lanes: Excursion[][]): Excursion[] {
+  const [first = [], ...others] = lanes.filter(({length}) => length > 0);
+  return others.length === 0
+    ? first
+    : first
+        .concat(...others)
+        .sort((a, b) => a.start - b.start || a.lane - b.lane);
+}
 
 /** The time within a period that is known to be in one of the runs. */
 export const knownTime = ({gaps}: Ledger, runs: Run[], period: Period) =>
   touching(runs, period).reduce((sum, run) => {
-    const start = Math.max(period.start, run.start);
-    const end = Math.min(period.end, run.end);
+    const start = run.start > period.start ? run.start : period.start;
+    const end = run.end < period.end ? run.end : period.end;
     const hasGaps = run.durationMs < run.end - run.start;
     return sum + end - start - (hasGaps ? timeWithin(gaps, {start, end}) : 0);
   }, 0);

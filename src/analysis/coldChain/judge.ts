@@ -9,7 +9,7 @@ import {holdingWithin} from 'analysis/thin';
 import type {Steps} from 'tools/steps';
 import {daysOf} from 'tools/zone';
 import type {Period, Tone, Zone} from 'types';
-import {byStart, knownTime, toExcursion, type Excursion} from './excursions';
+import {inOrder, knownTime, toExcursion, type Excursion} from './excursions';
 import type {Ledger} from './ledger';
 import {mktApplies, rangeRules, type Term} from './profiles';
 import {isOut} from './rules';
@@ -111,13 +111,13 @@ function judgeExactly(ledger: Ledger, period: Period, now?: number): Judgement {
     start: period.start,
     end: Math.max(period.end, period.start + 1),
   });
-  const excursions = ledger.ruleRuns
-    .flatMap((runs, lane) =>
+  const excursions = inOrder(
+    ledger.ruleRuns.map((runs, lane) =>
       touching(runs, period).map(run =>
         toExcursion(ledger, run, lane, period, now),
       ),
-    )
-    .sort(byStart);
+    ),
+  );
   const gaps = gapsIn(ledger, period);
   const lastGap: Period | undefined = gaps[gaps.length - 1];
   const conflicts = conflictsOutside(ledger, terms, period);

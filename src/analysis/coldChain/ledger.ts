@@ -1,13 +1,19 @@
 import {indexFrom, type Series} from 'analysis/series';
 import {furthestValues} from 'analysis/thin';
-import type {Steps} from 'tools/steps';
+import {asPart, type Steps} from 'tools/steps';
 import type {Period} from 'types';
 import {lanesOf, type Lane} from './lanes';
-import {rangeRules, termsOf, type ProfileChange, type Term} from './profiles';
+import {
+  customProfile,
+  rangeRules,
+  termsOf,
+  type ProfileChange,
+  type Term,
+} from './profiles';
 import {findRuns} from './runs';
 import {countWhile} from './spans';
 import type {Run} from './timekeeper';
-import {BLOCK, total, type Readings} from './totals';
+import {BLOCK, total, type Band, type Readings} from './totals';
 
 /** A whole history, read once against its profiles. Any period is judged from this. */
 export interface Ledger extends Readings {
@@ -46,20 +52,12 @@ function blocksToKeep(series: Series, terms: Term[], resume?: Resume): number {
   return before[kept * BLOCK] === series.times[kept * BLOCK] ? kept : 0;
 }
 
-/** Passes on progress as a part of some larger work. It never runs backwards. */
-export function* asPart<Value>(
-  steps: Steps<Value>,
-  from: number,
-  to: number,
-): Steps<Value> {
-  for (let furthest = 0; ;) {
-    const step = steps.next();
-    if (step.done) {
-      return step.value;
-    }
-    furthest = Math.max(furthest, step.value);
-    yield from + furthest * (to - from);
-  }
+/** Narrower by a hair than the tightest limits, since a limit may itself be out. */
+function calmBand(terms: Term[]): Band {
+  const {minC, maxC} = customProfile(
+    terms.flatMap(({profile}) => [...profile.rules, ...rangeRules(profile)]),
+  );
+  return {low: (minC ?? -Infinity) + 1e-9, high: (maxC ?? Infinity) - 1e-9};
 }
 
 /**
@@ -86,8 +84,9 @@ export function* buildLedger(
     0,
     countWhile(knownGaps, gap => gap.end <= changedFrom),
   );
+  const calm = calmBand(terms);
   for (let from = kept * BLOCK; from < count; from += BLOCK) {
-    blocks.push(total(series, from, Math.min(count, from + BLOCK), gaps));
+    blocks.push(total(series, from, Math.min(count, from + BLOCK), gaps, calm));
     if (blocks.length % BLOCKS_A_STEP === 0) {
       yield (TOTALS_SHARE * from) / count;
     }

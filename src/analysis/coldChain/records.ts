@@ -1,6 +1,6 @@
 import {indexFrom} from 'analysis/series';
 import {z} from 'zod';
-import {byStart, toExcursion, type Excursion} from './excursions';
+import {inOrder, toExcursion, type Excursion} from './excursions';
 import {judge, VERDICTS, type Judgement} from './judge';
 import {lanesOf} from './lanes';
 import type {Ledger} from './ledger';
@@ -86,14 +86,13 @@ export const alarmsOf = (
   now: number,
   from = -Infinity,
 ): Excursion[] =>
-  ledger.ruleRuns
-    .flatMap((runs, lane) =>
+  inOrder(
+    ledger.ruleRuns.map((runs, lane) =>
       touching(runs, {start: from, end: Infinity})
         .filter(run => run.alarmAt !== null)
         .map(run => toExcursion(ledger, run, lane, run, now)),
-    )
-    .filter(({alarm}) => alarm)
-    .sort(byStart);
+    ),
+  ).filter(({alarm}) => alarm);
 
 export function unreviewed(
   alarms: readonly Excursion[],

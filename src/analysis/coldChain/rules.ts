@@ -30,14 +30,15 @@ export const anyReadingBeyond = (side: Side, limitC: number): Rule => ({
   mode: 'single',
 });
 
-export const isTooWarm = (celsius: number, rule: Rule) =>
-  rule.limitItselfIsOut ? celsius >= rule.limitC : celsius > rule.limitC;
-
-export const isTooCold = (celsius: number, rule: Rule) =>
-  rule.limitItselfIsOut ? celsius <= rule.limitC : celsius < rule.limitC;
-
-export const isOut = (celsius: number, rule: Rule) =>
-  rule.side === 'high' ? isTooWarm(celsius, rule) : isTooCold(celsius, rule);
+export const isOut = (
+  celsius: number,
+  {side, limitC, limitItselfIsOut}: Rule,
+) =>
+  celsius === limitC
+    ? limitItselfIsOut
+    : side === 'high'
+      ? celsius > limitC
+      : celsius < limitC;
 
 export const delayOf = (rule: Rule) => Math.round(rule.delayMin * MINUTE);
 
@@ -57,6 +58,5 @@ export const isWellBackInside = (celsius: number, {side, limitC}: Rule) =>
 const IMPOSSIBLE_JUMP_C = 40;
 
 /** Such as the 85 °C that a common probe reports as it powers up. It is still judged. */
-export const looksLikeProbeFault = (celsius: number, neighbours: number[]) =>
-  neighbours.length > 0 &&
-  neighbours.every(other => Math.abs(celsius - other) > IMPOSSIBLE_JUMP_C);
+export const looksLikeProbeFault = (celsius: number, beside: number) =>
+  Math.abs(celsius - beside) > IMPOSSIBLE_JUMP_C;

@@ -1,3 +1,4 @@
+/* eslint-disable no-bitwise */
 import {HOLD_INTERVALS, holdEnd} from 'analysis/series';
 import {holdingWithin} from 'analysis/thin';
 import type {Steps} from 'tools/steps';
@@ -6,33 +7,13 @@ import type {Lane} from './lanes';
 import {isOut, type Rule} from './rules';
 import {countWhile} from './spans';
 import {timekeeper, type Run, type Timekeeper} from './timekeeper';
-import {BLOCK, findPeak, type Readings} from './totals';
+import {BLOCK, findPeak, GROUP_BITS, type Readings} from './totals';
 
 const READINGS_A_STEP = 4096;
 
-/** Passes over the readings that are clearly inside, which are nearly all. */
-function nextNearLimit(
-  values: Float64Array,
-  {side, limitC}: Rule,
-  from: number,
-  to: number,
-) {
-  let index = from;
-  if (side === 'high') {
-    while (index < to && values[index] < limitC) {
-      index++;
-    }
-  } else {
-    while (index < to && values[index] > limitC) {
-      index++;
-    }
-  }
-  return index;
-}
-
-/** Takes readings one by one, and hands on each unbroken spell of those that are out. */
+/** Takes a block's readings one by one, and hands on each unbroken spell of those that are out. */
 function readSpells(
-  {series, worst}: Readings,
+  {series, worst, blocks}: Readings,
   keeper: Timekeeper,
   rule: Rule,
   {start, end}: Period,
@@ -40,24 +21,37 @@ function readSpells(
   to: number,
 ) {
   const {times, intervals} = series;
+  const blockStart = from - (from % BLOCK);
+  const {restless, held} = blocks[blockStart / BLOCK];
+  const hasGaps = held !== times[blockStart + BLOCK] - times[blockStart];
   const values = worst[rule.side];
   const sign = rule.side === 'high' ? 1 : -1;
   const limit = sign * rule.limitC;
+  const outAtLimit = isOut(rule.limitC, rule);
   const reach = HOLD_INTERVALS;
   for (let first = from; first < to;) {
-    if (!isOut(values[first], rule)) {
+    let furthest = sign * values[first];
+    if (furthest < limit || (furthest === limit && !outAtLimit)) {
       keeper.inside(times[first], start);
-      first = nextNearLimit(values, rule, first + 1, to);
+      // Passes over the readings that are clearly inside, which are nearly all.
+      for (first++; first < to; first++) {
+        const ahead = restless >>> (first >> GROUP_BITS);
+        if ((ahead & 1) === 0) {
+          const calmGroups = ahead ? 31 - Math.clz32(ahead & -ahead) : BLOCK;
+          first = (((first >> GROUP_BITS) + calmGroups) << GROUP_BITS) - 1;
+        } else if (sign * values[first] >= limit) {
+          break;
+        }
+      }
       continue;
     }
     let peak = first;
-    let furthest = sign * values[first];
     let next = first + 1;
     for (; next < to; next++) {
       const value = sign * values[next];
       if (
-        (value <= limit && !isOut(values[next], rule)) ||
-        times[next] - times[next - 1] > reach * intervals[next - 1]
+        (value <= limit && (value < limit || !outAtLimit)) ||
+        (hasGaps && times[next] - times[next - 1] > reach * intervals[next - 1])
       ) {
         break;
       }
@@ -66,8 +60,10 @@ function readSpells(
         peak = next;
       }
     }
-    const since = Math.max(start, times[first]);
-    const until = Math.min(end, holdEnd(series, next - 1));
+    const begun = times[first];
+    const since = begun > start ? begun : start;
+    const heldTo = hasGaps ? holdEnd(series, next - 1) : times[next];
+    const until = heldTo < end ? heldTo : end;
     keeper.outside(
       rule,
       since,
@@ -97,15 +93,11 @@ function readBlock(
     keeper.inside(times[from], span.start);
     return 1;
   }
-  const until = holdEnd(series, to - 1);
-  const isWhole =
-    to - from === BLOCK && times[from] >= span.start && until <= span.end;
-  if (
-    isWhole &&
-    isOut(min, rule) &&
-    isOut(max, rule) &&
-    !keeper.wouldAlarm(rule, held)
-  ) {
+  const isAllOut =
+    to - from === BLOCK && isOut(rule.side === 'high' ? min : max, rule);
+  const until = isAllOut ? holdEnd(series, to - 1) : 0;
+  const isWhole = isAllOut && times[from] >= span.start && until <= span.end;
+  if (isWhole && !keeper.wouldAlarm(rule, held)) {
     const peak = findPeak(readings, rule.side, furthest, from);
     keeper.outside(rule, times[from], until, held, peak, times[to - 1]);
     return BLOCK / 8;

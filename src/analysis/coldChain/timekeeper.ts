@@ -87,8 +87,9 @@ export function timekeeper(runs: Run[], carriedMs: number) {
       }
       if (open.alarmAt === null) {
         open.rule = rule;
-        if (hasLastedLongEnough(open.timerMs + held, rule)) {
-          open.alarmAt = start + Math.max(0, delayOf(rule) - open.timerMs);
+        const left = delayOf(rule) - open.timerMs;
+        if (held >= left) {
+          open.alarmAt = left > 0 ? start + left : start;
         }
       }
       const rise = peak.value - open.peak.value;

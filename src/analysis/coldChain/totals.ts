@@ -1,3 +1,4 @@
+/* eslint-disable no-bitwise */
 import {
   HOLD_INTERVALS,
   holdEnd,
@@ -11,6 +12,8 @@ import {countWhile} from './spans';
 
 /** Readings are totalled in blocks, so that a period or a rule can pass over most. */
 export const BLOCK = 256;
+/** A block has 32 groups of readings, one for each bit of a number. */
+export const GROUP_BITS = 3;
 
 const KELVIN = 273.15;
 /** ΔH/R, in kelvin. */
@@ -24,7 +27,17 @@ export interface Totals {
   /** Sums over that time: of the temperature, and of the Arrhenius rate. */
   area: number;
   decay: number;
+  /** A bit for each group with a reading outside the calm band. */
+  restless: number;
 }
+
+/** Temperatures from `low` to `high` are out by no limit of any profile. */
+export interface Band {
+  low: number;
+  high: number;
+}
+
+const ANY: Band = {low: -Infinity, high: Infinity};
 
 export interface Readings {
   /** In °C, with calibration applied. */
@@ -37,63 +50,102 @@ export interface Readings {
 /** Rows that share a time with the readings `from` up to `to`, and disagree with them. */
 export function conflictsAmong(series: Series, from: number, to: number) {
   const {times, conflicts} = series;
+  if (conflicts.length === 0) {
+    return conflicts;
+  }
   const upTo = (index: number) =>
     countWhile(conflicts, ({time}) => index > 0 && time <= times[index - 1]);
-  return conflicts.length ? conflicts.slice(upTo(from), upTo(to)) : [];
+  return conflicts.slice(upTo(from), upTo(to));
+}
+
+/** Notes the gap that follows a reading, and gives the time for which that reading holds. */
+function noteGap(
+  {times, intervals}: Series,
+  index: number,
+  totals: Totals,
+  gaps?: Period[],
+) {
+  const start = times[index] + intervals[index];
+  totals.held -= times[index + 1] - start;
+  gaps?.push({start, end: times[index + 1]});
+  return intervals[index];
 }
 
 /**
  * Totals the readings `from` up to `to`, and adds the gaps between readings to
  * `gaps`. This is the only loop over a whole history. On Hermes each call and
- * variable in it shows, so it spells out `holdEnd` and keeps no times.
+ * each variable that changes in it shows, so what is rare goes to `totals`.
  */
 export function total(
   series: Series,
   from: number,
   to: number,
   gaps?: Period[],
+  calm = ANY,
 ): Totals {
   const {times, values, intervals} = series;
   const exp = Math.exp;
   const reach = +HOLD_INTERVALS;
   const activation = -ACTIVATION;
   const kelvin = +KELVIN;
+  const low = +calm.low;
+  const high = +calm.high;
   const last = Math.min(to, times.length - 1);
-  let time = +times[from];
-  let min = +values[to - 1];
-  let max = min;
-  let unknown = 0;
-  let area = 0;
-  let decay = 0;
-  for (let index = from; index < last;) {
-    const value = +values[index];
-    const interval = intervals[index];
-    const next = times[++index];
-    let hold = next - time;
-    if (hold > reach * interval) {
-      unknown += hold - interval;
-      hold = interval;
-      gaps?.push({start: time + interval, end: next});
+  const final = values[to - 1];
+  const held = times[last] - times[from];
+  const totals = {min: final, max: final, held, area: 0, decay: 0, restless: 0};
+  if (from < last) {
+    let time = +times[from];
+    // The extremes that are not beyond the calm band.
+    let floor = +Number.MAX_VALUE;
+    let ceiling = -Number.MAX_VALUE;
+    let area = 0;
+    let decay = 0;
+    for (let index = +from; ;) {
+      const interval = intervals[index];
+      const value = +values[index];
+      if (value < floor) {
+        if (value >= low) {
+          floor = value;
+        } else {
+          totals.restless |= 1 << (index >> GROUP_BITS);
+          totals.min = value < totals.min ? value : totals.min;
+        }
+      }
+      if (value > ceiling) {
+        if (value <= high) {
+          ceiling = value;
+        } else {
+          totals.restless |= 1 << (index >> GROUP_BITS);
+          totals.max = value > totals.max ? value : totals.max;
+        }
+      }
+      const next = +times[++index];
+      let hold = next - time;
+      if (hold !== interval && hold > reach * interval) {
+        hold = +noteGap(series, index - 1, totals, gaps);
+      }
+      time = next;
+      area += hold * value;
+      decay += hold * exp(activation / (value + kelvin));
+      if (index >= last) {
+        break;
+      }
     }
-    time = next;
-    area += hold * value;
-    decay += hold * exp(activation / (value + kelvin));
-    if (value < min) {
-      min = value;
-    }
-    if (value > max) {
-      max = value;
-    }
+    totals.min = Math.min(totals.min, floor);
+    totals.max = Math.max(totals.max, ceiling);
+    totals.area = area;
+    totals.decay = decay;
   }
-  const held = time - times[from] - unknown;
-  const totals = {min, max, held, area, decay};
   if (last < to) {
-    addHold(totals, values[last], intervals[last]);
+    addHold(totals, final, intervals[last]);
+    totals.restless |= 1 << (last >> GROUP_BITS);
   }
-  conflictsAmong(series, from, to).forEach(({value}) => {
+  for (const {value} of conflictsAmong(series, from, to)) {
+    totals.restless = ~0;
     totals.min = Math.min(totals.min, value);
     totals.max = Math.max(totals.max, value);
-  });
+  }
   return totals;
 }
 

@@ -1,8 +1,7 @@
-import {asPart} from 'analysis/coldChain/ledger';
 import {holdingWithin, summarise} from 'analysis/thin';
 import {within} from 'analysis/series';
 import {report as text} from 'strings/report';
-import type {Steps} from 'tools/steps';
+import {asPart, type Steps} from 'tools/steps';
 import {drawChart} from './chart';
 import {gatherFacts, type Facts} from './facts';
 import {drawFigures, drawParticulars, drawVerdict} from './firstPage';

@@ -10,6 +10,13 @@ async function look(page, name) {
 
 const row = (page, name) => page.getByRole('button', {name});
 
+async function openChart(page, site) {
+  const fridge = await site.add({kind: 'fridge', logDays: 2});
+  await page.goto('/');
+  await addThroughDiscover(page, fridge);
+  await row(page, /^Temperature, /).click();
+}
+
 test.beforeEach(({page}) => withLargeText(page));
 
 test('history fits a small phone with large text', async ({page, site}) => {
@@ -42,10 +49,7 @@ test('a chart and its sheets fit a small phone with large text', async ({
   page,
   site,
 }) => {
-  const fridge = await site.add({kind: 'fridge', logDays: 2});
-  await page.goto('/');
-  await addThroughDiscover(page, fridge);
-  await row(page, /^Temperature, /).click();
+  await openChart(page, site);
   await expect(page.getByRole('img', {name: /^Temperature:/})).toBeVisible();
   await look(page, 'chart');
   await page.getByRole('radio', {name: 'Dates'}).click();
@@ -63,10 +67,7 @@ test('limits, alerts and backup fit a small phone with large text', async ({
   page,
   site,
 }) => {
-  const fridge = await site.add({kind: 'fridge', logDays: 2});
-  await page.goto('/');
-  await addThroughDiscover(page, fridge);
-  await row(page, /^Temperature, /).click();
+  await openChart(page, site);
   await row(page, /^Alert limits/).click();
   await page.getByLabel('Alert above').fill('-5');
   await look(page, 'limits');

@@ -23,6 +23,7 @@ import {
   selectSeriesList,
   type SeriesInfo,
 } from '../history/selectors';
+import {SyncNotice} from '../history/syncNotice';
 import {useSeries} from '../history/useSeries';
 import {selectLimitLines} from '../monitors';
 import {useDisplay} from '../useDisplay';
@@ -85,6 +86,7 @@ function ReadingChart({
   return (
     <Page>
       <PeriodChips view={view} zone={zone} />
+      <SyncNotice serial={serial} />
       {main.failed ? (
         <Banner tone="alarm" text={words.readFailed}>
           <Button

@@ -29,7 +29,7 @@ async function openChart(calibrations = []) {
   await syncNow(running.app, serial);
   const shown = await renderApp(running);
   await shown.open('ReadingChart', {serial, seriesKey});
-  return {...shown, serial};
+  return {...shown, serial, device};
 }
 
 test("the figures are of what is in view, in the person's unit", async () => {
@@ -41,6 +41,14 @@ test("the figures are of what is in view, in the person's unit", async () => {
     app.dispatch(settingsChanged(app.getState(), {temperatureUnit: '°F'}));
   });
   expect(await expectChart(/maximum 59\.0 °F/)).toBeOnTheScreen();
+});
+
+test('a chart says when a failed sync leaves it behind the device', async () => {
+  const {app, serial, device} = await openChart();
+  device.putFile('new.csv', 'Time,Temp (°C)\n');
+  device.set({download: 'notFound'});
+  await act(() => syncNow(app, serial));
+  expect(await screen.findByText('Sync did not finish')).toBeOnTheScreen();
 });
 
 test('an empty period says so', async () => {

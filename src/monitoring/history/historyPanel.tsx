@@ -12,7 +12,6 @@ import {
 } from 'components';
 import {timeAgo} from 'devices/health';
 import {useApp, useAppNavigation, useAppSelector, useNow} from 'hooks';
-import {explain} from 'protocol/failure';
 import {StyleSheet, View} from 'react-native';
 import {strings} from 'strings';
 import {CARD, SPACE} from 'theme';
@@ -20,9 +19,9 @@ import {formatBytes, formatDate} from 'tools/format';
 import {MINUTE} from 'tools/time';
 import {localZone} from 'tools/zone';
 import {LogOnlyRows} from './logOnlyRows';
-import {QuestionBanner} from './questionBanner';
 import {selectSummary, selectSync} from './selectors';
 import {cancelSync, syncNow} from './sync';
+import {SyncNotice} from './syncNotice';
 
 const words = strings.history;
 
@@ -79,9 +78,6 @@ function SyncLine({serial}: {serial: string}) {
 /** Device Detail's card for Sync, and for the series that have no live reading. */
 export function HistoryPanel({serial}: {serial: string}) {
   const navigation = useAppNavigation();
-  const {failure, question} = useAppSelector(state =>
-    selectSync(state, serial),
-  );
   const unread = useAppSelector(state =>
     selectSummary(state, serial).unread.find(
       ({reason}) => reason !== 'dateOrderUnknown',
@@ -91,14 +87,7 @@ export function HistoryPanel({serial}: {serial: string}) {
   return (
     <Card title={words.title}>
       <SyncLine serial={serial} />
-      {failure && (
-        <Banner
-          tone="warning"
-          title={words.syncFailed}
-          text={explain(failure)}
-        />
-      )}
-      {question && <QuestionBanner serial={serial} question={question} />}
+      <SyncNotice serial={serial} />
       {unread && (
         <Banner
           tone="warning"

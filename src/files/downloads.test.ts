@@ -139,6 +139,17 @@ test('a file that would not fit is not asked for', async () => {
   expect(device.sent('GET', '/api/files/log.csv')).toEqual([]);
 });
 
+test('a disk that fills during a download says so, and leaves no file', async () => {
+  const {platform, download} = await start();
+  platform.disk.download = async (_, path) => {
+    await platform.disk.write(path, new Uint8Array(500));
+    platform.disk.freeBytes = async () => 500;
+    throw new Error('No space left on device');
+  };
+  expect((await download()).failure).toEqual({reason: 'noSpace'});
+  expect(pathsOnDisk(platform)).toEqual([]);
+});
+
 test('nothing is taken from another device at the same address', async () => {
   const {app, site, device, download} = await start();
   const other = await site.add({kind: 'fridge'});

@@ -73,9 +73,12 @@ async function fetchFile(
     });
     if (!size.ok) {
       // The device answered a moment ago, and a small file may break before any progress is told.
-      return size.failure.reason === 'unreachable'
-        ? fail({reason: 'cutOff'})
-        : size;
+      if (!['unreachable', 'cutOff'].includes(size.failure.reason)) {
+        return size;
+      }
+      // A disk that fills on the way looks like a broken link.
+      const isFull = (await app.platform.disk.freeBytes()) < file.sizeBytes;
+      return fail({reason: isFull ? 'noSpace' : 'cutOff'});
     }
     if (signal.aborted) {
       return fail({reason: 'cancelled'});

@@ -56,6 +56,24 @@ test('a tank in percent needs no setup, and Back asks before dropping a capacity
   expect(await screen.findByText('3,100 L')).toBeTruthy();
 });
 
+test('a setup that cannot be stored is not called saved, and is stored later', async () => {
+  const tank = await startTank('%');
+  await tank.poll([62]);
+  await show(tank);
+  await press(/Give its size to see litres/);
+  await type('Capacity', '5000');
+  tank.platform.keyValues.failing = 'writes';
+  await press('Save');
+  expect(await screen.findByText('3,100 L')).toBeTruthy();
+  expect(await act(() => tank.app.saved())).toBe(false);
+  expect(screen.queryByText('Tank saved')).toBeNull();
+  tank.platform.keyValues.failing = false;
+  await act(() => tank.app.saved());
+  expect([...tank.platform.keyValues.entries.keys()]).toContain(
+    `tankSettings/${SERIAL}`,
+  );
+});
+
 test('the Tank screen gives use and refills, and exports each day', async () => {
   const tank = await startTank('L');
   await tank.setUp({shape: 'capacity', capacityLitres: 2500});

@@ -23,6 +23,8 @@ export class Radio {
     private readonly owner: Owner,
     private readonly networks: () => WifiNetwork[],
     public network: WifiNetwork | null,
+    /** Node's own timers go by the real clock, so a test on a fake one gives its own. */
+    private readonly pass: (ms: number) => Promise<unknown> = wait,
   ) {
     this.state = network ? 'connected' : 'idle';
     this.lastGood = network;
@@ -46,7 +48,7 @@ export class Radio {
     this.network = null;
     this.owner.changed();
 
-    await wait(delays.join);
+    await this.pass(delays.join);
     if (attempt !== this.attempts || faults.wifiResult === 'connecting') {
       return;
     }

@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {IncomingMessage, RequestListener, ServerResponse} from 'node:http';
 import type {AddressInfo} from 'node:net';
+import {setTimeout} from 'node:timers/promises';
 import type {Address, DownloadFault} from './types';
 
 export interface Listener {
@@ -31,10 +32,8 @@ export async function listen(
 export const originOf = ({host, port}: Address) => `http://${host}:${port}`;
 
 /** A timer that does not keep the process alive. */
-export const wait = (ms: number) =>
-  new Promise<void>(resolve =>
-    ms > 0 ? setTimeout(resolve, ms).unref?.() : resolve(),
-  );
+export const wait = async (ms: number) =>
+  ms > 0 ? setTimeout(ms, undefined, {ref: false}) : undefined;
 
 /** Resolves with what arrived, also when the link broke first. */
 export const bodyOf = (request: IncomingMessage) =>

@@ -1,5 +1,6 @@
 import type {Answer, Question, TxtData} from 'dns-packet';
 import type {ServiceRecord} from 'platform/contracts';
+import {pause} from 'tools/steps';
 import {SECOND} from 'tools/time';
 import type {Unsubscribe} from 'types';
 import {mdnsOn, SERVICE} from '../../standin/adverts';
@@ -131,15 +132,17 @@ export function browseOn(
     });
   }
 
-  let timer: NodeJS.Timeout;
-  function query(gap: number): void {
-    resolver.query();
-    timer = setTimeout(query, gap, Math.min(2 * gap, SLOWEST_QUERY_MS));
+  const life = new AbortController();
+  async function keepAsking() {
+    for (let gap = SECOND; !life.signal.aborted; gap *= 2) {
+      resolver.query();
+      await pause(Math.min(gap, SLOWEST_QUERY_MS), life.signal);
+    }
   }
-  query(SECOND);
+  void keepAsking();
 
   return () => {
-    clearTimeout(timer);
+    life.abort();
     sockets.forEach(socket => socket.destroy());
   };
 }

@@ -20,8 +20,6 @@ export const GUEST = {ssid: 'Guest', password: '', rssi: -70, apart: true};
 /** Every access point has the same address, as real ones do. */
 const ACCESS_POINT = {host: '127.0.4.1', port: 80};
 const LATENCY_MS = 30;
-/** The protocol gives no way to tell a leftover state that lasts 10 s from a result. */
-const LONGEST_LAG_MS = 9000;
 
 export async function startWorld(random = () => 1) {
   const devices = [];
@@ -65,7 +63,7 @@ export async function startWorld(random = () => 1) {
       changed,
       posts: [],
     };
-    device.radio = new Radio(device, () => [SITE, OLD, GUEST], network);
+    device.radio = new Radio(device, () => [SITE, OLD, GUEST], network, pause);
     devices.push(device);
     return device;
   }
@@ -91,15 +89,22 @@ export async function startWorld(random = () => 1) {
     };
 
   const client = {
-    info: call(({serial}) =>
-      ok({serial, family: 'tank', model: 'T100', fw: '1.2.0', name: serial}),
+    info: call(({serial, faults}) =>
+      faults.junk
+        ? fail({reason: 'notProtocol'})
+        : ok({
+            serial,
+            family: 'tank',
+            model: 'T100',
+            fw: '1.2.0',
+            name: serial,
+          }),
     ),
     networks: call(({radio, faults}) =>
       faults.scan ? fail({reason: 'refused', status: 500}) : ok(radio.scan()),
     ),
-    status: call(({serial, radio, faults, postedAt}, isDirect) => {
-      const mayLag = isDirect && Date.now() - postedAt < LONGEST_LAG_MS;
-      const wifiState = mayLag ? radio.report() : radio.state;
+    status: call(({serial, radio, faults}, isDirect) => {
+      const wifiState = isDirect ? radio.report() : radio.state;
       if (wifiState === 'connecting') {
         radio.afterConnectingWasSeen();
       }
@@ -113,7 +118,6 @@ export async function startWorld(random = () => 1) {
       if (device.faults.post === 'refused') {
         return fail({reason: 'refused', status: 500});
       }
-      device.postedAt = Date.now();
       device.radio.join(credentials.ssid, credentials.password);
       return device.faults.post === 'unanswered' ? fail('lost') : ok(undefined);
     }),

@@ -1,5 +1,6 @@
 import {expect, expectAccessible, takeShots, test} from './rig';
 import {
+  addAllThroughDiscover,
   addThroughDiscover,
   backToDevices,
   button,
@@ -87,4 +88,29 @@ test('a saved device is followed to a new address with no tap', async ({
   const {host, port} = tank.address;
   await expect(page.getByText(`${host}:${port}`).last()).toBeVisible();
   await expect.poll(() => tank.received.at(-1)?.path).toBe('/api/status');
+});
+
+test('after a router restart, devices of one name are each back under their own serial', async ({
+  page,
+  site,
+}) => {
+  const fridges = [];
+  for (const temperature of [3, 4, 5]) {
+    const fridge = await site.add({kind: 'fridge', name: 'Fridge'});
+    fridge.setReading('temperature', temperature);
+    fridges.push(fridge);
+  }
+  await page.goto('/');
+  await addAllThroughDiscover(page, 3);
+  await expect(page.getByText('3 of 3 online')).toBeVisible();
+
+  site.phone.update({onWifi: false});
+  await expect(page.getByText('This phone is not on Wi-Fi')).toBeVisible();
+  site.swap(fridges[0], fridges[1]);
+  await fridges[2].move();
+  fridges.forEach((one, index) => one.setReading('temperature', 6 + index));
+  site.phone.update({onWifi: true});
+  for (const [index, {serial}] of fridges.entries()) {
+    await expect(deviceRow(page, serial)).toContainText(`${6 + index}.0 °C`);
+  }
 });

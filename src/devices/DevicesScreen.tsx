@@ -13,8 +13,8 @@ import {useLayoutEffect, useMemo, useState} from 'react';
 import {strings} from 'strings';
 import {DeviceRow} from './list/deviceRow';
 import {ListHead, type Narrowing} from './list/listHead';
-import {narrow, type Standing} from './list/standing';
-import {useStandings} from './list/useStandings';
+import {narrow, selectStandings, type Standing} from './list/standing';
+import {useSettled} from './list/useSettled';
 import {useRefresh} from './useRefresh';
 
 const words = strings.devices.list;
@@ -22,7 +22,7 @@ const EVERYTHING: Narrowing = {query: '', filter: 'all'};
 
 const keyOf = ({serial}: Standing) => serial;
 const renderRow = ({item}: {item: Standing}) => (
-  <DeviceRow serial={item.serial} />
+  <DeviceRow serial={item.serial} hasNamesake={item.hasNamesake} />
 );
 
 const headerActions = (refresh?: ReturnType<typeof useRefresh>) => () => (
@@ -62,7 +62,7 @@ function AddButtons() {
 
 export function DevicesScreen() {
   const navigation = useAppNavigation();
-  const standings = useStandings();
+  const standings = useSettled(selectStandings);
   const {refreshing, onRefresh} = useRefresh();
   const [narrowing, setNarrowing] = useState(EVERYTHING);
   const shown = useMemo(

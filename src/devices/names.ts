@@ -6,7 +6,16 @@ import {MAX_NAME_LENGTH} from './state';
 // eslint-disable-next-line no-control-regex
 const BLANKS = /[\s\x00-\x1f\x7f]+/g;
 
-const oneLine = (text: string) => text.replace(BLANKS, ' ').trim();
+/** These would turn round the words that follow a name in a sentence. */
+const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
+const INVISIBLE = /^[ \u00ad\u200b-\u200f\u2060]*$/;
+
+const oneLine = (text: string) =>
+  text
+    .replace(DIRECTION_CONTROLS, '')
+    .replace(BLANKS, ' ')
+    .replace(INVISIBLE, '')
+    .trim();
 
 const {empty, tooLong} = strings.devices.name;
 

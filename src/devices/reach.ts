@@ -1,4 +1,4 @@
-import type {Reply} from 'protocol/failure';
+import type {CallFailure, Reply} from 'protocol/failure';
 import type {DeviceInfo} from 'protocol/replies';
 import type {CallOptions} from 'protocol/turns';
 import type {AppContext} from 'store/context';
@@ -11,6 +11,10 @@ export const addressOf = (device: Device | undefined): Address | undefined =>
 
 export const isSameAddress = (one?: Address, other?: Address) =>
   one?.host === other?.host && one?.port === other?.port;
+
+/** Something answered, but not as the protocol says. */
+export const isUnreadable = (reason: CallFailure['reason']) =>
+  ['refused', 'notProtocol', 'tooLarge'].includes(reason);
 
 /** What a device said of itself, and where. */
 export interface Answer {

@@ -10,7 +10,7 @@ import {useTextWidth} from './useTextWidth';
 
 const NARROWEST_CARD = 150;
 /** A longer value would break across lines at the largest size. */
-const LONGEST_LARGE_VALUE = 8;
+const LONGEST_LARGE_VALUE = 7;
 
 interface Props extends Partial<Verdict> {
   reading: Reading;

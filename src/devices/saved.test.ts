@@ -42,6 +42,9 @@ test.each([
   ['🧊'.repeat(40), '🧊'.repeat(40)],
   ['x'.repeat(41), 'Roof'],
   [' \t', 'Roof'],
+  ['\u200b \u200f', 'Roof'],
+  ['\u202eCellar', 'Cellar'],
+  ['خزان\u200c 2', 'خزان\u200c 2'],
 ])('renaming to %j leaves the name %j', async (typed, name) => {
   const {app} = await withSavedTank();
   expect(renameDevice(app, 'T1', typed).ok).toBe(name !== 'Roof');

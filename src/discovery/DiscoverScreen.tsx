@@ -14,7 +14,6 @@ import {useAppSelector, useNow} from 'hooks';
 import type {ScreenProps} from 'navigation/routes';
 import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {shallowEqual} from 'react-redux';
 import {strings} from 'strings';
 import {SPACE} from 'theme';
 import {AddressSheet} from './addressSheet';
@@ -36,17 +35,12 @@ function SearchProgress() {
 
 export function DiscoverScreen({navigation}: ScreenProps<'Discover'>) {
   const {finds, running, onWifi, round, searchAgain} = useSearch();
-  const {attempts, add} = useAdding(round);
+  const {attempts, add, addMany, isAddingMany} = useAdding(round);
   const [typing, setTyping] = useState(false);
-  const addable = useAppSelector(
-    state =>
-      finds.filter(
-        find =>
-          find.state !== 'silent' &&
-          isSupported(find.family) &&
-          !devices.one(state, find.key),
-      ),
-    shallowEqual,
+  const saved = useAppSelector(devices.all);
+  const addable = finds.filter(
+    ({state, family, key}) =>
+      state !== 'silent' && isSupported(family) && !Object.hasOwn(saved, key),
   );
 
   const open = useCallback(
@@ -59,21 +53,15 @@ export function DiscoverScreen({navigation}: ScreenProps<'Discover'>) {
   );
   const addOne = useCallback((find: Find) => add(find).then(open), [add, open]);
   async function addAll() {
-    const added = (await Promise.all(addable.map(add))).filter(Boolean);
-
-    if (added.length === addable.length && navigation.isFocused()) {
+    if ((await addMany(addable)) && navigation.isFocused()) {
       navigation.popTo('Tabs', {screen: 'Devices'});
     }
   }
 
   const footer = (
     <>
-      {addable.length > 1 && (
-        <Button
-          title={words.addAll}
-          busy={addable.some(({key}) => attempts.get(key)?.busy)}
-          onPress={addAll}
-        />
+      {(addable.length > 1 || isAddingMany) && (
+        <Button title={words.addAll} busy={isAddingMany} onPress={addAll} />
       )}
       <Cluster>
         <Button

@@ -1,6 +1,6 @@
 import {powerInWords, signalBars} from 'devices/health';
 import {pollNow} from 'devices/polling/poller';
-import {addressOf, isSameAddress} from 'devices/reach';
+import {addressOf, isSameAddress, isUnreadable} from 'devices/reach';
 import {devices} from 'devices/state';
 import {noteAnswer} from 'devices/update';
 import type {NetworkState} from 'platform/contracts';
@@ -25,7 +25,6 @@ export interface Finding {
 
 /** Long enough for Android to try both of its mDNS engines. */
 const LISTEN_MS = 5 * SECOND;
-const UNREADABLE = ['refused', 'notProtocol', 'tooLarge'];
 
 /** Undefined where either address is unknown or a name. */
 function isOnSubnet(host: string, {ip, subnet}: NetworkState) {
@@ -84,9 +83,9 @@ function likeliestCause(
   const seesNobody = !heard.anyone && !others.some(one => state.presence[one]);
   const suspects: [Cause, unknown][] = [
     ['addressTaken', miss === 'otherDevice'],
-    ['announcedOnly', heard.address && !UNREADABLE.includes(miss)],
+    ['announcedOnly', heard.address && !isUnreadable(miss)],
     ['otherNetwork', isNear === false && !heard.address],
-    ['badReply', UNREADABLE.includes(miss)],
+    ['badReply', isUnreadable(miss)],
     ['allSilent', seesNobody && others.length > 0 && last],
     [
       'localNetwork',
@@ -141,7 +140,7 @@ export async function diagnose(
     return isSameAddress(now, address) ? 'back' : 'moved';
   }
   const miss = misses[serial] ?? 'unreachable';
-  const didReply = miss === 'otherDevice' || UNREADABLE.includes(miss);
+  const didReply = miss === 'otherDevice' || isUnreadable(miss);
   const text = didReply ? strings.common.failures[miss] : words.noAnswer;
   report({passed: false, text});
   return likeliestCause(app, serial, {address, isNear, heard, miss});

@@ -8,6 +8,7 @@ import {
   Stack,
   Text,
 } from 'components';
+import {DeviceName} from 'devices/deviceName';
 import {familyOf, isSupported} from 'devices/families';
 import {FamilyMark} from 'devices/familyMark';
 import {devices} from 'devices/state';
@@ -54,7 +55,7 @@ export const FindRow = memo(({find, attempt, onAdd}: Props) => {
         />
         <Cluster style={styles.fill}>
           <Stack style={[styles.words, {flexBasis}]}>
-            <Text variant="title">{name}</Text>
+            <DeviceName>{name}</DeviceName>
             <Text variant="detail" tone="muted">
               {kind.filter(Boolean).join(' · ')}
             </Text>

@@ -6,12 +6,18 @@ import {strings} from 'strings';
 const {nothing, noWifi} = strings.discovery;
 
 /** Opens the phone's settings, where this host has them. */
-export function SettingsButton({page}: {page: SettingsPage}) {
+export function SettingsButton({
+  page,
+  kind = 'text',
+}: {
+  page: SettingsPage;
+  kind?: 'text' | 'tonal';
+}) {
   const {permissions} = useApp().platform;
   return (
     permissions.canOpenSettings && (
       <Button
-        kind="text"
+        kind={kind}
         title={strings.common.openSettings}
         onPress={() => permissions.openSettings(page)}
       />

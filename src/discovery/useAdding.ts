@@ -1,7 +1,11 @@
 import {useApp} from 'hooks';
 import {useCallback, useEffect, useRef, useState} from 'react';
+import {pause} from 'tools/steps';
 import {addDeviceAt} from './add';
 import type {Find} from './search';
+
+/** More requests than this in one go would hold up the screen. */
+const STARTED_TOGETHER = 8;
 
 export interface Attempt {
   busy?: boolean;
@@ -13,33 +17,65 @@ export interface Attempt {
 export function useAdding(round: number) {
   const app = useApp();
   const [attempts, setAttempts] = useState(() => new Map<string, Attempt>());
-  const signal = useRef<AbortSignal>(undefined);
+  const [isAddingMany, setIsAddingMany] = useState(false);
+  const life = useRef(new AbortController());
   useEffect(() => {
-    const controller = new AbortController();
-    signal.current = controller.signal;
+    const controller = (life.current = new AbortController());
     setAttempts(new Map());
     return () => controller.abort();
   }, [round]);
 
+  const note = useCallback(
+    (key: string, attempt: Attempt) =>
+      setAttempts(before => new Map(before).set(key, attempt)),
+    [],
+  );
+
   /** Gives the serial once it is saved. */
-  const add = useCallback(
-    async ({key, address, hostname, serial, state}: Find) => {
-      const own = signal.current;
-      const note = (attempt: Attempt) =>
-        setAttempts(before => new Map(before).set(key, attempt));
-      note({busy: true});
+  const save = useCallback(
+    async (
+      {key, address, hostname, serial, state}: Find,
+      signal: AbortSignal,
+    ) => {
       const added = await addDeviceAt(
         app,
         {address, hostname, serial: state === 'answered' ? serial : undefined},
-        own,
+        signal,
       );
-      if (own?.aborted) {
+      if (signal.aborted) {
         return undefined;
       }
-      note(added.ok ? {savedAs: added.value.id} : {problem: added.failure});
+      note(
+        key,
+        added.ok ? {savedAs: added.value.id} : {problem: added.failure},
+      );
       return added.ok ? added.value.id : undefined;
     },
-    [app],
+    [app, note],
   );
-  return {attempts, add};
+
+  const add = useCallback(
+    (find: Find) => {
+      note(find.key, {busy: true});
+      return save(find, life.current.signal);
+    },
+    [note, save],
+  );
+
+  /** True if every one was saved. */
+  async function addMany(finds: Find[]) {
+    const {signal} = life.current;
+    const saves = [];
+    setIsAddingMany(true);
+    for (const find of finds) {
+      if (saves.push(save(find, signal)) % STARTED_TOGETHER === 0) {
+        await pause(0);
+      }
+    }
+    const serials = await Promise.all(saves);
+    setIsAddingMany(false);
+    return !serials.includes(undefined);
+  }
+
+  return {attempts, add, addMany, isAddingMany};
 }

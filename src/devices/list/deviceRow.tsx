@@ -1,14 +1,16 @@
 import {Badge, Card, Cluster, Line, Stack, Text} from 'components';
-import {useAppNavigation, useAppSelector, useNow} from 'hooks';
-import {memo} from 'react';
+import {useAppNavigation, useNow} from 'hooks';
+import {memo, useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import {strings} from 'strings';
 import {CARD, SPACE} from 'theme';
 import {SECOND} from 'tools/time';
+import {DeviceName} from '../deviceName';
 import {FamilyMark} from '../familyMark';
 import {lastSeenInWords, presenceInWords} from '../health';
 import {useTextWidth} from '../useTextWidth';
-import {looksTheSame, selectRow} from './standing';
+import {selectRow, type Standing} from './standing';
+import {useSettled} from './useSettled';
 
 const NARROWEST_NAME = 130;
 const MARK_TONES = {
@@ -22,9 +24,13 @@ function LastSeen({at}: {at: number | null}) {
   return lastSeenInWords(at, useNow(10 * SECOND));
 }
 
-export const DeviceRow = memo(({serial}: {serial: string}) => {
+type Props = Pick<Standing, 'serial' | 'hasNamesake'>;
+
+export const DeviceRow = memo(({serial, hasNamesake}: Props) => {
   const navigation = useAppNavigation();
-  const row = useAppSelector(state => selectRow(state, serial), looksTheSame);
+  const row = useSettled(
+    useCallback(state => selectRow(state, serial), [serial]),
+  );
   const flexBasis = useTextWidth(NARROWEST_NAME);
   if (!row) {
     return null;
@@ -39,7 +45,12 @@ export const DeviceRow = memo(({serial}: {serial: string}) => {
         <Stack fill gap="s">
           <Cluster style={styles.spread}>
             <Stack style={[styles.words, {flexBasis}]}>
-              <Text variant="title">{row.name}</Text>
+              <DeviceName>{row.name}</DeviceName>
+              {hasNamesake && (
+                <Text variant="detail" tone="muted">
+                  {serial}
+                </Text>
+              )}
               <Cluster style={styles.state}>
                 <Text variant="label" tone={presence.tone}>
                   {presence.text}

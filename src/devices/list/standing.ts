@@ -22,6 +22,8 @@ export interface Standing {
   family: string;
   online: boolean | undefined;
   concern: Concern;
+  /** Another device has the same name. */
+  hasNamesake: boolean;
   /** Lower case. */
   searchText: string;
 }
@@ -59,7 +61,10 @@ const sortKey = ({name, id}: Device) =>
 
 /** Every saved device: what needs attention first, then by name. */
 export function selectStandings(state: RootState): Standing[] {
-  return Object.values(devices.all(state))
+  const saved = Object.values(devices.all(state));
+  const bearers = new Map<string, number>();
+  saved.forEach(({name}) => bearers.set(name, (bearers.get(name) ?? 0) + 1));
+  return saved
     .map(device => {
       const {id, name, family, model, ip} = device;
       const online = state.presence[id];
@@ -67,9 +72,17 @@ export function selectStandings(state: RootState): Standing[] {
       const searchText = [name, id, model, ip, familyOf(family).label]
         .join(' ')
         .toLowerCase();
+      const hasNamesake = bearers.get(name) !== 1;
       return {
         key: CONCERNS.indexOf(concern) + sortKey(device),
-        standing: {serial: id, family, online, concern, searchText},
+        standing: {
+          serial: id,
+          family,
+          online,
+          concern,
+          hasNamesake,
+          searchText,
+        },
       };
     })
     .sort((a, b) => (a.key < b.key ? -1 : 1))

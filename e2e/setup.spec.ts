@@ -1,10 +1,9 @@
 import type {Page} from '@playwright/test';
 import {readFile} from 'node:fs/promises';
 import {expect, expectAccessible, takeShots, test} from './rig';
+import {button} from './steps/devices';
 import {sendPassword, setUpDevice, typeCode} from './steps/setup';
 
-const button = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true});
 const heading = (page: Page, name: string) =>
   page.getByRole('heading', {name, exact: true});
 const connected = (page: Page, device) =>
@@ -17,12 +16,7 @@ async function openScan(page: Page) {
 
 async function review(page: Page, name: string) {
   await expectAccessible(page);
-  if (process.env.SHOTS) {
-    await takeShots(page, `setup-${name}`);
-    await page.setViewportSize({width: 360, height: 640});
-    await takeShots(page, `setup-${name}-small`);
-    await page.setViewportSize({width: 390, height: 844});
-  }
+  await takeShots(page, `setup-${name}`);
 }
 
 test('acceptance 2: a valid QR code leads to the networks that the device sees', async ({
@@ -137,7 +131,8 @@ test('a box takes at most 3 taps for its first device and 1 for each further one
       await sendPassword(page, site.wifi.password);
     } else {
       await button(page, 'Set up another').click();
-      await expect(page.getByText('The next device joins')).toBeVisible();
+      await expect(page.getByText('Point at the next')).toBeVisible();
+      await expect(page.getByText('Next device joins')).toBeVisible();
       await review(page, 'next');
       camera.show(device.setupCode);
     }

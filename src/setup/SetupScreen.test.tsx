@@ -192,7 +192,7 @@ test('the list of finished devices shows one that stops reporting', async () => 
   await film(tank.setupCode);
   await send(site.wifi.password);
   await press('Set up another');
-  await screen.findByText('1 device set up, 1 reporting');
+  await screen.findByText('1 set up, 1 reporting');
   await act(async () => {
     tank.set({powerOff: true});
     app.dispatch(presenceChanged({serial: tank.serial, online: false}));
@@ -242,4 +242,37 @@ test('a reconfigured device that never said "connected" is not called connected'
   await send(site.wifi.password);
   await screen.findByText('New network not confirmed');
   expect(screen.queryByText(/^Connected/)).toBeNull();
+});
+
+test('the kept network is named before the camera starts again, and can be changed there', async () => {
+  const {site, tank} = await openScan();
+  const next = await site.add(QUICK);
+  await film(tank.setupCode);
+  await send(site.wifi.password);
+  await screen.findByText('Next device joins Site Wi-Fi');
+  expect(camera.isRunning()).toBe(false);
+  await press('Change the network');
+  expect(screen.getByText('You will be asked for the network')).toBeTruthy();
+  await press('Set up another');
+  await film(next.setupCode);
+  await screen.findByRole('button', {name: 'Send'});
+  expect(next.sent('POST', '/api/wifi')).toEqual([]);
+});
+
+test('the kept network can still be changed while the phone joins the next device', async () => {
+  const {site, tank, platform} = await openScan();
+  const next = await site.add(QUICK);
+  await film(tank.setupCode);
+  await send(site.wifi.password);
+  await press('Set up another');
+  let agree;
+  const prompt = new Promise(resolve => (agree = resolve));
+  const join = platform.wifi.join.bind(platform.wifi);
+  platform.wifi.join = (ssid, key) => prompt.then(() => join(ssid, key));
+  await film(next.setupCode);
+  await screen.findByText('This device joins Site Wi-Fi');
+  await press('Change the network');
+  agree();
+  await screen.findByRole('button', {name: 'Send'});
+  expect(next.sent('POST', '/api/wifi')).toEqual([]);
 });

@@ -28,7 +28,11 @@ export const setup = {
       "It only reads the QR code on the device's label, and keeps no pictures. Allow the camera in settings, or type the code below.",
     noCameraTitle: 'The camera did not start',
     noCamera: 'Close other apps that use it, or type the code below.',
-    kept: (ssid: string) => `The next device joins ${ssid}`,
+  },
+  kept: {
+    next: (ssid: string) => `Next device joins ${ssid}`,
+    current: (ssid: string) => `This device joins ${ssid}`,
+    dropped: 'You will be asked for the network',
     change: 'Change',
     changeLabel: 'Change the network',
   },
@@ -59,7 +63,7 @@ export const setup = {
     },
     perhapsWifiOff: {
       title: 'Is Wi-Fi turned on?',
-      text: "The phone is on no Wi-Fi, and did not join the device's. Turn Wi-Fi on, and check that the device is powered.",
+      text: "The phone is on no Wi-Fi, not even the device's. Turn Wi-Fi on, and check that the device is powered.",
     },
     refused: {
       title: 'The phone did not join the device',
@@ -72,6 +76,10 @@ export const setup = {
     silent: {
       title: 'The device does not answer',
       text: 'Move closer, and turn off any VPN. If that does not help, switch the device off and on.',
+    },
+    unreadable: {
+      title: "The device's answer cannot be read",
+      text: 'Nothing was sent. Switch the device off and on. If that does not help, share the setup log with support.',
     },
     otherDevice: {
       title: 'A different device answered',
@@ -139,13 +147,14 @@ export const setup = {
     sendingDetail: 'Stay close to the device.',
     joining: (ssid: string) => `Device joins ${ssid}`,
     joiningDetail: 'This can take up to 45 seconds.',
-    searchingDetail:
-      'The device has closed its setup network. Looking for it on yours.',
+    searchingDetail: "Looking for the device on this phone's network.",
     locating: 'Finding its address',
     locatingDetail: 'The device is connected.',
     timedOut: 'Device did not confirm',
     timedOutText: (ssid: string) =>
       `It may still be joining ${ssid}. Check that it is powered and in range of the router.`,
+    offWifi:
+      'This phone is on no Wi-Fi, so it cannot hear the device. Turn Wi-Fi on, then check again.',
     checkAgain: 'Check again',
     edit: 'Change network or password',
     stopTitle: 'Stop waiting?',
@@ -169,6 +178,8 @@ export const setup = {
     awaitingReading: 'Waiting for the first reading',
     quietTitle: 'It is not reporting',
     quiet: 'Check that it is powered, and move it nearer the router.',
+    unreadable: 'Its replies cannot be read. Switch it off and on.',
+    offWifi: 'This phone is not on Wi-Fi, so it cannot hear the device.',
     signal: 'Signal',
     strongEnough: 'Strong enough',
     weakTitle: 'Move it before you fix it in place',
@@ -185,7 +196,8 @@ export const setup = {
     unseen: 'Not found yet',
     show: 'Show',
     showLabel: 'Show the devices that are set up',
-    count: (reporting: number) => `${reporting} reporting`,
+    summary: (count: number, reporting: number) =>
+      `${count} set up, ${reporting} reporting`,
   },
   log: {
     intro:

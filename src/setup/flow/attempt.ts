@@ -163,7 +163,9 @@ export function createAttempt(app: AppContext, code: SetupCode, owner: Owner) {
       return show({name: 'timedOut', ssid});
     }
     if (outcome.kind !== 'connected' && outcome.kind !== 'found') {
-      if (watch.isBlank) {
+      const isSure =
+        outcome.kind === 'notReceived' || watch.evidence.isCertain();
+      if (watch.isBlank && isSure) {
         noteStillBlank(app, serial);
       }
       if (outcome.kind === 'wrong_password') {

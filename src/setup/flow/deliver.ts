@@ -7,7 +7,7 @@ import {throwIfCancelled} from 'tools/steps';
 import type {Result} from 'types';
 import type {Credentials} from '../credentials';
 import {createEvidence, type Evidence} from './evidence';
-import type {Note} from './types';
+import type {Note, Unreached} from './types';
 import type {Visit} from './visit';
 
 /** The devices that were sent credentials, and whether each is known to have no network still. */
@@ -36,10 +36,7 @@ export async function deliver(
   {serial, visit, note, credentials}: Delivery,
   signal: AbortSignal,
 ): Promise<
-  Result<
-    {evidence: Evidence; isBlank: boolean},
-    CallFailure | 'silent' | 'otherDevice'
-  >
+  Result<{evidence: Evidence; isBlank: boolean}, CallFailure | Unreached>
 > {
   const state = await visit.wifiState(signal);
   const checked = await visit.recheck(signal);
@@ -69,6 +66,6 @@ export async function deliver(
     return fail(reply.failure);
   }
   note(reply.ok ? events.accepted : events.unanswered);
-  const facts = {before, isUntouched, isAcknowledged: reply.ok};
+  const facts = {before, isUntouched, isBlank, isAcknowledged: reply.ok};
   return ok({evidence: createEvidence(facts), isBlank});
 }

@@ -24,6 +24,7 @@ const SCANNING = {
   listing: 'running',
   setback: null,
   isByHand: false,
+  takesKept: false,
 } satisfies Partial<SetupState>;
 
 export type Setup = ReturnType<typeof createSetup>;
@@ -59,8 +60,6 @@ function createSetup(app: AppContext, onlySerial: string | undefined) {
 
   function begin(code: SetupCode) {
     const {serial} = code;
-    let mayReuse =
-      !wasSentTo(app, serial) && !devices.one(app.getState(), serial);
     lastCode = code;
     stopListening();
     handset.buzz();
@@ -68,8 +67,8 @@ function createSetup(app: AppContext, onlySerial: string | undefined) {
       get,
       update,
       takeKept() {
-        const credentials = mayReuse ? kept : undefined;
-        mayReuse = false;
+        const credentials = get().takesKept ? kept : undefined;
+        update({takesKept: false});
         return credentials;
       },
       onVerdict(credentials, worked) {
@@ -79,6 +78,8 @@ function createSetup(app: AppContext, onlySerial: string | undefined) {
       },
     });
     attempt.begin(onlySerial === undefined ? neighbours : undefined);
+    const isSaved = !!devices.one(app.getState(), serial);
+    update({takesKept: !isSaved && !wasSentTo(app, serial)});
   }
 
   function take(code: SetupCode | undefined): Refusal | undefined {
@@ -183,7 +184,7 @@ function createSetup(app: AppContext, onlySerial: string | undefined) {
     },
     checkAgain: at('timedOut', () => attempt?.checkAgain()),
     edit: at('timedOut', () => attempt?.edit()),
-    forgetNetwork: at('scanning', () => keep(undefined)),
+    forgetNetwork: () => keep(undefined),
 
     /** Cancels what is going on, or goes on from a result to the next device. */
     scanAgain() {

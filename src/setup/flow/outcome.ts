@@ -61,7 +61,7 @@ async function findOnSite({app, label, visit}: Watch, signal: AbortSignal) {
 export const locate = (watch: Watch, signal: AbortSignal) =>
   within(SEARCH_MS, signal, limit => findOnSite(watch, limit));
 
-/** Undefined once the access point has gone. */
+/** Undefined once the access point has gone, or has nothing more to tell. */
 async function pollAccessPoint(
   {visit, evidence, note}: Watch,
   signal: AbortSignal,
@@ -75,7 +75,7 @@ async function pollAccessPoint(
     note(state ? events.state(state) : events.missed);
     const kind = evidence.weigh(state);
     if (kind) {
-      return {kind};
+      return kind === 'unchanged' ? undefined : {kind};
     }
     misses = state ? 0 : misses + 1;
     await nextPoll;
@@ -97,7 +97,7 @@ async function searchSite(
     const state = await askWifiState(app, label.serial, found.address, signal);
     const kind = evidence.weigh(state);
     // "connected" there is as true of the old network as of the new.
-    if (kind && kind !== 'connected' && state !== 'connected') {
+    if (kind && kind !== 'unchanged' && state !== 'connected') {
       return {kind};
     }
     if (state !== null && state !== 'connecting' && evidence.isRipe()) {

@@ -28,7 +28,7 @@ async function run(seed: number): Promise<string[]> {
       faults: {
         accessPointVanishes: rarely('forGood', 'whileConnecting'),
         wifiResult: rarely('connecting', 'failed'),
-        staleWifiPolls: rarely(1, 2, 3),
+        staleWifiPolls: rarely(1, 2, 3, 8),
         skipsConnecting: rarely(true),
         noDeviceId: rarely(true),
         isolated: rarely(true),

@@ -4,14 +4,16 @@ import type {CallFailure} from 'protocol/failure';
 import type {SeenNetwork} from 'protocol/replies';
 import type {Label} from '../code';
 
+/** Why the label's serial was not heard on its access point. */
+export type Unreached = 'silent' | 'unreadable' | 'otherDevice';
+
 /** Why the phone is not talking to the device on its access point. */
 export type Obstacle =
   | Exclude<JoinFailure, 'byHandOnly'>
   /** Refused while on no Wi-Fi at all, which is all that iOS shows of Wi-Fi being off. */
   | 'perhapsWifiOff'
   | 'localNetwork'
-  | 'silent'
-  | 'otherDevice';
+  | Unreached;
 
 /** The device's own word on why it did not join. */
 export type Rejection = 'wrong_password' | 'no_ap' | 'failed';
@@ -54,6 +56,8 @@ export interface SetupState {
   phoneSsid: string | null;
   /** The network whose password is held for the next device. */
   keptSsid: string | null;
+  /** This device has never had a network, and has not yet been given the kept one. */
+  takesKept: boolean;
   /** The serials that were set up since the person entered setup. */
   finished: string[];
 }

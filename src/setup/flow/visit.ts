@@ -1,4 +1,4 @@
-import {isSameAddress, type Answer} from 'devices/reach';
+import {isSameAddress, isUnreadable, type Answer} from 'devices/reach';
 import {suspendWatching} from 'devices/watching';
 import type {DeviceStatus} from 'protocol/replies';
 import {perApp, type AppContext} from 'store/context';
@@ -9,7 +9,7 @@ import {pause} from 'tools/steps';
 import {SECOND} from 'tools/time';
 import type {Address, Result} from 'types';
 import type {SetupCode} from '../code';
-import type {Note, Obstacle} from './types';
+import type {Note, Obstacle, Unreached} from './types';
 import {unlessAborted, within} from './within';
 
 const ASK_EVERY_MS = SECOND / 2;
@@ -23,8 +23,8 @@ const events = strings.setup.events;
 /** A join waits for the last leave, which would otherwise undo it. */
 const departureOf = perApp(() => ({done: Promise.resolve()}));
 
-type Reached = Result<Answer, 'silent' | 'otherDevice'>;
-export type Entered = Result<Answer, Obstacle | 'byHandOnly'>;
+type Reached = Result<Answer, Unreached>;
+type Entered = Result<Answer, Obstacle | 'byHandOnly'>;
 export type Visit = ReturnType<typeof createVisit>;
 
 /** The phone's stay on one device's access point. Only this holds the label's key. */
@@ -57,13 +57,19 @@ export function createVisit(app: AppContext, code: SetupCode, note: Note) {
         asking.add(key);
         const reply = await app.client.info(address, {signal});
         asking.delete(key);
-        if (reply.ok && !answered.signal.aborted) {
+        if (answered.signal.aborted) {
+          return;
+        }
+        if (reply.ok) {
           const isOurs = reply.value.serial === serial;
           lastAddress = isOurs ? address : lastAddress;
           reached = isOurs
             ? ok({address, info: reply.value})
             : fail('otherDevice');
           answered.abort();
+        } else if (isUnreadable(reply.failure.reason)) {
+          // A device that is still starting may yet answer properly.
+          reached = fail('unreadable');
         }
       }
 
@@ -85,6 +91,9 @@ export function createVisit(app: AppContext, code: SetupCode, note: Note) {
 
   /** The OS can report a join that did not happen, and iOS denies the local network silently. */
   async function explainSilence(): Promise<Obstacle> {
+    if (!(await network.current()).onWifi) {
+      return 'perhapsWifiOff';
+    }
     if (!permissions.guardsLocalNetwork) {
       return 'silent';
     }

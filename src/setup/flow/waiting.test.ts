@@ -89,9 +89,30 @@ test('a leftover "connected" does not pass a wrong password', async () => {
   expect((await send(WRONG)).setback).toEqual({kind: 'wrong_password'});
 });
 
-test('a state that never went through "connecting" counts after 10 s', async () => {
+test.each([
+  ['on the site network', OLD],
+  ['by rejoining', GUEST],
+])(
+  'a leftover "connected" that outlasts 10 s is found out %s',
+  async (_, network) => {
+    const {send} = await atForm({network, faults: {staleWifiPolls: 6}});
+    expect((await send(WRONG)).setback).toEqual({kind: 'wrong_password'});
+  },
+);
+
+test('a "connected" that never changed leaves the new network unconfirmed', async () => {
   const faults = {skipsConnecting: true};
-  const {send, setup} = await atForm({network: OLD, faults, joinMs: 0});
+  const {send} = await atForm({network: OLD, faults, joinMs: 0});
+  expect(await send(SITE, 11_000)).toMatchObject({
+    step: {name: 'done', isConfirmed: false},
+    keptSsid: null,
+  });
+});
+
+test('a new state that never went through "connecting" counts after 10 s', async () => {
+  const faults = {skipsConnecting: true};
+  const {send, setup} = await atForm({faults, joinMs: 0});
+  await send(WRONG);
   expect((await send(SITE, 9500)).step.name).toBe('waiting');
   await wait(1500);
   expect(setup.get().step).toMatchObject({name: 'done', isConfirmed: true});

@@ -1,9 +1,10 @@
 import {Banner, Card, Page, Stack, Text} from 'components';
+import {SettingsButton} from 'discovery/notices';
 import {useApp} from 'hooks';
 import {strings} from 'strings';
 import type {Step} from '../flow/types';
-import {SettingsButton, WayOn} from './buttons';
 import type {DeviceViewProps} from './props';
+import {WayOn} from './wayOn';
 
 const words = strings.setup.byHand;
 
@@ -45,7 +46,7 @@ export function ByHandView({
         <Text tone="muted">{words.text}</Text>
         <ToCopy name={words.network} value={apSsid} />
         <ToCopy name={words.key} value={setup.accessPointKey()} />
-        <SettingsButton page="wifi" />
+        <SettingsButton kind="tonal" page="wifi" />
       </Card>
     </Page>
   );

@@ -1,24 +1,26 @@
 import {Button, Card, EmptyState, Page, type IconName} from 'components';
 import type {Answer} from 'devices/reach';
 import {devices} from 'devices/state';
+import {SettingsButton} from 'discovery/notices';
 import {useAppNavigation, useAppSelector} from 'hooks';
 import type {SettingsPage} from 'platform/contracts';
 import {strings} from 'strings';
 import type {Obstacle} from '../flow/types';
-import {SettingsButton, WayOn} from './buttons';
 import {DeviceHead} from './deviceHead';
+import {KeptNetwork} from './keptNetwork';
 import {Progress} from './progress';
 import type {DeviceViewProps} from './props';
+import {Stopped, WayOn} from './wayOn';
 
 const {common, setup: words} = strings;
 
 const STAGES = ['joining', 'reading', 'ready'] as const;
 
 export function ConnectView({
-  setup,
-  label,
   stage,
+  ...props
 }: DeviceViewProps & {stage: (typeof STAGES)[number]}) {
+  const {setup, state, label} = props;
   const {stages, joining, reading, ready} = words.connect;
   const details = {joining: joining(label.apSsid), reading, ready};
   return (
@@ -26,8 +28,9 @@ export function ConnectView({
       label={label}
       stages={STAGES.map(one => ({title: stages[one], detail: details[one]}))}
       current={STAGES.indexOf(stage)}
-      onCancel={setup.scanAgain}
-    />
+      onCancel={setup.scanAgain}>
+      {state.takesKept && <KeptNetwork {...props} device="current" />}
+    </Progress>
   );
 }
 
@@ -42,6 +45,7 @@ const WAYS_OUT: Record<
   refused: {icon: 'wifi-alert', page: 'wifi', byHand: true},
   localNetwork: {icon: 'lan-disconnect', page: 'app'},
   silent: {icon: 'access-point-off', byHand: true},
+  unreadable: {icon: 'message-alert-outline'},
   otherDevice: {icon: 'swap-horizontal'},
 };
 
@@ -51,25 +55,20 @@ export function BlockedView({
 }: DeviceViewProps & {obstacle: Obstacle}) {
   const {icon, page, byHand} = WAYS_OUT[obstacle];
   return (
-    <Page
-      footer={
-        <WayOn
-          title={common.retry}
-          onPress={setup.connect}
-          onOther={setup.scanAgain}
+    <Stopped
+      icon={icon}
+      {...words.obstacles[obstacle]}
+      wayOn={{title: common.retry, onPress: setup.connect}}
+      onCancel={setup.scanAgain}>
+      {page && <SettingsButton kind="tonal" page={page} />}
+      {byHand && (
+        <Button
+          kind="text"
+          title={words.byHand.title}
+          onPress={setup.joinByHand}
         />
-      }>
-      <EmptyState tone="warning" icon={icon} {...words.obstacles[obstacle]}>
-        {page && <SettingsButton page={page} />}
-        {byHand && (
-          <Button
-            kind="text"
-            title={words.byHand.title}
-            onPress={setup.joinByHand}
-          />
-        )}
-      </EmptyState>
-    </Page>
+      )}
+    </Stopped>
   );
 }
 

@@ -1,4 +1,5 @@
 import {Line, Stack, Text} from 'components';
+import {DeviceName} from 'devices/deviceName';
 import {familyOf} from 'devices/families';
 import {FamilyMark} from 'devices/familyMark';
 import {devices} from 'devices/state';
@@ -19,7 +20,7 @@ export function DeviceHead({
     <Line>
       <FamilyMark family={family} tone="info" />
       <Stack fill gap="xs">
-        <Text variant="title">{name ?? familyOf(family).label}</Text>
+        <DeviceName>{name ?? familyOf(family).label}</DeviceName>
         <Text variant="detail" tone="muted">
           {serial}
         </Text>

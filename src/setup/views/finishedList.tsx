@@ -1,22 +1,11 @@
-import {
-  Button,
-  Card,
-  Icon,
-  Line,
-  Row,
-  SectionTitle,
-  Sheet,
-  Stack,
-  Text,
-  TONE_ICON,
-} from 'components';
+import {Card, Row, SectionTitle, Sheet, TONE_ICON} from 'components';
 import {devices} from 'devices/state';
 import {useAppSelector} from 'hooks';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {View} from 'react-native';
 import type {RootState} from 'store/parts';
 import {strings} from 'strings';
-import {SPACE} from 'theme';
+import {FooterNote, KeptNetwork} from './keptNetwork';
 import type {ViewProps} from './props';
 
 const words = strings.setup.finished;
@@ -61,55 +50,34 @@ export const FinishedList = ({serials}: {serials: string[]}) => (
 );
 
 /** What carries over to the next device, small enough to sit below the camera. */
-export function BoxBar({setup, state: {keptSsid, finished}}: ViewProps) {
+export function BoxBar(props: ViewProps) {
+  const {finished} = props.state;
   const [isListed, setIsListed] = useState(false);
   const reporting = useAppSelector(
     state =>
       finished.filter(one => standingOf(state, one) === 'reporting').length,
   );
-  const {scan} = strings.setup;
-  const title = words.title(finished.length);
   const tone = reporting === finished.length ? 'good' : 'warning';
+  const onPress = () => setIsListed(true);
   return (
     finished.length > 0 && (
-      <Stack style={styles.bar}>
-        <Line>
-          <Icon name={TONE_ICON[tone]} tone={tone} />
-          <Text variant="detail" style={styles.fill}>
-            {`${title}, ${words.count(reporting)}`}
-          </Text>
-          <Button
-            kind="text"
-            title={words.show}
-            label={words.showLabel}
-            onPress={() => setIsListed(true)}
-          />
-        </Line>
-        {keptSsid !== null && (
-          <Line>
-            <Icon name="wifi" />
-            <Text variant="detail" style={styles.fill}>
-              {scan.kept(keptSsid)}
-            </Text>
-            <Button
-              kind="text"
-              title={scan.change}
-              label={scan.changeLabel}
-              onPress={setup.forgetNetwork}
-            />
-          </Line>
-        )}
+      <View>
+        <FooterNote
+          icon={TONE_ICON[tone]}
+          tone={tone}
+          text={words.summary(finished.length, reporting)}
+          action={{title: words.show, label: words.showLabel, onPress}}
+        />
+        <KeptNetwork {...props} device="next" />
         {isListed && (
-          <Sheet flush title={title} onClose={() => setIsListed(false)}>
+          <Sheet
+            flush
+            title={words.title(finished.length)}
+            onClose={() => setIsListed(false)}>
             {rowsOf(finished)}
           </Sheet>
         )}
-      </Stack>
+      </View>
     )
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {gap: 0, paddingLeft: SPACE.s},
-  fill: {flex: 1},
-});

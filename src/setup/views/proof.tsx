@@ -2,6 +2,7 @@ import {Banner, Card, Line, Text, Waiting} from 'components';
 import {mainReading} from 'devices/families';
 import {signalInWords} from 'devices/health';
 import {pollNow} from 'devices/polling/poller';
+import {isUnreadable} from 'devices/reach';
 import {ReadingCard, ReadingGrid} from 'devices/readingCard';
 import {selectVerdict} from 'devices/readingWords';
 import {SignalBars} from 'devices/signal';
@@ -45,7 +46,8 @@ export function Proof({serial, family}: {serial: string; family: string}) {
   const now = useNow(REFRESH_MS);
   const status = useAppSelector(state => state.statuses[serial]);
   const online = useAppSelector(state => state.presence[serial]);
-  const isMissing = useAppSelector(state => !!state.misses[serial]);
+  const miss = useAppSelector(state => state.misses[serial]);
+  const isOffWifi = useAppSelector(state => state.onWifi === false);
   const reading = useAppSelector(state =>
     mainReading(family, selectReadings(state, serial)),
   );
@@ -66,12 +68,13 @@ export function Proof({serial, family}: {serial: string; family: string}) {
     return () => shown.abort();
   }, [app, serial]);
 
-  if (!status || !online || isMissing) {
-    return isMissing ? (
-      <Banner tone="warning" title={words.quietTitle} text={words.quiet} />
-    ) : (
-      <Waiting text={words.awaitingReading} />
-    );
+  if (miss) {
+    const cause = isUnreadable(miss) ? words.unreadable : words.quiet;
+    const text = isOffWifi ? words.offWifi : cause;
+    return <Banner tone="warning" title={words.quietTitle} text={text} />;
+  }
+  if (!status || !online) {
+    return <Waiting text={words.awaitingReading} />;
   }
   const {rssi} = status;
   return (

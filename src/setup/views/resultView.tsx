@@ -3,6 +3,7 @@ import {
   Button,
   Card,
   Icon,
+  Line,
   Page,
   Stack,
   Text,
@@ -15,11 +16,12 @@ import {StyleSheet} from 'react-native';
 import {strings} from 'strings';
 import type {Tone} from 'types';
 import type {SetupState} from '../flow/types';
-import {WayOn} from './buttons';
 import {DeviceHead} from './deviceHead';
 import {FinishedList} from './finishedList';
+import {KeptNetwork} from './keptNetwork';
 import {Proof} from './proof';
 import type {DeviceViewProps} from './props';
+import {WayOn} from './wayOn';
 
 const words = strings.setup.result;
 
@@ -61,17 +63,22 @@ export function ResultView(props: DeviceViewProps & Ending) {
         isOnlyOne ? (
           <Button title={words.open} onPress={open} />
         ) : (
-          <WayOn
-            title={words.another}
-            onPress={setup.scanAgain}
-            other={words.open}
-            onOther={open}
-          />
+          <>
+            <KeptNetwork {...props} device="next" />
+            <WayOn
+              title={words.another}
+              onPress={setup.scanAgain}
+              other={words.open}
+              onOther={open}
+            />
+          </>
         )
       }>
       <Card>
-        <Stack gap="xs" accessible role="alert" style={styles.verdict}>
-          <Icon name={TONE_ICON[tone]} tone={tone} size={48} />
+        <Stack gap="xs" accessible role="alert">
+          <Line style={styles.mark}>
+            <Icon name={TONE_ICON[tone]} tone={tone} size={48} />
+          </Line>
           <Text variant="heading" centered maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
@@ -99,4 +106,4 @@ export function ResultView(props: DeviceViewProps & Ending) {
   );
 }
 
-const styles = StyleSheet.create({verdict: {alignItems: 'center'}});
+const styles = StyleSheet.create({mark: {justifyContent: 'center'}});

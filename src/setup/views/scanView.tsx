@@ -1,9 +1,9 @@
 import {Banner, Button, Page} from 'components';
 import {devices} from 'devices/state';
+import {SettingsButton} from 'discovery/notices';
 import {useAppSelector} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';
-import {SettingsButton} from './buttons';
 import {BoxBar} from './finishedList';
 import {ManualEntry} from './manualEntry';
 import type {ViewProps} from './props';
@@ -20,7 +20,7 @@ function NoCamera({isDenied, onRetry}: {isDenied: boolean; onRetry(): void}) {
       title={isDenied ? words.deniedTitle : words.noCameraTitle}
       text={isDenied ? words.denied : words.noCamera}>
       {isDenied ? (
-        <SettingsButton kind="text" page="app" />
+        <SettingsButton page="app" />
       ) : (
         <Button kind="text" title={strings.common.retry} onPress={onRetry} />
       )}

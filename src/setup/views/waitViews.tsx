@@ -1,10 +1,10 @@
-import {Banner, Button, EmptyState, Page} from 'components';
-import {useAppNavigation} from 'hooks';
+import {Banner, Button} from 'components';
+import {useAppNavigation, useAppSelector} from 'hooks';
 import {strings} from 'strings';
 import type {WaitStage} from '../flow/types';
-import {WayOn} from './buttons';
 import {Progress} from './progress';
 import type {DeviceViewProps} from './props';
+import {Stopped} from './wayOn';
 
 const words = strings.setup.wait;
 
@@ -43,24 +43,16 @@ export function WaitView({
   );
 }
 
-export const TimedOutView = ({
-  setup,
-  ssid,
-}: DeviceViewProps & {ssid: string}) => (
-  <Page
-    footer={
-      <WayOn
-        title={words.checkAgain}
-        onPress={setup.checkAgain}
-        onOther={setup.scanAgain}
-      />
-    }>
-    <EmptyState
-      tone="warning"
+export function TimedOutView({setup, ssid}: DeviceViewProps & {ssid: string}) {
+  const isOffWifi = useAppSelector(state => state.onWifi === false);
+  return (
+    <Stopped
       icon="timer-sand-complete"
       title={words.timedOut}
-      text={words.timedOutText(ssid)}>
+      text={isOffWifi ? words.offWifi : words.timedOutText(ssid)}
+      wayOn={{title: words.checkAgain, onPress: setup.checkAgain}}
+      onCancel={setup.scanAgain}>
       <Button kind="text" title={words.edit} onPress={setup.edit} />
-    </EmptyState>
-  </Page>
-);
+    </Stopped>
+  );
+}

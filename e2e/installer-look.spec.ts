@@ -1,0 +1,91 @@
+import type {Page} from '@playwright/test';
+import {expect, expectAccessible, takeShots, test} from './rig';
+import {expectFitsScreen, withLargeText} from './rig/largeText';
+import {backToDevices, button, deviceRow} from './steps/devices';
+import {sendPassword, typeCode} from './steps/setup';
+
+const LONG_NAME = 'Kühlraumtemperaturüberwachungsgerät-0001';
+const ARABIC_NAME = 'خزان المياه 2 (الشمالي)';
+const LONG_NETWORK = 'WWWWWWWWWWWWWWWWWWWWWWWWWWWWWWWW';
+
+test.slow();
+test.beforeEach(({page}) => withLargeText(page));
+
+async function look(page: Page, name: string, sign: string | RegExp) {
+  await expect(page.getByText(sign).last()).toBeVisible();
+  await takeShots(page, `look-${name}`);
+  await expectAccessible(page);
+  await expectFitsScreen(page);
+}
+
+test('setting up holds at 200% text', async ({page, site, camera}) => {
+  site.wifi.ssid = LONG_NETWORK;
+  const tank = await site.add({kind: 'tank', boxed: true, rssi: -82});
+  const next = await site.add({kind: 'fridge', boxed: true});
+  await page.goto('/');
+  await look(page, 'empty', 'No devices yet');
+  await button(page, 'Scan QR').click();
+  await look(page, 'scan', 'Point at');
+  camera.show('https://example.com');
+  await look(page, 'refused', 'Not a supported device code');
+  camera.show(tank.setupCode);
+  await sendPassword(page, 'not-the-password');
+  await look(page, 'form', 'Wrong password');
+  await sendPassword(page, site.wifi.password);
+  await look(page, 'done', 'too weak');
+  await button(page, 'Set up another').click();
+  await look(page, 'next', 'Point at the next');
+  next.set({wifiResult: 'connecting'});
+  camera.show(next.setupCode);
+  await look(page, 'waiting', 'This can take up to');
+  await button(page, 'Setup log').click();
+  await look(page, 'log', 'Share with support');
+});
+
+test('the ways round an obstacle hold at 200% text', async ({page, site}) => {
+  const tank = await site.add({kind: 'tank', boxed: true});
+  const known = await site.add({kind: 'fridge'});
+  tank.set({powerOff: true});
+  await page.goto('/');
+  await button(page, 'Scan QR').click();
+  await typeCode(page, 'DEV1');
+  await look(page, 'typed', 'Not a supported device code');
+  await typeCode(page, tank.setupCode);
+  await look(page, 'blocked', 'The phone did not join the device');
+  await button(page, 'Join by hand').click();
+  await look(page, 'hand', tank.accessPoint.key);
+  await button(page, 'Cancel').click();
+  await typeCode(page, known.setupCode);
+  await look(page, 'known', 'Already on this network');
+});
+
+test('finding and watching hold at 200% text', async ({page, site}) => {
+  const fridge = await site.add({kind: 'fridge', name: LONG_NAME});
+  await site.add({kind: 'tank', name: ARABIC_NAME, batteryPct: 8});
+  await site.add({kind: 'tank', name: 'Tank'});
+  await site.add({kind: 'tank', name: 'Tank'});
+  await page.goto('/');
+  await button(page, 'Discover').click();
+  await look(page, 'discover', /\b4 (devices )?found$/);
+  await button(page, 'Add by address').click();
+  await button(page, 'Add').click();
+  await look(page, 'address', 'Enter an address');
+  await page.keyboard.press('Escape');
+  await button(page, 'Add all').click();
+  await look(page, 'list', '4 of 4 online');
+
+  await deviceRow(page, LONG_NAME).click();
+  await look(page, 'detail', 'Mains power');
+  await button(page, 'Rename').click();
+  await look(page, 'rename', 'Rename device');
+  await page.keyboard.press('Escape');
+  await button(page, 'Remove device').click();
+  await look(page, 'remove', 'The device keeps running');
+  await button(page, 'Cancel').click();
+  fridge.set({powerOff: true});
+  await button(page, 'Why?').click();
+  await look(page, 'why', 'It has probably lost power');
+  await page.keyboard.press('Escape');
+  await backToDevices(page);
+  await look(page, 'offline', '3 of 4 online');
+});

@@ -97,7 +97,8 @@ async function run(file: string, flags: Flags): Promise<void> {
   const interval = chooseInterval(flags);
   const input = await openLog(file, flags);
   const column = chooseColumn(input.log, 'temperature', flags);
-  const read = logInCelsius(rowsOf(input.log, column), column.unit, interval);
+  const rows = {...rowsOf(input.log, column), skipped: input.log.skipped};
+  const read = logInCelsius(rows, column.unit, interval);
   if (!read) {
     throw new Error(
       printable(

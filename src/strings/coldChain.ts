@@ -132,7 +132,7 @@ export const coldChain = {
     syncing: "Reading the device's log",
     current: 'Now',
     since: (time: string) => `Since ${time}`,
-    unreviewed: 'A check is no review. Review each alarm too.',
+    unreviewed: 'Saving this check does not clear an alarm.',
     notSynced: 'The log could not be read',
     incomplete: (why: string) =>
       `${why} A check saved now is marked incomplete.`,
@@ -180,6 +180,7 @@ export const coldChain = {
     unit: 'Unit',
     askProfile: 'Pick a profile to get a verdict',
     failed: 'The log could not be judged.',
+    calibrated: "The device's calibration is applied to these readings.",
     judging: 'Judging the log',
     leftOut: (skipped: number, unreadable: number) =>
       `Rows with no valid time: ${skipped}. Rows with no reading: ${unreadable}.`,

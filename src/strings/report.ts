@@ -181,6 +181,7 @@ export const report = {
   },
   days: {
     title: 'Day by day',
+    sparseTitle: 'Day by day, without the days that have no readings',
     head: [
       'Day',
       'Verdict',

@@ -1,3 +1,4 @@
+import {within} from 'analysis/series';
 import {report as text} from 'strings/report';
 import type {Period} from 'types';
 import type {Excursion} from './excursions';
@@ -34,7 +35,8 @@ export function audit(
   const withdrawn = (device?.withdrawn ?? []).filter(
     ({start, end}) => start < period.end && end > period.start,
   );
-  // They may belong in any gap, unless a review shows that they came before the period.
+  // They may belong in any gap, unless a review shows that they came before the
+  // period. It does not if the clock was reset again and wrote the same times twice.
   const misdated = (
     device && read.gaps.length > 0 && !isMisdated(period.start, now)
       ? alarmsOf(ledger, now)
@@ -42,7 +44,8 @@ export function audit(
   ).filter(
     alarm =>
       isMisdated(alarm.start, now) &&
-      reviewsOf(alarm).every(({at}) => at >= period.start),
+      (reviewsOf(alarm).every(({at}) => at >= period.start) ||
+        within(ledger.series, alarm).conflicts.length > 0),
   );
   const otherNotes = strayReviews(read, reviews);
   const judgement: Judgement =

@@ -49,10 +49,7 @@ function unknownAround({series, gaps}: Ledger, run: Run, period: Period) {
   );
 }
 
-function hasWildPeak({series}: Ledger, {peak, rule}: Run): boolean {
-  if (!looksLikeProbeFault(peak.value, rule.limitC)) {
-    return false;
-  }
+function standsAlone({series}: Ledger, peak: Point): boolean {
   const index = indexFrom(series.times, peak.time);
   const neighbours = [index - 1, index + 1]
     .filter(other => other >= 0 && other < series.values.length)
@@ -98,7 +95,8 @@ export function toExcursion(
         run.timerMs - toCome + unknownMs + unknownAround(ledger, run, period),
         rule,
       ),
-    suspect: hasWildPeak(ledger, run),
+    suspect:
+      looksLikeProbeFault(peak.value, rule.limitC) && standsAlone(ledger, peak),
   };
 }
 

@@ -1,7 +1,7 @@
 import {seriesOfColumn, STEP_READINGS} from 'analysis/history/pieces';
 import {HOLD_INTERVALS, toSeries, type Series} from 'analysis/series';
 import {converter} from 'analysis/units';
-import {runAtOnce} from 'tools/steps';
+import {runAtOnce, type Steps} from 'tools/steps';
 import type {Period} from 'types';
 
 /**
@@ -24,12 +24,32 @@ function periodOfLog(series: Series, first: number, final: number): Period {
   };
 }
 
+/** How many rows the spacing of the readings leaves room for. */
+function* missedRows({times, intervals}: Series): Steps<number> {
+  let missed = 0;
+  for (let index = 1; index < times.length; index++) {
+    const steps = (times[index] - times[index - 1]) / intervals[index - 1];
+    missed += Math.max(0, Math.round(steps) - 1);
+    if (index % STEP_READINGS === 0) {
+      yield 1;
+    }
+  }
+  return missed;
+}
+
+interface Rows {
+  times: Float64Array;
+  values: Float64Array;
+  /** How many more had no valid time. */
+  skipped?: number;
+}
+
 /**
  * A log's column made ready to be judged, or undefined if `unit` is not one of
  * temperature. The rows are in file order, with NaN for "no reading".
  */
 export function* readyLog(
-  {times, values: own}: {times: Float64Array; values: Float64Array},
+  {times, values: own, skipped = 0}: Rows,
   unit: string,
   interval?: number,
 ) {
@@ -58,7 +78,16 @@ export function* readyLog(
       ? yield* seriesOfColumn({times}, {values})
       : toSeries(times, values, interval);
   const {first, final, unreadable} = found;
-  return {series, period: periodOfLog(series, first, final), unreadable};
+  const period = periodOfLog(series, first, final);
+  // Rows that fit nowhere between the others, as after a clock reset, are time unjudged.
+  const unplaced =
+    skipped > 1
+      ? skipped - Math.max(0, (yield* missedRows(series)) - unreadable)
+      : 0;
+  if (unplaced > 1) {
+    period.end += unplaced * (series.intervals[series.times.length - 1] ?? 0);
+  }
+  return {series, period, unreadable};
 }
 
 /** The same in one go. */

@@ -1,4 +1,3 @@
-/* eslint-disable no-bitwise */
 import {HOLD_INTERVALS, holdEnd} from 'analysis/series';
 import {holdingWithin} from 'analysis/thin';
 import type {Steps} from 'tools/steps';
@@ -87,7 +86,7 @@ function readBlock(
 ): number {
   const {series, blocks} = readings;
   const {times} = series;
-  const {min, max, held} = blocks[Math.floor(from / BLOCK)];
+  const {min, max, held} = blocks[(from / BLOCK) | 0];
   const furthest = rule.side === 'high' ? max : min;
   if (!isOut(furthest, rule)) {
     keeper.inside(times[from], span.start);

@@ -1,4 +1,3 @@
-/* eslint-disable no-bitwise */
 import {
   HOLD_INTERVALS,
   holdEnd,
@@ -109,7 +108,9 @@ export function total(
           floor = value;
         } else {
           totals.restless |= 1 << (index >> GROUP_BITS);
-          totals.min = value < totals.min ? value : totals.min;
+          if (value < totals.min) {
+            totals.min = value;
+          }
         }
       }
       if (value > ceiling) {
@@ -117,7 +118,9 @@ export function total(
           ceiling = value;
         } else {
           totals.restless |= 1 << (index >> GROUP_BITS);
-          totals.max = value > totals.max ? value : totals.max;
+          if (value > totals.max) {
+            totals.max = value;
+          }
         }
       }
       const next = +times[++index];

@@ -2,22 +2,18 @@ import {formatLimit, inUnit} from 'analysis/coldChain';
 import {clip} from 'analysis/coldChain/spans';
 import type {Point} from 'analysis/series';
 import {thin, type Summary} from 'analysis/thin';
+import {timeTicks} from 'analysis/timeTicks';
+import {scaleLinear} from 'd3-scale';
 import {report as text} from 'strings/report';
-import {formatClock, formatDate, formatDay} from 'tools/format';
 import type {Steps} from 'tools/steps';
-import {DAY, HOUR, MINUTE} from 'tools/time';
-import {fromWall, toWall} from 'tools/zone';
-import type {Period, Zone} from 'types';
+import type {Period} from 'types';
 import type {Facts} from './facts';
 import {INK, PAGE, TONES, type Sheet} from './sheet';
 
 const LEFT = PAGE.left + 26;
 const RIGHT = PAGE.right - 38;
 const MOST_TICKS = 8;
-const TICK_STEPS = [
-  ...[1, 5, 15, 30].map(count => count * MINUTE),
-  ...[1, 2, 3, 6, 12].map(count => count * HOUR),
-];
+const HEADROOM = 0.05;
 const SHADES = {
   range: TONES.good.wash,
   alarm: '#F3B9B3',
@@ -25,36 +21,6 @@ const SHADES = {
   gap: '#DCDCE2',
 };
 const SMALL = {size: 7.5, color: INK.quiet};
-
-const linear =
-  (min: number, max: number, from: number, to: number) => (value: number) =>
-    from + ((value - min) / (max - min)) * (to - from);
-
-/** Whole degrees in round steps, from below `lowest` to above `highest`. */
-function valueTicks(lowest: number, highest: number): number[] {
-  const least = Math.max(1, (highest - lowest) / MOST_TICKS);
-  const power = 10 ** Math.floor(Math.log10(least));
-  const step = power * ([1, 2, 5].find(each => each * power >= least) ?? 10);
-  const first = Math.floor(lowest / step - 0.2);
-  const length = Math.ceil(highest / step + 0.2) - first + 1;
-  return Array.from({length}, (_, index) => (first + index) * step);
-}
-
-function timeTicks({start, end}: Period, zone: Zone) {
-  const least = (end - start) / MOST_TICKS;
-  const step =
-    TICK_STEPS.find(each => each >= least) ?? Math.ceil(least / DAY) * DAY;
-  const grain = Math.min(step, DAY);
-  const formatMidnight = end - start > 300 * DAY ? formatDate : formatDay;
-  const ticks = [];
-  const first = Math.ceil(toWall(start, zone) / grain) * grain;
-  for (let wall = first; fromWall(wall, zone) <= end; wall += step) {
-    const time = fromWall(wall, zone);
-    const format = wall % DAY === 0 ? formatMidnight : formatClock;
-    ticks.push({time, label: format(time, zone)});
-  }
-  return ticks.filter(({time}) => time >= start);
-}
 
 function drawLegend(sheet: Sheet, y: number) {
   const {doc} = sheet;
@@ -106,10 +72,13 @@ export function* drawChart(
 
   const lowest = inUnit(Math.min(min.value, ...limits), unit);
   const highest = inUnit(Math.max(max.value, ...limits), unit);
-  const ticks = valueTicks(lowest, highest);
-  const scale = linear(ticks[0], ticks[ticks.length - 1], bottom, top);
+  const room = (highest - lowest) * HEADROOM || 1;
+  const scale = scaleLinear(
+    [lowest - room, highest + room],
+    [bottom, top],
+  ).nice(MOST_TICKS);
   const yOf = (celsius: number) => scale(inUnit(celsius, unit));
-  const xOf = linear(period.start, period.end, LEFT, RIGHT);
+  const xOf = scaleLinear([period.start, period.end], [LEFT, RIGHT]);
   const across = (span: Period) => {
     const {start, end} = clip(span, period);
     return [xOf(start), xOf(end)];
@@ -148,14 +117,14 @@ export function* drawChart(
   shade(gaps, SHADES.gap);
   yield 0.3;
 
-  for (const value of ticks) {
+  for (const value of scale.ticks(MOST_TICKS)) {
     sheet.rule(scale(value), LEFT, RIGHT);
     sheet.write(String(value), LEFT - 5, scale(value) - 4.5, {
       ...SMALL,
       align: 'right',
     });
   }
-  for (const {time, label} of timeTicks(period, zone)) {
+  for (const {time, label} of timeTicks(period, zone, MOST_TICKS)) {
     doc.line(xOf(time), bottom, xOf(time), bottom + 3);
     sheet.write(label, xOf(time), bottom + 5, {...SMALL, align: 'center'});
   }

@@ -36,14 +36,14 @@ const device = {
       synced: false,
     }),
   ],
-  calibrations: [
-    {from: START - 9 * DAY, offsetC: 2},
-    {from: START - DAY, offsetC: -0.5},
-  ],
 };
+const calibrations = [
+  {from: START - 9 * DAY, offset: 2},
+  {from: START - DAY, offset: -0.5},
+];
 
 test('a report on a device gives the verdict, its figures and its records', () => {
-  const lines = read({...file, name: 'Fridge 1', device});
+  const lines = read({...file, name: 'Fridge 1', device, calibrations});
   expect(lines).toEqual(
     holds(
       '2 alarms',
@@ -70,7 +70,7 @@ test('a report on a device gives the verdict, its figures and its records', () =
 });
 
 test('in °F every temperature is converted, and an offset is only scaled', () => {
-  const lines = read({...file, unit: '°F', device});
+  const lines = read({...file, unit: '°F', device, calibrations});
   expect(lines).toEqual(holds('53.6 °F', '35.6 °F to 46.4 °F', '-0.90 °F'));
   expect(lines.join()).not.toContain('°C');
 });
@@ -207,6 +207,12 @@ describe('alarms that the period does not hold', () => {
     expect(read({...clean, device})).toContain(
       '1 review of alarms that are no longer in the readings',
     ));
+});
+
+test('a long silence does not fill pages with empty days', () => {
+  const input = inputOf([[-400 * 1440, 5], ...steady(0, 1440, 10, 5)], 1);
+  const period = {start: START - 400 * DAY, end: START + DAY};
+  expect(read({...input, period})).toContain('Page 2 of 2');
 });
 
 test("the hash of a joined log is not passed off as that of the device's file", () => {

@@ -23,6 +23,7 @@ import {drawTable, type Cell} from './table';
 type Section = (sheet: Sheet, facts: Facts) => Steps<void>;
 
 const TIME = 88;
+const MOST_EMPTY_DAYS = 62;
 const EXCURSION_WIDTHS = [TIME, TIME, 98, 64, 60];
 
 const verdictCell = (verdict: Verdict, words = text.verdict[verdict]): Cell =>
@@ -175,10 +176,14 @@ function* days(sheet: Sheet, facts: Facts): Steps<void> {
   const {ledger, period, zone, now, degrees} = facts;
   const time = (ms: number, verdict: Verdict) =>
     verdict === 'noData' ? text.none : formatDuration(ms);
+  const all = yield* judgeDays(ledger, period, zone, now);
+  const known = all.filter(({verdict}) => verdict !== 'noData');
+  const isSparse = all.length - known.length > MOST_EMPTY_DAYS;
   yield* drawTable(sheet, {
     ...text.days,
+    title: isSparse ? text.days.sparseTitle : text.days.title,
     widths: [70, 66, 60, 60, 60, 68, 68],
-    items: yield* judgeDays(ledger, period, zone, now),
+    items: isSparse ? known : all,
     matters: ({verdict}) => verdict === 'alarm' || verdict === 'incomplete',
     cells: row => [
       formatDate(row.day.start, zone),
@@ -213,16 +218,19 @@ const checks: Section = (sheet, {device, period, when, degrees}) =>
     ],
   });
 
-const calibration: Section = (sheet, {device, judgement, unit, when}) => {
+const calibration: Section = (
+  sheet,
+  {calibrations = [], judgement, unit, when},
+) => {
   const {start, end} = judgement.period;
-  const made = (device?.calibrations ?? [])
+  const made = calibrations
     .filter(({from}) => from < end)
     .sort((a, b) => a.from - b.from);
   return drawTable(sheet, {
     ...text.calibration,
     widths: [2 * TIME],
     items: made.filter((_, index) => (made[index + 1]?.from ?? end) > start),
-    cells: ({from, offsetC}) => {
+    cells: ({from, offset: offsetC}) => {
       const offset = inUnit(offsetC, unit) - inUnit(0, unit);
       return [
         when(from),

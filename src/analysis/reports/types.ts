@@ -25,14 +25,15 @@ export interface ReportInput {
   sources: readonly ReportSource[];
   /** Rows with a time but no reading from this probe. */
   unreadable?: number;
-  /** Left out for a lone log file, which has no reviews, checks or calibration. */
+  /** Left out for a lone log file, which has no reviews or checks. */
   device?: DeviceRecords & {
     serial: string;
     model?: string;
     /** All of them: the report picks those of its period. */
     checks: readonly DailyCheck[];
-    calibrations: readonly {from: number; offsetC: number}[];
   };
+  /** The offsets, in °C, that the ledger's readings have had added. */
+  calibrations?: readonly {from: number; offset: number}[];
   appVersion: string;
   /** For a device this is also "now", where a period that reaches it ends. */
   madeAt: number;

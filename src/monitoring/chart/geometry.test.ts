@@ -1,10 +1,10 @@
 import {toSeries} from 'analysis/series';
+import {timeTicks} from 'analysis/timeTicks';
 import fc from 'fast-check';
 import {DAY, HOUR} from 'tools/time';
 import {findZone} from 'tools/zone';
 import {monthOf} from './calendar';
 import {readingNear} from './plotGeometry';
-import {timeTicks} from './timeTicks';
 import {shift, zoom} from './viewport';
 
 test('zooming keeps the moment under the fingers still, and no move passes the present', () => {

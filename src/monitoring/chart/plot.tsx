@@ -1,5 +1,6 @@
 import type {Point} from 'analysis/series';
 import type {Thinned} from 'analysis/thin';
+import {timeTicks} from 'analysis/timeTicks';
 import {useId, useMemo} from 'react';
 import Svg, {
   Circle,
@@ -17,7 +18,6 @@ import type {Period, Zone} from 'types';
 import type {Display} from '../display';
 import {placeLabels} from './axisLabels';
 import {gapsBetween, overlaps, pathOf, valueAxis} from './plotGeometry';
-import {timeTicks} from './timeTicks';
 import type {ChartMarks} from './types';
 
 /** The room for the value labels, left of the plot. */

@@ -1,5 +1,4 @@
 import type {Profile} from 'analysis/coldChain';
-import type {LogColumn} from 'analysis/logs/types';
 import {
   Banner,
   Button,
@@ -15,40 +14,59 @@ import {
 } from 'components';
 import {useApp, useAppSelector, useJob} from 'hooks';
 import {LogGate, type OpenLog} from 'monitoring/chart/logGate';
-import {selectChoices} from 'monitoring/history/selectors';
+import {selectCalibrations, selectChoices} from 'monitoring/history/selectors';
 import type {ScreenProps} from 'navigation/routes';
 import {useCallback, useMemo, useState} from 'react';
 import {strings} from 'strings';
-import {judgeLog, saveLogReport, temperaturesOf} from './loneLog';
+import {
+  judgeLog,
+  saveLogReport,
+  selectKeyOfColumn,
+  temperaturesOf,
+  type Temperature,
+} from './loneLog';
 import {LogVerdict} from './parts/logVerdict';
 import {describeProfile, nameOf, ProfileList} from './parts/profileList';
 import {ReportAction} from './parts/reportAction';
 import {RulesEditor} from './parts/rulesEditor';
-import {selectProfile} from './selectors';
+import {selectProbe, selectProfile} from './selectors';
 import {useUnit} from './useColdChain';
 
 const words = strings.coldChain.log;
 const profileWords = strings.coldChain.profile;
 const UNITS = ['°C', '°F'].map(value => ({value, title: value}));
 
-function LogReport({open, columns}: {open: OpenLog; columns: LogColumn[]}) {
+function LogReport({open, columns}: {open: OpenLog; columns: Temperature[]}) {
   const app = useApp();
+  const serial = open.file.deviceId;
   const shownUnit = useUnit();
   const [profile, setProfile] = useState<Profile | undefined>(() =>
-    selectProfile(app.getState(), open.file.deviceId),
+    selectProfile(app.getState(), serial),
   );
-  const [place, setPlace] = useState(0);
+  const [place, setPlace] = useState(() => {
+    const state = app.getState();
+    const watched = selectProbe(state, serial)?.key;
+    return Math.max(
+      0,
+      columns.findIndex(
+        one => selectKeyOfColumn(state, serial, one) === watched,
+      ),
+    );
+  });
   const [answer, setAnswer] = useState<string>();
   const [editing, setEditing] = useState<'profile' | 'limits'>();
   const column = columns[place];
   const unit = column.unit ?? answer;
+  const calibrations = useAppSelector(state =>
+    selectCalibrations(state, serial, selectKeyOfColumn(state, serial, column)),
+  );
   const {value, running, failed, progress, rerun} = useJob(
     useCallback(
       async job =>
         unit && profile
-          ? judgeLog(open.log, column, unit, profile, job)
+          ? judgeLog(open.log, column, {unit, profile, calibrations}, job)
           : undefined,
-      [open.log, column, unit, profile],
+      [open.log, column, unit, profile, calibrations],
     ),
   );
   const judged = running ? undefined : value;

@@ -10,7 +10,7 @@ import {draftCheck, saveCheck, saveNote, stopWatching} from './actions';
 import {selectHeadline} from './headline';
 import {selectHeld, selectNotes} from './selectors';
 import {NEWEST_HELD} from './settle';
-import {standings, tables} from './state';
+import {heldAlarms, standings, tables} from './state';
 import {at, csv, SERIAL, startFridge, steady} from './testing/rig';
 
 const DAY = 1440;
@@ -143,6 +143,26 @@ describe('the verdict on the list', () => {
       expect.stringMatching(/^In range as of/),
     ]);
   });
+
+  test('an alarm from while the fridge was not watched counts when it is again', async () => {
+    const fridge = await watched(steady(0, 60));
+    stopWatching(fridge.app, SERIAL);
+    await fridge.log(steady(0, 3 * DAY, spikeAt(100)));
+    await fridge.pick();
+    expect(fridge.glance()).toEqual(ONE_WAITS);
+  });
+
+  test.each([heldAlarms, standings])(
+    'an alarm outlives the loss of its row in $name',
+    async table => {
+      const fridge = await watched(steady(0, 9 * DAY, spikeAt(100)));
+      fridge.app.dispatch(table.drop(SERIAL));
+      const again = await fridge.restart();
+      await again.judged();
+      expect(again.glance()).toEqual(ONE_WAITS);
+      expect(selectHeld(again.app.getState(), SERIAL)).toHaveLength(1);
+    },
+  );
 
   test('a change of limits tells those who show the history', async () => {
     const fridge = await watched(steady(0, 60));

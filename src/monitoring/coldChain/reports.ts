@@ -116,10 +116,8 @@ export async function saveDeviceReport(
         reviews: reviewsOf(records),
         checks: selectChecks(state, serial),
         withdrawn: backlogOf(records, ledger, madeAt).absent,
-        calibrations: selectCalibrations(state, serial, probe.key).map(
-          ({from, offset}) => ({from, offsetC: offset}),
-        ),
       },
+      calibrations: selectCalibrations(state, serial, probe.key),
     },
     job,
   );

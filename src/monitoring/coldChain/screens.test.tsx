@@ -1,11 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {saveToMyFiles} from 'files/myFiles';
 import {files} from 'files/state';
-import {correctColumn} from 'monitoring/history/choices';
+import {addCalibration, correctColumn} from 'monitoring/history/choices';
 import {settingsChanged} from 'settings/state';
 import {press, renderApp, type} from '../../../test/screens';
 import {selectChecks, selectNotes, selectProfile} from './selectors';
-import {csv, SERIAL, startFridge, steady} from './testing/rig';
+import {at, csv, SERIAL, startFridge, steady} from './testing/rig';
 
 // Jest has no dynamic import, and cannot read jspdf's ES build.
 jest.mock('jspdf', () => require('jspdf/dist/jspdf.node.min.js'));
@@ -32,8 +32,8 @@ async function show(route, rows = steady(0, 100, warmAt(30, 40))) {
   return {...fridge, open, state: fridge.app.getState};
 }
 
-async function showLog(text) {
-  const fridge = await startFridge();
+async function showLog(text, started = undefined) {
+  const fridge = started ?? (await startFridge());
   const saved: any = await saveToMyFiles(fridge.app, {
     serial: SERIAL,
     deviceName: 'Van',
@@ -182,6 +182,16 @@ test('a log in My Files gets a verdict only with a unit and a profile', async ()
   await press('Save and share PDF');
   expect(await screen.findByText('Saved to My Files')).toBeTruthy();
   expect(platform.sharing.shared).toHaveLength(1);
+});
+
+test("a device's log in My Files is judged with that device's calibration", async () => {
+  const fridge = await startFridge();
+  await fridge.polls('0:7');
+  await fridge.log(steady(0, 100, 7));
+  addCalibration(fridge.app, SERIAL, 'temp', {time: at(0), value: 7}, 8.5);
+  await fridge.pick();
+  await showLog(csv(steady(0, 200, 7)), fridge);
+  expect(await screen.findByText('1 alarm')).toBeTruthy();
 });
 
 test('a log with no temperature says so', async () => {

@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function LogVerdict({open: {file, log, zone}, judged, children}: Props) {
-  const {ledger, judgement, period, probe, unreadable} = judged;
+  const {ledger, judgement, period, probe, unreadable, calibrations} = judged;
   const view = useChartPeriod(period.end, period);
   return (
     <>
@@ -39,6 +39,11 @@ export function LogVerdict({open: {file, log, zone}, judged, children}: Props) {
           moves={view.moves}
         />
         <Figures judgement={judgement} />
+        {calibrations.some(({from}) => from < period.end) && (
+          <Text variant="detail" tone="muted">
+            {strings.coldChain.log.calibrated}
+          </Text>
+        )}
         {log.skipped + unreadable > 0 && (
           <Text variant="detail" tone="muted">
             {strings.coldChain.log.leftOut(log.skipped, unreadable)}

@@ -57,7 +57,7 @@ export function ReportAction({
     <>
       {!!problem && <Banner tone="warning" text={problem} />}
       {file && (
-        <Banner tone="good" title={words.saved} text={file.fileName}>
+        <Banner tone="good" text={words.saved}>
           <Button
             kind="text"
             title={strings.common.open}

@@ -1,0 +1,64 @@
+import {expect, expectAccessible, takeShots, test} from './rig';
+import {expectFitsScreen, withLargeText} from './rig/largeText';
+import {coldChainCard, shareReport} from './steps/coldChain';
+import {addThroughDiscover, button} from './steps/devices';
+import {downloadFiles, openMyFile} from './steps/files';
+
+async function look(page, name) {
+  await expectAccessible(page);
+  await expectFitsScreen(page);
+  await takeShots(page, `large-${name}`);
+}
+
+const vaccineFridge = page =>
+  page
+    .getByRole('radio')
+    .filter({has: page.getByText('Vaccine fridge', {exact: true})});
+
+async function openFridge(page, site) {
+  test.slow();
+  const fridge = await site.add({kind: 'fridge', excursion: true, logDays: 3});
+  await withLargeText(page);
+  await page.goto('/');
+  await addThroughDiscover(page, fridge);
+  return fridge;
+}
+
+test('the cold chain screens hold at 200% text', async ({page, site}) => {
+  await openFridge(page, site);
+  await coldChainCard(page).click();
+  await look(page, 'profiles');
+  await page.getByRole('radio', {name: 'Custom limits'}).click();
+  await look(page, 'limits');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Review alarm')).toBeVisible();
+  await look(page, 'cold-chain');
+  await button(page, 'Review alarm').click();
+  await look(page, 'review');
+  await button(page, 'Back').click();
+  const day = page
+    .getByRole('button', {name: /\d{4}, (No alarm|Alarm)$/})
+    .last();
+  await day.scrollIntoViewIfNeeded();
+  await look(page, 'month');
+  await day.click();
+  await look(page, 'day');
+  await button(page, 'Back').click();
+  await button(page, 'Report').click();
+  await shareReport(page);
+  await look(page, 'report');
+  await button(page, 'Back').click();
+  await button(page, 'Daily check').click();
+  await expect(button(page, 'Save check')).toBeEnabled();
+  await look(page, 'check');
+});
+
+test("a log's report holds at 200% text", async ({page, site}) => {
+  const [{name}] = (await openFridge(page, site)).files();
+  await downloadFiles(page, name);
+  await openMyFile(page, name);
+  await page.getByRole('button', {name: /Cold chain report/}).click();
+  await vaccineFridge(page).click();
+  await expect(button(page, 'Save and share PDF')).toBeVisible();
+  await look(page, 'log-report');
+});

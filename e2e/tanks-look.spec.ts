@@ -43,7 +43,7 @@ test('the file screens hold at 200% text', async ({page, site}) => {
   await button(page, 'More for every-minute.csv').click();
   await button(page, 'Rename').click();
   await look(page, 'rename');
-  await button(page, 'Cancel').click();
+  await button(page, 'Close').click();
   await fileRow(page, 'every-minute.csv').click();
   await button(page, 'Jump to the end').click();
   await expect(button(page, 'Cold chain report')).toHaveCount(0);

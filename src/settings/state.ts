@@ -1,7 +1,7 @@
 import {createTable, type Rows} from 'tools/table';
 import {z} from 'zod';
 
-export const REFRESH_SECONDS = {min: 2, max: 30};
+const REFRESH_SECONDS = {min: 2, max: 30};
 
 const schema = z.object({
   refreshSeconds: z

@@ -9,14 +9,7 @@ import type {Steps} from 'tools/steps';
 import {DAY} from 'tools/time';
 import type {Zone} from 'types';
 import {measureUse} from './consumption';
-import {
-  BATCH,
-  despike,
-  endsInDoubt,
-  POINT_SPACING,
-  STANDS_FOR,
-  type Trace,
-} from './despike';
+import {despike, endsInDoubt} from './despike';
 import {findFastFall} from './fastFall';
 import {contentsAt, type Gauge, gaugeFor} from './gauge';
 import {findRises, smooth} from './inflow';
@@ -25,6 +18,7 @@ import {keepLedger} from './ledger';
 import {studyNights} from './nights';
 import {WEEK} from './noise';
 import {quietSpan, type TankSetup} from './setup';
+import {BATCH, POINT_SPACING, STANDS_FOR, type Trace} from './trace';
 import type {Contents, Figure, Missing, TankReport, Use} from './types';
 import {findUnsteady, isUnsteadyWeek} from './unsteady';
 

@@ -18,7 +18,7 @@ const LEAST_DRAWING = 0.15;
 /** Noise changes slowly, so a sample of the points finds its worst. */
 const LIMIT_STRIDE = 12;
 
-export interface Consumption {
+interface Consumption {
   usedIn(period: Period): Figure<Use>;
   days: DayUse[];
 }

@@ -2,7 +2,7 @@ import type {Steps} from 'tools/steps';
 import {DAY, HOUR} from 'tools/time';
 import {toWall} from 'tools/zone';
 import type {Zone} from 'types';
-import {BATCH} from './despike';
+import {BATCH} from './trace';
 import {DRAWING, type Ledger} from './ledger';
 import {mean} from './numbers';
 
@@ -64,13 +64,14 @@ export function* learnDemandClock(
   const shares = hourlyShares(usedIn, seenIn);
   let sum = 0;
   const before = shares.map(share => (sum += share) - share);
-  for (let at = 0; at < count; at++) {
-    const whole = clock[at] | 0;
+  for (let at = 0; at < count;) {
+    const whole = Math.floor(clock[at]);
     const hour = whole % HOURS;
-    clock[at] =
-      (whole - hour) / HOURS +
-      before[hour] +
-      shares[hour] * (clock[at] - whole);
+    const passed = (whole - hour) / HOURS + before[hour];
+    const share = shares[hour];
+    for (let part = clock[at] - whole; part < 1; part = clock[++at] - whole) {
+      clock[at] = passed + share * part;
+    }
   }
   return clock;
 }

@@ -1,42 +1,23 @@
 import {indexFrom, type Series} from 'analysis/series';
 import type {Steps} from 'tools/steps';
 import {HOUR, MINUTE} from 'tools/time';
+import {withoutBursts} from './bursts';
 import {type Gauge, OVERSHOOT} from './gauge';
 import {type Noise, noiseOfWeek, type Readings, WEEK} from './noise';
 import {clamp, quantile} from './numbers';
-
-/** Readings closer together than this are averaged into one point. */
-export const POINT_SPACING = 10 * MINUTE;
-/** A change that is undone within this time never happened. */
-export const STANDS_FOR = HOUR;
-/** Readings or points between two yields. */
-export const BATCH = 8192;
+import {
+  BATCH,
+  LEAST_SPIKE,
+  POINT_SPACING,
+  SPIKE_SIGMAS,
+  type Trace,
+  WILD,
+} from './trace';
 
 const MEDIAN_SPAN = 6 * HOUR;
-const SPIKE_SIGMAS = 4;
 const POLLS_AN_EXTREME = 4;
-/** As shares of the tank. */
-const LEAST_SPIKE = 0.005;
+/** As a share of the tank. */
 const LEAST_END_SPIKE = 0.02;
-export const WILD = 0.05;
-
-/** The mean of the sound readings in a few minutes. */
-export interface TracePoint {
-  time: number;
-  level: number;
-  /** How many readings it stands for. */
-  weight: number;
-  noise: Noise;
-}
-
-/** The readings that lie within the tank, and the points made of them. */
-export interface Trace extends Readings {
-  points: TracePoint[];
-  /** The level of a full tank, or a usual high level where that is unknown. */
-  size: number;
-  /** The times of readings that lie far from their neighbours' median. */
-  wildTimes: number[];
-}
 
 function sizeOf({values}: Series, {full, scale}: Gauge): number {
   if (full < Infinity) {
@@ -174,51 +155,6 @@ function addPoints(
       points.push({time, level: levelSum / weight, weight, noise});
     }
   }
-}
-
-/** Where the level is back after a jump at `at`, if that is soon; else `at`. */
-function skipBurst(points: TracePoint[], before: number, at: number): number {
-  const {time, level} = points[at];
-  const close = Math.abs(level - before) / 3;
-  for (let next = at + 1; points[next]?.time <= time + STANDS_FOR; next++) {
-    if (Math.abs(points[next].level - before) < close) {
-      return next;
-    }
-  }
-  return at;
-}
-
-/** Keeps a batch of points from `at`, and gives the next to look at. */
-function keepBatch(
-  points: TracePoint[],
-  at: number,
-  leastJump: number,
-  kept: TracePoint[],
-): number {
-  const to = Math.min(points.length, at + BATCH);
-  let before = points[at - 1].level;
-  for (let count = kept.length; at < to; at++) {
-    let point = points[at];
-    const jump =
-      point.level > before ? point.level - before : before - point.level;
-    if (jump > leastJump && jump > point.noise.sigma * SPIKE_SIGMAS * 1.5) {
-      at = skipBurst(points, before, at);
-      point = points[at];
-    }
-    kept[count++] = point;
-    before = point.level;
-  }
-  return at;
-}
-
-/** Drops runs of false echoes that are too long for a median of five. */
-function* withoutBursts({points, size}: Trace): Steps<TracePoint[]> {
-  const kept = points.slice(0, 1);
-  for (let at = 1; at < points.length;) {
-    at = keepBatch(points, at, size * LEAST_SPIKE * 2, kept);
-    yield 0.6;
-  }
-  return kept;
 }
 
 /**

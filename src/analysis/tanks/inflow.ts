@@ -1,6 +1,6 @@
 import type {Steps} from 'tools/steps';
 import {HOUR, MINUTE} from 'tools/time';
-import {BATCH, STANDS_FOR, type Trace, type TracePoint} from './despike';
+import {BATCH, STANDS_FOR, type Trace, type TracePoint} from './trace';
 
 const SMOOTHING = 31 * MINUTE;
 /** Rain that pauses for longer than this is two inflows. */

@@ -1,7 +1,7 @@
 import {indexFrom} from 'analysis/series';
 import type {Steps} from 'tools/steps';
 import type {Period} from 'types';
-import {BATCH, type TracePoint} from './despike';
+import {BATCH, type TracePoint} from './trace';
 import type {Gauge} from './gauge';
 import type {Rise, Smoothed} from './inflow';
 import type {Inflow} from './types';
@@ -53,9 +53,10 @@ function* fitFalling(
       yield 0.75;
     }
   }
-  for (let at = to; at >= from; at--) {
-    pools -= at < starts[pools - 1] ? 1 : 0;
-    levels[at] = means[pools - 1];
+  for (let at = to; pools-- > 0;) {
+    for (const start = starts[pools], level = means[pools]; at >= start; at--) {
+      levels[at] = level;
+    }
   }
 }
 
@@ -70,8 +71,9 @@ export function* keepLedger(
   const levels = new Float64Array(count);
   const states = new Uint8Array(count);
   for (let at = 0; at < count; at++) {
-    times[at] = points[at].time;
-    levels[at] = points[at].level;
+    const point = points[at];
+    times[at] = point.time;
+    levels[at] = point.level;
   }
   for (const {from, to} of rises) {
     states.fill(FILLING, from + 1, to + 1);

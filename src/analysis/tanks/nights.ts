@@ -2,7 +2,7 @@ import {indexFrom} from 'analysis/series';
 import {DAY, HOUR} from 'tools/time';
 import {fromWall, toWall} from 'tools/zone';
 import type {Period, Zone} from 'types';
-import type {Trace, TracePoint} from './despike';
+import type {Trace, TracePoint} from './trace';
 import type {Gauge} from './gauge';
 import {DRAWING, type Ledger} from './ledger';
 import {mean, overlap} from './numbers';

@@ -14,13 +14,13 @@ export const SHAPE_DIMENSIONS = {
 export type Shape = keyof typeof SHAPE_DIMENSIONS;
 export type Dimension<Of extends Shape = Shape> =
   (typeof SHAPE_DIMENSIONS)[Of][number];
-export type Solid<Of extends Shape = Shape> = {
+type Solid<Of extends Shape = Shape> = {
   [Each in Of]: {shape: Each; dims: Record<Dimension<Each>, number>};
 }[Of];
 
 export const SHAPES = Object.keys(SHAPE_DIMENSIONS) as Shape[];
 
-export interface TableRow {
+interface TableRow {
   levelCm: number;
   litres: number;
 }

@@ -71,7 +71,7 @@ export interface NightFit {
 export type Night = Period &
   (NightFit | {verdict: 'notDrawing' | 'unsteady' | 'uncovered'});
 
-export interface PossibleLeak {
+interface PossibleLeak {
   perHour: number;
   /** The start of the first night that showed it, among those looked at. */
   since: number;

@@ -1,7 +1,7 @@
 import {indexFrom} from 'analysis/series';
 import {DAY} from 'tools/time';
 import type {Period} from 'types';
-import {type Trace, WILD} from './despike';
+import {type Trace, WILD} from './trace';
 import {WEEK} from './noise';
 
 const WILD_SHARE = 0.05;

@@ -34,7 +34,7 @@ const USUAL = {
 
 export type Scenario = Partial<typeof USUAL>;
 
-export interface Simulated {
+interface Simulated {
   /** Depth in cm. */
   series: Series;
   /** Litres drawn and leaked. */

@@ -1,7 +1,6 @@
 import {Badge, Card, Cluster, Stack, Text} from 'components';
 import {StyleSheet} from 'react-native';
 import {strings} from 'strings';
-import {SPACE} from 'theme';
 import type {Tone} from 'types';
 
 const words = strings.firmware;
@@ -29,7 +28,7 @@ const Version = ({name, version}: {name: string; version: string}) => (
 
 export const VersionCard = ({deviceName, current, latest, standing}: Props) => (
   <Card tone={standing?.tone ?? 'muted'} title={deviceName}>
-    <Cluster style={styles.versions}>
+    <Cluster gap="xl">
       <Version name={words.current} version={current.trim() || words.unknown} />
       {latest !== undefined && <Version name={words.latest} version={latest} />}
     </Cluster>
@@ -38,6 +37,5 @@ export const VersionCard = ({deviceName, current, latest, standing}: Props) => (
 );
 
 const styles = StyleSheet.create({
-  versions: {columnGap: 2 * SPACE.xl},
   version: {flexGrow: 1, flexShrink: 1},
 });

@@ -114,12 +114,15 @@ function addPoints(
   const wild = Math.max(size * WILD, noise.step * 1.5);
   const near = Math.min(limit, wild);
   const nearBelow = -near;
+  const span = POINT_SPACING * 0.95;
+  const beforeLast = Math.min(to, last);
+  let count = points.length;
   let at = from;
   while (at < to) {
     const start = times[at];
     // The last reading stands alone, so that the latest level does not lag.
-    const stop = at === last ? to : Math.min(to, last);
-    const end = start + POINT_SPACING * 0.95;
+    const stop = at === last ? to : beforeLast;
+    const end = start + span;
     let weight = 0;
     let timeSum = 0;
     let levelSum = 0;
@@ -151,8 +154,8 @@ function addPoints(
       back = ahead;
     }
     if (weight > 0) {
-      const time = start + Math.round(timeSum / weight);
-      points.push({time, level: levelSum / weight, weight, noise});
+      const time = timeSum ? start + Math.round(timeSum / weight) : start;
+      points[count++] = {time, level: levelSum / weight, weight, noise};
     }
   }
 }

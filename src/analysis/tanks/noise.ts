@@ -61,13 +61,16 @@ export function noiseOfWeek(
   const moves: number[] = [];
   let sparse = 0;
   const stride = Math.ceil((last - first) / MOST_SAMPLES);
-  for (let at = first; at < last; at += stride) {
-    const span = times[at + 1] - times[at - 1];
-    const share = (times[at] - times[at - 1]) / span;
-    const move = levels[at] - levels[at - 1];
-    const error = move - (levels[at + 1] - levels[at - 1]) * share;
-    errors.push(Math.abs(error) / Math.sqrt(2 - 2 * share * (1 - share)));
-    moves.push(Math.abs(move));
+  const {abs, sqrt} = Math;
+  for (let at = first, taken = 0; at < last; at += stride, taken++) {
+    const timeBefore = times[at - 1];
+    const levelBefore = levels[at - 1];
+    const span = times[at + 1] - timeBefore;
+    const share = (times[at] - timeBefore) / span;
+    const move = levels[at] - levelBefore;
+    const error = move - (levels[at + 1] - levelBefore) * share;
+    errors[taken] = abs(error) / sqrt(2 - 2 * share * (1 - share));
+    moves[taken] = abs(move);
     sparse += span > 2 * SPARSE ? 1 : 0;
   }
   const step = roundingStep(moves, size);

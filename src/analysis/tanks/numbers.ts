@@ -4,9 +4,32 @@ import type {Period} from 'types';
 export const clamp = (value: number, low: number, high: number) =>
   value < low ? low : value > high ? high : value;
 
-/** The value with this share of the others below it; 0 if there are none. */
-export const quantile = (values: number[], share: number): number =>
-  new Float64Array(values).sort()[Math.floor((values.length - 1) * share)] ?? 0;
+/** The value with this share of the others below it; 0 if there are none. It selects, since Hermes sorts slowly. */
+export function quantile(values: number[], share: number): number {
+  const list = values.slice();
+  const place = Math.floor((list.length - 1) * share);
+  for (let low = 0, high = list.length - 1; low < high;) {
+    const pivot = list[place];
+    let left = low;
+    let right = high;
+    while (left <= right) {
+      while (list[left] < pivot) {
+        left++;
+      }
+      while (list[right] > pivot) {
+        right--;
+      }
+      if (left <= right) {
+        const value = list[left];
+        list[left++] = list[right];
+        list[right--] = value;
+      }
+    }
+    low = right < place ? left : low;
+    high = place < left ? right : high;
+  }
+  return list[place] ?? 0;
+}
 
 export const mean = (values: number[]) =>
   values.reduce((sum, value) => sum + value, 0) / values.length;

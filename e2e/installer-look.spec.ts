@@ -89,3 +89,11 @@ test('finding and watching hold at 200% text', async ({page, site}) => {
   await backToDevices(page);
   await look(page, 'offline', '3 of 4 online');
 });
+
+test('the page of labels holds at 200% text', async ({page, site, host}) => {
+  await site.add({kind: 'tank', name: LONG_NAME, boxed: true});
+  await page.goto(host.labelsUrl);
+  await page.getByText('Switches').first().click();
+  await look(page, 'labels', 'In its box');
+  expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(360);
+});

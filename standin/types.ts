@@ -107,7 +107,7 @@ export type DownloadFault =
   | 'grows'
   | 'notFound';
 
-export type OtaFault =
+type OtaFault =
   | 'refuses'
   /** Resets the link after the first bytes. */
   | 'cutOff'

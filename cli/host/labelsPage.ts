@@ -13,15 +13,15 @@ const MAX_FORM_BYTES = 1024;
 const STYLE = `
 :root { color-scheme: light dark; --page: #f2f2f2; --card: #fff; --text: #1c1c1e; --soft: #6b6785; --link: #0062cc; }
 @media (prefers-color-scheme: dark) { :root { --page: #010101; --card: #121212; --text: #e5e5e7; --soft: #a9a6bd; --link: #6cb2ff; } }
-body { margin: 0 auto; padding: 20px; max-width: 1200px; font: 16px/1.45 system-ui, sans-serif; background: var(--page); color: var(--text); }
+body { margin: 0 auto; padding: 20px; max-width: 1200px; font: 1rem/1.45 system-ui, sans-serif; overflow-wrap: anywhere; background: var(--page); color: var(--text); }
 a { color: var(--link); }
 .cards { display: grid; gap: 20px; grid-template-columns: repeat(auto-fill, minmax(min(320px, 100%), 1fr)); align-items: start; }
 section { padding: 25px; border-radius: 20px; background: var(--card); }
 h2, h3 { margin: 0; }
-h3 { margin: 12px 0 4px; font-size: 14px; color: var(--soft); }
+h3 { margin: 12px 0 4px; font-size: 0.875rem; color: var(--soft); }
 .soft { margin: 2px 0 12px; color: var(--soft); }
 .label svg { display: block; width: 220px; margin: 0 auto 12px; border-radius: 8px; }
-code { overflow-wrap: anywhere; user-select: all; font-size: 14px; }
+code { user-select: all; font-size: 0.875rem; }
 summary { padding: 12px 0; color: var(--link); cursor: pointer; }
 button { margin: 0 6px 6px 0; padding: 0 14px; min-height: 44px; font: inherit; color: inherit; background: none; border: 1px solid var(--soft); border-radius: 22px; cursor: pointer; }
 button[aria-pressed=true] { color: #fff; background: #b3261e; border-color: #b3261e; }

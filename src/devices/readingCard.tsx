@@ -2,15 +2,15 @@ import {Card, Cluster, Icon, Line, Text} from 'components';
 import {useDisplay} from 'monitoring/useDisplay';
 import type {Reading} from 'protocol/replies';
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {strings} from 'strings';
 import {SPACE} from 'theme';
 import {readingIcon, readingText, type Verdict} from './readingWords';
 import {useTextWidth} from './useTextWidth';
 
 const NARROWEST_CARD = 150;
-/** A longer value would break across lines at the largest size. */
-const LONGEST_LARGE_VALUE = 7;
+/** The screen width that each character needs at the largest size, for a value to stay on one line. */
+const WIDTH_PER_CHARACTER = 48;
 
 interface Props extends Partial<Verdict> {
   reading: Reading;
@@ -25,6 +25,8 @@ export function ReadingCard({
 }: Props) {
   const value = readingText(reading, useDisplay(reading.unit));
   const flexBasis = useTextWidth(NARROWEST_CARD);
+  const fitsLarge =
+    value.length * WIDTH_PER_CHARACTER <= useWindowDimensions().width;
   return (
     <Card
       tone={tone}
@@ -35,7 +37,7 @@ export function ReadingCard({
         {reading.label}
       </Text>
       <Text
-        variant={value.length > LONGEST_LARGE_VALUE ? 'heading' : 'value'}
+        variant={fitsLarge ? 'value' : 'heading'}
         tone={tone === 'muted' || reading.value === null ? 'muted' : undefined}>
         {value}
       </Text>

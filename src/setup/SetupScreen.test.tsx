@@ -276,3 +276,15 @@ test('the kept network can still be changed while the phone joins the next devic
   await screen.findByRole('button', {name: 'Send'});
   expect(next.sent('POST', '/api/wifi')).toEqual([]);
 });
+
+test('someone who types one code is offered the field for the next', async () => {
+  const {site, tank} = await openScan();
+  await press('Enter code manually');
+  await type('Enter code manually', tank.setupCode);
+  await press('Connect');
+  await send(site.wifi.password);
+  await press('Set up another');
+  expect(screen.getByLabelText('Enter code manually').props.value).toBe('');
+  await press('Use the camera');
+  await eventually(() => expect(camera.isRunning()).toBe(true));
+});

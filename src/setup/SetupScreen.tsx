@@ -51,11 +51,12 @@ function Steps({setup, onlySerial}: {setup: Setup; onlySerial?: string}) {
     navigation.setOptions({title, headerRight});
     AccessibilityInfo.announceForAccessibility(title);
   }, [navigation, title]);
+  const [isTyping, setIsTyping] = useState(false);
   const props = {setup, state, onlySerial};
   return state.label ? (
     <DeviceSteps {...props} label={state.label} />
   ) : (
-    <ScanView {...props} />
+    <ScanView {...props} isTyping={isTyping} setIsTyping={setIsTyping} />
   );
 }
 

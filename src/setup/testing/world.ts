@@ -7,7 +7,10 @@ import {fail, ok} from 'tools/result';
 import {pause} from 'tools/steps';
 import {Radio} from '../../../standin/radio';
 import {afterTest} from '../../../test/app';
-import {createMemoryKeyValues} from '../../../test/nodePlatform';
+import {
+  createMemoryDisk,
+  createMemoryKeyValues,
+} from '../../../test/nodePlatform';
 import {
   createHandset,
   createPermissions,
@@ -124,6 +127,7 @@ export async function startWorld(random = () => 1) {
   };
 
   const platform = {
+    disk: createMemoryDisk(),
     keyValues: createMemoryKeyValues(),
     handset: createHandset(),
     permissions: createPermissions(),

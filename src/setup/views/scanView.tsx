@@ -2,7 +2,6 @@ import {Banner, Button, Page} from 'components';
 import {devices} from 'devices/state';
 import {SettingsButton} from 'discovery/notices';
 import {useAppSelector} from 'hooks';
-import {useState} from 'react';
 import {strings} from 'strings';
 import {BoxBar} from './finishedList';
 import {ManualEntry} from './manualEntry';
@@ -28,10 +27,21 @@ function NoCamera({isDenied, onRetry}: {isDenied: boolean; onRetry(): void}) {
   );
 }
 
-export function ScanView({setup, state, onlySerial = ''}: ViewProps) {
+interface Props extends ViewProps {
+  /** The person's choice, which lasts from one device to the next. */
+  isTyping: boolean;
+  setIsTyping(isTyping: boolean): void;
+}
+
+export function ScanView({
+  setup,
+  state,
+  onlySerial = '',
+  isTyping,
+  setIsTyping,
+}: Props) {
   const {refusal, finished} = state;
   const {access, isActive, onUnavailable, retry} = useCamera();
-  const [isTyping, setIsTyping] = useState(false);
   const name = useAppSelector(
     root => devices.one(root, onlySerial)?.name ?? onlySerial,
   );

@@ -72,7 +72,7 @@ export function Chips<Value>({label, choices, value, onChange}: Props<Value>) {
 }
 
 const styles = StyleSheet.create({
-  group: {rowGap: 0},
+  group: {rowGap: 0, columnGap: 6},
   target: {
     minHeight: TOUCH,
     minWidth: TOUCH,
@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: 10,
     paddingVertical: 6,
-    paddingHorizontal: SPACE.m,
+    paddingHorizontal: 11,
   },
 });

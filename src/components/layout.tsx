@@ -7,6 +7,12 @@ interface Props extends ViewProps {
   gap?: keyof typeof SPACE;
 }
 
+/** Both sides by name, so that a style can change one of them in a browser too. */
+const spaced = (gap: keyof typeof SPACE) => ({
+  rowGap: SPACE[gap],
+  columnGap: SPACE[gap],
+});
+
 /** Children one below the other. With `fill` it takes the rest of a `Line`. */
 export const Stack = ({
   gap = 'm',
@@ -14,12 +20,12 @@ export const Stack = ({
   style,
   ...rest
 }: Props & {fill?: boolean}) => (
-  <View {...rest} style={[{gap: SPACE[gap]}, fill && styles.fill, style]} />
+  <View {...rest} style={[spaced(gap), fill && styles.fill, style]} />
 );
 
 /** Children side by side on one line. */
 export const Line = ({gap = 'm', style, ...rest}: Props) => (
-  <View {...rest} style={[styles.line, {gap: SPACE[gap]}, style]} />
+  <View {...rest} style={[styles.line, spaced(gap), style]} />
 );
 
 /** Children side by side, wrapping when they need to. */

@@ -1,7 +1,7 @@
 import {holdEnd, indexFrom, type Point} from 'analysis/series';
 import type {Period} from 'types';
 import type {Ledger} from './ledger';
-import {hasLastedLongEnough, looksLikeProbeFault, type Rule} from './rules';
+import {delayOf, looksLikeProbeFault, type Rule} from './rules';
 
 import {timeWithin, touching} from './spans';
 import type {Run} from './timekeeper';
@@ -91,10 +91,8 @@ export function toExcursion(
     alarmAt,
     possibleAlarm:
       alarmAt === null &&
-      hasLastedLongEnough(
-        run.timerMs - toCome + unknownMs + unknownAround(ledger, run, period),
-        rule,
-      ),
+      run.timerMs - toCome + unknownMs + unknownAround(ledger, run, period) >=
+        delayOf(rule),
     suspect:
       looksLikeProbeFault(peak.value, rule.limitC) && standsAlone(ledger, peak),
   };

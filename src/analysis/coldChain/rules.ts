@@ -42,9 +42,6 @@ export const isOut = (
 
 export const delayOf = (rule: Rule) => Math.round(rule.delayMin * MINUTE);
 
-export const hasLastedLongEnough = (timeOut: number, rule: Rule) =>
-  timeOut >= delayOf(rule);
-
 export const addsUpExcursions = (rule: Rule) => rule.mode === 'cumulative';
 
 const CLEARING_MARGIN_C = 0.5;
@@ -59,4 +56,4 @@ const IMPOSSIBLE_JUMP_C = 40;
 
 /** Such as the 85 °C that a common probe reports as it powers up. It is still judged. */
 export const looksLikeProbeFault = (celsius: number, beside: number) =>
-  Math.abs(celsius - beside) > IMPOSSIBLE_JUMP_C;
+  celsius > beside + IMPOSSIBLE_JUMP_C || celsius < beside - IMPOSSIBLE_JUMP_C;

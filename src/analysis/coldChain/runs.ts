@@ -20,24 +20,25 @@ function readSpells(
   to: number,
 ) {
   const {times, intervals} = series;
-  const blockStart = from - (from % BLOCK);
-  const {restless, held} = blocks[blockStart / BLOCK];
+  const blockStart = from & -BLOCK;
+  const {restless, held} = blocks[(blockStart / BLOCK) | 0];
   const hasGaps = held !== times[blockStart + BLOCK] - times[blockStart];
   const values = worst[rule.side];
   const sign = rule.side === 'high' ? 1 : -1;
   const limit = sign * rule.limitC;
-  const outAtLimit = isOut(rule.limitC, rule);
+  const outAtLimit = rule.limitItselfIsOut;
   const reach = HOLD_INTERVALS;
-  for (let first = from; first < to;) {
+  const bits = +GROUP_BITS;
+  for (let first = +from; first < to;) {
     let furthest = sign * values[first];
     if (furthest < limit || (furthest === limit && !outAtLimit)) {
       keeper.inside(times[first], start);
       // Passes over the readings that are clearly inside, which are nearly all.
       for (first++; first < to; first++) {
-        const ahead = restless >>> (first >> GROUP_BITS);
+        const ahead = restless >>> (first >> bits);
         if ((ahead & 1) === 0) {
           const calmGroups = ahead ? 31 - Math.clz32(ahead & -ahead) : BLOCK;
-          first = (((first >> GROUP_BITS) + calmGroups) << GROUP_BITS) - 1;
+          first = (((first >> bits) + calmGroups) << bits) - 1;
         } else if (sign * values[first] >= limit) {
           break;
         }
@@ -92,14 +93,17 @@ function readBlock(
     keeper.inside(times[from], span.start);
     return 1;
   }
-  const isAllOut =
-    to - from === BLOCK && isOut(rule.side === 'high' ? min : max, rule);
-  const until = isAllOut ? holdEnd(series, to - 1) : 0;
-  const isWhole = isAllOut && times[from] >= span.start && until <= span.end;
-  if (isWhole && !keeper.wouldAlarm(rule, held)) {
-    const peak = findPeak(readings, rule.side, furthest, from);
-    keeper.outside(rule, times[from], until, held, peak, times[to - 1]);
-    return BLOCK / 8;
+  if (to - from === BLOCK && isOut(rule.side === 'high' ? min : max, rule)) {
+    const until = holdEnd(series, to - 1);
+    if (
+      times[from] >= span.start &&
+      until <= span.end &&
+      !keeper.wouldAlarm(held)
+    ) {
+      const peak = findPeak(readings, rule.side, furthest, from);
+      keeper.outside(rule, times[from], until, held, peak, times[to - 1]);
+      return BLOCK / 8;
+    }
   }
   readSpells(readings, keeper, rule, span, from, to);
   return to - from;
@@ -127,7 +131,8 @@ export function* findRuns(
     const span = {start: Math.max(start, resumeAt), end};
     const {from, to} = holdingWithin(series, span);
     for (let index = from, work = 0; rule && index < to;) {
-      const stop = Math.min(to, index - (index % BLOCK) + BLOCK);
+      const blockEnd = (index | (BLOCK - 1)) + 1;
+      const stop = blockEnd < to ? blockEnd : to;
       work += readBlock(readings, keeper, rule, span, index, stop);
       index = stop;
       if (work >= READINGS_A_STEP) {

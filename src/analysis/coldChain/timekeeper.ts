@@ -1,11 +1,6 @@
 import type {Point} from 'analysis/series';
 import type {Period} from 'types';
-import {
-  addsUpExcursions,
-  delayOf,
-  hasLastedLongEnough,
-  type Rule,
-} from './rules';
+import {addsUpExcursions, delayOf, type Rule} from './rules';
 
 /** An excursion as the whole history shows it, whatever period is looked at. */
 export interface Run extends Period {
@@ -27,6 +22,9 @@ export interface Run extends Period {
 export function timekeeper(runs: Run[], carriedMs: number) {
   let carried = carriedMs;
   let open: Run | undefined;
+  // Of the rule in force.
+  let delay = 0;
+  let addsUp = false;
   const close = (endedBy: Run['endedBy']) => {
     if (open) {
       open.endedBy = endedBy;
@@ -35,15 +33,16 @@ export function timekeeper(runs: Run[], carriedMs: number) {
   };
   return {
     /** Whether `time` more out of limits would raise an alarm. */
-    wouldAlarm: (rule: Rule, time: number) =>
-      !open ||
-      (open.alarmAt === null && hasLastedLongEnough(open.timerMs + time, rule)),
+    wouldAlarm: (time: number) =>
+      !open || (open.alarmAt === null && open.timerMs + time >= delay),
 
     changeTo(rule: Rule | undefined) {
+      delay = rule ? delayOf(rule) : 0;
+      addsUp = !!rule && addsUpExcursions(rule);
       if (!rule) {
         close('limitsChanged');
       }
-      if (!rule || !addsUpExcursions(rule)) {
+      if (!addsUp) {
         carried = 0;
         if (open) {
           open.timerMs = open.durationMs;
@@ -87,7 +86,7 @@ export function timekeeper(runs: Run[], carriedMs: number) {
       }
       if (open.alarmAt === null) {
         open.rule = rule;
-        const left = delayOf(rule) - open.timerMs;
+        const left = delay - open.timerMs;
         if (held >= left) {
           open.alarmAt = left > 0 ? start + left : start;
         }
@@ -100,7 +99,7 @@ export function timekeeper(runs: Run[], carriedMs: number) {
       open.lastAt = lastAt;
       open.durationMs += held;
       open.timerMs += held;
-      carried = addsUpExcursions(rule) ? open.timerMs : 0;
+      carried = addsUp ? open.timerMs : 0;
     },
   };
 }

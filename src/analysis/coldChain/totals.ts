@@ -49,9 +49,6 @@ export interface Readings {
 /** Rows that share a time with the readings `from` up to `to`, and disagree with them. */
 export function conflictsAmong(series: Series, from: number, to: number) {
   const {times, conflicts} = series;
-  if (conflicts.length === 0) {
-    return conflicts;
-  }
   const upTo = (index: number) =>
     countWhile(conflicts, ({time}) => index > 0 && time <= times[index - 1]);
   return conflicts.slice(upTo(from), upTo(to));
@@ -87,17 +84,18 @@ export function total(
   const reach = +HOLD_INTERVALS;
   const activation = -ACTIVATION;
   const kelvin = +KELVIN;
+  const bits = +GROUP_BITS;
   const low = +calm.low;
   const high = +calm.high;
-  const last = Math.min(to, times.length - 1);
+  const last = +Math.min(to, times.length - 1);
   const final = values[to - 1];
   const held = times[last] - times[from];
   const totals = {min: final, max: final, held, area: 0, decay: 0, restless: 0};
   if (from < last) {
     let time = +times[from];
-    // The extremes that are not beyond the calm band.
-    let floor = +Number.MAX_VALUE;
-    let ceiling = -Number.MAX_VALUE;
+    // The extremes that are not beyond the calm band. Hermes knows 1 / 0 for a number.
+    let floor = 1 / 0;
+    let ceiling = -1 / 0;
     let area = 0;
     let decay = 0;
     for (let index = +from; ;) {
@@ -107,7 +105,7 @@ export function total(
         if (value >= low) {
           floor = value;
         } else {
-          totals.restless |= 1 << (index >> GROUP_BITS);
+          totals.restless |= 1 << (index >> bits);
           if (value < totals.min) {
             totals.min = value;
           }
@@ -117,7 +115,7 @@ export function total(
         if (value <= high) {
           ceiling = value;
         } else {
-          totals.restless |= 1 << (index >> GROUP_BITS);
+          totals.restless |= 1 << (index >> bits);
           if (value > totals.max) {
             totals.max = value;
           }
@@ -144,12 +142,18 @@ export function total(
     addHold(totals, final, intervals[last]);
     totals.restless |= 1 << (last >> GROUP_BITS);
   }
-  for (const {value} of conflictsAmong(series, from, to)) {
+  if (series.conflicts.length > 0) {
+    addConflicts(totals, conflictsAmong(series, from, to));
+  }
+  return totals;
+}
+
+function addConflicts(totals: Totals, conflicts: Point[]): void {
+  for (const {value} of conflicts) {
     totals.restless = ~0;
     totals.min = Math.min(totals.min, value);
     totals.max = Math.max(totals.max, value);
   }
-  return totals;
 }
 
 function addHold(totals: Totals, celsius: number, time: number): void {

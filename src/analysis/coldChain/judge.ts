@@ -174,7 +174,7 @@ export function judge(ledger: Ledger, asked: Period, now?: number): Judgement {
   return {...judgeExactly(ledger, period, now), asOf};
 }
 
-export type DayJudgement = Judgement & {day: Period};
+type DayJudgement = Judgement & {day: Period};
 
 /** A verdict for each local day of a period, up to `now`. */
 export function* judgeDays(

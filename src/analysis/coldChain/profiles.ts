@@ -36,7 +36,7 @@ export const profileChangeSchema = z.object({
   profile: profileSchema,
 });
 
-export type PresetId = (typeof PRESET_IDS)[number];
+type PresetId = (typeof PRESET_IDS)[number];
 export type Profile = z.infer<typeof profileSchema>;
 /** The first of a list covers the past too; each later one counts from its time. */
 export type ProfileChange = z.infer<typeof profileChangeSchema>;

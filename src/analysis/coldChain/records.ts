@@ -14,7 +14,7 @@ import {figuresOf} from './totals';
  * its start and end, but those moments stay inside it. A span would not do: it
  * would also take in a separate alarm that a sync finds within one of its gaps.
  */
-export const markSchema = z.object({
+const markSchema = z.object({
   lane: z.number(),
   side: ruleSchema.shape.side,
   moments: z.array(z.number()).min(1),

@@ -18,7 +18,7 @@ const KELVIN = 273.15;
 /** ΔH/R, in kelvin. */
 const ACTIVATION = 10_000;
 
-export interface Totals {
+interface Totals {
   min: number;
   max: number;
   /** The time for which readings hold. */

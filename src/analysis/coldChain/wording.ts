@@ -95,7 +95,7 @@ export function describeOutcome({alarm, possibleAlarm, endedBy}: Excursion) {
 }
 
 /** What stands beside every verdict: `40 min outside the range`. */
-export function describeTimeOutside({verdict, outsideMs}: Judgement): string {
+function describeTimeOutside({verdict, outsideMs}: Judgement): string {
   if (verdict === 'noData') {
     return text.reason.noData;
   }

@@ -7,7 +7,7 @@ import type {ReportFonts} from './types';
 /** A4, in points. */
 export const PAGE = {left: 44, right: 551, width: 507, top: 66, bottom: 784};
 export const FONT = 'Roboto';
-export const LINE_HEIGHT = 1.25;
+const LINE_HEIGHT = 1.25;
 
 export const INK = {
   text: '#1C1C1E',
@@ -26,7 +26,7 @@ export const TONES: Record<Tone, {ink: string; wash: string}> = {
   alarm: {ink: '#B8231A', wash: '#FBE7E5'},
 };
 
-export interface TextStyle {
+interface TextStyle {
   size?: number;
   bold?: boolean;
   color?: string;

@@ -108,7 +108,7 @@ export const TYPE = {
   caption: face(FONT.regular, 12, 16),
 };
 
-export const SPACE = {xs: 4, s: 8, m: 12, l: 16, xl: 24};
+export const SPACE = {none: 0, xs: 4, s: 8, m: 12, l: 16, xl: 24};
 export const CARD = {radius: 20, padding: 20, gap: 12};
 export const TOUCH = 48;
 export const HEADER_HEIGHT = 56;

@@ -80,7 +80,7 @@ export function Sheet({title, onClose, children, flush, holdsInput}: Props) {
             <Text
               role="heading"
               variant="heading"
-              numberOfLines={3}
+              numberOfLines={4}
               style={styles.title}>
               {title}
             </Text>
@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: CARD.radius,
   },
   head: {paddingLeft: CARD.padding, padding: SPACE.s},
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: SPACE.s},
   content: {paddingBottom: SPACE.l},
   padded: {paddingHorizontal: CARD.padding, gap: SPACE.l},
 });

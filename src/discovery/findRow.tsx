@@ -96,5 +96,5 @@ export const FindRow = memo(({find, attempt, onAdd}: Props) => {
 const styles = StyleSheet.create({
   card: {padding: SPACE.l, marginBottom: CARD.gap, gap: SPACE.s},
   fill: {flex: 1},
-  words: {flexGrow: 1, flexShrink: 1, gap: 2},
+  words: {flexGrow: 1, flexShrink: 1, rowGap: 2},
 });

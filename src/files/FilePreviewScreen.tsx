@@ -60,7 +60,7 @@ export function FilePreviewScreen({
     const headerRight = () =>
       file &&
       !isGone && (
-        <Line style={TIGHT}>
+        <Line gap="none">
           {hasPreview(file) && file.sizeBytes > JUMPS_FROM_BYTES && (
             <IconButton {...jump} onPress={() => setFrom(to)} />
           )}
@@ -148,5 +148,3 @@ export function FilePreviewScreen({
     </Page>
   );
 }
-
-const TIGHT = {gap: 0};

@@ -1,5 +1,4 @@
 import {deviceRemoved} from 'devices/state';
-import {tellOfCutUpdates} from 'firmware/cutShort';
 import type {Watcher} from 'store/context';
 import {tellOfCutDownloads} from './cutShort';
 import {downloads} from './downloads';
@@ -14,5 +13,4 @@ const keepFiles: Watcher = app => {
   );
 };
 
-/** They look after transfers from a device and to it. */
-export const filesWatchers: Watcher[] = [keepFiles, tellOfCutUpdates];
+export const filesWatchers: Watcher[] = [keepFiles];

@@ -1,6 +1,7 @@
 import {devicesWatchers} from 'devices/watchers';
 import {discoveryWatchers} from 'discovery/watchers';
 import {filesWatchers} from 'files/watchers';
+import {firmwareWatchers} from 'firmware/watchers';
 import {historyWatchers} from 'monitoring/history/watchers';
 import {alertsWatchers} from 'monitoring/alerts/watchers';
 import {coldChainWatchers} from 'monitoring/coldChain/watchers';
@@ -12,6 +13,7 @@ export const watchers = [
   ...coldChainWatchers,
   ...alertsWatchers,
   ...historyWatchers,
+  ...firmwareWatchers,
   ...filesWatchers,
   ...discoveryWatchers,
   ...devicesWatchers,

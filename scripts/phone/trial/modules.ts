@@ -1,3 +1,4 @@
+import {setTimeout as later} from 'node:timers/promises';
 import {randomBytes} from 'node:crypto';
 import type {Site} from '../../../standin';
 import {packageJson, type System} from '../project';
@@ -66,7 +67,7 @@ export function nativeModules(
     LinkingManager: {getInitialURL: gives(null)},
     [system === 'ios' ? 'NativeAnimatedTurboModule' : 'NativeAnimatedModule']: {
       startAnimatingNode: (...args: [0, 0, 0, (end: object) => void]) =>
-        setTimeout(args[3], 16, {finished: true}).unref(),
+        void later(16, {finished: true}, {ref: false}).then(args[3]),
     },
     NativeDOMCxx: {
       getParentNode: () => null,

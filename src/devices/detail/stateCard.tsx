@@ -46,7 +46,7 @@ export function StateCard({device}: {device: Device}) {
       <Card style={styles.card}>
         <Line>
           <FamilyMark family={device.family} tone={tone} />
-          <Stack fill style={styles.words}>
+          <Stack fill gap="none">
             <Text variant="heading" tone={tone} aria-live="polite">
               {text}
             </Text>
@@ -88,6 +88,5 @@ export function StateCard({device}: {device: Device}) {
 
 const styles = StyleSheet.create({
   card: {paddingVertical: SPACE.l},
-  words: {gap: 0},
   vitals: {columnGap: SPACE.l},
 });

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   card: {padding: SPACE.l, marginBottom: CARD.gap},
   top: {alignItems: 'flex-start'},
   spread: {rowGap: 0},
-  words: {flexGrow: 1, flexShrink: 1, gap: 2},
+  words: {flexGrow: 1, flexShrink: 1, rowGap: 2},
   state: {rowGap: 0, columnGap: 6},
   shrink: {flexShrink: 1},
 });

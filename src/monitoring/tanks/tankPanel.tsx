@@ -61,7 +61,7 @@ function Level({tank, contents, settings, tone}: LevelProps) {
           text={words.asOf(formatDateTime(asOf, zone))}
         />
       )}
-      <Stack accessible style={styles.answer}>
+      <Stack accessible gap="none">
         <Text variant="value" centered>
           {amountText(amount, unit)}
         </Text>
@@ -197,5 +197,4 @@ export function TankPanel({serial}: {serial: string}) {
 
 const styles = StyleSheet.create({
   body: {padding: CARD.padding, paddingBottom: SPACE.m},
-  answer: {gap: 0},
 });

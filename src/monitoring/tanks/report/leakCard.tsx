@@ -133,7 +133,7 @@ export function LeakCard({report, setup, zone}: Props) {
       )}
       {nights.map(night => (
         <Line key={night.start} accessible>
-          <Stack fill style={TIGHT}>
+          <Stack fill gap="none">
             <Text variant="label">{formatDay(night.end, zone)}</Text>
             <Text
               variant="detail"
@@ -151,5 +151,3 @@ export function LeakCard({report, setup, zone}: Props) {
     </Card>
   );
 }
-
-const TIGHT = {gap: 0};

@@ -1,0 +1,3 @@
+import {tellOfCutUpdates} from './cutShort';
+
+export const firmwareWatchers = [tellOfCutUpdates];

@@ -8,7 +8,7 @@ import * as history from 'monitoring/history/state';
 import * as alerts from 'monitoring/alerts/state';
 import * as coldChain from 'monitoring/coldChain/state';
 import * as tanks from 'monitoring/tanks/state';
-import type {Rows, Table} from 'tools/table';
+import {Unread, type Rows, type Table} from 'tools/table';
 import {storageHealth} from './storageHealth';
 
 export const reducer = combineReducers({
@@ -44,4 +44,4 @@ export const asTables = (state: RootState) =>
   state as unknown as Record<string, Rows<unknown>>;
 
 export const rowOf = (state: RootState, table: string, id: string) =>
-  asTables(state)[table][id];
+  Unread.open(asTables(state)[table][id]);

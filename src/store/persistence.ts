@@ -1,12 +1,14 @@
 import type {KeyValues} from 'platform/contracts';
 import {checksumOf} from 'tools/checksum';
 import {oneAtATime} from 'tools/oneAtATime';
-import type {Rows, TableSpec} from 'tools/table';
+import {Unread, type Rows, type TableSpec} from 'tools/table';
 import {z} from 'zod';
 
 /** Raise this with a migration whenever a stored row changes its shape. */
 const FORMAT = 1;
 const SET_ASIDE = 'damaged';
+/** In characters: about a month of daily checks. */
+const LONG_ROW = 4000;
 
 type Tables = Record<string, Rows<unknown>>;
 type Specs = readonly TableSpec<string, unknown>[];
@@ -34,18 +36,32 @@ function readRow(text: string, schema: z.ZodType): unknown {
  * Reads every table. A row that cannot be read is kept whole under another
  * key, so that no later save overwrites it.
  */
-export async function loadTables(keyValues: KeyValues, specs: Specs) {
-  const schemas = new Map(specs.map(({name, schema}) => [name, schema]));
+export async function loadTables(
+  keyValues: KeyValues,
+  specs: Specs,
+  onDamage = () => {},
+) {
+  const byName = new Map(specs.map(spec => [spec.name, spec]));
   const tables: Record<string, Record<string, unknown>> = {};
+  /** Waits to be set aside. A lazy row joins it when it is first used. */
   const damaged: [string, string][] = [];
   for (const [key, text] of Object.entries(await keyValues.readAll())) {
     const [name] = key.split('/', 1);
-    const schema = schemas.get(name);
-    const row = schema && readRow(text, schema);
+    const spec = byName.get(name);
+    if (!spec) {
+      continue;
+    }
+    const read = () => {
+      const row = readRow(text, spec.schema);
+      if (row === undefined) {
+        damaged.push([key, text]);
+        onDamage();
+      }
+      return row;
+    };
+    const row = spec.lazy && text.length > LONG_ROW ? new Unread(read) : read();
     if (row !== undefined) {
       (tables[name] ??= {})[key.slice(name.length + 1)] = row;
-    } else if (schema) {
-      damaged.push([key, text]);
     }
   }
   return {tables, damaged};
@@ -58,12 +74,12 @@ export function createSaver(
   loaded: Awaited<ReturnType<typeof loadTables>>,
 ) {
   let stored: Tables = loaded.tables;
-  let {damaged} = loaded;
   const inTurn = oneAtATime();
 
   async function write(tables: Tables) {
     const entries: Record<string, string> = {};
     const gone = new Set<string>();
+    const damaged = [...loaded.damaged];
     for (const [key, text] of damaged) {
       entries[`${SET_ASIDE}/${Date.now()}/${key}`] = text;
       gone.add(key);
@@ -89,7 +105,7 @@ export function createSaver(
       await keyValues.remove([...gone]);
     }
     stored = tables;
-    damaged = [];
+    loaded.damaged.splice(0, damaged.length);
   }
 
   return (current: () => Tables) =>

@@ -1,4 +1,5 @@
 import {devices} from 'devices/state';
+import {checks} from 'monitoring/coldChain/state';
 import {selectSettings, settingsChanged} from 'settings/state';
 import {checksumOf} from 'tools/checksum';
 import {startTestApp} from '../../test/app';
@@ -58,6 +59,34 @@ test.each([
   expect(selectSettings(third.app.getState()).theme).toBe('dark');
   expect([...entries].filter(([key]) => key.startsWith('damaged/'))).toEqual([
     [expect.stringMatching(/settings\/app$/), text],
+  ]);
+});
+
+test('long lazy rows are read on first use, and set aside if damaged', async () => {
+  const year = Array.from({length: 365}, (_, at) => ({
+    ...{at, since: at - 1, initials: 'AB', synced: true, verdict: 'noAlarm'},
+    ...{currentC: 5, minC: 4, maxC: 6},
+  }));
+  const first = await start();
+  const {entries} = first.platform.keyValues;
+  const damaged = encodeRow(year).replace(':6', ':9');
+  entries.set('coldChainChecks/good', encodeRow(year));
+  entries.set('coldChainChecks/bad', damaged);
+
+  const second = await first.restart();
+  const {app} = second;
+  expect(app.getState().storageHealth.damaged).toBe(0);
+  expect(checks.one(app.getState(), 'bad')).toBeUndefined();
+  app.dispatch(checks.put('bad', year.slice(0, 1)));
+
+  const third = await second.restart();
+  expect(app.getState().storageHealth.damaged).toBe(1);
+  expect(checks.all(third.app.getState())).toEqual({
+    good: year,
+    bad: year.slice(0, 1),
+  });
+  expect([...entries].filter(([key]) => key.startsWith('damaged/'))).toEqual([
+    [expect.stringMatching(/coldChainChecks\/bad$/), damaged],
   ]);
 });
 

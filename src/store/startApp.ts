@@ -24,7 +24,10 @@ export async function startApp(
   platform: Platform,
   watchers: readonly Watcher[] = allWatchers,
 ) {
-  const loaded = await loadTables(platform.keyValues, tables);
+  let onLateDamage: (() => void) | undefined;
+  const loaded = await loadTables(platform.keyValues, tables, () =>
+    onLateDamage?.(),
+  );
   const save = createSaver(platform.keyValues, tables, loaded);
   const lifetime = new AbortController();
 
@@ -63,6 +66,11 @@ export async function startApp(
       }
       return worked;
     },
+  };
+
+  // Not at once, as a lazy row is often first read during a render.
+  onLateDamage = () => {
+    void app.saved().then(() => store.dispatch(damageFound()));
   };
 
   let seen = currentTables();

@@ -1,4 +1,9 @@
-import {createAction, type Reducer, type UnknownAction} from '@reduxjs/toolkit';
+import {
+  createAction,
+  lruMemoize,
+  type Reducer,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import type {ZodType} from 'zod';
 
 export type Rows<Row> = Readonly<Record<string, Row>>;
@@ -12,7 +17,31 @@ export interface TableSpec<Name extends string, Row> {
    * joins this phone's row and the backup's, losing nothing of either.
    */
   merge?(mine: Row, theirs: Row): Row;
+  /** Its rows grow without end and no list needs them, so long ones are read on first use. */
+  lazy?: boolean;
 }
+
+/** Stands in the state for a stored row that has not been read yet. */
+export class Unread {
+  private known?: {row: unknown};
+
+  /** `read` gives undefined for a damaged row. */
+  constructor(private readonly read: () => unknown) {}
+
+  static open<Row>(row: Row): Row | undefined {
+    return row instanceof Unread
+      ? ((row.known ??= {row: row.read()}).row as Row | undefined)
+      : row;
+  }
+}
+
+const openAll = <Row>(rows: Rows<Row>): Rows<Row> =>
+  Object.fromEntries(
+    Object.entries(rows).flatMap(([id, stored]) => {
+      const row = Unread.open(stored);
+      return row === undefined ? [] : [[id, row]];
+    }),
+  );
 
 /** Stored rows by table, at start-up. */
 export const rowsLoaded =
@@ -42,9 +71,13 @@ export function createTable<Name extends string, Row>(
       : rows;
   };
 
-  const all = (state: State) => state[spec.name];
+  const stored = (state: State): Rows<Row> => state[spec.name];
+  const open = lruMemoize(openAll<Row>);
+  const all = spec.lazy ? (state: State) => open(stored(state)) : stored;
   const one = (state: State, id: string): Row | undefined =>
-    Object.hasOwn(all(state), id) ? all(state)[id] : undefined;
+    Object.hasOwn(stored(state), id)
+      ? Unread.open(stored(state)[id])
+      : undefined;
 
   return {...spec, reducer, put, drop, all, one};
 }

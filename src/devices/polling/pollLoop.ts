@@ -10,6 +10,8 @@ const SLOWEST_POLL_MS = 30 * SECOND;
 
 interface Rhythm {
   intervalMs: number;
+  /** The first poll waits for this. */
+  ready: Promise<void>;
   /** The first wait as a share of the others, which keeps devices out of step. */
   firstShare: number;
   /** Whether the device may be asked less often while it is offline. */
@@ -23,7 +25,7 @@ export function startPollLoop(
   app: AppContext,
   serial: string,
   presence: Presence,
-  {intervalMs, firstShare, maySlow}: Rhythm,
+  {intervalMs, ready, firstShare, maySlow}: Rhythm,
 ) {
   const life = new AbortController();
   const {signal} = life;
@@ -70,7 +72,7 @@ export function startPollLoop(
     }
   }
   // Not at once: a loop starts inside a change of state, and may end in the same one.
-  void Promise.resolve().then(run);
+  void ready.then(run);
 
   return {
     /** Resolves after a poll that began after the call. */

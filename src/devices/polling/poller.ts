@@ -1,4 +1,5 @@
 import {perApp, type AppContext, type Watcher} from 'store/context';
+import {pause} from 'tools/steps';
 import type {Address, Unsubscribe} from 'types';
 import {addressOf, isSameAddress} from '../reach';
 import {devices, type Device} from '../state';
@@ -7,6 +8,9 @@ import {startPollLoop, type PollLoop} from './pollLoop';
 import {createPresence, intervalOf} from './presence';
 
 const GOLDEN_RATIO = 0.618;
+/** Many devices start in groups, or their requests would hold up the first screen. */
+const GROUP_SIZE = 8;
+const GROUPS_APART_MS = 50;
 
 const loopsOf = perApp(
   () => new Map<string, {loop: PollLoop; address: Address | undefined}>(),
@@ -37,12 +41,14 @@ export const pollDevices: Watcher = app => {
   let saved = devices.all(app.getState());
   let intervalMs = intervalOf(app);
 
-  function follow(device: Device) {
+  function isFollowed(device: Device) {
+    const running = loops.get(device.id);
+    return running && isSameAddress(running.address, addressOf(device));
+  }
+
+  function follow(device: Device, ready: Promise<void>) {
     const address = addressOf(device);
     const running = loops.get(device.id);
-    if (running && isSameAddress(running.address, address)) {
-      return;
-    }
     if (running) {
       running.loop.stop();
     } else {
@@ -50,7 +56,7 @@ export const pollDevices: Watcher = app => {
     }
     const firstShare = 1 - 0.8 * ((loops.size * GOLDEN_RATIO) % 1);
     const maySlow = () => !closelyWatchedOf(app).has(device.id);
-    const rhythm = {intervalMs, firstShare, maySlow};
+    const rhythm = {intervalMs, ready, firstShare, maySlow};
     const loop = startPollLoop(app, device.id, presence, rhythm);
     loops.set(device.id, {loop, address});
   }
@@ -64,10 +70,17 @@ export const pollDevices: Watcher = app => {
       }
     }
     if (isWatching(app)) {
+      let ready = Promise.resolve();
       // The likeliest to answer ask first, as a phone opens only so many connections.
       Object.values(saved)
+        .filter(device => !isFollowed(device))
         .sort((a, b) => (b.lastSeenAt ?? 0) - (a.lastSeenAt ?? 0))
-        .forEach(follow);
+        .forEach((device, place) => {
+          if (place > 0 && place % GROUP_SIZE === 0) {
+            ready = ready.then(() => pause(GROUPS_APART_MS, app.signal));
+          }
+          follow(device, ready);
+        });
     }
   }
 

@@ -43,8 +43,13 @@ export function useLoadedPeriod({start, end}: Period): Period {
   const to = Math.ceil(end / LOADED_IN_STEPS_OF + 0.5) * LOADED_IN_STEPS_OF;
   const [loaded, setLoaded] = useState({start: from, end: to});
   if (from < loaded.start || to > loaded.end) {
+    // Going back reads everything anew, so it also takes in the next stretch of a pan.
+    const ahead = Math.min(to - from, loaded.end - loaded.start);
     setLoaded({
-      start: Math.min(from, loaded.start),
+      start:
+        from < loaded.start
+          ? Math.min(from, loaded.start - ahead)
+          : loaded.start,
       end: Math.max(to, loaded.end),
     });
   }

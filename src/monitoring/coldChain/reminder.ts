@@ -2,6 +2,7 @@ import {devices} from 'devices/state';
 import {quietly} from 'monitoring/alerts';
 import type {AppContext, Watcher} from 'store/context';
 import {strings} from 'strings';
+import {runInSlices, type Steps} from 'tools/steps';
 import {DAY, HOUR} from 'tools/time';
 import {fromWall, localZone, startOfDay, toWall} from 'tools/zone';
 import {selectLastCheck, selectSetup} from './selectors';
@@ -39,8 +40,15 @@ export const watchReminders: Watcher = app => {
       quietly(notifier.cancel(id));
     }
   }
+  /** In steps, since each may be the first to read a device's checks. */
+  function* updateEach(): Steps<void> {
+    for (const serial of Object.keys(reminders.all(app.getState()))) {
+      update(serial);
+      yield 1;
+    }
+  }
   const updateAll = () =>
-    Object.keys(reminders.all(app.getState())).forEach(update);
+    quietly(runInSlices(updateEach(), {signal: app.signal}));
 
   updateAll();
   const stops = [

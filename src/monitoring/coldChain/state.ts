@@ -57,6 +57,7 @@ export const notes = createTable({
 
 export const checks = createTable({
   name: 'coldChainChecks',
+  lazy: true,
   schema: z.array(dailyCheckSchema),
   merge: union<z.infer<typeof dailyCheckSchema>>(({at}) => at),
 });

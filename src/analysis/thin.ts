@@ -158,7 +158,7 @@ export function* summarise(series: Series): Steps<Summary> {
 }
 
 /** The lowest and highest readings that hold within a period, and their mean by time. */
-export function statsOf(
+function statsOf(
   {series, lows, highs, areas, holds}: Summary,
   {start, end}: Period,
 ): Thinned['stats'] {

@@ -1,3 +1,4 @@
+import {renameDevice} from 'devices/saved';
 import {devices} from 'devices/state';
 import {setLimit} from 'monitoring/alerts/limits';
 import {limits} from 'monitoring/alerts/state';
@@ -120,4 +121,17 @@ test('a full disk leaves no half backup', async () => {
   });
   append.mockRestore();
   expect(await disk.list('Backup')).toEqual([]);
+});
+
+test("a backup's chosen name replaces a factory name, but not a chosen one", async () => {
+  const theirs = await phone('Theirs', '0:5');
+  renameDevice(theirs.app, SERIAL, 'Ward 3');
+  const bytes = await backUp(theirs);
+  const mine = await phone('Mine', '0:5');
+  const name = () => devices.one(mine.app.getState(), SERIAL).name;
+  await restore(mine, bytes);
+  expect(name()).toBe('Ward 3');
+  renameDevice(mine.app, SERIAL, 'Ward 4');
+  await restore(mine, bytes);
+  expect(name()).toBe('Ward 4');
 });

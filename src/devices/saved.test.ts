@@ -32,6 +32,7 @@ test('saving again keeps the name, the day it was added and its port', async () 
   expect(devices.one(again.app.getState(), 'T1')).toEqual({
     ...first,
     name: 'Garden',
+    renamed: true,
     firmwareVersion: '1.1.0',
     ip: null,
   });

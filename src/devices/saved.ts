@@ -26,6 +26,7 @@ export function saveDevice(
   const device: Device = {
     id: info.serial,
     name: before?.name ?? firstName(info),
+    renamed: before?.renamed,
     family: info.family.toLowerCase(),
     model: info.model,
     firmwareVersion: info.fw,
@@ -51,7 +52,7 @@ export function renameDevice(
   if (!name.success) {
     return fail(name.error.issues[0].message);
   }
-  updateDevice(app, serial, {name: name.data});
+  updateDevice(app, serial, {name: name.data, renamed: true});
   return ok(name.data);
 }
 

@@ -11,6 +11,8 @@ const deviceSchema = z.object({
   /** The serial. */
   id: serialSchema,
   name: z.string().min(1),
+  /** The person chose the name. */
+  renamed: z.literal(true).optional(),
   family: z.string(),
   model: z.string(),
   firmwareVersion: z.string(),
@@ -27,7 +29,8 @@ export type Device = z.infer<typeof deviceSchema>;
 export const devices = createTable({
   name: 'devices',
   schema: deviceSchema,
-  merge: (mine: Device) => mine,
+  merge: (mine: Device, {name, renamed}: Device) =>
+    renamed && !mine.renamed ? {...mine, name, renamed} : mine,
 });
 
 /** A device's last good reply. Its readings are raw: see `monitoring/readings`. */

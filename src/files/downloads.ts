@@ -7,7 +7,8 @@ import {perApp, type AppContext} from 'store/context';
 import {fail, ok} from 'tools/result';
 import type {Result} from 'types';
 import {v4 as uuid} from 'uuid';
-import {addFile, withPartialFile} from './folder';
+import {withTemporaryFile} from 'store/temporaryFiles';
+import {addFile} from './folder';
 import {
   deviceListed,
   downloadChanged,
@@ -58,7 +59,7 @@ async function fetchFile(
   if (!reached.ok) {
     return reached;
   }
-  return withPartialFile(app, async (path): Outcome => {
+  return withTemporaryFile(app, async (path): Outcome => {
     let shownPct = -1;
     const size = await app.client.download(reached.value.address, file, {
       path,

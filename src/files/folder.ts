@@ -1,48 +1,46 @@
 /** The folder behind My Files, and how a file gets into it without ever being half there. */
 import {perApp, type AppContext} from 'store/context';
+import {oneAtATime} from 'tools/oneAtATime';
 import {v4 as uuid} from 'uuid';
 import {fold, freeName, safeName, typeOf} from './names';
 import {fileMoves, files, type LocalFile} from './state';
 
 export const FILES_FOLDER = 'Files';
-export const PARTIAL_FOLDER = 'Partial';
 
 export const folderOf = ({path}: LocalFile) =>
   path.slice(0, path.lastIndexOf('/'));
 
-const line = perApp(() => ({last: Promise.resolve<unknown>(undefined)}));
+const lineOf = perApp(oneAtATime);
 
 /** Changes to the folder run one at a time, so that no two choose the same free name. */
-export function inTurn<Value>(app: AppContext, change: () => Promise<Value>) {
-  const result = line(app).last.then(change);
-  line(app).last = result.catch(() => {});
-  return result;
-}
-
-/** Lends a path for bytes that are not whole yet. What is left there is removed. */
-export async function withPartialFile<Value>(
-  app: AppContext,
-  job: (path: string) => Promise<Value>,
-): Promise<Value> {
-  // Waits its turn, because start-up empties this folder.
-  const path = await inTurn(app, async () => `${PARTIAL_FOLDER}/${uuid()}`);
-  try {
-    return await job(path);
-  } finally {
-    await app.platform.disk.remove(path).catch(() => {});
-  }
-}
+export const inTurn = <Value>(app: AppContext, change: () => Promise<Value>) =>
+  lineOf(app)(change);
 
 /** Folded names. A file that has gone missing keeps its own, so its row never shows another's bytes. */
-export async function namesTaken(app: AppContext, folder: string) {
-  const onDisk = await app.platform.disk.list(folder);
-  const rows = Object.values(files.all(app.getState()));
-  return new Set(
-    [
-      ...onDisk.map(entry => entry.name),
-      ...rows.filter(row => folderOf(row) === folder).map(row => row.fileName),
-    ].map(fold),
+export const namesListed = (app: AppContext, folder: string) =>
+  new Set(
+    Object.values(files.all(app.getState()))
+      .filter(row => folderOf(row) === folder)
+      .map(row => fold(row.fileName)),
   );
+
+export const isOnDisk = async (app: AppContext, path: string) =>
+  (await app.platform.disk.size(path)) !== null;
+
+/** Asks the disk about one name at a time, since listing a long folder for each new file adds up. */
+export async function freeNameIn(
+  app: AppContext,
+  folder: string,
+  wanted: string,
+) {
+  const taken = namesListed(app, folder);
+  for (;;) {
+    const name = freeName(wanted, taken);
+    if (!(await isOnDisk(app, `${folder}/${name}`))) {
+      return name;
+    }
+    taken.add(fold(name));
+  }
 }
 
 /** Moves bytes to `file.path` and lists them there. The plan is stored first, in case of a kill. */
@@ -87,8 +85,7 @@ export const addFile = (
 ) =>
   inTurn(app, async () => {
     const folder = await folderFor(app, deviceName);
-    const taken = await namesTaken(app, folder);
-    const fileName = freeName(safeName(named.fileName), taken);
+    const fileName = await freeNameIn(app, folder, safeName(named.fileName));
     return moveIntoPlace(app, from, {
       id: named.id ?? uuid(),
       deviceId: serial,

@@ -1,5 +1,6 @@
 /** What the rest of the app can do with My Files. Nothing here throws. */
 import type {AppContext} from 'store/context';
+import {withTemporaryFile} from 'store/temporaryFiles';
 import {strings} from 'strings';
 import {fail, ok} from 'tools/result';
 import type {Result} from 'types';
@@ -9,11 +10,12 @@ import {
   folderOf,
   inTurn,
   moveIntoPlace,
-  namesTaken,
-  withPartialFile,
+  freeNameIn,
+  isOnDisk,
+  namesListed,
   type NewFile,
 } from './folder';
-import {fold, freeName, mimeTypeOf, nameProblem, splitName} from './names';
+import {fold, mimeTypeOf, nameProblem, splitName} from './names';
 import {files, filesReplaced, type LocalFile} from './state';
 
 export type FileFailure = keyof typeof strings.files.failures;
@@ -43,7 +45,7 @@ export const saveToMyFiles = (
   app: AppContext,
   {bytes, ...file}: NewFile & {bytes: Uint8Array},
 ): Outcome<LocalFile> =>
-  withPartialFile<Result<LocalFile, FileFailure>>(app, async path => {
+  withTemporaryFile<Result<LocalFile, FileFailure>>(app, async path => {
     const {disk} = app.platform;
     if ((await disk.freeBytes()) < bytes.length) {
       return fail('noSpace');
@@ -87,7 +89,6 @@ export const renameFile = (app: AppContext, id: string, typed: string) =>
       return fail(problem);
     }
     const folder = folderOf(file);
-    const taken = await namesTaken(app, folder);
     const moveTo = (from: LocalFile, fileName: string) =>
       moveIntoPlace(app, from.path, {
         ...file,
@@ -96,9 +97,17 @@ export const renameFile = (app: AppContext, id: string, typed: string) =>
       });
     if (fold(name) === fold(file.fileName)) {
       // A disk that ignores case takes the new name for the old one.
-      return ok(await moveTo(await moveTo(file, freeName(name, taken)), name));
+      return ok(
+        await moveTo(
+          await moveTo(file, await freeNameIn(app, folder, name)),
+          name,
+        ),
+      );
     }
-    return taken.has(fold(name)) ? fail('taken') : ok(await moveTo(file, name));
+    const isTaken =
+      namesListed(app, folder).has(fold(name)) ||
+      (await isOnDisk(app, `${folder}/${name}`));
+    return isTaken ? fail('taken') : ok(await moveTo(file, name));
   }).catch(() => fail('notRenamed'));
 
 export const deleteFile = (app: AppContext, id: string): Outcome =>

@@ -1,15 +1,9 @@
 import {devices} from 'devices/state';
 import type {AppContext} from 'store/context';
 import {v4 as uuid} from 'uuid';
-import {FILES_FOLDER, folderOf, inTurn, PARTIAL_FOLDER} from './folder';
+import {FILES_FOLDER, folderOf, inTurn} from './folder';
 import {fold, safeName, typeOf} from './names';
 import {fileMoves, files, filesReplaced, type LocalFile} from './state';
-
-async function removePartialFiles({platform: {disk}}: AppContext) {
-  if ((await disk.list(PARTIAL_FOLDER)).length > 0) {
-    await disk.remove(PARTIAL_FOLDER);
-  }
-}
 
 async function settleMoves(app: AppContext) {
   for (const file of Object.values(fileMoves.all(app.getState()))) {
@@ -71,7 +65,6 @@ async function listUnlistedFiles(app: AppContext) {
  */
 export const recoverFiles = (app: AppContext) =>
   inTurn(app, async () => {
-    await removePartialFiles(app).catch(() => {});
     await settleMoves(app);
     await listUnlistedFiles(app);
   }).catch(() => {});

@@ -1,6 +1,6 @@
 import {reach, type Answer} from 'devices/reach';
 import {noteAnswer} from 'devices/update';
-import {withPartialFile} from 'files/folder';
+import {withTemporaryFile} from 'store/temporaryFiles';
 import {downloadRelease, type Release} from 'protocol/catalog';
 import {syncChanged} from 'monitoring/history/state';
 import {cancelSync, syncNow} from 'monitoring/history/sync';
@@ -71,7 +71,7 @@ async function fetchBinary(
   if (url === null) {
     return fail({reason: 'unsafeUrl'});
   }
-  return withPartialFile(app, async (path): Step<Uint8Array> => {
+  return withTemporaryFile(app, async (path): Step<Uint8Array> => {
     const {disk} = app.platform;
     const fetched = await downloadRelease(
       app.platform,

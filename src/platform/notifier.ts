@@ -12,6 +12,7 @@ import notifee, {
 import {Platform} from 'react-native';
 import {strings} from 'strings';
 import {DAY, SECOND} from 'tools/time';
+import {oneAtATime} from 'tools/oneAtATime';
 import type {Notice, Notifier} from './contracts';
 
 /** The library refuses a time that has passed by when it looks. */
@@ -77,13 +78,7 @@ async function compose(notice: Notice): Promise<Notification> {
 }
 
 /** Each call takes several steps, and a cancel must not overtake the notice that it cancels. */
-let lastCall: Promise<unknown> = Promise.resolve();
-
-function inTurn(call: () => Promise<unknown>): Promise<void> {
-  const turn = lastCall.then(call).then(() => {});
-  lastCall = turn.catch(() => {});
-  return turn;
-}
+const inTurn = oneAtATime();
 
 export const notifier: Notifier = {
   isAllowed: async () => allows(await notifee.getNotificationSettings()),

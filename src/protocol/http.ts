@@ -6,7 +6,7 @@ import type {ZodType} from 'zod';
 import type {Deadline} from './deadline';
 import type {CallFailure} from './failure';
 
-export const MAX_REPLY_BYTES = 1_000_000;
+const MAX_REPLY_BYTES = 1_000_000;
 
 const http = axios.create({
   // As text, React Native drops a whole packet for one byte that is not UTF-8,

@@ -1,4 +1,4 @@
-import {withPartialFile} from 'files/folder';
+import {withTemporaryFile} from 'store/temporaryFiles';
 import {perApp, type AppContext} from 'store/context';
 import {strings} from 'strings';
 import {isoInZone, localZone} from 'tools/zone';
@@ -36,7 +36,7 @@ export function shareSetupLog(app: AppContext): Promise<boolean> {
       [isoInZone(at, localZone()), serial ?? '-', text].join('  '),
     );
   const text = [strings.setup.log.head(build.version), ...lines, ''].join('\n');
-  return withPartialFile(app, async folder => {
+  return withTemporaryFile(app, async folder => {
     const path = `${folder}/${strings.setup.log.fileName}`;
     await disk.write(path, new TextEncoder().encode(text));
     await sharing.share(path, 'text/plain');

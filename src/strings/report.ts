@@ -221,7 +221,7 @@ export const report = {
     unread: (why: string) => `Not judged. ${why}`,
     empty: 'No log file: live readings only.',
     unreadable: (amount: number) =>
-      `${count(amount, 'row')} held no reading from this probe.`,
+      `In these files, ${count(amount, 'row')} held no reading from this probe.`,
   },
   more: (amount: number) =>
     `${amount} more are not listed. They count in every figure. A report on a shorter period lists them.`,

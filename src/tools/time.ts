@@ -2,3 +2,6 @@ export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+
+/** A clock that was never set, or lost its power, starts in 1970 or 2000. */
+export const FIRST_REAL_DATE = Date.UTC(2001, 0);

@@ -67,7 +67,7 @@ export function nativeModules(
     LinkingManager: {getInitialURL: gives(null)},
     [system === 'ios' ? 'NativeAnimatedTurboModule' : 'NativeAnimatedModule']: {
       startAnimatingNode: (...args: [0, 0, 0, (end: object) => void]) =>
-        void later(16, {finished: true}, {ref: false}).then(args[3]),
+        later(16, {finished: true}, {ref: false}).then(args[3]),
     },
     NativeDOMCxx: {
       getParentNode: () => null,

@@ -1,10 +1,8 @@
 /** What shows that a logger's clock was wrong. */
 import {indexFrom, type Series} from 'analysis/series';
-import {DAY, MINUTE} from 'tools/time';
+import {DAY, FIRST_REAL_DATE, MINUTE} from 'tools/time';
 import type {Period} from 'types';
 
-/** A clock that has lost its power starts again in 1970 or 2000. */
-const FIRST_REAL_DATE = Date.UTC(2001, 0);
 /** A clock drifts by minutes. More than this is a wrong zone or date. */
 const DRIFT = 30 * MINUTE;
 /** Readings up to this far ahead of the phone's clock count as the present. */

@@ -1,6 +1,6 @@
 import {strings} from 'strings';
 import {fail, ok} from 'tools/result';
-import type {Steps} from 'tools/steps';
+import {asPart, type Steps} from 'tools/steps';
 import type {Result} from 'types';
 import {readDelimited} from './delimited';
 import {readJson} from './json';
@@ -69,13 +69,7 @@ export function* readText(
   options: LogOptions,
 ): Steps<Result<Log, LogFailure>> {
   try {
-    const steps = readAnyShape(text, options);
-    let step = steps.next();
-    for (let progress = 0; !step.done; step = steps.next()) {
-      progress = Math.max(progress, step.value * READING_SHARE);
-      yield progress;
-    }
-    const log = step.value;
+    const log = yield* asPart(readAnyShape(text, options), 0, READING_SHARE);
     if (!log?.times.length) {
       return fail({reason: 'notALog', message: strings.logs.noTimes});
     }

@@ -72,7 +72,9 @@ export function findFastFall(
     const [hour, whole] = (busy ??= [steadyFall, wholeFall].map(
       measure => usual(steadyWindow, measure) ?? Infinity,
     ));
-    return fall >= hour * TIMES_USUAL && wholeFall(end) >= whole * STEADY.timesUsual;
+    return (
+      fall >= hour * TIMES_USUAL && wholeFall(end) >= whole * STEADY.timesUsual
+    );
   }
 
   /** One bath is over too soon to fall in every third of the window. */

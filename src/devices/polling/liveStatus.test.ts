@@ -32,3 +32,13 @@ test('a freezer that cools through -127 °C is believed', () => {
   const at = value => ({readings: [{key: 't', value, unit: '°C'}]});
   expect(live(at(-127), live(at(-126))).readings[0].value).toBe(-127);
 });
+
+test.each(['°C', 'C', 'degC'])(
+  'an unplugged probe is no reading in %s',
+  unit => {
+    const readings = [{key: 't', label: 'T', value: -127, unit}];
+    expect(
+      toLiveStatus({readings, readingAt: null}, 0).readings[0].value,
+    ).toBeNull();
+  },
+);

@@ -1,5 +1,5 @@
 import {isNoReading} from 'analysis/noReading';
-import {kindOfUnit} from 'analysis/units';
+import {kindOfUnit, knownUnit} from 'analysis/units';
 import type {DeviceStatus, Reading} from 'protocol/replies';
 import {MINUTE} from 'tools/time';
 import type {LiveStatus} from '../state';
@@ -9,7 +9,8 @@ const EARLIEST_READING = Date.UTC(2020, 0, 1);
 const CLOCK_SLACK_MS = 5 * MINUTE;
 
 function blankFault(reading: Reading, before: Reading[] = []): Reading {
-  const {key, value, unit} = reading;
+  const {key, value} = reading;
+  const unit = knownUnit(reading.unit) ?? reading.unit;
   const beside = before.find(one => one.key === key)?.value ?? undefined;
   return value !== null && isNoReading(value, kindOfUnit(unit), unit, beside)
     ? {...reading, value: null}

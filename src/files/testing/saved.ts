@@ -21,4 +21,4 @@ export const myPaths = app =>
 
 /** Leaves out what history keeps. */
 export const pathsOnDisk = ({disk}) =>
-  disk.paths().filter(path => /^(Files|Partial)\//.test(path));
+  disk.paths().filter(path => /^(Files|Temporary)\//.test(path));

@@ -12,6 +12,7 @@ import {
   isSameEvent,
   raiseAlert,
 } from './alerts';
+import {historyChanged} from '../history/state';
 import {limits, type Alert, type Limit} from './state';
 
 const SIDES = ['high', 'low'] as const;
@@ -98,6 +99,8 @@ export function setLimit(
       isSet ? [...others, {...limit, setAt: Date.now()}] : others,
     ),
   );
+  // Which live readings a series keeps depends on its limits.
+  app.dispatch(historyChanged({serial, cause: 'rebuilt', from: -Infinity}));
   if (isSet) {
     askToNotify(app);
   }

@@ -6,4 +6,3 @@ export {PeriodChips} from './periodChips';
 export type {ChartLine, ChartMarks} from './types';
 export {useChartPeriod, useLoadedPeriod} from './useChartPeriod';
 export {ExportRow} from './exportRow';
-export {LogGate, type OpenLog} from './logGate';

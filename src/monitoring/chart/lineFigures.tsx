@@ -87,7 +87,7 @@ export function LineStats({
   return (
     <Cluster aria-hidden>
       {figures.map(([name, value]) => (
-        <Stack key={name} style={styles.figure}>
+        <Stack key={name} gap="none" style={styles.figure}>
           <Text variant="caption" tone="muted" centered>
             {name}
           </Text>
@@ -103,5 +103,5 @@ export function LineStats({
 const styles = StyleSheet.create({
   swatch: {width: 14, height: 4, borderRadius: 2},
   name: {flex: 1},
-  figure: {flexGrow: 1, gap: 0},
+  figure: {flexGrow: 1},
 });

@@ -89,7 +89,7 @@ export async function saveDeviceReport(
     return fail('unreadable');
   }
   const records = selectRecords(state, serial);
-  const sources = await listSources(app, serial, period);
+  const sources = await listSources(app, serial, period, probe.key);
   return saveReport(
     app,
     {serial, deviceName: device.name},
@@ -100,6 +100,7 @@ export async function saveDeviceReport(
       zone: selectDeviceZone(state, serial),
       name: device.name,
       probe: probe.label,
+      unreadable: sources.reduce((sum, {noReading}) => sum + noReading, 0),
       sources: sources
         .filter(
           ({span, problem}) =>

@@ -9,7 +9,7 @@ import {withTemporaryFile} from 'store/temporaryFiles';
 import {addressText} from 'tools/address';
 import {fail, ok} from 'tools/result';
 import {Cancelled} from 'tools/steps';
-import {DAY} from 'tools/time';
+import {DAY, FIRST_REAL_DATE} from 'tools/time';
 import type {Address, OnProgress} from 'types';
 import {currentCatalog, withCatalog} from './archive';
 import {record, type Fetched} from './catalog';
@@ -18,8 +18,6 @@ import {mayBeLog, takeFile} from './sources';
 import {syncChanged, syncEnded} from './state';
 import {updateSummary} from './summary';
 
-/** A device whose clock was never set dates its files before this. */
-const FIRST_REAL_DATE = Date.UTC(2001, 0);
 /** A new log is often a bare header at first, so it gets a few tries. */
 const FREE_MISSES = 2;
 const PROGRESS_STEP = 0.02;

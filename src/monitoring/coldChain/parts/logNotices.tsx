@@ -1,8 +1,7 @@
 import {Banner, Button, ProgressBar} from 'components';
 import {useAppNavigation, useAppSelector} from 'hooks';
-import {QuestionBanner} from 'monitoring/history/questionBanner';
 import {selectSummary, selectSync} from 'monitoring/history/selectors';
-import {explain} from 'protocol/failure';
+import {SyncNotice} from 'monitoring/history/syncNotice';
 import {strings} from 'strings';
 import {selectHasLog, selectProbe} from '../selectors';
 
@@ -12,7 +11,7 @@ const words = strings.coldChain.liveOnly;
 /** Whatever keeps the device's log from being judged, with the way out. */
 export function LogNotices({serial}: {serial: string}) {
   const navigation = useAppNavigation();
-  const {progress, failure, question} = useAppSelector(state =>
+  const {progress, question} = useAppSelector(state =>
     selectSync(state, serial),
   );
   const unmatched = useAppSelector(state => {
@@ -28,14 +27,7 @@ export function LogNotices({serial}: {serial: string}) {
       {progress !== null && (
         <ProgressBar label={history.syncing} fraction={progress || undefined} />
       )}
-      {failure && (
-        <Banner
-          tone="warning"
-          title={history.syncFailed}
-          text={explain(failure)}
-        />
-      )}
-      {question && <QuestionBanner serial={serial} question={question} />}
+      <SyncNotice serial={serial} />
       {!question && unmatched !== undefined && (
         <Banner tone="warning" text={words.text(unmatched)}>
           <Button

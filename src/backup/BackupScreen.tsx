@@ -1,5 +1,5 @@
 import {Banner, Button, Card, Page, ProgressBar, Row, Text} from 'components';
-import {looksTheSame} from 'devices/list/standing';
+import {looksTheSame} from 'tools/looksTheSame';
 import {useApp, useAppSelector} from 'hooks';
 import {useEffect, useRef, useState} from 'react';
 import {strings} from 'strings';

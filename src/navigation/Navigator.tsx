@@ -8,18 +8,12 @@ import {
   createStackNavigator,
   type StackHeaderProps,
 } from '@react-navigation/stack';
-import {CrashGuard} from 'components';
 import {devices} from 'devices/state';
 import {useApp} from 'hooks';
-import {
-  useEffect,
-  useMemo,
-  useState,
-  type ComponentType,
-  type ReactElement,
-} from 'react';
+import {useEffect, useMemo, useState, type ComponentType} from 'react';
 import {strings} from 'strings';
 import {FONT, usePalette, type Palette} from 'theme';
+import {guarded} from './guarded';
 import {Header} from './header';
 import type {Routes} from './routes';
 import {screens} from './screens';
@@ -37,10 +31,6 @@ const header = ({options, navigation}: StackHeaderProps) => (
     />
     <StorageBanner />
   </>
-);
-
-const guarded = ({children}: {children: ReactElement}) => (
-  <CrashGuard>{children}</CrashGuard>
 );
 
 const font = (fontFamily: string) =>

@@ -3,14 +3,14 @@ import {
   type BottomTabHeaderProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import {CrashGuard, Icon, type IconName} from 'components';
+import {Icon, type IconName} from 'components';
 import {DevicesScreen} from 'devices/DevicesScreen';
 import {MyFilesScreen} from 'files/MyFilesScreen';
-import type {ReactElement} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SettingsScreen} from 'settings/SettingsScreen';
 import {strings} from 'strings';
 import {FONT, usePalette} from 'theme';
+import {guarded} from './guarded';
 import {Header} from './header';
 import type {TabRoutes} from './routes';
 import {StorageBanner} from './storageBanner';
@@ -26,10 +26,6 @@ const header = ({options}: BottomTabHeaderProps) => (
     />
     <StorageBanner />
   </>
-);
-
-const guarded = ({children}: {children: ReactElement}) => (
-  <CrashGuard>{children}</CrashGuard>
 );
 
 const tab = (title: string, icon: IconName): BottomTabNavigationOptions => ({

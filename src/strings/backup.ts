@@ -1,5 +1,4 @@
-const count = (devices: number) =>
-  `${devices} ${devices === 1 ? 'device' : 'devices'}`;
+import {counted} from 'tools/format';
 
 export const backup = {
   title: 'Backup and restore',
@@ -10,7 +9,7 @@ export const backup = {
     none: 'Add a device first, and it can be backed up.',
     all: 'All devices',
     removed: 'Records of a removed device',
-    button: (devices: number) => `Back up ${count(devices)}`,
+    button: (devices: number) => `Back up ${counted(devices, 'device')}`,
     working: 'Making the backup',
     done: (size: string) =>
       `The backup is ready (${size}). It is safe only once a copy is off this phone.`,
@@ -21,7 +20,7 @@ export const backup = {
     text: 'Adds what a backup holds to this phone. Nothing here is removed, and where both have a setting, this phone keeps its own.',
     button: 'Choose a backup',
     working: 'Restoring',
-    done: (devices: number) => `Restored ${count(devices)}.`,
+    done: (devices: number) => `Restored ${counted(devices, 'device')}.`,
     failures: {
       notABackup: 'This file is not a Mondev backup. Nothing was changed.',
       tooNew:

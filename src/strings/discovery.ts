@@ -1,9 +1,10 @@
+import {counted} from 'tools/format';
+
 export const discovery = {
   title: 'Discover',
   searching: 'Searching this network',
   foundSoFar: (count: number) => `Searching, ${count} found`,
-  found: (count: number) =>
-    `${count} ${count === 1 ? 'device' : 'devices'} found`,
+  found: (count: number) => `${counted(count, 'device')} found`,
   lookingText: 'Devices appear here as they answer.',
   searchAgain: 'Search again',
   saved: 'Saved',

@@ -1,5 +1,4 @@
-const counted = (count: number, noun: string) =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
+import {counted} from 'tools/format';
 
 export const history = {
   title: 'History',

@@ -1,5 +1,4 @@
-const count = (amount: number, one: string, many = `${one}s`) =>
-  `${amount} ${amount === 1 ? one : many}`;
+import {counted} from 'tools/format';
 
 /** The words of the cold chain rules, and the texts of the report. */
 export const report = {
@@ -10,11 +9,11 @@ export const report = {
     noData: 'No data',
   },
   reason: {
-    alarms: (amount: number) => count(amount, 'alarm'),
-    possibleAlarms: (amount: number) => count(amount, 'possible alarm'),
+    alarms: (amount: number) => counted(amount, 'alarm'),
+    possibleAlarms: (amount: number) => counted(amount, 'possible alarm'),
     gaps: (time: string) => `${time} with no readings`,
     conflicts: (amount: number) =>
-      `${count(amount, 'conflicting row')} outside the limits`,
+      `${counted(amount, 'conflicting row')} outside the limits`,
     clockReset: "The logger's clock was reset, so some dates are wrong",
     clockAhead: "The log's clock is ahead: check the device's time and zone",
     outside: (time: string) => `${time} outside the range`,
@@ -113,7 +112,7 @@ export const report = {
     changed: 'Changes',
     changes: (amount: number) =>
       `The limits were changed ${amount === 1 ? 'once' : `${amount} times`} in this period. The latest are above; see "Changes of limits".`,
-    unreviewed: (amount: number) => `${count(amount, 'alarm')} not reviewed`,
+    unreviewed: (amount: number) => `${counted(amount, 'alarm')} not reviewed`,
   },
   figures: {
     min: 'Minimum',
@@ -123,7 +122,7 @@ export const report = {
     mkt: 'Mean kinetic temperature (MKT)',
     mktWindow: (time: string) => `Over ${time} of readings`,
     coverage: 'Coverage',
-    gaps: (amount: number) => (amount ? count(amount, 'gap') : 'No gaps'),
+    gaps: (amount: number) => (amount ? counted(amount, 'gap') : 'No gaps'),
     outside: 'Outside the range',
     belowAbove: (below: string, above: string) =>
       `${below} below, ${above} above`,
@@ -157,18 +156,18 @@ export const report = {
   misdated: {
     title: 'Alarms with a wrong date',
     count: (amount: number) =>
-      `${count(amount, 'alarm')} with a wrong date may belong in a gap`,
+      `${counted(amount, 'alarm')} with a wrong date may belong in a gap`,
   },
   withdrawn: {
     title: 'Alarms that the readings no longer show',
     count: (amount: number) =>
-      `${count(amount, 'earlier alarm')} not reviewed, and no longer in the readings`,
+      `${counted(amount, 'earlier alarm')} not reviewed, and no longer in the readings`,
   },
   otherNotes: {
     title: 'Notes on excursions that the readings no longer show',
     head: ['Excursion began', 'Note'],
     count: (amount: number) =>
-      `${count(amount, 'review')} of alarms that are no longer in the readings`,
+      `${counted(amount, 'review')} of alarms that are no longer in the readings`,
   },
   gaps: {
     title: 'Gaps',
@@ -221,7 +220,7 @@ export const report = {
     unread: (why: string) => `Not judged. ${why}`,
     empty: 'No log file: live readings only.',
     unreadable: (amount: number) =>
-      `In these files, ${count(amount, 'row')} held no reading from this probe.`,
+      `In these files, ${counted(amount, 'row')} held no reading from this probe.`,
   },
   more: (amount: number) =>
     `${amount} more are not listed. They count in every figure. A report on a shorter period lists them.`,

@@ -1,3 +1,5 @@
+import {counted} from 'tools/format';
+
 export const settings = {
   sections: {display: 'Display', data: 'Your data', about: 'About'},
   refresh: {
@@ -22,9 +24,7 @@ export const settings = {
   clear: {
     title: 'Clear all files',
     detail: (count: number, size: string) =>
-      count === 0
-        ? 'My Files is empty'
-        : `${count} ${count === 1 ? 'file' : 'files'}, ${size}`,
+      count === 0 ? 'My Files is empty' : `${counted(count, 'file')}, ${size}`,
     question: 'Clear all files?',
     body: 'Everything in My Files is deleted from this phone. History and alarm records stay.',
     confirm: 'Clear',

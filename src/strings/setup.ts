@@ -1,3 +1,5 @@
+import {counted} from 'tools/format';
+
 export const setup = {
   titles: {
     scan: 'Scan QR',
@@ -188,8 +190,7 @@ export const setup = {
     open: 'Open device',
   },
   finished: {
-    title: (count: number) =>
-      `${count} ${count === 1 ? 'device' : 'devices'} set up`,
+    title: (count: number) => `${counted(count, 'device')} set up`,
     reporting: 'Reporting',
     silent: 'Not reporting',
     checking: 'Checking',

@@ -69,3 +69,7 @@ export function formatBytes(bytes: number): string {
     ? `${formatNumber(bytes / 1e6, 1)} MB`
     : `${formatNumber(bytes / 1e9, 1)} GB`;
 }
+
+/** `1 file` or `3 files` */
+export const counted = (count: number, noun: string) =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,4 +1,5 @@
 import {blankNoReadings} from 'analysis/noReading';
+import {inStretches} from 'analysis/seriesOrder';
 import {strings} from 'strings';
 import type {Steps} from 'tools/steps';
 import {
@@ -25,17 +26,6 @@ export function checkSize(rows: number, columns: number): void {
 export function checkUntimed(untimed: number, timed: number): void {
   if (untimed > MAX_UNTIMED + UNTIMED_PER_ROW * timed) {
     throw new Unreadable('notALog', strings.logs.mostlyUntimed);
-  }
-}
-
-/** Runs a pass over `count` rows a stretch at a time. */
-function* inStretches(
-  count: number,
-  pass: (from: number, to: number) => void,
-): Steps<void> {
-  for (let from = 0; from < count; from += ROWS_PER_STEP) {
-    pass(from, Math.min(count, from + ROWS_PER_STEP));
-    yield 1;
   }
 }
 

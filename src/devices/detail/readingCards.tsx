@@ -3,7 +3,7 @@ import {useAppNavigation, useAppSelector, useNow} from 'hooks';
 import {selectReadings} from 'monitoring/readings';
 import {strings} from 'strings';
 import {SECOND} from 'tools/time';
-import {looksTheSame} from '../list/standing';
+import {looksTheSame} from 'tools/looksTheSame';
 import {ReadingCard, ReadingGrid} from '../readingCard';
 import {selectVerdict} from '../readingWords';
 

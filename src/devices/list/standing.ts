@@ -137,7 +137,3 @@ export function selectRow(state: RootState, serial: string) {
     isOld,
   };
 }
-
-/** For the small plain values above, which are made anew on every change of state. */
-export const looksTheSame = (one: unknown, other: unknown) =>
-  JSON.stringify(one) === JSON.stringify(other);

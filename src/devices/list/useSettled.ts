@@ -1,7 +1,7 @@
 import {useApp} from 'hooks';
 import {useCallback, useMemo, useSyncExternalStore} from 'react';
 import type {RootState} from 'store/parts';
-import {looksTheSame} from './standing';
+import {looksTheSame} from 'tools/looksTheSame';
 
 const SETTLE_MS = 250;
 

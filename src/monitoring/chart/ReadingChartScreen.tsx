@@ -8,7 +8,7 @@ import {
   Text,
   Waiting,
 } from 'components';
-import {looksTheSame} from 'devices/list/standing';
+import {looksTheSame} from 'tools/looksTheSame';
 import {useApp, useAppSelector, useNow} from 'hooks';
 import type {ScreenProps} from 'navigation/routes';
 import {useLayoutEffect, useMemo, useState} from 'react';

@@ -12,10 +12,11 @@ import {runInSlices, type JobOptions} from 'tools/steps';
 import type {Period, Zone} from 'types';
 import {displayOf} from '../display';
 import {LineKey, LineStats, summaryOf} from './lineFigures';
-import {AXIS_WIDTH, Plot} from './plot';
+import {Plot} from './plot';
 import {readingNear} from './plotGeometry';
 import type {ChartLine, ChartMarks} from './types';
 import {useChartGestures} from './useChartGestures';
+import {AXIS_WIDTH} from './valueLabels';
 import {shift, zoom} from './viewport';
 
 const words = strings.charts;

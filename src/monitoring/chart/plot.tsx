@@ -13,19 +13,17 @@ import Svg, {
   Text,
 } from 'react-native-svg';
 import {strings} from 'strings';
-import {FONT, usePalette} from 'theme';
+import {usePalette} from 'theme';
 import type {Period, Zone} from 'types';
 import type {Display} from '../display';
 import {placeLabels} from './axisLabels';
 import {gapsBetween, overlaps, pathOf, valueAxis} from './plotGeometry';
 import type {ChartMarks} from './types';
+import {AXIS_WIDTH, LABEL, ValueLabels} from './valueLabels';
 
-/** The room for the value labels, left of the plot. */
-export const AXIS_WIDTH = 40;
 const TOP = 16;
 const TIME_LABELS = 22;
 const TICK_SPACING = 64;
-const LABEL = {fontFamily: FONT.regular, fontSize: 12};
 
 interface Props {
   lines: {thinned: Thinned; color: string; picked?: Point}[];
@@ -191,17 +189,7 @@ export function Plot({
             ),
         )}
       </G>
-      {ticks.map(tick => (
-        <Text
-          key={tick.label}
-          {...LABEL}
-          x={AXIS_WIDTH - 5}
-          y={tick.y + 4}
-          textAnchor="end"
-          fill={palette.subtle}>
-          {tick.label}
-        </Text>
-      ))}
+      <ValueLabels ticks={ticks} />
       {placeLabels(times, x, width).map(placed => (
         <Text
           key={placed.x}

@@ -1,5 +1,5 @@
 import {Banner} from 'components';
-import {looksTheSame} from 'devices/list/standing';
+import {looksTheSame} from 'tools/looksTheSame';
 import {useAppSelector} from 'hooks';
 import {explain} from 'protocol/failure';
 import {strings} from 'strings';

@@ -10,7 +10,7 @@ import {
   Stack,
   Text,
 } from 'components';
-import {looksTheSame} from 'devices/list/standing';
+import {looksTheSame} from 'tools/looksTheSame';
 import {useApp, useAppNavigation, useAppSelector} from 'hooks';
 import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';

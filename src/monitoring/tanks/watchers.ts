@@ -1,4 +1,4 @@
-import {looksTheSame} from 'devices/list/standing';
+import {looksTheSame} from 'tools/looksTheSame';
 import {deviceRemoved, statusReceived} from 'devices/state';
 import type {Watcher} from 'store/context';
 import {MINUTE, SECOND} from 'tools/time';

@@ -8,9 +8,9 @@ import {strings} from 'strings';
 import {usePalette} from 'theme';
 import {formatDate, formatDay} from 'tools/format';
 import type {Zone} from 'types';
-import {AXIS_WIDTH} from '../../chart/plot';
 import {valueAxis} from '../../chart/plotGeometry';
 import {useChartGestures} from '../../chart/useChartGestures';
+import {AXIS_WIDTH, ValueLabels} from '../../chart/valueLabels';
 import {useDisplay} from '../../useDisplay';
 import {Canvas, SMALL, useWidth} from '../drawing/canvas';
 import {dayNote, figureText, flowText} from '../wording';
@@ -84,17 +84,7 @@ function Bars({days, use, unit, zone}: Props) {
                 d={`M${AXIS_WIDTH} ${y(use.value.perDay)}H${size.width}`}
               />
             )}
-            {ticks.map(tick => (
-              <Label
-                key={tick.label}
-                {...SMALL}
-                x={AXIS_WIDTH - 5}
-                y={tick.y + 4}
-                textAnchor="end"
-                fill={palette.subtle}>
-                {tick.label}
-              </Label>
-            ))}
+            <ValueLabels ticks={ticks} />
             {days.map(
               ({start}, index) =>
                 index % labelEvery === 0 &&

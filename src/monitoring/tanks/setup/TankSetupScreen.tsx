@@ -9,7 +9,7 @@ import {
   Text,
   useSnackbar,
 } from 'components';
-import {looksTheSame} from 'devices/list/standing';
+import {looksTheSame} from 'tools/looksTheSame';
 import {useApp, useAppSelector} from 'hooks';
 import type {ScreenProps} from 'navigation/routes';
 import {Keyboard} from 'react-native';

@@ -1,0 +1,7 @@
+import {CrashGuard} from 'components';
+import type {ReactElement} from 'react';
+
+/** The layout of every screen, in the stack and in the tabs. */
+export const guarded = ({children}: {children: ReactElement}) => (
+  <CrashGuard>{children}</CrashGuard>
+);

@@ -8,6 +8,7 @@ const NATIVE = [
   '@react-native-community/netinfo',
   '@react-native-documents/*',
   '@sayem314/*',
+  'axios',
   'react-native-file-viewer',
   'react-native-permissions',
   'react-native-share',
@@ -25,14 +26,40 @@ const forbid = (...groups) => ({
 });
 const onlyPlatform = [NATIVE, 'Only platform/ talks to the phone.'];
 
-/** A folder of src/ and the parts of src/ that it may import, besides itself. */
-const layer = (folder, allowed) => ({
-  target: `./src/${folder}`,
+/** The parts of src/, top first. Each imports only those that follow it. */
+const LAYERS = [
+  'app',
+  'setup',
+  'firmware',
+  'discovery',
+  'backup',
+  'settings',
+  'coldChain',
+  'tanks',
+  'charts',
+  'files',
+  'monitors',
+  'history',
+  'devices',
+  'components',
+  'hooks',
+  'storage',
+  'runtime',
+  'protocol',
+  'theme.ts',
+  'analysis',
+  'platform',
+  'strings',
+  'tools',
+  'types.ts',
+  'assets',
+];
+const layers = LAYERS.map((part, index) => ({
+  target: `./src/${part}`,
   from: './src',
-  except: [...new Set([folder, ...allowed])].map(part => `./${part}`),
+  except: LAYERS.slice(index).map(below => `./${below}`),
   message: 'Imports run one way: see docs/architecture.md.',
-});
-const BASE = ['tools', 'types.ts', 'strings', 'assets'];
+}));
 
 module.exports = {
   root: true,
@@ -69,10 +96,8 @@ module.exports = {
           'error',
           {
             zones: [
-              layer('tools', BASE),
-              layer('analysis', BASE),
-              layer('platform', BASE),
-              layer('protocol', [...BASE, 'platform/contracts.ts']),
+              ...layers,
+              {target: './src/analysis', from: './src/platform'},
               {target: './standin', from: './src'},
             ],
           },

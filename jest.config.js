@@ -18,6 +18,8 @@ const transpiled = [
   'uuid',
   'd3-[^/]*',
   'internmap',
+  'p-queue',
+  'p-timeout',
 ];
 
 const common = {

@@ -1,5 +1,5 @@
 import {devices} from 'devices/state';
-import {startApp} from 'store/startApp';
+import {startApp} from 'app/startApp';
 import {startSite} from '../standin';
 import {createNodePlatform} from './nodePlatform';
 
@@ -33,7 +33,7 @@ export async function startTestApp(options = {}) {
     platform,
     /** Stops this app and starts another on what it stored. */
     async restart() {
-      await running.app.saved();
+      await running.app.services.storage.save();
       running.stop();
       return startTestApp({
         ...options,

@@ -1,6 +1,6 @@
 import {createNavigationContainerRef} from '@react-navigation/native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {AppView} from 'App';
+import {AppView} from 'app/App';
 import {startTestApp} from './app';
 
 /** The whole app on screen. Pass a started test app to prepare its state first. */

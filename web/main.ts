@@ -1,4 +1,4 @@
-import App from 'App';
+import App from 'app/App';
 import {platform} from 'platform';
 import {createElement} from 'react';
 import {createRoot} from 'react-dom/client';

@@ -1,10 +1,14 @@
+import {readdirSync} from 'node:fs';
+import {parse} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {defineConfig} from 'vite';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
-const OUR_FOLDERS =
-  'analysis|App|assets|backup|components|devices|discovery|files|firmware|hooks|monitoring|navigation|platform|protocol|settings|setup|store|strings|theme|tools|types';
+/** The names that short imports begin with. */
+const OUR_FOLDERS = readdirSync(here('../src'))
+  .map(entry => parse(entry).name)
+  .join('|');
 
 export default defineConfig({
   define: {__DEV__: 'false', global: 'globalThis'},

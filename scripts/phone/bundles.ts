@@ -50,7 +50,10 @@ function checkSources(system: System, sources: string[]): void {
       sources.filter(file => file.includes('barcode-scanner/')),
     );
   }
-  assert(sources.includes('src/App.tsx'), 'The bundle does not hold the app.');
+  assert(
+    sources.includes('src/app/App.tsx'),
+    'The bundle does not hold the app.',
+  );
 }
 
 /** Makes the bundle that a release build makes, compiles it as that build does, and runs it. */

@@ -18,6 +18,8 @@ export interface Series {
   intervals: Float64Array;
   /** Rows that share a time with a reading and disagree with it, by time. */
   conflicts: Point[];
+  /** 1 for each live point at a time that the log covers too. Absent if there is none. */
+  extra?: Uint8Array;
 }
 
 /** A reading holds until the next if that comes within this many intervals. */
@@ -146,5 +148,6 @@ export function within(series: Series, {start, end}: Period): Series {
     values: series.values.subarray(from, to),
     intervals: series.intervals.subarray(from, to),
     conflicts: series.conflicts.filter(({time}) => time >= start && time < end),
+    ...(series.extra && {extra: series.extra.subarray(from, to)}),
   };
 }

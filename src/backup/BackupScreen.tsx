@@ -1,5 +1,5 @@
 import {Banner, Button, Card, Page, ProgressBar, Row, Text} from 'components';
-import {looksTheSame} from 'tools/looksTheSame';
+import deepEqual from 'fast-deep-equal';
 import {useApp, useAppSelector} from 'hooks';
 import {useEffect, useRef, useState} from 'react';
 import {strings} from 'strings';
@@ -18,7 +18,7 @@ interface Outcome {
 
 export function BackupScreen() {
   const app = useApp();
-  const saved = useAppSelector(selectBackupDevices, looksTheSame);
+  const saved = useAppSelector(selectBackupDevices, deepEqual);
   const [leftOut, setLeftOut] = useState<string[]>([]);
   const [work, setWork] = useState<{label: string; fraction: number}>();
   const [outcome, setOutcome] = useState<Outcome>();
@@ -31,7 +31,7 @@ export function BackupScreen() {
     task: (job: JobOptions) => Promise<Outcome | undefined>,
   ) {
     const {signal} = (running.current = new AbortController());
-    const letSleep = app.platform.handset.keepAwake();
+    const letSleep = app.platform.feedback.keepAwake();
     setOutcome(undefined);
     setWork({label, fraction: 0});
     const result = await task({

@@ -1,13 +1,8 @@
 import {renameDevice} from 'devices/saved';
 import {devices} from 'devices/state';
-import {setLimit} from 'monitoring/alerts/limits';
-import {limits} from 'monitoring/alerts/state';
-import {
-  csv,
-  SERIAL,
-  startHistory,
-  written,
-} from 'monitoring/history/testing/rig';
+import {setLimit} from 'monitors/limits';
+import {limits} from 'monitors/state';
+import {csv, SERIAL, startHistory, written} from 'history/testing/rig';
 import {gunzipSync, gzipSync} from 'node:zlib';
 import {makeBackup} from './makeBackup';
 import {restoreBackup} from './restoreBackup';

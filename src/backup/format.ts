@@ -2,25 +2,34 @@
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex} from '@noble/hashes/utils.js';
 import {MAX_LOG_BYTES} from 'analysis/logs/limits';
-import {primaryAboutSchema} from 'monitoring/history/primaryFiles';
+import {primaryAboutSchema} from 'history/primaryFiles';
 import {serialSchema} from 'protocol/replies';
-import {tables} from 'store/parts';
+import type {AppContext} from 'runtime/context';
 import {z} from 'zod';
 import {BadFile} from './gzipFile';
 
-export const FORMAT = 1;
+export const FORMAT = 2;
 export const TITLE = 'Mondev backup ';
 export const MAX_ENTRY_BYTES = 8_000_000;
 const DIGEST_LENGTH = 64;
 
 /** The tables whose rows belong to one device and go with it. */
-export const deviceTables = tables.filter(({merge}) => merge);
+export const deviceTables = (app: AppContext) =>
+  app.services.storage.tables.filter(({merge}) => merge);
+
+/** Also reads the device's lazy rows into the store. */
+export const loadRows = (app: AppContext, serial: string) =>
+  Promise.all(
+    deviceTables(app).map(table => app.services.storage.load(table, serial)),
+  );
 
 const entrySchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('rows'),
     serial: serialSchema,
     rows: z.record(z.string(), z.unknown()),
+    /** Of each table. Format 1 states none, since all were at 1. */
+    versions: z.record(z.string(), z.number()).optional(),
   }),
   z.object({
     kind: z.literal('file'),

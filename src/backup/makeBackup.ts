@@ -1,14 +1,21 @@
 import {devices} from 'devices/state';
-import {withPrimaryFiles} from 'monitoring/history/primaryFiles';
-import {historySummaries} from 'monitoring/history/state';
-import type {AppContext} from 'store/context';
-import {rowOf, type RootState} from 'store/parts';
+import {withPrimaryFiles} from 'history/primaryFiles';
+import {historySummaries} from 'history/state';
+import type {AppContext, RootState} from 'runtime/context';
+import {rowOf, type Table} from 'storage/table';
 import {strings} from 'strings';
 import {fail, ok} from 'tools/result';
 import type {JobOptions} from 'tools/steps';
 import {isoInZone, localZone} from 'tools/zone';
 import type {Result} from 'types';
-import {deviceTables, encodeEntry, FORMAT, lineOf, TITLE} from './format';
+import {
+  deviceTables,
+  encodeEntry,
+  FORMAT,
+  lineOf,
+  loadRows,
+  TITLE,
+} from './format';
 import {gzipWriter} from './gzipFile';
 
 /** Holds the latest backup only, until it is shared. */
@@ -42,13 +49,14 @@ export async function makeBackup(
     await out.write(lineOf(TITLE + FORMAT));
     for (const [done, serial] of serials.entries()) {
       await withPrimaryFiles(app, serial, async files => {
-        const rows = Object.fromEntries(
-          deviceTables.map(({name}) => [
-            name,
-            rowOf(app.getState(), name, serial),
-          ]),
-        );
-        await out.write(encodeEntry({kind: 'rows', serial, rows}));
+        await loadRows(app, serial);
+        const each = <Value>(valueOf: (table: Table) => Value) =>
+          Object.fromEntries(
+            deviceTables(app).map(table => [table.name, valueOf(table)]),
+          );
+        const rows = each(table => rowOf(app.getState(), table, serial));
+        const versions = each(table => table.version);
+        await out.write(encodeEntry({kind: 'rows', serial, rows, versions}));
         const total = files.reduce((sum, {size}) => sum + size, 1);
         let copied = 0;
         for (const {path: source, size, about} of files) {

@@ -1,8 +1,9 @@
-import {mergePrimaryFile} from 'monitoring/history/primaryFiles';
-import {historyChanged} from 'monitoring/history/state';
-import type {AppContext} from 'store/context';
-import {rowOf} from 'store/parts';
-import {withTemporaryFile} from 'store/temporaryFiles';
+import {mergePrimaryFile} from 'history/primaryFiles';
+import {historyChanged} from 'history/state';
+import type {AppContext} from 'runtime/context';
+import {upgradeRow} from 'storage/rows';
+import {rowOf} from 'storage/table';
+import {withTemporaryFile} from 'storage/temporaryFiles';
 import type {strings} from 'strings';
 import {fail, ok} from 'tools/result';
 import type {JobOptions} from 'tools/steps';
@@ -10,7 +11,9 @@ import type {Result} from 'types';
 import {
   decodeEntry,
   deviceTables,
+  type Entry,
   FORMAT,
+  loadRows,
   MAX_ENTRY_BYTES,
   TITLE,
 } from './format';
@@ -21,25 +24,32 @@ type Outcome = Result<
   keyof typeof strings.backup.restore.failures
 >;
 
-function mergeRows(
+/** False, with nothing merged, if a row is from a later release. */
+async function mergeRows(
   app: AppContext,
-  serial: string,
-  rows: Record<string, unknown>,
+  {serial, rows, versions}: Extract<Entry, {kind: 'rows'}>,
 ) {
-  const changes = deviceTables
-    .filter(({name}) => rows[name] !== undefined)
-    .map(table => {
-      const theirs = table.schema.safeParse(rows[table.name]);
-      if (!theirs.success) {
-        throw new BadFile();
-      }
-      const mine = rowOf(app.getState(), table.name, serial);
-      return table.put(
-        serial,
-        mine === undefined ? theirs.data : table.merge?.(mine, theirs.data),
-      );
-    });
-  changes.forEach(change => app.dispatch(change));
+  const upgraded = Object.entries(rows).map(([name, row]) => {
+    try {
+      return upgradeRow(deviceTables(app), name, {
+        version: versions?.[name] ?? 1,
+        row,
+      });
+    } catch {
+      throw new BadFile();
+    }
+  });
+  if (upgraded.some(({length}) => length === 0)) {
+    return false;
+  }
+  await loadRows(app, serial);
+  for (const {table, row} of upgraded.flat()) {
+    const mine = rowOf(app.getState(), table, serial);
+    app.dispatch(
+      table.put(serial, mine === undefined ? row : table.merge?.(mine, row)),
+    );
+  }
+  return true;
 }
 
 /** Merges a backup by serial. It only adds, so it can be cut short and run again. */
@@ -54,20 +64,25 @@ export async function restoreBackup(
   try {
     const input = gzipReader(disk, path, (await disk.size(path)) ?? 0, job);
     const title = new TextDecoder().decode(await input.line(2 * TITLE.length));
-    if (title !== TITLE + FORMAT) {
-      return fail(title.startsWith(TITLE) ? 'tooNew' : 'notABackup');
+    if (!title.startsWith(TITLE)) {
+      return fail('notABackup');
+    }
+    if (!(Number(title.slice(TITLE.length)) <= FORMAT)) {
+      return fail('tooNew');
     }
     isBackup = true;
     for (;;) {
       const entry = decodeEntry(await input.line(MAX_ENTRY_BYTES));
       if (entry.kind === 'end') {
-        return (await app.saved())
+        return (await app.services.storage.save())
           ? ok({devices: serials.size})
           : fail('notSaved');
       }
       serials.add(entry.serial);
       if (entry.kind === 'rows') {
-        mergeRows(app, entry.serial, entry.rows);
+        if (!(await mergeRows(app, entry))) {
+          return fail('tooNew');
+        }
         continue;
       }
       await withTemporaryFile(app, async copy => {

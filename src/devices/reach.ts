@@ -1,7 +1,7 @@
 import type {CallFailure, Reply} from 'protocol/failure';
 import type {DeviceInfo} from 'protocol/replies';
 import type {CallOptions} from 'protocol/turns';
-import type {AppContext} from 'store/context';
+import type {AppContext} from 'runtime/context';
 import {fail, ok} from 'tools/result';
 import type {Address} from 'types';
 import {devices, type Device} from './state';

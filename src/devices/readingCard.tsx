@@ -1,12 +1,12 @@
 import {Card, Cluster, Icon, Line, Text} from 'components';
-import {useDisplay} from 'monitoring/useDisplay';
+import {useDisplay} from 'hooks/useDisplay';
 import type {Reading} from 'protocol/replies';
 import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {strings} from 'strings';
 import {SPACE} from 'theme';
 import {readingIcon, readingText, type Verdict} from './readingWords';
-import {useTextWidth} from './useTextWidth';
+import {useTextWidth} from 'hooks/useTextWidth';
 
 const NARROWEST_CARD = 150;
 /** The screen width that each character needs at the largest size, for a value to stay on one line. */

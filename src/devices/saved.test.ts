@@ -66,9 +66,10 @@ test('whatever a device calls itself gives a name that fits the rule', () => {
 test('a removal is told once the device is gone, and lasts', async () => {
   const {app, restart} = await withSavedTank();
   const told = [];
-  app.on(deviceRemoved, ({payload}) =>
-    told.push(payload, devices.all(app.getState())),
-  );
+  app.listen({
+    actionCreator: deviceRemoved,
+    effect: ({payload}) => told.push(payload, devices.all(app.getState())),
+  });
   removeDevice(app, 'T1', {withRecords: true});
   expect(told).toEqual([{serial: 'T1', withRecords: true}, {}]);
   expect(devices.all((await restart()).app.getState())).toEqual({});

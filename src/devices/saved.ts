@@ -1,5 +1,5 @@
 import type {DeviceInfo} from 'protocol/replies';
-import type {AppContext} from 'store/context';
+import type {AppContext} from 'runtime/context';
 import {DEVICE_PORT} from 'tools/address';
 import {fail, ok} from 'tools/result';
 import type {Address, Result} from 'types';

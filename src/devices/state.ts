@@ -1,8 +1,13 @@
-import {createAction, createReducer, isAnyOf} from '@reduxjs/toolkit';
+import {
+  createAction,
+  createReducer,
+  isAnyOf,
+  type StateFromReducersMapObject,
+} from '@reduxjs/toolkit';
 import type {CallFailure} from 'protocol/failure';
 import {serialSchema, type DeviceStatus} from 'protocol/replies';
 import {DEVICE_PORT} from 'tools/address';
-import {createTable} from 'tools/table';
+import {defineTable} from 'storage/table';
 import {z} from 'zod';
 
 export const MAX_NAME_LENGTH = 40;
@@ -26,8 +31,9 @@ const deviceSchema = z.object({
 });
 export type Device = z.infer<typeof deviceSchema>;
 
-export const devices = createTable({
+export const devices = defineTable({
   name: 'devices',
+  version: 1,
   schema: deviceSchema,
   merge: (mine: Device, {name, renamed}: Device) =>
     renamed && !mine.renamed ? {...mine, name, renamed} : mine,
@@ -120,3 +126,7 @@ const misses = createReducer(
 
 export const reducers = {devices: devices.reducer, statuses, presence, misses};
 export const tables = [devices];
+
+declare module 'runtime/context' {
+  interface RootState extends StateFromReducersMapObject<typeof reducers> {}
+}

@@ -1,5 +1,5 @@
 import {discoveryWatchers} from 'discovery/watchers';
-import {settingsChanged} from 'settings/state';
+import {settingsChanged} from 'storage/preferences';
 import {eventually, startTestApp} from '../../test/app';
 import {pollNow} from './polling/poller';
 import {devices, presenceChanged, statusReceived} from './state';
@@ -17,9 +17,11 @@ describe.each([
     const {app, site, platform, addSaved} = await start();
     platform.mdns.blocked = blocked;
     const seen = new Set();
-    app.on(statusReceived, ({payload: {serial, status}}) =>
-      seen.add(`${serial} ${status.readings[0].key}`),
-    );
+    app.listen({
+      actionCreator: statusReceived,
+      effect: ({payload: {serial, status}}) =>
+        seen.add(`${serial} ${status.readings[0].key}`),
+    });
     const fridge = await addSaved({kind: 'fridge', serial: 'F', faults});
     const tank = await addSaved({kind: 'tank', serial: 'T', faults});
     await pollNow(app);
@@ -63,7 +65,7 @@ test('a download that outlasts 3 intervals keeps its device online, on one conne
   fridge.putFile('long.csv', 'x'.repeat(200_000));
   await pollNow(app);
   const changes = jest.fn();
-  app.on(presenceChanged, changes);
+  app.listen({actionCreator: presenceChanged, effect: changes});
 
   const file = {name: 'long.csv', sizeBytes: 200_000};
   const done = await app.client.download(fridge.address, file, {

@@ -1,4 +1,4 @@
-import type {AppContext} from 'store/context';
+import type {AppContext} from 'runtime/context';
 import type {Answer} from './reach';
 import {devices, type Device} from './state';
 

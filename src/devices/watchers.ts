@@ -1,4 +1,4 @@
-import type {Watcher} from 'store/context';
+import type {Watcher} from 'runtime/context';
 import {pollDevices} from './polling/poller';
 
 export const devicesWatchers: Watcher[] = [pollDevices];

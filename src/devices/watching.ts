@@ -1,4 +1,4 @@
-import {perApp, type AppContext} from 'store/context';
+import {perApp, type AppContext} from 'runtime/context';
 import type {Unsubscribe} from 'types';
 
 const suspensionsOf = perApp(() => ({
@@ -9,7 +9,7 @@ const suspensionsOf = perApp(() => ({
 /** Whether devices are polled and looked for: in front, and not on a setup network. */
 export const isWatching = (app: AppContext) =>
   !app.signal.aborted &&
-  app.platform.handset.isInFront() &&
+  app.platform.appState.isActive() &&
   suspensionsOf(app).holders.size === 0;
 
 export function onWatchingChange(
@@ -25,7 +25,7 @@ export function onWatchingChange(
     }
   };
   listeners.add(check);
-  const stopListening = app.platform.handset.onFrontChange(check);
+  const stopListening = app.platform.appState.onChange(check);
   return () => {
     listeners.delete(check);
     stopListening();

@@ -11,7 +11,7 @@ import {
 import {isSupported} from 'devices/families';
 import {devices} from 'devices/state';
 import {useAppSelector, useNow} from 'hooks';
-import type {ScreenProps} from 'navigation/routes';
+import type {ScreenProps} from 'runtime/routes';
 import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {strings} from 'strings';

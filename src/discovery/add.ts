@@ -2,7 +2,7 @@ import {isSupported} from 'devices/families';
 import {saveDevice} from 'devices/saved';
 import type {Device} from 'devices/state';
 import {explain} from 'protocol/failure';
-import type {AppContext} from 'store/context';
+import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {fail, ok} from 'tools/result';
 import type {Address, Result} from 'types';

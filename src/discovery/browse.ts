@@ -1,4 +1,4 @@
-import {perApp} from 'store/context';
+import {perApp} from 'runtime/context';
 import type {Unsubscribe} from 'types';
 import {sightingsOf, type Sighting} from './sightings';
 

@@ -5,7 +5,7 @@ import {devices} from 'devices/state';
 import {noteAnswer} from 'devices/update';
 import type {NetworkState} from 'platform/contracts';
 import type {CallFailure} from 'protocol/failure';
-import type {AppContext} from 'store/context';
+import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {addressText, isIpv4} from 'tools/address';
 import {pause} from 'tools/steps';

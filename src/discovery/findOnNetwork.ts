@@ -1,7 +1,7 @@
 import {addressOf, isSameAddress, type Answer} from 'devices/reach';
 import {devices} from 'devices/state';
 import {noteAnswer} from 'devices/update';
-import type {AppContext} from 'store/context';
+import type {AppContext} from 'runtime/context';
 import {addressText} from 'tools/address';
 import {SECOND} from 'tools/time';
 import type {Address} from 'types';

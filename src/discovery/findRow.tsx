@@ -12,7 +12,7 @@ import {DeviceName} from 'devices/deviceName';
 import {familyOf, isSupported} from 'devices/families';
 import {FamilyMark} from 'devices/familyMark';
 import {devices} from 'devices/state';
-import {useTextWidth} from 'devices/useTextWidth';
+import {useTextWidth} from 'hooks/useTextWidth';
 import {useAppNavigation, useAppSelector} from 'hooks';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';

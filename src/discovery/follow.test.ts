@@ -80,7 +80,7 @@ describe('a saved device', () => {
     ['the network changes', () => rig.platform.network.set({ip: '127.9.9.9'})],
     [
       'the app comes to the front',
-      () => [false, true].forEach(rig.platform.handset.setInFront),
+      () => [false, true].forEach(rig.platform.appState.setActive),
     ],
   ])('is followed at once when %s', async (_, happen) => {
     const fridge = rig.addSaved();

@@ -3,7 +3,7 @@ import {addressOf, isSameAddress} from 'devices/reach';
 import {devices, pollMissed} from 'devices/state';
 import {noteAnswer} from 'devices/update';
 import {isWatching} from 'devices/watching';
-import type {Watcher} from 'store/context';
+import type {Watcher} from 'runtime/context';
 import {addressText} from 'tools/address';
 import {pause} from 'tools/steps';
 import {SECOND} from 'tools/time';
@@ -85,11 +85,14 @@ export const followMoves: Watcher = app => {
         void check(sighting.address, sighting);
       }
     }),
-    app.on(pollMissed, ({payload: {serial, reason}}) => {
-      const address = savedAddress(serial);
-      if (reason === 'otherDevice' && address) {
-        void check(address);
-      }
+    app.listen({
+      actionCreator: pollMissed,
+      effect: ({payload: {serial, reason}}) => {
+        const address = savedAddress(serial);
+        if (reason === 'otherDevice' && address) {
+          void check(address);
+        }
+      },
     }),
   ];
   return () => stops.forEach(stop => stop());

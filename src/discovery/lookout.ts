@@ -1,6 +1,6 @@
 import {devices} from 'devices/state';
 import {isWatching, onWatchingChange} from 'devices/watching';
-import type {Watcher} from 'store/context';
+import type {Watcher} from 'runtime/context';
 import {MINUTE, SECOND} from 'tools/time';
 import type {Unsubscribe} from 'types';
 import {browseOf} from './browse';

@@ -1,10 +1,14 @@
-import type {Screens} from 'navigation/routes';
+import type {Screens} from 'runtime/routes';
 import {strings} from 'strings';
 import {DiscoverScreen} from './DiscoverScreen';
 
-export type DiscoveryRoutes = {
+type DiscoveryRoutes = {
   Discover: undefined;
 };
+
+declare module 'runtime/routes' {
+  interface RouteParams extends DiscoveryRoutes {}
+}
 
 export const discoveryScreens: Screens<DiscoveryRoutes> = {
   Discover: {

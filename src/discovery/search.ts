@@ -1,6 +1,6 @@
 import {firstName} from 'devices/names';
 import {devices} from 'devices/state';
-import type {AppContext} from 'store/context';
+import type {AppContext} from 'runtime/context';
 import {addressText} from 'tools/address';
 import {SECOND} from 'tools/time';
 import type {Unsubscribe} from 'types';

@@ -1,4 +1,8 @@
-import {createAction, createReducer} from '@reduxjs/toolkit';
+import {
+  createAction,
+  createReducer,
+  type StateFromReducersMapObject,
+} from '@reduxjs/toolkit';
 
 export const wifiChanged = createAction<boolean>('discovery/wifiChanged');
 
@@ -9,3 +13,7 @@ const onWifi = createReducer(null as boolean | null, builder =>
 
 export const reducers = {onWifi};
 export const tables = [];
+
+declare module 'runtime/context' {
+  interface RootState extends StateFromReducersMapObject<typeof reducers> {}
+}

@@ -1,5 +1,5 @@
 import type {NetworkState} from 'platform/contracts';
-import type {Watcher} from 'store/context';
+import type {Watcher} from 'runtime/context';
 import {followMoves} from './follow';
 import {keepLookout} from './lookout';
 import {wifiChanged} from './state';
@@ -13,7 +13,7 @@ const trackWifi: Watcher = ({platform, dispatch, getState}) => {
   const look = () => platform.network.current().then(note, () => {});
   const stops = [
     platform.network.onChange(note),
-    platform.handset.onFrontChange(inFront => inFront && look()),
+    platform.appState.onChange(active => active && look()),
   ];
   look();
   return () => stops.forEach(stop => stop());

@@ -12,7 +12,7 @@ import {
   Waiting,
 } from 'components';
 import {useApp, useAppSelector, useJob} from 'hooks';
-import type {ScreenProps} from 'navigation/routes';
+import type {ScreenProps} from 'runtime/routes';
 import {explain} from 'protocol/failure';
 import {useCallback, useLayoutEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';

@@ -9,10 +9,10 @@ import {
   Stack,
   Waiting,
 } from 'components';
-import {selectSeriesList} from 'monitoring/history/selectors';
-import {selectIsTank} from 'monitoring/tanks/selectors';
+import {selectSeriesList} from 'history/selectors';
+import {selectFamily} from 'devices/families';
 import {useApp, useAppSelector, useJob} from 'hooks';
-import type {ScreenProps} from 'navigation/routes';
+import type {ScreenProps} from 'runtime/routes';
 import {useCallback, useEffect, useLayoutEffect, useState} from 'react';
 import {strings} from 'strings';
 import {formatBytes} from 'tools/format';
@@ -43,7 +43,7 @@ export function FilePreviewScreen({
   const isOfWater = useAppSelector(
     state =>
       !!file &&
-      selectIsTank(state, file.deviceId) &&
+      selectFamily(state, file.deviceId).useCase === 'tank' &&
       !selectSeriesList(state, file.deviceId).some(
         ({kind}) => kind === 'temperature',
       ),

@@ -15,7 +15,7 @@ import {useAppSelector} from 'hooks';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
-import type {RootState} from 'store/parts';
+import type {RootState} from 'runtime/context';
 import {strings} from 'strings';
 import {CARD, SPACE} from 'theme';
 import {localZone} from 'tools/zone';

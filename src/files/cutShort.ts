@@ -1,5 +1,5 @@
-import {raiseAlert} from 'monitoring/alerts';
-import type {AppContext} from 'store/context';
+import {raiseAlert} from 'monitors';
+import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {downloadChanged, downloadKey, downloadsUnderWay, files} from './state';
 

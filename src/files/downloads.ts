@@ -1,13 +1,13 @@
 import {reach} from 'devices/reach';
 import {devices} from 'devices/state';
-import {takeDownloadedFile} from 'monitoring/history/sources';
+import {takeDownloadedFile} from 'history/sources';
 import type {Reply} from 'protocol/failure';
 import type {RemoteFile} from 'protocol/replies';
-import {perApp, type AppContext} from 'store/context';
+import {perApp, type AppContext} from 'runtime/context';
 import {fail, ok} from 'tools/result';
 import type {Result} from 'types';
 import {v4 as uuid} from 'uuid';
-import {withTemporaryFile} from 'store/temporaryFiles';
+import {withTemporaryFile} from 'storage/temporaryFiles';
 import {addFile} from './folder';
 import {
   deviceListed,

@@ -1,6 +1,6 @@
 /** The folder behind My Files, and how a file gets into it without ever being half there. */
-import {perApp, type AppContext} from 'store/context';
-import {oneAtATime} from 'tools/oneAtATime';
+import {perApp, type AppContext} from 'runtime/context';
+import PQueue from 'p-queue';
 import {v4 as uuid} from 'uuid';
 import {fold, freeName, safeName, typeOf} from './names';
 import {fileMoves, files, type LocalFile} from './state';
@@ -10,11 +10,11 @@ export const FILES_FOLDER = 'Files';
 export const folderOf = ({path}: LocalFile) =>
   path.slice(0, path.lastIndexOf('/'));
 
-const lineOf = perApp(oneAtATime);
+const queueOf = perApp(() => new PQueue({concurrency: 1}));
 
 /** Changes to the folder run one at a time, so that no two choose the same free name. */
 export const inTurn = <Value>(app: AppContext, change: () => Promise<Value>) =>
-  lineOf(app)(change);
+  queueOf(app).add(change, {throwOnTimeout: true});
 
 /** Folded names. A file that has gone missing keeps its own, so its row never shows another's bytes. */
 export const namesListed = (app: AppContext, folder: string) =>
@@ -51,7 +51,7 @@ export async function moveIntoPlace(
 ): Promise<LocalFile> {
   app.dispatch(fileMoves.put(file.id, file));
   try {
-    await app.saved();
+    await app.services.storage.save();
     await app.platform.disk.move(from, file.path);
     app.dispatch(files.put(file.id, file));
   } finally {

@@ -1,8 +1,5 @@
 import {startTestApp} from '../../test/app';
-import {
-  createMemoryKeyValues,
-  createNodePlatform,
-} from '../../test/nodePlatform';
+import {createMemoryStorage, createNodePlatform} from '../../test/nodePlatform';
 import {inTurn} from './folder';
 import {
   clearAllFiles,
@@ -104,11 +101,11 @@ describe('after a kill', () => {
     const {app, platform, site, stop} = await start();
     await save(app, 'other.csv', 'x', {serial: 'LG-2'});
     const file = await save(app, 'old.csv', 'whole');
-    const keyValues = createMemoryKeyValues();
+    const storage = createMemoryStorage();
     const {disk} = platform;
     const {move} = disk;
     disk.move = async (from, to) => {
-      await keyValues.write(await platform.keyValues.readAll());
+      await storage.write(Object.fromEntries(platform.storage.entries));
       disk.dieAfter({calls: moves ? 1 : 0});
       await move(from, to);
     };
@@ -119,7 +116,7 @@ describe('after a kill', () => {
     const next = await startTestApp({
       site,
       watchers,
-      platform: createNodePlatform(site, {disk, keyValues}),
+      platform: createNodePlatform(site, {disk, storage}),
     });
     await recovered(next.app);
     expect(myPaths(next.app)).toEqual(disk.paths());
@@ -150,9 +147,9 @@ test('a file whose row is damaged is listed again', async () => {
     await save(first.app, 'b.pdf', 'whole'),
     await save(first.app, 'c.txt', 'x', {serial: 'TK-1', deviceName: 'Tank'}),
   ];
-  await first.app.saved();
+  await first.app.services.storage.save();
   for (const {id} of lost) {
-    await first.platform.keyValues.write({[`files/${id}`]: '{"form'});
+    await first.platform.storage.write({[`files/${id}`]: '{"form'});
   }
   const {app, platform} = await first.restart();
   await recovered(app);

@@ -1,6 +1,6 @@
 /** What the rest of the app can do with My Files. Nothing here throws. */
-import type {AppContext} from 'store/context';
-import {withTemporaryFile} from 'store/temporaryFiles';
+import type {AppContext} from 'runtime/context';
+import {withTemporaryFile} from 'storage/temporaryFiles';
 import {strings} from 'strings';
 import {fail, ok} from 'tools/result';
 import type {Result} from 'types';

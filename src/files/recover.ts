@@ -1,5 +1,5 @@
 import {devices} from 'devices/state';
-import type {AppContext} from 'store/context';
+import type {AppContext} from 'runtime/context';
 import {v4 as uuid} from 'uuid';
 import {FILES_FOLDER, folderOf, inTurn} from './folder';
 import {fold, safeName, typeOf} from './names';

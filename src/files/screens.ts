@@ -1,12 +1,16 @@
-import type {Screens} from 'navigation/routes';
+import type {Screens} from 'runtime/routes';
 import {strings} from 'strings';
 import {DeviceFilesScreen} from './DeviceFilesScreen';
 import {FilePreviewScreen} from './FilePreviewScreen';
 
-export type FilesRoutes = {
+type FilesRoutes = {
   DeviceFiles: {serial: string};
   FilePreview: {fileId: string};
 };
+
+declare module 'runtime/routes' {
+  interface RouteParams extends FilesRoutes {}
+}
 
 export const filesScreens: Screens<FilesRoutes> = {
   DeviceFiles: {

@@ -1,7 +1,12 @@
-import {createAction, createReducer, type Reducer} from '@reduxjs/toolkit';
+import {
+  createAction,
+  createReducer,
+  type Reducer,
+  type StateFromReducersMapObject,
+} from '@reduxjs/toolkit';
 import type {CallFailure} from 'protocol/failure';
 import type {RemoteFile} from 'protocol/replies';
-import {createTable, type Rows} from 'tools/table';
+import {defineTable, type Rows} from 'storage/table';
 import {z} from 'zod';
 
 const localFileSchema = z.object({
@@ -20,17 +25,23 @@ const localFileSchema = z.object({
 export type LocalFile = z.infer<typeof localFileSchema>;
 
 /** My Files, by file id. */
-export const files = createTable({name: 'files', schema: localFileSchema});
+export const files = defineTable({
+  name: 'files',
+  version: 1,
+  schema: localFileSchema,
+});
 
 /** Rows whose file is about to move into place. After a kill, the next start settles them. */
-export const fileMoves = createTable({
+export const fileMoves = defineTable({
   name: 'fileMoves',
+  version: 1,
   schema: localFileSchema,
 });
 
 /** Downloads that have not ended, by the id that the file will get. After a kill, the next start tells of them. */
-export const downloadsUnderWay = createTable({
+export const downloadsUnderWay = defineTable({
   name: 'downloadsUnderWay',
+  version: 1,
   schema: z.object({serial: z.string(), name: z.string(), at: z.number()}),
 });
 
@@ -92,3 +103,7 @@ export const reducers = {
   downloads,
 };
 export const tables = [files, fileMoves, downloadsUnderWay];
+
+declare module 'runtime/context' {
+  interface RootState extends StateFromReducersMapObject<typeof reducers> {}
+}

@@ -3,7 +3,7 @@ import {reach} from 'devices/reach';
 import {devices} from 'devices/state';
 import {noteAnswer} from 'devices/update';
 import {useApp, useAppSelector, useJob} from 'hooks';
-import type {ScreenProps} from 'navigation/routes';
+import type {ScreenProps} from 'runtime/routes';
 import {fetchCatalog} from 'protocol/catalog';
 import {useCallback, useEffect, useState} from 'react';
 import {strings} from 'strings';

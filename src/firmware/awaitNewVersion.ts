@@ -1,7 +1,7 @@
 import {findOnNetwork} from 'discovery/findOnNetwork';
 import {reach} from 'devices/reach';
 import {noteAnswer} from 'devices/update';
-import type {AppContext} from 'store/context';
+import type {AppContext} from 'runtime/context';
 import {fail, ok} from 'tools/result';
 import {pause} from 'tools/steps';
 import {SECOND} from 'tools/time';

@@ -1,5 +1,5 @@
-import {raiseAlert} from 'monitoring/alerts';
-import type {Watcher} from 'store/context';
+import {raiseAlert} from 'monitors';
+import type {Watcher} from 'runtime/context';
 import {otaJobChanged, updatesUnderWay} from './state';
 import {describeFailure} from './wording';
 

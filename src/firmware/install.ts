@@ -1,10 +1,10 @@
 import {reach, type Answer} from 'devices/reach';
 import {noteAnswer} from 'devices/update';
-import {withTemporaryFile} from 'store/temporaryFiles';
+import {withTemporaryFile} from 'storage/temporaryFiles';
 import {downloadRelease, type Release} from 'protocol/catalog';
-import {syncChanged} from 'monitoring/history/state';
-import {cancelSync, syncNow} from 'monitoring/history/sync';
-import type {AppContext} from 'store/context';
+import {syncChanged} from 'history/state';
+import {cancelSync, syncNow} from 'history/sync';
+import type {AppContext} from 'runtime/context';
 import {fail, ok} from 'tools/result';
 import type {OnProgress, Result} from 'types';
 import {awaitNewVersion, type Update} from './awaitNewVersion';
@@ -50,10 +50,13 @@ async function syncLogs(app: AppContext, update: Update): Promise<boolean> {
   const {serial, signal} = update;
   const cancel = () => cancelSync(app, serial);
   signal.addEventListener('abort', cancel);
-  const stopListening = app.on(syncChanged, ({payload}) => {
-    if (payload.serial === serial && payload.progress !== null) {
-      progressOf(update, 'syncing')(payload.progress, 1);
-    }
+  const stopListening = app.listen({
+    actionCreator: syncChanged,
+    effect: ({payload}) => {
+      if (payload.serial === serial && payload.progress !== null) {
+        progressOf(update, 'syncing')(payload.progress, 1);
+      }
+    },
   });
   const synced = await syncNow(app, serial);
   stopListening();
@@ -134,7 +137,7 @@ export async function install(
   }
   update.report('transferring', 0);
   // After a kill, the next start must not say that nothing was sent.
-  await app.saved();
+  await app.services.storage.save();
   const device = await checkDevice(app, update, release);
   if (!device.ok) {
     return device;

@@ -1,10 +1,14 @@
-import type {Screens} from 'navigation/routes';
+import type {Screens} from 'runtime/routes';
 import {strings} from 'strings';
 import {FirmwareScreen} from './FirmwareScreen';
 
-export type FirmwareRoutes = {
+type FirmwareRoutes = {
   Firmware: {serial: string};
 };
+
+declare module 'runtime/routes' {
+  interface RouteParams extends FirmwareRoutes {}
+}
 
 export const firmwareScreens: Screens<FirmwareRoutes> = {
   Firmware: {

@@ -1,7 +1,11 @@
-import {createAction, createReducer} from '@reduxjs/toolkit';
+import {
+  createAction,
+  createReducer,
+  type StateFromReducersMapObject,
+} from '@reduxjs/toolkit';
 import {deviceRemoved} from 'devices/state';
 import type {CallFailure} from 'protocol/failure';
-import {createTable} from 'tools/table';
+import {defineTable} from 'storage/table';
 import {z} from 'zod';
 
 /** The steps of an update, in order. */
@@ -58,8 +62,9 @@ const otaJobs = createReducer(
 );
 
 /** Each running update by serial, stored so that the next start can tell of one that was killed. */
-export const updatesUnderWay = createTable({
+export const updatesUnderWay = defineTable({
   name: 'updatesUnderWay',
+  version: 1,
   schema: z.object({
     targetVersion: z.string(),
     syncs: z.boolean(),
@@ -70,3 +75,7 @@ export const updatesUnderWay = createTable({
 
 export const reducers = {otaJobs, updatesUnderWay: updatesUnderWay.reducer};
 export const tables = [updatesUnderWay];
+
+declare module 'runtime/context' {
+  interface RootState extends StateFromReducersMapObject<typeof reducers> {}
+}

@@ -49,7 +49,7 @@ async function start(deviceOptions = {}, catalogFaults = {}) {
       app.client.otaStatus = (...args) =>
         otaStatus(...args).finally(() => skip(6));
       await begin(options);
-      expect(platform.handset.awake).toBe(0);
+      expect(platform.feedback.awake).toBe(0);
       expect(pathsOnDisk(platform)).toEqual([]);
       expect(app.getState().updatesUnderWay).toEqual({});
       return job();
@@ -62,11 +62,14 @@ test('an update syncs, passes through each state with the screen awake, and is d
     {faults: {oneAtATime: true, ota: 'neverReturns'}},
   );
   const states = new Set();
-  app.on(otaJobChanged, ({payload}) => states.add(payload.job.state));
+  app.listen({
+    actionCreator: otaJobChanged,
+    effect: ({payload}) => states.add(payload.job.state),
+  });
   const ended = Promise.all([begin(), begin()]);
   await eventually(() => expect(device.running).toBe(false));
   await reaches('rebooting');
-  expect(platform.handset.awake).toBe(1);
+  expect(platform.feedback.awake).toBe(1);
   device.fw = '1.3.0';
   device.heal();
   await ended;
@@ -81,7 +84,7 @@ test('an update syncs, passes through each state with the screen awake, and is d
   ]);
   expect(job().state).toBe('done');
   expect(saved().firmwareVersion).toBe('1.3.0');
-  expect(platform.handset.awake).toBe(0);
+  expect(platform.feedback.awake).toBe(0);
   expect(sent()).toHaveLength(1);
   expect(sent()[0].headers).toMatchObject({
     'content-length': '524288',
@@ -147,10 +150,10 @@ test('a device that returns at a new address is found there', async () => {
 
 test('a device that stays away fails after 120 s', async () => {
   const {app, begin, skip, job} = await start({faults: {ota: 'neverReturns'}});
-  app.on(
-    otaJobChanged,
-    ({payload}) => payload.job.state === 'rebooting' && skip(120),
-  );
+  app.listen({
+    actionCreator: otaJobChanged,
+    effect: ({payload}) => payload.job.state === 'rebooting' && skip(120),
+  });
   await begin();
   expect(job().failure).toEqual({reason: 'notBack'});
 });
@@ -228,7 +231,7 @@ test.each([
   stop(app, device.serial);
   await ended;
   expect(job()).toBeUndefined();
-  expect(platform.handset.awake).toBe(0);
+  expect(platform.feedback.awake).toBe(0);
   expect([...sent(), ...pathsOnDisk(platform)]).toEqual([]);
 });
 
@@ -238,10 +241,10 @@ test.each(STAGES)(
     const {app, device, begin, stop, restart} = await start({
       faults: {ota: 'neverReturns'},
     });
-    app.on(
-      otaJobChanged,
-      ({payload}) => payload.job.state === during && stop(),
-    );
+    app.listen({
+      actionCreator: otaJobChanged,
+      effect: ({payload}) => payload.job.state === during && stop(),
+    });
     await begin();
     const next = await restart();
     expect(next.app.getState().otaJobs[device.serial]).toMatchObject({

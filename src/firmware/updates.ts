@@ -1,6 +1,6 @@
 import {deviceRemoved} from 'devices/state';
 import type {Release} from 'protocol/catalog';
-import {perApp} from 'store/context';
+import {perApp} from 'runtime/context';
 import {fail} from 'tools/result';
 import type {Update} from './awaitNewVersion';
 import {install} from './install';
@@ -18,7 +18,12 @@ export const updates = perApp(app => {
     running.delete(serial);
     app.dispatch(updatesUnderWay.drop(serial));
   };
-  app.on(deviceRemoved, ({payload}) => stop(payload.serial));
+  app.listen({
+    actionCreator: deviceRemoved,
+    effect: ({payload}) => {
+      stop(payload.serial);
+    },
+  });
   app.signal.addEventListener('abort', () =>
     running.forEach(controller => controller.abort()),
   );
@@ -51,7 +56,7 @@ export const updates = perApp(app => {
       }
     };
 
-    const letSleep = app.platform.handset.keepAwake();
+    const letSleep = app.platform.feedback.keepAwake();
     signal.addEventListener('abort', letSleep);
     report(during);
     const result = await install(

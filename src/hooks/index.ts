@@ -1,3 +1,6 @@
 export * from './useApp';
+export * from './useDisplay';
 export * from './useJob';
 export * from './useNow';
+export * from './useTextWidth';
+export * from './useThrottledSelector';

@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import type {StackNavigationProp} from '@react-navigation/stack';
-import type {Routes} from 'navigation/routes';
+import type {Routes} from 'runtime/routes';
 import {createContext, useContext} from 'react';
 import {useSelector} from 'react-redux';
-import type {AppContext} from 'store/context';
-import type {RootState} from 'store/parts';
+import type {AppContext, RootState} from 'runtime/context';
 
 export const RunningAppContext = createContext<AppContext | undefined>(
   undefined,

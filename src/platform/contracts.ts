@@ -3,8 +3,10 @@ import type {JobOptions} from 'tools/steps';
 import type {Address, Result, Unsubscribe} from 'types';
 
 /** Small values that survive a restart. */
-export interface KeyValues {
-  readAll(): Promise<Record<string, string>>;
+export interface KeyValueStorage {
+  keys(): Promise<string[]>;
+  /** Missing keys are left out. */
+  read(keys: string[]): Promise<Record<string, string>>;
   /** Writes all entries or none. */
   write(entries: Record<string, string>): Promise<void>;
   remove(keys: string[]): Promise<void>;
@@ -161,12 +163,39 @@ export interface Sharing {
   pick(path: string): Promise<boolean>;
 }
 
-export interface Handset {
-  isInFront(): boolean;
-  onFrontChange(listener: (inFront: boolean) => void): Unsubscribe;
+export interface AppState {
+  /** Whether the app is on screen. */
+  isActive(): boolean;
+  onChange(listener: (active: boolean) => void): Unsubscribe;
+}
+
+export interface Feedback {
   /** Keeps the screen on until every holder has let go. */
   keepAwake(): Unsubscribe;
-  buzz(): void;
+  vibrate(): void;
+}
+
+export interface HttpRequest {
+  url: string;
+  method?: 'POST';
+  headers?: Record<string, string>;
+  /** Bytes are sent as they are, and anything else as JSON. */
+  data?: ArrayBuffer | object;
+  signal: AbortSignal;
+  onUploadProgress?(event: {loaded: number}): void;
+  onDownloadProgress?(event: {loaded: number; total?: number}): void;
+}
+
+export interface HttpReply {
+  status: number;
+  /** Where a redirect points; empty for any other reply. */
+  location: string;
+  data: string;
+}
+
+export interface Http {
+  /** Resolves for any status, and follows no redirect. Rejects when the link fails or the signal fires. */
+  request(request: HttpRequest): Promise<HttpReply>;
 }
 
 export interface Build {
@@ -178,7 +207,7 @@ export interface Build {
 }
 
 export interface Platform {
-  keyValues: KeyValues;
+  storage: KeyValueStorage;
   disk: Disk;
   mdns: Mdns;
   wifi: Wifi;
@@ -186,7 +215,9 @@ export interface Platform {
   permissions: Permissions;
   notifier: Notifier;
   sharing: Sharing;
-  handset: Handset;
+  appState: AppState;
+  feedback: Feedback;
+  http: Http;
   build: Build;
 }
 

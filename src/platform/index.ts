@@ -1,8 +1,10 @@
 import {build} from './build';
 import type {Platform} from './contracts';
 import {disk} from './disk';
-import {handset} from './handset';
-import {keyValues} from './keyValues';
+import {appState} from './appState';
+import {storage} from './storage';
+import {feedback} from './feedback';
+import {http} from './http';
 import {mdns} from './mdns';
 import {network} from './network';
 import {notifier} from './notifier';
@@ -14,8 +16,10 @@ import {wifi} from './wifi';
 export const platform: Platform = {
   build,
   disk,
-  handset,
-  keyValues,
+  feedback,
+  http,
+  appState,
+  storage,
   mdns,
   network,
   notifier,

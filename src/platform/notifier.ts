@@ -12,7 +12,7 @@ import notifee, {
 import {Platform} from 'react-native';
 import {strings} from 'strings';
 import {DAY, SECOND} from 'tools/time';
-import {oneAtATime} from 'tools/oneAtATime';
+import PQueue from 'p-queue';
 import type {Notice, Notifier} from './contracts';
 
 /** The library refuses a time that has passed by when it looks. */
@@ -78,20 +78,20 @@ async function compose(notice: Notice): Promise<Notification> {
 }
 
 /** Each call takes several steps, and a cancel must not overtake the notice that it cancels. */
-const inTurn = oneAtATime();
+const queue = new PQueue({concurrency: 1});
 
 export const notifier: Notifier = {
   isAllowed: async () => allows(await notifee.getNotificationSettings()),
   ask: async () => allows(await notifee.requestPermission()),
   show: notice =>
-    inTurn(async () => {
+    queue.add(async () => {
       if (await notifier.isAllowed()) {
         await notifee.cancelTriggerNotification(notice.id);
         await notifee.displayNotification(await compose(notice));
       }
     }),
   schedule: (notice, at, repeat) =>
-    inTurn(async () => {
+    queue.add(async () => {
       if (!(await notifier.isAllowed())) {
         return;
       }
@@ -105,7 +105,7 @@ export const notifier: Notifier = {
         alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
       });
     }),
-  cancel: id => inTurn(() => notifee.cancelNotification(id)),
+  cancel: id => queue.add(() => notifee.cancelNotification(id)),
   onTap(listener) {
     listeners.add(listener);
     if (unheardTap !== null) {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {offerFor} from 'firmware/rules';
 import {createServer} from 'node:http';
 import {afterTest} from '../../test/app';
+import {http} from 'platform/http';
 import {downloadRelease, fetchCatalog} from './catalog';
 
 const RELEASE = {
@@ -34,6 +35,7 @@ async function platformWith(catalogUrl, replies = {}) {
   afterTest(() => server.close().closeAllConnections());
   return {
     asked,
+    http,
     build: {catalogUrl: async () => catalogUrl},
     network: {
       internetUrl: url =>

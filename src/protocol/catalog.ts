@@ -35,16 +35,16 @@ export type Release = z.infer<typeof releaseSchema>;
 
 /** Follows redirects here, because the phone's HTTP client follows none. */
 const readCatalog = (
-  network: Platform['network'],
+  {http, network}: Pick<Platform, 'http' | 'network'>,
   firstUrl: string,
   signal?: AbortSignal,
 ) =>
   withDeadline<Release[]>(CATALOG_MS, signal, async deadline => {
     for (let url = firstUrl, redirects = 0; ; redirects++) {
-      const reply = await send(deadline, {url: network.internetUrl(url)});
+      const reply = await send(http, deadline, {url: network.internetUrl(url)});
       const next =
         redirects < MOST_REDIRECTS &&
-        redirectOf(url, reply.status, String(reply.headers.location ?? ''));
+        redirectOf(url, reply.status, reply.location);
       if (!next) {
         const listed = readJson(reply, listOf(releaseSchema));
         return listed.ok
@@ -62,13 +62,15 @@ const readCatalog = (
 
 /** Every release in the build's catalog. Never throws. */
 export async function fetchCatalog(
-  {build, network}: Pick<Platform, 'build' | 'network'>,
+  platform: Pick<Platform, 'build' | 'http' | 'network'>,
   signal?: AbortSignal,
 ): Promise<Result<Release[], CallFailure | 'noCatalog'>> {
   try {
-    const url = await build.catalogUrl();
+    const url = await platform.build.catalogUrl();
     return url !== null && isSafeUrl(url)
-      ? await network.withInternet(() => readCatalog(network, url, signal))
+      ? await platform.network.withInternet(() =>
+          readCatalog(platform, url, signal),
+        )
       : fail('noCatalog');
   } catch {
     return fail({reason: 'unreachable'});

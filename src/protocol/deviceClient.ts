@@ -1,5 +1,4 @@
-import type {AxiosRequestConfig} from 'axios';
-import type {Platform} from 'platform/contracts';
+import type {HttpRequest, Platform} from 'platform/contracts';
 import {addressText, isLocalHost} from 'tools/address';
 import {fail, ok} from 'tools/result';
 import type {JobOptions} from 'tools/steps';
@@ -30,7 +29,7 @@ export type DeviceClient = ReturnType<typeof createDeviceClient>;
 
 /** The device protocol. Calls never throw, and run one at a time for each address. */
 export function createDeviceClient(
-  {network, disk}: Pick<Platform, 'network' | 'disk'>,
+  {http, network, disk}: Pick<Platform, 'http' | 'network' | 'disk'>,
   lifetime?: AbortSignal,
 ) {
   const takeTurn = createTurns();
@@ -60,7 +59,7 @@ export function createDeviceClient(
       inTurn(address, options, signal =>
         withDeadline(options.limitMs ?? limitMs, signal, async deadline =>
           readJson(
-            await send(deadline, {url: await urlOf(address, path)}),
+            await send(http, deadline, {url: await urlOf(address, path)}),
             schema,
           ),
         ),
@@ -70,11 +69,11 @@ export function createDeviceClient(
     address: Address,
     path: string,
     options: CallOptions & {limitMs: number},
-    request: (deadline: Deadline) => AxiosRequestConfig,
+    request: (deadline: Deadline) => Omit<HttpRequest, 'url' | 'signal'>,
   ) =>
     inTurn(address, options, signal =>
       withDeadline<void>(options.limitMs, signal, async deadline => {
-        const {status} = await send(deadline, {
+        const {status} = await send(http, deadline, {
           ...request(deadline),
           method: 'POST',
           url: await urlOf(address, path),

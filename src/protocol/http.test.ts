@@ -1,3 +1,4 @@
+import {http} from 'platform/http';
 import {createServer} from 'node:http';
 import {afterTest} from '../../test/app';
 import {withDeadline} from './deadline';
@@ -17,7 +18,7 @@ test('a network named in another encoding leaves the rest of the list', async ()
   afterTest(() => server.close().closeAllConnections());
   const url = `http://127.0.0.1:${server.address().port}/`;
   const {value} = await withDeadline(20000, undefined, async deadline => {
-    const reply = await send(deadline, {url});
+    const reply = await send(http, deadline, {url});
     // React Native's own text mode would give nothing.
     expect(reply.config.responseType).toBe('arraybuffer');
     return readJson(reply, networksSchema);

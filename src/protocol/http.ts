@@ -1,5 +1,4 @@
-import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
-import axios, {type AxiosRequestConfig} from 'axios';
+import type {Http, HttpRequest} from 'platform/contracts';
 import {fail, ok} from 'tools/result';
 import type {Result} from 'types';
 import type {ZodType} from 'zod';
@@ -8,24 +7,13 @@ import type {CallFailure} from './failure';
 
 const MAX_REPLY_BYTES = 1_000_000;
 
-const http = axios.create({
-  // As text, React Native drops a whole packet for one byte that is not UTF-8,
-  // such as in the name of a neighbour's network.
-  responseType: 'arraybuffer',
-  transformResponse: (bytes: ArrayBuffer) =>
-    new TextDecoder().decode(new Uint8Array(bytes)),
-  // React Native would open the system's cookie store.
-  withCredentials: false,
-  validateStatus: null,
-  maxRedirects: 0,
-  proxy: false,
-  // A cached reply would make a dead device look online.
-  headers: {'Cache-Control': 'no-cache, no-store'},
-});
-
 /** One request, whatever its status. It throws if the link fails, so it runs in `withDeadline`. */
-export const send = (deadline: Deadline, request: AxiosRequestConfig) =>
-  http.request<string>({
+export const send = (
+  http: Http,
+  deadline: Deadline,
+  request: Omit<HttpRequest, 'signal'>,
+) =>
+  http.request({
     ...request,
     signal: deadline.signal,
     onDownloadProgress({loaded, total}) {

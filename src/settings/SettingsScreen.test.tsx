@@ -4,7 +4,7 @@ import {saveToMyFiles} from 'files/myFiles';
 import {files} from 'files/state';
 import {dependencies} from '../../package.json';
 import {press, renderApp} from '../../test/screens';
-import {selectSettings} from './state';
+import {selectSettings} from 'storage/preferences';
 
 test('a choice applies at once and is shown on its row', async () => {
   const {app, open} = await renderApp();

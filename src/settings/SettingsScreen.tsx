@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {strings} from 'strings';
 import {ClearFilesRow} from './clearFilesRow';
 import {PREFERENCES, type Preference} from './preferences';
-import {selectSettings, settingsChanged} from './state';
+import {selectSettings, settingsChanged} from 'storage/preferences';
 
 const words = strings.settings;
 

@@ -1,6 +1,6 @@
 import type {Choice, IconName} from 'components';
 import {strings} from 'strings';
-import type {Preferences} from './state';
+import type {Preferences} from 'storage/preferences';
 
 const {refresh, theme, unit} = strings.settings;
 

@@ -1,8 +1,8 @@
-import type {Screens} from 'navigation/routes';
+import type {Screens} from 'runtime/routes';
 import {strings} from 'strings';
 import {NoticesScreen} from './NoticesScreen';
 
-export type SettingsRoutes = {Notices: undefined};
+type SettingsRoutes = {Notices: undefined};
 
 export const settingsScreens: Screens<SettingsRoutes> = {
   Notices: {
@@ -10,3 +10,7 @@ export const settingsScreens: Screens<SettingsRoutes> = {
     options: {title: strings.settings.notices},
   },
 };
+
+declare module 'runtime/routes' {
+  interface RouteParams extends SettingsRoutes {}
+}

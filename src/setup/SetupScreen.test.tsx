@@ -50,7 +50,9 @@ test('30 frames give one join or one message, and scanning works again after Bac
   const {site, tank, platform} = await openScan();
   await film(tank.setupCode, 30);
   await screen.findByRole('radio', {name: /^Site Wi-Fi/, checked: true});
-  expect([platform.wifi.joins.length, platform.handset.buzzes]).toEqual([1, 1]);
+  expect([platform.wifi.joins.length, platform.feedback.vibrations]).toEqual([
+    1, 1,
+  ]);
   expect(camera.isRunning()).toBe(false);
 
   await press('Back');
@@ -67,9 +69,9 @@ test('the camera has a torch, and is off behind another screen or app', async ()
   const {platform, navigation} = await openScan();
   await press('Turn the torch on');
   expect(camera.isTorchOn()).toBe(true);
-  await act(async () => platform.handset.setInFront(false));
+  await act(async () => platform.appState.setActive(false));
   expect(camera.isRunning()).toBe(false);
-  await act(async () => platform.handset.setInFront(true));
+  await act(async () => platform.appState.setActive(true));
   expect(camera.isRunning()).toBe(true);
   await press('Setup log');
   expect(camera.isRunning()).toBe(false);
@@ -89,7 +91,7 @@ test('a denied camera is explained beside manual entry, and starts once it is al
   await press('Open settings');
   expect(platform.permissions.opened).toEqual(['app']);
   platform.permissions.camera = 'granted';
-  await act(async () => [false, true].forEach(platform.handset.setInFront));
+  await act(async () => [false, true].forEach(platform.appState.setActive));
   await eventually(() => expect(camera.isRunning()).toBe(true));
 });
 
@@ -181,10 +183,10 @@ test('the result proves the device, takes a name, and gives way to Device Detail
   await type('Name', 'Barn');
   await press('Save');
   expect(devices.one(app.getState(), tank.serial).name).toBe('Barn');
-  expect(platform.handset.awake).toBe(1);
+  expect(platform.feedback.awake).toBe(1);
   await press('Open device');
   expect(routes()).toEqual(['Tabs', 'DeviceDetail']);
-  await eventually(() => expect(platform.handset.awake).toBe(0));
+  await eventually(() => expect(platform.feedback.awake).toBe(0));
 });
 
 test('the list of finished devices shows one that stops reporting', async () => {

@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {IconButton} from 'components';
 import {useApp, useAppNavigation} from 'hooks';
-import type {ScreenProps} from 'navigation/routes';
+import type {ScreenProps} from 'runtime/routes';
 import {
   useCallback,
   useEffect,

@@ -1,5 +1,5 @@
-import {withTemporaryFile} from 'store/temporaryFiles';
-import {perApp, type AppContext} from 'store/context';
+import {withTemporaryFile} from 'storage/temporaryFiles';
+import {perApp, type AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {isoInZone, localZone} from 'tools/zone';
 import {createObservable} from './observable';

@@ -1,13 +1,17 @@
-import type {Screens} from 'navigation/routes';
+import type {Screens} from 'runtime/routes';
 import {strings} from 'strings';
 import {SetupLogScreen} from './SetupLogScreen';
 import {SetupScreen} from './SetupScreen';
 
-export type SetupRoutes = {
+type SetupRoutes = {
   /** With a serial, only that device's label is taken, to reconfigure its Wi-Fi. */
   Scan: {serial: string} | undefined;
   SetupLog: undefined;
 };
+
+declare module 'runtime/routes' {
+  interface RouteParams extends SetupRoutes {}
+}
 
 const {titles} = strings.setup;
 

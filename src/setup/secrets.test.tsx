@@ -30,7 +30,7 @@ test('no success or failure leaves the key or the password anywhere', async () =
   const traces: unknown[] = [];
   const spies = [
     ...CONSOLE.map(level => jest.spyOn(console, level)),
-    jest.spyOn(platform.keyValues, 'write'),
+    jest.spyOn(platform.storage, 'write'),
   ];
   const files = (['write', 'append'] as const).map(call =>
     jest.spyOn(platform.disk, call),
@@ -80,7 +80,7 @@ test('no success or failure leaves the key or the password anywhere', async () =
   await press('Setup log');
   await press('Share with support');
   await eventually(() => expect(platform.sharing.shared).toHaveLength(1));
-  await app.saved();
+  await app.services.storage.save();
   const everything = inspect(
     [
       traces,

@@ -31,6 +31,8 @@ export const common = {
     body: 'Your devices and records are safe. Try again, or go back.',
   },
   storage: {
+    newer:
+      'Some data was saved by a newer Mondev. Update the app to see or change it.',
     unreadableTitle: "Can't open your saved data",
     unreadableBody:
       'Nothing was changed. Check that the phone has free space, then try again.',

@@ -1,21 +1,23 @@
 import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
+import {http} from 'platform/http';
 import type {Build, Platform} from 'platform/contracts';
 import {version} from '../../package.json';
 import type {Site} from '../../standin';
 import {createMemoryDisk} from './memoryDisk';
-import {createMemoryKeyValues} from './memoryKeyValues';
+import {createMemoryStorage} from './memoryStorage';
 import {
-  createHandset,
+  createAppState,
+  createFeedback,
   createNotifier,
   createPermissions,
   createSharing,
 } from './recorders';
 import {createMdns, createNetwork, createWifi} from './siteLinks';
 
-export {createMemoryDisk, createMemoryKeyValues};
+export {createMemoryDisk, createMemoryStorage};
 export type {MemoryDisk} from './memoryDisk';
-export type {MemoryKeyValues} from './memoryKeyValues';
+export type {MemoryStorage} from './memoryStorage';
 
 const FONTS = join(__dirname, '../../src/assets/fonts');
 
@@ -26,7 +28,7 @@ const FONTS = join(__dirname, '../../src/assets/fonts');
  */
 export function createNodePlatform(
   site: Site,
-  {disk = createMemoryDisk(), keyValues = createMemoryKeyValues()} = {},
+  {disk = createMemoryDisk(), storage = createMemoryStorage()} = {},
 ) {
   const build: Build = {
     version,
@@ -35,14 +37,16 @@ export function createNodePlatform(
   };
   return {
     disk,
-    keyValues,
+    storage,
     mdns: createMdns(site),
     wifi: createWifi(site),
     network: createNetwork(site),
     permissions: createPermissions(),
     notifier: createNotifier(),
     sharing: createSharing(disk),
-    handset: createHandset(),
+    appState: createAppState(),
+    feedback: createFeedback(),
+    http,
     build,
   } satisfies Platform;
 }

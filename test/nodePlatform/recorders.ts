@@ -1,6 +1,7 @@
 import type {
   Disk,
-  Handset,
+  AppState,
+  Feedback,
   Notice,
   Notifier,
   Permissions,
@@ -99,21 +100,26 @@ export function createSharing(disk: Disk) {
   return Object.assign(controls, calls);
 }
 
-export function createHandset() {
+export function createAppState() {
   const changes = createListeners<boolean>();
-  let inFront = true;
-  const controls = {
-    /** How many holders keep the screen on. */
-    awake: 0,
-    buzzes: 0,
-    setInFront(next: boolean) {
-      inFront = next;
+  let active = true;
+  const calls: AppState = {isActive: () => active, onChange: changes.add};
+  return {
+    ...calls,
+    setActive(next: boolean) {
+      active = next;
       changes.tell(next);
     },
   };
-  const calls: Handset = {
-    isInFront: () => inFront,
-    onFrontChange: changes.add,
+}
+
+export function createFeedback() {
+  const controls = {
+    /** How many holders keep the screen on. */
+    awake: 0,
+    vibrations: 0,
+  };
+  const calls: Feedback = {
     keepAwake() {
       let held = true;
       controls.awake++;
@@ -122,8 +128,8 @@ export function createHandset() {
         held = false;
       };
     },
-    buzz: () => {
-      controls.buzzes++;
+    vibrate: () => {
+      controls.vibrations++;
     },
   };
   return Object.assign(controls, calls);

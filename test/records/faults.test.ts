@@ -1,7 +1,7 @@
 import {devices} from 'devices/state';
-import {syncNow} from 'monitoring/history/sync';
-import {asTables, tables} from 'store/parts';
-import {TEMPORARY_FOLDER} from 'store/temporaryFiles';
+import {syncNow} from 'history/sync';
+import {tables} from 'app/store';
+import {TEMPORARY_FOLDER} from 'storage/temporaryFiles';
 import {restoreBackup} from 'backup/restoreBackup';
 import {eventually, startTestApp} from '../app';
 import {backUp, mockClock, restore, startOn, storageOf} from './phone';
@@ -36,7 +36,7 @@ const ENTERED = [
 const enteredOf = ({app}) =>
   Object.fromEntries(
     ENTERED.flatMap(name =>
-      Object.entries(asTables(app.getState())[name]).map(([id, row]) => [
+      Object.entries(app.getState()[name]).map(([id, row]) => [
         `${name}/${id}`,
         name === 'devices' ? row.name : row,
       ]),
@@ -177,13 +177,13 @@ const SYNCED = {...WHOLE, fridge: `${WHOLE.fridge} 80:7`};
 async function killEverywhere(start, job, check) {
   for (let calls = 0, wasKilled = true; wasKilled; calls++) {
     const victim = await start();
-    const {disk, keyValues} = victim.platform;
-    Object.defineProperty(keyValues, 'failing', {get: disk.isDead});
+    const {disk, storage} = victim.platform;
+    Object.defineProperty(storage, 'failing', {get: disk.isDead});
     await job(victim, () => disk.dieAfter({calls}));
     wasKilled = disk.isDead();
     expect(wasKilled || calls > 5).toBe(true);
     victim.stop();
-    await victim.app.saved();
+    await victim.app.services.storage.save();
     disk.revive();
     const next = await startOn(victim.site, await storageOf(victim));
     await inCase(`killed after ${calls} changes`, () => check(next));

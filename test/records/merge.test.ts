@@ -1,11 +1,11 @@
 import {PRESETS} from 'analysis/coldChain';
 import {selectBackupDevices} from 'backup/makeBackup';
 import {deviceRemoved, devices} from 'devices/state';
-import {pickProfile} from 'monitoring/coldChain/actions';
-import {judgeDevice} from 'monitoring/coldChain/judging';
-import {choose} from 'monitoring/history/choices';
-import {selectChoices} from 'monitoring/history/selectors';
-import {tables} from 'store/parts';
+import {pickProfile} from 'coldChain/actions';
+import {judgeDevice} from 'coldChain/judging';
+import {choose} from 'history/choices';
+import {selectChoices} from 'history/selectors';
+import {tables} from 'app/store';
 import {startTestApp} from '../app';
 import {backUp, mockClock, restore, startOn, storageOf} from './phone';
 import {

@@ -12,17 +12,17 @@ export function mockClock() {
 }
 
 /** All that an app has stored, as plain data. */
-export async function storageOf({platform: {disk, keyValues}}) {
+export async function storageOf({platform: {disk, storage}}) {
   const files = {};
   for (const path of disk.paths()) {
     files[path] = Buffer.from(await disk.read(path));
   }
-  return {rows: Object.fromEntries(keyValues.entries), files};
+  return {rows: Object.fromEntries(storage.entries), files};
 }
 
 export async function startOn(site, {rows = {}, files = {}} = {}) {
   const platform = createNodePlatform(site);
-  await platform.keyValues.write(rows);
+  await platform.storage.write(rows);
   for (const [path, bytes] of Object.entries(files)) {
     await platform.disk.write(path, bytes);
   }

@@ -1,25 +1,20 @@
 /** A small site's records, made through the app's own actions. */
 import {PRESETS} from 'analysis/coldChain';
 import {devices, statusReceived} from 'devices/state';
-import {setLimit} from 'monitoring/alerts/limits';
-import {exportPeriod} from 'monitoring/chart/exportPeriod';
-import {
-  draftCheck,
-  pickProfile,
-  saveCheck,
-  saveNote,
-} from 'monitoring/coldChain/actions';
-import {judgeDevice} from 'monitoring/coldChain/judging';
-import {setReminder} from 'monitoring/coldChain/reminder';
-import {heldAlarms} from 'monitoring/coldChain/state';
-import {addCalibration, choose} from 'monitoring/history/choices';
-import {readSeries} from 'monitoring/history/read';
-import {flush} from 'monitoring/history/recorder';
-import {selectSeriesList} from 'monitoring/history/selectors';
-import {takeDownloadedFile} from 'monitoring/history/sources';
-import {reviews} from 'monitoring/tanks/review';
-import {tankSettings} from 'monitoring/tanks/state';
-import {settingsChanged} from 'settings/state';
+import {setLimit} from 'monitors/limits';
+import {exportPeriod} from 'charts/exportPeriod';
+import {draftCheck, pickProfile, saveCheck, saveNote} from 'coldChain/actions';
+import {judgeDevice} from 'coldChain/judging';
+import {setReminder} from 'coldChain/reminder';
+import {heldAlarms} from 'coldChain/state';
+import {addCalibration, choose} from 'history/choices';
+import {readSeries} from 'history/read';
+import {flush} from 'history/recorder';
+import {selectSeriesList} from 'history/selectors';
+import {takeDownloadedFile} from 'history/sources';
+import {reviews} from 'tanks/review';
+import {tankSettings} from 'tanks/state';
+import {settingsChanged} from 'storage/preferences';
 import {MINUTE} from 'tools/time';
 
 export const FRIDGE = 'LG-1';
@@ -135,7 +130,7 @@ export async function makeRecords(app, setClock) {
   await exportPeriod(app, FRIDGE, list, FIRST_DAY);
   await judgeDevice(app, FRIDGE);
   await reviews(app).running;
-  await app.saved();
+  await app.services.storage.save();
 }
 
 /** A series' first day as `minute:value` pairs. */

@@ -1,11 +1,11 @@
 /** What release 1.0.0 stored must open in every later one. Change the code, never these files. */
 import {readFile as readMyFile} from 'files/myFiles';
-import {judgeDevice} from 'monitoring/coldChain/judging';
-import {selectDeviceZone} from 'monitoring/history/selectors';
-import {listSources} from 'monitoring/history/sources';
+import {judgeDevice} from 'coldChain/judging';
+import {selectDeviceZone} from 'history/selectors';
+import {listSources} from 'history/sources';
 import {readdirSync, readFileSync, statSync} from 'node:fs';
 import {join, sep} from 'node:path';
-import {selectSettings} from 'settings/state';
+import {selectSettings} from 'storage/preferences';
 import {startTestSite} from '../app';
 import {mockClock, restore, startOn} from '../records/phone';
 import {at, FRIDGE, readingsOf, TANK} from '../records/site';

@@ -5,7 +5,7 @@
 import {makeBackup} from 'backup/makeBackup';
 import {mkdirSync, writeFileSync} from 'node:fs';
 import {dirname, join} from 'node:path';
-import {startApp} from 'store/startApp';
+import {startApp} from 'app/startApp';
 import {startSite} from '../../standin';
 import {createNodePlatform} from '../nodePlatform';
 import {FRIDGE, makeRecords, TANK} from '../records/site';
@@ -17,13 +17,13 @@ async function writeInto(folder) {
   };
   const site = await startSite();
   const platform = createNodePlatform(site);
-  const {disk, keyValues} = platform;
+  const {disk, storage} = platform;
   const {app, stop} = await startApp(platform);
   await makeRecords(app, time => (Date.now = () => time));
 
   save(
     'keyValues.json',
-    `${JSON.stringify(await keyValues.readAll(), null, 2)}\n`,
+    `${JSON.stringify(Object.fromEntries(storage.entries), null, 2)}\n`,
   );
   for (const path of disk.paths()) {
     save(`disk/${path}`, await disk.read(path));

@@ -23,7 +23,10 @@ export function* concat(pieces: Series[]): Steps<Series> {
     conflicts: pieces.flatMap(({conflicts}) => conflicts),
   };
   let done = 0;
-  for (const {times, values, intervals} of pieces) {
+  for (const {times, values, intervals, extra} of pieces) {
+    if (extra) {
+      (whole.extra ??= new Uint8Array(count)).set(extra, done);
+    }
     whole.times.set(times, done);
     whole.values.set(values, done);
     whole.intervals.set(intervals, done);

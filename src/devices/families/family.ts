@@ -8,4 +8,6 @@ export interface Family {
   icon: IconName;
   /** The units that the main reading may have, best first. */
   mainUnits: string[];
+  /** What it is monitored for. A logger is invited to get a profile, and a tank has a low level from the start. */
+  useCase?: 'coldChain' | 'tank';
 }

@@ -1,4 +1,6 @@
 import type {Reading} from 'protocol/replies';
+import type {RootState} from 'runtime/context';
+import {devices} from '../state';
 import {strings} from 'strings';
 import type {Family} from './family';
 import {logger} from './logger';
@@ -18,6 +20,9 @@ const ABOUT_THE_DEVICE = /batt|signal|rssi/i;
 
 export const familyOf = (id: string): Family =>
   FAMILIES.find(family => family.id === id.toLowerCase()) ?? UNKNOWN;
+
+export const selectFamily = (state: RootState, serial: string) =>
+  familyOf(devices.one(state, serial)?.family ?? '');
 
 export const isSupported = (id: string) => familyOf(id) !== UNKNOWN;
 

@@ -5,5 +5,6 @@ export const logger: Family = {
   id: 'logger',
   label: strings.devices.families.logger,
   icon: 'thermometer',
+  useCase: 'coldChain',
   mainUnits: ['°C', '°F', 'K'],
 };

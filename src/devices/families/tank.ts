@@ -5,5 +5,6 @@ export const tank: Family = {
   id: 'tank',
   label: strings.devices.families.tank,
   icon: 'water',
+  useCase: 'tank',
   mainUnits: ['%', 'L', 'cm'],
 };

@@ -1,7 +1,7 @@
 import type {Reply} from 'protocol/failure';
 import type {DeviceStatus} from 'protocol/replies';
 import type {CallOptions} from 'protocol/turns';
-import type {AppContext} from 'store/context';
+import type {AppContext} from 'runtime/context';
 import {fail} from 'tools/result';
 import {addressOf, reach} from '../reach';
 import {devices} from '../state';

@@ -1,4 +1,4 @@
-import type {AppContext} from 'store/context';
+import type {AppContext} from 'runtime/context';
 import {pause} from 'tools/steps';
 import {SECOND} from 'tools/time';
 import {pollMissed} from '../state';

@@ -1,5 +1,5 @@
 import {gapsOf, logRequests, pass, wiredAppPerTest} from '../testing/fakeClock';
-import {settingsChanged} from 'settings/state';
+import {settingsChanged} from 'storage/preferences';
 import {HOUR, MINUTE} from 'tools/time';
 import {removeDevice} from '../saved';
 import {devices, presenceChanged, statusReceived} from '../state';
@@ -13,7 +13,10 @@ const setInterval = refreshSeconds =>
 
 function logPresence() {
   const changes = [];
-  rig.app.on(presenceChanged, ({payload}) => changes.push(payload.online));
+  rig.app.listen({
+    actionCreator: presenceChanged,
+    effect: ({payload}) => changes.push(payload.online),
+  });
   return changes;
 }
 
@@ -92,7 +95,7 @@ test('a device that was last seen long ago is offline after its first miss', asy
 test('last seen is stored once a minute', async () => {
   rig.addSaved();
   let writes = 0;
-  rig.app.on(devices.put, () => writes++);
+  rig.app.listen({actionCreator: devices.put, effect: () => writes++});
   await pass(10 * MINUTE + 1000);
   expect(writes).toBe(10);
 });
@@ -118,10 +121,10 @@ test('polling stops in the background, and what was known then is not current af
   const fridge = rig.addSaved();
   await pass(1000);
   const asked = logRequests(fridge);
-  rig.platform.handset.setInFront(false);
+  rig.platform.appState.setActive(false);
   await pass(HOUR);
   expect(asked).toEqual([]);
-  rig.platform.handset.setInFront(true);
+  rig.platform.appState.setActive(true);
   expect(rig.isOnline(fridge)).toBeUndefined();
   await pass(100);
   expect(rig.isOnline(fridge)).toBe(true);
@@ -161,7 +164,7 @@ test('a status that names another serial is a miss, and is not asked for in a ti
   const fridge = rig.addSaved({status: {deviceId: 'someone else'}});
   const asked = logRequests(fridge);
   const received = jest.fn();
-  rig.app.on(statusReceived, received);
+  rig.app.listen({actionCreator: statusReceived, effect: received});
   await pass(MINUTE);
   expect(received).not.toHaveBeenCalled();
   expect(rig.isOnline(fridge)).toBe(false);
@@ -173,9 +176,10 @@ test('a status with no serial is dropped if the address changed hands just befor
     rig.addSaved({status: {deviceId: undefined, rssi}}),
   );
   const seen = new Set();
-  rig.app.on(statusReceived, ({payload}) =>
-    seen.add(`${payload.serial} ${payload.status.rssi}`),
-  );
+  rig.app.listen({
+    actionCreator: statusReceived,
+    effect: ({payload}) => seen.add(`${payload.serial} ${payload.status.rssi}`),
+  });
   await pass(1000);
   one.onRequest = path => {
     if (path === '/api/info') {

@@ -1,4 +1,4 @@
-import {perApp, type AppContext, type Watcher} from 'store/context';
+import {perApp, type AppContext, type Watcher} from 'runtime/context';
 import {pause} from 'tools/steps';
 import type {Address, Unsubscribe} from 'types';
 import {addressOf, isSameAddress} from '../reach';
@@ -119,9 +119,7 @@ export const pollDevices: Watcher = app => {
     app.subscribe(onChange),
     app.client.onTransfer(onTransfer),
     app.platform.network.onChange(() => pollNow(app)),
-    app.platform.handset.onFrontChange(
-      inFront => inFront && presence.forgetStale(),
-    ),
+    app.platform.appState.onChange(active => active && presence.forgetStale()),
     onWatchingChange(app, restart),
   ];
   matchSaved();

@@ -1,5 +1,5 @@
-import {selectSettings} from 'settings/state';
-import type {AppContext} from 'store/context';
+import {selectSettings} from 'storage/preferences';
+import type {AppContext} from 'runtime/context';
 import {MINUTE, SECOND} from 'tools/time';
 import {
   devices,

@@ -1,8 +1,8 @@
 import {infoOf, wired, type WiredDevice} from './wire';
 import {discoveryWatchers} from 'discovery/watchers';
 import type {ServiceRecord} from 'platform/contracts';
-import type {Watcher} from 'store/context';
-import {startApp} from 'store/startApp';
+import type {Watcher} from 'runtime/context';
+import {startApp} from 'app/startApp';
 import {Site} from '../../../standin/site';
 import {createNodePlatform} from '../../../test/nodePlatform';
 import {saveDevice} from '../saved';

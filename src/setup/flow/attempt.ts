@@ -2,7 +2,7 @@ import type {Answer} from 'devices/reach';
 import {saveDevice} from 'devices/saved';
 import {devices} from 'devices/state';
 import type {DeviceInfo} from 'protocol/replies';
-import type {AppContext} from 'store/context';
+import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {addressText} from 'tools/address';
 import {Cancelled, throwIfCancelled} from 'tools/steps';

@@ -1,6 +1,6 @@
 import {devices} from 'devices/state';
 import type {CallFailure} from 'protocol/failure';
-import {perApp, type AppContext} from 'store/context';
+import {perApp, type AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {fail, ok} from 'tools/result';
 import {throwIfCancelled} from 'tools/steps';

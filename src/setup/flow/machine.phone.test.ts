@@ -48,9 +48,9 @@ async function start(faults = {}) {
     phone,
     platform,
     goAwayAndReturn(meanwhile) {
-      platform.handset.setInFront(false);
+      platform.appState.setActive(false);
       meanwhile();
-      platform.handset.setInFront(true);
+      platform.appState.setActive(true);
     },
     expectBackOnSite: () =>
       eventually(() => {
@@ -180,9 +180,9 @@ if (isAndroid) {
     const {tank, platform, setup, settled} = await start();
     system.answer = 'deny';
     setup.see(tank.setupCode);
-    platform.handset.setInFront(false);
+    platform.appState.setActive(false);
     await settled();
-    platform.handset.setInFront(true);
+    platform.appState.setActive(true);
     expect((await settled()).step.obstacle).toBe('locationDenied');
     expect(system.prompts).toEqual(['location']);
   });

@@ -1,6 +1,6 @@
 import {saveDevice} from 'devices/saved';
 import {devices} from 'devices/state';
-import {perApp, type AppContext} from 'store/context';
+import {perApp, type AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {parseCode, type SetupCode} from '../code';
 import {
@@ -31,7 +31,7 @@ export type Setup = ReturnType<typeof createSetup>;
 
 /** The time from entering setup to leaving it. A call that does not suit the step does nothing. */
 function createSetup(app: AppContext, onlySerial: string | undefined) {
-  const {handset} = app.platform;
+  const {appState, feedback} = app.platform;
   const log = setupLogOf(app);
   const {get, update, subscribe} = createObservable<SetupState>({
     ...SCANNING,
@@ -62,7 +62,7 @@ function createSetup(app: AppContext, onlySerial: string | undefined) {
     const {serial} = code;
     lastCode = code;
     stopListening();
-    handset.buzz();
+    feedback.vibrate();
     attempt = createAttempt(app, code, {
       get,
       update,
@@ -113,10 +113,10 @@ function createSetup(app: AppContext, onlySerial: string | undefined) {
   }
 
   /** Android's own dialogs also hide the app, so only a step that was left and found again goes on. */
-  async function onFrontChange(inFront: boolean) {
+  async function onAppStateChange(active: boolean) {
     const {step, isByHand} = get();
-    const isReturn = inFront && leftAt === step;
-    leftAt = inFront ? undefined : step;
+    const isReturn = active && leftAt === step;
+    leftAt = active ? undefined : step;
     if (!isReturn) {
       return;
     }
@@ -127,7 +127,7 @@ function createSetup(app: AppContext, onlySerial: string | undefined) {
     }
   }
 
-  const stops = [handset.keepAwake(), handset.onFrontChange(onFrontChange)];
+  const stops = [feedback.keepAwake(), appState.onChange(onAppStateChange)];
 
   return {
     get,

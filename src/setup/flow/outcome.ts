@@ -1,5 +1,5 @@
 import {findOnNetwork, type Found} from 'discovery/findOnNetwork';
-import type {AppContext} from 'store/context';
+import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {pause, throwIfCancelled} from 'tools/steps';
 import {SECOND} from 'tools/time';

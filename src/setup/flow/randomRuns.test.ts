@@ -61,16 +61,19 @@ async function run(seed: number): Promise<string[]> {
       }
     }
   });
-  app.on(devices.put, ({payload}) => {
-    const {radio} = box.find(({serial}) => serial === payload.id);
-    const hasFailed = ['wrong_password', 'no_ap', 'failed'].includes(
-      radio.state,
-    );
-    const isNew = !saved.has(payload.id);
-    saved.add(payload.id);
-    if (isNew && (!radio.network || hasFailed)) {
-      faults.push('a device was saved that had not joined');
-    }
+  app.listen({
+    actionCreator: devices.put,
+    effect: ({payload}) => {
+      const {radio} = box.find(({serial}) => serial === payload.id);
+      const hasFailed = ['wrong_password', 'no_ap', 'failed'].includes(
+        radio.state,
+      );
+      const isNew = !saved.has(payload.id);
+      saved.add(payload.id);
+      if (isNew && (!radio.network || hasFailed)) {
+        faults.push('a device was saved that had not joined');
+      }
+    },
   });
 
   const moves = {
@@ -93,7 +96,7 @@ async function run(seed: number): Promise<string[]> {
     setup.scanAgain,
     setup.rescan,
     () => (phone.joined = null),
-    () => [false, true].forEach(platform.handset.setInFront),
+    () => [false, true].forEach(platform.appState.setActive),
   ];
   for (let move = 0; move < MOVES; move++) {
     phone.failure = rarely('refused', 'wifiOff', null, null);
@@ -114,7 +117,7 @@ async function run(seed: number): Promise<string[]> {
     sentUnasked: box.filter(one => one.posts.length > taps.get(one) + 1),
     isBound: phone.isBound,
     isWatching: isWatching(app),
-    held: [browsers.size, platform.handset.awake],
+    held: [browsers.size, platform.feedback.awake],
   }).toEqual({
     seed,
     faults: [],

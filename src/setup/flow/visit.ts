@@ -1,7 +1,7 @@
 import {isSameAddress, isUnreadable, type Answer} from 'devices/reach';
 import {suspendWatching} from 'devices/watching';
 import type {DeviceStatus} from 'protocol/replies';
-import {perApp, type AppContext} from 'store/context';
+import {perApp, type AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {addressText} from 'tools/address';
 import {fail, ok} from 'tools/result';

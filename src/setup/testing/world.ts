@@ -2,17 +2,18 @@
  * A phone and its devices with no sockets, so that fake timers can run whole
  * setups in a moment. The devices' Wi-Fi is the stand-ins' own.
  */
-import {startApp} from 'store/startApp';
+import {startApp} from 'app/startApp';
 import {fail, ok} from 'tools/result';
 import {pause} from 'tools/steps';
 import {Radio} from '../../../standin/radio';
 import {afterTest} from '../../../test/app';
 import {
   createMemoryDisk,
-  createMemoryKeyValues,
+  createMemoryStorage,
 } from '../../../test/nodePlatform';
 import {
-  createHandset,
+  createAppState,
+  createFeedback,
   createPermissions,
 } from '../../../test/nodePlatform/recorders';
 
@@ -128,8 +129,9 @@ export async function startWorld(random = () => 1) {
 
   const platform = {
     disk: createMemoryDisk(),
-    keyValues: createMemoryKeyValues(),
-    handset: createHandset(),
+    storage: createMemoryStorage(),
+    appState: createAppState(),
+    feedback: createFeedback(),
     permissions: createPermissions(),
     network: {current: async () => ({onWifi: true}), onChange: () => () => {}},
     mdns: {

@@ -3,7 +3,7 @@ import {devices} from 'devices/state';
 import {useAppSelector} from 'hooks';
 import {useState} from 'react';
 import {View} from 'react-native';
-import type {RootState} from 'store/parts';
+import type {RootState} from 'runtime/context';
 import {strings} from 'strings';
 import {FooterNote, KeptNetwork} from './keptNetwork';
 import type {ViewProps} from './props';

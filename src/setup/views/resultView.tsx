@@ -9,7 +9,7 @@ import {
   Text,
   TONE_ICON,
 } from 'components';
-import {RenameButton} from 'devices/detail/renameButton';
+import {RenameButton} from 'devices/renameButton';
 import {devices} from 'devices/state';
 import {useAppNavigation, useAppSelector} from 'hooks';
 import {StyleSheet} from 'react-native';

@@ -6,13 +6,10 @@ type Access = 'asking' | 'allowed' | 'denied' | 'unavailable';
 
 /** Asks for the camera once, and looks again whenever the app comes back, as from Settings. */
 export function useCamera() {
-  const {permissions, handset} = useApp().platform;
+  const {permissions, appState} = useApp().platform;
   const [access, setAccess] = useState<Access>('asking');
   const isFocused = useIsFocused();
-  const isInFront = useSyncExternalStore(
-    handset.onFrontChange,
-    handset.isInFront,
-  );
+  const isActive = useSyncExternalStore(appState.onChange, appState.isActive);
 
   useEffect(() => {
     const ask = async () =>
@@ -21,16 +18,16 @@ export function useCamera() {
       isAllowed => setAccess(isAllowed ? 'allowed' : 'denied'),
       () => setAccess('unavailable'),
     );
-    return handset.onFrontChange(async inFront => {
-      if (inFront && (await permissions.hasCamera())) {
+    return appState.onChange(async active => {
+      if (active && (await permissions.hasCamera())) {
         setAccess('allowed');
       }
     });
-  }, [permissions, handset]);
+  }, [permissions, appState]);
 
   return {
     access,
-    isActive: isFocused && isInFront,
+    isActive: isFocused && isActive,
     onUnavailable: () => setAccess('unavailable'),
     retry: () => setAccess('allowed'),
   };

@@ -1,0 +1,95 @@
+import {Button, EmptyState, SnackbarProvider} from 'components';
+import {RunningAppContext, useAppSelector, useJob} from 'hooks';
+import {Navigator, type NavigatorProps} from './navigation/Navigator';
+import type {Platform} from 'platform/contracts';
+import {useCallback, type ReactNode} from 'react';
+import {StatusBar, StyleSheet, useColorScheme, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {selectSettings, type Preferences} from 'storage/preferences';
+import {startApp, type RunningApp} from './startApp';
+import {strings} from 'strings';
+import {DARK, LIGHT, PaletteContext} from 'theme';
+import type {JobOptions} from 'tools/steps';
+
+function Themed({
+  theme,
+  children,
+}: {
+  theme: Preferences['theme'];
+  children: ReactNode;
+}) {
+  const system = useColorScheme();
+  const palette =
+    (theme === 'system' ? system : theme) === 'dark' ? DARK : LIGHT;
+  return (
+    <PaletteContext value={palette}>
+      <StatusBar barStyle={palette.dark ? 'light-content' : 'dark-content'} />
+      <View style={[styles.fill, {backgroundColor: palette.page}]}>
+        {children}
+      </View>
+    </PaletteContext>
+  );
+}
+
+const Screens = (props: NavigatorProps) => (
+  <Themed theme={useAppSelector(selectSettings).theme}>
+    <SnackbarProvider>
+      <Navigator {...props} />
+    </SnackbarProvider>
+  </Themed>
+);
+
+/** The screens of an app that has started. */
+export const AppView = ({
+  running,
+  navigation,
+}: NavigatorProps & {running: RunningApp}) => (
+  <GestureHandlerRootView style={styles.fill}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <Provider store={running.store}>
+        <RunningAppContext value={running.app}>
+          <Screens navigation={navigation} />
+        </RunningAppContext>
+      </Provider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);
+
+export default function App({platform}: {platform: Platform}) {
+  const start = useJob(
+    useCallback(
+      async ({signal}: Required<JobOptions>) => {
+        const running = await startApp(platform);
+        signal.addEventListener('abort', running.stop);
+        if (signal.aborted) {
+          running.stop();
+        }
+        return running;
+      },
+      [platform],
+    ),
+  );
+  const {storage, retry} = strings.common;
+  return start.value ? (
+    <AppView running={start.value} />
+  ) : (
+    <Themed theme="system">
+      {start.failed && (
+        <EmptyState
+          icon="database-alert"
+          tone="alarm"
+          title={storage.unreadableTitle}
+          text={storage.unreadableBody}>
+          <Button title={retry} onPress={start.rerun} />
+        </EmptyState>
+      )}
+    </Themed>
+  );
+}
+
+const styles = StyleSheet.create({fill: {flex: 1}});

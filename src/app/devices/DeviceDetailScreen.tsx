@@ -1,0 +1,87 @@
+import {Button, Card, EmptyState, Page, Row} from 'components';
+import {useAppSelector} from 'hooks';
+import {AlertsPanel} from 'monitors/alertsPanel';
+import {ColdChainPanel} from 'coldChain/coldChainPanel';
+import {HistoryPanel} from 'history/historyPanel';
+import {TankPanel} from 'tanks/tankPanel';
+import type {ScreenProps} from 'runtime/routes';
+import {useLayoutEffect} from 'react';
+import {strings} from 'strings';
+import {FactsCard} from './factsCard';
+import {ReadingCards} from './readingCards';
+import {RemoveCard} from './removeCard';
+import {RenameButton} from 'devices/renameButton';
+import {StateCard} from './stateCard';
+import {useCloseWatch} from './useCloseWatch';
+import {devices} from 'devices/state';
+
+const words = strings.devices.detail;
+
+const renameAction = (serial: string, name: string) => () => (
+  <RenameButton serial={serial} name={name} />
+);
+
+export function DeviceDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'DeviceDetail'>) {
+  const {serial} = route.params;
+  const device = useAppSelector(state => devices.one(state, serial));
+  const name = device?.name;
+  useCloseWatch(serial);
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: name ?? words.title,
+      headerRight: name ? renameAction(serial, name) : undefined,
+    });
+  }, [navigation, serial, name]);
+
+  if (!device) {
+    return (
+      <Page>
+        <EmptyState
+          icon="access-point-off"
+          tone="muted"
+          title={words.goneTitle}
+          text={words.goneText}>
+          <Button
+            title={strings.common.done}
+            onPress={() => navigation.popTo('Tabs')}
+          />
+        </EmptyState>
+      </Page>
+    );
+  }
+  return (
+    <Page>
+      <StateCard device={device} />
+      <AlertsPanel serial={serial} />
+      <ColdChainPanel serial={serial} />
+      <TankPanel serial={serial} />
+      <ReadingCards serial={serial} />
+      <HistoryPanel serial={serial} />
+      <Card flush>
+        <Row
+          opens
+          icon="folder-download-outline"
+          title={words.files}
+          onPress={() => navigation.navigate('DeviceFiles', {serial})}
+        />
+        <Row
+          opens
+          icon="chip"
+          title={words.firmware}
+          onPress={() => navigation.navigate('Firmware', {serial})}
+        />
+        <Row
+          opens
+          icon="wifi-cog"
+          title={words.reconfigure}
+          onPress={() => navigation.navigate('Scan', {serial})}
+        />
+      </Card>
+      <FactsCard device={device} />
+      <RemoveCard device={device} />
+    </Page>
+  );
+}

@@ -1,0 +1,96 @@
+import {Badge, Card, Cluster, Line, Stack, Text} from 'components';
+import {useAppNavigation, useNow} from 'hooks';
+import {memo, useCallback} from 'react';
+import {StyleSheet} from 'react-native';
+import {strings} from 'strings';
+import {CARD, SPACE} from 'theme';
+import {SECOND} from 'tools/time';
+import {DeviceName} from 'devices/deviceName';
+import {FamilyMark} from 'devices/familyMark';
+import {lastSeenInWords, presenceInWords} from 'devices/health';
+import {useTextWidth} from 'hooks/useTextWidth';
+import {selectRow, type Standing} from './list';
+import {useThrottledSelector} from 'hooks/useThrottledSelector';
+
+const NARROWEST_NAME = 130;
+const MARK_TONES = {
+  alarm: 'alarm',
+  offline: 'muted',
+  warning: 'warning',
+  none: 'info',
+} as const;
+
+function LastSeen({at}: {at: number | null}) {
+  return lastSeenInWords(at, useNow(10 * SECOND));
+}
+
+type Props = Pick<Standing, 'serial' | 'hasNamesake'>;
+
+export const DeviceRow = memo(({serial, hasNamesake}: Props) => {
+  const navigation = useAppNavigation();
+  const row = useThrottledSelector(
+    useCallback(state => selectRow(state, serial), [serial]),
+  );
+  const flexBasis = useTextWidth(NARROWEST_NAME);
+  if (!row) {
+    return null;
+  }
+  const presence = presenceInWords(row.online);
+  return (
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate('DeviceDetail', {serial})}>
+      <Line style={styles.top}>
+        <FamilyMark family={row.family} tone={MARK_TONES[row.concern]} />
+        <Stack fill gap="s">
+          <Cluster style={styles.spread}>
+            <Stack style={[styles.words, {flexBasis}]}>
+              <DeviceName>{row.name}</DeviceName>
+              {hasNamesake && (
+                <Text variant="detail" tone="muted">
+                  {serial}
+                </Text>
+              )}
+              <Cluster style={styles.state}>
+                <Text variant="label" tone={presence.tone}>
+                  {presence.text}
+                </Text>
+                <Text variant="detail" tone="muted" style={styles.shrink}>
+                  {row.online ? (
+                    strings.devices.seenNow
+                  ) : (
+                    <LastSeen at={row.lastSeenAt} />
+                  )}
+                </Text>
+              </Cluster>
+            </Stack>
+            {!!row.value && (
+              <Text
+                variant="heading"
+                tone={row.isOld ? 'muted' : undefined}
+                style={styles.shrink}>
+                {row.value}
+              </Text>
+            )}
+          </Cluster>
+          {row.notes.length > 0 && (
+            <Cluster gap="xs">
+              {row.notes.map(note => (
+                <Badge key={note.text} {...note} />
+              ))}
+            </Cluster>
+          )}
+        </Stack>
+      </Line>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {padding: SPACE.l, marginBottom: CARD.gap},
+  top: {alignItems: 'flex-start'},
+  spread: {rowGap: 0},
+  words: {flexGrow: 1, flexShrink: 1, rowGap: 2},
+  state: {rowGap: 0, columnGap: 6},
+  shrink: {flexShrink: 1},
+});

@@ -1,0 +1,139 @@
+import {displayOf} from 'analysis/display';
+import type {Glance} from 'monitors/useCase';
+import {selectGlances} from 'monitors/monitors';
+import {selectReadings} from 'history/readings';
+import {selectSettings} from 'storage/preferences';
+import type {RootState} from 'runtime/context';
+import {strings} from 'strings';
+import {formatDuration} from 'tools/format';
+import type {Tone} from 'types';
+import {familyOf, mainReading} from 'devices/families';
+import {isOldReading} from 'devices/health';
+import {readingText} from 'devices/readingWords';
+import {devices, type Device} from 'devices/state';
+
+/** Why a device comes where it does in the list, most pressing first. */
+const CONCERNS = ['alarm', 'offline', 'warning', 'none'] as const;
+type Concern = (typeof CONCERNS)[number];
+
+/** What the list needs to order, search and filter a device. A new value changes none of it. */
+export interface Standing {
+  serial: string;
+  family: string;
+  online: boolean | undefined;
+  concern: Concern;
+  /** Another device has the same name. */
+  hasNamesake: boolean;
+  /** Lower case. */
+  searchText: string;
+}
+
+export type Filter =
+  'all' | 'attention' | 'online' | 'offline' | `family:${string}`;
+
+function selectNotes(state: RootState, {id, family}: Device) {
+  const status = state.presence[id] ? state.statuses[id] : undefined;
+  const main = status && mainReading(family, selectReadings(state, id));
+  const notes: Glance[] = selectGlances(state, id);
+  const now = Date.now();
+  const isOld = !!status && isOldReading(status, now);
+  if (isOld) {
+    const age = formatDuration(now - status.readingAt);
+    const text = strings.devices.reading.isOld(age);
+    notes.push({tone: 'warning', text, icon: 'clock-alert-outline'});
+  } else if (main?.value === null) {
+    notes.push({tone: 'warning', text: strings.common.noReading});
+  }
+  return {notes, main, isOld};
+}
+
+function concernOf(notes: Glance[], online: boolean | undefined): Concern {
+  const has = (tone: Tone) => notes.some(note => note.tone === tone);
+  if (has('alarm')) {
+    return 'alarm';
+  }
+  return online === false ? 'offline' : has('warning') ? 'warning' : 'none';
+}
+
+/** Puts Fridge 2 before Fridge 10, without `Intl`, which is slow on phones. */
+const sortKey = ({name, id}: Device) =>
+  `${name.toLowerCase().replace(/\d+/g, digits => digits.padStart(12, '0'))} ${id}`;
+
+/** Every saved device: what needs attention first, then by name. */
+export function selectStandings(state: RootState): Standing[] {
+  const saved = Object.values(devices.all(state));
+  const bearers = new Map<string, number>();
+  saved.forEach(({name}) => bearers.set(name, (bearers.get(name) ?? 0) + 1));
+  return saved
+    .map(device => {
+      const {id, name, family, model, ip} = device;
+      const online = state.presence[id];
+      const concern = concernOf(selectNotes(state, device).notes, online);
+      const searchText = [name, id, model, ip, familyOf(family).label]
+        .join(' ')
+        .toLowerCase();
+      const hasNamesake = bearers.get(name) !== 1;
+      return {
+        key: CONCERNS.indexOf(concern) + sortKey(device),
+        standing: {
+          serial: id,
+          family,
+          online,
+          concern,
+          hasNamesake,
+          searchText,
+        },
+      };
+    })
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({standing}) => standing);
+}
+
+function passes({family, online, concern}: Standing, filter: Filter) {
+  switch (filter) {
+    case 'all':
+      return true;
+    case 'attention':
+      return concern !== 'none';
+    case 'online':
+    case 'offline':
+      return online === (filter === 'online');
+    default:
+      return filter === `family:${family}`;
+  }
+}
+
+export function narrow(standings: Standing[], filter: Filter, query = '') {
+  const words = query.toLowerCase().split(/\s+/);
+  return standings.filter(
+    standing =>
+      passes(standing, filter) &&
+      words.every(word => standing.searchText.includes(word)),
+  );
+}
+
+/** All that one row shows. */
+export function selectRow(state: RootState, serial: string) {
+  const device = devices.one(state, serial);
+  if (!device) {
+    return undefined;
+  }
+  const online = state.presence[serial];
+  const {notes, main, isOld} = selectNotes(state, device);
+  const {temperatureUnit} = selectSettings(state);
+  const value =
+    main && main.value !== null
+      ? (notes.find(note => note.value && !isOld)?.value ??
+        readingText(main, displayOf(main.unit, temperatureUnit)))
+      : undefined;
+  return {
+    name: device.name,
+    family: device.family,
+    online,
+    lastSeenAt: online ? null : device.lastSeenAt,
+    concern: concernOf(notes, online),
+    notes: notes.map(({tone, text, icon}) => ({tone, text, icon})),
+    value,
+    isOld,
+  };
+}

@@ -1,0 +1,77 @@
+import {Banner, Chips, SearchField, Stack, Text, type Choice} from 'components';
+import {useAppSelector} from 'hooks';
+import {ScrollView, StyleSheet} from 'react-native';
+import {strings} from 'strings';
+import {SPACE} from 'theme';
+import {FAMILIES} from 'devices/families';
+import {narrow, type Filter, type Standing} from './list';
+
+/** Up to this many devices fit on a screen or two, and need no search. */
+const SHORT_LIST = 6;
+
+const {list: words, presence} = strings.devices;
+
+const FILTERS: Choice<Filter>[] = [
+  {value: 'all', title: words.all},
+  {value: 'attention', title: words.attention},
+  {value: 'online', title: presence.online},
+  {value: 'offline', title: presence.offline},
+  ...FAMILIES.map(({id, label}) => ({
+    value: `family:${id}` as const,
+    title: label,
+  })),
+];
+
+export interface Narrowing {
+  query: string;
+  filter: Filter;
+}
+
+interface Props extends Narrowing {
+  standings: Standing[];
+  onChange(narrowing: Narrowing): void;
+}
+
+export function ListHead({standings, query, filter, onChange}: Props) {
+  const offWifi = useAppSelector(state => state.onWifi === false);
+  const count = (one: Filter) => narrow(standings, one).length;
+  const summary = [
+    words.onlineCount(count('online'), standings.length),
+    count('attention') > 0 && words.attentionCount(count('attention')),
+  ];
+  const canNarrow =
+    standings.length > SHORT_LIST || query !== '' || filter !== 'all';
+  return (
+    <Stack gap="xs" style={styles.head}>
+      {offWifi && <Banner tone="warning" icon="wifi-off" text={words.noWifi} />}
+      {canNarrow && (
+        <>
+          <SearchField
+            label={words.search}
+            value={query}
+            onChangeText={text => onChange({query: text, filter})}
+          />
+          <ScrollView
+            horizontal
+            keyboardShouldPersistTaps="handled"
+            showsHorizontalScrollIndicator={false}>
+            <Chips
+              label={words.filter}
+              choices={FILTERS}
+              value={filter}
+              onChange={chosen => onChange({query, filter: chosen})}
+            />
+          </ScrollView>
+        </>
+      )}
+      <Text variant="label" tone="muted" style={styles.summary}>
+        {summary.filter(Boolean).join(' · ')}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {marginBottom: SPACE.s},
+  summary: {marginHorizontal: SPACE.s},
+});

@@ -1,0 +1,48 @@
+import {Text} from 'components';
+import {useAppNavigation, useAppSelector, useNow} from 'hooks';
+import {selectReadings} from 'history/readings';
+import {strings} from 'strings';
+import {SECOND} from 'tools/time';
+import deepEqual from 'fast-deep-equal';
+import {ReadingCard, ReadingGrid} from 'devices/readingCard';
+import {selectVerdict} from 'monitors/readingState';
+
+/** A card for every reading that the device last reported. */
+export function ReadingCards({serial}: {serial: string}) {
+  const navigation = useAppNavigation();
+  const now = useNow(5 * SECOND);
+  const hasReported = useAppSelector(state => !!state.statuses[serial]);
+  const cards = useAppSelector(
+    state =>
+      selectReadings(state, serial).map(reading => ({
+        reading,
+        ...selectVerdict(state, serial, reading, now),
+      })),
+    deepEqual,
+  );
+  if (cards.length === 0) {
+    return (
+      hasReported && (
+        <Text tone="muted" centered>
+          {strings.devices.reading.none}
+        </Text>
+      )
+    );
+  }
+  return (
+    <ReadingGrid>
+      {cards.map(card => {
+        const seriesKey = card.reading.key;
+        return (
+          <ReadingCard
+            key={seriesKey}
+            {...card}
+            onPress={() =>
+              navigation.navigate('ReadingChart', {serial, seriesKey})
+            }
+          />
+        );
+      })}
+    </ReadingGrid>
+  );
+}

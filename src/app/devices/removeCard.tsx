@@ -1,0 +1,59 @@
+import {Card, Confirm, Row} from 'components';
+import {useApp, useAppNavigation} from 'hooks';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {strings} from 'strings';
+import {CARD} from 'theme';
+import {removeDevice} from 'devices/saved';
+import type {Device} from 'devices/state';
+
+const words = strings.devices.remove;
+
+function RemoveSheet({device, onClose}: {device: Device; onClose(): void}) {
+  const app = useApp();
+  const navigation = useAppNavigation();
+
+  const [withRecords, setWithRecords] = useState(false);
+  return (
+    <Confirm
+      danger
+      title={words.title(device.name)}
+      body={withRecords ? words.bodyWithRecords : words.body}
+      confirm={words.confirm}
+      onClose={onClose}
+      onConfirm={() => {
+        navigation.popTo('Tabs', {screen: 'Devices'});
+        removeDevice(app, device.id, {withRecords});
+      }}>
+      <View style={styles.edgeToEdge}>
+        <Row
+          role="checkbox"
+          title={words.withRecords}
+          checked={withRecords}
+          onPress={() => setWithRecords(!withRecords)}
+        />
+      </View>
+    </Confirm>
+  );
+}
+
+export function RemoveCard({device}: {device: Device}) {
+  const [asking, setAsking] = useState(false);
+  return (
+    <Card flush>
+      <Row
+        danger
+        icon="delete-outline"
+        title={words.action}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <RemoveSheet device={device} onClose={() => setAsking(false)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  edgeToEdge: {marginHorizontal: -CARD.padding},
+});

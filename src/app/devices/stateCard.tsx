@@ -1,0 +1,92 @@
+import {Banner, Button, Card, Cluster, Line, Stack, Text} from 'components';
+import {WhySheet} from 'discovery/whySheet';
+import {useAppSelector, useNow} from 'hooks';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {strings} from 'strings';
+import {SPACE} from 'theme';
+import {formatClock, formatDuration} from 'tools/format';
+import {SECOND} from 'tools/time';
+import {localZone} from 'tools/zone';
+import {FamilyMark} from 'devices/familyMark';
+import {
+  isOldReading,
+  lastSeenInWords,
+  powerInWords,
+  presenceInWords,
+  timeAgo,
+} from 'devices/health';
+import {SignalInWords, Vital} from 'devices/signal';
+import type {Device, LiveStatus} from 'devices/state';
+
+const {detail: words, reading} = strings.devices;
+
+function readingAge(status: LiveStatus, now: number): string {
+  const {readingAt} = status;
+  return isOldReading(status, now)
+    ? reading.isOld(formatDuration(now - readingAt))
+    : reading.taken(
+        timeAgo(readingAt, now),
+        formatClock(readingAt, localZone()),
+      );
+}
+
+/** Whether the device answers, and how its signal, power and clock stand. */
+export function StateCard({device}: {device: Device}) {
+  const online = useAppSelector(state => state.presence[device.id]);
+  const status = useAppSelector(state => state.statuses[device.id]);
+  const now = useNow(5 * SECOND);
+  const [askingWhy, setAskingWhy] = useState(false);
+  const {tone, text} = presenceInWords(online);
+  const live = online ? status : undefined;
+  const power = live && powerInWords(live);
+  const lastSeenAt = online ? now : device.lastSeenAt;
+  return (
+    <>
+      <Card style={styles.card}>
+        <Line>
+          <FamilyMark family={device.family} tone={tone} />
+          <Stack fill gap="none">
+            <Text variant="heading" tone={tone} aria-live="polite">
+              {text}
+            </Text>
+            <Text
+              variant="detail"
+              tone={live && isOldReading(live, now) ? 'warning' : 'muted'}>
+              {live ? readingAge(live, now) : lastSeenInWords(lastSeenAt, now)}
+            </Text>
+          </Stack>
+          {online === false && (
+            <Button
+              kind="tonal"
+              title={words.why}
+              onPress={() => setAskingWhy(true)}
+            />
+          )}
+        </Line>
+        {live && (live.rssi !== null || power) && (
+          <Cluster style={styles.vitals}>
+            {live.rssi !== null && <SignalInWords rssi={live.rssi} />}
+            {power && <Vital {...power} />}
+          </Cluster>
+        )}
+      </Card>
+      {live?.clockIsWrong && (
+        <Banner
+          tone="warning"
+          icon="clock-alert-outline"
+          title={words.clockTitle}
+          text={words.clockText}
+        />
+      )}
+      {askingWhy && (
+        <WhySheet serial={device.id} onClose={() => setAskingWhy(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingVertical: SPACE.l},
+  vitals: {columnGap: SPACE.l},
+});

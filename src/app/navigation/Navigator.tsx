@@ -1,0 +1,109 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationContainerRefWithCurrent,
+  type Theme,
+} from '@react-navigation/native';
+import {
+  createStackNavigator,
+  type StackHeaderProps,
+} from '@react-navigation/stack';
+import {devices} from 'devices/state';
+import {useApp} from 'hooks';
+import {useEffect, useMemo, useState, type ComponentType} from 'react';
+import {strings} from 'strings';
+import {FONT, usePalette, type Palette} from 'theme';
+import {guarded} from './guarded';
+import {Header} from './header';
+import type {Routes} from 'runtime/routes';
+import {screens} from './screens';
+import {StorageBanner} from './storageBanner';
+import {Tabs} from './Tabs';
+
+const Stack = createStackNavigator<Routes>();
+
+const header = ({options, navigation}: StackHeaderProps) => (
+  <>
+    <Header
+      title={options.title ?? ''}
+      onBack={navigation.goBack}
+      actions={options.headerRight?.({canGoBack: true})}
+    />
+    <StorageBanner />
+  </>
+);
+
+const font = (fontFamily: string) =>
+  ({fontFamily, fontWeight: 'normal'}) as const;
+
+const navigationTheme = (palette: Palette): Theme => ({
+  dark: palette.dark,
+  colors: {
+    primary: palette.primary,
+    background: palette.page,
+    card: palette.card,
+    text: palette.text,
+    border: palette.divider,
+    notification: palette.tone.alarm,
+  },
+  fonts: {
+    regular: font(FONT.regular),
+    medium: font(FONT.medium),
+    bold: font(FONT.bold),
+    heavy: font(FONT.bold),
+  },
+});
+
+export interface NavigatorProps {
+  /** A handle for steering the app from outside. */
+  navigation?: NavigationContainerRefWithCurrent<Routes>;
+}
+
+export function Navigator({navigation}: NavigatorProps) {
+  const app = useApp();
+  const palette = usePalette();
+  const theme = useMemo(() => navigationTheme(palette), [palette]);
+  const own = useNavigationContainerRef<Routes>();
+  const container = navigation ?? own;
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => {
+    if (ready) {
+      return app.platform.notifier.onTap(serial => {
+        if (devices.one(app.getState(), serial)) {
+          container.navigate('DeviceDetail', {serial});
+        }
+      });
+    }
+  }, [app, container, ready]);
+
+  return (
+    <NavigationContainer
+      ref={container}
+      theme={theme}
+      onReady={() => setReady(true)}
+      documentTitle={{formatter: () => strings.common.appName}}>
+      <Stack.Navigator
+        screenLayout={guarded}
+        screenOptions={{header, headerMode: 'screen', cardStyle: {flex: 1}}}>
+        <Stack.Screen
+          name="Tabs"
+          component={Tabs}
+          options={{headerShown: false}}
+        />
+        {Object.entries(screens).map(([name, {component, options}]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof Routes}
+            component={component as ComponentType<object>}
+            options={options}
+            // A screen belongs to one device, so another device gets its own.
+            getId={({params}) =>
+              params && 'serial' in params ? params.serial : undefined
+            }
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

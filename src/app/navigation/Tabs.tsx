@@ -1,0 +1,73 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabHeaderProps,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import {Icon, type IconName} from 'components';
+import {DevicesScreen} from '../devices/DevicesScreen';
+import {MyFilesScreen} from 'files/MyFilesScreen';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SettingsScreen} from 'settings/SettingsScreen';
+import {strings} from 'strings';
+import {FONT, usePalette} from 'theme';
+import {guarded} from './guarded';
+import {Header} from './header';
+import type {TabRoutes} from 'runtime/routes';
+import {StorageBanner} from './storageBanner';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const BAR_HEIGHT = 60;
+
+const header = ({options}: BottomTabHeaderProps) => (
+  <>
+    <Header
+      title={options.title ?? ''}
+      actions={options.headerRight?.({canGoBack: false})}
+    />
+    <StorageBanner />
+  </>
+);
+
+const tab = (title: string, icon: IconName): BottomTabNavigationOptions => ({
+  title,
+  tabBarAccessibilityLabel: title,
+  tabBarIcon: ({color}) => <Icon name={icon} color={String(color)} />,
+});
+
+export function Tabs() {
+  const {tabs} = strings.common;
+  const {subtle} = usePalette();
+  const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
+  return (
+    <Tab.Navigator
+      screenLayout={guarded}
+      screenOptions={{
+        header,
+        tabBarHideOnKeyboard: true,
+        tabBarInactiveTintColor: subtle,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: {height, paddingTop: 4},
+        tabBarLabelStyle: {
+          fontFamily: FONT.medium,
+          fontSize: 12,
+          lineHeight: 16,
+        },
+      }}>
+      <Tab.Screen
+        name="Devices"
+        component={DevicesScreen}
+        options={tab(tabs.devices, 'access-point')}
+      />
+      <Tab.Screen
+        name="MyFiles"
+        component={MyFilesScreen}
+        options={tab(tabs.files, 'folder-outline')}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tab(tabs.settings, 'cog-outline')}
+      />
+    </Tab.Navigator>
+  );
+}

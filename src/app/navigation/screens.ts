@@ -1,0 +1,27 @@
+import {settingsScreens} from 'settings/screens';
+import {devicesScreens} from '../devices/screens';
+import {discoveryScreens} from 'discovery/screens';
+import {setupScreens} from 'setup/screens';
+import {filesScreens} from 'files/screens';
+import {firmwareScreens} from 'firmware/screens';
+import {backupScreens} from 'backup/screens';
+import {historyScreens} from 'history/screens';
+import {chartScreens} from 'charts/screens';
+import {alertsScreens} from 'monitors/screens';
+import {coldChainScreens} from 'coldChain/screens';
+import {tanksScreens} from 'tanks/screens';
+
+export const screens = {
+  ...settingsScreens,
+  ...devicesScreens,
+  ...discoveryScreens,
+  ...setupScreens,
+  ...filesScreens,
+  ...firmwareScreens,
+  ...backupScreens,
+  ...historyScreens,
+  ...chartScreens,
+  ...alertsScreens,
+  ...coldChainScreens,
+  ...tanksScreens,
+};

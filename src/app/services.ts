@@ -1,0 +1,32 @@
+import {devicesWatchers} from 'devices/watchers';
+import {discoveryWatchers} from 'discovery/watchers';
+import {filesWatchers} from 'files/watchers';
+import {firmwareWatchers} from 'firmware/watchers';
+import {historyWatchers} from 'history/watchers';
+import {alertsWatchers} from 'monitors/watchers';
+import {coldChainWatchers} from 'coldChain/watchers';
+import {tanksWatchers} from 'tanks/watchers';
+import type {AppContext} from 'runtime/context';
+import type {OpenedStorage} from 'storage/load';
+import {createStorageService} from 'storage/service';
+import {clearTemporaryFiles} from 'storage/temporaryFiles';
+import {tables} from './store';
+
+/** Makes every service, each after those that it uses. */
+export function startServices(app: AppContext, opened: OpenedStorage): void {
+  const {services} = app;
+  services.storage = createStorageService(app, tables, opened);
+  void clearTemporaryFiles(app);
+}
+
+/** Listeners come before the polling that feeds them. */
+export const watchers = [
+  ...tanksWatchers,
+  ...coldChainWatchers,
+  ...alertsWatchers,
+  ...historyWatchers,
+  ...firmwareWatchers,
+  ...filesWatchers,
+  ...discoveryWatchers,
+  ...devicesWatchers,
+];

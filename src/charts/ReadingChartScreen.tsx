@@ -1,0 +1,182 @@
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  Page,
+  Row,
+  Text,
+  Waiting,
+} from 'components';
+import deepEqual from 'fast-deep-equal';
+import {useApp, useAppSelector, useNow} from 'hooks';
+import type {ScreenProps} from 'runtime/routes';
+import {useLayoutEffect, useMemo, useState} from 'react';
+import {strings} from 'strings';
+import {DAY, SECOND} from 'tools/time';
+import type {Period} from 'types';
+import {describeLimit} from 'monitors/limitForm';
+import {selectLimit} from 'monitors/state';
+import {CalibrationSheet} from 'history/calibrationSheet';
+import {
+  selectDeviceZone,
+  selectSeriesList,
+  type SeriesInfo,
+} from 'history/selectors';
+import {SyncNotice} from 'history/syncNotice';
+import {useSeries} from 'history/useSeries';
+import {selectLimitLines} from 'monitors/monitors';
+import {useDisplay} from 'hooks/useDisplay';
+import {Chart} from './chart';
+import {exportPeriod} from './exportPeriod';
+import {ExportRow} from './exportRow';
+import {PeriodChips} from './periodChips';
+import {useChartPeriod, useLoadedPeriod} from './useChartPeriod';
+import {partnerOf, useClimateLines} from './useClimateLines';
+
+const words = strings.charts;
+const MOVES_EVERY = 20 * SECOND;
+
+function useLine(serial: string, info: SeriesInfo | undefined, period: Period) {
+  const job = useSeries(serial, info?.key, period);
+  const series = job.value;
+  const {label = '', unit = null} = info ?? {};
+  return {
+    ...job,
+    line: useMemo(() => series && {label, unit, series}, [label, unit, series]),
+  };
+}
+
+function ReadingChart({
+  serial,
+  info,
+  list,
+  onLimits,
+}: {
+  serial: string;
+  info: SeriesInfo;
+  list: SeriesInfo[];
+  onLimits(): void;
+}) {
+  const app = useApp();
+  const zone = useAppSelector(state => selectDeviceZone(state, serial));
+  const limit = useAppSelector(state => selectLimit(state, serial, info.key));
+  const limits = useAppSelector(
+    state => selectLimitLines(state, serial, info.key),
+    deepEqual,
+  );
+  const display = useDisplay(info.unit);
+  const [calibrating, setCalibrating] = useState(false);
+
+  const now = Math.max(useNow(MOVES_EVERY), info.last + 1);
+  const view = useChartPeriod(
+    now,
+    now - info.last < DAY
+      ? 'day'
+      : {start: info.last - 7 * DAY, end: info.last + 1},
+  );
+  const loaded = useLoadedPeriod(view.period);
+  const partnerInfo = partnerOf(info, list);
+  const main = useLine(serial, info, loaded);
+  const {lines, switches} = useClimateLines(
+    main.line,
+    useLine(serial, partnerInfo, loaded).line,
+  );
+
+  return (
+    <Page>
+      <PeriodChips view={view} zone={zone} />
+      <SyncNotice serial={serial} />
+      {main.failed ? (
+        <Banner tone="alarm" text={words.readFailed}>
+          <Button
+            kind="text"
+            title={strings.common.retry}
+            onPress={main.rerun}
+          />
+        </Banner>
+      ) : (
+        <Card>
+          {main.line ? (
+            <Chart
+              lines={lines}
+              period={view.period}
+              zone={zone}
+              marks={{limits}}
+              moves={view.moves}
+              loading={main.running}
+            />
+          ) : (
+            <Waiting />
+          )}
+        </Card>
+      )}
+      {switches}
+      <Card flush>
+        <Row
+          opens
+          icon="bell-outline"
+          title={words.limits}
+          detail={describeLimit(limit, display)}
+          onPress={onLimits}
+        />
+        <Row
+          opens
+          icon="tune-vertical"
+          title={words.calibrate}
+          onPress={() => setCalibrating(true)}
+        />
+        <ExportRow
+          title={words.exportCsv}
+          save={job =>
+            exportPeriod(
+              app,
+              serial,
+              partnerInfo ? [info, partnerInfo] : [info],
+              view.period,
+              job,
+            )
+          }
+        />
+      </Card>
+      <Text variant="caption" tone="muted" centered>
+        {words.zone(zone.name)}
+      </Text>
+      {calibrating && (
+        <CalibrationSheet
+          serial={serial}
+          seriesKey={info.key}
+          onClose={() => setCalibrating(false)}
+        />
+      )}
+    </Page>
+  );
+}
+
+export function ReadingChartScreen({
+  route,
+  navigation,
+}: ScreenProps<'ReadingChart'>) {
+  const {serial, seriesKey} = route.params;
+  const list = useAppSelector(state => selectSeriesList(state, serial));
+  const info = list.find(({key}) => key === seriesKey);
+  const title = info?.label ?? words.title;
+  useLayoutEffect(() => navigation.setOptions({title}), [navigation, title]);
+  return info ? (
+    <ReadingChart
+      key={seriesKey}
+      serial={serial}
+      info={info}
+      list={list}
+      onLimits={() => navigation.navigate('Limits', {serial, seriesKey})}
+    />
+  ) : (
+    <Page>
+      <EmptyState
+        icon="chart-line"
+        title={words.noReadings}
+        text={words.noHistory}
+      />
+    </Page>
+  );
+}

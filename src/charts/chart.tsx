@@ -1,0 +1,220 @@
+import {summarise, thin} from 'analysis/thin';
+import {Banner, IconButton, Line, Stack, Text, Waiting} from 'components';
+import {useAppSelector, useJob} from 'hooks';
+import {useCallback, useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {selectSettings} from 'storage/preferences';
+import {strings} from 'strings';
+import {usePalette} from 'theme';
+import {formatDateTime} from 'tools/format';
+import {runInSlices, type JobOptions} from 'tools/steps';
+import type {Period, Zone} from 'types';
+import {displayOf} from 'analysis/display';
+import {LineKey, LineStats, summaryOf} from './lineFigures';
+import {Plot} from './plot';
+import {readingNear} from './plotGeometry';
+import type {ChartLine, ChartMarks} from './types';
+import {useChartGestures} from './useChartGestures';
+import {AXIS_WIDTH} from './valueLabels';
+import {shift, zoom} from './viewport';
+
+const words = strings.charts;
+const MAIN_HEIGHT = 220;
+const OTHER_HEIGHT = 140;
+const PIXELS_A_BUCKET = 1.5;
+const CURSOR_REACH_PIXELS = 12;
+const NO_MARKS = {};
+
+interface Props {
+  /** Lines of one unit share a plot. Keep the list's identity while its series stay. */
+  lines: ChartLine[];
+  period: Period;
+  zone: Zone;
+  marks?: ChartMarks;
+  /** Lets the person pan and zoom, up to the moment `latest`. */
+  moves?: {latest: number; onMove(change: (period: Period) => Period): void};
+  /** Leaves out minimum, mean and maximum, for a screen with figures of its own. */
+  hideStats?: boolean;
+  /** More readings are on their way, so the figures wait. */
+  loading?: boolean;
+}
+
+/** Readings over time, with a cursor, and a summary for screen readers. */
+export function Chart({
+  lines,
+  period,
+  zone,
+  marks = NO_MARKS,
+  moves,
+  hideStats,
+  loading,
+}: Props) {
+  const palette = usePalette();
+  const {temperatureUnit} = useAppSelector(selectSettings);
+  const [width, setWidth] = useState(300);
+  const [pointed, setPointed] = useState<number>();
+  const span = width - AXIS_WIDTH;
+  const length = period.end - period.start;
+  const cursor =
+    pointed !== undefined && pointed >= period.start && pointed <= period.end
+      ? pointed
+      : undefined;
+
+  const summarised = useJob(
+    useCallback(
+      async ({signal}: JobOptions) => {
+        const all = [];
+        for (const line of lines) {
+          all.push({
+            ...line,
+            summary: await runInSlices(summarise(line.series), {signal}),
+          });
+        }
+        return all;
+      },
+      [lines],
+    ),
+  );
+  const thinned = useMemo(
+    () =>
+      summarised.value?.map((line, index) => ({
+        ...line,
+        color: palette.series[index % palette.series.length],
+        display: displayOf(line.unit, temperatureUnit),
+        thinned: thin(line.summary, period, span / PIXELS_A_BUCKET),
+      })),
+    [summarised.value, period, span, palette, temperatureUnit],
+  );
+
+  const shareAt = (x: number) =>
+    Math.min(1, Math.max(0, (x - AXIS_WIDTH) / span));
+  const pan =
+    moves &&
+    ((share: number) => moves.onMove(now => shift(now, share, moves.latest)));
+  const magnify =
+    moves &&
+    ((factor: number, focus = 0.5) =>
+      moves.onMove(now => zoom(now, factor, focus, moves.latest)));
+  const gesture = useChartGestures({
+    onPoint: x => setPointed(period.start + shareAt(x) * length),
+    onPan: pan && (by => pan(-by / span)),
+    onPinch: magnify && ((factor, x) => magnify(factor, shareAt(x))),
+  });
+
+  if (!thinned) {
+    return summarised.failed ? (
+      <Banner tone="alarm" text={words.readFailed} />
+    ) : (
+      <Waiting />
+    );
+  }
+  const reach = (length / span) * CURSOR_REACH_PIXELS;
+  const drawn = thinned.map(line => ({
+    ...line,
+    picked:
+      cursor === undefined
+        ? undefined
+        : readingNear(line.series, cursor, reach),
+  }));
+  const moment = drawn[0]?.picked?.time ?? cursor;
+  const plots = [...new Set(drawn.map(({unit}) => unit))].map(unit =>
+    drawn.filter(line => line.unit === unit),
+  );
+
+  return (
+    <Stack
+      gap="s"
+      onLayout={({nativeEvent: {layout}}) =>
+        layout.width > 2 * AXIS_WIDTH && setWidth(layout.width)
+      }>
+      <Text
+        variant={moment === undefined ? 'detail' : 'label'}
+        tone={moment === undefined ? 'muted' : undefined}>
+        {moment === undefined
+          ? words.range(
+              formatDateTime(period.start, zone),
+              formatDateTime(period.end, zone),
+            )
+          : formatDateTime(moment, zone)}
+      </Text>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View collapsable={false} style={styles.plots}>
+          {plots.map((own, index) => (
+            <Stack
+              key={index}
+              gap="xs"
+              accessible
+              role="img"
+              aria-label={own
+                .map(line =>
+                  summaryOf(line.label, line.thinned, line.display, zone),
+                )
+                .join(' ')}>
+              {own.map((line, place) => (
+                <LineKey
+                  key={place}
+                  {...line}
+                  picked={
+                    cursor === undefined ? undefined : (line.picked ?? null)
+                  }
+                />
+              ))}
+              <Plot
+                lines={own}
+                marks={index === 0 ? marks : NO_MARKS}
+                display={own[0].display}
+                period={period}
+                zone={zone}
+                cursor={moment}
+                width={width}
+                height={index === 0 ? MAIN_HEIGHT : OTHER_HEIGHT}
+              />
+              {!hideStats && (
+                <LineStats
+                  stats={loading ? undefined : own[0].thinned.stats}
+                  display={own[0].display}
+                />
+              )}
+            </Stack>
+          ))}
+        </View>
+      </GestureDetector>
+      {moves && (
+        <Line style={styles.controls}>
+          <IconButton
+            icon="chevron-left"
+            label={words.earlier}
+            onPress={() => pan?.(-0.5)}
+          />
+          <IconButton
+            icon="magnify-minus-outline"
+            label={words.zoomOut}
+            onPress={() => magnify?.(0.5)}
+          />
+          <IconButton
+            icon="magnify-plus-outline"
+            label={words.zoomIn}
+            onPress={() =>
+              magnify?.(
+                2,
+                cursor === undefined ? 0.5 : (cursor - period.start) / length,
+              )
+            }
+          />
+          <IconButton
+            icon="chevron-right"
+            label={words.later}
+            disabled={period.end >= moves.latest}
+            onPress={() => pan?.(0.5)}
+          />
+        </Line>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  plots: {gap: 20, overflow: 'hidden'},
+  controls: {justifyContent: 'space-between', marginBottom: -12},
+});

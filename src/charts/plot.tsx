@@ -1,0 +1,228 @@
+import type {Point} from 'analysis/series';
+import type {Thinned} from 'analysis/thin';
+import {timeTicks} from 'analysis/timeTicks';
+import {useId, useMemo} from 'react';
+import Svg, {
+  Circle,
+  ClipPath,
+  Defs,
+  G,
+  Line,
+  Path,
+  Rect,
+  Text,
+} from 'react-native-svg';
+import {strings} from 'strings';
+import {usePalette} from 'theme';
+import type {Period, Zone} from 'types';
+import type {Display} from 'analysis/display';
+import {placeLabels} from './axisLabels';
+import {gapsBetween, overlaps, pathOf, valueAxis} from './plotGeometry';
+import type {ChartMarks} from './types';
+import {AXIS_WIDTH, LABEL, ValueLabels} from './valueLabels';
+
+const TOP = 16;
+const TIME_LABELS = 22;
+const TICK_SPACING = 64;
+
+interface Props {
+  lines: {thinned: Thinned; color: string; picked?: Point}[];
+  marks: ChartMarks;
+  display: Display;
+  period: Period;
+  zone: Zone;
+  cursor: number | undefined;
+  width: number;
+  height: number;
+}
+
+/** The lines of one unit, over time. */
+export function Plot({
+  lines,
+  marks,
+  display,
+  period,
+  zone,
+  cursor,
+  width,
+  height,
+}: Props) {
+  const palette = usePalette();
+  const clip = `clip${useId().replace(/\W/g, '')}`;
+  const bottom = height - TIME_LABELS;
+  const span = width - AXIS_WIDTH;
+  const x = (time: number) =>
+    AXIS_WIDTH + ((time - period.start) / (period.end - period.start)) * span;
+  const {y, ticks} = valueAxis(
+    lines.map(({thinned}) => thinned),
+    marks,
+    period,
+    display,
+    [TOP, bottom],
+  );
+  const times = useMemo(
+    () => timeTicks(period, zone, Math.max(2, Math.floor(span / TICK_SPACING))),
+    [period, zone, span],
+  );
+
+  const across = (during = period) => {
+    const from = x(Math.max(during.start, period.start));
+    return [from, Math.max(from + 2, x(Math.min(during.end, period.end)))];
+  };
+  const box = (during: Period | undefined, from = TOP, to = bottom) => {
+    const [left, right] = across(during);
+    return overlaps(during, period)
+      ? `M${left} ${from}H${right}V${to}H${left}Z`
+      : '';
+  };
+  const rule = (value: number, during?: Period) =>
+    overlaps(during, period)
+      ? `M${across(during)[0]} ${y(value)}H${across(during)[1]}`
+      : '';
+  const {spans = [], bands = [], limits = [], events = []} = marks;
+  const inView = events.filter(
+    ({time}) => time >= period.start && time < period.end,
+  );
+
+  return (
+    <Svg aria-hidden width={width} height={height}>
+      <Defs>
+        <ClipPath id={clip}>
+          <Rect x={AXIS_WIDTH} y={0} width={span} height={bottom} />
+        </ClipPath>
+      </Defs>
+      <Path
+        fill={palette.tint.good}
+        d={bands
+          .map(({low, high, during}) =>
+            box(
+              during,
+              high === null ? TOP : y(high),
+              low === null ? bottom : y(low),
+            ),
+          )
+          .join('')}
+      />
+      <Path
+        fill={palette.tint.muted}
+        d={gapsBetween(lines[0].thinned.pieces)
+          .map(gap => box(gap))
+          .join('')}
+      />
+      {[...new Set(spans.map(({tone}) => tone))].map(tone => (
+        <Path
+          key={tone}
+          fill={palette.tone[tone]}
+          opacity={0.22}
+          d={spans
+            .map(one => (one.tone === tone ? box(one.during) : ''))
+            .join('')}
+        />
+      ))}
+      <Path
+        stroke={palette.divider}
+        d={ticks.map(tick => `M${AXIS_WIDTH} ${tick.y}H${width}`).join('')}
+      />
+      <Path
+        stroke={palette.outline}
+        d={`M${AXIS_WIDTH} ${bottom}H${width}${times.map(({time}) => `M${x(time)} ${bottom}v4`).join('')}`}
+      />
+      <Path
+        stroke={palette.tone.alarm}
+        strokeDasharray="5 4"
+        d={limits.map(({value, during}) => rule(value, during)).join('')}
+      />
+      <Path
+        stroke={palette.tone.good}
+        strokeDasharray="2 3"
+        d={inView.map(({time}) => `M${x(time)} ${TOP}V${bottom}`).join('')}
+      />
+      <G clipPath={`url(#${clip})`}>
+        {lines.map(({thinned, color}, index) => (
+          <Path
+            key={index}
+            d={pathOf(thinned.pieces, x, y)}
+            fill="none"
+            stroke={color}
+            strokeWidth={1.75}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        ))}
+        {lines.map(({thinned, color}, index) => (
+          <Path
+            key={index}
+            d={pathOf(
+              thinned.pieces.filter(
+                piece => x(piece[piece.length - 1].time) - x(piece[0].time) < 2,
+              ),
+              x,
+              y,
+            )}
+            fill="none"
+            stroke={color}
+            strokeWidth={4}
+            strokeLinecap="round"
+          />
+        ))}
+        {cursor !== undefined && (
+          <Line
+            x1={x(cursor)}
+            x2={x(cursor)}
+            y1={TOP}
+            y2={bottom}
+            stroke={palette.text}
+          />
+        )}
+        {lines.map(
+          ({picked, color}, index) =>
+            picked && (
+              <Circle
+                key={index}
+                cx={x(picked.time)}
+                cy={y(picked.value)}
+                r={5}
+                fill={color}
+                stroke={palette.card}
+                strokeWidth={2}
+              />
+            ),
+        )}
+      </G>
+      <ValueLabels ticks={ticks} />
+      {placeLabels(times, x, width).map(placed => (
+        <Text
+          key={placed.x}
+          {...LABEL}
+          x={placed.x}
+          y={height - 4}
+          textAnchor="middle"
+          fill={palette.subtle}>
+          {placed.label}
+        </Text>
+      ))}
+      {placeLabels(inView, x, width).map(placed => (
+        <Text
+          key={placed.x}
+          {...LABEL}
+          x={placed.x}
+          y={TOP - 4}
+          textAnchor="middle"
+          fill={palette.tone.good}>
+          {placed.label}
+        </Text>
+      ))}
+      {lines.every(({thinned}) => !thinned.stats) && (
+        <Text
+          {...LABEL}
+          fontSize={16}
+          x={AXIS_WIDTH + span / 2}
+          y={(TOP + bottom) / 2}
+          textAnchor="middle"
+          fill={palette.subtle}>
+          {strings.charts.noReadings}
+        </Text>
+      )}
+    </Svg>
+  );
+}

@@ -1,0 +1,122 @@
+import {act, screen} from '@testing-library/react-native';
+import {saveToMyFiles} from 'files/myFiles';
+import {settingsChanged} from 'storage/preferences';
+import {HOUR, MINUTE} from 'tools/time';
+import {startTestApp} from '../../test/app';
+import {press, renderApp, type} from '../../test/screens';
+import {selectLimit} from 'monitors/state';
+import {selectChoices} from 'history/selectors';
+import {historyChoices, NO_CHOICES} from 'history/state';
+import {syncNow} from 'history/sync';
+
+const seriesKey = 'log:Temp (°C)';
+const expectChart = name => screen.findByRole('img', {name});
+
+/** 48 hours at 5 °C, with one reading of 15 °C 30 hours ago. */
+async function openChart(calibrations = []) {
+  const running = await startTestApp({watchers: []});
+  const device = await running.addSaved({kind: 'fridge'});
+  const {serial} = device;
+  const rows = Array.from(
+    {length: 288},
+    (_, row) =>
+      `${new Date(Date.now() - 48 * HOUR + row * 10 * MINUTE).toISOString()},${row === 108 ? 15 : 5}\n`,
+  );
+  device.setFiles({'log.csv': `Time,Temp (°C)\n${rows.join('')}`});
+  running.app.dispatch(
+    historyChoices.put(serial, {...NO_CHOICES, calibrations}),
+  );
+  await syncNow(running.app, serial);
+  const shown = await renderApp(running);
+  await shown.open('ReadingChart', {serial, seriesKey});
+  return {...shown, serial, device};
+}
+
+test("the figures are of what is in view, in the person's unit", async () => {
+  const {app} = await openChart();
+  await expectChart(/maximum 5\.0 °C/);
+  await press('7 days', 'radio');
+  await expectChart(/maximum 15\.0 °C/);
+  act(() => {
+    app.dispatch(settingsChanged(app.getState(), {temperatureUnit: '°F'}));
+  });
+  expect(await expectChart(/maximum 59\.0 °F/)).toBeOnTheScreen();
+});
+
+test('a chart says when a failed sync leaves it behind the device', async () => {
+  const {app, serial, device} = await openChart();
+  device.putFile('new.csv', 'Time,Temp (°C)\n');
+  device.set({download: 'notFound'});
+  await act(() => syncNow(app, serial));
+  expect(await screen.findByText('Sync did not finish')).toBeOnTheScreen();
+});
+
+test('an empty period says so', async () => {
+  await openChart();
+  for (let step = 0; step < 7; step++) {
+    await press('Earlier');
+  }
+  expect(await expectChart(/no readings/)).toBeOnTheScreen();
+});
+
+test('the export has the calibrated values with the raw ones beside them', async () => {
+  const {platform} = await openChart([
+    {key: seriesKey, from: 0, offset: -1, madeAt: 0},
+  ]);
+  await expectChart(/maximum 4\.0 °C/);
+  await press(/Export this period/);
+  await press('Share');
+  const [header, first] = Buffer.from(platform.sharing.shared[0].bytes)
+    .toString()
+    .split('\r\n');
+  expect(header).toBe('\ufeffTime,Temp (°C),Temp uncalibrated (°C)');
+  expect(first).toMatch(/^\d{4}-\d\d-\d\dT[\d:.]+(Z|[-+]\d\d:\d\d),4,5$/);
+});
+
+test('limits are checked beside their field, then shown on the chart screen', async () => {
+  const {app, serial} = await openChart();
+  await press(/Alert limits/);
+  await type('Alert above', '8,5');
+  await type('Alert below', '9');
+  await press('Save');
+  expect(
+    screen.getByText('The low limit must be below the high one'),
+  ).toBeOnTheScreen();
+  await press('Back');
+  await press('Keep editing');
+  await type('Alert below', '-2');
+  await press('Save');
+  await screen.findByText('Over 8.5 °C or under -2.0 °C');
+  expect(selectLimit(app.getState(), serial, seriesKey)).toMatchObject({
+    low: -2,
+    high: 8.5,
+  });
+});
+
+test.each([
+  ['a saved device, which remembers the answer', true, 'dmy'],
+  ['a removed device', false, null],
+])(
+  'a log whose dates fit either order asks first, for %s',
+  async (_, isSaved, remembered) => {
+    const running = await startTestApp({watchers: []});
+    if (isSaved) {
+      await running.addSaved({kind: 'fridge', serial: 'L'});
+    }
+    const {app, open} = await renderApp(running);
+    const text =
+      'Date,Temp (°F)\n01/01/2026,41\n01/02/2026,50\n01/03/2026,41\n';
+    const {value: file} = await saveToMyFiles(app, {
+      serial: 'L',
+      deviceName: 'L',
+      fileName: 'a.csv',
+      bytes: Buffer.from(text),
+    });
+    await open('LogChart', {fileId: file.id});
+    await press(/Day first/);
+    expect(
+      await expectChart(/maximum 10\.0 °C on 1 Feb 2026/),
+    ).toBeOnTheScreen();
+    expect(selectChoices(app.getState(), 'L').dateOrder).toBe(remembered);
+  },
+);

@@ -1,0 +1,42 @@
+import {Banner, Button, ProgressBar} from 'components';
+import {useAppNavigation, useAppSelector} from 'hooks';
+import {selectSummary, selectSync} from 'history/selectors';
+import {SyncNotice} from 'history/syncNotice';
+import {strings} from 'strings';
+import {selectHasLog, selectProbe} from '../selectors';
+
+const {history} = strings;
+const words = strings.coldChain.liveOnly;
+
+/** Whatever keeps the device's log from being judged, with the way out. */
+export function LogNotices({serial}: {serial: string}) {
+  const navigation = useAppNavigation();
+  const {progress, question} = useAppSelector(state =>
+    selectSync(state, serial),
+  );
+  const unmatched = useAppSelector(state => {
+    const probe = selectProbe(state, serial);
+    return probe &&
+      selectSummary(state, serial).columns.length > 0 &&
+      !selectHasLog(state, serial, probe.key)
+      ? probe.label
+      : undefined;
+  });
+  return (
+    <>
+      {progress !== null && (
+        <ProgressBar label={history.syncing} fraction={progress || undefined} />
+      )}
+      <SyncNotice serial={serial} />
+      {!question && unmatched !== undefined && (
+        <Banner tone="warning" text={words.text(unmatched)}>
+          <Button
+            kind="text"
+            title={words.match}
+            onPress={() => navigation.navigate('HistorySettings', {serial})}
+          />
+        </Banner>
+      )}
+    </>
+  );
+}

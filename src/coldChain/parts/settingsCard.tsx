@@ -1,0 +1,116 @@
+import type {Profile} from 'analysis/coldChain';
+import {Card, Chips, Confirm, Row, SectionTitle, Sheet, Text} from 'components';
+import {useApp, useAppNavigation, useAppSelector} from 'hooks';
+import {NotificationsBanner} from 'monitors/notificationsBanner';
+import {useState} from 'react';
+import {strings} from 'strings';
+import {formatClock} from 'tools/format';
+import {HOUR} from 'tools/time';
+import {UTC} from 'tools/zone';
+import {stopWatching} from '../actions';
+import {setReminder} from '../reminder';
+import {selectHeld, selectProbe} from '../selectors';
+import {reminders} from '../state';
+import {useUnit} from '../useColdChain';
+import {DeviceProfileSheet} from './deviceProfileSheet';
+import {describeProfile, nameOf} from './profileList';
+
+const words = strings.coldChain;
+const {stop} = words.profile;
+
+const clockOf = (hour: number) => formatClock(hour * HOUR, UTC);
+const HOURS = [
+  {value: null, title: strings.common.off},
+  ...Array.from({length: 18}, (_, index) => ({
+    value: index + 5,
+    title: clockOf(index + 5),
+  })),
+];
+
+export function SettingsCard({
+  serial,
+  profile,
+}: {
+  serial: string;
+  profile: Profile;
+}) {
+  const app = useApp();
+  const navigation = useAppNavigation();
+  const unit = useUnit();
+  const hour = useAppSelector(state => reminders.one(state, serial)) ?? null;
+  const awaitsReview = useAppSelector(
+    state => selectHeld(state, serial).length > 0,
+  );
+  const probe = useAppSelector(state => selectProbe(state, serial)?.label);
+  const [open, setOpen] = useState<'profile' | 'reminder' | 'stop'>();
+  const close = () => setOpen(undefined);
+  return (
+    <>
+      <SectionTitle>{strings.common.tabs.settings}</SectionTitle>
+      <NotificationsBanner key={hour} />
+      <Card flush>
+        <Row
+          opens
+          icon="snowflake"
+          title={words.profile.title}
+          detail={words.profile.summary(
+            nameOf(profile),
+            describeProfile(profile, unit),
+            probe,
+            strings.report.profile[profile.id].basis,
+          )}
+          onPress={() => setOpen('profile')}
+        />
+        <Row
+          opens
+          icon="bell-outline"
+          title={words.reminder.row}
+          detail={
+            hour === null
+              ? strings.common.off
+              : words.reminder.at(clockOf(hour))
+          }
+          onPress={() => setOpen('reminder')}
+        />
+        <Row
+          danger
+          icon="eye-off-outline"
+          title={stop.title}
+          detail={awaitsReview ? stop.blocked : undefined}
+          disabled={awaitsReview}
+          onPress={() => setOpen('stop')}
+        />
+      </Card>
+      {open === 'profile' && (
+        <DeviceProfileSheet serial={serial} onClose={close} />
+      )}
+      {open === 'reminder' && (
+        <Sheet title={words.reminder.row} onClose={close}>
+          <Text tone="muted">{words.reminder.hint}</Text>
+          <Chips<number | null>
+            label={words.reminder.row}
+            choices={HOURS}
+            value={hour}
+            onChange={next => {
+              close();
+              void setReminder(app, serial, next);
+            }}
+          />
+        </Sheet>
+      )}
+      {open === 'stop' && (
+        <Confirm
+          danger
+          title={stop.ask}
+          body={stop.body}
+          confirm={stop.title}
+          onConfirm={() => {
+            stopWatching(app, serial);
+            navigation.goBack();
+          }}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

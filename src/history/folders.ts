@@ -1,0 +1,61 @@
+/** Where history lies on disk, and whose turn it is to change it. */
+import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
+import {sha256} from '@noble/hashes/sha2.js';
+import {bytesToHex} from '@noble/hashes/utils.js';
+import {decodeLines} from 'analysis/history/journal';
+import {perApp, type AppContext} from 'runtime/context';
+import {damageFound} from 'storage/health';
+import {withTemporaryFile} from 'storage/temporaryFiles';
+import PQueue from 'p-queue';
+import {runInSlices} from 'tools/steps';
+import {v4 as uuid} from 'uuid';
+import type {ZodType} from 'zod';
+
+const ROOT = 'history/v1';
+
+/** A folder's name for any text, also on disks that ignore case. */
+export const safeName = (text: string) =>
+  bytesToHex(sha256(utf8fromStringLoose(text))).slice(0, 24);
+
+export const folderOf = (serial: string) => `${ROOT}/${safeName(serial)}`;
+
+/** A file at `path` is whole, or not there at all. */
+export const writeWhole = (app: AppContext, path: string, bytes: Uint8Array) =>
+  withTemporaryFile(app, async temporary => {
+    await app.platform.disk.write(temporary, bytes);
+    await app.platform.disk.move(temporary, path);
+  });
+
+/** Moves a damaged file out of the way, if it is there at all, and says so. */
+export async function setAside(app: AppContext, serial: string, path: string) {
+  const {disk} = app.platform;
+  if ((await disk.size(path)) !== null) {
+    const name = `${uuid()}-${path.split('/').pop()}`;
+    await disk.move(path, `${folderOf(serial)}/damaged/${name}`);
+  }
+  app.dispatch(damageFound());
+}
+
+/** The entries of a journal. A missing one has none. */
+export async function readLines<Entry>(
+  {platform: {disk}}: AppContext,
+  path: string,
+  schema: ZodType<Entry>,
+) {
+  const isThere = (await disk.size(path)) !== null;
+  const bytes = isThere ? await disk.read(path) : new Uint8Array();
+  return runInSlices(decodeLines(bytes, schema));
+}
+
+const turns = perApp(() => new Map<string, PQueue>());
+
+/** Changes to one device's folder run one at a time. */
+export function inTurn<Value>(
+  app: AppContext,
+  serial: string,
+  job: () => Promise<Value>,
+): Promise<Value> {
+  const queue = turns(app).get(serial) ?? new PQueue({concurrency: 1});
+  turns(app).set(serial, queue);
+  return queue.add(job, {throwOnTimeout: true});
+}

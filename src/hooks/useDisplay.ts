@@ -1,0 +1,12 @@
+import {useAppSelector} from './useApp';
+import {useMemo} from 'react';
+import {selectSettings} from 'storage/preferences';
+import {displayOf} from 'analysis/display';
+
+export function useDisplay(unit: string | null) {
+  const {temperatureUnit} = useAppSelector(selectSettings);
+  return useMemo(
+    () => displayOf(unit, temperatureUnit),
+    [unit, temperatureUnit],
+  );
+}

@@ -1,0 +1,23 @@
+import {appState} from './appState.web';
+import type {Feedback} from './contracts';
+
+const VIBRATION_MS = 40;
+
+export const feedback: Feedback = {
+  keepAwake() {
+    const request = () => navigator.wakeLock?.request().catch(() => undefined);
+    let lock = request();
+    // The browser drops the lock whenever the page is hidden.
+    const unsubscribe = appState.onChange(active => {
+      lock = active ? request() : lock;
+    });
+    return () => {
+      unsubscribe();
+      void lock?.then(held => held?.release());
+    };
+  },
+
+  vibrate: () => {
+    navigator.vibrate?.(VIBRATION_MS);
+  },
+};

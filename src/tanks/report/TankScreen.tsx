@@ -1,0 +1,227 @@
+import {analyseTank, fullAmountOf, type TankReport} from 'analysis/tanks';
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  Page,
+  Text,
+  Waiting,
+} from 'components';
+import {useApp, useAppSelector, useJob, useNow} from 'hooks';
+import type {ScreenProps} from 'runtime/routes';
+import {useCallback, useMemo} from 'react';
+import {strings} from 'strings';
+import {runInSlices, type JobOptions} from 'tools/steps';
+import {MINUTE} from 'tools/time';
+import {startOfDay} from 'tools/zone';
+import type {Zone} from 'types';
+import {
+  Chart,
+  ExportRow,
+  PeriodChips,
+  useChartPeriod,
+  useLoadedPeriod,
+  type ChartMarks,
+} from 'charts';
+import {exportPeriod} from 'charts/exportPeriod';
+import {overlaps} from 'charts/plotGeometry';
+import type {ChartPeriod} from 'charts/useChartPeriod';
+import {
+  selectDeviceZone,
+  selectSeries,
+  type SeriesInfo,
+} from 'history/selectors';
+import {useSeries} from 'history/useSeries';
+import {exportDailyUse} from '../exportUse';
+import {amountAtLevel, SIDES} from '../levels';
+import {selectLevelReading, selectTankSettings} from '../selectors';
+import type {TankSettings} from '../state';
+import {refillText} from '../wording';
+import {DailyUseCard} from './dailyUseCard';
+import {LeakCard} from './leakCard';
+import {RefillsCard} from './refillsCard';
+
+const words = strings.tanks;
+const FEWEST_BARS = 7;
+
+function marksOf(
+  report: TankReport,
+  {setup, levels}: TankSettings,
+): ChartMarks {
+  const {unit, refills, unsteadyPeriods} = report;
+  const full = fullAmountOf(setup, unit);
+  return {
+    extent: [0, full ?? 0],
+    limits: SIDES.flatMap(side => amountAtLevel(levels, side, full) ?? []).map(
+      value => ({value}),
+    ),
+    events: refills.map(refill => ({
+      time: refill.end,
+      label: refillText(refill, unit),
+    })),
+    spans: unsteadyPeriods.map(during => ({during, tone: 'warning'})),
+  };
+}
+
+interface Props {
+  serial: string;
+  info: SeriesInfo;
+  report: TankReport;
+  settings: TankSettings;
+  view: ChartPeriod;
+  zone: Zone;
+}
+
+function Findings({serial, info, report, settings, view, zone}: Props) {
+  const app = useApp();
+  const {amounts, unit} = report;
+  const {period} = view;
+  const lines = useMemo(
+    () => [{label: words.level, unit, series: amounts}],
+    [unit, amounts],
+  );
+  const wholeDays = {
+    start: Math.min(
+      startOfDay(period.start, zone),
+      startOfDay(period.end - 1, zone, 1 - FEWEST_BARS),
+    ),
+    end: startOfDay(period.end - 1, zone, 1),
+  };
+  const days = report.days.filter(day => overlaps(day, wholeDays));
+  const leakCard = (
+    <LeakCard report={report} setup={settings.setup} zone={zone} />
+  );
+  const mayLeak = report.leak.ok && report.leak.value.possible !== null;
+  return (
+    <>
+      {mayLeak && leakCard}
+      <PeriodChips view={view} zone={zone} />
+      <Card>
+        <Chart
+          hideStats
+          lines={lines}
+          period={period}
+          zone={zone}
+          marks={marksOf(report, settings)}
+          moves={view.moves}
+        />
+        {report.unsteadyPeriods.some(during => overlaps(during, period)) && (
+          <Text variant="detail" tone="warning">
+            {words.shaded}
+          </Text>
+        )}
+      </Card>
+      <DailyUseCard
+        days={days}
+        use={report.usedIn(wholeDays)}
+        unit={unit}
+        zone={zone}
+      />
+      <RefillsCard
+        refills={report.refills.filter(refill => overlaps(refill, period))}
+        unit={unit}
+        zone={zone}
+      />
+      {!mayLeak && leakCard}
+      <Card flush>
+        {days.length > 0 && (
+          <ExportRow
+            title={words.exportUse}
+            save={() => exportDailyUse(app, serial, days, unit)}
+          />
+        )}
+        <ExportRow
+          title={words.exportReadings}
+          save={job => exportPeriod(app, serial, [info], period, job)}
+        />
+      </Card>
+      <Text variant="caption" tone="muted" centered>
+        {strings.charts.zone(zone.name)}
+      </Text>
+    </>
+  );
+}
+
+export function TankScreen({route, navigation}: ScreenProps<'Tank'>) {
+  const {serial} = route.params;
+  const zone = useAppSelector(state => selectDeviceZone(state, serial));
+  const settings = useAppSelector(state => selectTankSettings(state, serial));
+  const info = useAppSelector(state => {
+    const reading = selectLevelReading(state, serial);
+    return reading && selectSeries(state, serial, reading.key);
+  });
+  const view = useChartPeriod(
+    Math.max(useNow(MINUTE), (info?.last ?? 0) + 1),
+    'month',
+  );
+  const read = useSeries(serial, info?.key, useLoadedPeriod(view.period));
+  const series = read.value;
+  const {setup} = settings;
+  const unit = info?.unit ?? '';
+  const analysis = useJob(
+    useCallback(
+      async ({signal}: JobOptions) =>
+        series &&
+        runInSlices(analyseTank(series, {setup, unit, zone, now: Date.now()}), {
+          signal,
+        }),
+      [series, setup, unit, zone],
+    ),
+  );
+  const report = analysis.value;
+
+  if (read.failed || analysis.failed) {
+    return (
+      <Page>
+        <Banner tone="alarm" text={strings.charts.readFailed}>
+          <Button
+            kind="text"
+            title={strings.common.retry}
+            onPress={read.rerun}
+          />
+        </Banner>
+      </Page>
+    );
+  }
+  if (!info) {
+    return (
+      <Page>
+        <EmptyState
+          icon="chart-line"
+          title={strings.charts.noReadings}
+          text={strings.charts.noHistory}
+        />
+      </Page>
+    );
+  }
+  if (
+    report &&
+    !report.contents.ok &&
+    report.contents.failure !== 'noReadings' &&
+    report.amounts.times.length === 0
+  ) {
+    return (
+      <Page>
+        <EmptyState
+          icon="ruler"
+          title={words.panel.inviteTitle}
+          text={strings.tankFindings.missing[report.contents.failure]}>
+          <Button
+            title={words.panel.setUp}
+            onPress={() => navigation.navigate('TankSetup', {serial})}
+          />
+        </EmptyState>
+      </Page>
+    );
+  }
+  return (
+    <Page>
+      {report ? (
+        <Findings {...{serial, info, report, settings, view, zone}} />
+      ) : (
+        <Waiting />
+      )}
+    </Page>
+  );
+}

@@ -24,6 +24,12 @@ const ABOUT = 'channel';
 
 export const channelId = ({key, unit}: Channel) => `${key}\n${unit}`;
 
+/** This file grows by a byte whenever stored points change other than at their end. */
+export const editsPath = (serial: string) => `${folderOf(serial)}/liveEdits`;
+
+export const noteEdit = (app: AppContext, serial: string) =>
+  app.platform.disk.append(editsPath(serial), new Uint8Array(1));
+
 export const dayOf = (time: number) => Math.floor(time / DAY);
 
 export function byDay(points: LivePoint[]) {
@@ -95,6 +101,7 @@ export async function readPoints(
   if (damaged) {
     const mend = async () => {
       const good = decodePoints(await disk.read(path)).points;
+      await noteEdit(app, serial);
       await writeWhole(app, `${path}.${Date.now()}`, encodePoints(good));
       await setAside(app, serial, path);
     };

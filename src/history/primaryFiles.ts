@@ -8,7 +8,13 @@ import {withCatalog} from './archive';
 import {bytesPath, originSchema, type Catalog} from './catalog';
 import {checkBytes} from './derive';
 import {inTurn} from './folders';
-import {appendPoints, byDay, listDays, noteChannels} from './liveFiles';
+import {
+  appendPoints,
+  byDay,
+  listDays,
+  noteChannels,
+  noteEdit,
+} from './liveFiles';
 import {flush} from './recorder';
 import {salvage} from './salvage';
 import {selectSummary} from './selectors';
@@ -103,6 +109,9 @@ async function mergePoints(
       decodePoints(await disk.read(file.path)).points.forEach(point =>
         fresh.delete(idOf(point)),
       );
+    }
+    if (fresh.size > 0) {
+      await noteEdit(app, serial);
     }
     await appendPoints(app, serial, channel, [...fresh.values()]);
     fresh.forEach(({time}) => (from = Math.min(from, time)));

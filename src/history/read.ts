@@ -1,11 +1,10 @@
 import {blocksAround, decodeBlock} from 'analysis/history/blocks';
-import {calibrate, offsetAt, shifted} from 'analysis/history/calibration';
+import {calibrate} from 'analysis/history/calibration';
 import {seriesOfPoints, shareCadence} from 'analysis/history/livePoints';
 import {mergePieces} from 'analysis/history/merge';
 import {cutTo, overlayLive, reaching} from 'analysis/history/overlay';
 import {indexFrom, NO_READINGS, type Series} from 'analysis/series';
 import {converter} from 'analysis/units';
-import {selectReachesLimit} from 'monitors/monitors';
 import type {AppContext} from 'runtime/context';
 import {
   runInSlices,
@@ -152,17 +151,11 @@ export async function readSeries(
       return NO_READINGS;
     }
     const calibrations = selectCalibrations(state, serial, key);
-    const reachesLimit = selectReachesLimit(state, serial, key);
     try {
       const log = await readLogged(catalog, info, period, job);
       const live = await readLive(catalog, info, period, job.signal);
       const whole = await runInSlices(
-        overlayLive(
-          reaching(log, {start: period.start, end: Infinity}),
-          live,
-          (time, value) =>
-            reachesLimit(time, shifted(value, offsetAt(calibrations, time))),
-        ),
+        overlayLive(reaching(log, {start: period.start, end: Infinity}), live),
         {signal: job.signal},
       );
       const series = cutTo(whole, period);

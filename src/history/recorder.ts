@@ -1,5 +1,4 @@
 /** Turns polls into live points, and writes them out every little while. */
-import {offsetAt, shifted} from 'analysis/history/calibration';
 import {
   cadenceOf,
   keepExtremes,
@@ -8,12 +7,11 @@ import {
 } from 'analysis/history/livePoints';
 import {HOLD_INTERVALS} from 'analysis/series';
 import type {LiveStatus} from 'devices/state';
-import {selectReachesLimit} from 'monitors/monitors';
-import {withKnownUnit, toOutputUnit} from './readings';
+import {withKnownUnit} from './readings';
 import {perApp, type AppContext} from 'runtime/context';
 import {inTurn} from './folders';
 import {appendPoints, channelId, noteChannels} from './liveFiles';
-import {selectCalibrations, selectSummary} from './selectors';
+import {selectSummary} from './selectors';
 import {historyChanged, type Channel} from './state';
 
 /** Polls further apart than this mean that the phone was not watching. */
@@ -26,7 +24,7 @@ interface Track {
   /** The extremes of the latest minute. */
   minute: LivePoint[];
   written: WeakSet<LivePoint>;
-  reachedLimit: boolean;
+  latest?: LivePoint;
 }
 
 interface Watch {
@@ -39,8 +37,10 @@ interface Watch {
 
 export const watches = perApp(() => new Map<string, Watch>());
 
-const unwritten = ({waiting, minute, written}: Track) =>
-  [...waiting, ...minute].filter(point => !written.has(point));
+const unwritten = ({waiting, minute, latest, written}: Track) =>
+  [...new Set([...waiting, ...minute, ...(latest ? [latest] : [])])].filter(
+    point => !written.has(point),
+  );
 
 export function pendingPoints(
   app: AppContext,
@@ -84,19 +84,17 @@ function follow(app: AppContext, serial: string, status: LiveStatus): Watch {
 
 const minuteOf = ({time}: LivePoint) => Math.floor(time / LIVE_INTERVAL);
 
-/** Whether the point is news: a minute's first, or the first at a limit. */
-function add(track: Track, point: LivePoint, reachesLimit: boolean): boolean {
+/** Says whether the point is a minute's first. */
+function add(track: Track, point: LivePoint): boolean {
   const isNewMinute =
     !track.minute[0] || minuteOf(track.minute[0]) !== minuteOf(point);
   if (isNewMinute) {
     track.waiting.push(...track.minute);
     track.minute = [];
-    track.reachedLimit = false;
   }
   track.minute = keepExtremes(track.minute, point);
-  const isFirstAtLimit = reachesLimit && !track.reachedLimit;
-  track.reachedLimit ||= reachesLimit;
-  return isNewMinute || isFirstAtLimit;
+  track.latest = point;
+  return isNewMinute;
 }
 
 export function recordStatus(
@@ -109,30 +107,33 @@ export function recordStatus(
   const time = status.readingAt;
   const noted = [];
   let from = Infinity;
-  let isUrgent = false;
   for (const {value, ...channel} of status.readings.map(withKnownUnit)) {
-    const {key, unit} = channel;
     const known = tracks.get(channelId(channel));
-    const track = known ?? {
+    const track: Track = known ?? {
       channel,
       waiting: [],
       minute: [],
       written: new WeakSet(),
-      reachedLimit: false,
     };
     tracks.set(channelId(channel), track);
     if (value === null) {
       noted.push(...(known ? [] : [{...channel, times: []}]));
       continue;
     }
-    const offset = offsetAt(selectCalibrations(state, serial, key), time);
-    const shown = shifted(toOutputUnit(value, unit), offset);
-    const reachesLimit = selectReachesLimit(state, serial, key)(time, shown);
-    const before = track.minute[0]?.time ?? time;
-    if (add(track, {time, value, cadence}, reachesLimit)) {
+    const {latest} = track;
+    if (latest?.time === time && latest.value === value) {
+      continue;
+    }
+    // How long the point before holds depends on this one.
+    const before =
+      track.minute[0]?.time ??
+      selectSummary(state, serial).channels.find(
+        one => channelId(one) === channelId(channel),
+      )?.span?.last ??
+      time;
+    from = Math.min(from, time, before - (before % LIVE_INTERVAL));
+    if (add(track, {time, value, cadence})) {
       noted.push({...channel, times: [time], cadence});
-      from = Math.min(from, time, before - (before % LIVE_INTERVAL));
-      isUrgent ||= reachesLimit;
     }
   }
   if (noted.length > 0) {
@@ -140,8 +141,5 @@ export function recordStatus(
   }
   if (from < Infinity) {
     app.dispatch(historyChanged({serial, cause: 'live', from}));
-  }
-  if (isUrgent) {
-    flush(app, serial).catch(() => {});
   }
 }

@@ -90,3 +90,24 @@ export const selectSync = createSelector(
     };
   },
 );
+
+/** A moment by the phone's clock, on the device's. */
+export const selectDeviceTime = (
+  _state: RootState,
+  _source: string,
+  phoneTime: number,
+): number => phoneTime;
+
+/** `logUnread`: a listed log is oversized, garbled, unreadable or waits for a date order. */
+export type RecordDoubt = 'zoneUnknown' | 'logUnread';
+
+/** Why the record cannot be vouched for. Any of these keeps a verdict from being green. */
+export const selectRecordDoubts = createSelector(
+  [
+    (state: RootState, source: string) => {
+      const {unread, oversized} = selectSummary(state, source);
+      return unread.length > 0 || oversized !== undefined;
+    },
+  ],
+  (isUnread): RecordDoubt[] => (isUnread ? ['logUnread'] : []),
+);

@@ -1,4 +1,4 @@
-import {toSeries} from 'analysis/series';
+import {holdEnd, toSeries} from 'analysis/series';
 import fc from 'fast-check';
 import {runAtOnce} from 'tools/steps';
 import {z} from 'zod';
@@ -7,6 +7,7 @@ import {findJoins} from './joins';
 import {decodeLines, encodeLines} from './journal';
 import {decodePoints, encodePoints} from './livePoints';
 import {mergePieces} from './merge';
+import {overlayLive} from './overlay';
 import {concat, seriesOfColumn} from './pieces';
 
 const check = property => fc.assert(property, {seed: 5, numRuns: 200});
@@ -121,6 +122,57 @@ test('merging keeps every time, and the later piece at a shared one', () =>
       },
     ),
   ));
+
+describe('live points over a log', () => {
+  const at = (times, interval) => toSeries(times, times, interval);
+  const covers = (series, time) =>
+    series.times.some(
+      (from, index) => from <= time && time < holdEnd(series, index),
+    );
+  const moments = Array.from({length: 250}, (_, time) => time);
+  const times = fc.uniqueArray(fc.nat(200), {maxLength: 12});
+
+  test('keep every reading, and cover what either covers', () =>
+    check(
+      fc.property(
+        times,
+        times,
+        fc.constantFrom(1, 4, 20),
+        (rows, points, interval) => {
+          const [log, live] = [at(rows, interval), at(points, 4)];
+          const both = runAtOnce(overlayLive(log, live));
+          expect(new Set(both.times)).toEqual(new Set([...rows, ...points]));
+          expect(
+            moments.filter(
+              time =>
+                (covers(log, time) || covers(live, time)) &&
+                !covers(both, time),
+            ),
+          ).toEqual([]);
+        },
+      ),
+    ));
+
+  test('neither make nor hide a gap where the log covers them', () =>
+    check(
+      fc.property(times, times, (rows, points) => {
+        const log = at(rows, 20);
+        const both = runAtOnce(
+          overlayLive(
+            log,
+            at(
+              points.filter(time => covers(log, time)),
+              0.4,
+            ),
+          ),
+        );
+        expect(moments.map(time => covers(both, time))).toEqual(
+          moments.map(time => covers(log, time)),
+        );
+        expect(Math.max(...both.intervals)).toBeLessThanOrEqual(20);
+      }),
+    ));
+});
 
 describe('a journal', () => {
   const read = bytes => runAtOnce(decodeLines(bytes, z.string()));

@@ -1,82 +1,71 @@
-import {holdEnd, indexFrom, within, type Series} from 'analysis/series';
+import {
+  HOLD_INTERVALS,
+  holdEnd,
+  indexFrom,
+  within,
+  type Series,
+} from 'analysis/series';
+import {inStretches} from 'analysis/seriesOrder';
 import type {Steps} from 'tools/steps';
 import type {Period} from 'types';
-import {mergePieces} from './merge';
-import {slice, STEP_READINGS} from './pieces';
-
-type ReachesLimit = (time: number, value: number) => boolean;
-
-function inPieces(series: Series): Series[] {
-  return Array.from(
-    {length: Math.ceil(series.times.length / STEP_READINGS)},
-    (_, index) =>
-      slice(series, index * STEP_READINGS, (index + 1) * STEP_READINGS),
-  );
-}
 
 /**
- * The log, with live points where it has nothing. Within a logged reading's
- * hold, a live point stays only if it reaches a limit, or is the first to show
- * the way back to a log that is within its limits. It then takes over the hold.
+ * Every logged row and every live point as one series. Time is covered if
+ * either covers it. A live point within a logged row's hold is marked `extra`,
+ * and takes over what is left of that hold. At a shared time the log stands.
  */
-export function* overlayLive(
-  log: Series,
-  live: Series,
-  reachesLimit: ReachesLimit,
-): Steps<Series> {
-  const most = live.times.length;
+export function* overlayLive(log: Series, live: Series): Steps<Series> {
+  if (live.times.length === 0) {
+    return log;
+  }
+  const most = log.times.length + live.times.length;
   const times = new Float64Array(most);
   const values = new Float64Array(most);
   const intervals = new Float64Array(most);
-  const conflicts = live.conflicts.filter(({time, value}) =>
-    reachesLimit(time, value),
-  );
+  const extra = new Uint8Array(most);
+  const conflicts = [...log.conflicts, ...live.conflicts];
   let count = 0;
-  let held = indexFrom(log.times, live.times[0]) - 1;
-  let brokenHold: number | undefined;
-  for (let index = 0; index < most; index++) {
-    const time = live.times[index];
-    const value = live.values[index];
-    if (log.times[held + 1] <= time) {
-      held = indexFrom(log.times, time + 0.5) - 1;
-    }
-    const left = held < 0 ? 0 : holdEnd(log, held) - time;
-    let keeps = left <= 0;
-    if (!keeps && reachesLimit(time, value)) {
-      keeps = time !== log.times[held];
-      brokenHold = keeps ? held : undefined;
-      if (!keeps && value !== log.values[held]) {
-        conflicts.push({time, value});
+  let row = -1;
+  let point = -1;
+  let logEnd = -Infinity;
+  let liveEnd = -Infinity;
+  let nextRow = log.times[0] ?? Infinity;
+  let nextPoint = live.times[0];
+  yield* inStretches(most, (_from, to) => {
+    while (count < to && Math.min(nextRow, nextPoint) < Infinity) {
+      const time = Math.min(nextRow, nextPoint);
+      const isRow = nextRow === time;
+      if (isRow) {
+        logEnd = holdEnd(log, ++row);
+        nextRow = log.times[row + 1] ?? Infinity;
       }
-    } else if (!keeps && brokenHold === held) {
-      keeps = !reachesLimit(log.times[held], log.values[held]);
-      brokenHold = undefined;
-    }
-    if (keeps) {
+      if (nextPoint === time) {
+        liveEnd = holdEnd(live, ++point);
+        nextPoint = live.times[point + 1] ?? Infinity;
+        if (isRow && live.values[point] !== log.values[row]) {
+          conflicts.push({time, value: live.values[point]});
+        }
+      }
+      const isLogged = time < logEnd;
+      const since = isLogged ? log.times[row] : time;
+      const usual = isLogged ? log.intervals[row] : live.intervals[point];
+      const end = Math.max(logEnd, liveEnd);
+      const next = Math.min(nextRow, nextPoint);
+      const holdsOn = end >= next || next - since <= HOLD_INTERVALS * usual;
       times[count] = time;
-      values[count] = value;
-      intervals[count++] = Math.max(live.intervals[index], left);
+      values[count] = isRow ? log.values[row] : live.values[point];
+      extra[count] = isLogged && !isRow ? 1 : 0;
+      intervals[count++] = holdsOn
+        ? Math.max(usual, Math.ceil((next - time) / HOLD_INTERVALS))
+        : end - time;
     }
-    if (index % 1024 === 0) {
-      yield index / most;
-    }
-  }
-  const kept: Series = {
+  });
+  return {
     times: times.subarray(0, count),
     values: values.subarray(0, count),
     intervals: intervals.subarray(0, count),
-    conflicts: [],
-  };
-  const merged =
-    count === 0
-      ? log
-      : yield* mergePieces([
-          ...inPieces(kept),
-          ...inPieces({...log, conflicts: []}),
-        ]);
-  return {
-    ...merged,
-    conflicts: [...log.conflicts, ...conflicts].sort((a, b) => a.time - b.time),
+    conflicts: conflicts.sort((a, b) => a.time - b.time),
+    ...(extra.includes(1) && {extra: extra.subarray(0, count)}),
   };
 }
 

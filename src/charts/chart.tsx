@@ -183,16 +183,19 @@ export function Chart({
       {moves && (
         <Line style={styles.controls}>
           <IconButton
+            repeats
             icon="chevron-left"
             label={words.earlier}
             onPress={() => pan?.(-0.5)}
           />
           <IconButton
+            repeats
             icon="magnify-minus-outline"
             label={words.zoomOut}
             onPress={() => magnify?.(0.5)}
           />
           <IconButton
+            repeats
             icon="magnify-plus-outline"
             label={words.zoomIn}
             onPress={() =>
@@ -203,6 +206,7 @@ export function Chart({
             }
           />
           <IconButton
+            repeats
             icon="chevron-right"
             label={words.later}
             disabled={period.end >= moves.latest}

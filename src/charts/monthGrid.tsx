@@ -43,6 +43,7 @@ export function MonthGrid({
     <View>
       <Line>
         <IconButton
+          repeats
           icon="chevron-left"
           label={words.previousMonth}
           onPress={() => turn(-1)}
@@ -51,6 +52,7 @@ export function MonthGrid({
           {formatMonth(month.start, zone)}
         </Text>
         <IconButton
+          repeats
           icon="chevron-right"
           label={words.nextMonth}
           disabled={month.end > latest}

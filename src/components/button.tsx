@@ -2,6 +2,7 @@ import {Button as KitButton} from '@rneui/base';
 import {ActivityIndicator, Pressable, StyleSheet} from 'react-native';
 import {SPACE, TOUCH, usePalette} from 'theme';
 import {Icon, type IconName} from './icon';
+import {singleTap} from './singleTap';
 import {Text} from './text';
 
 interface Props {
@@ -39,7 +40,7 @@ export function Button({
   return (
     <KitButton
       aria-label={label ?? title}
-      onPress={() => onPress()}
+      onPress={singleTap(onPress)}
       disabled={disabled || busy}
       radius={TOUCH / 2}
       titleStyle={{color}}
@@ -64,6 +65,8 @@ interface IconButtonProps {
   onPress(): void;
   color?: string;
   disabled?: boolean;
+  /** Every tap counts, as on a zoom button. */
+  repeats?: boolean;
 }
 
 export function IconButton({
@@ -72,6 +75,7 @@ export function IconButton({
   onPress,
   color,
   disabled,
+  repeats,
 }: IconButtonProps) {
   const palette = usePalette();
   return (
@@ -79,7 +83,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={repeats ? () => onPress() : singleTap(onPress)}
       style={({pressed}) => [
         styles.round,
         pressed && {backgroundColor: palette.pressed},

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import {CARD, SPACE, usePalette} from 'theme';
 import type {Tone} from 'types';
+import {singleTap} from './singleTap';
 import {Text} from './text';
 
 interface Props {
@@ -57,7 +58,7 @@ export function Card({
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={singleTap(onPress)}
       style={({pressed}) => [
         look,
         pressed && {backgroundColor: palette.tint.muted},

@@ -3,6 +3,7 @@ import {SPACE, TOUCH, usePalette} from 'theme';
 import type {IconName} from './icon';
 import {Cluster} from './layout';
 import {Row} from './row';
+import {singleTap} from './singleTap';
 import {Text} from './text';
 
 export interface Choice<Value> {
@@ -57,7 +58,7 @@ export function Chips<Value>({label, choices, value, onChange}: Props<Value>) {
             key={String(choice.value)}
             role="radio"
             aria-checked={checked}
-            onPress={() => onChange(choice.value)}
+            onPress={singleTap(() => onChange(choice.value))}
             style={({pressed}) => [styles.target, pressed && styles.pressed]}>
             <View style={[styles.chip, look]}>
               <Text variant="label" centered style={{color}}>

@@ -1,7 +1,9 @@
-import {useState, type ReactNode} from 'react';
+import {useZodForm} from 'hooks';
+import type {ReactNode} from 'react';
 import {strings} from 'strings';
+import {z} from 'zod';
 import {Button} from './button';
-import {Field} from './field';
+import {FormField} from './formField';
 import {Cluster} from './layout';
 import {Sheet} from './sheet';
 import {Text} from './text';
@@ -53,6 +55,8 @@ interface PromptProps {
   onClose(): void;
 }
 
+const ONE_LINE = z.object({text: z.string()});
+
 /** Asks for one line of text. */
 export function Prompt({
   title,
@@ -62,24 +66,22 @@ export function Prompt({
   onSave,
   onClose,
 }: PromptProps) {
-  const [text, setText] = useState(initial);
-  const [error, setError] = useState<string>();
-  const save = async () => {
-    const problem = await onSave(text);
-    setError(problem);
-    if (!problem) {
-      onClose();
-    }
-  };
+  const {control, handleSubmit, setError, formState} = useZodForm(ONE_LINE, {
+    text: initial,
+  });
+  const save = () =>
+    handleSubmit(async ({text}) => {
+      const message = await onSave(text);
+      return message ? setError('text', {message}) : onClose();
+    })();
   return (
-    <Sheet title={title} onClose={onClose} holdsInput={text !== initial}>
-      <Field
+    <Sheet title={title} onClose={onClose} holdsInput={formState.isDirty}>
+      <FormField
         autoFocus
+        control={control}
+        name="text"
         label={label}
         hint={hint}
-        error={error}
-        value={text}
-        onChangeText={setText}
         onSubmitEditing={save}
         enterKeyHint="done"
       />

@@ -8,6 +8,7 @@ import {Icon, type IconName} from './icon';
 import {Text} from './text';
 
 interface Props extends Omit<TextInputProps, 'style'> {
+  ref?: (input: {focus(): void} | null) => void;
   label: string;
   /** Leaves the label to screen readers, where a placeholder says the same. */
   hideLabel?: boolean;

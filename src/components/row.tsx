@@ -5,6 +5,7 @@ import {CARD, SPACE, usePalette} from 'theme';
 import type {Tone} from 'types';
 import {Icon, type IconName} from './icon';
 import {Line} from './layout';
+import {singleTap} from './singleTap';
 import {Text} from './text';
 
 interface Props {
@@ -74,7 +75,7 @@ export function Row(props: Props) {
           aria-checked={role && !!checked}
           aria-label={props.label}
           disabled={disabled}
-          onPress={() => onPress()}
+          onPress={singleTap(onPress)}
           onLongPress={props.onLongPress}
           style={({pressed}) => [
             styles.fill,

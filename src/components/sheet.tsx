@@ -13,6 +13,7 @@ import {strings} from 'strings';
 import {CARD, SPACE, TOUCH, usePalette} from 'theme';
 import {IconButton} from './button';
 import {Line} from './layout';
+import {singleTap} from './singleTap';
 import {Text} from './text';
 
 interface Props {
@@ -67,7 +68,7 @@ export function Sheet({title, onClose, children, flush, holdsInput}: Props) {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={holdsInput ? undefined : onClose}
+          onPress={holdsInput ? undefined : singleTap(onClose)}
           style={[styles.outside, {minHeight: insets.top + TOUCH}]}
         />
         <View

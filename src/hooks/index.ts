@@ -4,3 +4,4 @@ export * from './useJob';
 export * from './useNow';
 export * from './useTextWidth';
 export * from './useThrottledSelector';
+export * from './useZodForm';

@@ -1,9 +1,13 @@
 import {
   createBottomTabNavigator,
+  type BottomTabBarButtonProps,
   type BottomTabHeaderProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import {PlatformPressable} from '@react-navigation/elements';
 import {Icon, type IconName} from 'components';
+import {isSecondTap} from 'platform/doubleTap';
+import type {GestureResponderEvent} from 'react-native';
 import {DevicesScreen} from '../devices/DevicesScreen';
 import {MyFilesScreen} from 'files/MyFilesScreen';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -28,6 +32,15 @@ const header = ({options}: BottomTabHeaderProps) => (
   </>
 );
 
+const tabBarButton = (props: BottomTabBarButtonProps) => (
+  <PlatformPressable
+    {...props}
+    onPress={event =>
+      isSecondTap(event as GestureResponderEvent) || props.onPress?.(event)
+    }
+  />
+);
+
 const tab = (title: string, icon: IconName): BottomTabNavigationOptions => ({
   title,
   tabBarAccessibilityLabel: title,
@@ -43,6 +56,7 @@ export function Tabs() {
       screenLayout={guarded}
       screenOptions={{
         header,
+        tabBarButton,
         tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: subtle,
         tabBarLabelPosition: 'below-icon',

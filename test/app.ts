@@ -21,12 +21,15 @@ export async function startTestSite(options = undefined) {
   return site;
 }
 
-/** The real app on a stand-in site. Give `watchers` to run only those. */
+/** The real app on a stand-in site. Give `watchers` to run only those, with no polling. */
 export async function startTestApp(options = {}) {
   const site = options.site ?? (await startTestSite());
   const platform = options.platform ?? createNodePlatform(site);
   const running = await startApp(platform, options.watchers);
   afterTest(running.stop);
+  if (options.watchers) {
+    running.app.services.poller.pause();
+  }
   return {
     ...running,
     site,

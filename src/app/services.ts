@@ -1,4 +1,4 @@
-import {devicesWatchers} from 'devices/watchers';
+import {createPollerService} from 'devices/polling/service';
 import {discoveryWatchers} from 'discovery/watchers';
 import {filesWatchers} from 'files/watchers';
 import {firmwareWatchers} from 'firmware/watchers';
@@ -16,10 +16,10 @@ import {tables} from './store';
 export function startServices(app: AppContext, opened: OpenedStorage): void {
   const {services} = app;
   services.storage = createStorageService(app, tables, opened);
+  services.poller = createPollerService(app);
   void clearTemporaryFiles(app);
 }
 
-/** Listeners come before the polling that feeds them. */
 export const watchers = [
   ...tanksWatchers,
   ...coldChainWatchers,
@@ -28,5 +28,4 @@ export const watchers = [
   ...firmwareWatchers,
   ...filesWatchers,
   ...discoveryWatchers,
-  ...devicesWatchers,
 ];

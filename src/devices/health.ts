@@ -87,7 +87,11 @@ export function timeAgo(time: number, now: number): string {
     : formatDate(time, localZone());
 }
 
-export const lastSeenInWords = (lastSeenAt: number | null, now: number) =>
-  lastSeenAt === null
-    ? strings.devices.neverSeen
+export function lastSeenInWords(lastSeenAt: number | null, now: number) {
+  if (lastSeenAt === null) {
+    return strings.devices.neverSeen;
+  }
+  return now - lastSeenAt < JUST_NOW_MS
+    ? strings.devices.seenNow
     : strings.devices.lastSeen(timeAgo(lastSeenAt, now));
+}

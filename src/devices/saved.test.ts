@@ -15,7 +15,7 @@ const INFO = {
 const ADDRESS = {host: '127.0.0.9', port: 8080};
 
 async function withSavedTank() {
-  const running = await startTestApp({watchers: []});
+  const running = await startTestApp();
   const first = saveDevice(running.app, {
     info: INFO,
     address: ADDRESS,

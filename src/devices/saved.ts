@@ -4,8 +4,7 @@ import {DEVICE_PORT} from 'tools/address';
 import {fail, ok} from 'tools/result';
 import type {Address, Result} from 'types';
 import {firstName, nameRule} from './names';
-import {pollNow} from './polling/poller';
-import {deviceRemoved, devices, type Device} from './state';
+import {deviceRemoved, devices, lastHealth, type Device} from './state';
 import {updateDevice} from './update';
 
 interface NewDevice {
@@ -38,7 +37,7 @@ export function saveDevice(
     setupSsid: setupSsid ?? before?.setupSsid ?? null,
   };
   app.dispatch(devices.put(device.id, device));
-  void pollNow(app, device.id);
+  void app.services.poller.pollNow(device.id);
   return device;
 }
 
@@ -63,5 +62,6 @@ export function removeDevice(
   {withRecords}: {withRecords: boolean},
 ): void {
   app.dispatch(devices.drop(serial));
+  app.dispatch(lastHealth.drop(serial));
   app.dispatch(deviceRemoved({serial, withRecords}));
 }

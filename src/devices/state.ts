@@ -6,6 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import type {CallFailure} from 'protocol/failure';
 import {serialSchema, type DeviceStatus} from 'protocol/replies';
+import type {RootState} from 'runtime/context';
 import {DEVICE_PORT} from 'tools/address';
 import {defineTable} from 'storage/table';
 import {z} from 'zod';
@@ -39,6 +40,17 @@ export const devices = defineTable({
     renamed && !mine.renamed ? {...mine, name, renamed} : mine,
 });
 
+/** A device's signal and power when its answers or our polling last stopped. */
+export const lastHealth = defineTable({
+  name: 'lastHealth',
+  version: 1,
+  schema: z.object({
+    rssi: z.number().nullable(),
+    power: z.enum(['mains', 'battery']).nullable(),
+    batteryPct: z.number().nullable(),
+  }),
+});
+
 /** A device's last good reply. Its readings are raw: see `monitoring/readings`. */
 export interface LiveStatus extends Omit<
   DeviceStatus,
@@ -56,6 +68,11 @@ export const statusReceived = createAction<{
   serial: string;
   status: LiveStatus;
 }>('status/received');
+
+/** A download or an upload moved, which shows that the device is there. */
+export const transferMoved = createAction<{serial: string; at: number}>(
+  'status/transferMoved',
+);
 
 export const presenceChanged = createAction<{serial: string; online: boolean}>(
   'status/presenceChanged',
@@ -83,6 +100,22 @@ const statuses = createReducer(
     builder
       .addCase(statusReceived, (state, {payload}) => {
         state[payload.serial] = payload.status;
+      })
+      .addCase(deviceRemoved, (state, {payload}) => {
+        delete state[payload.serial];
+      }),
+);
+
+/** Each device's latest sign of life since the app started. */
+const heardAt = createReducer(
+  {} as Record<string, number | undefined>,
+  builder =>
+    builder
+      .addCase(statusReceived, (state, {payload}) => {
+        state[payload.serial] = payload.status.receivedAt;
+      })
+      .addCase(transferMoved, (state, {payload}) => {
+        state[payload.serial] = payload.at;
       })
       .addCase(deviceRemoved, (state, {payload}) => {
         delete state[payload.serial];
@@ -124,8 +157,23 @@ const misses = createReducer(
       ),
 );
 
-export const reducers = {devices: devices.reducer, statuses, presence, misses};
-export const tables = [devices];
+/** When a device last answered, or null if it never has. */
+export const selectLastSeenAt = (state: RootState, serial: string) =>
+  state.heardAt[serial] ?? devices.one(state, serial)?.lastSeenAt ?? null;
+
+/** The signal and power that a device last reported, also before a restart. */
+export const selectLastHealth = (state: RootState, serial: string) =>
+  state.statuses[serial] ?? lastHealth.one(state, serial);
+
+export const reducers = {
+  devices: devices.reducer,
+  lastHealth: lastHealth.reducer,
+  statuses,
+  heardAt,
+  presence,
+  misses,
+};
+export const tables = [devices, lastHealth];
 
 declare module 'runtime/context' {
   interface RootState extends StateFromReducersMapObject<typeof reducers> {}

@@ -1,12 +1,6 @@
-import {discoveryWatchers} from 'discovery/watchers';
 import {settingsChanged} from 'storage/preferences';
 import {eventually, startTestApp} from '../../test/app';
-import {pollNow} from './polling/poller';
 import {devices, presenceChanged, statusReceived} from './state';
-import {devicesWatchers} from './watchers';
-
-const start = () =>
-  startTestApp({watchers: [...discoveryWatchers, ...devicesWatchers]});
 
 describe.each([
   ['and say who they are', {}, false],
@@ -14,7 +8,7 @@ describe.each([
   ['where multicast is blocked', {}, true],
 ])('two devices swap addresses %s', (_, faults, blocked) => {
   test("neither shows the other's readings, and both are found again", async () => {
-    const {app, site, platform, addSaved} = await start();
+    const {app, site, platform, addSaved} = await startTestApp();
     platform.mdns.blocked = blocked;
     const seen = new Set();
     app.listen({
@@ -24,10 +18,10 @@ describe.each([
     });
     const fridge = await addSaved({kind: 'fridge', serial: 'F', faults});
     const tank = await addSaved({kind: 'tank', serial: 'T', faults});
-    await pollNow(app);
+    await app.services.poller.pollNow();
 
     site.swap(fridge, tank, {announce: false});
-    await pollNow(app);
+    await app.services.poller.pollNow();
     await eventually(() => {
       const state = app.getState();
       expect(devices.one(state, 'F').port).toBe(fridge.address.port);
@@ -45,25 +39,25 @@ test.each([
   ['error', 'refused'],
   ['redirect', 'refused'],
 ])('a %s status is a miss that harms nothing', async (badReply, reason) => {
-  const {app, addSaved} = await start();
+  const {app, addSaved} = await startTestApp();
   const fridge = await addSaved({kind: 'fridge', serial: 'F'});
-  await pollNow(app);
+  await app.services.poller.pollNow();
   fridge.set({badReply, badReplyPath: '/api/status'});
-  await pollNow(app);
+  await app.services.poller.pollNow();
   const good = app.getState().statuses.F;
-  await pollNow(app);
+  await app.services.poller.pollNow();
   expect(app.getState().misses.F).toBe(reason);
   expect(app.getState().statuses.F).toBe(good);
   expect(good.readings).toHaveLength(2);
 });
 
 test('a download that outlasts 3 intervals keeps its device online, on one connection', async () => {
-  const {app, addSaved} = await start();
+  const {app, addSaved} = await startTestApp();
   app.dispatch(settingsChanged(app.getState(), {refreshSeconds: 2}));
   const faults = {oneAtATime: true, downloadMs: 7000};
   const fridge = await addSaved({kind: 'fridge', serial: 'F', faults});
   fridge.putFile('long.csv', 'x'.repeat(200_000));
-  await pollNow(app);
+  await app.services.poller.pollNow();
   const changes = jest.fn();
   app.listen({actionCreator: presenceChanged, effect: changes});
 

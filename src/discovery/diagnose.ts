@@ -1,7 +1,6 @@
 import {powerInWords, signalBars} from 'devices/health';
-import {pollNow} from 'devices/polling/poller';
 import {addressOf, isSameAddress, isUnreadable} from 'devices/reach';
-import {devices} from 'devices/state';
+import {devices, selectLastHealth} from 'devices/state';
 import {noteAnswer} from 'devices/update';
 import type {NetworkState} from 'platform/contracts';
 import type {CallFailure} from 'protocol/failure';
@@ -79,6 +78,7 @@ function likeliestCause(
 ): Cause {
   const state = app.getState();
   const last = state.statuses[serial];
+  const health = selectLastHealth(state, serial);
   const others = Object.keys(devices.all(state)).filter(one => one !== serial);
   const seesNobody = !heard.anyone && !others.some(one => state.presence[one]);
   const suspects: [Cause, unknown][] = [
@@ -93,8 +93,8 @@ function likeliestCause(
     ],
     ['neverFound', !address],
     ['allSilent', seesNobody && others.length > 0],
-    ['flatBattery', last && powerInWords(last)?.tone === 'alarm'],
-    ['weakSignal', last?.rssi && signalBars(last.rssi) === 1],
+    ['flatBattery', health && powerInWords(health)?.tone === 'alarm'],
+    ['weakSignal', health?.rssi && signalBars(health.rssi) === 1],
   ];
   return suspects.find(([, fits]) => fits)?.[0] ?? 'noPower';
 }
@@ -132,7 +132,7 @@ export async function diagnose(
       noteAnswer(app, {address: heard.address, info: reply.value});
     }
   }
-  await pollNow(app, serial);
+  await app.services.poller.pollNow(serial);
   const {misses, presence} = app.getState();
   const now = savedAddress();
   if (now && presence[serial] && !misses[serial]) {

@@ -5,7 +5,6 @@ import {
   wiredAppPerTest,
 } from 'devices/testing/fakeClock';
 import {recordOf} from 'devices/testing/wiredApp';
-import {suspendWatching} from 'devices/watching';
 import {HOUR, MINUTE} from 'tools/time';
 import {findOnNetwork} from './findOnNetwork';
 
@@ -104,7 +103,7 @@ describe('findOnNetwork', () => {
   }
 
   test('waits past a stale record until the serial really answers', async () => {
-    suspendWatching(rig.app);
+    rig.app.services.poller.pause();
     rig.plugIn();
     const fridge = rig.plugIn({mode: 'off'});
     const search = find(fridge.serial);
@@ -131,7 +130,7 @@ describe('findOnNetwork', () => {
   test('tries the saved address where multicast is blocked', async () => {
     rig.platform.mdns.blocked = true;
     const fridge = rig.addSaved();
-    suspendWatching(rig.app);
+    rig.app.services.poller.pause();
     fridge.fw = '1.3.0';
     const search = find(fridge.serial);
     await pass(100);

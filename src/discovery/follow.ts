@@ -1,8 +1,6 @@
-import {pollNow} from 'devices/polling/poller';
 import {addressOf, isSameAddress} from 'devices/reach';
 import {devices, pollMissed} from 'devices/state';
 import {noteAnswer} from 'devices/update';
-import {isWatching} from 'devices/watching';
 import type {Watcher} from 'runtime/context';
 import {addressText} from 'tools/address';
 import {pause} from 'tools/steps';
@@ -27,12 +25,14 @@ export const followMoves: Watcher = app => {
       app.client.info(address, {priority: 'poll', signal: app.signal});
     let reply = await ask();
     for (const waitMs of WAITS_MS) {
-      if (!reply.ok && isWatching(app)) {
+      if (!reply.ok && app.services.poller.isPolling()) {
         await pause(waitMs, app.signal);
-        reply = isWatching(app) ? await ask() : reply;
+        reply = app.services.poller.isPolling() ? await ask() : reply;
       }
     }
-    return reply.ok && isWatching(app) ? reply.value : undefined;
+    return reply.ok && app.services.poller.isPolling()
+      ? reply.value
+      : undefined;
   }
 
   async function check(address: Address, sighting?: Sighting) {
@@ -56,7 +56,7 @@ export const followMoves: Watcher = app => {
     );
     noteAnswer(app, {address, info}, sighting?.hostname);
     if (sighting && !hasMoved && isMissing(info.serial)) {
-      void pollNow(app, info.serial);
+      void app.services.poller.pollNow(info.serial);
     }
     // Two devices that swapped are both found, even where multicast is blocked.
     if (hasMoved && before && tookAnothersPlace) {
@@ -81,7 +81,7 @@ export const followMoves: Watcher = app => {
 
   const stops = [
     browseOf(app).overhear(sighting => {
-      if (isWatching(app) && isNews(sighting)) {
+      if (app.services.poller.isPolling() && isNews(sighting)) {
         void check(sighting.address, sighting);
       }
     }),

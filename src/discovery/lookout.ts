@@ -1,5 +1,4 @@
 import {devices} from 'devices/state';
-import {isWatching, onWatchingChange} from 'devices/watching';
 import type {Watcher} from 'runtime/context';
 import {MINUTE, SECOND} from 'tools/time';
 import type {Unsubscribe} from 'types';
@@ -41,7 +40,10 @@ export const keepLookout: Watcher = app => {
   }
 
   function begin() {
-    if (isWatching(app) && Object.keys(devices.all(app.getState())).length) {
+    if (
+      app.services.poller.isPolling() &&
+      Object.keys(devices.all(app.getState())).length
+    ) {
       release ??= browse.hold();
       hasAskedLately = true;
       reviewIn(FIRST_WAIT_MS);
@@ -69,7 +71,9 @@ export const keepLookout: Watcher = app => {
   const stops = [
     app.subscribe(onChange),
     app.platform.network.onChange(begin),
-    onWatchingChange(app, watching => (watching ? begin() : stop())),
+    app.services.poller.onPollingChange(polling =>
+      polling ? begin() : stop(),
+    ),
     stop,
   ];
   begin();

@@ -21,7 +21,7 @@ import {createTurns, type CallOptions} from './turns';
 
 const REPLY_MS = 3 * SECOND;
 /** A radio scan, or listing a slow card. */
-const SLOW_REPLY_MS = 12 * SECOND;
+export const SLOW_REPLY_MS = 12 * SECOND;
 /** Writing flash holds up both the upload and its reply. */
 const FIRMWARE_STALL_MS = 30 * SECOND;
 

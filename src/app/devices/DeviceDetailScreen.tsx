@@ -12,7 +12,7 @@ import {ReadingCards} from './readingCards';
 import {RemoveCard} from './removeCard';
 import {RenameButton} from 'devices/renameButton';
 import {StateCard} from './stateCard';
-import {useCloseWatch} from './useCloseWatch';
+import {useSteadyPolling} from './useSteadyPolling';
 import {devices} from 'devices/state';
 
 const words = strings.devices.detail;
@@ -28,7 +28,7 @@ export function DeviceDetailScreen({
   const {serial} = route.params;
   const device = useAppSelector(state => devices.one(state, serial));
   const name = device?.name;
-  useCloseWatch(serial);
+  useSteadyPolling(serial);
   useLayoutEffect(() => {
     navigation.setOptions({
       title: name ?? words.title,

@@ -1,13 +1,13 @@
 import {Badge, Card, Cluster, Line, Stack, Text} from 'components';
-import {useAppNavigation, useNow} from 'hooks';
+import {useAppNavigation, useAppSelector, useNow} from 'hooks';
 import {memo, useCallback} from 'react';
 import {StyleSheet} from 'react-native';
-import {strings} from 'strings';
 import {CARD, SPACE} from 'theme';
 import {SECOND} from 'tools/time';
 import {DeviceName} from 'devices/deviceName';
 import {FamilyMark} from 'devices/familyMark';
 import {lastSeenInWords, presenceInWords} from 'devices/health';
+import {selectLastSeenAt} from 'devices/state';
 import {useTextWidth} from 'hooks/useTextWidth';
 import {selectRow, type Standing} from './list';
 import {useThrottledSelector} from 'hooks/useThrottledSelector';
@@ -20,8 +20,11 @@ const MARK_TONES = {
   none: 'info',
 } as const;
 
-function LastSeen({at}: {at: number | null}) {
-  return lastSeenInWords(at, useNow(10 * SECOND));
+function LastSeen({serial}: {serial: string}) {
+  const now = useNow(10 * SECOND);
+  return useAppSelector(state =>
+    lastSeenInWords(selectLastSeenAt(state, serial), now),
+  );
 }
 
 type Props = Pick<Standing, 'serial' | 'hasNamesake'>;
@@ -56,11 +59,7 @@ export const DeviceRow = memo(({serial, hasNamesake}: Props) => {
                   {presence.text}
                 </Text>
                 <Text variant="detail" tone="muted" style={styles.shrink}>
-                  {row.online ? (
-                    strings.devices.seenNow
-                  ) : (
-                    <LastSeen at={row.lastSeenAt} />
-                  )}
+                  <LastSeen serial={serial} />
                 </Text>
               </Cluster>
             </Stack>

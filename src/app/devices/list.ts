@@ -130,7 +130,6 @@ export function selectRow(state: RootState, serial: string) {
     name: device.name,
     family: device.family,
     online,
-    lastSeenAt: online ? null : device.lastSeenAt,
     concern: concernOf(notes, online),
     notes: notes.map(({tone, text, icon}) => ({tone, text, icon})),
     value,

@@ -3,14 +3,12 @@ import {HOUR} from 'tools/time';
 import {startTestApp} from '../../../test/app';
 import {press, renderApp, type} from '../../../test/screens';
 import {FamilyMark} from 'devices/familyMark';
-import {pollNow} from 'devices/polling/poller';
 import {
   deviceRemoved,
   devices,
   presenceChanged,
   statusReceived,
 } from 'devices/state';
-import {suspendWatching} from 'devices/watching';
 
 // Every row draws one mark, so its calls tell which rows were drawn.
 jest.mock('devices/familyMark', () => ({FamilyMark: jest.fn(() => null)}));
@@ -21,7 +19,7 @@ async function showDevices(...all) {
   for (const options of all) {
     standIns.push(await started.addSaved(options));
   }
-  await pollNow(started.app);
+  await started.app.services.poller.pollNow();
   return {...(await renderApp(started)), standIns};
 }
 
@@ -65,7 +63,7 @@ test('what needs attention comes first, then names in natural order', async () =
       faults: number === 4 ? {frozenAt: Date.now() - 2 * HOUR} : {},
     })),
   );
-  suspendWatching(app);
+  app.services.poller.pause();
   act(() => {
     app.dispatch(presenceChanged({serial: 'S30', online: false}));
   });

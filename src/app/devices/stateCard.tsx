@@ -17,7 +17,7 @@ import {
   timeAgo,
 } from 'devices/health';
 import {SignalInWords, Vital} from 'devices/signal';
-import type {Device, LiveStatus} from 'devices/state';
+import {selectLastSeenAt, type Device, type LiveStatus} from 'devices/state';
 
 const {detail: words, reading} = strings.devices;
 
@@ -40,7 +40,9 @@ export function StateCard({device}: {device: Device}) {
   const {tone, text} = presenceInWords(online);
   const live = online ? status : undefined;
   const power = live && powerInWords(live);
-  const lastSeenAt = online ? now : device.lastSeenAt;
+  const lastSeenAt = useAppSelector(state =>
+    selectLastSeenAt(state, device.id),
+  );
   return (
     <>
       <Card style={styles.card}>

@@ -2,7 +2,6 @@ import {useApp} from 'hooks';
 import {useCallback, useState} from 'react';
 import {pause} from 'tools/steps';
 import {SECOND} from 'tools/time';
-import {pollNow} from 'devices/polling/poller';
 
 /** A poll can wait its turn behind a long download, and the spinner should not. */
 const LONGEST_SPIN_MS = 4 * SECOND;
@@ -14,7 +13,7 @@ export function useRefresh(serial?: string) {
   const onRefresh = useCallback(async () => {
     const polled = new AbortController();
     setRefreshing(true);
-    void pollNow(app, serial).then(() => polled.abort());
+    void app.services.poller.pollNow(serial).then(() => polled.abort());
     await pause(LONGEST_SPIN_MS, polled.signal);
     setRefreshing(false);
   }, [app, serial]);

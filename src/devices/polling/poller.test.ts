@@ -1,10 +1,16 @@
 import {gapsOf, logRequests, pass, wiredAppPerTest} from '../testing/fakeClock';
+import {startApp} from 'app/startApp';
 import {settingsChanged} from 'storage/preferences';
 import {HOUR, MINUTE} from 'tools/time';
+import {lastSeenInWords} from '../health';
+import {addressOf} from '../reach';
 import {removeDevice} from '../saved';
-import {devices, presenceChanged, statusReceived} from '../state';
-import {suspendWatching} from '../watching';
-import {pollNow, watchClosely} from './poller';
+import {
+  presenceChanged,
+  selectLastHealth,
+  selectLastSeenAt,
+  statusReceived,
+} from '../state';
 
 const rig = wiredAppPerTest();
 const statusOf = ({serial}) => rig.app.getState().statuses[serial];
@@ -76,13 +82,13 @@ test('an offline device whose screen is open is asked in every interval', async 
   const fridge = rig.addSaved({mode: 'off'});
   await pass(3 * MINUTE);
   const asked = logRequests(fridge);
-  watchClosely(rig.app, fridge.serial);
+  rig.app.services.poller.pollSteadily(fridge.serial);
   await pass(MINUTE);
   expect(new Set(gapsOf(asked))).toEqual(new Set([5000]));
 });
 
 test('a device that was last seen long ago is offline after its first miss', async () => {
-  const resume = suspendWatching(rig.app);
+  const resume = rig.app.services.poller.pause();
   const fridge = rig.addSaved({mode: 'silent'});
   await pass(HOUR);
   resume();
@@ -92,12 +98,56 @@ test('a device that was last seen long ago is offline after its first miss', asy
   expect(rig.isOnline(fridge)).toBe(false);
 });
 
-test('last seen is stored once a minute', async () => {
-  rig.addSaved();
-  let writes = 0;
-  rig.app.listen({actionCreator: devices.put, effect: () => writes++});
-  await pass(10 * MINUTE + 1000);
-  expect(writes).toBe(10);
+test('last seen is stored twice an hour, and when the app leaves the screen', async () => {
+  const fridge = rig.addSaved();
+  await pass(MINUTE);
+  const before = rig.platform.storage.writes;
+  await pass(HOUR);
+  expect(rig.platform.storage.writes - before).toBe(2);
+  rig.platform.appState.setActive(false);
+  expect(rig.saved(fridge).lastSeenAt).toBe(statusOf(fridge).receivedAt);
+});
+
+test('a dead device shows its true age, which a change of interval does not start again', async () => {
+  setInterval(30);
+  const fridge = rig.addSaved();
+  await pass(100);
+  fridge.mode = 'off';
+  await pass(55_000);
+  const seenAt = selectLastSeenAt(rig.app.getState(), fridge.serial);
+  expect(lastSeenInWords(seenAt, Date.now())).toBe('Last seen 55 s ago');
+  expect(rig.isOnline(fridge)).toBe(true);
+  setInterval(10);
+  await pass(100);
+  expect(rig.isOnline(fridge)).toBe(false);
+});
+
+test('a device stays online while it takes 8 s over its file list, at a 2 s interval', async () => {
+  setInterval(2);
+  const fridge = rig.addSaved();
+  await pass(1900);
+  const changes = logPresence();
+  fridge.replyMs = 8000;
+  const listing = rig.app.client.files(addressOf(rig.saved(fridge)), {
+    priority: 'sync',
+  });
+  await pass(1);
+  fridge.replyMs = undefined;
+  await pass(MINUTE);
+  expect([(await listing).ok, changes]).toEqual([true, []]);
+});
+
+test('a flat battery is remembered across a kill and a restart', async () => {
+  const fridge = rig.addSaved({status: {power: 'battery', batteryPct: 2}});
+  await pass(1000);
+  fridge.mode = 'off';
+  await pass(MINUTE);
+  rig.platform.storage.failing = 'writes';
+  rig.stop();
+  const {app, stop} = await startApp(rig.platform);
+  const health = selectLastHealth(app.getState(), fridge.serial);
+  stop();
+  expect(health).toMatchObject({power: 'battery', batteryPct: 2});
 });
 
 test('nobody is polled, looked for or taken offline during setup', async () => {
@@ -105,7 +155,10 @@ test('nobody is polled, looked for or taken offline during setup', async () => {
   const dead = rig.addSaved({mode: 'off'});
   await pass(MINUTE + 1000);
   const [changes, asked] = [logPresence(), logRequests(fridge)];
-  const resumes = [suspendWatching(rig.app), suspendWatching(rig.app)];
+  const resumes = [
+    rig.app.services.poller.pause(),
+    rig.app.services.poller.pause(),
+  ];
   resumes[0]();
   resumes[0]();
   await pass(5 * MINUTE);
@@ -144,7 +197,9 @@ test('pollNow resolves with a fresh status', async () => {
   const fridge = rig.addSaved();
   await pass(30);
   fridge.status = {rssi: -70};
-  const seen = pollNow(rig.app).then(() => statusOf(fridge).rssi);
+  const seen = rig.app.services.poller
+    .pollNow()
+    .then(() => statusOf(fridge).rssi);
   await pass(100);
   expect(await seen).toBe(-70);
 });

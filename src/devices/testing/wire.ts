@@ -14,6 +14,7 @@ export interface WiredDevice {
   status: object;
   /** Whether it answers an mDNS question. */
   advertises: boolean;
+  replyMs?: number;
   onRequest?(path: string): void;
 }
 
@@ -66,6 +67,6 @@ axios.defaults.adapter = config =>
       }[pathname];
       const data = Buffer.from(JSON.stringify(body));
       const reply = {status: 200, statusText: '', headers: {}, config, data};
-      timer = setTimeout(() => resolve(reply), REPLY_MS);
+      timer = setTimeout(() => resolve(reply), device.replyMs ?? REPLY_MS);
     }
   });

@@ -7,7 +7,6 @@ import {Site} from '../../../standin/site';
 import {createNodePlatform} from '../../../test/nodePlatform';
 import {saveDevice} from '../saved';
 import {devices} from '../state';
-import {devicesWatchers} from '../watchers';
 
 export const recordOf = ({serial, host, fw}: WiredDevice): ServiceRecord => ({
   name: `Fridge ${serial}`,
@@ -19,7 +18,7 @@ export const recordOf = ({serial, host, fw}: WiredDevice): ServiceRecord => ({
 
 /** The real app on the socketless network of `wire.ts`. */
 export async function startWiredApp(
-  watchers: readonly Watcher[] = [...discoveryWatchers, ...devicesWatchers],
+  watchers: readonly Watcher[] = [...discoveryWatchers],
 ) {
   wired.length = 0;
   const platform = createNodePlatform(new Site({}));

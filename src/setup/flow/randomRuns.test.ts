@@ -1,5 +1,4 @@
 import {devices} from 'devices/state';
-import {isWatching} from 'devices/watching';
 import {seededRandom} from '../../../bench/harness/measure';
 import {drive} from '../testing/drive';
 import {GUEST, OLD, SITE, startWorld} from '../testing/world';
@@ -116,14 +115,14 @@ async function run(seed: number): Promise<string[]> {
     // One more than the taps on Send, for the one on Set up another.
     sentUnasked: box.filter(one => one.posts.length > taps.get(one) + 1),
     isBound: phone.isBound,
-    isWatching: isWatching(app),
+    isPolling: app.services.poller.isPolling(),
     held: [browsers.size, platform.feedback.awake],
   }).toEqual({
     seed,
     faults: [],
     sentUnasked: [],
     isBound: false,
-    isWatching: true,
+    isPolling: true,
     held: [0, 0],
   });
   stop();

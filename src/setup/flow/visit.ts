@@ -1,5 +1,4 @@
 import {isSameAddress, isUnreadable, type Answer} from 'devices/reach';
-import {suspendWatching} from 'devices/watching';
 import type {DeviceStatus} from 'protocol/replies';
 import {perApp, type AppContext} from 'runtime/context';
 import {strings} from 'strings';
@@ -32,11 +31,11 @@ export function createVisit(app: AppContext, code: SetupCode, note: Note) {
   const {wifi, network, permissions} = app.platform;
   const {serial, apSsid, apKey} = code;
   const departure = departureOf(app);
-  let resumeWatching: (() => void) | undefined;
+  let resumePolling: (() => void) | undefined;
   let lastAddress: Address | undefined;
 
   const addresses = async () =>
-    resumeWatching ? wifi.accessPointAddresses(apSsid) : [];
+    resumePolling ? wifi.accessPointAddresses(apSsid) : [];
 
   const isAt = async (address: Address | undefined) =>
     (await addresses()).some(one => isSameAddress(one, address));
@@ -111,7 +110,7 @@ export function createVisit(app: AppContext, code: SetupCode, note: Note) {
       if (signal.aborted) {
         return fail('refused');
       }
-      resumeWatching ??= suspendWatching(app);
+      resumePolling ??= app.services.poller.pause();
       note(isByHand ? events.adopting : events.joining);
       const failure = await (isByHand ? wifi.adopt(apSsid) : join(signal));
       if (failure || signal.aborted) {
@@ -131,7 +130,7 @@ export function createVisit(app: AppContext, code: SetupCode, note: Note) {
 
     /** Checks the network and the serial again. */
     recheck: async (signal: AbortSignal): Promise<Reached> =>
-      resumeWatching ? reach(RECHECK_PATIENCE_MS, signal) : fail('silent'),
+      resumePolling ? reach(RECHECK_PATIENCE_MS, signal) : fail('silent'),
 
     /** Whether the phone is still on the network where the device last answered. */
     isThere: () => isAt(lastAddress),
@@ -151,8 +150,8 @@ export function createVisit(app: AppContext, code: SetupCode, note: Note) {
 
     /** Safe at any moment, also during a join. */
     leave(): Promise<void> {
-      const resume = resumeWatching;
-      resumeWatching = undefined;
+      const resume = resumePolling;
+      resumePolling = undefined;
       if (resume) {
         note(events.leaving);
         departure.done = wifi.leave(apSsid).finally(resume);

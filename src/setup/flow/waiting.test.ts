@@ -1,6 +1,5 @@
 import {saveDevice} from 'devices/saved';
 import {devices} from 'devices/state';
-import {isWatching} from 'devices/watching';
 import {drive} from '../testing/drive';
 import {GUEST, OLD, SITE, startWorld} from '../testing/world';
 
@@ -149,7 +148,7 @@ test('a device on another network is saved with no address', async () => {
   const {send, saved, app} = await atForm();
   expect((await send(GUEST)).step).toMatchObject({isConfirmed: true});
   expect(saved()).toMatchObject({ip: null, setupSsid: 'AP-T1'});
-  expect(isWatching(app)).toBe(true);
+  expect(app.services.poller.isPolling()).toBe(true);
 });
 
 test('leaving after "connected" still saves the device', async () => {

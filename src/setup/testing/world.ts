@@ -112,7 +112,11 @@ export async function startWorld(random = () => 1) {
       if (wifiState === 'connecting') {
         radio.afterConnectingWasSeen();
       }
-      return ok({deviceId: faults.noDeviceId ? null : serial, wifiState});
+      return ok({
+        deviceId: faults.noDeviceId ? null : serial,
+        wifiState,
+        readings: [],
+      });
     }),
     sendWifi: call((device, isDirect, credentials) => {
       if (device.faults.post === 'neverArrives') {

@@ -1,7 +1,6 @@
 import {Banner, Card, Line, Text, Waiting} from 'components';
 import {mainReading} from 'devices/families';
 import {signalInWords} from 'devices/health';
-import {pollNow} from 'devices/polling/poller';
 import {isUnreadable} from 'devices/reach';
 import {ReadingCard, ReadingGrid} from 'devices/readingCard';
 import {selectVerdict} from 'monitors/readingState';
@@ -60,7 +59,7 @@ export function Proof({serial, family}: {serial: string; family: string}) {
     const shown = new AbortController();
     async function refresh() {
       while (!shown.signal.aborted) {
-        await pollNow(app, serial);
+        await app.services.poller.pollNow(serial);
         await pause(REFRESH_MS, shown.signal);
       }
     }

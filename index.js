@@ -3,9 +3,10 @@ import {createElement} from 'react';
 import {AppRegistry} from 'react-native';
 import {name} from './app.json';
 import App from './src/app/App';
+import {launch} from './src/app/launch';
 import {platform} from './src/platform';
 
-// Made now rather than on first render: a tapped alert can wake the app with no screen.
-const props = {platform};
+// Android makes the screens anew, as when the text size changes, and the app goes on.
+const props = {getApp: launch(platform)};
 
 AppRegistry.registerComponent(name, () => () => createElement(App, props));

@@ -1,8 +1,7 @@
 import {Button, EmptyState, SnackbarProvider} from 'components';
 import {RunningAppContext, useAppSelector, useJob} from 'hooks';
 import {Navigator, type NavigatorProps} from './navigation/Navigator';
-import type {Platform} from 'platform/contracts';
-import {useCallback, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {StatusBar, StyleSheet, useColorScheme, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
@@ -11,10 +10,9 @@ import {
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {selectSettings, type Preferences} from 'storage/preferences';
-import {startApp, type RunningApp} from './startApp';
+import type {RunningApp} from './startApp';
 import {strings} from 'strings';
 import {DARK, LIGHT, PaletteContext} from 'theme';
-import type {JobOptions} from 'tools/steps';
 
 function Themed({
   theme,
@@ -60,20 +58,9 @@ export const AppView = ({
   </GestureHandlerRootView>
 );
 
-export default function App({platform}: {platform: Platform}) {
-  const start = useJob(
-    useCallback(
-      async ({signal}: Required<JobOptions>) => {
-        const running = await startApp(platform);
-        signal.addEventListener('abort', running.stop);
-        if (signal.aborted) {
-          running.stop();
-        }
-        return running;
-      },
-      [platform],
-    ),
-  );
+/** Shows the app that `launch` started. */
+export default function App({getApp}: {getApp(): Promise<RunningApp>}) {
+  const start = useJob(getApp);
   const {storage, retry} = strings.common;
   return start.value ? (
     <AppView running={start.value} />

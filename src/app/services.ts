@@ -1,7 +1,7 @@
 import {createPollerService} from 'devices/polling/service';
 import {discoveryWatchers} from 'discovery/watchers';
-import {filesWatchers} from 'files/watchers';
-import {firmwareWatchers} from 'firmware/watchers';
+import {createFilesService} from 'files/service';
+import {createFirmwareService} from 'firmware/service';
 import {historyWatchers} from 'history/watchers';
 import {alertsWatchers} from 'monitors/watchers';
 import {coldChainWatchers} from 'coldChain/watchers';
@@ -9,7 +9,7 @@ import {tanksWatchers} from 'tanks/watchers';
 import type {AppContext} from 'runtime/context';
 import type {OpenedStorage} from 'storage/load';
 import {createStorageService} from 'storage/service';
-import {clearTemporaryFiles} from 'storage/temporaryFiles';
+import {createTemporaryFilesService} from 'storage/temporaryFiles';
 import {tables} from './store';
 
 /** Makes every service, each after those that it uses. */
@@ -17,7 +17,9 @@ export function startServices(app: AppContext, opened: OpenedStorage): void {
   const {services} = app;
   services.storage = createStorageService(app, tables, opened);
   services.poller = createPollerService(app);
-  void clearTemporaryFiles(app);
+  services.temporaryFiles = createTemporaryFilesService(app);
+  services.files = createFilesService(app);
+  services.firmware = createFirmwareService(app);
 }
 
 export const watchers = [
@@ -25,7 +27,5 @@ export const watchers = [
   ...coldChainWatchers,
   ...alertsWatchers,
   ...historyWatchers,
-  ...firmwareWatchers,
-  ...filesWatchers,
   ...discoveryWatchers,
 ];

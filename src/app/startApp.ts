@@ -50,7 +50,10 @@ export async function startApp(
     signal: lifetime.signal,
     onStop: (...more) => stops.push(...more),
   };
-  app.onStop(listeners.clearListeners);
+  app.onStop(
+    listeners.clearListeners,
+    platform.onFailure((doing, error) => log.failure(doing)(error)),
+  );
 
   startServices(app, opened);
   app.onStop(...watchers.map(watch => watch(app)));

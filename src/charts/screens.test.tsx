@@ -14,7 +14,7 @@ const expectChart = name => screen.findByRole('img', {name});
 
 /** 48 hours at 5 °C, with one reading of 15 °C 30 hours ago. */
 async function openChart(calibrations = []) {
-  const running = await startTestApp({watchers: []});
+  const running = await startTestApp();
   const device = await running.addSaved({kind: 'fridge'});
   const {serial} = device;
   const rows = Array.from(
@@ -99,7 +99,7 @@ test.each([
 ])(
   'a log whose dates fit either order asks first, for %s',
   async (_, isSaved, remembered) => {
-    const running = await startTestApp({watchers: []});
+    const running = await startTestApp();
     if (isSaved) {
       await running.addSaved({kind: 'fridge', serial: 'L'});
     }

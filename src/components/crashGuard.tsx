@@ -1,4 +1,5 @@
-import {Component, type ReactNode} from 'react';
+import {RunningAppContext} from 'hooks';
+import {Component, type ContextType, type ReactNode} from 'react';
 import {strings} from 'strings';
 import {Button} from './button';
 import {EmptyState} from './notices';
@@ -6,9 +7,15 @@ import {Page} from './page';
 
 /** Keeps a fault in one screen from taking the app down. */
 export class CrashGuard extends Component<{children: ReactNode}> {
+  static override contextType = RunningAppContext;
   override state = {crashed: false};
 
   static getDerivedStateFromError = () => ({crashed: true});
+
+  override componentDidCatch(error: unknown) {
+    const app = this.context as ContextType<typeof RunningAppContext>;
+    app?.log.failure('Showing a screen')(error);
+  }
 
   override render() {
     const {crash, retry} = strings.common;

@@ -22,7 +22,7 @@ import {formatBytes} from 'tools/format';
 import type {JobOptions} from 'tools/steps';
 import {localZone} from 'tools/zone';
 import {DownloadLine} from './downloadLine';
-import {downloads, listDeviceFiles} from './downloads';
+import {listDeviceFiles} from './downloads';
 import {FILE_ICONS, fileFacts, FileRow} from './fileRow';
 import {useFileActions} from './useFileActions';
 
@@ -122,7 +122,9 @@ export function DeviceFilesScreen({
             title={words.download}
             disabled={chosen.length === 0}
             onPress={() => {
-              chosen.forEach(file => downloads(app).start(serial, file));
+              chosen.forEach(file =>
+                app.services.files.downloads.start(serial, file),
+              );
               setTicked(new Set());
             }}
           />

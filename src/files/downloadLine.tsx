@@ -6,7 +6,6 @@ import {StyleSheet} from 'react-native';
 import {strings} from 'strings';
 import {CARD, SPACE} from 'theme';
 import {formatBytes} from 'tools/format';
-import {downloads} from './downloads';
 import {downloadKey, files, type LocalFile} from './state';
 
 const words = strings.files.device;
@@ -64,7 +63,9 @@ export function DownloadLine({serial, file, onOpen}: Props) {
             ? strings.files.failures[failure]
             : explain(failure)}
         </Text>
-        {button(strings.common.retry, () => downloads(app).start(serial, file))}
+        {button(strings.common.retry, () =>
+          app.services.files.downloads.start(serial, file),
+        )}
       </Line>
     );
   }
@@ -89,7 +90,7 @@ export function DownloadLine({serial, file, onOpen}: Props) {
         </Text>
       </Stack>
       {button(strings.common.cancel, () =>
-        downloads(app).cancel(serial, file.name),
+        app.services.files.downloads.cancel(serial, file.name),
       )}
     </Line>
   );

@@ -3,13 +3,12 @@ import {historyChanged} from 'history/state';
 import {alerts} from 'monitors/state';
 import {STALL_MS} from 'protocol/download';
 import {eventually, startTestApp} from '../../test/app';
-import {downloads, listDeviceFiles} from './downloads';
+import {listDeviceFiles} from './downloads';
 import {downloadKey} from './state';
 import {myFiles, myPaths, pathsOnDisk} from './testing/saved';
-import {filesWatchers} from './watchers';
 
 async function start(files = {'log.csv': 'x'.repeat(1200)}, faults = {}) {
-  const started = await startTestApp({watchers: filesWatchers});
+  const started = await startTestApp();
   const {app} = started;
   const device = await started.addSaved({
     kind: 'fridge',
@@ -20,7 +19,8 @@ async function start(files = {'log.csv': 'x'.repeat(1200)}, faults = {}) {
   const {value: listed} = await listDeviceFiles(app, device.serial);
   const stateOf = ({name} = listed[0]) =>
     app.getState().downloads[downloadKey(device.serial, name)];
-  const begin = (file = listed[0]) => downloads(app).start(device.serial, file);
+  const begin = (file = listed[0]) =>
+    app.services.files.downloads.start(device.serial, file);
   const ended = (file = undefined) =>
     eventually(() => {
       expect(['done', 'failed']).toContain(stateOf(file).state);
@@ -169,7 +169,7 @@ test('Cancel deletes the partial file, and the next in line goes on', async () =
   await run.underWay();
   expect(run.stateOf(listed[1]).state).toBe('waiting');
   device.heal();
-  downloads(app).cancel(device.serial, listed[0].name);
+  app.services.files.downloads.cancel(device.serial, listed[0].name);
   await run.ended(listed[1]);
   expect(run.stateOf()).toBeUndefined();
   expect(pathsOnDisk(platform)).toEqual([`Files/Fridge/${listed[1].name}`]);

@@ -3,7 +3,8 @@ import {devices} from 'devices/state';
 import {takeDownloadedFile} from 'history/sources';
 import type {Reply} from 'protocol/failure';
 import type {RemoteFile} from 'protocol/replies';
-import {perApp, type AppContext} from 'runtime/context';
+import PQueue from 'p-queue';
+import type {AppContext} from 'runtime/context';
 import {fail, ok} from 'tools/result';
 import type {Result} from 'types';
 import {v4 as uuid} from 'uuid';
@@ -92,7 +93,9 @@ async function fetchFile(
       type: file.type,
       sizeBytes: size.value,
     });
-    void takeDownloadedFile(app, serial, {...file, path: saved.path});
+    takeDownloadedFile(app, serial, {...file, path: saved.path}).catch(
+      app.log.failure('Adding a download to the history', serial),
+    );
     return ok(saved);
   });
 }
@@ -108,12 +111,12 @@ async function listAgainAndFetch(app: AppContext, request: Request): Outcome {
 }
 
 /** Each device's downloads run in the order asked for, whichever screen is open. */
-export const downloads = perApp(app => {
+export function createDownloads(app: AppContext) {
   const active = new Map<
     string,
     {id: string; serial: string; stop: AbortController}
   >();
-  const lines = new Map<string, Promise<void>>();
+  const queues = new Map<string, PQueue>();
   app.signal.addEventListener('abort', () =>
     active.forEach(({stop}) => stop.abort()),
   );
@@ -134,6 +137,7 @@ export const downloads = perApp(app => {
       return;
     }
     const isRetry = app.getState().downloads[key]?.state === 'failed';
+    const logFailure = app.log.failure('Downloading', serial);
     const id = uuid();
     const stop = new AbortController();
     const {signal} = stop;
@@ -151,7 +155,7 @@ export const downloads = perApp(app => {
         file,
         signal,
         report,
-      }).catch(() => fail('notSaved'));
+      }).catch(error => logFailure(error) ?? fail('notSaved'));
       if (!signal.aborted) {
         end(
           key,
@@ -166,7 +170,9 @@ export const downloads = perApp(app => {
       downloadsUnderWay.put(id, {serial, name: file.name, at: Date.now()}),
     );
     report({state: 'waiting'});
-    lines.set(serial, (lines.get(serial) ?? Promise.resolve()).then(run));
+    const queue = queues.get(serial) ?? new PQueue({concurrency: 1});
+    queues.set(serial, queue);
+    queue.add(run).catch(logFailure);
   }
 
   return {
@@ -181,4 +187,4 @@ export const downloads = perApp(app => {
       }
     },
   };
-});
+}

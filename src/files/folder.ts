@@ -1,6 +1,5 @@
 /** The folder behind My Files, and how a file gets into it without ever being half there. */
-import {perApp, type AppContext} from 'runtime/context';
-import PQueue from 'p-queue';
+import type {AppContext} from 'runtime/context';
 import {v4 as uuid} from 'uuid';
 import {fold, freeName, safeName, typeOf} from './names';
 import {fileMoves, files, type LocalFile} from './state';
@@ -10,11 +9,9 @@ export const FILES_FOLDER = 'Files';
 export const folderOf = ({path}: LocalFile) =>
   path.slice(0, path.lastIndexOf('/'));
 
-const queueOf = perApp(() => new PQueue({concurrency: 1}));
-
-/** Changes to the folder run one at a time, so that no two choose the same free name. */
+/** Changes the folder once every earlier change has ended. */
 export const inTurn = <Value>(app: AppContext, change: () => Promise<Value>) =>
-  queueOf(app).add(change, {throwOnTimeout: true});
+  app.services.files.folderQueue.add(change, {throwOnTimeout: true});
 
 /** Folded names. A file that has gone missing keeps its own, so its row never shows another's bytes. */
 export const namesListed = (app: AppContext, folder: string) =>

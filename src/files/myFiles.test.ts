@@ -10,10 +10,8 @@ import {
   shareFile,
 } from './myFiles';
 import {myFiles, myPaths, pathsOnDisk, save} from './testing/saved';
-import {filesWatchers} from './watchers';
 
-const watchers = filesWatchers;
-const start = () => startTestApp({watchers});
+const start = () => startTestApp();
 const recovered = app => inTurn(app, async () => {});
 
 test('files saved at the same moment each get a name of their own', async () => {
@@ -115,7 +113,6 @@ describe('after a kill', () => {
     disk.revive();
     const next = await startTestApp({
       site,
-      watchers,
       platform: createNodePlatform(site, {disk, storage}),
     });
     await recovered(next.app);

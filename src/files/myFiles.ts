@@ -27,6 +27,10 @@ export const explainFileFailure = (failure: FileFailure) =>
 export const isMissing = async (app: AppContext, file: LocalFile) =>
   (await app.platform.disk.size(file.path)) === null;
 
+/** A handler for `catch`: the screen gets the failure, and the log its cause. */
+const failAs = (app: AppContext, failure: FileFailure) => (error: unknown) =>
+  app.log.failure('My Files')(error) ?? fail(failure);
+
 async function withFile<Value>(
   app: AppContext,
   file: LocalFile,
@@ -35,8 +39,8 @@ async function withFile<Value>(
 ): Outcome<Value> {
   try {
     return (await isMissing(app, file)) ? fail('missing') : ok(await job());
-  } catch {
-    return fail(ifItThrows);
+  } catch (error) {
+    return failAs(app, ifItThrows)(error);
   }
 }
 
@@ -52,7 +56,7 @@ export const saveToMyFiles = (
     }
     await disk.write(path, bytes);
     return ok(await addFile(app, path, {...file, sizeBytes: bytes.length}));
-  }).catch(() => fail('notSaved'));
+  }).catch(failAs(app, 'notSaved'));
 
 export const readFile = (app: AppContext, file: LocalFile) =>
   withFile(app, file, 'unreadable', () => app.platform.disk.read(file.path));
@@ -108,7 +112,7 @@ export const renameFile = (app: AppContext, id: string, typed: string) =>
       namesListed(app, folder).has(fold(name)) ||
       (await isOnDisk(app, `${folder}/${name}`));
     return isTaken ? fail('taken') : ok(await moveTo(file, name));
-  }).catch(() => fail('notRenamed'));
+  }).catch(failAs(app, 'notRenamed'));
 
 export const deleteFile = (app: AppContext, id: string): Outcome =>
   inTurn(app, async () => {
@@ -118,7 +122,7 @@ export const deleteFile = (app: AppContext, id: string): Outcome =>
       app.dispatch(files.drop(id));
     }
     return ok(undefined);
-  }).catch(() => fail('notDeleted'));
+  }).catch(failAs(app, 'notDeleted'));
 
 /** Empties My Files. History and alarm records are kept elsewhere, and stay. */
 export const clearAllFiles = (app: AppContext): Outcome =>
@@ -126,4 +130,4 @@ export const clearAllFiles = (app: AppContext): Outcome =>
     await app.platform.disk.remove(FILES_FOLDER);
     app.dispatch(filesReplaced({}));
     return ok(undefined);
-  }).catch(() => fail('notCleared'));
+  }).catch(failAs(app, 'notCleared'));

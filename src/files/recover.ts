@@ -1,7 +1,7 @@
 import {devices} from 'devices/state';
 import type {AppContext} from 'runtime/context';
 import {v4 as uuid} from 'uuid';
-import {FILES_FOLDER, folderOf, inTurn} from './folder';
+import {FILES_FOLDER, folderOf} from './folder';
 import {fold, safeName, typeOf} from './names';
 import {fileMoves, files, filesReplaced, type LocalFile} from './state';
 
@@ -63,8 +63,7 @@ async function listUnlistedFiles(app: AppContext) {
  * Puts right what a kill or a damaged row left behind, while the first screen
  * is already in use. A step that the disk refuses waits for the next start.
  */
-export const recoverFiles = (app: AppContext) =>
-  inTurn(app, async () => {
-    await settleMoves(app);
-    await listUnlistedFiles(app);
-  }).catch(() => {});
+export async function recoverFiles(app: AppContext): Promise<void> {
+  await settleMoves(app);
+  await listUnlistedFiles(app);
+}

@@ -2,9 +2,8 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {startTestApp} from '../../test/app';
 import {press, renderApp, type} from '../../test/screens';
 import {myPaths, save} from './testing/saved';
-import {filesWatchers} from './watchers';
 
-const start = () => startTestApp({watchers: filesWatchers});
+const start = () => startTestApp();
 
 async function openMyFiles(files) {
   const started = await start();

@@ -6,7 +6,7 @@ import {press, renderApp} from '../../test/screens';
 jest.mock('axios', () => require('axios/dist/node/axios.cjs'));
 
 async function openFirmware(deviceOptions = {}, prepare = _started => {}) {
-  const started = await startTestApp({watchers: []});
+  const started = await startTestApp();
   const device = await started.addSaved({
     kind: 'fridge',
     logDays: 1,

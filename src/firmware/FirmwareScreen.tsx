@@ -11,7 +11,7 @@ import type {JobOptions} from 'tools/steps';
 import {batteryBlock, isSameVersion, offerFor} from './rules';
 import {StageList} from './stageList';
 import {isRunning, type OtaJob} from './state';
-import {canCancel, updates} from './updates';
+import {canCancel} from './service';
 import {VersionCard} from './versionCard';
 import {describeFailure} from './wording';
 
@@ -58,7 +58,7 @@ export function FirmwareScreen({navigation, route}: ScreenProps<'Firmware'>) {
   useEffect(
     () => () => {
       if (!isRunning(app.getState().otaJobs[serial])) {
-        updates(app).dismiss(serial);
+        app.services.firmware.dismiss(serial);
       }
     },
     [app, serial],
@@ -82,7 +82,7 @@ export function FirmwareScreen({navigation, route}: ScreenProps<'Firmware'>) {
       <Button
         kind="tonal"
         title={strings.common.cancel}
-        onPress={() => updates(app).dismiss(serial)}
+        onPress={() => app.services.firmware.dismiss(serial)}
       />
     );
   } else if (job?.state === 'done') {
@@ -113,7 +113,9 @@ export function FirmwareScreen({navigation, route}: ScreenProps<'Firmware'>) {
             <Button
               kind="text"
               title={words.withoutSync}
-              onPress={() => updates(app).start(serial, release, {sync: false})}
+              onPress={() =>
+                app.services.firmware.start(serial, release, {sync: false})
+              }
             />
           )}
         </Banner>
@@ -167,7 +169,7 @@ export function FirmwareScreen({navigation, route}: ScreenProps<'Firmware'>) {
           title={words.question(release.version)}
           body={`${words.warning}. ${words.whatHappens}`}
           confirm={words.start}
-          onConfirm={() => updates(app).start(serial, release)}
+          onConfirm={() => app.services.firmware.start(serial, release)}
           onClose={() => setWarning(false)}
         />
       )}

@@ -1,10 +1,10 @@
 import {raiseAlert} from 'monitors';
-import type {Watcher} from 'runtime/context';
+import type {AppContext} from 'runtime/context';
 import {otaJobChanged, updatesUnderWay} from './state';
 import {describeFailure} from './wording';
 
 /** An update that is still on record at start-up ended with the app. */
-export const tellOfCutUpdates: Watcher = app => {
+export function tellOfCutUpdates(app: AppContext): void {
   const left = Object.entries(updatesUnderWay.all(app.getState()));
   for (const [serial, {at, during, ...plan}] of left) {
     const failure = {reason: 'appClosed', during} as const;
@@ -22,5 +22,4 @@ export const tellOfCutUpdates: Watcher = app => {
     );
     app.dispatch(updatesUnderWay.drop(serial));
   }
-  return () => {};
-};
+}

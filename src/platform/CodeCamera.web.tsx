@@ -2,6 +2,7 @@ import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {CSSProperties} from 'react';
 import {pause} from 'tools/steps';
 import type {CodeCameraProps} from './contracts';
+import {reportFailure} from './failures';
 
 const LOOK_EVERY_MS = 80;
 const REAR_CAMERA = {facingMode: 'environment', width: 1280, height: 720};
@@ -70,7 +71,9 @@ export function CodeCamera({active, torch, ...props}: CodeCameraProps) {
 
   useEffect(() => {
     const advanced = [{torch} as MediaTrackConstraintSet];
-    torchTrack?.applyConstraints({advanced}).catch(() => {});
+    torchTrack
+      ?.applyConstraints({advanced})
+      .catch(reportFailure('Switching the torch'));
   }, [torch, torchTrack]);
 
   return <video ref={video} style={FILL} muted playsInline aria-hidden />;

@@ -6,6 +6,7 @@
 import {Platform} from 'react-native';
 import WifiManager from 'react-native-wifi-reborn';
 import {readDefaultRoute, readWifiLink} from './wifiLink';
+import {reportFailure} from './failures';
 
 const BIND_PATIENCE_MS = 2000;
 /** No event tells of Wi-Fi that comes or goes behind mobile data, so a decision ages. */
@@ -52,7 +53,9 @@ async function bindIfWifiIsBypassed(): Promise<void> {
 function decide(): Promise<void> {
   if (Platform.OS === 'android') {
     decidedAt = Date.now();
-    deciding = deciding.then(bindIfWifiIsBypassed).catch(() => {});
+    deciding = deciding
+      .then(bindIfWifiIsBypassed)
+      .catch(reportFailure('Choosing a network'));
   }
   return deciding;
 }

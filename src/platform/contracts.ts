@@ -219,6 +219,8 @@ export interface Platform {
   feedback: Feedback;
   http: Http;
   build: Build;
+  /** Tells of each failure that no call could reject with. */
+  onFailure(listener: (doing: string, error: unknown) => void): Unsubscribe;
 }
 
 /** Props of `platform/CodeCamera`, a rear camera view that fills its parent. */

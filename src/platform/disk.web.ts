@@ -8,6 +8,7 @@ import {
   writeFile,
 } from './browser/fileStore.web';
 import type {Disk, DiskEntry} from './contracts';
+import {reportFailure} from './failures';
 
 // Without this the browser may clear the history when it runs short of room.
 void navigator.storage.persist();
@@ -56,7 +57,7 @@ export const disk: Disk = {
       }
     } finally {
       // After a failed write the device would go on sending.
-      reader?.cancel().catch(() => {});
+      reader?.cancel().catch(reportFailure('Ending a download'));
     }
     return {
       status: reply.status,

@@ -8,6 +8,7 @@ import {isHttps, MOST_REDIRECTS, redirectOf} from 'tools/links';
 import {Cancelled, throwIfCancelled, type JobOptions} from 'tools/steps';
 import {discard, takeIn} from './appFolder';
 import type {Disk} from './contracts';
+import {reportFailure} from './failures';
 
 /**
  * Android goes on writing for a while after a download is stopped. So each
@@ -86,7 +87,7 @@ function transfer(url: string, file: string, {signal, onProgress}: JobOptions) {
           return discard(file);
         },
       )
-      .catch(() => {});
+      .catch(reportFailure('Removing a partial download'));
   }).finally(() => signal?.removeEventListener('abort', cancel));
 }
 
@@ -95,7 +96,9 @@ let transfers = 0;
 
 async function freshFile(): Promise<string> {
   // What is there at first was left by an app that was killed.
-  await (swept ??= discard(INCOMING).catch(() => {}));
+  await (swept ??= discard(INCOMING).catch(
+    reportFailure('Removing a partial download'),
+  ));
   await mkdir(INCOMING);
   return `${INCOMING}/${++transfers}`;
 }

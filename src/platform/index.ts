@@ -3,6 +3,7 @@ import type {Platform} from './contracts';
 import {disk} from './disk';
 import {appState} from './appState';
 import {storage} from './storage';
+import {onFailure} from './failures';
 import {feedback} from './feedback';
 import {http} from './http';
 import {mdns} from './mdns';
@@ -26,4 +27,5 @@ export const platform: Platform = {
   permissions,
   sharing,
   wifi,
+  onFailure,
 };

@@ -3,6 +3,7 @@ import {PERMISSIONS, RESULTS, requestMultiple} from 'react-native-permissions';
 import WifiManager from 'react-native-wifi-reborn';
 import type {JoinFailure} from './contracts';
 import {readWifiLink} from './wifiLink';
+import {reportFailure} from './failures';
 
 /** `perhaps`: the library could not confirm it, and only the device's answer will tell. */
 export type JoinOutcome = 'joined' | 'perhaps' | JoinFailure;
@@ -83,5 +84,5 @@ export async function forgetNetwork(ssid: string): Promise<void> {
     Platform.OS === 'android'
       ? WifiManager.isRemoveWifiNetwork(ssid)
       : WifiManager.disconnectFromSSID(ssid)
-  ).catch(() => {});
+  ).catch(reportFailure('Leaving a setup network'));
 }

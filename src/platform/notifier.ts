@@ -14,6 +14,7 @@ import {strings} from 'strings';
 import {DAY, SECOND} from 'tools/time';
 import PQueue from 'p-queue';
 import type {Notice, Notifier} from './contracts';
+import {reportFailure} from './failures';
 
 /** The library refuses a time that has passed by when it looks. */
 const LEAST_NOTICE_MS = 2 * SECOND;
@@ -40,10 +41,12 @@ notifee.onForegroundEvent(onEvent);
 notifee.onBackgroundEvent(onEvent);
 // iOS sends the tap that started the app as an event.
 if (Platform.OS === 'android') {
-  notifee.getInitialNotification().then(
-    initial => reportTap(initial?.notification),
-    () => {},
-  );
+  notifee
+    .getInitialNotification()
+    .then(
+      initial => reportTap(initial?.notification),
+      reportFailure('Reading the tapped notification'),
+    );
 }
 
 const allows = ({authorizationStatus}: NotificationSettings) =>

@@ -1,12 +1,15 @@
 import {fail, ok} from 'tools/result';
 import {askHost, hostSettings} from './browser/host.web';
 import type {Wifi} from './contracts';
+import {reportFailure} from './failures';
 
 /** Calls go to the host in order, so a leave never overtakes its join. */
 let last: Promise<unknown> = hostSettings;
 
 function inOrder<Value>(call: () => Promise<Value>, ifHostIsGone: Value) {
-  const next = last.then(call).catch(() => ifHostIsGone);
+  const next = last
+    .then(call)
+    .catch(error => reportFailure('Asking the host')(error) ?? ifHostIsGone);
   last = next;
   return next;
 }

@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
+import {onFailure} from 'platform/failures';
 import {http} from 'platform/http';
 import type {Build, Platform} from 'platform/contracts';
 import {version} from '../../package.json';
@@ -48,6 +49,7 @@ export function createNodePlatform(
     feedback: createFeedback(),
     http,
     build,
+    onFailure,
   } satisfies Platform;
 }
 

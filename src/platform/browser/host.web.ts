@@ -1,4 +1,5 @@
 import {CALL_PATH, type HostCalls} from './hostCalls';
+import {reportFailure} from '../failures';
 
 export async function askHost<Name extends keyof HostCalls>(
   name: Name,
@@ -15,4 +16,6 @@ export async function askHost<Name extends keyof HostCalls>(
   return reply.json();
 }
 
-export const hostSettings = askHost('start').catch(() => ({catalogUrl: null}));
+export const hostSettings = askHost('start').catch(
+  error => reportFailure('Asking the host')(error) ?? {catalogUrl: null},
+);

@@ -1,17 +1,25 @@
 import {deviceRemoved} from 'devices/state';
 import type {Release} from 'protocol/catalog';
-import {perApp} from 'runtime/context';
+import type {AppContext} from 'runtime/context';
 import {fail} from 'tools/result';
 import type {Update} from './awaitNewVersion';
+import {tellOfCutUpdates} from './cutShort';
 import {install} from './install';
 import {otaJobChanged, updatesUnderWay, type OtaJob, type Stage} from './state';
+
+declare module 'runtime/context' {
+  interface Services {
+    firmware: ReturnType<typeof createFirmwareService>;
+  }
+}
 
 /** Until the binary starts on its way, stopping leaves the device as it was. */
 export const canCancel = (job: OtaJob | undefined) =>
   job?.state === 'syncing' || job?.state === 'downloading';
 
 /** One update at a time for each device. It runs to its end whichever screen is open. */
-export const updates = perApp(app => {
+export function createFirmwareService(app: AppContext) {
+  tellOfCutUpdates(app);
   const running = new Map<string, AbortController>();
   const stop = (serial: string) => {
     running.get(serial)?.abort();
@@ -64,7 +72,11 @@ export const updates = perApp(app => {
       {serial, signal, report},
       release,
       sync,
-    ).catch(() => fail({reason: 'phoneFailed'}));
+    ).catch(
+      error =>
+        app.log.failure('Updating firmware', serial)(error) ??
+        fail({reason: 'phoneFailed'}),
+    );
     if (signal.aborted) {
       return;
     }
@@ -86,4 +98,4 @@ export const updates = perApp(app => {
       }
     },
   };
-});
+}

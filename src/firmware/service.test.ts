@@ -3,15 +3,13 @@ import {devices} from 'devices/state';
 import {pathsOnDisk} from 'files/testing/saved';
 import {fetchCatalog} from 'protocol/catalog';
 import {eventually, startTestApp} from '../../test/app';
-import {tellOfCutUpdates} from './cutShort';
 import {offerFor} from './rules';
 import {otaJobChanged, STAGES} from './state';
-import {updates} from './updates';
 
 afterEach(() => jest.restoreAllMocks());
 
 async function start(deviceOptions = {}, catalogFaults = {}) {
-  const started = await startTestApp({watchers: [tellOfCutUpdates]});
+  const started = await startTestApp();
   const {app, site, platform} = started;
   site.catalog.set(catalogFaults);
   const device = await started.addSaved({
@@ -25,7 +23,7 @@ async function start(deviceOptions = {}, catalogFaults = {}) {
   const job = () => app.getState().otaJobs[device.serial];
   const {latest} = offer();
   const begin = (options = undefined) =>
-    updates(app).start(device.serial, latest, options);
+    app.services.firmware.start(device.serial, latest, options);
 
   const realNow = Date.now;
   let ahead = 0;
@@ -216,7 +214,7 @@ test('a sync that fails stops the update, until the person goes on without it', 
 });
 
 test.each([
-  ['Cancel', (app, serial) => updates(app).dismiss(serial)],
+  ['Cancel', (app, serial) => app.services.firmware.dismiss(serial)],
   [
     'removing the device',
     (app, serial) => removeDevice(app, serial, {withRecords: false}),

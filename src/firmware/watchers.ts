@@ -1,3 +1,0 @@
-import {tellOfCutUpdates} from './cutShort';
-
-export const firmwareWatchers = [tellOfCutUpdates];

@@ -29,6 +29,7 @@ const onlyPlatform = [NATIVE, 'Only platform/ talks to the phone.'];
 /** The parts of src/, top first. Each imports only those that follow it. */
 const LAYERS = [
   'app',
+  'simulator',
   'setup',
   'firmware',
   'discovery',
@@ -97,8 +98,13 @@ module.exports = {
           {
             zones: [
               ...layers,
+              {
+                target: './src/simulator',
+                from: './src',
+                except: ['./simulator'],
+              },
               {target: './src/analysis', from: './src/platform'},
-              {target: './standin', from: './src'},
+              {target: './standin', from: './src', except: ['./simulator']},
             ],
           },
         ],
@@ -110,7 +116,7 @@ module.exports = {
       rules: {'no-console': 'error', ...forbid(onlyPlatform)},
     },
     {
-      files: ['src/{analysis,protocol,tools,strings}/**'],
+      files: ['src/{analysis,protocol,simulator,tools,strings}/**'],
       excludedFiles: TESTS,
       rules: forbid(onlyPlatform, [REACT, 'This layer is free of React.']),
     },

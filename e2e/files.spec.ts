@@ -48,7 +48,7 @@ test('acceptance 7: a 2 MB CSV appears in My Files under its device, and preview
 }) => {
   const device = await withDevice(page, site);
   const {bytes} = device.files().find(({name}) => name === 'every-minute.csv');
-  const rows = bytes
+  const rows = Buffer.from(bytes)
     .toString()
     .split(/\r?\n/)
     .map(line => line.split(','));

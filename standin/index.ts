@@ -1,6 +1,9 @@
-export type {CatalogFaults} from './catalog';
-export type {StandIn} from './device';
-export {TANK} from './sensors/tank';
+export type {
+  CatalogFaults,
+  DeviceOptions,
+  Faults,
+  SimulatedDevice as StandIn,
+} from 'simulator';
+export {TANK} from 'simulator';
 export {startSite} from './site';
-export type {Site, SiteOptions} from './site';
-export type {DeviceOptions, Faults} from './types';
+export type {StandInSite as Site, SiteOptions} from './site';

@@ -3,14 +3,10 @@ import {createServer} from 'node:http';
 import type {IncomingMessage, RequestListener, ServerResponse} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {setTimeout} from 'node:timers/promises';
-import type {Address, DownloadFault} from './types';
+import type {Connection, Listener, Transport} from 'simulator/transport';
+import type {Address} from 'simulator/types';
 
-export interface Listener {
-  address: Address;
-  /** Breaks the connections that are open now. */
-  hangUp(): void;
-  close(): Promise<void>;
-}
+export {originOf, type Listener} from 'simulator/transport';
 
 export async function listen(
   {host, port}: Address,
@@ -29,14 +25,12 @@ export async function listen(
   };
 }
 
-export const originOf = ({host, port}: Address) => `http://${host}:${port}`;
-
 /** A timer that does not keep the process alive. */
 export const wait = async (ms: number) =>
   ms > 0 ? setTimeout(ms, undefined, {ref: false}) : undefined;
 
 /** Resolves with what arrived, also when the link broke first. */
-export const bodyOf = (request: IncomingMessage) =>
+const bodyOf = (request: IncomingMessage) =>
   new Promise<Buffer>(resolve => {
     const chunks: Buffer[] = [];
     const finish = () => resolve(Buffer.concat(chunks));
@@ -57,48 +51,44 @@ export function send(
   response.end(body);
 }
 
-const NAN_MARK = '\u0000nan';
-
-/** Writes NaN as a bare `nan`, as firmware that formats JSON by hand does. */
-export function sendJson(
+export const sendJson = (
   response: ServerResponse,
   value: unknown,
   status = 200,
-): void {
-  const text = JSON.stringify(value, (_key, part: unknown) =>
-    Number.isNaN(part) ? NAN_MARK : part,
-  ).replaceAll(JSON.stringify(NAN_MARK), 'nan');
-  send(response, status, 'application/json', text);
-}
+) => send(response, status, 'application/json', JSON.stringify(value));
 
-const BREAKS_AT = 0.4;
-const SLOW_PIECE_MS = 50;
-
-export async function sendDownload(
+const connectionOf = (
+  message: IncomingMessage,
   response: ServerResponse,
-  bytes: Buffer | undefined,
-  {download, downloadMs = 0}: {download?: DownloadFault; downloadMs?: number},
-): Promise<void> {
-  if (!bytes || download === 'notFound') {
-    return sendJson(response, {error: 'not found'}, 404);
-  }
-  response.setHeader('Content-Type', 'application/octet-stream');
-  if (download === 'cutOffUnannounced') {
+): Connection => ({
+  method: message.method ?? '',
+  path: message.url ?? '',
+  headers: message.headers,
+  readBody: async () => ({
+    body: await bodyOf(message),
+    isWhole: message.complete,
+  }),
+  isOpen: () => !response.destroyed,
+  start(status, headers) {
     response.removeHeader('Transfer-Encoding');
-  } else {
-    response.setHeader('Content-Length', bytes.length);
-  }
-  const whole = !download || download === 'grows';
-  const length = whole ? bytes.length : Math.floor(bytes.length * BREAKS_AT);
-  const pieces = Math.max(1, Math.round(downloadMs / SLOW_PIECE_MS));
-  const edge = (piece: number) => Math.round((length * piece) / pieces);
-  for (let piece = 0; piece < pieces && !response.destroyed; piece++) {
-    await wait(downloadMs / pieces);
-    response.write(bytes.subarray(edge(piece), edge(piece + 1)));
-  }
-  if (download === 'cutOff') {
-    response.write('', () => response.socket?.end());
-  } else if (download !== 'stalls') {
-    response.end();
-  }
-}
+    response.writeHead(status, {...headers, Connection: 'close'});
+  },
+  write: bytes => response.write(bytes),
+  end: () => response.end(),
+  endEarly: () => response.write('', () => response.socket?.end()),
+  reset: () => response.destroy(),
+  onFinish(listener) {
+    response.once('prefinish', listener).once('close', listener);
+    response.socket?.once('end', listener);
+  },
+  onClose: listener => response.once('close', listener),
+});
+
+/** Real sockets, on the real clock even where a test fakes the timers. */
+export const sockets: Transport = {
+  listen: (address, server) =>
+    listen(address, (message, response) =>
+      server(connectionOf(message, response)),
+    ),
+  wait,
+};

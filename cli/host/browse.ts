@@ -3,7 +3,7 @@ import type {ServiceRecord} from 'platform/contracts';
 import {pause} from 'tools/steps';
 import {SECOND} from 'tools/time';
 import type {Unsubscribe} from 'types';
-import {mdnsOn, SERVICE} from '../../standin/adverts';
+import {mdnsOn, SERVICE} from '../../standin/mdns';
 
 const MAX_SERVICES = 2000;
 const SLOWEST_QUERY_MS = 30 * SECOND;

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {TANK} from '../../standin/sensors/tank';
+import {TANK} from '../../standin';
 import {expect} from '../rig';
 import {button} from './devices';
 

@@ -1,22 +1,23 @@
-import {pass, wiredAppPerTest} from 'devices/testing/fakeClock';
-import {infoOf} from 'devices/testing/wire';
-import {recordOf} from 'devices/testing/wiredApp';
 import {saveDevice} from 'devices/saved';
+import {advertsOf} from 'simulator/adverts';
 import {MINUTE} from 'tools/time';
+import {simulatedAppPerTest} from '../../test/simulatedApp';
 import {diagnose} from './diagnose';
 
-const rig = wiredAppPerTest();
-const switchOff = device => (device.mode = 'silent');
+const SILENT = {silent: true, record: 'absent'};
+
+const rig = simulatedAppPerTest();
+const switchOff = device => device.set(SILENT);
 const last = status => async fridge => {
-  fridge.status = status;
-  await pass(6000);
+  Object.assign(fridge, status);
+  await rig.pass(6000);
   switchOff(fridge);
 };
 
 const CASES = {
   offWifi: ['-', () => rig.platform.network.set({onWifi: false})],
   noPower: ['++--', switchOff],
-  flatBattery: ['++--', last({power: 'battery', batteryPct: 3})],
+  flatBattery: ['++--', last({batteryPct: 3})],
   weakSignal: ['++--', last({rssi: -88})],
   allSilent: ['++--', (...both) => both.forEach(switchOff)],
   otherNetwork: [
@@ -29,13 +30,13 @@ const CASES = {
   addressTaken: ['++--', fridge => Object.assign(fridge, {serial: 'stranger'})],
   badReply: [
     '+++-',
-    fridge => (fridge.status = {readings: null, wifiState: null}),
+    fridge => fridge.set({badReply: 'wrongShape', badReplyPath: '/api/status'}),
   ],
   neverFound: [
     '+---',
     fridge => {
       switchOff(fridge);
-      saveDevice(rig.app, {info: infoOf(fridge), address: null});
+      saveDevice(rig.app, {info: fridge.info, address: null});
     },
   ],
 };
@@ -43,12 +44,12 @@ const CASES = {
 /** Gives the cause, and a + or - for each check that was made. */
 async function askWhy(meanwhile = () => {}) {
   let checks = '';
-  const cause = diagnose(rig.app, 'LG-1', rig.app.signal, ({passed}) => {
+  const cause = diagnose(rig.app, 'LG-1001', rig.app.signal, ({passed}) => {
     checks += passed ? '+' : '-';
   });
-  await pass(1);
+  await rig.pass(1);
   meanwhile();
-  await pass(20_000);
+  await rig.pass(20_000);
   return [await cause, checks];
 }
 
@@ -56,32 +57,36 @@ beforeEach(() => rig.platform.network.set({ip: '127.9.0.200'}));
 
 test.each(Object.keys(CASES))('names %s', async cause => {
   const [checks, goWrong] = CASES[cause];
-  const both = [rig.addSaved(), rig.addSaved()];
-  await pass(1000);
+  const both = [await rig.addSaved(), await rig.addSaved()];
+  await rig.pass(1000);
   await goWrong(...both);
-  await pass(MINUTE);
+  await rig.pass(MINUTE);
   expect(await askWhy()).toEqual([cause, checks]);
 });
 
 test('names a record that outlived its device', async () => {
-  const fridge = rig.addSaved({mode: 'silent'});
-  await pass(MINUTE);
-  const announce = () => rig.platform.mdns.report(recordOf(fridge));
+  const fridge = await rig.addSaved();
+  const [record] = advertsOf(fridge);
+  switchOff(fridge);
+  await rig.pass(MINUTE);
+  const announce = () => rig.platform.mdns.report(record);
   expect(await askWhy(announce)).toEqual(['announcedOnly', '+++-']);
 });
 
 test('names the local network permission where nothing was ever seen', async () => {
   rig.platform.permissions.guardsLocalNetwork = true;
-  rig.addSaved({mode: 'silent'});
-  rig.addSaved({mode: 'silent'});
-  await pass(MINUTE);
+  await rig.addSaved({faults: SILENT});
+  await rig.addSaved({faults: SILENT});
+  await rig.pass(MINUTE);
   expect(await askWhy()).toEqual(['localNetwork', '++--']);
 });
 
 test('follows a device that moved unheard', async () => {
-  const fridge = rig.addSaved({mode: 'silent'});
-  await pass(MINUTE);
-  Object.assign(fridge, {host: '127.9.7.7', mode: 'live'});
+  const fridge = await rig.addSaved({faults: SILENT});
+  await rig.pass(MINUTE);
+  await fridge.move();
+  // With no announcement.
+  Object.assign(fridge.faults, {silent: false, record: undefined});
   expect(await askWhy()).toEqual(['moved', '++++']);
   expect(rig.isOnline(fridge)).toBe(true);
 });

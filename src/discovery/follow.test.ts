@@ -1,61 +1,64 @@
-import {
-  gapsOf,
-  logRequests,
-  pass,
-  wiredAppPerTest,
-} from 'devices/testing/fakeClock';
-import {recordOf} from 'devices/testing/wiredApp';
+import {advertsOf} from 'simulator/adverts';
 import {HOUR, MINUTE} from 'tools/time';
+import {
+  requestsFromNow,
+  gapsOf,
+  simulatedAppPerTest,
+} from '../../test/simulatedApp';
 import {findOnNetwork} from './findOnNetwork';
 
-const rig = wiredAppPerTest();
+const rig = simulatedAppPerTest();
 
 describe('a saved device', () => {
   test.each([0, 1000, 2500, 4900])(
     'that moves %d ms after a poll is followed without going offline',
     async ms => {
-      const fridge = rig.addSaved();
-      await pass(MINUTE + ms);
+      const fridge = await rig.addSaved();
+      await rig.pass(MINUTE + ms);
       expect(rig.platform.mdns.active).toBe(0);
-      rig.move(fridge);
-      await pass(9000);
-      expect(rig.saved(fridge).ip).toBe(fridge.host);
+      await fridge.move();
+      await rig.pass(9000);
+      expect(rig.saved(fridge).ip).toBe(fridge.address.host);
       expect(rig.app.getState().misses).toEqual({});
       expect(rig.isOnline(fridge)).toBe(true);
     },
   );
 
   test('that announces itself after hours away, before it serves, is back in seconds', async () => {
-    const fridge = rig.addSaved({mode: 'off', advertises: false});
-    await pass(2 * HOUR);
-    rig.move(fridge);
-    await pass(2000);
-    fridge.mode = 'live';
-    await pass(2000);
+    const fridge = await rig.addSaved({faults: {powerOff: true}});
+    await rig.pass(2 * HOUR);
+    fridge.set({record: 'stale'});
+    await fridge.move();
+    fridge.set({record: 'absent'});
+    await rig.pass(2000);
+    fridge.set({powerOff: false});
+    await rig.pass(2000);
     expect(rig.isOnline(fridge)).toBe(true);
-    await pass(11_000);
+    await rig.pass(11_000);
     expect(rig.platform.mdns.active).toBe(0);
   });
 
   test('keeps its address when a record with its serial leads to another device', async () => {
-    const fridge = rig.addSaved({mode: 'off'});
-    const stranger = rig.plugIn();
-    await pass(MINUTE);
-    rig.platform.mdns.report({...recordOf(fridge), addresses: [stranger.host]});
-    await pass(MINUTE);
-    expect(rig.saved(fridge).ip).toBe(fridge.host);
+    const fridge = await rig.addSaved();
+    const [record] = advertsOf(fridge);
+    fridge.set({powerOff: true});
+    const stranger = await rig.plugIn();
+    await rig.pass(MINUTE);
+    rig.platform.mdns.report({...record, addresses: [stranger.address.host]});
+    await rig.pass(MINUTE);
+    expect(rig.saved(fridge).ip).toBe(fridge.address.host);
     expect(rig.saved(stranger)).toBeUndefined();
   });
 
   test.each(['fe80::1', '169.254.3.4'])(
     'keeps a working address in place of %s',
     async host => {
-      const fridge = rig.addSaved();
-      rig.plugIn({serial: fridge.serial, host});
-      rig.addSaved({mode: 'off'});
-      await pass(MINUTE);
+      const fridge = await rig.addSaved();
+      await rig.plugIn({serial: fridge.serial, host});
+      await rig.addSaved({faults: {powerOff: true}});
+      await rig.pass(MINUTE);
       expect(rig.platform.mdns.browses).toBeGreaterThan(1);
-      expect(rig.saved(fridge).ip).toBe(fridge.host);
+      expect(rig.saved(fridge).ip).toBe(fridge.address.host);
     },
   );
 
@@ -68,8 +71,10 @@ describe('a saved device', () => {
       starts.push(Date.now());
       return browse(onRecord);
     };
-    Array.from({length: 5}, () => rig.addSaved({mode: 'off'}));
-    await pass(7 * MINUTE);
+    for (let count = 0; count < 5; count++) {
+      await rig.addSaved({faults: {powerOff: true}});
+    }
+    await rig.pass(7 * MINUTE);
     expect(gapsOf(starts)).toEqual(
       [10, 20, 40, 80, 120, 120].map(s => s * 1000),
     );
@@ -82,12 +87,12 @@ describe('a saved device', () => {
       () => [false, true].forEach(rig.platform.appState.setActive),
     ],
   ])('is followed at once when %s', async (_, happen) => {
-    const fridge = rig.addSaved();
-    await pass(MINUTE);
-    rig.move(fridge);
+    const fridge = await rig.addSaved();
+    await rig.pass(MINUTE);
+    await fridge.move();
     happen();
-    await pass(100);
-    expect(rig.saved(fridge).ip).toBe(fridge.host);
+    await rig.pass(100);
+    expect(rig.saved(fridge).ip).toBe(fridge.address.host);
   });
 });
 
@@ -104,16 +109,17 @@ describe('findOnNetwork', () => {
 
   test('waits past a stale record until the serial really answers', async () => {
     rig.app.services.poller.pause();
-    rig.plugIn();
-    const fridge = rig.plugIn({mode: 'off'});
+    await rig.plugIn();
+    const fridge = await rig.plugIn({
+      faults: {powerOff: true, record: 'stale'},
+    });
     const search = find(fridge.serial);
-    rig.platform.mdns.report(recordOf(fridge));
-    await pass(3000);
+    await rig.pass(3000);
     expect(search.result).toBe('pending');
-    fridge.mode = 'live';
-    await pass(600);
+    fridge.set({powerOff: false});
+    await rig.pass(600);
     expect(search.result).toMatchObject({
-      address: {host: fridge.host},
+      address: {host: fridge.address.host},
       info: {serial: fridge.serial},
     });
     expect(rig.platform.mdns.active).toBe(0);
@@ -121,28 +127,29 @@ describe('findOnNetwork', () => {
 
   test('browses afresh for a device whose announcement was lost', async () => {
     const search = find('late');
-    await pass(1000);
-    rig.plugIn({serial: 'late'});
-    await pass(8000);
+    await rig.pass(1000);
+    const late = await rig.plugIn({serial: 'late', faults: {record: 'absent'}});
+    delete late.faults.record;
+    await rig.pass(8000);
     expect(search.result.info.serial).toBe('late');
   });
 
   test('tries the saved address where multicast is blocked', async () => {
     rig.platform.mdns.blocked = true;
-    const fridge = rig.addSaved();
+    const fridge = await rig.addSaved();
     rig.app.services.poller.pause();
     fridge.fw = '1.3.0';
     const search = find(fridge.serial);
-    await pass(100);
+    await rig.pass(100);
     expect(search.result.info.fw).toBe('1.3.0');
     expect(rig.saved(fridge).firmwareVersion).toBe('1.3.0');
   });
 
   test('takes no answer from the setup access point, and ends with its signal', async () => {
-    const fridge = rig.plugIn();
-    const asked = logRequests(fridge);
+    const fridge = await rig.plugIn();
+    const asked = requestsFromNow(fridge);
     rig.platform.wifi.accessPointAddresses = async () => [
-      {host: fridge.host, port: 80},
+      {host: fridge.address.host, port: 80},
     ];
     const controller = new AbortController();
     const found = findOnNetwork(
@@ -151,8 +158,8 @@ describe('findOnNetwork', () => {
       controller.signal,
       'Setup',
     );
-    await pass(MINUTE);
+    await rig.pass(MINUTE);
     controller.abort();
-    expect([await found, asked]).toEqual([undefined, []]);
+    expect([await found, asked()]).toEqual([undefined, []]);
   });
 });

@@ -94,7 +94,7 @@ test("awkward names each download into the device's own folder, one at a time", 
   ).toEqual(
     device
       .files()
-      .map(({bytes}) => bytes.toString())
+      .map(({bytes}) => Buffer.from(bytes).toString())
       .sort(),
   );
 });

@@ -1,10 +1,10 @@
-import {readFile} from 'node:fs/promises';
+import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {onFailure} from 'platform/failures';
 import {http} from 'platform/http';
 import type {Build, Platform} from 'platform/contracts';
+import {DirectLink, type Site} from 'simulator';
 import {version} from '../../package.json';
-import type {Site} from '../../standin';
 import {createMemoryDisk} from './memoryDisk';
 import {createMemoryStorage} from './memoryStorage';
 import {
@@ -23,7 +23,7 @@ export type {MemoryStorage} from './memoryStorage';
 const FONTS = join(__dirname, '../../src/assets/fonts');
 
 /**
- * A whole `Platform` on a stand-in site, with controls on each part. To restart
+ * A whole `Platform` on a site, with sockets or without, with controls on each part. To restart
  * the app, pass the earlier platform as the second argument: its disk and its
  * key-values carry over.
  */
@@ -34,8 +34,13 @@ export function createNodePlatform(
   const build: Build = {
     version,
     catalogUrl: async () => site.catalog.url,
-    font: async name => new Uint8Array(await readFile(`${FONTS}/${name}.ttf`)),
+    font: async name => new Uint8Array(readFileSync(`${FONTS}/${name}.ttf`)),
   };
+  const link = site.transport instanceof DirectLink ? site.transport : null;
+  if (link) {
+    disk.download = (url, path, job) =>
+      link.download(url, bytes => disk.write(path, bytes), job);
+  }
   return {
     disk,
     storage,
@@ -47,7 +52,7 @@ export function createNodePlatform(
     sharing: createSharing(disk),
     appState: createAppState(),
     feedback: createFeedback(),
-    http,
+    http: link ?? http,
     build,
     onFailure,
   } satisfies Platform;

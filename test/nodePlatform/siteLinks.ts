@@ -8,7 +8,7 @@ import type {
 } from 'platform/contracts';
 import {fail, ok} from 'tools/result';
 import {pause} from 'tools/steps';
-import type {Site} from '../../standin';
+import type {Site} from 'simulator';
 import {createListeners} from './listeners';
 
 export function createMdns(site: Site) {

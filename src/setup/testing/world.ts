@@ -5,7 +5,7 @@
 import {startApp} from 'app/startApp';
 import {fail, ok} from 'tools/result';
 import {pause} from 'tools/steps';
-import {Radio} from '../../../standin/radio';
+import {Radio} from 'simulator/radio';
 import {afterTest} from '../../../test/app';
 import {
   createMemoryDisk,

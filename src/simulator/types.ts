@@ -32,7 +32,7 @@ export interface Reading {
 
 export interface ServedFile {
   name: string;
-  bytes: Buffer;
+  bytes: Uint8Array;
   modifiedAt: number;
 }
 
@@ -42,7 +42,7 @@ export interface Received {
   /** As it was on the wire, still encoded. */
   path: string;
   headers: Record<string, string | string[] | undefined>;
-  body: Buffer;
+  body: Uint8Array;
   at: number;
 }
 
@@ -78,7 +78,8 @@ export interface DeviceOptions {
   model?: string;
   fw?: string;
   accessPoint?: {ssid?: string; key?: string};
-  /** The port on the site network; a free one by default. */
+  /** Its first address on the site network; a free one by default. */
+  host?: string;
   port?: number;
   /** A number, or null for an unknown charge. Mains power if left out. */
   batteryPct?: number | null;
@@ -105,6 +106,10 @@ export type DownloadFault =
   | 'stalls'
   /** The listing gives five sixths of the length that is served. */
   | 'grows'
+  /** A web page of the file's length, with status 200. */
+  | 'html'
+  /** The second half is zeros. */
+  | 'halfZeros'
   | 'notFound';
 
 type OtaFault =
@@ -156,6 +161,8 @@ export interface Faults {
   /** Status keeps giving the readings of this moment. */
   frozenAt?: number;
   noDeviceId?: boolean;
+  /** Status names this serial in place of its own. */
+  deviceId?: string;
 
   record?:
     | 'absent'

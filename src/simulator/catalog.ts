@@ -1,7 +1,7 @@
-import type {IncomingMessage, ServerResponse} from 'node:http';
 import {firmwareImage, sha256Of} from './firmware';
 import type {DownloadFault} from './types';
-import {send, sendDownload, sendJson} from './wire';
+import {send, sendDownload, sendJson, SIGN_IN_PAGE} from './replies';
+import type {Connection, Transport} from './transport';
 
 interface Release {
   family: string;
@@ -64,20 +64,21 @@ export class Catalog {
     Object.assign(this.faults, faults);
   }
 
-  answer({url = ''}: IncomingMessage, response: ServerResponse): void {
+  answer(connection: Connection, wait: Transport['wait']): void {
+    const {path} = connection;
     const {faults} = this;
-    this.received.push(url);
+    this.received.push(path);
     if (faults.unreachable) {
-      response.destroy();
+      connection.reset();
     } else if (faults.silent) {
       return;
-    } else if (url !== LIST_PATH) {
-      const release = this.releases.find(each => pathOf(each) === url);
-      void sendDownload(response, release && imageOf(release), faults);
+    } else if (path !== LIST_PATH) {
+      const release = this.releases.find(each => pathOf(each) === path);
+      void sendDownload(connection, release && imageOf(release), faults, wait);
     } else if (faults.notJson) {
-      send(response, 200, 'text/html', '<h1>Guest Wi-Fi sign-in</h1>');
+      send(connection, 200, 'text/html', SIGN_IN_PAGE);
     } else {
-      sendJson(response, this.list());
+      sendJson(connection, this.list());
     }
   }
 

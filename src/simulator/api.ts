@@ -1,37 +1,29 @@
-import type {IncomingMessage, ServerResponse} from 'node:http';
-import {extname} from 'node:path';
-import {unescape} from 'node:querystring';
-import type {StandIn} from './device';
+import type {SimulatedDevice} from './device';
 import {install} from './firmware';
 import {DAY} from './sensors/sensor';
 import type {Received, Route} from './types';
-import {bodyOf, send, sendDownload, sendJson, wait} from './wire';
+import {send, sendDownload, sendJson, SIGN_IN_PAGE} from './replies';
+import {bytesOf, textOf, type Connection} from './transport';
 
 type Handler = (
-  device: StandIn,
+  device: SimulatedDevice,
   request: Received,
-  response: ServerResponse,
+  connection: Connection,
 ) => void | Promise<void>;
 
 const FILE_PATH = '/api/files/';
 const FILE_TYPES = ['csv', 'json', 'txt', 'pdf'];
 const OVERSIZED_BYTES = 8 * 1024 * 1024;
 
-const info = ({serial, family, model, fw, name}: StandIn) => ({
-  serial,
-  family,
-  model,
-  fw,
-  name,
-});
-
-function status(device: StandIn, route: Route) {
+function status(device: SimulatedDevice, route: Route) {
   const {faults, radio, batteryPct} = device;
   const time = faults.frozenAt ?? device.site.now();
-  const clock = {1970: 0, future: time + 365 * DAY, right: time};
+  const clock = {1970: 0, future: time + 365 * DAY, right: device.clock(time)};
   const unreadable = faults.badReading === 'nan' ? NaN : null;
   return {
-    deviceId: faults.noDeviceId ? undefined : device.serial,
+    deviceId: faults.noDeviceId
+      ? undefined
+      : (faults.deviceId ?? device.serial),
     online: true,
     rssi: device.rssi,
     power: batteryPct === undefined ? 'mains' : 'battery',
@@ -48,14 +40,23 @@ function status(device: StandIn, route: Route) {
   };
 }
 
-function credentialsIn(body: Buffer) {
+/** A name that is not well encoded names no file. */
+function decoded(name: string) {
   try {
-    const {ssid, password} = JSON.parse(body.toString());
+    return decodeURIComponent(name);
+  } catch {
+    return undefined;
+  }
+}
+
+function credentialsIn(body: Uint8Array) {
+  try {
+    const {ssid, password} = JSON.parse(textOf(body));
     const valid =
       typeof ssid === 'string' &&
       typeof password === 'string' &&
       ssid !== '' &&
-      Buffer.byteLength(ssid) <= 32 &&
+      bytesOf(ssid).length <= 32 &&
       /^(.{8,63})?$/su.test(password);
     return valid ? {ssid, password} : null;
   } catch {
@@ -64,37 +65,37 @@ function credentialsIn(body: Buffer) {
 }
 
 const HANDLERS: Record<string, Handler> = {
-  'GET /api/info': (device, _, response) => sendJson(response, info(device)),
+  'GET /api/info': (device, _, connection) => sendJson(connection, device.info),
 
-  'GET /api/status'(device, {route}, response) {
+  'GET /api/status'(device, {route}, connection) {
     const reply = status(device, route);
     if (reply.wifiState === 'connecting') {
-      response.once('close', () => device.radio.afterConnectingWasSeen());
+      connection.onClose(() => device.radio.afterConnectingWasSeen());
     }
-    sendJson(response, reply);
+    sendJson(connection, reply);
   },
 
-  'GET /api/wifi/scan': ({faults, radio}, _, response) =>
+  'GET /api/wifi/scan': ({faults, radio}, _, connection) =>
     faults.scan === 'fails'
-      ? sendJson(response, {error: 'scan failed'}, 500)
-      : sendJson(response, faults.scan ?? radio.scan()),
+      ? sendJson(connection, {error: 'scan failed'}, 500)
+      : sendJson(connection, faults.scan ?? radio.scan()),
 
-  'POST /api/wifi'({radio}, {route, body}, response) {
+  'POST /api/wifi'({radio}, {route, body}, connection) {
     const credentials = credentialsIn(body);
     if (route !== 'accessPoint') {
-      sendJson(response, {error: 'setup network only'}, 403);
+      sendJson(connection, {error: 'setup network only'}, 403);
     } else if (!credentials) {
-      sendJson(response, {error: 'bad credentials'}, 400);
+      sendJson(connection, {error: 'bad credentials'}, 400);
     } else {
-      sendJson(response, {}, 202);
+      sendJson(connection, {}, 202);
       void radio.join(credentials.ssid, credentials.password);
     }
   },
 
-  'GET /api/files'(device, _, response) {
+  'GET /api/files'(device, _, connection) {
     const listed = device.faults.download === 'grows' ? 5 / 6 : 1;
     const files = device.files().map(({name, bytes, modifiedAt}) => {
-      const ending = extname(name).slice(1).toLowerCase();
+      const ending = /\.(\w+)$/.exec(name)?.[1].toLowerCase() ?? '';
       return {
         name,
         type: FILE_TYPES.includes(ending) ? ending : 'bin',
@@ -102,114 +103,119 @@ const HANDLERS: Record<string, Handler> = {
         modifiedAt: new Date(modifiedAt).toISOString(),
       };
     });
-    sendJson(response, files);
+    sendJson(connection, files);
   },
 
-  [`GET ${FILE_PATH}`](device, {path}, response) {
-    const name = unescape(path.slice(FILE_PATH.length));
+  [`GET ${FILE_PATH}`](device, {path}, connection) {
+    const name = decoded(path.slice(FILE_PATH.length));
     const file = device.files().find(each => each.name === name);
-    return sendDownload(response, file?.bytes, device.faults);
+    return sendDownload(
+      connection,
+      file?.bytes,
+      device.faults,
+      device.site.wait,
+    );
   },
 
-  async 'POST /api/ota'(device, {body, headers}, response) {
+  async 'POST /api/ota'(device, {body, headers}, connection) {
     const fault = device.faults.ota;
     const hash = headers['x-sha256'];
     if (fault === 'stalls') {
       return;
     }
     if (fault === 'refuses') {
-      return sendJson(response, {error: 'busy'}, 409);
+      return sendJson(connection, {error: 'busy'}, 409);
     }
     if (typeof hash !== 'string' || !headers['content-length']) {
-      return sendJson(response, {error: 'needs a hash and a length'}, 400);
+      return sendJson(connection, {error: 'needs a hash and a length'}, 400);
     }
     if (fault === 'resetsAfterLastByte') {
-      response.destroy();
+      connection.reset();
     } else {
-      sendJson(response, {}, 202);
+      sendJson(connection, {}, 202);
     }
     await install(device, body, hash);
   },
 
-  'GET /api/ota/status': ({ota}, _, response) => sendJson(response, ota),
+  'GET /api/ota/status': ({ota}, _, connection) => sendJson(connection, ota),
 };
 
-const badReply: Handler = (device, {path, route}, response) => {
+const badReply: Handler = (device, {path, route}, connection) => {
   switch (device.faults.badReply) {
     case 'notJson':
-      return send(response, 200, 'text/html', '<h1>Router sign-in</h1>');
+      return send(connection, 200, 'text/html', SIGN_IN_PAGE);
     case 'wrongShape':
-      return sendJson(response, {hello: 'printer'});
+      return sendJson(connection, {hello: 'printer'});
     case 'oversized':
-      return sendJson(response, {
-        ...info(device),
+      return sendJson(connection, {
+        ...device.info,
         ...status(device, route),
         padding: 'x'.repeat(OVERSIZED_BYTES),
       });
     case 'redirect': {
       const Location = `${device.faults.redirectTo ?? '/moved'}${path}`;
-      response.writeHead(307, {Location}).end();
-      return;
+      connection.start(307, {Location});
+      return connection.end();
     }
     default:
-      return sendJson(response, {error: 'internal'}, 500);
+      return sendJson(connection, {error: 'internal'}, 500);
   }
 };
 
-function handlerFor({faults}: StandIn, {method, path}: Received): Handler {
+function handlerFor(
+  {faults}: SimulatedDevice,
+  {method, path}: Received,
+): Handler {
   if (faults.badReply && path.startsWith(faults.badReplyPath ?? '/api')) {
     return badReply;
   }
   const isFile = /^\/api\/files\/[^/]+$/.test(path);
   return (
     HANDLERS[`${method} ${isFile ? FILE_PATH : path}`] ??
-    ((_device, _request, response) =>
-      sendJson(response, {error: 'not found'}, 404))
+    ((_device, _request, connection) =>
+      sendJson(connection, {error: 'not found'}, 404))
   );
 }
 
 /** Counts a request as open until its reply is written or its client has gone. */
-function countOpen(device: StandIn, response: ServerResponse): void {
+function countOpen(device: SimulatedDevice, connection: Connection): void {
   let open = true;
-  const close = () => {
+  connection.onFinish(() => {
     device.openRequests -= Number(open);
     open = false;
-  };
-  response.once('prefinish', close).once('close', close);
-  response.socket?.once('end', close);
+  });
   device.mostAtOnce = Math.max(device.mostAtOnce, ++device.openRequests);
 }
 
 /** Answers one request that has reached the device. */
 export async function answer(
-  device: StandIn,
+  device: SimulatedDevice,
   route: Route,
-  message: IncomingMessage,
-  response: ServerResponse,
+  connection: Connection,
 ): Promise<void> {
   const {faults} = device;
   const request: Received = {
     route,
-    method: message.method ?? '',
-    path: message.url ?? '',
-    headers: message.headers,
-    body: Buffer.alloc(0),
+    method: connection.method,
+    path: connection.path,
+    headers: connection.headers,
+    body: new Uint8Array(),
     at: device.site.now(),
   };
   device.received.push(request);
   device.received.splice(0, device.received.length - device.site.recordLimit);
-  countOpen(device, response);
-  response.setHeader('Connection', 'close');
+  countOpen(device, connection);
   if (
     (faults.oneAtATime && device.openRequests > 1) ||
     (faults.ota === 'cutOff' && request.path === '/api/ota')
   ) {
-    response.destroy();
+    connection.reset();
     return;
   }
-  request.body = await bodyOf(message);
-  await wait(device.delays.reply);
-  if (message.complete && !faults.silent) {
-    await handlerFor(device, request)(device, request, response);
+  const {body, isWhole} = await connection.readBody();
+  request.body = body;
+  await device.site.wait(device.delays.reply);
+  if (isWhole && !faults.silent) {
+    await handlerFor(device, request)(device, request, connection);
   }
 }

@@ -1,9 +1,9 @@
-import type {StandIn} from './device';
+import type {SimulatedDevice} from './device';
 
 /** Where the site's one phone is, which decides what its requests can reach. */
 export class PhoneLink {
   /** The device whose access point the phone is on. */
-  joined: StandIn | null = null;
+  joined: SimulatedDevice | null = null;
   /** Whether the app's traffic is tied to a setup network, even one that has gone. */
   bound = false;
   /** False while the phone is off Wi-Fi altogether. */
@@ -21,7 +21,7 @@ export class PhoneLink {
     return !this.bound;
   }
 
-  reachesAccessPoint(device: StandIn): boolean {
+  reachesAccessPoint(device: SimulatedDevice): boolean {
     const {afterMs = 0, forMs = 0} = device.faults.linkDrop ?? {};
     const dropAge = Date.now() - this.joinedAt - afterMs;
     const dropped = dropAge >= 0 && dropAge < forMs;

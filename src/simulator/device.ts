@@ -16,7 +16,7 @@ import type {
   ServedFile,
   WifiNetwork,
 } from './types';
-import {originOf, wait} from './wire';
+import {bytesOf, originOf} from './transport';
 
 /** What a device needs of its site. */
 export interface Surroundings {
@@ -26,9 +26,10 @@ export interface Surroundings {
   networks: WifiNetwork[];
   recordLimit: number;
   now(): number;
-  addressOf(device: StandIn): Address;
-  move(device: StandIn): Promise<void>;
-  refresh(device: StandIn): void;
+  wait(ms: number): Promise<void>;
+  addressOf(device: SimulatedDevice): Address;
+  move(device: SimulatedDevice): Promise<void>;
+  refresh(device: SimulatedDevice): void;
 }
 
 function sensorFor(options: DeviceOptions, setting: Setting): Sensor {
@@ -47,7 +48,7 @@ function sensorFor(options: DeviceOptions, setting: Setting): Sensor {
 }
 
 /** One device's state. Its public fields may be changed while it runs. */
-export class StandIn {
+export class SimulatedDevice {
   readonly serial: string;
   readonly accessPoint: {ssid: string; key: string};
   readonly radio: Radio;
@@ -70,6 +71,8 @@ export class StandIn {
   restarting = false;
   openRequests = 0;
   mostAtOnce = 0;
+  /** What its clock shows at a moment, for `readingAt`. */
+  clock = (time: number) => time;
 
   private liveReadings: Reading[] | null = null;
   private ownFiles = new Map<string, ServedFile>();
@@ -104,7 +107,14 @@ export class StandIn {
       this,
       () => site.networks,
       options.boxed ? null : site.networks[0],
+      site.wait,
     );
+  }
+
+  /** What it says of itself. */
+  get info() {
+    const {serial, family, model, fw, name} = this;
+    return {serial, family, model, fw, name};
   }
 
   get setupCode(): string {
@@ -158,7 +168,7 @@ export class StandIn {
   async restart(meanwhile?: () => Promise<void>): Promise<void> {
     this.restarting = true;
     this.changed();
-    await wait(this.delays.reboot);
+    await this.site.wait(this.delays.reboot);
     await meanwhile?.();
     this.restarting = false;
     this.changed();
@@ -195,7 +205,8 @@ export class StandIn {
     content: string | Uint8Array,
     modifiedAt = this.site.now(),
   ): void {
-    this.ownFiles.set(name, {name, bytes: Buffer.from(content), modifiedAt});
+    const bytes = typeof content === 'string' ? bytesOf(content) : content;
+    this.ownFiles.set(name, {name, bytes, modifiedAt});
   }
 
   /** Serves these files and no others. */

@@ -2,56 +2,14 @@ import makeMdns from 'multicast-dns';
 import type {ResponseOutgoingPacket} from 'multicast-dns';
 import {once} from 'node:events';
 import {isIPv4} from 'node:net';
-import type {StandIn} from './device';
-import type {Advert} from './types';
+import type {Advert} from 'simulator/types';
 import {wait} from './wire';
 
 export const SERVICE = '_mondev._tcp.local';
-const LINK_LOCAL = 'fe80::1';
 const TTL_SECONDS = 120;
 /** Hundreds of replies at once would overflow the asker's socket. */
 const BURST = 25;
 const BURST_GAP_MS = 10;
-
-function txtOf({faults, serial, family, model, fw}: StandIn): Advert['txt'] {
-  switch (faults.txt) {
-    case undefined:
-      return {serial, family, model, fw};
-    case 'missing':
-      return {};
-    case 'empty':
-      return {serial: '', family: '', model: '', fw: ''};
-    case 'upperCaseKeys':
-      return {SERIAL: serial, Family: family, MODEL: model, FW: fw};
-    default:
-      return faults.txt;
-  }
-}
-
-/** What a browse hears of a device, in order. */
-export function advertsOf(device: StandIn): Advert[] {
-  const {record} = device.faults;
-  if (!device.onSite && record !== 'stale') {
-    return [];
-  }
-  const {host, port} = device.address;
-  const addressLists = {
-    absent: [],
-    neverResolves: [[]],
-    ipv6First: [[LINK_LOCAL, host]],
-    ipv6ThenIpv4: [[LINK_LOCAL], [host]],
-    ipv6Only: [[LINK_LOCAL]],
-    stale: [[host]],
-    plain: [[host]],
-  }[record ?? 'plain'];
-  return addressLists.map(addresses => ({
-    name: device.name,
-    hostname: `mondev-${device.serial.toLowerCase().replace(/[^a-z\d]/g, '-')}.local`,
-    port,
-    addresses,
-    txt: txtOf(device),
-  }));
-}
 
 function packetOf(advert: Advert): ResponseOutgoingPacket {
   const {hostname, port} = advert;

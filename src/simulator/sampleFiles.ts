@@ -1,5 +1,6 @@
 import type {Recorder} from './recorder';
 import {DAY, MINUTE} from './sensors/sensor';
+import {bytesOf} from './transport';
 import type {ServedFile} from './types';
 
 /** A one-page PDF of plain ASCII lines. */
@@ -32,7 +33,7 @@ export function extraFiles(
   const {sensor, logStart} = recorder;
   const file = (name: string, text: string) => ({
     name,
-    bytes: Buffer.from(text),
+    bytes: bytesOf(text),
     modifiedAt: logStart,
   });
   const settings = {

@@ -1,3 +1,5 @@
+import {bytesOf} from '../transport';
+
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
@@ -41,10 +43,7 @@ export function settingFor(
   epoch: number,
   utcOffset: number,
 ): Setting {
-  const seed = Buffer.from(serial).reduce(
-    (sum, byte) => scramble(sum + byte),
-    1,
-  );
+  const seed = bytesOf(serial).reduce((sum, byte) => scramble(sum + byte), 1);
   return {
     chance: (stream, index) =>
       scramble(scramble(seed + stream) + index) / 2 ** 32,

@@ -1,17 +1,21 @@
 import fc from 'fast-check';
-import {startSite, TANK, type DeviceOptions} from '.';
+import {DirectLink, Site, TANK, type DeviceOptions} from '.';
 import {DAY, HOUR, MINUTE} from './sensors/sensor';
+import {textOf} from './transport';
 
 const EPOCH = Date.UTC(2026, 2, 10, 9);
 
 async function deviceAt(options: DeviceOptions, epoch = EPOCH) {
-  const site = await startSite({now: () => epoch, utcOffsetMinutes: 0});
+  const site = new Site(new DirectLink(), {
+    now: () => epoch,
+    utcOffsetMinutes: 0,
+  });
   const device = await site.add(options);
   await site.close();
   const rows = () =>
     device
       .files()
-      .flatMap(({bytes}) => bytes.toString().trim().split('\r\n').slice(1))
+      .flatMap(({bytes}) => textOf(bytes).trim().split('\r\n').slice(1))
       .map(line => line.split(','))
       .map(([time, value]) => ({time: Date.parse(time), value: Number(value)}));
   return {site, device, rows};

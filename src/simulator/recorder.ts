@@ -1,4 +1,5 @@
 import type {Channel, Sensor} from './sensors/sensor';
+import {bytesOf} from './transport';
 import type {Reading, ServedFile} from './types';
 
 interface Pin {
@@ -81,7 +82,7 @@ export class Recorder {
       }
       text += '\r\n';
     }
-    return {name, bytes: Buffer.from(text), modifiedAt: last};
+    return {name, bytes: bytesOf(text), modifiedAt: last};
   }
 
   private valueAt(channel: Channel, time: number): number | null {

@@ -1,27 +1,29 @@
-import {createHash} from 'node:crypto';
-import type {StandIn} from './device';
-import {wait} from './wire';
+import {sha256} from '@noble/hashes/sha2.js';
+import {bytesToHex} from '@noble/hashes/utils.js';
+import type {SimulatedDevice} from './device';
+import {bytesOf, textOf} from './transport';
 
-export const sha256Of = (bytes: Buffer) =>
-  createHash('sha256').update(bytes).digest('hex');
+export const sha256Of = (bytes: Uint8Array) => bytesToHex(sha256(bytes));
 
 /** A binary that states its model and version, over and over. */
-export const firmwareImage = (model: string, version: string, size: number) =>
-  Buffer.alloc(size, `firmware\t${model}\t${version}\n`);
+export function firmwareImage(model: string, version: string, size: number) {
+  const line = `firmware\t${model}\t${version}\n`;
+  return bytesOf(line.repeat(Math.ceil(size / line.length))).subarray(0, size);
+}
 
 /** All that a device does after the last byte of an update. */
 export async function install(
-  device: StandIn,
-  image: Buffer,
+  device: SimulatedDevice,
+  image: Uint8Array,
   statedHash: string,
 ): Promise<void> {
   const fault = device.faults.ota;
   const [, model, version] =
-    /^firmware\t(.*)\t(.*)\n/.exec(image.toString('utf8', 0, 200)) ?? [];
+    /^firmware\t(.*)\t(.*)\n/.exec(textOf(image.subarray(0, 200))) ?? [];
   const step = fault === 'resetsAfterLastByte' ? 0 : device.delays.otaStep;
 
   device.ota = {state: 'verifying', progress: 100};
-  await wait(step);
+  await device.site.wait(step);
   if (
     fault === 'failsVerifying' ||
     model !== device.model ||
@@ -31,7 +33,7 @@ export async function install(
     return;
   }
   device.ota = {state: 'rebooting', progress: 100};
-  await wait(step);
+  await device.site.wait(step);
   if (fault === 'neverReturns') {
     return device.set({powerOff: true});
   }

@@ -1,5 +1,4 @@
 import type {Delays, Faults, WifiNetwork, WifiState} from './types';
-import {wait} from './wire';
 
 interface Owner {
   faults: Faults;
@@ -23,8 +22,7 @@ export class Radio {
     private readonly owner: Owner,
     private readonly networks: () => WifiNetwork[],
     public network: WifiNetwork | null,
-    /** Node's own timers go by the real clock, so a test on a fake one gives its own. */
-    private readonly pass: (ms: number) => Promise<unknown> = wait,
+    private readonly pass: (ms: number) => Promise<unknown>,
   ) {
     this.state = network ? 'connected' : 'idle';
     this.lastGood = network;

@@ -127,11 +127,16 @@ export class Site implements Surroundings {
     );
   }
 
-  async move(device: SimulatedDevice, {host: wanted, port = ANY_PORT}: Partial<Address> = {}): Promise<void> {
+  async move(
+    device: SimulatedDevice,
+    {host: wanted, port = ANY_PORT}: Partial<Address> = {},
+  ): Promise<void> {
     const index = this.hostsGiven++;
     const block = this.router.split('.', 2).join('.');
     const host =
-      wanted ?? this.host ?? `${block}.${Math.floor(index / 240)}.${10 + (index % 240)}`;
+      wanted ??
+      this.host ??
+      `${block}.${Math.floor(index / 240)}.${10 + (index % 240)}`;
     const lease: Listener = await this.open({host, port}, connection => {
       const [holder] = [...this.leases].find(([, at]) => at === lease) ?? [];
       return holder?.onSite && this.phone.reachesSite

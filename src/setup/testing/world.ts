@@ -136,6 +136,7 @@ export async function startWorld(random = () => 1) {
     storage: createMemoryStorage(),
     appState: createAppState(),
     feedback: createFeedback(),
+    onFailure: () => () => {},
     permissions: createPermissions(),
     network: {current: async () => ({onWifi: true}), onChange: () => () => {}},
     mdns: {

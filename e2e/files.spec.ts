@@ -90,7 +90,9 @@ test('acceptance 7: a 2 MB CSV appears in My Files under its device, and preview
 
   const shared = page.waitForEvent('download');
   await button(page, 'Share').click();
-  expect(bytes.equals(await readFile(await (await shared).path()))).toBe(true);
+  expect((await readFile(await (await shared).path())).equals(bytes)).toBe(
+    true,
+  );
 });
 
 test('acceptance 8: the same file again is saved with "(2)"', async ({

@@ -1,4 +1,4 @@
-import {Button, EmptyState, SnackbarProvider} from 'components';
+import {Button, EmptyState, Snackbar, ThemeProvider} from 'components';
 import {RunningAppContext, useAppSelector, useJob} from 'hooks';
 import {Navigator, type NavigatorProps} from './navigation/Navigator';
 import type {ReactNode} from 'react';
@@ -7,12 +7,13 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
+  useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {selectSettings, type Preferences} from 'storage/preferences';
 import type {RunningApp} from './startApp';
 import {strings} from 'strings';
-import {DARK, LIGHT, PaletteContext} from 'theme';
+import {DARK, LIGHT} from 'theme';
 
 function Themed({
   theme,
@@ -25,22 +26,27 @@ function Themed({
   const palette =
     (theme === 'system' ? system : theme) === 'dark' ? DARK : LIGHT;
   return (
-    <PaletteContext value={palette}>
+    <ThemeProvider palette={palette}>
       <StatusBar barStyle={palette.dark ? 'light-content' : 'dark-content'} />
       <View style={[styles.fill, {backgroundColor: palette.page}]}>
         {children}
       </View>
-    </PaletteContext>
+    </ThemeProvider>
   );
 }
 
-const Screens = (props: NavigatorProps) => (
-  <Themed theme={useAppSelector(selectSettings).theme}>
-    <SnackbarProvider>
-      <Navigator {...props} />
-    </SnackbarProvider>
-  </Themed>
-);
+function Screens(props: NavigatorProps) {
+  // A turned phone has its notch or its buttons at a side.
+  const {left: marginLeft, right: marginRight} = useSafeAreaInsets();
+  return (
+    <Themed theme={useAppSelector(selectSettings).theme}>
+      <View testID="screens" style={[styles.fill, {marginLeft, marginRight}]}>
+        <Navigator {...props} />
+        <Snackbar />
+      </View>
+    </Themed>
+  );
+}
 
 /** The screens of an app that has started. */
 export const AppView = ({

@@ -1,4 +1,4 @@
-import {Button as KitButton} from '@rneui/base';
+import {Button as KitButton} from '@rneui/themed';
 import {ActivityIndicator, Pressable, StyleSheet} from 'react-native';
 import {SPACE, TOUCH, usePalette} from 'theme';
 import {Icon, type IconName} from './icon';

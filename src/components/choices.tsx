@@ -1,10 +1,10 @@
-import {Pressable, StyleSheet, View} from 'react-native';
-import {SPACE, TOUCH, usePalette} from 'theme';
+import {Chip} from '@rneui/themed';
+import {StyleSheet, View} from 'react-native';
+import {TOUCH, TYPE, usePalette} from 'theme';
 import type {IconName} from './icon';
 import {Cluster} from './layout';
 import {Row} from './row';
 import {singleTap} from './singleTap';
-import {Text} from './text';
 
 export interface Choice<Value> {
   value: Value;
@@ -44,48 +44,30 @@ export function RadioList<Value>({
 
 /** One of a few short choices, as Material filter chips. */
 export function Chips<Value>({label, choices, value, onChange}: Props<Value>) {
-  const palette = usePalette();
+  const {text, onPrimary, outline} = usePalette();
   return (
     <Cluster role="radiogroup" aria-label={label} style={styles.group}>
-      {choices.map(choice => {
-        const checked = choice.value === value;
-        const color = checked ? palette.onPrimary : palette.text;
-        const look = checked
-          ? {backgroundColor: palette.primary, borderColor: palette.primary}
-          : {borderColor: palette.outline};
-        return (
-          <Pressable
-            key={String(choice.value)}
-            role="radio"
-            aria-checked={checked}
-            onPress={singleTap(() => onChange(choice.value))}
-            style={({pressed}) => [styles.target, pressed && styles.pressed]}>
-            <View style={[styles.chip, look]}>
-              <Text variant="label" centered style={{color}}>
-                {choice.title}
-              </Text>
-            </View>
-          </Pressable>
-        );
-      })}
+      {choices.map(({value: own, title}) => (
+        <Chip
+          key={String(own)}
+          role="radio"
+          aria-checked={own === value}
+          type={own === value ? 'solid' : 'outline'}
+          title={title}
+          radius={10}
+          titleStyle={[TYPE.label, {color: own === value ? onPrimary : text}]}
+          containerStyle={styles.target}
+          buttonStyle={[styles.chip, own !== value && {borderColor: outline}]}
+          onPress={singleTap(() => onChange(own))}
+        />
+      ))}
     </Cluster>
   );
 }
 
 const styles = StyleSheet.create({
   group: {rowGap: 0, columnGap: 6},
-  target: {
-    minHeight: TOUCH,
-    minWidth: TOUCH,
-    maxWidth: '100%',
-    justifyContent: 'center',
-    paddingVertical: SPACE.xs,
-  },
-  pressed: {opacity: 0.6},
-  chip: {
-    borderWidth: 1,
-    borderRadius: 10,
-    paddingVertical: 6,
-    paddingHorizontal: 11,
-  },
+  target: {minWidth: TOUCH, maxWidth: '100%'},
+  // The margin is pressed too, and makes up the height of a thumb.
+  chip: {borderWidth: 1, padding: 5, paddingHorizontal: 9, marginVertical: 7},
 });

@@ -1,4 +1,4 @@
-import {Input} from '@rneui/base';
+import {Input} from '@rneui/themed';
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View, type TextInputProps} from 'react-native';
 import {strings} from 'strings';
@@ -63,15 +63,10 @@ export function Field({
             setFocused(false);
             input.onBlur?.(event);
           }}
-          placeholderTextColor={palette.subtle}
           renderErrorMessage={false}
           containerStyle={styles.container}
           inputContainerStyle={styles.bare}
-          inputStyle={[
-            styles.input,
-            input.multiline && styles.tall,
-            {color: palette.text},
-          ]}
+          inputStyle={[styles.input, input.multiline && styles.tall]}
         />
         {typeof suffix === 'string' ? (
           <Text tone="muted" style={styles.unit}>

@@ -18,3 +18,4 @@ export * from './sheet';
 export * from './singleTap';
 export * from './snackbar';
 export * from './text';
+export * from './themeProvider';

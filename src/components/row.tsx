@@ -1,4 +1,4 @@
-import {ListItem} from '@rneui/base';
+import {ListItem, Switch} from '@rneui/themed';
 import type {ReactNode} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {CARD, SPACE, usePalette} from 'theme';
@@ -35,13 +35,13 @@ interface Props {
 const MARKS = {
   radio: ['radiobox-blank', 'radiobox-marked'],
   checkbox: ['checkbox-blank-outline', 'checkbox-marked'],
-  switch: ['toggle-switch-off-outline', 'toggle-switch'],
 } as const;
 
 export function Row(props: Props) {
   const {title, detail, icon, role, checked, danger, disabled, onPress} = props;
   const palette = usePalette();
   const tone = disabled ? 'muted' : danger ? 'alarm' : undefined;
+  const isSwitch = role === 'switch';
   const body = (
     <ListItem containerStyle={styles.item}>
       <Line gap="l" style={styles.fill}>
@@ -56,10 +56,9 @@ export function Row(props: Props) {
           {props.children}
         </View>
         {props.trailing}
-        {role && (
+        {role && !isSwitch && (
           <Icon
             name={MARKS[role][checked ? 1 : 0]}
-            size={role === 'switch' ? 40 : 24}
             tone={checked ? 'info' : 'muted'}
           />
         )}
@@ -71,9 +70,14 @@ export function Row(props: Props) {
     <View style={styles.row}>
       {onPress ? (
         <Pressable
-          role={role ?? 'button'}
-          aria-checked={role && !!checked}
-          aria-label={props.label}
+          // A switch is the one control that a screen reader meets in its row.
+          {...(isSwitch
+            ? {accessible: false, tabIndex: -1}
+            : {
+                role: role ?? 'button',
+                'aria-checked': role && !!checked,
+                'aria-label': props.label,
+              })}
           disabled={disabled}
           onPress={singleTap(onPress)}
           onLongPress={props.onLongPress}
@@ -85,6 +89,17 @@ export function Row(props: Props) {
         </Pressable>
       ) : (
         <View style={styles.fill}>{body}</View>
+      )}
+      {isSwitch && (
+        <Switch
+          aria-label={props.label ?? title}
+          // In a browser the kit would put this on an element with no role.
+          accessibilityState={undefined}
+          value={checked}
+          disabled={disabled}
+          onValueChange={() => onPress?.()}
+          style={styles.switch}
+        />
       )}
       {props.action && <View style={styles.action}>{props.action}</View>}
     </View>
@@ -99,7 +114,7 @@ const styles = StyleSheet.create({
     padding: 0,
     paddingVertical: 10,
     paddingHorizontal: CARD.padding,
-    backgroundColor: 'transparent',
   },
+  switch: {marginRight: CARD.padding},
   action: {marginLeft: -SPACE.s, marginRight: SPACE.s, flexShrink: 1},
 });

@@ -64,7 +64,14 @@ export function Sheet({title, onClose, children, flush, holdsInput}: Props) {
       onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, {backgroundColor: palette.scrim}]}>
+        style={[
+          styles.backdrop,
+          {
+            backgroundColor: palette.scrim,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}>
         <Pressable
           aria-hidden
           tabIndex={-1}

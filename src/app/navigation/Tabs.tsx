@@ -53,6 +53,7 @@ export function Tabs() {
   const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
   return (
     <Tab.Navigator
+      safeAreaInsets={{left: 0, right: 0}}
       screenLayout={guarded}
       screenOptions={{
         header,

@@ -41,10 +41,22 @@ test('series with different times share rows, and disagreeing rows are kept', ()
   ).toEqual(['00Z,9,', '00Z,1,', '01Z,,3', '02Z,2,4']);
 });
 
-test.each(['=1+1', '+A1', '-A1', '@SUM(A1)', ' =1', '=1\n+1', '\tx'])(
+test.each(['=1+1', '+A1', '-A1', '@SUM(A1)', ' =1', '=1\n1', '\tx'])(
   'the text %j cannot run as a formula',
   text => expect(csvLine([text, -1])).toBe(`"'${text}",-1\r\n`),
 );
+
+test('text stays text in a spreadsheet that splits on semicolons or tabs', () => {
+  expect(csvLine(['Time', 'a;=1+1;b', -1])).toBe(`Time,"a;'=1+1;b",-1\r\n`);
+  const text = fc.string({unit: fc.constantFrom(...'a ;\t\n"=+-@')});
+  fc.assert(
+    fc.property(text, label => {
+      const cells = csvLine(['Time', label]).split(/[;\t\n]/);
+      expect(cells.filter(cell => /^[\s"]*[=+\-@]/.test(cell))).toEqual([]);
+    }),
+    {seed: 1},
+  );
+});
 
 test('any series reads back as it was', () => {
   fc.assert(

@@ -17,10 +17,15 @@ const ROWS_A_STEP = 1000;
 /** Tells Excel that the text is UTF-8. */
 const MARK = '\ufeff';
 const FORMULA = /^\s*[=+\-@\t\r]/;
+/** Some spreadsheets start a cell after each of these, and then heed no quote in the middle of one. */
+const INNER_FORMULA = /[;\t\r\n](?=[\s"]*[=+\-@])/g;
+
+const asText = (cell: string | number | null) =>
+  typeof cell === 'string' ? cell.replace(INNER_FORMULA, "$&'") : cell;
 
 /** One row of CSV whose text can never run as a formula. */
 export const csvLine = (cells: (string | number | null)[]) =>
-  `${Papa.unparse([cells], {escapeFormulae: FORMULA})}\r\n`;
+  `${Papa.unparse([cells.map(asText)], {escapeFormulae: FORMULA, quotes: cell => /[;\t]/.test(String(cell))})}\r\n`;
 
 export const csvBytes = (lines: string[]) =>
   new TextEncoder().encode(MARK + lines.join(''));

@@ -19,6 +19,7 @@ import {describeLimit} from 'monitors/limitForm';
 import {selectLimit} from 'monitors/state';
 import {CalibrationSheet} from 'history/calibrationSheet';
 import {
+  selectCalibrations,
   selectDeviceZone,
   selectSeriesList,
   type SeriesInfo,
@@ -41,9 +42,15 @@ function useLine(serial: string, info: SeriesInfo | undefined, period: Period) {
   const job = useSeries(serial, info?.key, period);
   const series = job.value;
   const {label = '', unit = null} = info ?? {};
+  const calibrated = useAppSelector(
+    state => !!info && selectCalibrations(state, serial, info.key).length > 0,
+  );
   return {
     ...job,
-    line: useMemo(() => series && {label, unit, series}, [label, unit, series]),
+    line: useMemo(
+      () => series && {label, unit, series, calibrated},
+      [label, unit, series, calibrated],
+    ),
   };
 }
 
@@ -127,6 +134,7 @@ function ReadingChart({
           onPress={() => setCalibrating(true)}
         />
         <ExportRow
+          key={view.key}
           title={words.exportCsv}
           save={job =>
             exportPeriod(

@@ -12,11 +12,11 @@ import {runInSlices, type JobOptions} from 'tools/steps';
 import type {Period, Zone} from 'types';
 import {displayOf} from 'analysis/display';
 import {LineKey, LineStats, summaryOf} from './lineFigures';
-import {Plot} from './plot';
-import {readingNear} from './plotGeometry';
+import {Plot, rangeOf} from './plot';
+import {readingNear, valueAxis} from './plotGeometry';
 import type {ChartLine, ChartMarks} from './types';
 import {useChartGestures} from './useChartGestures';
-import {AXIS_WIDTH} from './valueLabels';
+import {AXIS_WIDTH, axisWidthFor} from './valueLabels';
 import {shift, zoom} from './viewport';
 
 const words = strings.charts;
@@ -24,7 +24,7 @@ const MAIN_HEIGHT = 220;
 const OTHER_HEIGHT = 140;
 const PIXELS_A_BUCKET = 1.5;
 const CURSOR_REACH_PIXELS = 12;
-const NO_MARKS = {};
+const NO_MARKS: ChartMarks = {};
 
 interface Props {
   /** Lines of one unit share a plot. Keep the list's identity while its series stay. */
@@ -54,7 +54,6 @@ export function Chart({
   const {temperatureUnit} = useAppSelector(selectSettings);
   const [width, setWidth] = useState(300);
   const [pointed, setPointed] = useState<number>();
-  const span = width - AXIS_WIDTH;
   const length = period.end - period.start;
   const cursor =
     pointed !== undefined && pointed >= period.start && pointed <= period.end
@@ -82,13 +81,30 @@ export function Chart({
         ...line,
         color: palette.series[index % palette.series.length],
         display: displayOf(line.unit, temperatureUnit),
-        thinned: thin(line.summary, period, span / PIXELS_A_BUCKET),
+        thinned: thin(line.summary, period, width / PIXELS_A_BUCKET),
       })),
-    [summarised.value, period, span, palette, temperatureUnit],
+    [summarised.value, period, width, palette, temperatureUnit],
   );
+  const plots = [...new Set(thinned?.map(({unit}) => unit))].map(
+    (unit, index) => {
+      const own = thinned?.filter(line => line.unit === unit) ?? [];
+      const [height, ownMarks] =
+        index === 0 ? [MAIN_HEIGHT, marks] : [OTHER_HEIGHT, NO_MARKS];
+      const axis = valueAxis(
+        own.map(line => line.thinned),
+        ownMarks,
+        period,
+        own[0].display,
+        rangeOf(height),
+      );
+      return {unit, height, marks: ownMarks, axis};
+    },
+  );
+  const axisWidth = axisWidthFor(plots.flatMap(({axis}) => axis.ticks));
+  const span = width - axisWidth;
 
   const shareAt = (x: number) =>
-    Math.min(1, Math.max(0, (x - AXIS_WIDTH) / span));
+    Math.min(1, Math.max(0, (x - axisWidth) / span));
   const pan =
     moves &&
     ((share: number) => moves.onMove(now => shift(now, share, moves.latest)));
@@ -118,9 +134,6 @@ export function Chart({
         : readingNear(line.series, cursor, reach),
   }));
   const moment = drawn[0]?.picked?.time ?? cursor;
-  const plots = [...new Set(drawn.map(({unit}) => unit))].map(unit =>
-    drawn.filter(line => line.unit === unit),
-  );
 
   return (
     <Stack
@@ -140,44 +153,46 @@ export function Chart({
       </Text>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={styles.plots}>
-          {plots.map((own, index) => (
-            <Stack
-              key={index}
-              gap="xs"
-              accessible
-              role="img"
-              aria-label={own
-                .map(line =>
-                  summaryOf(line.label, line.thinned, line.display, zone),
-                )
-                .join(' ')}>
-              {own.map((line, place) => (
-                <LineKey
-                  key={place}
-                  {...line}
-                  picked={
-                    cursor === undefined ? undefined : (line.picked ?? null)
-                  }
+          {plots.map(({unit, ...plot}) => {
+            const own = drawn.filter(line => line.unit === unit);
+            return (
+              <Stack
+                key={unit}
+                gap="xs"
+                accessible
+                role="img"
+                aria-label={own
+                  .map(line => summaryOf(line, period, zone))
+                  .join(' ')}>
+                {own.map((line, place) => (
+                  <LineKey
+                    key={place}
+                    {...line}
+                    picked={
+                      cursor === undefined ? undefined : (line.picked ?? null)
+                    }
+                  />
+                ))}
+                <Plot
+                  lines={own}
+                  {...plot}
+                  axisWidth={axisWidth}
+                  period={period}
+                  zone={zone}
+                  cursor={moment}
+                  width={width}
                 />
-              ))}
-              <Plot
-                lines={own}
-                marks={index === 0 ? marks : NO_MARKS}
-                display={own[0].display}
-                period={period}
-                zone={zone}
-                cursor={moment}
-                width={width}
-                height={index === 0 ? MAIN_HEIGHT : OTHER_HEIGHT}
-              />
-              {!hideStats && (
-                <LineStats
-                  stats={loading ? undefined : own[0].thinned.stats}
-                  display={own[0].display}
-                />
-              )}
-            </Stack>
-          ))}
+                {!hideStats && (
+                  <LineStats
+                    line={own[0]}
+                    period={period}
+                    zone={zone}
+                    loading={loading}
+                  />
+                )}
+              </Stack>
+            );
+          })}
         </View>
       </GestureDetector>
       {moves && (

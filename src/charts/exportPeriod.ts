@@ -5,6 +5,7 @@ import {saveToMyFiles} from 'files/myFiles';
 import {selectSettings} from 'storage/preferences';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
+import {fail} from 'tools/result';
 import {runInSlices, type JobOptions} from 'tools/steps';
 import {isoInZone} from 'tools/zone';
 import type {Period} from 'types';
@@ -45,6 +46,9 @@ export async function exportPeriod(
         convert: display.toShown,
       });
     }
+  }
+  if (columns.every(({series}) => series.times.length === 0)) {
+    return fail('noReadings');
   }
   const [first, last] = [period.start, period.end - 1].map(time =>
     isoInZone(time, zone).slice(0, 10),

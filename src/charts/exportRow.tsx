@@ -1,65 +1,67 @@
 import {Button, ProgressBar, Row, Text} from 'components';
 import {explainFileFailure, shareFile, type FileFailure} from 'files/myFiles';
 import type {LocalFile} from 'files/state';
-import {useApp} from 'hooks';
-import {useState} from 'react';
+import {useApp, useTask} from 'hooks';
 import {strings} from 'strings';
 import type {JobOptions} from 'tools/steps';
-import {fail} from 'tools/result';
 import type {Result} from 'types';
+
+const words = strings.charts;
+
+type Failure = FileFailure | 'noReadings';
+
+const explain = (failure: Failure) =>
+  failure === 'noReadings'
+    ? words.nothingToExport
+    : explainFileFailure(failure);
 
 interface Props {
   title: string;
-  save(job: JobOptions): Promise<Result<LocalFile, FileFailure>>;
+  save(job: JobOptions): Promise<Result<LocalFile, Failure>>;
 }
 
-/** Saves a file to My Files, says what it is called, and offers to share it. */
+/** Saves a file to My Files, and offers to share it. Give it a new `key` when it would save another. */
 export function ExportRow({title, save}: Props) {
   const app = useApp();
-  const [progress, setProgress] = useState<number>();
-  const [outcome, setOutcome] = useState<Result<LocalFile, FileFailure>>();
-  const run = async () => {
-    setOutcome(undefined);
-    setProgress(0);
-    setOutcome(
-      await save({
-        onProgress: (done, total) => setProgress(done / total),
-      }).catch(() => fail('notSaved')),
-    );
-    setProgress(undefined);
-  };
-  const share = async (file: LocalFile) => {
-    const shared = await shareFile(app, file);
-    if (!shared.ok) {
-      setOutcome(shared);
-    }
-  };
+  const saving = useTask('Exporting', save);
+  const sharing = useTask('Sharing', (_, file: LocalFile) =>
+    shareFile(app, file),
+  );
+  const file = saving.value?.ok ? saving.value.value : undefined;
+  const failure = saving.failed
+    ? 'notSaved'
+    : [saving.value, sharing.value].find(result => result?.ok === false)
+        ?.failure;
+  const message = failure
+    ? explain(failure)
+    : file && words.exported(file.fileName);
   return (
     <Row
       icon="tray-arrow-down"
       title={title}
-      disabled={progress !== undefined}
-      onPress={run}
+      disabled={saving.running}
+      onPress={() => {
+        sharing.cancel();
+        void saving.start();
+      }}
       action={
-        outcome?.ok && (
+        file && (
           <Button
             kind="text"
             title={strings.common.share}
-            onPress={() => share(outcome.value)}
+            onPress={() => sharing.start(file)}
           />
         )
       }>
-      {progress !== undefined && (
-        <ProgressBar label={title} fraction={progress} />
+      {saving.running && (
+        <ProgressBar label={title} fraction={saving.progress ?? 0} />
       )}
-      {outcome && (
+      {message && (
         <Text
           aria-live="polite"
           variant="detail"
-          tone={outcome.ok ? 'good' : 'alarm'}>
-          {outcome.ok
-            ? strings.charts.exported(outcome.value.fileName)
-            : explainFileFailure(outcome.failure)}
+          tone={failure ? 'alarm' : 'good'}>
+          {message}
         </Text>
       )}
     </Row>

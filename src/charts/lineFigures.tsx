@@ -1,47 +1,58 @@
 import {isSuspect} from 'analysis/noReading';
 import type {Thinned} from 'analysis/thin';
-import {Cluster, Line, Stack, Text} from 'components';
+import {Badge, Cluster, Line, Stack, Text} from 'components';
 import {StyleSheet, View} from 'react-native';
 import {strings} from 'strings';
 import {formatDateTime} from 'tools/format';
-import type {Zone} from 'types';
+import type {Period, Zone} from 'types';
 import type {Display} from 'analysis/display';
 import type {Picked} from './plotGeometry';
 import type {ChartLine} from './types';
 
 const words = strings.charts;
 
-interface KeyProps extends ChartLine {
-  color: string;
+interface ShownLine extends ChartLine {
+  thinned: Thinned;
   display: Display;
+}
+
+const textOf = ({display}: ShownLine, value: number | null) =>
+  display.text(value);
+
+/** Names each extreme that is a reading from before the period, and so is in none of its rows. */
+const carriedOver = ({stats}: Thinned, {start}: Period, zone: Zone) =>
+  (['min', 'max'] as const).flatMap(name =>
+    stats && stats[name].time < start
+      ? words.carriedOver(words[name], formatDateTime(stats[name].time, zone))
+      : [],
+  );
+
+interface KeyProps extends ShownLine {
+  color: string;
   /** The reading at the cursor: null in a gap, undefined with no cursor. */
   picked: Picked | null | undefined;
 }
 
 /** Names a line, and gives its value at the cursor. */
-export const LineKey = ({
-  label,
-  series,
-  unit,
-  color,
-  display,
-  picked,
-}: KeyProps) => (
+export const LineKey = ({color, picked, ...line}: KeyProps) => (
   <Line gap="s">
     <View style={[styles.swatch, {backgroundColor: color}]} />
     <Text variant="label" style={styles.name}>
-      {label}
+      {line.label}
     </Text>
+    {line.calibrated && (
+      <Badge tone="info" icon="tune-vertical" text={words.calibrated} />
+    )}
     {picked === undefined ? (
       <Text variant="detail" tone="muted">
-        {display.unit}
+        {line.display.unit}
       </Text>
     ) : (
       <Text variant="label">
-        {display.text(picked && picked.value)}
+        {textOf(line, picked && picked.value)}
         {picked &&
-          unit === '°C' &&
-          isSuspect(series.values, picked.index, unit) &&
+          line.unit === '°C' &&
+          isSuspect(line.series.values, picked.index, line.unit) &&
           ` (${words.suspect})`}
       </Text>
     )}
@@ -49,36 +60,41 @@ export const LineKey = ({
 );
 
 /** What a screen reader hears in place of a line. */
-export function summaryOf(
-  label: string,
-  {stats, pieces}: Thinned,
-  display: Display,
-  zone: Zone,
-): string {
+export function summaryOf(line: ShownLine, period: Period, zone: Zone): string {
+  const {label, thinned} = line;
+  const {stats, pieces} = thinned;
   if (!stats) {
     return words.emptySummary(label);
   }
   const {min, max, mean} = stats;
   const figures = words.summary(
     label,
-    display.text(min.value),
+    textOf(line, min.value),
     formatDateTime(min.time, zone),
-    display.text(max.value),
+    textOf(line, max.value),
     formatDateTime(max.time, zone),
-    display.text(mean),
+    textOf(line, mean),
   );
-  return pieces.length > 1
-    ? `${figures} ${words.gaps(pieces.length - 1)}`
-    : figures;
+  return [
+    figures,
+    ...carriedOver(thinned, period, zone),
+    ...(pieces.length > 1 ? [words.gaps(pieces.length - 1)] : []),
+    ...(line.calibrated ? [`${words.calibrated}.`] : []),
+  ].join(' ');
 }
 
 export function LineStats({
-  stats,
-  display,
+  line,
+  period,
+  zone,
+  loading,
 }: {
-  stats: Thinned['stats'];
-  display: Display;
+  line: ShownLine;
+  period: Period;
+  zone: Zone;
+  loading?: boolean;
 }) {
+  const stats = loading ? undefined : line.thinned.stats;
   const figures = [
     [words.min, stats?.min.value],
     [words.mean, stats?.mean],
@@ -92,10 +108,16 @@ export function LineStats({
             {name}
           </Text>
           <Text variant="title" centered>
-            {value === undefined ? '–' : display.text(value)}
+            {value === undefined ? '–' : textOf(line, value)}
           </Text>
         </Stack>
       ))}
+      {stats &&
+        carriedOver(line.thinned, period, zone).map(note => (
+          <Text key={note} variant="caption" tone="muted" style={styles.note}>
+            {note}
+          </Text>
+        ))}
     </Cluster>
   );
 }
@@ -103,5 +125,6 @@ export function LineStats({
 const styles = StyleSheet.create({
   swatch: {width: 14, height: 4, borderRadius: 2},
   name: {flex: 1},
+  note: {width: '100%'},
   figure: {flexGrow: 1},
 });

@@ -15,20 +15,27 @@ import Svg, {
 import {strings} from 'strings';
 import {usePalette} from 'theme';
 import type {Period, Zone} from 'types';
-import type {Display} from 'analysis/display';
 import {placeLabels} from './axisLabels';
-import {gapsBetween, overlaps, pathOf, valueAxis} from './plotGeometry';
+import {gapsBetween, overlaps, pathOf, type valueAxis} from './plotGeometry';
 import type {ChartMarks} from './types';
-import {AXIS_WIDTH, LABEL, ValueLabels} from './valueLabels';
+import {LABEL, ValueLabels} from './valueLabels';
 
 const TOP = 16;
 const TIME_LABELS = 22;
 const TICK_SPACING = 64;
 
+/** The top and bottom of the value axis. */
+export const rangeOf = (height: number): [number, number] => [
+  TOP,
+  height - TIME_LABELS,
+];
+
 interface Props {
   lines: {thinned: Thinned; color: string; picked?: Point}[];
   marks: ChartMarks;
-  display: Display;
+  axis: ReturnType<typeof valueAxis>;
+  /** The same for all plots of a chart, so that their times line up. */
+  axisWidth: number;
   period: Period;
   zone: Zone;
   cursor: number | undefined;
@@ -40,7 +47,8 @@ interface Props {
 export function Plot({
   lines,
   marks,
-  display,
+  axis: {y, ticks},
+  axisWidth,
   period,
   zone,
   cursor,
@@ -50,16 +58,9 @@ export function Plot({
   const palette = usePalette();
   const clip = `clip${useId().replace(/\W/g, '')}`;
   const bottom = height - TIME_LABELS;
-  const span = width - AXIS_WIDTH;
+  const span = width - axisWidth;
   const x = (time: number) =>
-    AXIS_WIDTH + ((time - period.start) / (period.end - period.start)) * span;
-  const {y, ticks} = valueAxis(
-    lines.map(({thinned}) => thinned),
-    marks,
-    period,
-    display,
-    [TOP, bottom],
-  );
+    axisWidth + ((time - period.start) / (period.end - period.start)) * span;
   const times = useMemo(
     () => timeTicks(period, zone, Math.max(2, Math.floor(span / TICK_SPACING))),
     [period, zone, span],
@@ -88,7 +89,7 @@ export function Plot({
     <Svg aria-hidden width={width} height={height}>
       <Defs>
         <ClipPath id={clip}>
-          <Rect x={AXIS_WIDTH} y={0} width={span} height={bottom} />
+          <Rect x={axisWidth} y={0} width={span} height={bottom} />
         </ClipPath>
       </Defs>
       <Path
@@ -121,11 +122,11 @@ export function Plot({
       ))}
       <Path
         stroke={palette.divider}
-        d={ticks.map(tick => `M${AXIS_WIDTH} ${tick.y}H${width}`).join('')}
+        d={ticks.map(tick => `M${axisWidth} ${tick.y}H${width}`).join('')}
       />
       <Path
         stroke={palette.outline}
-        d={`M${AXIS_WIDTH} ${bottom}H${width}${times.map(({time}) => `M${x(time)} ${bottom}v4`).join('')}`}
+        d={`M${axisWidth} ${bottom}H${width}${times.map(({time}) => `M${x(time)} ${bottom}v4`).join('')}`}
       />
       <Path
         stroke={palette.tone.alarm}
@@ -189,7 +190,7 @@ export function Plot({
             ),
         )}
       </G>
-      <ValueLabels ticks={ticks} />
+      <ValueLabels ticks={ticks} width={axisWidth} />
       {placeLabels(times, x, width).map(placed => (
         <Text
           key={placed.x}
@@ -216,7 +217,7 @@ export function Plot({
         <Text
           {...LABEL}
           fontSize={16}
-          x={AXIS_WIDTH + span / 2}
+          x={axisWidth + span / 2}
           y={(TOP + bottom) / 2}
           textAnchor="middle"
           fill={palette.subtle}>

@@ -17,6 +17,7 @@ async function openChart(calibrations = []) {
   const running = await startTestApp();
   const device = await running.addSaved({kind: 'fridge'});
   const {serial} = device;
+  device.setReadings([]);
   const rows = Array.from(
     {length: 288},
     (_, row) =>
@@ -51,19 +52,35 @@ test('a chart says when a failed sync leaves it behind the device', async () => 
   expect(await screen.findByText('Sync did not finish')).toBeOnTheScreen();
 });
 
-test('an empty period says so', async () => {
-  await openChart();
+test('an empty period says so, and is not exported', async () => {
+  const {app} = await openChart();
   for (let step = 0; step < 7; step++) {
     await press('Earlier');
   }
   expect(await expectChart(/no readings/)).toBeOnTheScreen();
+  await press(/Export this period/);
+  expect(await screen.findByText(/^No readings in this/)).toBeOnTheScreen();
+  expect(app.getState().files).toEqual({});
+});
+
+test('only an export of the period shown can be shared', async () => {
+  const {platform} = await openChart();
+  await press(/Export this period/);
+  await screen.findByRole('button', {name: 'Share'});
+  await press('30 days', 'radio');
+  expect(screen.queryByRole('button', {name: 'Share'})).toBeNull();
+  await press(/Export this period/);
+  await press('Share');
+  const text = Buffer.from(platform.sharing.shared[0].bytes).toString();
+  expect(text.trim().split('\r\n')).toHaveLength(1 + 288);
 });
 
 test('the export has the calibrated values with the raw ones beside them', async () => {
   const {platform} = await openChart([
     {key: seriesKey, from: 0, offset: -1, madeAt: 0},
   ]);
-  await expectChart(/maximum 4\.0 °C/);
+  await expectChart(/maximum 4\.0 °C.* Calibrated\./);
+  expect(screen.getByText('Calibrated')).toBeOnTheScreen();
   await press(/Export this period/);
   await press('Share');
   const [header, first] = Buffer.from(platform.sharing.shared[0].bytes)

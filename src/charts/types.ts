@@ -6,6 +6,8 @@ export interface ChartLine {
   /** The unit of the series. The chart shows temperatures in the person's own. */
   unit: string | null;
   series: Series;
+  /** Its values are not as the sensor gave them. */
+  calibrated?: boolean;
 }
 
 /** Drawn with the first line. Values are in its unit. */

@@ -23,6 +23,8 @@ export function useChartPeriod(latest: number, initial: Span | Period) {
     return {
       period: periodOf(choice),
       span: typeof choice === 'string' ? choice : undefined,
+      /** Changes with the person's choice, but not as a span follows the clock. */
+      key: JSON.stringify(choice),
       choose,
       /** For `Chart`. */
       moves: {

@@ -96,6 +96,7 @@ export function Row(props: Props) {
           // In a browser the kit would put this on an element with no role.
           accessibilityState={undefined}
           value={checked}
+          trackColor={{true: `${palette.primary}80`, false: palette.outline}}
           disabled={disabled}
           onValueChange={() => onPress?.()}
           style={styles.switch}

@@ -41,6 +41,10 @@ export const charts = {
   calibrate: 'Calibrate',
   exportCsv: 'Export this period as CSV',
   exported: (name: string) => `Saved to My Files as ${name}`,
+  nothingToExport: 'No readings in this period, so nothing was saved.',
+  calibrated: 'Calibrated',
+  carriedOver: (name: string, at: string) =>
+    `${name} carried over from ${at}, the last reading before this period.`,
   csv: {time: 'Time', raw: 'uncalibrated'},
   readFailed: 'The readings could not be opened.',
   noHistory:

@@ -8,6 +8,8 @@ test.each([
   ['2500', 2500],
   ['2,500', undefined],
   ['2.500', undefined],
+  ['2,125', undefined],
+  ['2.125', 2.125],
   ['1e3', undefined],
   ['', undefined],
   ['-', undefined],

@@ -1,5 +1,6 @@
 import {createPollerService} from 'devices/polling/service';
-import {discoveryWatchers} from 'discovery/watchers';
+import {createDiscoveryService} from 'discovery/service';
+import {createSetupService} from 'setup/service';
 import {createFilesService} from 'files/service';
 import {createFirmwareService} from 'firmware/service';
 import {historyWatchers} from 'history/watchers';
@@ -17,6 +18,8 @@ export function startServices(app: AppContext, opened: OpenedStorage): void {
   const {services} = app;
   services.storage = createStorageService(app, tables, opened);
   services.poller = createPollerService(app);
+  services.discovery = createDiscoveryService(app);
+  services.setup = createSetupService(app);
   services.temporaryFiles = createTemporaryFilesService(app);
   services.files = createFilesService(app);
   services.firmware = createFirmwareService(app);
@@ -27,5 +30,4 @@ export const watchers = [
   ...coldChainWatchers,
   ...alertsWatchers,
   ...historyWatchers,
-  ...discoveryWatchers,
 ];

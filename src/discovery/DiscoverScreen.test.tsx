@@ -26,17 +26,48 @@ test('a second search lists the same devices, and leaving ends the browse', asyn
   await waitFor(() => expect(platform.mdns.active).toBe(0));
 });
 
-test('Add all saves what answers and is supported, and returns to Devices', async () => {
+test('Add all saves what is supported, and returns to Devices', async () => {
   const {app} = await showDiscover(async ({site}) => {
     await site.add({kind: 'fridge', serial: 'A'});
     await site.add({kind: 'tank', serial: 'B'});
     await site.add({kind: 'tank', family: 'kettle'});
-    await site.add({kind: 'tank', faults: {record: 'stale', powerOff: true}});
   });
-  await screen.findByText('Not responding');
+  await screen.findByText('Unsupported');
   await press('Add all');
   await screen.findByText(/^2 of 2 online/);
   expect(Object.keys(devices.all(app.getState())).sort()).toEqual(['A', 'B']);
+});
+
+test('Add all says so when a device does not respond', async () => {
+  const {app} = await showDiscover(async ({site}) => {
+    await site.add({kind: 'fridge', serial: 'A'});
+    await site.add({
+      kind: 'tank',
+      name: 'Roof',
+      faults: {record: 'stale', powerOff: true},
+    });
+  });
+  await screen.findByText('Not responding');
+  await press('Add all');
+  await screen.findByText(/^1 device added. 1 could not be added/);
+  expect(screen.getByRole('button', {name: 'Retry Roof'})).toBeTruthy();
+  expect(Object.keys(devices.all(app.getState()))).toEqual(['A']);
+});
+
+test('"Why?" changes its answer when the device returns', async () => {
+  const started = await startTestApp();
+  const fridge = await started.addSaved({
+    kind: 'fridge',
+    faults: {powerOff: true},
+  });
+  await (
+    await renderApp(started)
+  ).open('DeviceDetail', {serial: fridge.serial});
+  await press('Why?');
+  await screen.findByText(/probably lost power/);
+  fridge.heal();
+  await screen.findByText('It answers again');
+  expect(screen.queryByText(/probably lost power/)).toBeNull();
 });
 
 test('off Wi-Fi the search waits behind a banner, and starts when Wi-Fi is back', async () => {

@@ -1,5 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {
+  Banner,
   Button,
   Cluster,
   EmptyState,
@@ -12,14 +13,14 @@ import {isSupported} from 'devices/families';
 import {devices} from 'devices/state';
 import {useAppSelector, useNow} from 'hooks';
 import type {ScreenProps} from 'runtime/routes';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {strings} from 'strings';
 import {SPACE} from 'theme';
 import {AddressSheet} from './addressSheet';
-import {FindRow} from './findRow';
+import {ResultRow} from './resultRow';
 import {NothingFound, NoWifi} from './notices';
-import {SEARCH_MS, type Find} from './search';
+import {SEARCH_MS} from './search';
 import {useAdding} from './useAdding';
 import {useSearch} from './useSearch';
 
@@ -34,34 +35,38 @@ function SearchProgress() {
 }
 
 export function DiscoverScreen({navigation}: ScreenProps<'Discover'>) {
-  const {finds, running, onWifi, round, searchAgain} = useSearch();
-  const {attempts, add, addMany, isAddingMany} = useAdding(round);
+  const {results, running, onWifi, round, searchAgain} = useSearch();
   const [typing, setTyping] = useState(false);
   const saved = useAppSelector(devices.all);
-  const addable = finds.filter(
-    ({state, family, key}) =>
-      state !== 'silent' && isSupported(family) && !Object.hasOwn(saved, key),
-  );
-
-  const open = useCallback(
-    (serial: string | undefined) => {
-      if (serial !== undefined && navigation.isFocused()) {
-        navigation.navigate('DeviceDetail', {serial});
-      }
-    },
-    [navigation],
-  );
-  const addOne = useCallback((find: Find) => add(find).then(open), [add, open]);
-  async function addAll() {
-    if ((await addMany(addable)) && navigation.isFocused()) {
-      navigation.popTo('Tabs', {screen: 'Devices'});
+  const open = (serial: string) =>
+    navigation.navigate('DeviceDetail', {serial});
+  const {added, pending, counts, add} = useAdding(round, ([first, second]) => {
+    if (navigation.isFocused()) {
+      return second
+        ? navigation.popTo('Tabs', {screen: 'Devices'})
+        : open(first.id);
     }
-  }
+  });
+  // Those that do not respond are tried too, but last, so that they hold up no others.
+  const addable = results
+    .filter(({key}) => !Object.hasOwn(saved, key) && !added.get(key)?.ok)
+    .filter(({state, family}) => state !== 'answered' || isSupported(family))
+    .sort(
+      (a, b) => Number(a.state === 'silent') - Number(b.state === 'silent'),
+    );
+  const isAddingAll = pending.length > 1;
 
   const footer = (
     <>
-      {(addable.length > 1 || isAddingMany) && (
-        <Button title={words.addAll} busy={isAddingMany} onPress={addAll} />
+      {!!counts?.failed && (
+        <Banner tone="warning" text={words.notAllAdded(counts)} />
+      )}
+      {(addable.length > 1 || isAddingAll) && (
+        <Button
+          title={words.addAll}
+          busy={isAddingAll}
+          onPress={() => add(addable)}
+        />
       )}
       <Cluster>
         <Button
@@ -72,7 +77,7 @@ export function DiscoverScreen({navigation}: ScreenProps<'Discover'>) {
         />
         <Button
           grow
-          kind={finds.length > 0 || running ? 'tonal' : 'filled'}
+          kind={results.length > 0 || running ? 'tonal' : 'filled'}
           icon="refresh"
           title={words.searchAgain}
           disabled={!onWifi}
@@ -81,22 +86,23 @@ export function DiscoverScreen({navigation}: ScreenProps<'Discover'>) {
       </Cluster>
     </>
   );
-  const hasFinds = onWifi && finds.length > 0;
+  const hasResults = onWifi && results.length > 0;
   return (
     <>
       <View style={styles.progress}>
         {onWifi && running && <SearchProgress key={round} />}
       </View>
-      <Page list={hasFinds} footer={footer}>
-        {hasFinds ? (
+      <Page list={hasResults} footer={footer}>
+        {hasResults ? (
           <FlashList
-            data={finds}
+            data={results}
             keyExtractor={({key}) => key}
             renderItem={({item}) => (
-              <FindRow
-                find={item}
-                attempt={attempts.get(item.key)}
-                onAdd={addOne}
+              <ResultRow
+                result={item}
+                added={added.get(item.key)}
+                busy={pending.some(({key}) => key === item.key)}
+                onAdd={() => add([item])}
               />
             )}
             maintainVisibleContentPosition={{disabled: true}}
@@ -104,7 +110,7 @@ export function DiscoverScreen({navigation}: ScreenProps<'Discover'>) {
             ListHeaderComponentStyle={styles.head}
             ListHeaderComponent={
               <SectionTitle>
-                {(running ? words.foundSoFar : words.found)(finds.length)}
+                {(running ? words.foundSoFar : words.found)(results.length)}
               </SectionTitle>
             }
           />

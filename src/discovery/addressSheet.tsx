@@ -1,11 +1,12 @@
-import {Button, Field, Sheet} from 'components';
-import {useApp} from 'hooks';
-import {useEffect, useRef, useState} from 'react';
+import {Button, FormField, Sheet} from 'components';
+import {useApp, useTask, useZodForm} from 'hooks';
 import {strings} from 'strings';
+import {z} from 'zod';
 import {addDeviceAt} from './add';
 import {parseAddress} from './typedAddress';
 
 const words = strings.discovery.byAddress;
+const FORM = z.object({address: z.string()});
 
 interface Props {
   onAdded(serial: string): void;
@@ -14,49 +15,41 @@ interface Props {
 
 export function AddressSheet({onAdded, onClose}: Props) {
   const app = useApp();
-  const [text, setText] = useState('');
-  const [error, setError] = useState<string>();
-  const [busy, setBusy] = useState(false);
-  const attempt = useRef<AbortController>(undefined);
-  useEffect(() => () => attempt.current?.abort(), []);
-
-  async function add() {
-    attempt.current?.abort();
-    const {signal} = (attempt.current = new AbortController());
+  const {control, handleSubmit, setError, formState} = useZodForm(FORM, {
+    address: '',
+  });
+  const task = useTask('Adding a device', async ({signal}, text: string) => {
     const address = parseAddress(text);
-    setError(undefined);
-    setBusy(address.ok);
     const added = address.ok
       ? await addDeviceAt(app, {address: address.value}, signal)
       : address;
-    if (signal.aborted) {
-      return;
-    }
-    setBusy(false);
     if (added.ok) {
       onClose();
       onAdded(added.value.id);
     } else {
-      setError(added.failure);
+      setError('address', {message: added.failure});
     }
-  }
+  });
+  const add = () => handleSubmit(({address}) => task.start(address))();
 
   return (
-    <Sheet title={words.action} onClose={onClose} holdsInput={text !== ''}>
-      <Field
+    <Sheet
+      title={words.action}
+      onClose={onClose}
+      holdsInput={formState.isDirty}>
+      <FormField
         autoFocus
         label={words.label}
         hint={words.hint}
-        error={error}
-        value={text}
-        onChangeText={setText}
+        control={control}
+        name="address"
         onSubmitEditing={add}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="go"
       />
-      <Button title={strings.common.add} busy={busy} onPress={add} />
+      <Button title={strings.common.add} busy={task.running} onPress={add} />
     </Sheet>
   );
 }

@@ -6,18 +6,17 @@ import type {NetworkState} from 'platform/contracts';
 import type {CallFailure} from 'protocol/failure';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
+import {whenAborted, withTimeout} from 'tools/abort';
 import {addressText, isIpv4} from 'tools/address';
-import {pause} from 'tools/steps';
 import {SECOND} from 'tools/time';
 import type {Address} from 'types';
-import {browseOf} from './browse';
 
 const words = strings.discovery.why;
 
 export const CHECKS = ['wifi', 'address', 'mdns', 'reply'] as const;
 export type Cause = keyof typeof words.causes;
 
-export interface Finding {
+export interface CheckResult {
   passed: boolean;
   text: string;
 }
@@ -36,7 +35,10 @@ function isOnSubnet(host: string, {ip, subnet}: NetworkState) {
   return mask.every((bits, at) => (theirs[at] & bits) === (ours[at] & bits));
 }
 
-function judgeAddress(address: Address | undefined, isNear?: boolean): Finding {
+function checkAddress(
+  address: Address | undefined,
+  isNear?: boolean,
+): CheckResult {
   if (!address) {
     return {passed: false, text: words.noAddress};
   }
@@ -48,23 +50,21 @@ function judgeAddress(address: Address | undefined, isNear?: boolean): Finding {
 async function listenFor(app: AppContext, serial: string, signal: AbortSignal) {
   const heard: {address?: Address; anyone: boolean} = {anyone: false};
   const saved = addressOf(devices.one(app.getState(), serial));
-  const done = new AbortController();
-  const finish = () => done.abort();
-  const stop = browseOf(app).search(({address, serial: claimed}) => {
-    heard.anyone = true;
-    if (claimed ? claimed === serial : isSameAddress(address, saved)) {
-      heard.address = address;
-      finish();
-    }
+  await withTimeout(LISTEN_MS, signal, async (limit, finish) => {
+    const stop = app.services.discovery.search(({address, serial: claimed}) => {
+      heard.anyone = true;
+      if (claimed ? claimed === serial : isSameAddress(address, saved)) {
+        heard.address = address;
+        finish();
+      }
+    });
+    await whenAborted(limit);
+    stop();
   });
-  signal.addEventListener('abort', finish);
-  await pause(signal.aborted ? 0 : LISTEN_MS, done.signal);
-  signal.removeEventListener('abort', finish);
-  stop();
   return heard;
 }
 
-interface Clues {
+interface Symptoms {
   address: Address | undefined;
   isNear: boolean | undefined;
   heard: {address?: Address; anyone: boolean};
@@ -74,14 +74,14 @@ interface Clues {
 function likeliestCause(
   app: AppContext,
   serial: string,
-  {address, isNear, heard, miss}: Clues,
+  {address, isNear, heard, miss}: Symptoms,
 ): Cause {
   const state = app.getState();
   const last = state.statuses[serial];
   const health = selectLastHealth(state, serial);
   const others = Object.keys(devices.all(state)).filter(one => one !== serial);
   const seesNobody = !heard.anyone && !others.some(one => state.presence[one]);
-  const suspects: [Cause, unknown][] = [
+  const causes: [Cause, unknown][] = [
     ['addressTaken', miss === 'otherDevice'],
     ['announcedOnly', heard.address && !isUnreadable(miss)],
     ['otherNetwork', isNear === false && !heard.address],
@@ -96,7 +96,7 @@ function likeliestCause(
     ['flatBattery', health && powerInWords(health)?.tone === 'alarm'],
     ['weakSignal', health?.rssi && signalBars(health.rssi) === 1],
   ];
-  return suspects.find(([, fits]) => fits)?.[0] ?? 'noPower';
+  return causes.find(([, fits]) => fits)?.[0] ?? 'noPower';
 }
 
 /** Makes each of `CHECKS` in turn, reports what it found, and names the likely cause. */
@@ -104,7 +104,7 @@ export async function diagnose(
   app: AppContext,
   serial: string,
   signal: AbortSignal,
-  report: (finding: Finding) => void,
+  report: (result: CheckResult) => void,
 ): Promise<Cause> {
   const savedAddress = () => addressOf(devices.one(app.getState(), serial));
   const address = savedAddress();
@@ -117,7 +117,7 @@ export async function diagnose(
   }
 
   const isNear = address && isOnSubnet(address.host, network);
-  report(judgeAddress(address, isNear));
+  report(checkAddress(address, isNear));
 
   const heard = await listenFor(app, serial, signal);
   report(

@@ -96,6 +96,44 @@ describe('a saved device', () => {
   });
 });
 
+test.each([
+  [
+    [1, 0],
+    [0, 18],
+  ],
+  [
+    [1, 0],
+    [600, 0],
+  ],
+  [
+    [1, 2, 0],
+    [0, 0, 0],
+  ],
+  [
+    [1, 2, 0],
+    [40, 0, 18],
+  ],
+  [
+    [2, 0, 3, 1],
+    [0, 90, 45, 18],
+  ],
+])(
+  'with no multicast, devices that take the addresses %j and start at %j s are all found',
+  async (places, startsS) => {
+    const all = places.map(() => rig.addSaved({advertises: false}));
+    const hosts = all.map(({host}) => host);
+    await pass(MINUTE);
+    all.forEach((device, index) => {
+      Object.assign(device, {host: hosts[places[index]], mode: 'off'});
+      setTimeout(() => (device.mode = 'live'), 1000 * startsS[index]);
+    });
+    await pass(12 * MINUTE);
+    expect(
+      all.map(device => [rig.saved(device).ip, rig.isOnline(device)]),
+    ).toEqual(all.map(({host}) => [host, true]));
+  },
+);
+
 describe('findOnNetwork', () => {
   function find(serial) {
     const search = {controller: new AbortController(), result: 'pending'};

@@ -1,74 +1,84 @@
 import {addressOf, isSameAddress} from 'devices/reach';
-import {devices, pollMissed} from 'devices/state';
+import {deviceRemoved, devices, pollMissed} from 'devices/state';
 import {noteAnswer} from 'devices/update';
-import type {Watcher} from 'runtime/context';
+import type {AppContext} from 'runtime/context';
 import {addressText} from 'tools/address';
 import {pause} from 'tools/steps';
 import {SECOND} from 'tools/time';
 import type {Address} from 'types';
-import {browseOf} from './browse';
-import {isLinkLocal, type Sighting} from './sightings';
+import type {Browser} from './browser';
+import {isLinkLocal, type MdnsRecord} from './records';
+import {previousAddresses} from './state';
 
 /** A device may announce itself before its web server is up. */
-const WAITS_MS = [SECOND, 2 * SECOND, 4 * SECOND];
+const RETRY_WAITS_MS = [SECOND, 2 * SECOND, 4 * SECOND];
 const MAX_CHECKS = 256;
 
-/** Moves a saved device to wherever its serial answers, whoever was browsing. */
-export const followMoves: Watcher = app => {
+/** Moves a saved device to wherever its serial answers. */
+export function followAddresses(app: AppContext, browser: Browser) {
+  const {isPolling, pollNow} = app.services.poller;
   const checking = new Set<string>();
-  const savedAddress = (serial: string) =>
-    addressOf(devices.one(app.getState(), serial));
+  const saved = (serial: string) => devices.one(app.getState(), serial);
   const isMissing = (serial: string) => !!app.getState().misses[serial];
 
-  async function askWhoIsAt(address: Address) {
+  async function askInfo(address: Address) {
     const ask = () =>
       app.client.info(address, {priority: 'poll', signal: app.signal});
     let reply = await ask();
-    for (const waitMs of WAITS_MS) {
-      if (!reply.ok && app.services.poller.isPolling()) {
+    for (const waitMs of RETRY_WAITS_MS) {
+      if (!reply.ok && isPolling()) {
         await pause(waitMs, app.signal);
-        reply = app.services.poller.isPolling() ? await ask() : reply;
+        reply = isPolling() ? await ask() : reply;
       }
     }
-    return reply.ok && app.services.poller.isPolling()
-      ? reply.value
-      : undefined;
+    return reply.ok && isPolling() ? reply.value : undefined;
   }
 
-  async function check(address: Address, sighting?: Sighting) {
+  /** Gives the serial of the saved device that answers there, which takes the address. */
+  async function check(address: Address, record?: MdnsRecord) {
     const key = addressText(address);
     if (checking.has(key) || checking.size >= MAX_CHECKS) {
-      return;
+      return undefined;
     }
     checking.add(key);
-    const info = await askWhoIsAt(address);
+    const info = await askInfo(address);
     checking.delete(key);
-    if (!info || !devices.one(app.getState(), info.serial)) {
-      return;
+    if (!info || !saved(info.serial)) {
+      return undefined;
     }
-    const before = savedAddress(info.serial);
-    const hasMoved = !isSameAddress(before, address);
-    if (hasMoved && isLinkLocal(address) && !isMissing(info.serial)) {
-      return;
+    const {serial} = info;
+    const hasMoved = !isSameAddress(addressOf(saved(serial)), address);
+    if (hasMoved && isLinkLocal(address) && !isMissing(serial)) {
+      return undefined;
     }
-    const tookAnothersPlace = Object.values(devices.all(app.getState())).some(
-      other => isSameAddress(addressOf(other), address),
-    );
-    noteAnswer(app, {address, info}, sighting?.hostname);
-    if (sighting && !hasMoved && isMissing(info.serial)) {
-      void app.services.poller.pollNow(info.serial);
+    noteAnswer(app, {address, info}, record?.hostname);
+    if (record && !hasMoved && isMissing(serial)) {
+      void pollNow(serial);
     }
-    // Two devices that swapped are both found, even where multicast is blocked.
-    if (hasMoved && before && tookAnothersPlace) {
-      await check(before);
+    return serial;
+  }
+
+  /**
+   * Looks for a device whose address another has taken, with no multicast. Where
+   * devices swapped or rotated, it is at the address that the last of them left.
+   */
+  async function traceSwap(serial: string) {
+    const met = new Set([serial]);
+    let address = addressOf(saved(serial));
+    while (address) {
+      const holder: string | undefined = await check(address);
+      if (holder === undefined || met.has(holder)) {
+        return;
+      }
+      met.add(holder);
+      address = previousAddresses.one(app.getState(), holder);
     }
   }
 
-  function isNews({serial, address, hostname, fw}: Sighting) {
-    const device =
-      serial === undefined ? undefined : devices.one(app.getState(), serial);
+  function isWorthChecking({serial, address, hostname, fw}: MdnsRecord) {
+    const device = serial === undefined ? undefined : saved(serial);
     if (!device) {
-      // Its TXT may be absent or wrong, which matters only while someone is missing.
+      // Its TXT may be absent or wrong, which matters only while a device is missing.
       return Object.keys(app.getState().misses).length > 0;
     }
     return (
@@ -79,21 +89,31 @@ export const followMoves: Watcher = app => {
     );
   }
 
-  const stops = [
-    browseOf(app).overhear(sighting => {
-      if (app.services.poller.isPolling() && isNews(sighting)) {
-        void check(sighting.address, sighting);
+  app.onStop(
+    browser.subscribe(record => {
+      if (isPolling() && isWorthChecking(record)) {
+        void check(record.address, record);
       }
     }),
-    app.listen({
-      actionCreator: pollMissed,
-      effect: ({payload: {serial, reason}}) => {
-        const address = savedAddress(serial);
-        if (reason === 'otherDevice' && address) {
-          void check(address);
-        }
-      },
-    }),
-  ];
-  return () => stops.forEach(stop => stop());
-};
+  );
+  app.listen({
+    actionCreator: pollMissed,
+    effect: ({payload: {serial, reason}}) =>
+      reason === 'otherDevice' ? traceSwap(serial) : undefined,
+  });
+  app.listen({
+    actionCreator: devices.put,
+    effect({payload: {id, row}}, {getOriginalState}) {
+      const before = addressOf(devices.one(getOriginalState(), id));
+      if (before && !isSameAddress(before, addressOf(row))) {
+        app.dispatch(previousAddresses.put(id, before));
+      }
+    },
+  });
+  app.listen({
+    actionCreator: deviceRemoved,
+    effect({payload}) {
+      app.dispatch(previousAddresses.drop(payload.serial));
+    },
+  });
+}

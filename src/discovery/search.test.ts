@@ -5,42 +5,42 @@ import {startSearch} from './search';
 
 /** Searches a site of these stand-ins until `count` rows have had their answer. */
 async function searchAmong(all, count = all.length) {
-  const running = await startTestApp({watchers: []});
+  const running = await startTestApp();
   const standIns = [];
   for (const options of all) {
     standIns.push(await running.site.add({kind: 'fridge', ...options}));
   }
   const shown = [];
-  afterTest(startSearch(running.app, ({finds}) => shown.push(finds)));
-  const finds = await eventually(() => {
+  afterTest(startSearch(running.app, ({results}) => shown.push(results)));
+  const results = await eventually(() => {
     expect(shown.at(-1).filter(({state}) => state !== 'asking')).toHaveLength(
       count,
     );
     return shown.at(-1);
   });
-  return {...running, standIns, shown, finds};
+  return {...running, standIns, shown, results};
 }
 
 test('two records with one name and different serials are two rows', async () => {
-  const {finds} = await searchAmong([
+  const {results} = await searchAmong([
     {serial: 'A', name: 'Fridge'},
     {serial: 'B', name: 'Fridge'},
   ]);
-  expect(finds.map(({key}) => key)).toEqual(['A', 'B']);
+  expect(results.map(({key}) => key)).toEqual(['A', 'B']);
 });
 
 test.each(['ipv6First', 'ipv6ThenIpv4'])(
   'IPv4 is used from a record with %s',
   async record => {
-    const {finds, standIns} = await searchAmong([{faults: {record}}]);
-    expect(finds).toMatchObject([
+    const {results, standIns} = await searchAmong([{faults: {record}}]);
+    expect(results).toMatchObject([
       {address: standIns[0].address, state: 'answered'},
     ]);
   },
 );
 
 test('records with no usable TXT are read through the device, and one that never resolves is no row', async () => {
-  const {finds, shown} = await searchAmong(
+  const {results, shown} = await searchAmong(
     [
       {serial: 'A', faults: {txt: 'empty'}},
       {serial: 'B', faults: {txt: 'missing'}},
@@ -51,7 +51,7 @@ test('records with no usable TXT are read through the device, and one that never
     ],
     4,
   );
-  expect(finds.map(({key, family}) => `${key} ${family}`)).toEqual([
+  expect(results.map(({key, family}) => `${key} ${family}`)).toEqual([
     'A logger',
     'B logger',
     'C logger',
@@ -61,35 +61,51 @@ test('records with no usable TXT are read through the device, and one that never
 });
 
 test("the device's own serial outranks its record's", async () => {
-  const {finds} = await searchAmong([
+  const {results} = await searchAmong([
     {serial: 'A', faults: {txt: {serial: 'B', family: 'tank'}}},
     {serial: 'B'},
   ]);
-  expect(finds).toMatchObject([{key: 'A', family: 'logger'}, {key: 'B'}]);
+  expect(results).toMatchObject([{key: 'A', family: 'logger'}, {key: 'B'}]);
 });
 
 test('a cached record for a device with no power is not responding, and cannot be added', async () => {
-  const {app, finds} = await searchAmong([
+  const {app, results} = await searchAmong([
     {
       serial: 'A',
       faults: {record: 'stale', powerOff: true, txt: 'upperCaseKeys'},
     },
   ]);
-  expect(finds).toMatchObject([{key: 'A', family: 'logger', state: 'silent'}]);
-  expect((await addDeviceAt(app, finds[0])).failure).toMatch("Can't reach");
+  expect(results).toMatchObject([
+    {key: 'A', family: 'logger', state: 'silent'},
+  ]);
+  expect((await addDeviceAt(app, results[0])).failure).toMatch("Can't reach");
   expect(devices.all(app.getState())).toEqual({});
 });
 
-test('Add saves nothing when another device has taken the address, or the family is unknown', async () => {
-  const {app, site, finds, standIns} = await searchAmong([
+test('Add follows a device that swapped addresses after the search', async () => {
+  const {app, site, results, standIns} = await searchAmong([{}, {}]);
+  const [{serial}] = standIns;
+  site.swap(standIns[0], standIns[1], {announce: false});
+  await addDeviceAt(
+    app,
+    results.find(({key}) => key === serial),
+  );
+  expect(Object.values(devices.all(app.getState()))).toMatchObject([
+    {id: serial, ip: standIns[0].address.host},
+  ]);
+});
+
+test('Add saves nothing when the device has left its address to another, or the family is unknown', async () => {
+  const {app, site, results, standIns} = await searchAmong([
     {},
     {},
     {family: 'kettle'},
   ]);
   site.swap(standIns[0], standIns[1], {announce: false});
-  expect((await addDeviceAt(app, finds[0])).failure).toMatch(
+  standIns[0].set({powerOff: true});
+  expect((await addDeviceAt(app, results[0])).failure).toMatch(
     'different device',
   );
-  expect((await addDeviceAt(app, finds[2])).failure).toMatch('not support');
+  expect((await addDeviceAt(app, results[2])).failure).toMatch('not support');
   expect(devices.all(app.getState())).toEqual({});
 });

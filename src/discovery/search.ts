@@ -4,80 +4,79 @@ import type {AppContext} from 'runtime/context';
 import {addressText} from 'tools/address';
 import {SECOND} from 'tools/time';
 import type {Unsubscribe} from 'types';
-import {browseOf} from './browse';
-import {isLinkLocal, type Sighting} from './sightings';
+import {isLinkLocal, type MdnsRecord} from './records';
 
 export const SEARCH_MS = 10 * SECOND;
 /** Answers that come together are shown together. */
-const GATHER_MS = 40;
-const MAX_SIGHTINGS = 1000;
+const BATCH_MS = 40;
+const MAX_RECORDS = 1000;
 
 /** Best first. */
 const STATES = ['answered', 'asking', 'silent'] as const;
 
 /** A device on the network. Once it has answered, its facts are its own, not its record's. */
-export interface Find extends Sighting {
+export interface SearchResult extends MdnsRecord {
   /** The serial, or while that is unknown the address. */
   key: string;
   state: (typeof STATES)[number];
 }
 
-export interface SearchResult {
-  finds: Find[];
+export interface SearchState {
+  results: SearchResult[];
   running: boolean;
 }
 
-const rankOf = ({state, address}: Find) =>
+const rankOf = ({state, address}: SearchResult) =>
   2 * STATES.indexOf(state) + Number(isLinkLocal(address));
 
 /** One for each serial, in the order found. A record with no serial waits for its answer. */
-function bestOfEach(all: Iterable<Find>): Find[] {
-  const best = new Map<string, Find>();
-  for (const find of all) {
-    const rival = best.get(find.key);
-    const isShown = find.serial !== undefined || find.state !== 'asking';
-    if (isShown && (!rival || rankOf(find) <= rankOf(rival))) {
-      best.set(find.key, find);
+function bestOfEach(all: Iterable<SearchResult>): SearchResult[] {
+  const best = new Map<string, SearchResult>();
+  for (const result of all) {
+    const other = best.get(result.key);
+    const isShown = result.serial !== undefined || result.state !== 'asking';
+    if (isShown && (!other || rankOf(result) <= rankOf(other))) {
+      best.set(result.key, result);
     }
   }
   return [...best.values()];
 }
 
-/** Browses for ten seconds, and asks every device that it hears of who it is. */
+/** Browses for ten seconds, and asks each device that it finds for its info. */
 export function startSearch(
   app: AppContext,
-  onChange: (result: SearchResult) => void,
+  onChange: (state: SearchState) => void,
 ): Unsubscribe {
   const search = new AbortController();
-  const finds = new Map<string, Find>();
+  const results = new Map<string, SearchResult>();
   const asking = new Set<string>();
   const savedBefore = devices.all(app.getState());
-  const isNew = ({key}: Find) => !Object.hasOwn(savedBefore, key);
+  const isNew = ({key}: SearchResult) => !Object.hasOwn(savedBefore, key);
   let running = true;
-  let gathering: ReturnType<typeof setTimeout> | undefined;
+  let batchTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function tell() {
-    gathering ??= setTimeout(() => {
-      gathering = undefined;
-      const best = bestOfEach(finds.values());
-      const known = best.filter(find => !isNew(find));
-      onChange({finds: [...best.filter(isNew), ...known], running});
-    }, GATHER_MS);
+  function publish() {
+    batchTimer ??= setTimeout(() => {
+      batchTimer = undefined;
+      const best = bestOfEach(results.values());
+      const known = best.filter(result => !isNew(result));
+      onChange({results: [...best.filter(isNew), ...known], running});
+    }, BATCH_MS);
   }
 
-  async function ask(sighting: Sighting) {
-    const {address} = sighting;
-    const id = `${addressText(address)} ${sighting.serial ?? ''}`;
-    const before = finds.get(id);
-    const isFull = !before && finds.size >= MAX_SIGHTINGS;
+  async function ask(record: MdnsRecord) {
+    const {address} = record;
+    const id = `${addressText(address)} ${record.serial ?? ''}`;
+    const before = results.get(id);
+    const isFull = !before && results.size >= MAX_RECORDS;
     if (isFull || asking.has(id) || before?.state === 'answered') {
       return;
     }
-    const key = sighting.serial ?? addressText(address);
-    const name = firstName({name: sighting.name, serial: key});
-    const claimed = {...sighting, key, name};
-    finds.set(id, before ?? {...claimed, state: 'asking'});
-    tell();
+    const key = record.serial ?? addressText(address);
+    const name = firstName({name: record.name, serial: key});
+    const claimed = {...record, key, name};
+    results.set(id, before ?? {...claimed, state: 'asking'});
+    publish();
     asking.add(id);
     const options = {signal: search.signal, priority: 'poll'} as const;
     const reply = await app.client.info(address, options);
@@ -85,7 +84,7 @@ export function startSearch(
     if (search.signal.aborted) {
       return;
     }
-    finds.set(
+    results.set(
       id,
       reply.ok
         ? {
@@ -97,19 +96,19 @@ export function startSearch(
           }
         : {...claimed, state: 'silent'},
     );
-    tell();
+    publish();
   }
 
-  const stopBrowsing = browseOf(app).search(ask);
+  const stopBrowsing = app.services.discovery.search(ask);
   const timer = setTimeout(() => {
     stopBrowsing();
     running = false;
-    tell();
+    publish();
   }, SEARCH_MS);
   return () => {
     search.abort();
     stopBrowsing();
     clearTimeout(timer);
-    clearTimeout(gathering);
+    clearTimeout(batchTimer);
   };
 }

@@ -2,7 +2,7 @@ import {strings} from 'strings';
 import {DEVICE_PORT, isIpv4, isLocalHost} from 'tools/address';
 import {fail, ok} from 'tools/result';
 import type {Address, Result} from 'types';
-import {isPort} from './sightings';
+import {isPort} from './records';
 
 const TYPED = /^(?:http:\/\/)?([a-z\d.-]{1,253}?)\.?(?::(\d+))?(?:\/.*)?$/;
 /** The keypad of many countries has a comma and no point, and small displays pad with zeros. */

@@ -1,81 +1,61 @@
-import {useApp} from 'hooks';
-import {useCallback, useEffect, useRef, useState} from 'react';
-import {pause} from 'tools/steps';
+import type {Device} from 'devices/state';
+import {useApp, useTask} from 'hooks';
+import PQueue from 'p-queue';
+import {useEffect, useState} from 'react';
+import type {Result} from 'types';
 import {addDeviceAt} from './add';
-import type {Find} from './search';
+import type {SearchResult} from './search';
 
 /** More requests than this in one go would hold up the screen. */
-const STARTED_TOGETHER = 8;
+const ADDED_AT_ONCE = 16;
 
-export interface Attempt {
-  busy?: boolean;
-  problem?: string;
-  savedAs?: string;
-}
+/** The saved device, or a message that says why it was not saved. */
+export type AddResult = Result<Device, string>;
 
-/** Adds found devices, and remembers how it went for each. Leaving the screen cancels. */
-export function useAdding(round: number) {
+/** Adds search results, and remembers how each went until the next search. */
+export function useAdding(round: number, onAllAdded: (all: Device[]) => void) {
   const app = useApp();
-  const [attempts, setAttempts] = useState(() => new Map<string, Attempt>());
-  const [isAddingMany, setIsAddingMany] = useState(false);
-  const life = useRef(new AbortController());
-  useEffect(() => {
-    const controller = (life.current = new AbortController());
-    setAttempts(new Map());
-    return () => controller.abort();
-  }, [round]);
+  const [added, setAdded] = useState(() => new Map<string, AddResult>());
+  const [chosen, setChosen] = useState<SearchResult[]>([]);
 
-  const note = useCallback(
-    (key: string, attempt: Attempt) =>
-      setAttempts(before => new Map(before).set(key, attempt)),
-    [],
-  );
-
-  /** Gives the serial once it is saved. */
-  const save = useCallback(
-    async (
-      {key, address, hostname, serial, state}: Find,
-      signal: AbortSignal,
-    ) => {
-      const added = await addDeviceAt(
-        app,
-        {address, hostname, serial: state === 'answered' ? serial : undefined},
-        signal,
-      );
-      if (signal.aborted) {
-        return undefined;
-      }
-      note(
-        key,
-        added.ok ? {savedAs: added.value.id} : {problem: added.failure},
-      );
-      return added.ok ? added.value.id : undefined;
-    },
-    [app, note],
-  );
-
-  const add = useCallback(
-    (find: Find) => {
-      note(find.key, {busy: true});
-      return save(find, life.current.signal);
-    },
-    [note, save],
-  );
-
-  /** True if every one was saved. */
-  async function addMany(finds: Find[]) {
-    const {signal} = life.current;
-    const saves = [];
-    setIsAddingMany(true);
-    for (const find of finds) {
-      if (saves.push(save(find, signal)) % STARTED_TOGETHER === 0) {
-        await pause(0);
-      }
+  async function addOne(result: SearchResult, signal: AbortSignal) {
+    const serial = result.state === 'answered' ? result.serial : undefined;
+    const outcome = await addDeviceAt(app, {...result, serial}, signal);
+    if (!signal.aborted) {
+      setAdded(before => new Map(before).set(result.key, outcome));
     }
-    const serials = await Promise.all(saves);
-    setIsAddingMany(false);
-    return !serials.includes(undefined);
+    return outcome.ok ? outcome.value : undefined;
   }
 
-  return {attempts, add, addMany, isAddingMany};
+  const task = useTask(
+    'Adding devices',
+    async ({signal}, results: SearchResult[]) => {
+      setChosen(results);
+      const all = await new PQueue({concurrency: ADDED_AT_ONCE}).addAll(
+        results.map(result => () => addOne(result, signal)),
+      );
+      const saved = all.filter((device): device is Device => !!device);
+      if (saved.length === results.length && !signal.aborted) {
+        onAllAdded(saved);
+      }
+      return {saved: saved.length, failed: results.length - saved.length};
+    },
+  );
+  const {cancel} = task;
+  useEffect(() => {
+    cancel();
+    setAdded(new Map());
+  }, [cancel, round]);
+
+  return {
+    added,
+    /** The results that are being added. */
+    pending: task.running ? chosen : [],
+    /** How the last "Add all" ended. */
+    counts: chosen.length > 1 ? task.value : undefined,
+    add(results: SearchResult[]) {
+      cancel();
+      void task.start(results);
+    },
+  };
 }

@@ -1,18 +1,18 @@
 import {useApp, useAppSelector} from 'hooks';
 import {useEffect, useState} from 'react';
-import {startSearch, type SearchResult} from './search';
+import {startSearch, type SearchState} from './search';
 
-const STARTING: SearchResult = {finds: [], running: true};
+const STARTING: SearchState = {results: [], running: true};
 
 /** Searches when the screen opens, on request, and when Wi-Fi comes back. */
 export function useSearch() {
   const app = useApp();
   const onWifi = useAppSelector(state => state.onWifi !== false);
   const [round, setRound] = useState(0);
-  const [result, setResult] = useState(STARTING);
+  const [search, setSearch] = useState(STARTING);
   useEffect(() => {
-    setResult(STARTING);
-    return onWifi ? startSearch(app, setResult) : undefined;
+    setSearch(STARTING);
+    return onWifi ? startSearch(app, setSearch) : undefined;
   }, [app, onWifi, round]);
-  return {...result, onWifi, round, searchAgain: () => setRound(round + 1)};
+  return {...search, onWifi, round, searchAgain: () => setRound(round + 1)};
 }

@@ -1,11 +1,11 @@
 import {Banner, Button, Icon, Line, Sheet, Stack, Text} from 'components';
-import {useApp, useJob} from 'hooks';
+import {useApp, useAppSelector, useJob} from 'hooks';
 import type {SettingsPage} from 'platform/contracts';
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {strings} from 'strings';
 import {usePalette} from 'theme';
-import {CHECKS, diagnose, type Cause, type Finding} from './diagnose';
+import {CHECKS, diagnose, type Cause, type CheckResult} from './diagnose';
 import {SettingsButton} from './notices';
 
 const words = strings.discovery.why;
@@ -18,20 +18,20 @@ const SETTINGS: Partial<Record<Cause, SettingsPage>> = {
 
 interface CheckProps {
   title: string;
-  finding: Finding | undefined;
+  result: CheckResult | undefined;
   running: boolean;
 }
 
-function Check({title, finding, running}: CheckProps) {
+function Check({title, result, running}: CheckProps) {
   const {primary} = usePalette();
   return (
     <Line accessible>
       {running ? (
         <ActivityIndicator aria-hidden size={24} color={primary} />
-      ) : finding ? (
+      ) : result ? (
         <Icon
-          name={finding.passed ? 'check-circle' : 'close-circle'}
-          tone={finding.passed ? 'good' : 'warning'}
+          name={result.passed ? 'check-circle' : 'close-circle'}
+          tone={result.passed ? 'good' : 'warning'}
         />
       ) : (
         <Icon name="circle-outline" />
@@ -39,30 +39,37 @@ function Check({title, finding, running}: CheckProps) {
       <Stack fill gap="xs">
         <Text variant="label">{title}</Text>
         <Text variant="detail" tone="muted">
-          {finding?.text ?? (running ? words.running : words.skipped)}
+          {result?.text ?? (running ? words.running : words.skipped)}
         </Text>
       </Stack>
     </Line>
   );
 }
 
-/** Finds out why a device is offline, check by check. */
+/** Finds out why a device is offline, check by check, and again if it returns or goes meanwhile. */
 export function WhySheet({serial, onClose}: {serial: string; onClose(): void}) {
   const app = useApp();
-  const [findings, setFindings] = useState<Finding[]>([]);
+  const [results, setResults] = useState<CheckResult[]>([]);
   const job = useJob(
     useCallback(
       ({signal}) => {
-        setFindings([]);
-        return diagnose(app, serial, signal, finding =>
-          setFindings(before => [...before, finding]),
+        setResults([]);
+        return diagnose(app, serial, signal, result =>
+          setResults(before => [...before, result]),
         );
       },
       [app, serial],
     ),
+    'Checking an offline device',
   );
   const cause = job.running ? undefined : job.value;
   const isBack = cause === 'back' || cause === 'moved';
+  const isAnswering = useAppSelector(
+    state => !!state.presence[serial] && !state.misses[serial],
+  );
+  const isOutdated = cause !== undefined && isBack !== isAnswering;
+  const {rerun} = job;
+  useEffect(() => (isOutdated ? rerun() : undefined), [isOutdated, rerun]);
   const page = cause && SETTINGS[cause];
   return (
     <Sheet title={words.title} onClose={onClose}>
@@ -75,8 +82,8 @@ export function WhySheet({serial, onClose}: {serial: string; onClose(): void}) {
         <Check
           key={check}
           title={words.checks[check]}
-          finding={findings[index]}
-          running={job.running && index === findings.length}
+          result={results[index]}
+          running={job.running && index === results.length}
         />
       ))}
       <Button

@@ -63,12 +63,20 @@ export interface ServiceRecord {
   txt: Record<string, string>;
 }
 
+export interface BrowseOptions {
+  /** A person is waiting, so every means is worth trying if nothing answers. */
+  thorough: boolean;
+}
+
 export interface Mdns {
   /**
    * Browses afresh until stopped; the app keeps one browse at a time. A service
    * may be reported many times, and a report does not prove that it is there.
    */
-  browse(onRecord: (record: ServiceRecord) => void): Unsubscribe;
+  browse(
+    onRecord: (record: ServiceRecord) => void,
+    options?: BrowseOptions,
+  ): Unsubscribe;
 }
 
 export type JoinFailure =

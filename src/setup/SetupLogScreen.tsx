@@ -1,12 +1,14 @@
 import {FlashList} from '@shopify/flash-list';
 import {Banner, Button, EmptyState, Page, PAGE_PADDING, Text} from 'components';
-import {useApp} from 'hooks';
-import {useMemo, useState, useSyncExternalStore} from 'react';
+import {useApp, useTask} from 'hooks';
+import {useMemo, useSyncExternalStore} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {AppContext} from 'runtime/context';
+import type {LogEntry} from 'runtime/log';
+import {withTemporaryFile} from 'storage/temporaryFiles';
 import {strings} from 'strings';
 import {SPACE} from 'theme';
 import {isoInZone, localZone} from 'tools/zone';
-import {setupLogOf, shareSetupLog, type LogEntry} from './log';
 
 const words = strings.setup.log;
 
@@ -21,12 +23,27 @@ const renderEntry = ({item: {at, serial, text}}: {item: LogEntry}) => (
   </View>
 );
 
+/** Hands the log to another app as a text file. */
+function shareLog(app: AppContext) {
+  const {disk, sharing, build} = app.platform;
+  const lines = app.log
+    .entries()
+    .map(({at, serial, text}) =>
+      [isoInZone(at, localZone()), serial ?? '-', text].join('  '),
+    );
+  const text = [words.head(build.version), ...lines, ''].join('\n');
+  return withTemporaryFile(app, async folder => {
+    const path = `${folder}/${words.fileName}`;
+    await disk.write(path, new TextEncoder().encode(text));
+    await sharing.share(path, 'text/plain');
+  });
+}
+
 export function SetupLogScreen() {
   const app = useApp();
-  const log = setupLogOf(app);
-  const {entries} = useSyncExternalStore(log.subscribe, log.get);
+  const entries = useSyncExternalStore(app.log.subscribe, app.log.entries);
   const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
-  const [hasFailed, setHasFailed] = useState(false);
+  const sharing = useTask('Sharing the log', () => shareLog(app));
   if (entries.length === 0) {
     return (
       <Page>
@@ -43,11 +60,11 @@ export function SetupLogScreen() {
       list
       footer={
         <>
-          {hasFailed && <Banner tone="alarm" text={words.notShared} />}
+          {sharing.failed && <Banner tone="alarm" text={words.notShared} />}
           <Button
             icon="share-variant"
             title={words.share}
-            onPress={async () => setHasFailed(!(await shareSetupLog(app)))}
+            onPress={() => sharing.start()}
           />
         </>
       }>

@@ -3,7 +3,6 @@ import {IconButton} from 'components';
 import {useApp, useAppNavigation} from 'hooks';
 import type {ScreenProps} from 'runtime/routes';
 import {
-  useCallback,
   useEffect,
   useLayoutEffect,
   useState,
@@ -11,7 +10,7 @@ import {
 } from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {strings} from 'strings';
-import {setupOf, type Setup} from './flow/machine';
+import type {Setup} from './flow/session';
 import type {Step} from './flow/types';
 import {DeviceSteps} from './views/deviceSteps';
 import {ScanView} from './views/scanView';
@@ -68,13 +67,11 @@ export function SetupScreen({route}: ScreenProps<'Scan'>) {
   const app = useApp();
   const onlySerial = route.params?.serial;
   const [setup, setSetup] = useState<Setup>();
-  useFocusEffect(
-    useCallback(() => {
-      if (!setup?.isOpen()) {
-        setSetup(setupOf(app).open(onlySerial));
-      }
-    }, [app, onlySerial, setup]),
-  );
-  useEffect(() => setup?.close, [setup]);
+  useEffect(() => {
+    const session = app.services.setup.open(onlySerial);
+    setSetup(session);
+    return session.close;
+  }, [app, onlySerial]);
+  useFocusEffect(app.platform.feedback.keepAwake);
   return setup && <Steps setup={setup} onlySerial={onlySerial} />;
 }

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import {MAX_CODE_LENGTH, parseCode} from './code';
 
+const read = (text, source) => parseCode(text, source).value;
+
 const CODE = 'DEV1;F:tank;S:T1;AP:Tank:1;K:12345678;90';
 const PARSED = {
   family: 'tank',
@@ -13,20 +15,19 @@ const SEEDED = {seed: 3, numRuns: 500};
 
 test.each([CODE, `\ufeff${CODE}`, `${CODE}\n`, `\ufeff${CODE}\r\n`])(
   'the key is all that follows its tag in %j',
-  text =>
-    SOURCES.forEach(from => expect(parseCode(text, from)).toEqual(PARSED)),
+  text => SOURCES.forEach(from => expect(read(text, from)).toEqual(PARSED)),
 );
 
 test('only a typed code is forgiven spaces and case, and never in its values', () => {
   const loose = '  dev1;f:LOGGER;s:aB1;ap:Tank X;k:PassWord ';
-  expect(parseCode(loose, 'scanned')).toBeUndefined();
-  expect(parseCode(loose, 'typed')).toEqual({
+  expect(read(loose, 'scanned')).toBeUndefined();
+  expect(read(loose, 'typed')).toEqual({
     family: 'logger',
     serial: 'aB1',
     apSsid: 'Tank X',
     apKey: 'PassWord',
   });
-  expect(parseCode(`${CODE} `, 'scanned').apKey).toBe('12345678;90 ');
+  expect(read(`${CODE} `, 'scanned').apKey).toBe('12345678;90 ');
 });
 
 test.each([
@@ -45,12 +46,24 @@ test.each([
   CODE.replace(';90', '\u0000'),
   `${CODE}\n${CODE}`,
 ])('%j is refused', text =>
-  SOURCES.forEach(from => expect(parseCode(text, from)).toBeUndefined()),
+  SOURCES.forEach(from => expect(read(text, from)).toBeUndefined()),
 );
 
+test.each([
+  ['T1', 'start'],
+  ['DEV1', 'family'],
+  [CODE.replace('tank', 'tnak'), 'family'],
+  [CODE.replace(';S:T1', ''), 'serial'],
+  [CODE.replace(';AP:', ';A:'), 'apSsid'],
+  [CODE.replace(';K:', ';'), 'apKey'],
+  [CODE.slice(0, -5), 'apKey'],
+])('the wrong part of %j is its %s', (text, part) => {
+  expect(parseCode(text, 'typed').failure).toBe(part);
+});
+
 test(`text of more than ${MAX_CODE_LENGTH} characters is refused`, () => {
-  expect(parseCode(CODE.padEnd(MAX_CODE_LENGTH), 'typed')).toEqual(PARSED);
-  expect(parseCode(CODE.padEnd(MAX_CODE_LENGTH + 1), 'typed')).toBeUndefined();
+  expect(read(CODE.padEnd(MAX_CODE_LENGTH), 'typed')).toEqual(PARSED);
+  expect(read(CODE.padEnd(MAX_CODE_LENGTH + 1), 'typed')).toBeUndefined();
 });
 
 const textOf = (units: string[], minLength: number, maxLength: number) =>
@@ -67,7 +80,7 @@ test('every valid code reads back as it was written', () => {
   });
   fc.assert(
     fc.property(codes, code => {
-      expect(parseCode(write(code), 'scanned')).toEqual(code);
+      expect(read(write(code), 'scanned')).toEqual(code);
     }),
     SEEDED,
   );
@@ -81,7 +94,7 @@ test('a damaged code is refused, or read as exactly what it says', () => {
   fc.assert(
     fc.property(fc.nat(CODE.length), fc.nat(4), insert, (at, cut, extra) => {
       const text = CODE.slice(0, at) + extra + CODE.slice(at + cut);
-      const code = parseCode(text, 'scanned');
+      const code = read(text, 'scanned');
       if (code) {
         expect(write(code)).toBe(text.replace(/^\ufeff|[\r\n]+$/g, ''));
         expect(code.apSsid).not.toContain(';K:');

@@ -1,13 +1,11 @@
 import type {SeenNetwork} from 'protocol/replies';
 import {strings} from 'strings';
+import {z} from 'zod';
 
 export interface Credentials {
   ssid: string;
   password: string;
 }
-
-/** A message for each field that is wrong. */
-export type FieldErrors = Partial<Record<keyof Credentials, string>>;
 
 const MAX_NAME_BYTES = 32;
 const MIN_KEY_LENGTH = 8;
@@ -28,22 +26,37 @@ export function fitsAsKey(key: string): boolean {
 
 export const hasEdgeSpace = (text: string) => text !== text.trim();
 
+/** iOS can turn typed quotes and hyphens into these. */
+export const hasSmartPunctuation = (text: string) => /[‘’“”–—]/.test(text);
+
 export const isWeak = (rssi: number) => rssi < WEAK_BELOW_DBM;
 
-/** A network that the device did not list may be open or secured. */
-export function checkCredentials(
-  {ssid, password}: Credentials,
-  listed: SeenNetwork | undefined,
-): FieldErrors {
+/** The Wi-Fi form's rules. An open network gets no password, and one that is not listed may be either. */
+export function credentialsRule(known: {
+  networks: SeenNetwork[];
+  keptSsid: string | null;
+}) {
   const words = strings.setup.form;
-  const errors: FieldErrors = {};
-  if (!fitsAsName(ssid)) {
-    errors.ssid = ssid === '' ? words.noName : words.longName;
-  }
-  if (password === '' ? listed?.secure : !fitsAsKey(password)) {
-    errors.password = password === '' ? words.noPassword : words.badLength;
-  }
-  return errors;
+  const isSecure = (ssid: string) =>
+    known.networks.find(network => network.ssid === ssid)?.secure;
+  const onPassword = (message: string) => ({path: ['password'], message});
+  return z
+    .object({
+      ssid: z.string().min(1, words.noName).refine(fitsAsName, words.longName),
+      password: z.string(),
+    })
+    .overwrite(typed =>
+      isSecure(typed.ssid) === false ? {...typed, password: ''} : typed,
+    )
+    .refine(
+      ({ssid, password}) =>
+        password !== '' || !isSecure(ssid) || ssid === known.keptSsid,
+      onPassword(words.noPassword),
+    )
+    .refine(
+      ({password}) => password === '' || fitsAsKey(password),
+      onPassword(words.badLength),
+    );
 }
 
 /** One row for each name, at its strongest, and the strongest first. */

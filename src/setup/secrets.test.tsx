@@ -8,7 +8,6 @@ import {
 } from '../../test/app';
 import {camera} from '../../test/native/camera';
 import {press, renderApp, type} from '../../test/screens';
-import {setupOf} from './flow/machine';
 
 const KEY = 'MARKED-key';
 const PASSWORD = 'MARKED-password';
@@ -35,9 +34,14 @@ test('no success or failure leaves the key or the password anywhere', async () =
   const files = (['write', 'append'] as const).map(call =>
     jest.spyOn(platform.disk, call),
   );
-  const opened = jest.spyOn(setupOf(app), 'open');
+  const opened = jest.spyOn(app.services.setup, 'open');
   const posts = jest.spyOn(app.client, 'sendWifi');
-  app.on({match: () => true}, action => traces.push(action, app.getState()));
+  app.listen({
+    predicate: () => true,
+    effect(action) {
+      traces.push(action, app.getState());
+    },
+  });
   const {navigation, open} = await renderApp(started);
   navigation.addListener('state', () => traces.push(navigation.getRootState()));
   await open('Scan');

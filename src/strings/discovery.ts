@@ -13,7 +13,9 @@ export const discovery = {
   add: (name: string) => `Add ${name}`,
   retry: (name: string) => `Retry ${name}`,
   addAll: 'Add all',
-
+  added: 'Added, not stored yet',
+  notAllAdded: ({saved, failed}: {saved: number; failed: number}) =>
+    `${counted(saved, 'device')} added. ${failed} could not be added: the list says why.`,
   unsupportedFamily: 'This app does not support that kind of device.',
   noWifi: {
     title: 'Not on Wi-Fi',

@@ -18,12 +18,8 @@ export const setup = {
     manualExample: 'DEV1;F:tank;S:…;AP:…;K:…',
     useCamera: 'Use the camera',
     connect: 'Connect',
-    unsupported: 'Not a supported device code',
-    unsupportedHelp: "Look for the QR code on the device's own label.",
-    otherDevice: "That is another device's label",
-    otherDeviceHelp: (read: string, name: string, serial: string) =>
-      `It belongs to ${read}. Use the label of ${name}, serial ${serial}.`,
-    repeat: (serial: string) => `${serial} is the label you just scanned.`,
+    editCode: 'Edit code',
+    mayBeMistyped: 'The code may be mistyped, so compare it with the label.',
     repeatAction: 'Use it again',
     deniedTitle: 'Mondev needs the camera',
     denied:
@@ -50,7 +46,12 @@ export const setup = {
     ready: 'The device is looking for Wi-Fi networks.',
     states: {done: 'done', active: 'in progress', ahead: 'not started'},
   },
-  obstacles: {
+  /** What can stop setup. The device's own states keep their protocol names. */
+  errors: {
+    unsupportedCode: {title: 'Not a supported device code'},
+    otherLabel: {title: "That is another device's label"},
+    repeatedLabel: {title: 'This label was just scanned'},
+    byHandOnly: {title: 'Join by hand'},
     locationDenied: {
       title: 'Allow precise location',
       text: "Android lets an app join a device's Wi-Fi only with this permission. Mondev never reads where you are.",
@@ -85,8 +86,43 @@ export const setup = {
     },
     otherDevice: {
       title: 'A different device answered',
-      text: 'Its serial is not the one on the label, so nothing was sent. Switch off other new devices nearby, and check the label.',
+      text: 'Nothing was sent. Check the label, and switch off other new devices nearby.',
     },
+    inService: {
+      title: 'This device has been set up before',
+      text: 'It may be in use on another network, so nothing was sent. Tap Send to move it, or go back to leave it as it is.',
+    },
+    httpError: {title: 'The device did not take the details'},
+    notReceived: {
+      title: 'The device did not take the details',
+      text: 'The link dropped while sending. Stay close and try again.',
+    },
+    wrong_password: {title: 'Wrong password'},
+    no_ap: {
+      title: 'Network not found',
+      text: 'The device cannot find this network. It needs 2.4 GHz Wi-Fi within range: check the name, or move it closer to the router.',
+    },
+    failed: {
+      title: 'The device could not join',
+      text: 'It gave no reason. Check that the router is working and takes new devices.',
+    },
+  },
+  details: {
+    code: {
+      scanned: "Look for the QR code on the device's own label.",
+      start: 'It must start with DEV1. Type the whole line from the label.',
+      length: 'It is too long. Type only the line that starts with DEV1.',
+      family: 'After DEV1 comes ;F:tank or ;F:logger.',
+      serial:
+        'Check the serial, which follows ;S: and has up to 64 characters.',
+      apSsid: 'Check the network name, which follows ;AP: and ends at ;K:.',
+      apKey: 'Check the key, which follows ;K: and has 8 to 63 characters.',
+    },
+    otherLabel: (read: string, name: string, serial: string) =>
+      `It belongs to ${read}. Use the label of ${name}, serial ${serial}.`,
+    repeat: (serial: string) => `${serial} is the label you just scanned.`,
+    serials: (inCode: string, answered: string) =>
+      `The code says ${inCode}, but the device says ${answered}.`,
   },
   byHand: {
     title: 'Join by hand',
@@ -97,8 +133,6 @@ export const setup = {
     silent: (ssid: string) =>
       `The device does not answer yet. Check that you are on ${ssid}, then try again.`,
     localNetwork: 'Local Network must also be on for Mondev in settings.',
-    otherDevice: (ssid: string) =>
-      `A different device answered. Join ${ssid}, then try again.`,
     goBack: 'Now switch back to your usual Wi-Fi, if that has not happened.',
   },
   form: {
@@ -114,19 +148,14 @@ export const setup = {
     noPassword: "Enter this network's password",
     badLength: 'A Wi-Fi password has 8 to 63 characters',
     edgeSpace: 'This begins or ends with a space, which is sent too.',
+    smartPunctuation:
+      'This has a curly quote or a long dash. If you meant \' " or -, hold that key to choose it.',
     privacy: 'It goes only to this device, and is not saved.',
     maybeOpen: 'Leave empty if the network is open.',
     keptPassword: 'Leave empty to use the same password as before.',
     open: 'This network is open, so it needs no password.',
     notOpen:
       'Wrong password: this network wants one after all. Rescan, or choose another.',
-    wrongPassword: 'Wrong password',
-    noAp: 'The device cannot find this network. It needs 2.4 GHz Wi-Fi within range: check the name, or move it closer to the router.',
-    failedTitle: 'The device could not join',
-    failed:
-      'It gave no reason. Check that the router is working and takes new devices.',
-    notSentTitle: 'The device did not take the details',
-    notReceived: 'The link dropped while sending. Stay close and try again.',
   },
   networks: {
     title: 'Networks the device sees',
@@ -169,13 +198,19 @@ export const setup = {
     connected: (ip: string) => `Connected, IP ${ip}`,
     unseen: 'Connected, but not found from this phone',
     apart: (ssid: string, phoneSsid: string) =>
-      `The device is on ${ssid} and this phone uses ${phoneSsid}. It is saved, and shows up once both are on one network.`,
+      `The device is on ${ssid} and this phone uses ${phoneSsid}. It shows up once both are on one network.`,
     isolated: (ssid: string) =>
-      `This phone may not be on ${ssid}, or that network keeps its devices apart, as guest Wi-Fi does. The device is saved, and Mondev keeps looking.`,
+      `This phone may not be on ${ssid}, or that network keeps its devices apart, as guest Wi-Fi does. Mondev keeps looking.`,
     unconfirmed: 'New network not confirmed',
     unconfirmedText: (ssid: string, ip: string | null) =>
-      `The device answers${ip ? ` at ${ip}` : ''}, but did not say that it joined ${ssid}. It may be back on its earlier network.`,
-    savedOn: (ssid: string) => `Saved, and on ${ssid}`,
+      `The device is connected${ip ? ` at ${ip}` : ''}, but does not say to which network, and after a wrong password it may go back to its earlier one. To be sure that it is on ${ssid}, switch the earlier network off and see that it still reports.`,
+    on: (ssid: string) => `It is on ${ssid}.`,
+    saved: 'The device is saved.',
+    notSaved: {
+      title: 'The device is not saved yet',
+      text: 'Free some space on this phone before you close Mondev, which keeps trying.',
+    },
+    nameIt: (name: string) => `Name it ${name}`,
     nameHint: 'Name it after its place, so that it is easy to find.',
     awaitingReading: 'Waiting for the first reading',
     quietTitle: 'It is not reporting',
@@ -197,12 +232,25 @@ export const setup = {
     unseen: 'Not found yet',
     show: 'Show',
     showLabel: 'Show the devices that are set up',
-    summary: (count: number, reporting: number) =>
-      `${count} set up, ${reporting} reporting`,
+    weak: (rssi: number) => `Weak signal, ${rssi} dBm`,
+    summary: (
+      counts: Record<
+        'total' | 'reporting' | 'silent' | 'weak' | 'unconfirmed',
+        number
+      >,
+    ) =>
+      [
+        `${counts.total} set up`,
+        `${counts.reporting} reporting`,
+        counts.silent && `${counts.silent} not reporting`,
+        counts.weak && counted(counts.weak, 'weak signal'),
+        counts.unconfirmed && `${counts.unconfirmed} not confirmed`,
+      ]
+        .filter(Boolean)
+        .join(', '),
   },
   log: {
-    intro:
-      'What setup did since the app was opened. It holds no password or key.',
+    intro: 'What Mondev did since it was opened. It holds no password or key.',
     emptyTitle: 'Nothing logged yet',
     emptyText: 'Each step appears here once you scan a device.',
     share: 'Share with support',
@@ -217,11 +265,14 @@ export const setup = {
     codeRead: 'Read the code',
     known: (address: string) => `Already answers at ${address}`,
     joining: 'Joining the setup network',
-    adopting: 'Using the network that was joined by hand',
+    joinedByHand: 'Using the network that was joined by hand',
     joined: 'Asking for the serial',
     answered: (address: string, model: string, fw: string) =>
       `Answered at ${address}: model ${JSON.stringify(model)}, firmware ${JSON.stringify(fw)}`,
-    blocked: (cause: string) => `Stopped: ${cause}`,
+    linkLost: (cause: string) =>
+      `No longer answers on its own network: ${cause}`,
+    notRejoined: (cause: string) => `Could not join it again: ${cause}`,
+    stopped: (cause: string) => `Stopped: ${cause}`,
     listed: (count: number) => `Networks listed: ${count}`,
     notListed: (cause: string) => `No list of networks: ${cause}`,
     sending: (state: string | null) =>
@@ -232,7 +283,7 @@ export const setup = {
     state: (state: string) => `State: ${state}`,
     missed: 'No answer to a poll',
     searching: "Looking for it on the phone's network",
-    outcome: (kind: string) => `Result: ${kind}`,
+    result: (kind: string) => `Result: ${kind}`,
     saved: (address?: string) => `Saved, at ${address ?? 'no address yet'}`,
     leaving: 'Leaving the setup network',
     cancelled: 'Cancelled',

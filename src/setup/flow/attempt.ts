@@ -5,241 +5,232 @@ import type {DeviceInfo} from 'protocol/replies';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {addressText} from 'tools/address';
-import {Cancelled, throwIfCancelled} from 'tools/steps';
+import {throwIfCancelled} from 'tools/steps';
 import type {SetupCode} from '../code';
 import {mergeNetworks, type Credentials} from '../credentials';
-import {setupLogOf} from '../log';
-import {deliver, noteStillBlank} from './deliver';
-import type {Neighbours} from './neighbours';
-import {awaitOutcome, locate, type Watch} from './outcome';
-import type {Obstacle, Setback, SetupState, Step} from './types';
-import {createVisit} from './visit';
+import {reasonOf, SetupError, type SetupErrorReason} from '../error';
+import {createAccessPoint} from './accessPoint';
+import type {NearbyDevices} from './nearbyDevices';
+import {askStateBefore, sendCredentials} from './sendCredentials';
+import type {SetupState, SharedSetup, Step, WaitStage} from './types';
+import {
+  isOnNewNetwork,
+  locate,
+  waitForJoin,
+  type PendingJoin,
+} from './waitForJoin';
 
-const events = strings.setup.events;
+const {events} = strings.setup;
 
-export interface Owner {
+/** The errors that the form can put right. After any other, the phone has to join again. */
+const FORM_ERRORS: SetupErrorReason[] = [
+  'inService',
+  'httpError',
+  'notReceived',
+  'wrong_password',
+  'no_ap',
+  'failed',
+];
+
+/** What an attempt needs from its session. */
+interface Session {
   get(): SetupState;
   update(change: Partial<SetupState>): void;
   /** Credentials to send without showing the form. It gives them at most once. */
   takeKept(): Credentials | undefined;
-  onVerdict(credentials: Credentials, worked: boolean): void;
+  onTried(credentials: Credentials, worked: boolean): void;
 }
 
 export type Attempt = ReturnType<typeof createAttempt>;
 
-/** One device's way from a read code to its result. A new job cancels the one before it. */
-export function createAttempt(app: AppContext, code: SetupCode, owner: Owner) {
+/** Takes one device from its code to its result. Each job cancels the one before it. */
+export function createAttempt(
+  app: AppContext,
+  shared: SharedSetup,
+  code: SetupCode,
+  session: Session,
+) {
   const {family, serial, apSsid} = code;
-  const label = {family, serial, apSsid};
-  const note = (text: string) => setupLogOf(app).add(serial, text);
-  const visit = createVisit(app, code, note);
-  const show = (step: Step) => owner.update({step});
+  const {get, update} = session;
+  const accessPoint = createAccessPoint(app, shared, code);
+  const target = {app, sentTo: shared.sentTo, serial, apSsid, accessPoint};
+  const log = (text: string) => app.log.add(serial, text);
+  const show = (step: Step, error: SetupError | null = null) =>
+    update({step, error});
   let job = new AbortController();
-  let lastSend: ((signal: AbortSignal) => Promise<void>) | undefined;
+  let sent:
+    {credentials: Credentials; info: DeviceInfo; join: PendingJoin} | undefined;
 
   function run(work: (signal: AbortSignal) => Promise<unknown>) {
     job.abort();
     job = new AbortController();
     const {signal} = job;
     work(signal).catch((error: unknown) => {
-      // What a native call throws is dropped, as it may quote the key.
-      if (!(error instanceof Cancelled) && !signal.aborted) {
-        block('refused');
+      if (!signal.aborted) {
+        log(events.stopped(reasonOf(error)));
+        fail(error instanceof SetupError ? error : new SetupError('refused'));
       }
     });
   }
 
-  function block(obstacle: Obstacle | 'byHandOnly') {
-    note(events.blocked(obstacle));
-    void visit.leave();
-    if (obstacle === 'byHandOnly') {
-      owner.update({isByHand: true, step: {name: 'byHand', check: 'none'}});
-    } else if (owner.get().isByHand) {
-      const check = obstacle === 'otherDevice' ? obstacle : 'silent';
-      show({name: 'byHand', check});
-    } else {
-      show({name: 'blocked', obstacle});
+  function fail(error: SetupError) {
+    if (!FORM_ERRORS.includes(error.reason)) {
+      const isByHand = get().isByHand || error.reason === 'byHandOnly';
+      void accessPoint.leave();
+      update({isByHand});
+      return show(
+        isByHand ? {name: 'byHand', isChecking: false} : {name: 'blocked'},
+        error,
+      );
+    }
+    if (error.reason === 'wrong_password' && sent) {
+      session.onTried(sent.credentials, false);
+    }
+    show({name: 'form'}, error);
+    // A device that was given the kept network has not listed its networks yet.
+    if (get().listing === 'running') {
+      run(async signal => listNetworks(await verify(signal), signal));
     }
   }
 
-  /** If it fails, it shows why and ends the job. */
-  async function enter(signal: AbortSignal, onJoined?: () => void) {
-    const entered = await visit.enter(owner.get().isByHand, signal, onJoined);
-    throwIfCancelled(signal);
-    if (!entered.ok) {
-      block(entered.failure);
-      throw new Cancelled();
-    }
-    return entered.value;
-  }
+  /** Undefined if the device no longer answers on its access point. */
+  const verify = (signal: AbortSignal) =>
+    accessPoint.verify(signal).catch((error: unknown) => {
+      throwIfCancelled(signal);
+      log(events.linkLost(reasonOf(error)));
+      return undefined;
+    });
 
-  async function reenter(signal: AbortSignal) {
-    const checked = await visit.recheck(signal);
-    throwIfCancelled(signal);
-    return checked.ok ? checked.value : enter(signal);
-  }
+  const verifyOrJoin = async (signal: AbortSignal) =>
+    (await verify(signal)) ?? accessPoint.join(get().isByHand, signal);
 
-  async function listNetworks({address}: Answer, signal: AbortSignal) {
-    owner.update({listing: 'running'});
-    let reply = await app.client.networks(address, {signal});
-    if (!reply.ok && reply.failure.reason === 'unreachable') {
-      const again = await visit.recheck(signal);
-      reply = again.ok
-        ? await app.client.networks(again.value.address, {signal})
-        : reply;
+  async function listNetworks(at: Answer | undefined, signal: AbortSignal) {
+    const ask = (answer: Answer | undefined) =>
+      answer && app.client.networks(answer.address, {signal});
+    let reply = await ask(at);
+    if (reply?.ok === false && reply.failure.reason === 'unreachable') {
+      reply = await ask(await verify(signal));
     }
     throwIfCancelled(signal);
-    if (reply.ok) {
+    if (reply?.ok) {
       const networks = mergeNetworks(reply.value);
-      note(events.listed(networks.length));
-      owner.update({listing: 'done', networks});
+      log(events.listed(networks.length));
+      update({listing: 'done', networks});
     } else {
-      note(events.notListed(reply.failure.reason));
-      owner.update({listing: 'failed'});
+      log(events.notListed(reply?.failure.reason ?? 'unreachable'));
+      update({listing: 'failed'});
     }
   }
 
   async function connect(isByHand: boolean, signal: AbortSignal) {
-    const reading = () => show({name: 'connecting', stage: 'reading'});
-    owner.update({
-      isByHand,
-      step: isByHand
-        ? {name: 'byHand', check: 'running'}
+    update({isByHand});
+    show(
+      isByHand
+        ? {name: 'byHand', isChecking: true}
         : {name: 'connecting', stage: 'joining'},
-    });
-    const answer = await enter(signal, isByHand ? undefined : reading);
+    );
+    const answer = await accessPoint.join(isByHand, signal, () =>
+      isByHand ? undefined : show({name: 'connecting', stage: 'reading'}),
+    );
     show({name: 'connecting', stage: 'ready'});
-    const kept = owner.takeKept();
-    if (kept) {
+    const kept = session.takeKept();
+    const state = kept && (await askStateBefore(target, signal));
+    if (kept && state === 'idle') {
       return send(kept, signal);
+    }
+    if (state) {
+      throw new SetupError('inService');
     }
     await listNetworks(answer, signal);
     show({name: 'form'});
   }
 
-  async function backToForm(setback: Setback | null, signal: AbortSignal) {
-    owner.update({setback, step: {name: 'form'}});
-    if (owner.get().listing === 'running') {
-      const checked = await visit.recheck(signal);
-      throwIfCancelled(signal);
-      await (checked.ok
-        ? listNetworks(checked.value, signal)
-        : owner.update({listing: 'failed'}));
-    }
-  }
-
   async function send(credentials: Credentials, signal: AbortSignal) {
-    const {ssid} = credentials;
-    const onStage: Watch['onStage'] = stage =>
-      show({name: 'waiting', stage, ssid});
-    owner.update({setback: null});
+    const onStage = (stage: WaitStage) =>
+      show({name: 'waiting', stage, ssid: credentials.ssid});
     onStage('sending');
-    const {info} = await reenter(signal);
-    const sent = await deliver(app, {serial, visit, note, credentials}, signal);
-    if (!sent.ok) {
-      const {failure} = sent;
-      return typeof failure === 'string'
-        ? block(failure)
-        : backToForm({kind: 'refused', failure}, signal);
-    }
-    const {isByHand} = owner.get();
-    const watch = {app, label, visit, note, onStage, isByHand, ...sent.value};
-    lastSend = next => conclude(watch, credentials, info, next);
-    return lastSend(signal);
+    const {info} = await verifyOrJoin(signal);
+    const posted = await sendCredentials(target, credentials, signal);
+    const join = {...target, ...posted, onStage, isByHand: get().isByHand};
+    sent = {credentials, info, join};
+    await finish(sent, signal);
   }
 
-  async function conclude(
-    watch: Watch,
-    credentials: Credentials,
-    info: DeviceInfo,
+  async function finish(
+    {credentials, info, join}: NonNullable<typeof sent>,
     signal: AbortSignal,
   ) {
     const {ssid} = credentials;
-    const outcome = await awaitOutcome(watch, signal);
-    throwIfCancelled(signal);
-    note(events.outcome(outcome.kind));
-    if (outcome.kind === 'timedOut') {
-      void visit.leave();
+    const connected = await waitForJoin(join, signal);
+    log(events.result(connected ? 'connected' : 'timedOut'));
+    if (!connected) {
+      void accessPoint.leave();
       return show({name: 'timedOut', ssid});
     }
-    if (outcome.kind !== 'connected' && outcome.kind !== 'found') {
-      const isSure =
-        outcome.kind === 'notReceived' || watch.evidence.isCertain();
-      if (watch.isBlank && isSure) {
-        noteStillBlank(app, serial);
-      }
-      if (outcome.kind === 'wrong_password') {
-        owner.onVerdict(credentials, false);
-      }
-      return backToForm(outcome, signal);
-    }
-
-    const isConfirmed = outcome.kind === 'connected' || watch.isBlank;
-    if (isConfirmed) {
-      owner.onVerdict(credentials, true);
-    }
-    watch.onStage('locating');
-    const found =
-      outcome.kind === 'found' ? outcome.found : await locate(watch, signal);
+    join.onStage('locating');
+    const found = connected.found ?? (await locate(join, signal));
     // The device is on Wi-Fi by now, so leaving early must not lose it.
     if (!signal.aborted || !devices.one(app.getState(), serial)) {
       saveDevice(app, {info, address: null, ...found, setupSsid: apSsid});
-      note(events.saved(found && addressText(found.address)));
+      log(events.saved(found && addressText(found.address)));
     }
-    owner.update({finished: [...new Set([...owner.get().finished, serial])]});
+    shared.sentTo.set(serial, {kind: 'usable'});
+    const isConfirmed = isOnNewNetwork(join.earlier, found);
+    if (isConfirmed) {
+      session.onTried(credentials, true);
+    }
+    const device = {serial, isConfirmed, rssi: accessPoint.rssi()};
+    const others = get().finished.filter(one => one.serial !== serial);
+    update({finished: [...others, device]});
     throwIfCancelled(signal);
-    show({name: 'done', ssid, isConfirmed});
+    show({name: 'done', ssid, ...device});
   }
 
   return {
-    /** With `neighbours`, a device that is on the network already is offered as it is. */
-    begin: (neighbours?: Neighbours) =>
+    /** With `nearby`, a device that is on the network already is offered as it is. */
+    start: (nearby?: NearbyDevices) =>
       run(async signal => {
-        note(events.codeRead);
-        owner.update({label, step: {name: 'connecting', stage: 'joining'}});
+        log(events.codeRead);
+        const step = {name: 'connecting', stage: 'joining'} as const;
+        update({label: {family, serial, apSsid}, step, error: null});
         const [ssid, answer] = await Promise.all([
           app.platform.wifi.currentSsid(),
-          neighbours?.ask(serial, signal),
+          nearby?.find(serial, signal),
         ]);
         throwIfCancelled(signal);
         if (ssid !== null && ssid !== apSsid) {
-          owner.update({phoneSsid: ssid});
+          update({phoneSsid: ssid});
         }
         if (!answer || ssid === apSsid) {
           return connect(false, signal);
         }
-        note(events.known(addressText(answer.address)));
+        log(events.known(addressText(answer.address)));
         // It has a network, which only the person may choose to replace.
-        owner.takeKept();
+        session.takeKept();
         show({name: 'known', answer});
       }),
 
     connect: (isByHand: boolean) => run(signal => connect(isByHand, signal)),
 
-    offerByHand() {
-      job.abort();
-      block('byHandOnly');
-    },
+    offerByHand: () => fail(new SetupError('byHandOnly')),
 
     rescan: () =>
       run(async signal => {
-        owner.update({listing: 'running'});
-        await listNetworks(await reenter(signal), signal);
+        update({listing: 'running'});
+        await listNetworks(await verifyOrJoin(signal), signal);
       }),
 
     send: (credentials: Credentials) =>
       run(signal => send(credentials, signal)),
 
-    checkAgain: () => run(async signal => lastSend?.(signal)),
+    checkAgain: () => run(async signal => sent && finish(sent, signal)),
 
-    edit: () => run(signal => backToForm(null, signal)),
-
-    isLinked: visit.isThere,
+    isJoined: accessPoint.isJoined,
 
     end() {
       job.abort();
-      lastSend = undefined;
-      void visit.leave();
+      sent = undefined;
+      void accessPoint.leave();
     },
   };
 }

@@ -1,26 +1,12 @@
 import type {Answer} from 'devices/reach';
-import type {JoinFailure} from 'platform/contracts';
-import type {CallFailure} from 'protocol/failure';
-import type {SeenNetwork} from 'protocol/replies';
+import type PQueue from 'p-queue';
+import type {DeviceStatus, SeenNetwork} from 'protocol/replies';
+import type {Address} from 'types';
 import type {Label} from '../code';
+import type {SetupError} from '../error';
 
-/** Why the label's serial was not heard on its access point. */
-export type Unreached = 'silent' | 'unreadable' | 'otherDevice';
-
-/** Why the phone is not talking to the device on its access point. */
-export type Obstacle =
-  | Exclude<JoinFailure, 'byHandOnly'>
-  /** Refused while on no Wi-Fi at all, which is all that iOS shows of Wi-Fi being off. */
-  | 'perhapsWifiOff'
-  | 'localNetwork'
-  | Unreached;
-
-/** The device's own word on why it did not join. */
-export type Rejection = 'wrong_password' | 'no_ap' | 'failed';
-
-/** Why the form has come back. */
-export type Setback =
-  {kind: Rejection | 'notReceived'} | {kind: 'refused'; failure: CallFailure};
+/** Null where a poll got no state. */
+export type WifiState = DeviceStatus['wifiState'];
 
 /** From Send to the result. `searching`: its access point went. `locating`: it said "connected". */
 export type WaitStage = 'sending' | 'waiting' | 'searching' | 'locating';
@@ -30,37 +16,56 @@ export type Step =
   /** The device answers on the phone's network already. */
   | {name: 'known'; answer: Answer}
   | {name: 'connecting'; stage: 'joining' | 'reading' | 'ready'}
-  | {name: 'blocked'; obstacle: Obstacle}
-  | {name: 'byHand'; check: 'none' | 'running' | 'silent' | 'otherDevice'}
+  /** The phone could not reach the device, and `error` says why. */
+  | {name: 'blocked'}
+  | {name: 'byHand'; isChecking: boolean}
   | {name: 'form'}
   | {name: 'waiting'; stage: WaitStage; ssid: string}
   | {name: 'timedOut'; ssid: string}
-  /** Without `isConfirmed` the device answers, but perhaps on its earlier network. */
-  | {name: 'done'; ssid: string; isConfirmed: boolean};
+  | ({name: 'done'; ssid: string} & FinishedDevice);
 
-/** Why a code led nowhere. `repeat`: the last label is still in view. */
-export type Refusal =
-  {kind: 'unsupported'} | {kind: 'otherDevice' | 'repeat'; serial: string};
+export interface FinishedDevice {
+  serial: string;
+  /** Without this it is connected, but perhaps to its earlier network. */
+  isConfirmed: boolean;
+  /** The signal that it reported on its access point, once connected. */
+  rssi: number | null;
+}
 
 /** All that screens can see of setup. It holds no key and no password. */
 export interface SetupState {
   step: Step;
-  refusal: Refusal | null;
+  /** Why the last code, join or send failed. The next step clears it. */
+  error: SetupError | null;
   label: Label | null;
+  /** The code was typed, so it may hold a mistake. */
+  isTyped: boolean;
   networks: SeenNetwork[];
   listing: 'running' | 'done' | 'failed';
-  setback: Setback | null;
   /** The person joined the access point, so they may also have to leave it. */
   isByHand: boolean;
   /** The network that the phone was on before it joined the device's. */
   phoneSsid: string | null;
-  /** The network whose password is held for the next device. */
+  /** The network whose password is kept for the next device. */
   keptSsid: string | null;
-  /** This device has never had a network, and has not yet been given the kept one. */
+  /** This device is new to the app, and has not yet been given the kept network. */
   takesKept: boolean;
-  /** The serials that were set up since the person entered setup. */
-  finished: string[];
+  /** The devices that were set up since the person entered setup, oldest first. */
+  finished: FinishedDevice[];
 }
 
-/** Writes a line about one device to the setup log. */
-export type Note = (text: string) => void;
+/** What is known of the network that a device had before it was sent another. */
+export interface EarlierNetwork {
+  /** `lost`: it could not join it. `usable`: it may go back to it, and say "connected". */
+  kind: 'none' | 'lost' | 'usable';
+  /** The saved address at which this phone could not reach it. */
+  offlineAt?: Address;
+}
+
+/** What outlasts a session. */
+export interface SharedSetup {
+  /** A join waits for these, since a late leave would undo it. */
+  leaving: PQueue;
+  /** The devices that were sent credentials since the app started. */
+  sentTo: Map<string, EarlierNetwork>;
+}

@@ -1,7 +1,6 @@
-import {saveDevice} from 'devices/saved';
 import {devices} from 'devices/state';
 import {drive} from '../testing/drive';
-import {GUEST, OLD, SITE, startWorld} from '../testing/world';
+import {FAR, GUEST, OLD, SITE, startWorld} from '../testing/world';
 
 const WRONG = {...SITE, password: 'not-the-password'};
 const wait = ms => jest.advanceTimersByTimeAsync(ms);
@@ -12,14 +11,12 @@ afterEach(() => jest.useRealTimers());
 /** A device whose form is open. One with a network is being reconfigured. */
 async function atForm(options: any = {}) {
   const world = await startWorld();
-  const device = world.add(options);
-  const {serial, address} = device;
-  if (options.network) {
-    const info = {serial, family: 'tank', model: '', fw: '', name: 'Barn'};
-    saveDevice(world.app, {info, address});
-  }
-  const {setup} = drive(world.app, options.network && serial);
-  setup.see(device.code);
+  const isSaved = options.isSaved ?? !!options.network;
+  const device = world.add({...options, isSaved});
+  const {serial} = device;
+  await wait(20_000);
+  const {setup} = drive(world.app, isSaved ? serial : undefined);
+  setup.scan(device.code);
   await wait(1000);
   expect(setup.get().step.name).toBe('form');
   return {
@@ -56,7 +53,7 @@ test('Ready waits out a link that drops at 1 s and is back at 3 s', async () => 
   phone.joinMs = 0;
   // The device starts to serve only after the link has gone.
   phone.loss = 2;
-  setup.see(add().code);
+  setup.scan(add().code);
   await wait(1000);
   expect(info).toHaveBeenCalled();
   const {joined} = phone;
@@ -78,14 +75,14 @@ test('the state is polled every 2 s', async () => {
 
 test('a leftover "wrong_password" does not fail the right password', async () => {
   const {send, saved} = await atForm({faults: {staleWifiPolls: 1}});
-  expect((await send(WRONG)).setback).toEqual({kind: 'wrong_password'});
+  expect((await send(WRONG)).error.reason).toBe('wrong_password');
   expect((await send(SITE)).step.name).toBe('done');
   expect(saved().ip).toBe('127.0.0.10');
 });
 
 test('a leftover "connected" does not pass a wrong password', async () => {
   const {send} = await atForm({network: OLD, faults: {staleWifiPolls: 3}});
-  expect((await send(WRONG)).setback).toEqual({kind: 'wrong_password'});
+  expect((await send(WRONG)).error.reason).toBe('wrong_password');
 });
 
 test.each([
@@ -95,7 +92,7 @@ test.each([
   'a leftover "connected" that outlasts 10 s is found out %s',
   async (_, network) => {
     const {send} = await atForm({network, faults: {staleWifiPolls: 6}});
-    expect((await send(WRONG)).setback).toEqual({kind: 'wrong_password'});
+    expect((await send(WRONG)).error.reason).toBe('wrong_password');
   },
 );
 
@@ -120,7 +117,7 @@ test('a new state that never went through "connecting" counts after 10 s', async
 test('a wrong password is learned by rejoining an access point that went', async () => {
   const faults = {accessPointVanishes: 'whileConnecting'};
   const {send, phone, saved} = await atForm({faults});
-  expect((await send(WRONG)).setback).toEqual({kind: 'wrong_password'});
+  expect((await send(WRONG)).error.reason).toBe('wrong_password');
   expect(phone.joins).toBe(2);
   expect(saved()).toBeUndefined();
   expect((await send(SITE)).step).toMatchObject({isConfirmed: true});
@@ -141,7 +138,7 @@ test('a reconfigured device that is only found is unconfirmed, unless it owns up
     keptSsid: null,
   });
   const wrong = await atForm({network: OLD, faults});
-  expect((await wrong.send(WRONG)).setback).toEqual({kind: 'wrong_password'});
+  expect((await wrong.send(WRONG)).error.reason).toBe('wrong_password');
 });
 
 test('a device on another network is saved with no address', async () => {
@@ -167,7 +164,7 @@ test('credentials whose reply was lost are not sent again, and still succeed', a
 
 test('credentials that never arrived do not take the old "connected" for theirs', async () => {
   const {send} = await atForm({network: OLD, faults: {post: 'neverArrives'}});
-  expect((await send(SITE)).setback).toEqual({kind: 'notReceived'});
+  expect((await send(SITE)).error.reason).toBe('notReceived');
 });
 
 test('a reconfigured device that goes before it replies is unconfirmed, not failed', async () => {
@@ -186,9 +183,9 @@ test("nothing is sent once the phone has slipped onto another device's network",
   const {send, add, phone, device} = await atForm();
   const other = add();
   phone.joined = phone.strayTo = other;
-  expect((await send(SITE)).step).toEqual({
-    name: 'blocked',
-    obstacle: 'otherDevice',
+  expect(await send(SITE)).toMatchObject({
+    step: {name: 'blocked'},
+    error: {reason: 'otherDevice'},
   });
   expect([...other.posts, ...device.posts]).toEqual([]);
   expect(phone.isBound).toBe(false);
@@ -207,11 +204,61 @@ test('a label acts again only after it has left the view', async () => {
   setup.scanAgain();
   for (let frame = 0; frame < 30; frame++) {
     await wait(100);
-    setup.see(device.code);
+    setup.scan(device.code);
   }
-  expect(setup.get().refusal).toEqual({kind: 'repeat', serial: 'T1'});
+  expect(setup.get().error.reason).toBe('repeatedLabel');
   await wait(3500);
-  setup.see(device.code);
+  setup.scan(device.code);
   await wait(1000);
   expect([setup.get().step.name, phone.joins]).toEqual(['form', 2]);
+});
+
+describe('a device that says "connected" after falling back', () => {
+  const faults = {fallsBackAsConnected: true};
+
+  test.each([OLD, FAR])('to $ssid is not confirmed', async network => {
+    const {send} = await atForm({network, faults});
+    expect(await send(WRONG)).toMatchObject({
+      step: {name: 'done', isConfirmed: false},
+      keptSsid: null,
+    });
+  });
+
+  test('is confirmed when it comes within reach at a new address', async () => {
+    const {send} = await atForm({network: FAR, faults});
+    expect((await send(SITE)).step.isConfirmed).toBe(true);
+  });
+});
+
+test.each([true, false])(
+  'a device whose router has gone is connected once it is found (saved: %s)',
+  async isSaved => {
+    const faults = {accessPointVanishes: 'forGood'};
+    const {send} = await atForm({state: 'no_ap', isSaved, faults});
+    expect((await send(SITE)).step.isConfirmed).toBe(true);
+  },
+);
+
+test.each([{network: FAR}, {state: 'no_ap'}])(
+  'a device in service elsewhere gets the kept network only after a tap: %j',
+  async options => {
+    const {send, setup, add} = await atForm();
+    const other = add(options);
+    await send(SITE);
+    setup.scanAgain();
+    setup.scan(other.code);
+    await wait(20_000);
+    expect([setup.get().error.reason, other.posts]).toEqual(['inService', []]);
+    await send({ssid: SITE.ssid, password: ''});
+    expect(other.radio.network).toBe(SITE);
+  },
+);
+
+test('the form does not come back for a device that has lost power since it timed out', async () => {
+  const {send, setup, device} = await atForm({joinMs: 90_000});
+  expect((await send(SITE, 46_000)).step.name).toBe('timedOut');
+  device.radio.accessPointUp = false;
+  setup.connect();
+  await wait(1000);
+  expect(setup.get().step.name).toBe('blocked');
 });

@@ -1,8 +1,6 @@
-import {setupOf} from '../flow/machine';
-
 /** Opens setup, with ways to wait for its steps and a record of them. */
 export function drive(app, onlySerial = undefined) {
-  const setup = setupOf(app).open(onlySerial);
+  const setup = app.services.setup.open(onlySerial);
   const states = [];
   setup.subscribe(() => states.push(setup.get()));
 
@@ -21,8 +19,7 @@ export function drive(app, onlySerial = undefined) {
   const settled = () =>
     until(
       ({step}) =>
-        !['connecting', 'waiting'].includes(step.name) &&
-        step.check !== 'running',
+        !['connecting', 'waiting'].includes(step.name) && !step.isChecking,
     );
 
   return {
@@ -31,11 +28,12 @@ export function drive(app, onlySerial = undefined) {
     until,
     settled,
     scan(code: string) {
-      setup.see(code);
+      setup.scan(code);
       return settled();
     },
     send({ssid, password}) {
-      expect(setup.send({ssid, password})).toEqual({});
+      setup.send({ssid, password});
+      expect(setup.get().step.name).toBe('waiting');
       return settled();
     },
   };

@@ -2,9 +2,9 @@ import {Banner, Card, Page, Stack, Text} from 'components';
 import {SettingsButton} from 'discovery/notices';
 import {useApp} from 'hooks';
 import {strings} from 'strings';
-import type {Step} from '../flow/types';
+import {explainError} from '../error';
 import type {DeviceViewProps} from './props';
-import {WayOn} from './wayOn';
+import {EditCode, FooterButtons} from './footer';
 
 const words = strings.setup.byHand;
 
@@ -20,10 +20,12 @@ const ToCopy = ({name, value}: {name: string; value?: string}) => (
 );
 
 export function ByHandView({
-  setup,
-  label: {apSsid},
-  check,
-}: DeviceViewProps & Pick<Extract<Step, {name: 'byHand'}>, 'check'>) {
+  isChecking,
+  ...props
+}: DeviceViewProps & {isChecking: boolean}) {
+  const {setup, state, label} = props;
+  const {apSsid} = label;
+  const error = state.error?.reason === 'byHandOnly' ? null : state.error;
   const {permissions} = useApp().platform;
   const silence = permissions.guardsLocalNetwork
     ? `${words.silent(apSsid)} ${words.localNetwork}`
@@ -31,16 +33,20 @@ export function ByHandView({
   return (
     <Page
       footer={
-        <WayOn
-          busy={check === 'running'}
+        <FooterButtons
+          busy={isChecking}
           title={words.joined}
           onPress={setup.haveJoined}
           onOther={setup.scanAgain}
         />
       }>
-      {check === 'silent' && <Banner tone="warning" text={silence} />}
-      {check === 'otherDevice' && (
-        <Banner tone="warning" text={words.otherDevice(apSsid)} />
+      {error && (
+        <Banner
+          tone="warning"
+          {...(error.reason === 'otherDevice'
+            ? explainError(error)
+            : {text: silence})}
+        />
       )}
       <Card title={words.title}>
         <Text tone="muted">{words.text}</Text>
@@ -48,6 +54,7 @@ export function ByHandView({
         <ToCopy name={words.key} value={setup.accessPointKey()} />
         <SettingsButton kind="tonal" page="wifi" />
       </Card>
+      <EditCode {...props} />
     </Page>
   );
 }

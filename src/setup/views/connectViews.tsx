@@ -2,15 +2,16 @@ import {Button, Card, EmptyState, Page, type IconName} from 'components';
 import type {Answer} from 'devices/reach';
 import {devices} from 'devices/state';
 import {SettingsButton} from 'discovery/notices';
-import {useAppNavigation, useAppSelector} from 'hooks';
+import {useAppSelector} from 'hooks';
 import type {SettingsPage} from 'platform/contracts';
 import {strings} from 'strings';
-import type {Obstacle} from '../flow/types';
+import {explainError, type SetupError, type SetupErrorReason} from '../error';
 import {DeviceHead} from './deviceHead';
 import {KeptNetwork} from './keptNetwork';
 import {Progress} from './progress';
 import type {DeviceViewProps} from './props';
-import {Stopped, WayOn} from './wayOn';
+import {EditCode, ErrorPage, FooterButtons} from './footer';
+import {useOpenDevice} from './useOpenDevice';
 
 const {common, setup: words} = strings;
 
@@ -34,32 +35,50 @@ export function ConnectView({
   );
 }
 
-const WAYS_OUT: Record<
-  Obstacle,
-  {icon: IconName; page?: SettingsPage; byHand?: boolean}
-> = {
+interface Remedies {
+  icon: IconName;
+  page?: SettingsPage;
+  byHand?: boolean;
+  /** A wrong character in the code has this result too. */
+  mayBeTypo?: boolean;
+}
+
+const REMEDIES: Partial<Record<SetupErrorReason, Remedies>> = {
   locationDenied: {icon: 'map-marker-off-outline', page: 'app', byHand: true},
   locationOff: {icon: 'crosshairs-off', page: 'location', byHand: true},
   wifiOff: {icon: 'wifi-off', page: 'wifi'},
   perhapsWifiOff: {icon: 'wifi-off', page: 'wifi', byHand: true},
-  refused: {icon: 'wifi-alert', page: 'wifi', byHand: true},
+  refused: {icon: 'wifi-alert', page: 'wifi', byHand: true, mayBeTypo: true},
   localNetwork: {icon: 'lan-disconnect', page: 'app'},
   silent: {icon: 'access-point-off', byHand: true},
   unreadable: {icon: 'message-alert-outline'},
-  otherDevice: {icon: 'swap-horizontal'},
+  otherDevice: {icon: 'swap-horizontal', mayBeTypo: true},
 };
 
 export function BlockedView({
-  setup,
-  obstacle,
-}: DeviceViewProps & {obstacle: Obstacle}) {
-  const {icon, page, byHand} = WAYS_OUT[obstacle];
+  error,
+  ...props
+}: DeviceViewProps & {error: SetupError}) {
+  const {setup, state} = props;
+  const {
+    icon = 'wifi-alert',
+    page,
+    byHand,
+    mayBeTypo,
+  } = REMEDIES[error.reason] ?? {};
+  const {title, text} = explainError(error);
   return (
-    <Stopped
+    <ErrorPage
       icon={icon}
-      {...words.obstacles[obstacle]}
-      wayOn={{title: common.retry, onPress: setup.connect}}
+      title={title}
+      text={
+        mayBeTypo && state.isTyped
+          ? `${words.scan.mayBeMistyped} ${text}`
+          : text
+      }
+      action={{title: common.retry, onPress: setup.connect}}
       onCancel={setup.scanAgain}>
+      <EditCode {...props} />
       {page && <SettingsButton kind="tonal" page={page} />}
       {byHand && (
         <Button
@@ -68,26 +87,26 @@ export function BlockedView({
           onPress={setup.joinByHand}
         />
       )}
-    </Stopped>
+    </ErrorPage>
   );
 }
 
 export function KnownView({
-  setup,
-  label,
   answer,
+  ...props
 }: DeviceViewProps & {answer: Answer}) {
-  const navigation = useAppNavigation();
+  const {setup, label} = props;
+  const openDevice = useOpenDevice(props);
   const {serial} = label;
   const isSaved = useAppSelector(state => !!devices.one(state, serial));
   const open = () => {
     setup.addKnown();
-    navigation.popTo('DeviceDetail', {serial});
+    openDevice();
   };
   return (
     <Page
       footer={
-        <WayOn
+        <FooterButtons
           title={isSaved ? common.open : common.add}
           onPress={open}
           other={words.known.again}

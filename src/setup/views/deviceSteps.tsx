@@ -1,5 +1,6 @@
+import {useZodForm} from 'hooks';
 import {useState} from 'react';
-import type {Credentials} from '../credentials';
+import {credentialsRule} from '../credentials';
 import {BackGuard} from './backGuard';
 import {ByHandView} from './byHandView';
 import {BlockedView, ConnectView, KnownView} from './connectViews';
@@ -21,7 +22,7 @@ export function DeviceSteps(props: DeviceViewProps) {
 function Unfinished(props: DeviceViewProps) {
   const {setup, state} = props;
   const {step} = state;
-  const [draft, setDraft] = useState<Partial<Credentials>>({});
+  const form = useZodForm(credentialsRule(state), {ssid: '', password: ''});
   const [firstKept] = useState(state.keptSsid);
 
   function view() {
@@ -31,23 +32,23 @@ function Unfinished(props: DeviceViewProps) {
       case 'connecting':
         return <ConnectView {...props} stage={step.stage} />;
       case 'blocked':
-        return <BlockedView {...props} obstacle={step.obstacle} />;
+        return state.error && <BlockedView {...props} error={state.error} />;
       case 'byHand':
-        return <ByHandView {...props} check={step.check} />;
+        return <ByHandView {...props} isChecking={step.isChecking} />;
       case 'waiting':
         return <WaitView {...props} stage={step.stage} ssid={step.ssid} />;
       case 'timedOut':
         return <TimedOutView {...props} ssid={step.ssid} />;
       default: {
         const phones = state.networks.find(one => one.ssid === state.phoneSsid);
-        const ssid = draft.ssid ?? firstKept ?? phones?.ssid ?? '';
-        const shown = {ssid, password: draft.password ?? ''};
-        return <WifiForm {...props} draft={shown} onChange={setDraft} />;
+        const ssid = firstKept ?? phones?.ssid ?? '';
+        return <WifiForm {...props} form={form} suggestedSsid={ssid} />;
       }
     }
   }
 
-  const typed = step.name === 'form' && draft.password ? 'typed' : undefined;
+  const hasPassword = form.watch('password') !== '';
+  const typed = step.name === 'form' && hasPassword ? 'typed' : undefined;
   const isUndecided = step.name === 'waiting' && step.stage !== 'locating';
   const question = isUndecided ? 'waiting' : typed;
   return (

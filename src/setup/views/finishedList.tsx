@@ -3,69 +3,65 @@ import {devices} from 'devices/state';
 import {useAppSelector} from 'hooks';
 import {useState} from 'react';
 import {View} from 'react-native';
-import type {RootState} from 'runtime/context';
+import {shallowEqual} from 'react-redux';
 import {strings} from 'strings';
+import type {FinishedDevice} from '../flow/types';
+import {selectDeviceSummary, selectRunSummary} from '../summary';
 import {FooterNote, KeptNetwork} from './keptNetwork';
 import type {ViewProps} from './props';
 
 const words = strings.setup.finished;
 
-const TONES = {
-  reporting: 'good',
-  silent: 'warning',
-  unseen: 'warning',
-  checking: 'muted',
-} as const;
-
-function standingOf(state: RootState, serial: string): keyof typeof TONES {
-  const online = state.presence[serial];
-  if (!devices.one(state, serial)?.ip) {
-    return 'unseen';
-  }
-  return online === undefined ? 'checking' : online ? 'reporting' : 'silent';
-}
-
-function FinishedRow({serial}: {serial: string}) {
+function FinishedRow({device}: {device: FinishedDevice}) {
+  const {serial} = device;
   const name = useAppSelector(state => devices.one(state, serial)?.name);
-  const standing = useAppSelector(state => standingOf(state, serial));
+  const {reporting, weakRssi, isConfirmed, tone} = useAppSelector(
+    state => selectDeviceSummary(state, device),
+    shallowEqual,
+  );
+  const facts = [
+    words[reporting],
+    weakRssi !== null && words.weak(weakRssi),
+    !isConfirmed && strings.setup.result.unconfirmed,
+    serial,
+  ];
   return (
     <Row
-      icon={TONE_ICON[TONES[standing]]}
-      tone={TONES[standing]}
+      icon={TONE_ICON[tone]}
+      tone={tone}
       title={name ?? serial}
-      detail={`${words[standing]} · ${serial}`}
+      detail={facts.filter(Boolean).join(' · ')}
     />
   );
 }
 
-const rowsOf = (serials: string[]) =>
-  serials.map(serial => <FinishedRow key={serial} serial={serial} />).reverse();
+const rowsOf = (finished: FinishedDevice[]) =>
+  finished.map(one => <FinishedRow key={one.serial} device={one} />).reverse();
 
-/** The devices that are done, the latest first, and whether each still reports. */
-export const FinishedList = ({serials}: {serials: string[]}) => (
+const useSummary = (finished: FinishedDevice[]) =>
+  useAppSelector(state => selectRunSummary(state, finished), shallowEqual);
+
+/** The devices that are done, the latest first, and how each is doing. */
+export const FinishedList = ({finished}: {finished: FinishedDevice[]}) => (
   <>
-    <SectionTitle>{words.title(serials.length)}</SectionTitle>
-    <Card flush>{rowsOf(serials)}</Card>
+    <SectionTitle>{words.summary(useSummary(finished))}</SectionTitle>
+    <Card flush>{rowsOf(finished)}</Card>
   </>
 );
 
-/** What carries over to the next device, small enough to sit below the camera. */
+/** The run so far and the kept network, small enough to sit below the camera. */
 export function BoxBar(props: ViewProps) {
   const {finished} = props.state;
   const [isListed, setIsListed] = useState(false);
-  const reporting = useAppSelector(
-    state =>
-      finished.filter(one => standingOf(state, one) === 'reporting').length,
-  );
-  const tone = reporting === finished.length ? 'good' : 'warning';
+  const summary = useSummary(finished);
   const onPress = () => setIsListed(true);
   return (
     finished.length > 0 && (
       <View>
         <FooterNote
-          icon={TONE_ICON[tone]}
-          tone={tone}
-          text={words.summary(finished.length, reporting)}
+          icon={TONE_ICON[summary.tone]}
+          tone={summary.tone}
+          text={words.summary(summary)}
           action={{title: words.show, label: words.showLabel, onPress}}
         />
         <KeptNetwork {...props} device="next" />

@@ -1,6 +1,6 @@
 import type {TextInputProps} from 'react-native';
 import type {Label} from '../code';
-import type {Setup} from '../flow/machine';
+import type {Setup} from '../flow/session';
 import type {SetupState} from '../flow/types';
 
 export interface ViewProps {

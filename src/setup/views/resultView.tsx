@@ -9,29 +9,27 @@ import {
   Text,
   TONE_ICON,
 } from 'components';
-import {RenameButton} from 'devices/renameButton';
 import {devices} from 'devices/state';
-import {useAppNavigation, useAppSelector} from 'hooks';
+import {useAppSelector} from 'hooks';
 import {StyleSheet} from 'react-native';
 import {strings} from 'strings';
 import type {Tone} from 'types';
-import type {SetupState} from '../flow/types';
-import {DeviceHead} from './deviceHead';
+import type {SetupState, Step} from '../flow/types';
+import {selectDeviceSummary} from '../summary';
+import {NameCard} from './nameCard';
+import {useOpenDevice} from './useOpenDevice';
 import {FinishedList} from './finishedList';
 import {KeptNetwork} from './keptNetwork';
-import {Proof} from './proof';
+import {LiveStatus} from './liveStatus';
 import type {DeviceViewProps} from './props';
-import {WayOn} from './wayOn';
+import {FooterButtons} from './footer';
 
 const words = strings.setup.result;
 
-interface Ending {
-  ssid: string;
-  isConfirmed: boolean;
-}
+type Done = Extract<Step, {name: 'done'}>;
 
 function inWords(
-  {ssid, isConfirmed}: Ending,
+  {ssid, isConfirmed}: Done,
   ip: string | null,
   {phoneSsid}: SetupState,
 ): {tone: Tone; title: string; text: string} {
@@ -40,7 +38,7 @@ function inWords(
     return {tone: 'warning', title: words.unconfirmed, text};
   }
   if (ip) {
-    const text = words.savedOn(ssid);
+    const text = words.on(ssid);
     return {tone: 'good', title: words.connected(ip), text};
   }
   const isApart = phoneSsid !== null && phoneSsid !== ssid;
@@ -48,15 +46,17 @@ function inWords(
   return {tone: 'warning', title: words.unseen, text};
 }
 
-export function ResultView(props: DeviceViewProps & Ending) {
+export function ResultView(props: DeviceViewProps & Done) {
   const {setup, state, label, onlySerial} = props;
   const {serial} = label;
-  const navigation = useAppNavigation();
-  const device = useAppSelector(root => devices.one(root, serial));
-  const ip = device?.ip ?? null;
+  const ip = useAppSelector(root => devices.one(root, serial)?.ip ?? null);
+  const isUnsaved = useAppSelector(root => root.storageHealth.unsaved);
+  const isWeak = useAppSelector(
+    root => selectDeviceSummary(root, props).weakRssi !== null,
+  );
   const {tone, title, text} = inWords(props, ip, state);
   const isOnlyOne = onlySerial !== undefined;
-  const open = () => navigation.popTo('DeviceDetail', {serial});
+  const open = useOpenDevice(props);
   return (
     <Page
       footer={
@@ -65,7 +65,7 @@ export function ResultView(props: DeviceViewProps & Ending) {
         ) : (
           <>
             <KeptNetwork {...props} device="next" />
-            <WayOn
+            <FooterButtons
               title={words.another}
               onPress={setup.scanAgain}
               other={words.open}
@@ -83,25 +83,20 @@ export function ResultView(props: DeviceViewProps & Ending) {
             {title}
           </Text>
           <Text variant="detail" tone="muted" centered>
-            {text}
+            {text} {!isUnsaved && words.saved}
           </Text>
         </Stack>
       </Card>
+      {isUnsaved && <Banner tone="alarm" {...words.notSaved} />}
       {state.isByHand && !ip && (
         <Banner tone="info" text={strings.setup.byHand.goBack} />
       )}
-      {ip !== null && <Proof serial={serial} family={label.family} />}
-      <Card>
-        <DeviceHead label={label}>
-          {device && <RenameButton serial={serial} name={device.name} />}
-        </DeviceHead>
-        {!isOnlyOne && (
-          <Text variant="detail" tone="muted">
-            {words.nameHint}
-          </Text>
-        )}
-      </Card>
-      {state.finished.length > 1 && <FinishedList serials={state.finished} />}
+      <NameCard {...props} />
+      {ip !== null && <LiveStatus serial={serial} family={label.family} />}
+      {isWeak && (
+        <Banner tone="warning" title={words.weakTitle} text={words.weak} />
+      )}
+      {state.finished.length > 1 && <FinishedList finished={state.finished} />}
     </Page>
   );
 }

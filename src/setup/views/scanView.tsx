@@ -3,6 +3,7 @@ import {devices} from 'devices/state';
 import {SettingsButton} from 'discovery/notices';
 import {useAppSelector} from 'hooks';
 import {strings} from 'strings';
+import {explainError} from '../error';
 import {BoxBar} from './finishedList';
 import {ManualEntry} from './manualEntry';
 import type {ViewProps} from './props';
@@ -40,57 +41,18 @@ export function ScanView({
   isTyping,
   setIsTyping,
 }: Props) {
-  const {refusal, finished} = state;
+  const {error, finished} = state;
   const {access, isActive, onUnavailable, retry} = useCamera();
   const name = useAppSelector(
     root => devices.one(root, onlySerial)?.name ?? onlySerial,
   );
-  const whose = (read: string) => words.otherDeviceHelp(read, name, onlySerial);
   const hasNoCamera = access === 'denied' || access === 'unavailable';
   const box = <BoxBar setup={setup} state={state} />;
-
-  function submit(text: string) {
-    const mistake = setup.type(text);
-    return mistake?.kind === 'unsupported'
-      ? words.unsupported
-      : mistake && `${words.otherDevice}. ${whose(mistake.serial)}`;
-  }
-
-  function message() {
-    switch (refusal?.kind) {
-      case 'unsupported':
-        return (
-          <Banner
-            tone="warning"
-            title={words.unsupported}
-            text={words.unsupportedHelp}
-          />
-        );
-      case 'otherDevice':
-        return (
-          <Banner
-            tone="warning"
-            title={words.otherDevice}
-            text={whose(refusal.serial)}
-          />
-        );
-      case 'repeat':
-        return (
-          <Banner tone="info" text={words.repeat(refusal.serial)}>
-            <Button
-              kind="text"
-              title={words.repeatAction}
-              onPress={setup.repeatLast}
-            />
-          </Banner>
-        );
-    }
-  }
 
   if (isTyping || hasNoCamera) {
     return (
       <ManualEntry
-        onSubmit={submit}
+        setup={setup}
         notice={
           hasNoCamera && (
             <NoCamera isDenied={access === 'denied'} onRetry={retry} />
@@ -128,10 +90,20 @@ export function ScanView({
         isAllowed={access === 'allowed'}
         active={isActive}
         hint={name ? words.aimAt(name) : aim}
-        onCode={setup.see}
+        onCode={setup.scan}
         onStarted={setup.cameraStarted}
         onUnavailable={onUnavailable}>
-        {message()}
+        {error?.reason === 'repeatedLabel' ? (
+          <Banner tone="info" text={explainError(error).text}>
+            <Button
+              kind="text"
+              title={words.repeatAction}
+              onPress={setup.repeatLast}
+            />
+          </Banner>
+        ) : (
+          error && <Banner tone="warning" {...explainError(error)} />
+        )}
       </Viewfinder>
     </Page>
   );

@@ -4,7 +4,7 @@ import {strings} from 'strings';
 import type {WaitStage} from '../flow/types';
 import {Progress} from './progress';
 import type {DeviceViewProps} from './props';
-import {Stopped} from './wayOn';
+import {EditCode, ErrorPage} from './footer';
 
 const words = strings.setup.wait;
 
@@ -43,16 +43,21 @@ export function WaitView({
   );
 }
 
-export function TimedOutView({setup, ssid}: DeviceViewProps & {ssid: string}) {
+export function TimedOutView({
+  ssid,
+  ...props
+}: DeviceViewProps & {ssid: string}) {
+  const {setup} = props;
   const isOffWifi = useAppSelector(state => state.onWifi === false);
   return (
-    <Stopped
+    <ErrorPage
       icon="timer-sand-complete"
       title={words.timedOut}
       text={isOffWifi ? words.offWifi : words.timedOutText(ssid)}
-      wayOn={{title: words.checkAgain, onPress: setup.checkAgain}}
+      action={{title: words.checkAgain, onPress: setup.checkAgain}}
       onCancel={setup.scanAgain}>
-      <Button kind="text" title={words.edit} onPress={setup.edit} />
-    </Stopped>
+      <Button kind="text" title={words.edit} onPress={setup.connect} />
+      <EditCode {...props} />
+    </ErrorPage>
   );
 }

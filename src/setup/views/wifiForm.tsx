@@ -3,133 +3,148 @@ import {
   Banner,
   Button,
   Card,
-  Field,
+  FormField,
   IconButton,
   Page,
   Text,
 } from 'components';
-import {explain} from 'protocol/failure';
-import {useState} from 'react';
+import {useEffect, useLayoutEffect, useState} from 'react';
+import {useWatch, type UseFormReturn} from 'react-hook-form';
 import {strings} from 'strings';
-import {hasEdgeSpace, type Credentials, type FieldErrors} from '../credentials';
-import type {Setback} from '../flow/types';
+import {
+  hasEdgeSpace,
+  hasSmartPunctuation,
+  type Credentials,
+} from '../credentials';
+import {explainError, type SetupErrorReason} from '../error';
 import {DeviceHead} from './deviceHead';
+import {EditCode} from './footer';
 import {NetworkList} from './networkList';
 import {VERBATIM, type DeviceViewProps} from './props';
 import {SecretField} from './secretField';
 
-const words = strings.setup.form;
+const {form: words, errors} = strings.setup;
 
-/** A setback marks the field that caused it, or else stands above the form. */
-function inWords(
-  setback: Setback | null,
-): FieldErrors & {banner?: {title: string; text: string}} {
-  switch (setback?.kind) {
-    case undefined:
-      return {};
-    case 'wrong_password':
-      return {password: words.wrongPassword};
-    case 'no_ap':
-      return {ssid: words.noAp};
-    case 'failed':
-      return {banner: {title: words.failedTitle, text: words.failed}};
-    case 'notReceived':
-      return {banner: {title: words.notSentTitle, text: words.notReceived}};
-    case 'refused':
-      return {
-        banner: {title: words.notSentTitle, text: explain(setback.failure)},
-      };
-  }
+/** The errors that mark a field. Any other stands above the form. */
+const FIELD_ERRORS: Partial<
+  Record<SetupErrorReason, [keyof Credentials, string]>
+> = {
+  wrong_password: ['password', errors.wrong_password.title],
+  no_ap: ['ssid', errors.no_ap.text],
+};
+
+/** Points out characters that are easily typed by accident. It shows beside an error too. */
+function TypingWarning({text}: {text: string}) {
+  const warnings = [
+    hasEdgeSpace(text) && words.edgeSpace,
+    hasSmartPunctuation(text) && words.smartPunctuation,
+  ].filter(Boolean);
+  return (
+    warnings.length > 0 && (
+      <Text variant="detail" tone="warning" aria-live="polite">
+        {warnings.join(' ')}
+      </Text>
+    )
+  );
 }
 
 interface Props extends DeviceViewProps {
-  draft: Credentials;
-  onChange(draft: Credentials): void;
+  form: UseFormReturn<Credentials>;
+  /** For a form in which no network has been chosen yet. */
+  suggestedSsid: string;
 }
 
-export function WifiForm({setup, state, label, draft, onChange}: Props) {
-  const {ssid, password} = draft;
-  const {banner, ...marked} = inWords(state.setback);
-  const [errors, setErrors] = useState<FieldErrors>(marked);
+export function WifiForm({form, suggestedSsid, ...props}: Props) {
+  const {setup, state, label} = props;
+  const {error} = state;
+  const {control, setValue, getValues, setError, clearErrors, setFocus} = form;
+  const [ssid, password] = useWatch({control, name: ['ssid', 'password']});
   const [isShown, setIsShown] = useState(false);
-  // A field takes the focus, and so scrolls into view, by being mounted again.
-  const [focus, setFocus] = useState<{on?: keyof Credentials; turn: number}>({
-    turn: 0,
-  });
-  const focusOn = (on: keyof Credentials) =>
-    setFocus({on, turn: focus.turn + 1});
   const listed = state.networks.find(network => network.ssid === ssid);
   const isOpen = listed?.secure === false;
+  const marked = error && FIELD_ERRORS[error.reason];
+  const send = () => form.handleSubmit(setup.send)();
 
-  function change(next: Partial<Credentials>) {
-    onChange({...draft, ...next});
-    setErrors(next.ssid === undefined ? {ssid: errors.ssid} : {});
-  }
-
-  function send() {
-    onChange(draft);
-    const found = setup.send(draft);
-    setErrors(found);
-    if (found.ssid ?? found.password) {
-      focusOn(found.ssid ? 'ssid' : 'password');
+  const [firstSsid] = useState(() => getValues('ssid') || suggestedSsid);
+  useLayoutEffect(() => setValue('ssid', firstSsid), [setValue, firstSsid]);
+  useLayoutEffect(() => {
+    if (marked) {
+      setError(marked[0], {message: marked[1]});
     }
-  }
+  }, [marked, setError]);
 
-  const usualHint =
+  // After the render, since an open network has no password field.
+  const [next, setNext] = useState<keyof Credentials>();
+  useEffect(() => {
+    if (next && !isOpen) {
+      setFocus(next);
+    }
+    setNext(undefined);
+  }, [next, isOpen, setFocus]);
+
+  const hint =
     ssid === state.keptSsid
       ? words.keptPassword
       : listed || ssid === ''
         ? words.privacy
         : words.maybeOpen;
+  const isRefused = !!form.formState.errors.password;
 
   return (
     <Page footer={<Button title={words.send} onPress={send} />}>
-      {banner && (
-        <Banner tone="alarm" {...banner}>
-          <Button kind="text" title={strings.common.retry} onPress={send} />
-        </Banner>
+      {error?.reason === 'inService' ? (
+        <Banner tone="warning" {...explainError(error)} />
+      ) : (
+        error &&
+        !marked && (
+          <Banner tone="alarm" {...explainError(error)}>
+            <Button kind="text" title={strings.common.retry} onPress={send} />
+          </Banner>
+        )
       )}
       <Card>
         <DeviceHead label={label}>
-          <Badge tone="good" text={strings.setup.connect.stages.ready} />
+          {!error && (
+            <Badge tone="good" text={strings.setup.connect.stages.ready} />
+          )}
         </DeviceHead>
-        <Field
+        <FormField
           {...VERBATIM}
-          key={`name ${focus.turn}`}
-          autoFocus={focus.on === 'ssid'}
+          control={control}
+          name="ssid"
           label={words.name}
           placeholder={words.namePlaceholder}
-          hint={hasEdgeSpace(ssid) ? words.edgeSpace : undefined}
-          error={errors.ssid}
-          value={ssid}
-          onChangeText={typed => change({ssid: typed})}
-          onSubmitEditing={() => focusOn('password')}
+          onChangeText={() => clearErrors()}
+          onSubmitEditing={() => setNext('password')}
           enterKeyHint="next"
         />
+        {!listed && <TypingWarning text={ssid} />}
         {isOpen ? (
-          <Text variant="detail" tone={errors.password ? 'alarm' : 'muted'}>
-            {errors.password ? words.notOpen : words.open}
+          <Text variant="detail" tone={isRefused ? 'alarm' : 'muted'}>
+            {isRefused ? words.notOpen : words.open}
           </Text>
         ) : (
-          <SecretField
-            key={`password ${focus.turn}`}
-            autoFocus={focus.on === 'password'}
-            secureTextEntry={!isShown}
-            label={words.password}
-            hint={hasEdgeSpace(password) ? words.edgeSpace : usualHint}
-            error={errors.password}
-            value={password}
-            onChangeText={typed => change({password: typed})}
-            onSubmitEditing={send}
-            enterKeyHint="send"
-            suffix={
-              <IconButton
-                icon={isShown ? 'eye-off-outline' : 'eye-outline'}
-                label={isShown ? words.hide : words.show}
-                onPress={() => setIsShown(!isShown)}
-              />
-            }
-          />
+          <>
+            <FormField
+              as={SecretField}
+              control={control}
+              name="password"
+              secureTextEntry={!isShown}
+              label={words.password}
+              hint={hint}
+              onChangeText={() => clearErrors('password')}
+              onSubmitEditing={send}
+              enterKeyHint="send"
+              suffix={
+                <IconButton
+                  icon={isShown ? 'eye-off-outline' : 'eye-outline'}
+                  label={isShown ? words.hide : words.show}
+                  onPress={() => setIsShown(!isShown)}
+                />
+              }
+            />
+            <TypingWarning text={password} />
+          </>
         )}
       </Card>
       <NetworkList
@@ -137,10 +152,12 @@ export function WifiForm({setup, state, label, draft, onChange}: Props) {
         chosen={ssid}
         onRescan={setup.rescan}
         onChoose={choice => {
-          change({ssid: choice});
-          focusOn(choice === '' ? 'ssid' : 'password');
+          setValue('ssid', choice);
+          clearErrors();
+          setNext(choice === '' ? 'ssid' : 'password');
         }}
       />
+      {error && <EditCode {...props} />}
     </Page>
   );
 }

@@ -14,38 +14,39 @@ import {FamilyMark} from 'devices/familyMark';
 import {devices} from 'devices/state';
 import {useTextWidth} from 'hooks/useTextWidth';
 import {useAppNavigation, useAppSelector} from 'hooks';
-import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {strings} from 'strings';
 import {CARD, SPACE} from 'theme';
 import {addressText} from 'tools/address';
-import type {Find} from './search';
-import type {Attempt} from './useAdding';
+import type {SearchResult} from './search';
+import type {AddResult} from './useAdding';
 
 const words = strings.discovery;
 const NARROWEST_NAME = 130;
 
 interface Props {
-  find: Find;
-  attempt: Attempt | undefined;
-  onAdd(find: Find): void;
+  result: SearchResult;
+  added: AddResult | undefined;
+  busy: boolean;
+  onAdd(): void;
 }
 
-export const FindRow = memo(({find, attempt, onAdd}: Props) => {
+export const ResultRow = ({result, added, busy, onAdd}: Props) => {
   const navigation = useAppNavigation();
   const saved = useAppSelector(state =>
-    devices.one(state, attempt?.savedAs ?? find.key),
+    devices.one(state, added?.ok ? added.value.id : result.key),
   );
   const isOnline = useAppSelector(state => !!saved && state.presence[saved.id]);
+  const isUnsaved = useAppSelector(state => state.storageHealth.unsaved);
   const flexBasis = useTextWidth(NARROWEST_NAME);
-  const name = saved?.name ?? find.name;
-  const family = saved?.family ?? find.family;
-  const problem = !saved && attempt?.problem;
-  const isSilent = find.state === 'silent' && !isOnline;
-  const isUnsupported = find.state === 'answered' && !isSupported(family);
+  const name = saved?.name ?? result.name;
+  const family = saved?.family ?? result.family;
+  const problem = !saved && added?.ok === false && added.failure;
+  const isSilent = result.state === 'silent' && !isOnline;
+  const isUnsupported = result.state === 'answered' && !isSupported(family);
   const open =
     saved && (() => navigation.navigate('DeviceDetail', {serial: saved.id}));
-  const kind = [familyOf(family).label, find.serial];
+  const kind = [familyOf(family).label, result.serial];
   return (
     <Card onPress={open} style={styles.card}>
       <Line>
@@ -60,7 +61,7 @@ export const FindRow = memo(({find, attempt, onAdd}: Props) => {
               {kind.filter(Boolean).join(' · ')}
             </Text>
             <Text variant="detail" tone="muted">
-              {addressText(find.address)}
+              {addressText(result.address)}
             </Text>
             {isSilent && <Badge tone="warning" text={words.notResponding} />}
             {isUnsupported && <Badge tone="muted" text={words.unsupported} />}
@@ -68,7 +69,10 @@ export const FindRow = memo(({find, attempt, onAdd}: Props) => {
           {saved && (
             <Line gap="xs">
               <Line>
-                <Badge tone="good" text={words.saved} />
+                <Badge
+                  tone={isUnsaved ? 'warning' : 'good'}
+                  text={isUnsaved ? words.added : words.saved}
+                />
               </Line>
               <Icon name="chevron-right" />
             </Line>
@@ -78,8 +82,8 @@ export const FindRow = memo(({find, attempt, onAdd}: Props) => {
               kind="tonal"
               title={problem ? strings.common.retry : strings.common.add}
               label={problem ? words.retry(name) : words.add(name)}
-              busy={attempt?.busy}
-              onPress={() => onAdd(find)}
+              busy={busy}
+              onPress={onAdd}
             />
           )}
         </Cluster>
@@ -91,7 +95,7 @@ export const FindRow = memo(({find, attempt, onAdd}: Props) => {
       )}
     </Card>
   );
-});
+};
 
 const styles = StyleSheet.create({
   card: {padding: SPACE.l, marginBottom: CARD.gap, gap: SPACE.s},

@@ -6,8 +6,8 @@ import type {Address} from 'types';
 const MAX_ADDRESSES = 4;
 const MAX_TEXT = 200;
 
-/** What an mDNS record claims about one address. Only the device's answer proves it. */
-export interface Sighting {
+/** What mDNS claims about one address. Only the device's answer proves it. */
+export interface MdnsRecord {
   address: Address;
   hostname: string | null;
   name: string;
@@ -23,17 +23,17 @@ export const isLinkLocal = ({host}: Address) => host.startsWith('169.254.');
 export const isPort = (port: number) =>
   Number.isInteger(port) && port > 0 && port < 65536;
 
-/** One sighting for each usable IPv4 address of a record. */
-export function sightingsOf(record: ServiceRecord): Sighting[] {
-  const {port, hostname} = record;
+/** One record for each usable IPv4 address of a service. */
+export function recordsOf(service: ServiceRecord): MdnsRecord[] {
+  const {port, hostname} = service;
   const txt = new Map(
-    Object.entries(record.txt).map(([key, value]) => [
+    Object.entries(service.txt).map(([key, value]) => [
       key.toLowerCase(),
       value,
     ]),
   );
   const read = (key: string) => (txt.get(key) ?? '').slice(0, MAX_TEXT);
-  const addresses = [...new Set(record.addresses)]
+  const addresses = [...new Set(service.addresses)]
     .filter(host => isIpv4(host) && isPort(port))
     .map(host => ({host, port}));
   const routed = addresses.filter(address => !isLinkLocal(address));
@@ -42,7 +42,7 @@ export function sightingsOf(record: ServiceRecord): Sighting[] {
     .map(address => ({
       address,
       hostname,
-      name: record.name,
+      name: service.name,
       serial: serialSchema.safeParse(read('serial')).data,
       family: read('family'),
       model: read('model'),

@@ -1,6 +1,7 @@
 import {renameDevice} from 'devices/saved';
 import {devices} from 'devices/state';
 import {eventually, startTestApp, startTestSite} from '../../../test/app';
+import {credentialsRule} from '../credentials';
 import {drive} from '../testing/drive';
 
 /** Its result is there at the first poll. */
@@ -68,7 +69,11 @@ test('names that differ by a space are separate rows, and exact bytes are sent',
 test('the form refuses what Wi-Fi cannot hold, and sends nothing', async () => {
   const {site, tank, setup, scan} = await start();
   await scan(tank.setupCode);
-  const marked = (ssid, password) => Object.keys(setup.send({ssid, password}));
+  function marked(ssid, password) {
+    setup.send({ssid, password});
+    const {error} = credentialsRule(setup.get()).safeParse({ssid, password});
+    return [...new Set(error.issues.flatMap(({path}) => path))];
+  }
   for (const ssid of ['', 'a'.repeat(33), 'é'.repeat(17)]) {
     expect(marked(ssid, '12345678')).toEqual(['ssid']);
   }
@@ -118,7 +123,7 @@ test('a redirect is not followed with the password', async () => {
   const {site, tank, scan, send} = await start();
   await scan(tank.setupCode);
   tank.set({badReply: 'redirect', badReplyPath: '/api/wifi'});
-  expect((await send(site.wifi)).setback.failure.status).toBe(307);
+  expect((await send(site.wifi)).error.detail).toMatch('HTTP 307');
   expect(tank.received.filter(({method}) => method === 'POST')).toHaveLength(1);
 });
 
@@ -130,7 +135,7 @@ test('the next device gets the same network unasked, until setup is left', async
   setup.scanAgain();
   expect(await scan(second.setupCode)).toMatchObject({
     step: {name: 'done'},
-    finished: [tank.serial, second.serial],
+    finished: [{serial: tank.serial}, {serial: second.serial}],
   });
   setup.close();
   expect(await drive(app).scan(third.setupCode)).toMatchObject({
@@ -147,7 +152,7 @@ test('a kept network that fails brings the form, where an empty password is the 
   await scan(tank.setupCode);
   await send(site.wifi);
   setup.scanAgain();
-  expect((await scan(far.setupCode)).setback).toEqual({kind: 'no_ap'});
+  expect((await scan(far.setupCode)).error.reason).toBe('no_ap');
   await until(({networks}) => networks.length > 0);
   far.heal();
   await send({ssid: site.wifi.ssid, password: ''});
@@ -178,11 +183,11 @@ test("reconfiguring refuses another device's label, and keeps the name", async (
   renameDevice(app, fridge.serial, 'Ward 3');
   const {addedAt} = saved(fridge);
   const {scan, send} = drive(app, fridge.serial);
-  expect((await scan(tank.setupCode)).refusal).toEqual({
-    kind: 'otherDevice',
-    serial: tank.serial,
+  expect((await scan(tank.setupCode)).error).toMatchObject({
+    reason: 'otherLabel',
+    detail: expect.stringContaining(tank.serial),
   });
   await scan(fridge.setupCode);
-  expect((await send(site.wifi)).step.isConfirmed).toBe(true);
+  expect((await send(site.wifi)).step.name).toBe('done');
   expect(saved(fridge)).toMatchObject({name: 'Ward 3', addedAt});
 });

@@ -1,3 +1,4 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {Banner, Card, Line, Text, Waiting} from 'components';
 import {mainReading} from 'devices/families';
 import {signalInWords} from 'devices/health';
@@ -7,7 +8,7 @@ import {selectVerdict} from 'monitors/readingState';
 import {SignalBars} from 'devices/signal';
 import {useApp, useAppSelector, useNow} from 'hooks';
 import {selectReadings} from 'history/readings';
-import {useEffect} from 'react';
+import {useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {strings} from 'strings';
@@ -40,7 +41,7 @@ function SignalCard({rssi}: {rssi: number}) {
 }
 
 /** The device's main reading and its signal, live, as proof that it reports from where it is. */
-export function Proof({serial, family}: {serial: string; family: string}) {
+export function LiveStatus({serial, family}: {serial: string; family: string}) {
   const app = useApp();
   const now = useNow(REFRESH_MS);
   const status = useAppSelector(state => state.statuses[serial]);
@@ -55,17 +56,19 @@ export function Proof({serial, family}: {serial: string; family: string}) {
     shallowEqual,
   );
 
-  useEffect(() => {
-    const shown = new AbortController();
-    async function refresh() {
-      while (!shown.signal.aborted) {
-        await app.services.poller.pollNow(serial);
-        await pause(REFRESH_MS, shown.signal);
+  useFocusEffect(
+    useCallback(() => {
+      const shown = new AbortController();
+      async function refresh() {
+        while (!shown.signal.aborted) {
+          await app.services.poller.pollNow(serial);
+          await pause(REFRESH_MS, shown.signal);
+        }
       }
-    }
-    void refresh();
-    return () => shown.abort();
-  }, [app, serial]);
+      void refresh();
+      return () => shown.abort();
+    }, [app, serial]),
+  );
 
   if (miss) {
     const cause = isUnreadable(miss) ? words.unreadable : words.quiet;
@@ -75,17 +78,11 @@ export function Proof({serial, family}: {serial: string; family: string}) {
   if (!status || !online) {
     return <Waiting text={words.awaitingReading} />;
   }
-  const {rssi} = status;
   return (
-    <>
-      <ReadingGrid>
-        {reading && <ReadingCard reading={reading} {...verdict} />}
-        {rssi !== null && <SignalCard rssi={rssi} />}
-      </ReadingGrid>
-      {rssi !== null && isWeak(rssi) && (
-        <Banner tone="warning" title={words.weakTitle} text={words.weak} />
-      )}
-    </>
+    <ReadingGrid>
+      {reading && <ReadingCard reading={reading} {...verdict} />}
+      {status.rssi !== null && <SignalCard rssi={status.rssi} />}
+    </ReadingGrid>
   );
 }
 

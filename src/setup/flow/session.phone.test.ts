@@ -1,4 +1,4 @@
-/** The machine on the real Wi-Fi, network, mDNS and permission adapters. */
+/** Setup on the real Wi-Fi, network, mDNS and permission adapters. */
 import {devices} from 'devices/state';
 import {permissions} from 'platform/permissions';
 import {
@@ -81,7 +81,7 @@ test('Ready waits for a link that drops after the join and comes back', async ()
   const {tank, setup, until, settled} = await start();
   radio.dropsAtOnce = true;
   tank.set({linkDrop: {afterMs: 0, forMs: 1200}});
-  setup.see(tank.setupCode);
+  setup.scan(tank.setupCode);
   await until(({step}) => step.stage === 'reading');
   expect(tank.received).toEqual([]);
   await until(({step}) => step.stage === 'ready');
@@ -115,7 +115,7 @@ test.each(['joining', 'reading', 'ready', 'form', 'sending', 'waiting'])(
     until(({step}) => step.name === 'form').then(
       () => stage === 'form' || setup.send(site.wifi),
     );
-    setup.see(tank.setupCode);
+    setup.scan(tank.setupCode);
     await until(({step}) => (step.stage ?? step.name) === stage);
     setup.close();
     await expectBackOnSite();
@@ -127,7 +127,7 @@ test('a join that is agreed to after Cancel is undone', async () => {
   const {tank, setup, expectBackOnSite} = await start();
   const {answerPrompt} = radio;
   radio.prompt = 'stay';
-  setup.see(tank.setupCode);
+  setup.scan(tank.setupCode);
   await eventually(() => expect(radio.answerPrompt).not.toBe(answerPrompt));
   setup.scanAgain();
   const onJoin = jest.spyOn(radio, 'onJoin');
@@ -141,14 +141,14 @@ test('a join that is agreed to after Cancel is undone', async () => {
 test('a refused join is made by hand, and bound although mobile data is on', async () => {
   const {site, tank, phone, setup, scan, send, settled} = await start();
   radio.prompt = 'decline';
-  expect((await scan(tank.setupCode)).step.obstacle).toBe('refused');
+  expect((await scan(tank.setupCode)).error.reason).toBe('refused');
   expect(setup.accessPointKey()).toBeUndefined();
   setup.joinByHand();
   await phone.joinByHand(tank.accessPoint.ssid, setup.accessPointKey());
   setup.haveJoined();
   expect((await settled()).step.name).toBe('form');
   const wrong = {...site.wifi, password: 'not-the-password'};
-  expect((await send(wrong)).setback.kind).toBe('wrong_password');
+  expect((await send(wrong)).error.reason).toBe('wrong_password');
 });
 
 const wifiOff = isOff => {
@@ -169,7 +169,7 @@ test.each(
   async (name, set) => {
     const {tank, scan, settled, goAwayAndReturn} = await start();
     set(true);
-    expect((await scan(tank.setupCode)).step.obstacle).toBe(name);
+    expect((await scan(tank.setupCode)).error.reason).toBe(name);
     goAwayAndReturn(() => set(false));
     expect((await settled()).step.name).toBe('form');
   },
@@ -179,11 +179,11 @@ if (isAndroid) {
   test("the permission dialog's own return asks nothing again", async () => {
     const {tank, platform, setup, settled} = await start();
     system.answer = 'deny';
-    setup.see(tank.setupCode);
+    setup.scan(tank.setupCode);
     platform.appState.setActive(false);
     await settled();
     platform.appState.setActive(true);
-    expect((await settled()).step.obstacle).toBe('locationDenied');
+    expect((await settled()).error.reason).toBe('locationDenied');
     expect(system.prompts).toEqual(['location']);
   });
 } else {
@@ -192,12 +192,12 @@ if (isAndroid) {
     platform.network.deviceOrigin = () => Promise.reject(new Error('Denied'));
     await platform.wifi.join(tank.accessPoint.ssid, tank.accessPoint.key);
     jest.useFakeTimers();
-    setup.see(tank.setupCode);
+    setup.scan(tank.setupCode);
     await jest.advanceTimersByTimeAsync(16_000);
     jest.useRealTimers();
-    expect(setup.get().step).toEqual({
-      name: 'blocked',
-      obstacle: 'localNetwork',
+    expect(setup.get()).toMatchObject({
+      step: {name: 'blocked'},
+      error: {reason: 'localNetwork'},
     });
     await expectBackOnSite();
   });

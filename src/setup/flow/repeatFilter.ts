@@ -4,7 +4,7 @@ import {SECOND} from 'tools/time';
 const OUT_OF_VIEW_MS = 3 * SECOND;
 
 /** Lets a code through once, for as long as it stays in view. */
-export function createLabelGate() {
+export function createRepeatFilter() {
   const seenAt = new Map<string, number>();
   return {
     isNew(text: string): boolean {

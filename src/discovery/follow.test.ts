@@ -120,17 +120,22 @@ test.each([
 ])(
   'with no multicast, devices that take the addresses %j and start at %j s are all found',
   async (places, startsS) => {
-    const all = places.map(() => rig.addSaved({advertises: false}));
-    const hosts = all.map(({host}) => host);
-    await pass(MINUTE);
+    const all = [];
+    while (all.length < places.length) {
+      all.push(await rig.addSaved({faults: {record: 'absent'}}));
+    }
+    const hosts = all.map(({address}) => address.host);
+    await rig.pass(MINUTE);
     all.forEach((device, index) => {
-      Object.assign(device, {host: hosts[places[index]], mode: 'off'});
-      setTimeout(() => (device.mode = 'live'), 1000 * startsS[index]);
+      const holder = all.find(one => one.address.host === hosts[places[index]]);
+      rig.site.swap(device, holder);
+      device.set({powerOff: true});
+      setTimeout(() => device.set({powerOff: false}), 1000 * startsS[index]);
     });
-    await pass(12 * MINUTE);
+    await rig.pass(12 * MINUTE);
     expect(
       all.map(device => [rig.saved(device).ip, rig.isOnline(device)]),
-    ).toEqual(all.map(({host}) => [host, true]));
+    ).toEqual(places.map(place => [hosts[place], true]));
   },
 );
 

@@ -60,6 +60,9 @@ export class Radio {
       this.lastGood = target;
     }
     this.network = this.lastGood;
+    if (this.network && faults.fallsBackAsConnected) {
+      this.state = 'connected';
+    }
     this.settledAt = Date.now();
     this.accessPointUp ||= faults.accessPointVanishes !== 'forGood';
     this.owner.changed();

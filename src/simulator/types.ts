@@ -147,6 +147,8 @@ export interface Faults {
   staleWifiPolls?: number;
   /** Otherwise at least one status reply says `connecting`. */
   skipsConnecting?: boolean;
+  /** Back on its earlier network after a failed join, it says `connected`. */
+  fallsBackAsConnected?: boolean;
   /** The access point goes after one `connecting`. */
   accessPointVanishes?: 'forGood' | 'whileConnecting';
   /** The phone's link to the access point drops for a while after each join. */

@@ -1,13 +1,13 @@
 /**
  * A phone and its devices with no sockets, so that fake timers can run whole
- * setups in a moment. The devices' Wi-Fi is the stand-ins' own.
+ * setups in a moment. The devices' Wi-Fi is the simulator's own.
  */
 import {startApp} from 'app/startApp';
 import {saveDevice} from 'devices/saved';
+import {DirectLink, Site} from 'simulator';
+import {Radio} from 'simulator/radio';
 import {fail, ok} from 'tools/result';
 import {pause} from 'tools/steps';
-import {Radio} from '../../../standin/radio';
-import {Site} from '../../../standin/site';
 import {afterTest} from '../../../test/app';
 import {createNodePlatform} from '../../../test/nodePlatform';
 
@@ -107,7 +107,7 @@ export async function startWorld(random = () => 1) {
     return device && REPLIES[pathname](device, isDirect, data);
   }
 
-  const platform = createNodePlatform(new Site({}));
+  const platform = createNodePlatform(new Site(new DirectLink(), {}));
   platform.http = {
     async request(request: any) {
       const {signal} = request;
@@ -182,12 +182,7 @@ export async function startWorld(random = () => 1) {
       faults,
       rssi,
       delays: {join: joinMs},
-      changed() {
-        if (faults.fallsBackAsConnected && device.radio.network) {
-          device.radio.state = 'connected';
-        }
-        changed();
-      },
+      changed,
       posts: [],
     };
     device.radio = new Radio(device, () => [SITE, OLD, GUEST], network, pause);

@@ -2,6 +2,7 @@ import {readFile} from 'node:fs/promises';
 import type {Command} from 'commander';
 import {
   analyseTank,
+  type FastFall,
   type Figure,
   NO_SETUP,
   parseTankSetup,
@@ -10,6 +11,7 @@ import {
 } from 'analysis/tanks';
 import {converter} from 'analysis/units';
 import {runAtOnce} from 'tools/steps';
+import {DAY} from 'tools/time';
 import type {Period, Zone} from 'types';
 import {
   addLogCommand,
@@ -64,13 +66,27 @@ function toJson(report: TankReport, zone: Zone) {
     end: time(end),
   });
   // With percent and no capacity, amounts come in percent and litres are unknown.
-  const amount = (suffix: string, value?: number | null) => ({
-    [`litres${suffix}`]: report.unit === 'L' ? (value ?? null) : null,
-    ...(report.unit === '%' && {[`percent${suffix}`]: value ?? null}),
+  const named = (litres: string, percent: string, value?: number | null) => ({
+    [litres]: report.unit === 'L' ? (value ?? null) : null,
+    ...(report.unit === '%' && {[percent]: value ?? null}),
   });
+  const amount = (suffix: string, value?: number | null) =>
+    named(`litres${suffix}`, `percent${suffix}`, value);
+  const fall = (each: FastFall) => ({
+    ...period(each),
+    ...amount('', each.amount),
+    ...amount('PerHour', each.perHour),
+    ongoing: each.ongoing,
+    sudden: each.sudden,
+    undone: each.undone,
+  });
+  const {asOf, filling, pumping} = report;
+  const latestFall = report.fastFalls
+    .filter(({end, undone}) => !undone && end > (asOf ?? end) - DAY)
+    .pop();
   const figures = ['contents', 'use', 'daysLeft', 'leak'] as const;
   return {
-    asOf: report.asOf === null ? null : time(report.asOf),
+    asOf: asOf === null ? null : time(asOf),
     litres: contents?.litres ?? null,
     percent: contents?.percent ?? null,
     levelCm: contents?.levelCm ?? null,
@@ -80,6 +96,9 @@ function toJson(report: TankReport, zone: Zone) {
     refills: report.refills.map(refill => ({
       at: time(refill.end),
       ...amount('', refill.amount),
+      ...named('marginLitres', 'marginPercent', refill.margin),
+      ...amount('Before', refill.before),
+      ...amount('After', refill.after),
       ...period(refill),
     })),
     possibleLeak: leak?.possible
@@ -89,11 +108,14 @@ function toJson(report: TankReport, zone: Zone) {
         }
       : null,
     smallestVisibleLeak: leak && amount('PerHour', leak.detectablePerHour),
-    fastFall: report.fastFall && {
-      ...period(report.fastFall),
-      ...amount('PerHour', report.fastFall.perHour),
-      ongoing: report.fastFall.ongoing,
+    fastFall: latestFall ? fall(latestFall) : null,
+    fastFalls: report.fastFalls.map(fall),
+    filling: filling && {
+      ...amount('PerHour', filling.perHour),
+      fullAt: filling.fullAt === null ? null : time(filling.fullAt),
     },
+    hoursLeft: pumping?.hoursLeft ?? null,
+    refillsPerDay: pumping?.timesADay ?? null,
     sensorUnsteady: report.unsteady,
     unsteadyPeriods: report.unsteadyPeriods.map(period),
     missing: Object.fromEntries(
@@ -111,6 +133,7 @@ function toJson(report: TankReport, zone: Zone) {
     days: report.days.map(day => ({
       ...period(day),
       ...amount('Used', known(day.used)),
+      estimated: day.estimated,
     })),
   };
 }

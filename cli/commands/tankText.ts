@@ -24,7 +24,7 @@ const describeContents = ({litres, percent, levelCm, roomLitres}: Contents) =>
 
 /** A tank's findings as lines for a terminal. */
 export function describeTank(report: TankReport, zone: Zone): string {
-  const {asOf, fastFall, refills, unsteadyPeriods, dropped} = report;
+  const {asOf, filling, pumping, refills, unsteadyPeriods, dropped} = report;
   const amount = (value: number) =>
     formatNumber(value, value < 20 ? 1 : 0) +
     (report.unit === 'L' ? ' L' : '%');
@@ -50,23 +50,40 @@ export function describeTank(report: TankReport, zone: Zone): string {
           : `${amount(perDay)} a day in the last week`,
       ),
     ],
-    'Days left': [worded(report.daysLeft, describeDays)],
-    Leak: [worded(report.leak, describeLeak)],
-    'Fast fall': fastFall
+    Filling: filling
       ? [
-          `${amount(fastFall.perHour)} an hour, ${time(fastFall.start)} to ${time(fastFall.end)}`,
+          `${amount(filling.perHour / 60)} a minute` +
+            (filling.fullAt === null
+              ? ''
+              : `, full at ${time(filling.fullAt)}`),
         ]
       : [],
+    Left: pumping
+      ? [`About ${formatNumber(pumping.hoursLeft)} h if it is not refilled`]
+      : [],
+    'Days left':
+      filling || pumping ? [] : [worded(report.daysLeft, describeDays)],
+    Leak: [worded(report.leak, describeLeak)],
+    'Fast fall': report.fastFalls
+      .filter(fall => !fall.undone)
+      .map(fall =>
+        fall.sudden
+          ? `Sudden drop of ${amount(fall.amount)} or a sensor fault, ${time(fall.end)}`
+          : `${amount(fall.perHour)} an hour, ${time(fall.start)} to ${time(fall.end)}`,
+      ),
     Refills: refills.length
-      ? refills.map(refill => `${time(refill.end)}: ${amount(refill.amount)}`)
+      ? refills.map(
+          refill =>
+            `${time(refill.end)}: ${amount(refill.amount)} ± ${amount(refill.margin)}`,
+        )
       : ['None found'],
     Faults: unsteadyPeriods.map(
       ({start, end}) => `${missing.unsteady}, ${date(start)} to ${date(end)}`,
     ),
     'Left out':
-      dropped.spikes + dropped.outOfRange > 0
+      dropped.spikes + dropped.echoes + dropped.outOfRange > 0
         ? [
-            `${formatNumber(dropped.spikes)} as spikes, ${formatNumber(dropped.outOfRange)} as outside the tank`,
+            `${formatNumber(dropped.spikes)} as spikes, ${formatNumber(dropped.echoes)} as echoes, ${formatNumber(dropped.outOfRange)} as outside the tank`,
           ]
         : [],
   };

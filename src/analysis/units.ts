@@ -20,7 +20,13 @@ const SCALES = new Map<string, Scale>([
   ['ft', {base: 'cm', kind: 'level', per: 1 / 30.48}],
   ['L', {base: 'L', kind: 'level', per: 1}],
   ['m³', {base: 'L', kind: 'level', per: 0.001}],
+  ['kL', {base: 'L', kind: 'level', per: 0.001}],
+  ['US gal', {base: 'L', kind: 'level', per: 1 / 3.785411784}],
+  ['imp gal', {base: 'L', kind: 'level', per: 1 / 4.54609}],
 ]);
+
+/** What a plain `gal` may mean. They differ by a fifth, so it converts to nothing until someone says which. */
+export const GALLONS = ['US gal', 'imp gal'] as const;
 
 /** What a unit measures, where the unit alone tells. */
 export const kindOfUnit = (unit: string): Kind =>
@@ -58,13 +64,20 @@ const SPELLINGS: [string, RegExp][] = [
   ['K', /^°?k(?:elvin)?$/],
   ['%RH', /^(?:%(?:rh|rf|hr|rv)|rh%)$/],
   ['%', /^(?:%|pct|percent(?:age)?)$/],
-  ['cm', /^(?:cm|centimet(?:er|re)s?)$/],
-  ['mm', /^(?:mm|millimet(?:er|re)s?)$/],
-  ['m', /^(?:m|met(?:er|re)s?)$/],
-  ['in', /^(?:in|inch(?:es)?)$/],
-  ['ft', /^(?:ft|feet)$/],
+  // A pressure given as a column of water (mWS, inH2O) is that depth.
+  ['cm', /^(?:cm(?:h2o|w[cgs])?|centimet(?:er|re)s?)$/],
+  ['mm', /^(?:mm(?:h2o|w[cgs])?|millimet(?:er|re)s?)$/],
+  ['m', /^(?:m(?:h2o|w[cgs])?|met(?:er|re)s?(?:ofwater)?)$/],
+  ['in', /^(?:in(?:h2o|w[cg])?|inch(?:es)?(?:ofwater)?)$/],
+  ['ft', /^(?:ft(?:h2o|w[cg])?|feet(?:ofwater)?)$/],
   ['L', /^(?:l|ltr|lit(?:er|re|ro)s?)$/],
-  ['m³', /^m\^?3$/],
+  ['m³', /^(?:m\^?3|cubicmet(?:er|re)s?)$/],
+  ['kL', /^(?:kl|kilolit(?:er|re)s?)$/],
+  ['US gal', /^(?:us[_-]?gal(?:lons?)?|gal(?:lons?)?[_(-]?us\)?)$/],
+  [
+    'imp gal',
+    /^(?:(?:imp(?:erial)?|uk)[_-]?gal(?:lons?)?|gal(?:lons?)?[_(-]?(?:imp(?:erial)?|uk)\)?)$/,
+  ],
   ['gal', /^gal(?:lons?)?$/],
   ['V', /^v(?:olts?)?$/],
   ['hPa', /^(?:hpa|mbar)$/],

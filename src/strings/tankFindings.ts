@@ -25,12 +25,13 @@ export const tankFindings = {
   missing: {
     needsShape: 'Give the tank’s shape and size to turn a level into litres',
     notALevel: 'This reading is not a level, a percentage or a volume',
+    whichGallon: 'Say whether these are US or imperial gallons',
     noReadings: 'No readings',
     outOfRange: 'The reading lies outside the tank. Check the sensor and setup',
     tooOld: 'The last reading is too old',
     tooShort: 'Too little data so far',
     unsteady: 'Sensor unsteady',
-    notDrawing: 'The tank was filling, full or empty nearly all the time',
+    notDrawing: 'The tank was filling or empty nearly all the time',
     withinNoise: 'Use is too small to tell from sensor noise',
     tooFewNights: 'Needs three nights with readings in the quiet hours',
   },
@@ -51,6 +52,7 @@ export const tankFindings = {
     needsNumber: 'Enter a number',
     ambiguousNumber: 'Leave out the thousands mark, or use fewer decimals',
     notPositive: 'Must be more than 0',
+    notWhole: 'Enter a whole number',
     negative: 'Cannot be less than 0',
     tooLarge: (most: string) => `Must be ${most} or less`,
     outletTooHigh: (height: string) =>

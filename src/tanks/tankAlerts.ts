@@ -125,7 +125,8 @@ function judgePastLevels(
 }
 
 function judgeFall(app: AppContext, serial: string, report: TankReport) {
-  const {fastFall: fall, unit} = report;
+  const {fastFalls, unit} = report;
+  const fall = fastFalls.filter(({undone}) => !undone).pop();
   const condition = CONDITIONS.fastFall;
   if (fall) {
     raiseAlert(app, serial, {

@@ -42,7 +42,14 @@ describe('daily readings', () => {
       tank,
     );
     expect(report.refills).toEqual([
-      {start: START + 2 * DAY, end: START + 3 * DAY, amount: 400},
+      {
+        start: START + 2 * DAY,
+        end: START + 3 * DAY,
+        before: 2060,
+        after: 2460,
+        amount: 400,
+        margin: expect.any(Number),
+      },
     ]);
     expect(valueOf(report.use).perDay).toBeCloseTo(20);
     expect(valueOf(report.daysLeft)).toBeCloseTo(120);
@@ -77,7 +84,7 @@ describe('spikes', () => {
     expect(valueOf(report.contents).litres).toBe(800);
     expect(report).toMatchObject({
       refills: [],
-      fastFall: null,
+      fastFalls: [],
       unsteady: false,
       days: [{used: {value: 0}}],
       dropped: {spikes: 1},
@@ -109,7 +116,7 @@ describe('spikes', () => {
       at > 1000 && at < 1500 && at % 4 === 0 ? litres - 700 : litres,
     );
     const during = analyse(TEN, values.slice(0, 1600));
-    expect(during).toMatchObject({unsteady: true, refills: [], fastFall: null});
+    expect(during).toMatchObject({unsteady: true, refills: [], fastFalls: []});
     expect(during.use).toEqual(missing('unsteady'));
     expect(during.daysLeft).toEqual(missing('unsteady'));
     const after = analyse(TEN, values);
@@ -133,9 +140,13 @@ describe('inflow', () => {
     },
   );
 
-  test('time spent full is left out', () => {
-    const values = curve(7, day => Math.min(2500, 2500 - 100 * (day - 3)));
-    expect(valueOf(analyse(TEN, values).use).perDay).toBeCloseTo(100, 0);
+  test('use is not scaled up over time spent full', () => {
+    const values = curve(7, day => Math.min(2500, 2500 - 100 * (day - 3.5)));
+    const {use, days} = analyse(TEN, values);
+    expect(valueOf(use).perDay).toBeCloseTo(50, 0);
+    expect(days.slice(2, 5).map(day => Math.round(valueOf(day.used)))).toEqual([
+      0, 50, 100,
+    ]);
   });
 
   test('a tank that a pump tops up every 6 hours', () => {
@@ -224,7 +235,10 @@ test('whatever the readings, figures are finite and never negative', () => {
         report.use.ok ? report.use.value.perDay : 0,
         report.daysLeft.ok ? report.daysLeft.value : 0,
         report.contents.ok ? report.contents.value.amount : 0,
-        report.fastFall?.perHour ?? 0,
+        ...report.fastFalls.map(fall => fall.perHour),
+        ...report.refills.map(refill => refill.margin),
+        report.filling?.perHour ?? 0,
+        report.pumping?.hoursLeft ?? 0,
         ...report.days.map(day => (day.used.ok ? day.used.value : 0)),
         ...report.refills.map(({start, end}) => end - start - 1),
         ...report.amounts.values,

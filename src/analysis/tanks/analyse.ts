@@ -1,37 +1,34 @@
-import {
-  HOLD_INTERVALS,
-  indexFrom,
-  NO_READINGS,
-  type Series,
-} from 'analysis/series';
+import {HOLD_INTERVALS, NO_READINGS, type Series} from 'analysis/series';
 import {fail, ok} from 'tools/result';
 import type {Steps} from 'tools/steps';
-import {DAY} from 'tools/time';
+import {DAY, MINUTE} from 'tools/time';
 import type {Zone} from 'types';
-import {measureUse} from './consumption';
-import {despike, endsInDoubt} from './despike';
-import {findFastFall} from './fastFall';
-import {contentsAt, type Gauge, gaugeFor} from './gauge';
-import {findRises, smooth} from './inflow';
+import {balanceOf} from './balance';
+import {measureUse, totalsOf} from './consumption';
+import {hoursToUse, learnDemandClock} from './dailyPattern';
+import {endsInDoubt} from './despike';
+import {findFastFalls} from './fastFall';
+import {findFilling} from './filling';
+import {contentsAt, gaugeFor} from './gauge';
+import {findRises} from './inflow';
 import {checkLeak} from './leak';
-import {keepLedger} from './ledger';
+import {believedOf, type LevelOptions, traceLevel} from './level';
 import {studyNights} from './nights';
 import {WEEK} from './noise';
-import {quietSpan, type TankSetup} from './setup';
-import {BATCH, POINT_SPACING, STANDS_FOR, type Trace} from './trace';
+import {clamp} from './numbers';
+import {smooth} from './points';
+import {measureInflows, pumpedADay} from './refills';
+import {quietSpan} from './setup';
+import {REFILL_SHARE, STANDS_FOR} from './trace';
 import type {Contents, Figure, Missing, TankReport, Use} from './types';
 import {findUnsteady, isUnsteadyWeek} from './unsteady';
 
-/** An inflow of this share of the tank is a refill. */
-const REFILL_SHARE = 0.05;
 const HISTORY_FOR_DAYS_LEFT = 3 * DAY;
 /** Some devices report only on a change, and otherwise once a day. */
 const FRESH_FOR = 2 * DAY;
+const FILLING_FRESH_FOR = 5 * MINUTE;
 
-export interface TankOptions {
-  setup: TankSetup;
-  /** The series' unit: a length, a volume or `%`. */
-  unit: string;
+export interface TankOptions extends LevelOptions {
   /** Sets the days and the quiet hours. */
   zone: Zone;
   /** Without it, the last reading is never too old. */
@@ -43,7 +40,8 @@ const noFigures = (reason: Missing) => ({
   use: fail(reason),
   daysLeft: fail(reason),
   leak: fail(reason),
-  fastFall: null,
+  filling: null,
+  pumping: null,
 });
 
 const emptyReport = (reason: Missing): TankReport => ({
@@ -51,13 +49,14 @@ const emptyReport = (reason: Missing): TankReport => ({
   unit: 'L',
   asOf: null,
   nights: [],
+  fastFalls: [],
   refills: [],
   days: [],
   unsteady: false,
   unconfirmed: false,
   unsteadyPeriods: [],
   amounts: NO_READINGS,
-  dropped: {spikes: 0, outOfRange: 0},
+  dropped: {spikes: 0, echoes: 0, outOfRange: 0},
   usedIn: () => fail(reason),
 });
 
@@ -77,43 +76,10 @@ function daysLeftOf(
     : ok(usable / use.value.perDay);
 }
 
-function* chartOf(
-  series: Series,
-  {points}: Trace,
-  times: Float64Array,
-  {amountAt}: Gauge,
-): Steps<Series> {
-  const values = new Float64Array(times.length);
-  const intervals = new Float64Array(times.length);
-  const {times: readingTimes, intervals: logged} = series;
-  // Twice over, so that a dropped spike or two does not break the line.
-  const least = 2 * POINT_SPACING;
-  function fill(from: number, to: number) {
-    for (
-      let at = from, reading = indexFrom(readingTimes, times[from]);
-      at < to;
-      at++
-    ) {
-      const {time, level} = points[at];
-      while (readingTimes[reading] < time) {
-        reading++;
-      }
-      const interval = logged[reading];
-      values[at] = amountAt(level);
-      intervals[at] = interval > least ? interval : least;
-    }
-  }
-  for (let from = 0; from < times.length; from += BATCH) {
-    fill(from, Math.min(times.length, from + BATCH));
-    yield 0.95;
-  }
-  return {times, values, intervals, conflicts: []};
-}
-
-/** Everything that a tank's readings tell. Weeks of them are enough for today's figures. */
+/** Everything that a tank's readings tell. The last 22 days are enough for today's figures. */
 export function* analyseTank(
   series: Series,
-  {setup, unit, zone, now}: TankOptions,
+  {setup, unit, offsets, zone, now}: TankOptions,
 ): Steps<TankReport> {
   const found = gaugeFor(setup, unit);
   if (!found.ok) {
@@ -125,68 +91,89 @@ export function* analyseTank(
     return {...emptyReport('noReadings'), unit: gauge.unit};
   }
 
-  const trace = yield* despike(series, gauge);
-  const sound = trace.points.reduce((sum, point) => sum + point.weight, 0);
+  const trace = yield* traceLevel(series, gauge, offsets);
+  const {inRange, believed, spikeCount} = trace;
+  const count = believed.times.length;
   const asOf = series.times[total - 1];
   const basics = {
     unit: gauge.unit,
     asOf,
     dropped: {
-      spikes: trace.times.length - sound,
-      outOfRange: total - trace.times.length,
+      spikes: spikeCount,
+      echoes: inRange.times.length - spikeCount - count,
+      outOfRange: total - inRange.times.length,
     },
   };
-  if (sound === 0) {
+  if (count === 0) {
     return {...emptyReport('outOfRange'), ...basics};
   }
 
-  const unsteadyPeriods = findUnsteady(trace);
   const smoothed = yield* smooth(trace);
+  const unsteady = findUnsteady(trace, smoothed.points);
   const rises = yield* findRises(smoothed);
-  const ledger = yield* keepLedger(smoothed, rises, unsteadyPeriods, gauge);
+  const balance = yield* balanceOf(smoothed, rises, unsteady, gauge, trace);
+  const demand = yield* learnDemandClock(balance, zone);
+  const totals = yield* totalsOf(balance, demand);
+  const inflows = measureInflows(balance, totals, gauge, trace);
   const {usedIn, days} = yield* measureUse(
-    ledger,
-    smoothed.limits,
-    unsteadyPeriods,
+    {balance, demand, totals, inflows, limits: smoothed.limits, unsteady},
     gauge,
     zone,
   );
   const quiet = quietSpan(setup.quietHours);
-  const nights = studyNights(
-    trace,
-    ledger,
-    unsteadyPeriods,
-    gauge,
-    quiet,
-    zone,
+  const nights = studyNights(smoothed, balance, unsteady, gauge, quiet, zone);
+  const fastFalls = yield* findFastFalls(balance, trace, unsteady, gauge);
+  const {scale, offset, amountAt} = gauge;
+  const amounts = yield* believedOf(series, trace, value =>
+    amountAt(value * scale + offset),
   );
-  const amounts = yield* chartOf(series, trace, ledger.times, gauge);
 
-  const {times, levels, inflows} = ledger;
-  const last = times[times.length - 1];
-  const lastInRange = trace.times[trace.times.length - 1];
-  const capacity = gauge.amountAt(trace.size);
-  const contents = contentsAt(gauge, levels[levels.length - 1]);
-  const unsteady = isUnsteadyWeek(trace, lastInRange);
+  const first = believed.times[0];
+  const last = believed.times[count - 1];
+  const lastInRange = inRange.times[inRange.times.length - 1];
+  const leastRefill = amountAt(trace.size) * REFILL_SHARE * 0.999;
+  const refills = inflows.filter(
+    ({start, amount}) => amount >= leastRefill && last - start > STANDS_FOR,
+  );
+  const lastValue = series.values[believed.rows[count - 1]];
+  const contents = contentsAt(gauge, lastValue * scale + offset);
+  const isUnsteady = isUnsteadyWeek(trace, lastInRange);
 
   function currentFigures() {
     const held = series.intervals[total - 1] * HOLD_INTERVALS;
-    if ((now ?? asOf) - asOf > Math.max(FRESH_FOR, held)) {
+    const present = now ?? asOf;
+    if (present - asOf > Math.max(FRESH_FOR, held)) {
       return noFigures('tooOld');
     }
     if (asOf - lastInRange > Math.max(STANDS_FOR, held)) {
       return noFigures('outOfRange');
     }
-    if (unsteady) {
+    if (isUnsteady) {
       return {...noFigures('unsteady'), contents: ok(contents)};
     }
     const use = usedIn({start: last - WEEK, end: last});
+    const timesADay = pumpedADay(refills, first, last);
     return {
       contents: ok(contents),
       use,
-      daysLeft: daysLeftOf(contents, use, last - times[0]),
+      daysLeft: daysLeftOf(contents, use, last - first),
       leak: checkLeak(nights, last),
-      fastFall: findFastFall(ledger, capacity),
+      filling:
+        present - last <= Math.max(FILLING_FRESH_FOR, held)
+          ? findFilling(trace, gauge)
+          : null,
+      pumping:
+        timesADay && use.ok && !use.value.withinNoise
+          ? {
+              timesADay,
+              hoursLeft: hoursToUse(
+                contents.usable / use.value.perDay,
+                last,
+                demand,
+                zone,
+              ),
+            }
+          : null,
     };
   }
 
@@ -194,26 +181,29 @@ export function* analyseTank(
     ...basics,
     ...currentFigures(),
     nights,
-    refills: inflows.filter(
-      ({start, amount}) =>
-        amount >= capacity * REFILL_SHARE * 0.999 && last - start > STANDS_FOR,
-    ),
+    fastFalls,
+    refills,
     days,
-    unsteady,
+    unsteady: isUnsteady,
     unconfirmed: endsInDoubt(trace, series.intervals[total - 1]),
-    unsteadyPeriods,
+    unsteadyPeriods: unsteady,
     amounts,
     usedIn,
   };
 }
 
-/** When the tank should be down to `amount`, at last week's use and with no inflow. */
+/**
+ * When the tank should be down to `amount`, or to its outlet if that comes
+ * first, at last week's use and with no inflow. A tank that is pumped daily
+ * has no such time.
+ */
 export function timeDownTo(
-  {asOf, contents, use, daysLeft}: TankReport,
+  {asOf, contents, use, daysLeft, pumping}: TankReport,
   amount: number,
 ): number | null {
-  return asOf !== null && contents.ok && use.ok && daysLeft.ok
-    ? asOf +
-        (Math.max(0, contents.value.amount - amount) / use.value.perDay) * DAY
-    : null;
+  if (asOf === null || !contents.ok || !use.ok || !daysLeft.ok || pumping) {
+    return null;
+  }
+  const {amount: held, usable} = contents.value;
+  return asOf + (clamp(held - amount, 0, usable) / use.value.perDay) * DAY;
 }

@@ -4,43 +4,87 @@ import type {Steps} from 'tools/steps';
 import {DAY} from 'tools/time';
 import {daysOf} from 'tools/zone';
 import type {Period, Zone} from 'types';
-import {learnDemandClock} from './dailyPattern';
+import {type Balance, DRAWING, EMPTY, FILLING, FULL} from './balance';
+import type {DemandClock} from './dailyPattern';
 import type {Gauge} from './gauge';
-import {DRAWING, type Ledger} from './ledger';
+import {WEEK} from './noise';
 import {interpolate, overlap} from './numbers';
-import type {DayUse, Figure, Use} from './types';
+import {BATCH} from './trace';
+import type {DayUse, Figure, Inflow, Use} from './types';
 
 /** A rate per day needs nearly a day of history. */
 const SHORTEST_HISTORY = 0.9 * DAY;
 /** As shares of the period. */
 const MOST_UNSTEADY = 0.25;
-const LEAST_DRAWING = 0.15;
+const LEAST_SEEN = 0.15;
+/** A day is an estimate when more than this share of its use was hidden. */
+const MOST_HIDDEN = 0.1;
 /** Noise changes slowly, so a sample of the points finds its worst. */
 const LIMIT_STRIDE = 12;
 
-interface Consumption {
-  usedIn(period: Period): Figure<Use>;
-  days: DayUse[];
+/** Running totals, with an entry for each point. Times are in days by the demand clock. */
+export interface Totals {
+  /** Time in which the level showed what was drawn. */
+  seen: Float64Array;
+  empty: Float64Array;
+  /** The amount thought to be drawn during inflows. */
+  hidden: Float64Array;
 }
 
-/** Use is the fall over the time in which the tank was only being drawn on. */
+/** An inflow hides the use of its hours, which is taken to be that of the week around it. */
+export function* totalsOf(
+  {times, states, used}: Balance,
+  {clock}: DemandClock,
+): Steps<Totals> {
+  const count = times.length;
+  const seen = new Float64Array(count);
+  const empty = new Float64Array(count);
+  const hidden = new Float64Array(count);
+  for (let at = 1, seenSum = 0, emptySum = 0; at < count; at++) {
+    const state = states[at];
+    const passed = clock[at] - clock[at - 1];
+    seen[at] = seenSum += state === DRAWING || state === FULL ? passed : 0;
+    empty[at] = emptySum += state === EMPTY ? passed : 0;
+    if (at % BATCH === 0) {
+      yield 0.87;
+    }
+  }
+  for (let at = 1, total = 0, rate = 0; at < count; at++) {
+    if (states[at] === FILLING) {
+      if (states[at - 1] !== FILLING) {
+        const from = Math.min(at - 1, indexFrom(times, times[at] - WEEK / 2));
+        const to = indexFrom(times, times[at] + WEEK / 2) - 1;
+        const days = seen[to] - seen[from];
+        rate = (used[to] - used[from]) / Math.max(days, SHORTEST_HISTORY / DAY);
+      }
+      total += rate * (clock[at] - clock[at - 1]);
+    }
+    hidden[at] = total;
+    if (at % BATCH === 0) {
+      yield 0.88;
+    }
+  }
+  return {seen, empty, hidden};
+}
+
+interface History {
+  balance: Balance;
+  demand: DemandClock;
+  totals: Totals;
+  inflows: Inflow[];
+  limits: Float64Array;
+  unsteady: Period[];
+}
+
+/** Use is what the level was seen to fall, and what inflows are thought to have hidden. */
 export function* measureUse(
-  ledger: Ledger,
-  limits: Float64Array,
-  unsteady: Period[],
+  {balance, demand, totals, inflows, limits, unsteady}: History,
   {amountAt}: Gauge,
   zone: Zone,
-): Steps<Consumption> {
-  const {times, levels, states, used, inflows} = ledger;
-  const count = times.length;
+): Steps<{usedIn(period: Period): Figure<Use>; days: DayUse[]}> {
+  const {times, levels, used} = balance;
   const first = times[0];
-  const last = times[count - 1];
-  const clock = yield* learnDemandClock(ledger, zone);
-  const drawing = new Float64Array(count);
-  for (let at = 1, total = 0; at < count; at++) {
-    total += states[at] === DRAWING ? clock[at] - clock[at - 1] : 0;
-    drawing[at] = total;
-  }
+  const last = times[times.length - 1];
   const inflowEnds = inflows.map(inflow => inflow.end);
   const inflowsIn = ({start, end}: Period) =>
     inflows.slice(indexFrom(inflowEnds, start), indexFrom(inflowEnds, end));
@@ -51,14 +95,23 @@ export function* measureUse(
     if (end <= start) {
       return fail(end < start ? 'noReadings' : 'tooShort');
     }
-    if (overlap({start, end}, unsteady) > (end - start) * MOST_UNSTEADY) {
+    const untrusted = overlap({start, end}, unsteady) / (end - start);
+    if (untrusted > MOST_UNSTEADY) {
       return fail('unsteady');
     }
-    const [fall, days, drawingDays] = [used, clock, drawing].map(
-      total =>
+    const [fall, hidden, days, seen, empty] = [
+      used,
+      totals.hidden,
+      demand.clock,
+      totals.seen,
+      totals.empty,
+    ].map(total =>
+      Math.max(
+        0,
         interpolate(times, total, end) - interpolate(times, total, start),
+      ),
     );
-    if (drawingDays <= days * LEAST_DRAWING) {
+    if (seen <= days * LEAST_SEEN) {
       return fail('notDrawing');
     }
     const at = indexFrom(times, end);
@@ -68,10 +121,10 @@ export function* measureUse(
     }
     const half = limit / 2;
     const noise = amountAt(levels[at] + half) - amountAt(levels[at] - half);
-    const perDay = Math.max(0, fall) / drawingDays;
     return ok({
-      amount: perDay * days,
-      perDay,
+      amount: fall + hidden,
+      hidden,
+      perDay: (fall + hidden) / Math.max(seen, days * (1 - untrusted) - empty),
       // Each inflow starts a new fall, with noise of its own.
       withinNoise: fall <= noise * (1 + inflowsIn({start, end}).length),
     });
@@ -85,7 +138,9 @@ export function* measureUse(
       used: use.ok ? ok(use.value.amount) : use,
       inflow: inflowsIn(day).reduce((sum, {amount}) => sum + amount, 0),
       partial: day.start < first || day.end > last,
-      estimated: indexFrom(times, day.start) === indexFrom(times, day.end),
+      estimated:
+        indexFrom(times, day.start) === indexFrom(times, day.end) ||
+        (use.ok && use.value.hidden > use.value.amount * MOST_HIDDEN),
     });
     if (days.length % 100 === 0) {
       yield 0.9;

@@ -3,7 +3,7 @@ import {DAY, HOUR} from 'tools/time';
 import {toWall} from 'tools/zone';
 import type {Zone} from 'types';
 import {BATCH} from './trace';
-import {DRAWING, type Ledger} from './ledger';
+import {DRAWING, type Balance} from './balance';
 import {mean} from './numbers';
 
 const HOURS = 24;
@@ -26,15 +26,41 @@ function hourlyShares(used: number[], seen: number[]): number[] {
   });
 }
 
+export interface DemandClock {
+  /** Its reading at each point. */
+  clock: Float64Array;
+  /** How far it moves in each local hour of the day. */
+  shares: number[];
+}
+
+/** The hours from `start` in which this many days' use is drawn. */
+export function hoursToUse(
+  days: number,
+  start: number,
+  {shares}: DemandClock,
+  zone: Zone,
+): number {
+  const from = toWall(start, zone) / HOUR;
+  let hours = from + Math.floor(days) * HOURS;
+  for (let left = days % 1; ; hours = Math.floor(hours) + 1) {
+    const share = shares[((Math.floor(hours) % HOURS) + HOURS) % HOURS];
+    const inHour = share * (Math.floor(hours) + 1 - hours);
+    if (left <= inHour) {
+      return hours + left / share - from;
+    }
+    left -= inHour;
+  }
+}
+
 /**
  * A clock that counts days, and runs fast in the hours when this tank is
- * usually drawn on. By it, a rainy night that is left out costs almost no
- * time, and so does not inflate the use per day.
+ * usually drawn on. By it, a rainy night takes almost no time, and so is not
+ * thought to hide much use.
  */
 export function* learnDemandClock(
-  {times, states, used}: Ledger,
+  {times, states, used}: Balance,
   zone: Zone,
-): Steps<Float64Array> {
+): Steps<DemandClock> {
   const count = times.length;
   const origin = Math.floor(toWall(times[0], zone) / DAY) * DAY;
   const clock = new Float64Array(count);
@@ -73,5 +99,5 @@ export function* learnDemandClock(
       clock[at] = passed + share * part;
     }
   }
-  return clock;
+  return {clock, shares};
 }

@@ -1,57 +1,16 @@
 import {indexFrom, type Series} from 'analysis/series';
-import type {Steps} from 'tools/steps';
 import {HOUR, MINUTE} from 'tools/time';
-import {withoutBursts} from './bursts';
-import {type Gauge, OVERSHOOT} from './gauge';
-import {type Noise, noiseOfWeek, type Readings, WEEK} from './noise';
-import {clamp, quantile} from './numbers';
-import {
-  BATCH,
-  LEAST_SPIKE,
-  POINT_SPACING,
-  SPIKE_SIGMAS,
-  type Trace,
-  WILD,
-} from './trace';
+import {BUSY, type Noise, type Readings} from './noise';
+import {clamp} from './numbers';
+import {type Batch, type Trace, WILD} from './trace';
 
 const MEDIAN_SPAN = 6 * HOUR;
 const POLLS_AN_EXTREME = 4;
-/** As a share of the tank. */
+const SPIKE_SIGMAS = 4;
+/** As shares of the tank. */
+const LEAST_SPIKE = 0.005;
 const LEAST_END_SPIKE = 0.02;
-
-function sizeOf({values}: Series, {full, scale}: Gauge): number {
-  if (full < Infinity) {
-    return full;
-  }
-  const sample: number[] = [];
-  const stride = Math.ceil(values.length / 1000);
-  for (let at = 0; at < values.length; at += stride) {
-    sample.push(values[at] * scale);
-  }
-  return Math.max(1, quantile(sample, 0.95));
-}
-
-function copyInRange(
-  series: Series,
-  from: number,
-  {scale, offset, full}: Gauge,
-  margin: number,
-  {times, levels}: Readings,
-  count: number,
-): number {
-  const {times: allTimes, values} = series;
-  const to = Math.min(values.length, from + BATCH);
-  const lowest = -margin;
-  const highest = full + margin;
-  for (let at = from; at < to; at++) {
-    const level = values[at] * scale + offset;
-    if (level >= lowest && level <= highest) {
-      times[count] = allTimes[at];
-      levels[count++] = level;
-    }
-  }
-  return count;
-}
+const LARGEST_DRAW = 0.08;
 
 function medianOfFive(levels: Float64Array, first: number): number {
   const a = levels[first];
@@ -84,28 +43,64 @@ function neighboursOf(times: Float64Array, at: number): number {
   );
 }
 
+/** Whether a reading carries on at the speed of the move before it, as in a filling that has just begun. */
+function carriesOn({times, levels}: Readings, at: number): boolean {
+  const speedTo = (to: number) =>
+    (levels[to] - levels[to - 1]) / (times[to] - times[to - 1]);
+  return Math.abs(speedTo(at) / speedTo(at - 1) - 1) < 0.3;
+}
+
 /** How far a reading lies from the median of the five from `first`. */
-function offMedian(levels: Float64Array, at: number, first: number): number {
+function offMedian(readings: Readings, at: number, first: number): number {
+  const {times, levels} = readings;
   const median = medianOfFive(levels, first);
   const off = levels[at] - median;
-  const outward = at - first - 2;
+  const outward = Math.sign(at - first - 2);
   if (outward === 0) {
     return Math.abs(off);
   }
+  if (outward > 0 && carriesOn(readings, at)) {
+    return 0;
+  }
   // From one side the median lags, so a trend that was under way may go on.
-  const inner = clamp(first - Math.sign(outward), 0, levels.length - 5);
+  const inner = clamp(first - 2 * outward, 0, levels.length - 5);
+  const middle = times[first + 2];
+  const reach =
+    inner === first ? 0 : (times[at] - middle) / (middle - times[inner + 2]);
   const trend =
-    (median - medianOfFive(levels, inner)) * Math.abs(outward) * 1.5;
+    (median - medianOfFive(levels, inner)) * Math.min(reach, 3) * 1.5;
   return Math.abs(off - clamp(off, Math.min(0, trend), Math.max(0, trend)));
 }
 
-/** Adds the points of readings `from` up to `to`, leaving out spikes. */
-function addPoints(
+/**
+ * How far from its median a true reading may lie because the level is moving.
+ * A median cuts the corners where draws meet a refill.
+ */
+function cornerAt(
+  {times, levels}: Readings,
+  at: number,
+  {fallRate}: Noise,
+  size: number,
+): number {
+  if (at < 3 || at + 3 >= levels.length) {
+    return 0;
+  }
+  const middleOfThree = (first: number) => {
+    const [a, b] = [levels[first], levels[first + 1]];
+    return clamp(levels[first + 2], Math.min(a, b), Math.max(a, b));
+  };
+  const move = middleOfThree(at + 1) - middleOfThree(at - 3);
+  const busy = (fallRate * BUSY * (times[at + 2] - times[at - 2])) / 2;
+  return Math.min(Math.abs(move), size * LARGEST_DRAW + busy);
+}
+
+/** Adds the spikes of a batch to `spikes` by index, and the worst of them to `wildTimes`. */
+export function findSpikes(
   readings: Readings,
-  from: number,
-  to: number,
-  noise: Noise,
-  {points, size, wildTimes}: Trace,
+  {from, to, noise}: Batch,
+  size: number,
+  spikes: number[],
+  wildTimes: number[],
 ): void {
   const {times, levels} = readings;
   const last = times.length - 1;
@@ -114,49 +109,26 @@ function addPoints(
   const wild = Math.max(size * WILD, noise.step * 1.5);
   const near = Math.min(limit, wild);
   const nearBelow = -near;
-  const span = POINT_SPACING * 0.95;
-  const beforeLast = Math.min(to, last);
-  let count = points.length;
-  let at = from;
-  while (at < to) {
-    const start = times[at];
-    // The last reading stands alone, so that the latest level does not lag.
-    const stop = at === last ? to : beforeLast;
-    const end = start + span;
-    let weight = 0;
-    let timeSum = 0;
-    let levelSum = 0;
-    let level = levels[at];
-    let back = at > 0 ? level - levels[at - 1] : Infinity;
-    for (let time = start; at < stop && time < end; time = times[++at]) {
-      const next = at < last ? levels[at + 1] : Infinity;
-      const ahead = next - level;
-      // Three of five close together hold the median, which spares finding it.
-      let isSound =
-        back <= near &&
-        back >= nearBelow &&
-        ahead <= near &&
-        ahead >= nearBelow;
-      if (!isSound) {
-        const first = neighboursOf(times, at);
-        const off = first < 0 ? 0 : offMedian(levels, at, first);
-        isSound = off <= (first === at - 2 ? limit : endLimit);
+  let level = levels[from];
+  let wasNear = from > 0 && Math.abs(level - levels[from - 1]) <= near;
+  for (let at = from; at < to; at++) {
+    const next = at < last ? levels[at + 1] : Infinity;
+    const isNear = next - level <= near && next - level >= nearBelow;
+    // Three of five close together hold the median, which spares finding it.
+    if (!wasNear || !isNear) {
+      const first = neighboursOf(times, at);
+      const off = first < 0 ? 0 : offMedian(readings, at, first);
+      if (off > near && off > cornerAt(readings, at, noise, size)) {
+        if (off > (first === at - 2 ? limit : endLimit)) {
+          spikes.push(at);
+        }
         if (off > wild) {
-          wildTimes.push(time);
+          wildTimes.push(times[at]);
         }
       }
-      if (isSound) {
-        weight++;
-        timeSum += time - start;
-        levelSum += level;
-      }
-      level = next;
-      back = ahead;
     }
-    if (weight > 0) {
-      const time = timeSum ? start + Math.round(timeSum / weight) : start;
-      points[count++] = {time, level: levelSum / weight, weight, noise};
-    }
+    level = next;
+    wasNear = isNear;
   }
 }
 
@@ -164,7 +136,7 @@ function addPoints(
  * Live history keeps the lowest and highest of each minute's polls, so every
  * spike is in it but few of the sound polls are. Only a share of those counts.
  */
-function withoutBias(wildTimes: number[], {times, intervals}: Series) {
+export function withoutBias(wildTimes: number[], {times, intervals}: Series) {
   let extremes = 0;
   return wildTimes.filter(time => {
     const at = indexFrom(times, time);
@@ -180,7 +152,8 @@ function withoutBias(wildTimes: number[], {times, intervals}: Series) {
  * Whether the last reading jumps, and the ones that would tell a spike are
  * still to come. Where readings have been sparse, none will.
  */
-export function endsInDoubt({times, levels, size}: Trace, interval: number) {
+export function endsInDoubt({inRange, size}: Trace, interval: number) {
+  const {times, levels} = inRange;
   const last = times.length - 1;
   const spacing = last > 1 ? times[last - 1] - times[last - 2] : interval;
   return (
@@ -188,39 +161,4 @@ export function endsInDoubt({times, levels, size}: Trace, interval: number) {
     neighboursOf(times, last) < 0 &&
     Math.abs(levels[last] - levels[last - 1]) > size * WILD
   );
-}
-
-/** Turns readings into levels, without spikes and those outside the tank. */
-export function* despike(series: Series, gauge: Gauge): Steps<Trace> {
-  const total = series.times.length;
-  const size = sizeOf(series, gauge);
-  const room = {
-    times: new Float64Array(total),
-    levels: new Float64Array(total),
-  };
-  let count = 0;
-  for (let from = 0; from < total; from += BATCH) {
-    count = copyInRange(series, from, gauge, size * OVERSHOOT, room, count);
-    yield (0.1 * from) / total;
-  }
-  const times = room.times.subarray(0, count);
-  const readings = {times, levels: room.levels.subarray(0, count)};
-
-  const trace: Trace = {...readings, points: [], size, wildTimes: []};
-  for (let from = 0; from < count;) {
-    const week = Math.floor(times[from] / WEEK) * WEEK;
-    const noise = noiseOfWeek(readings, week, size);
-    const weekEnd = indexFrom(times, week + WEEK);
-    while (from < weekEnd) {
-      const to = Math.min(weekEnd, from + BATCH);
-      addPoints(readings, from, to, noise, trace);
-      from = to;
-      yield 0.1 + (0.5 * from) / count;
-    }
-  }
-  return {
-    ...trace,
-    points: yield* withoutBursts(trace),
-    wildTimes: withoutBias(trace.wildTimes, series),
-  };
 }

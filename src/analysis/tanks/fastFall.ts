@@ -1,8 +1,12 @@
 import {indexFrom} from 'analysis/series';
+import type {Steps} from 'tools/steps';
 import {DAY, HOUR, MINUTE} from 'tools/time';
 import type {Period} from 'types';
-import type {Ledger} from './ledger';
-import {interpolate, quantile} from './numbers';
+import type {Balance} from './balance';
+import type {Gauge} from './gauge';
+import {WEEK} from './noise';
+import {interpolate, overlap, quantile} from './numbers';
+import {STANDS_FOR, type Trace} from './trace';
 import type {FastFall} from './types';
 
 /** A burst shows within the first; a tap left running may need the last. */
@@ -13,44 +17,67 @@ const TIMES_USUAL = 3;
 /** As shares of the tank. */
 const LEAST_FALL = 0.03;
 const HOURLY_FALL_WITH_NO_HISTORY = 0.15;
+const LEAST_SUDDEN_DROP = 0.15;
+const SUDDEN_DROP_STANDS = 15 * MINUTE;
 /** An open tap may take little more than a busy evening does, but it never pauses. */
 const STEADY = {hours: 5, leastFall: 0.1, timesUsual: 1.5};
 
-/** The latest lasting fall far above the usual, in the last day of the history. */
-export function findFastFall(
-  {times, used}: Ledger,
-  capacity: number,
-): FastFall | null {
-  const last = times[times.length - 1];
+const dayOf = (time: number) => Math.floor(time / DAY);
+
+/** Remembers a figure for each day. */
+function daily<Value>(figure: (day: number) => Value) {
+  const known = new Map<number, Value>();
+  return (day: number) =>
+    known.get(day) ?? known.set(day, figure(day)).get(day)!;
+}
+
+/** Tests of a fall against what this tank usually does. */
+function fallRules({times, used}: Balance, capacity: number) {
   const fallIn = (start: number, end: number) =>
     interpolate(times, used, end) - interpolate(times, used, start);
-  const dayUpTo = (end: number) =>
-    times.subarray(indexFrom(times, end - DAY + 1), indexFrom(times, end + 1));
 
-  /** The most that `measure` reaches on a busy day of the last weeks, if there are enough. */
+  /** For a day, the most that `measure` reached on a busy day of the weeks before, if there are enough. */
   function usual(window: number, measure: (end: number) => number) {
-    const peaks: number[] = [];
-    for (let back = 1; back <= USUAL_DAYS; back++) {
-      const day = dayUpTo(last - back * DAY);
-      if (day.length > 0 && day[0] > times[0]) {
-        let peak = 0;
-        for (let at = 0, due = 0; at < day.length; at++) {
-          if (at === 0 || day[at] >= due) {
-            peak = Math.max(peak, measure(day[at]));
-            due = day[at] + window / 3;
-          }
-        }
-        peaks.push(peak);
+    const peakOf = daily(day => {
+      let peak = -1;
+      for (let at = indexFrom(times, day * DAY); dayOf(times[at]) === day;) {
+        peak = Math.max(peak, measure(times[at]));
+        at = indexFrom(times, times[at] + window / 3);
       }
-    }
-    return peaks.length < FEWEST_USUAL_DAYS ? null : quantile(peaks, 0.75);
+      return day > dayOf(times[0]) ? peak : -1;
+    });
+    return daily(day => {
+      const peaks = Array.from({length: USUAL_DAYS}, (_, back) =>
+        peakOf(day - back - 1),
+      ).filter(peak => peak >= 0);
+      return peaks.length < FEWEST_USUAL_DAYS
+        ? Infinity
+        : quantile(peaks, 0.75);
+    });
   }
 
-  function limitFor(window: number): number {
-    const most = usual(window, end => fallIn(end - window, end));
-    return most === null
-      ? (capacity * HOURLY_FALL_WITH_NO_HISTORY * window) / HOUR
+  const usualIn = WINDOWS.map(window =>
+    usual(window, end => fallIn(end - window, end)),
+  );
+  function limitFor(windowAt: number, time: number): number {
+    const most = usualIn[windowAt](dayOf(time));
+    return most === Infinity
+      ? (capacity * HOURLY_FALL_WITH_NO_HISTORY * WINDOWS[windowAt]) / HOUR
       : Math.max(capacity * LEAST_FALL, most * TIMES_USUAL);
+  }
+
+  /** One bath is over too soon to fall in every third of the window. */
+  function isFast(end: number, window: number, windowAt: number): boolean {
+    const fall = fallIn(end - window, end);
+    const third = window / 3;
+    return (
+      fall >= capacity * LEAST_FALL &&
+      [0, 1, 2].every(
+        back =>
+          fallIn(end - (back + 1) * third, end - back * third) >= fall / 5,
+      ) &&
+      fall >= limitFor(windowAt, end - window)
+    );
   }
 
   const steadyWindow = STEADY.hours * HOUR;
@@ -63,55 +90,130 @@ export function findFastFall(
     }
     return least;
   }
-  let busy: number[] | undefined;
+  const usualHour = usual(steadyWindow, steadyFall);
+  const usualWhole = usual(steadyWindow, wholeFall);
   function isSteady(end: number): boolean {
     const fall = steadyFall(end);
-    if (fall * STEADY.hours < capacity * STEADY.leastFall) {
-      return false;
-    }
-    const [hour, whole] = (busy ??= [steadyFall, wholeFall].map(
-      measure => usual(steadyWindow, measure) ?? Infinity,
-    ));
+    const day = dayOf(end - steadyWindow);
     return (
-      fall >= hour * TIMES_USUAL && wholeFall(end) >= whole * STEADY.timesUsual
+      fall * STEADY.hours >= capacity * STEADY.leastFall &&
+      fall >= usualHour(day) * TIMES_USUAL &&
+      wholeFall(end) >= usualWhole(day) * STEADY.timesUsual
     );
   }
 
-  /** One bath is over too soon to fall in every third of the window. */
-  function isFast(end: number, window: number, limit: number): boolean {
-    const fall = fallIn(end - window, end);
-    const third = window / 3;
-    return (
-      fall >= limit &&
-      [0, 1, 2].every(
-        back =>
-          fallIn(end - (back + 1) * third, end - back * third) >= fall / 5,
-      )
-    );
-  }
-
-  const limits = WINDOWS.map(limitFor);
-  let latest: Period | undefined;
-  for (const end of dayUpTo(last)) {
-    const window =
-      WINDOWS.find((span, at) => isFast(end, span, limits[at])) ??
-      (isSteady(end) && steadyWindow);
-    if (window) {
-      const start = Math.max(times[0], end - window);
-      latest = {
-        start: latest && start <= latest.end ? latest.start : start,
-        end,
-      };
-    }
-  }
-  if (!latest) {
-    return null;
-  }
-  const amount = fallIn(latest.start, latest.end);
   return {
-    ...latest,
-    amount,
-    perHour: (amount * HOUR) / (latest.end - latest.start),
-    ongoing: last - latest.end < WINDOWS[0],
+    fallIn,
+    /** How long a lasting fall that ends at a time has shown, if there is one. */
+    windowOfFall: (end: number) =>
+      WINDOWS.find((window, at) => isFast(end, window, at)) ??
+      (isSteady(end) && steadyWindow),
+    isSudden: (fall: number, {start, end}: Period) =>
+      fall >=
+        capacity * LEAST_SUDDEN_DROP * Math.max(1, (end - start) / HOUR) &&
+      fall >= limitFor(0, start),
   };
+}
+
+const fallOf = ({start, end}: Period, amount: number) => ({
+  start,
+  end,
+  amount,
+  perHour: (amount * HOUR) / (end - start),
+  ongoing: false,
+  sudden: false,
+  undone: false,
+});
+
+/** The last week's falls far above the usual, oldest first. */
+export function* findFastFalls(
+  balance: Balance,
+  {believed, echoes, size}: Trace,
+  unsteady: Period[],
+  {amountAt}: Gauge,
+): Steps<FastFall[]> {
+  const {times, used} = balance;
+  const last = believed.times[believed.times.length - 1];
+  const since = last - WEEK;
+  const {fallIn, windowOfFall, isSudden} = fallRules(balance, amountAt(size));
+
+  const lasting: Period[] = [];
+  const drops: FastFall[] = [];
+  for (let at = Math.max(1, indexFrom(times, since)); at < times.length; at++) {
+    const end = times[at];
+    const window = windowOfFall(end);
+    const open = lasting[lasting.length - 1];
+    if (window && open && end - window <= open.end) {
+      open.end = end;
+    } else if (window) {
+      lasting.push({start: Math.max(times[0], end - window), end});
+    }
+    const fall = used[at] - used[at - 1];
+    if (isSudden(fall, {start: times[at - 1], end})) {
+      const step = largestStep(believed, times[at - 1], end);
+      if (last - step.end >= SUDDEN_DROP_STANDS) {
+        const ongoing = last - step.end < STANDS_FOR;
+        drops.push({...fallOf(step, fall), sudden: true, ongoing});
+      }
+    }
+    if (at % 128 === 0) {
+      yield 0.92;
+    }
+  }
+
+  const falls: FastFall[] = lasting.map(period => ({
+    ...fallOf(period, fallIn(period.start, period.end)),
+    ongoing: last - period.end < WINDOWS[0],
+  }));
+  // A burst may begin with a sudden drop, and is one fall all the same.
+  for (const drop of drops) {
+    const same = falls.find(
+      ({start, end}) => start <= drop.end && drop.start <= end,
+    );
+    if (!same) {
+      falls.push(drop);
+    } else if (same.sudden) {
+      Object.assign(
+        same,
+        fallOf({...same, end: drop.end}, same.amount + drop.amount),
+        {
+          sudden: true,
+          ongoing: drop.ongoing,
+        },
+      );
+    }
+  }
+  for (const {start, first, end, before, level} of echoes) {
+    const fall = amountAt(before) - amountAt(level);
+    if (
+      start >= since &&
+      start < first &&
+      end - first > SUDDEN_DROP_STANDS &&
+      isSudden(fall, {start, end: first})
+    ) {
+      falls.push({
+        ...fallOf({start, end: first}, fall),
+        end,
+        sudden: true,
+        undone: true,
+      });
+    }
+  }
+  return falls
+    .filter(fall => fall.undone || overlap(fall, unsteady) === 0)
+    .sort((a, b) => a.start - b.start);
+}
+
+/** The two readings in a row, within a period, between which the level fell most. */
+function largestStep(
+  {times, levels}: Trace['believed'],
+  start: number,
+  end: number,
+): Period {
+  const fallTo = (at: number) => levels[at - 1] - levels[at];
+  let most = indexFrom(times, start + 1);
+  for (let at = most; times[at - 1] < end && at < times.length; at++) {
+    most = fallTo(at) > fallTo(most) ? at : most;
+  }
+  return {start: times[most - 1], end: times[most]};
 }

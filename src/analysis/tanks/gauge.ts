@@ -1,7 +1,7 @@
 import {converter} from 'analysis/units';
 import {fail, ok} from 'tools/result';
 import {clamp} from './numbers';
-import {geometryOf, type TankSetup} from './setup';
+import {countOf, geometryOf, type TankSetup} from './setup';
 import {levelHolding} from './shapes';
 import type {AmountUnit, Contents, Figure} from './types';
 
@@ -28,7 +28,7 @@ export interface Gauge {
 
 export function capacityOf(setup: TankSetup): number | null {
   if (setup.shape === 'capacity') {
-    return setup.capacityLitres;
+    return setup.capacityLitres * countOf(setup);
   }
   const geometry = geometryOf(setup);
   return geometry ? geometry.litresAt(geometry.heightCm) : null;
@@ -65,7 +65,7 @@ export function gaugeFor(setup: TankSetup, unit: string): Figure<Gauge> {
   const inPercent = unit === '%';
   const scale = inPercent ? (capacity ?? 100) / 100 : converter(unit, 'L')?.(1);
   if (scale === undefined) {
-    return fail('notALevel');
+    return fail(unit === 'gal' ? 'whichGallon' : 'notALevel');
   }
   const full = capacity ?? (inPercent ? 100 : Infinity);
   return ok({

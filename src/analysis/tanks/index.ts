@@ -1,5 +1,6 @@
 export {analyseTank, type TankOptions, timeDownTo} from './analyse';
 export {capacityOf, contentsOf, fullAmountOf} from './gauge';
+export {cleanLevel, type LevelOptions} from './level';
 export {
   DEFAULT_QUIET_HOURS,
   geometryOf,

@@ -1,85 +1,32 @@
+import {indexFrom} from 'analysis/series';
 import type {Steps} from 'tools/steps';
-import {HOUR, MINUTE} from 'tools/time';
-import {BATCH, STANDS_FOR, type Trace, type TracePoint} from './trace';
+import {DAY, HOUR} from 'tools/time';
+import {type Smoothed, SMOOTHING} from './points';
+import {BATCH, REFILL_SHARE, STANDS_FOR} from './trace';
 
-const SMOOTHING = 31 * MINUTE;
 /** Rain that pauses for longer than this is two inflows. */
-const LONGEST_PAUSE = 12 * HOUR;
-/** As a share of the tank. */
-const LEAST_RISE = 0.003;
+const RAIN_PAUSE = 12 * HOUR;
+/** The same for a truck or a pump, which adds at least this share of the tank in an hour. */
+const POURING_PAUSE = 2 * HOUR;
+const POURED_AN_HOUR = 0.045;
+/** A level is averaged over at most this long beside a rise. */
+const LONGEST_REST = 1.5 * HOUR;
+/** A swing recurs within these hours of its time, on enough of the days around it. */
+const SWING = {within: 4 * HOUR, days: 3, fewest: 2};
+/** As shares of the tank: a swing is small, or at least slow. */
+const SMALL_SWING = 0.025;
+const SWING_AN_HOUR = 0.015;
 
-/** The points at which an inflow starts and ends. */
+/** A point beside a rise, the level there, and that level's standard error. */
+export interface Edge {
+  at: number;
+  level: number;
+  error: number;
+}
+
 export interface Rise {
-  from: number;
-  to: number;
-}
-
-export interface Smoothed {
-  points: TracePoint[];
-  /** At each point, the mean level of the hour around it. */
-  means: Float64Array;
-  /** At each point, the least change in `means` that noise cannot explain. */
-  limits: Float64Array;
-}
-
-/** Fills in the means and limits of a batch of points. */
-function smoothFrom(
-  from: number,
-  size: number,
-  {points, means, limits}: Smoothed,
-) {
-  const count = points.length;
-  const to = Math.min(count, from + BATCH);
-  const reach = SMOOTHING;
-  let first = from;
-  while (first > 0 && points[first - 1].time >= points[from].time - reach) {
-    first--;
-  }
-  let oldest = points[first];
-  let coming = oldest;
-  let next = first;
-  let sum = 0;
-  let weight = 0;
-  let limit = 0;
-  let limitWeight = 0;
-  let limitNoise;
-  for (let at = from; at < to; at++) {
-    const {time, noise} = points[at];
-    for (
-      ;
-      next < count && coming.time <= time + reach;
-      coming = points[++next]
-    ) {
-      sum += coming.level * coming.weight;
-      weight += coming.weight;
-    }
-    for (; oldest.time < time - reach; oldest = points[++first]) {
-      sum -= oldest.level * oldest.weight;
-      weight -= oldest.weight;
-    }
-    if (weight !== limitWeight || noise !== limitNoise) {
-      limitWeight = weight;
-      limitNoise = noise;
-      // Real noise drifts, so averaging is trusted to remove only part of it.
-      const spread = noise.sigma * (2 + 2.5 / Math.sqrt(weight));
-      limit = Math.max(spread, noise.step * 1.25, size * LEAST_RISE);
-    }
-    means[at] = sum / weight;
-    limits[at] = limit;
-  }
-}
-
-export function* smooth({points, size}: Trace): Steps<Smoothed> {
-  const smoothed = {
-    points,
-    means: new Float64Array(points.length),
-    limits: new Float64Array(points.length),
-  };
-  for (let from = 0; from < points.length; from += BATCH) {
-    smoothFrom(from, size, smoothed);
-    yield 0.65;
-  }
-  return smoothed;
+  from: Edge;
+  to: Edge;
 }
 
 /** Whether the level is still up an hour later, where a reading can tell. */
@@ -93,7 +40,11 @@ function stands({points, means}: Smoothed, at: number, above: number): boolean {
 }
 
 /** The highest point before the level turns down or stops gaining. */
-function peakAfter({points, means, limits}: Smoothed, start: number): number {
+function peakAfter(
+  {points, means, limits, size}: Smoothed,
+  low: number,
+  start: number,
+): number {
   let peak = start;
   let gained = start;
   for (let at = start + 1; at < points.length; at++) {
@@ -102,79 +53,135 @@ function peakAfter({points, means, limits}: Smoothed, start: number): number {
     }
     if (means[at] > means[gained] + limits[at] / 2) {
       gained = at;
-    } else if (
-      means[at] < means[peak] - limits[at] ||
-      points[at].time - points[gained].time > LONGEST_PAUSE
-    ) {
-      break;
+    } else {
+      const hours = (points[gained].time - points[start].time) / HOUR;
+      const isPoured =
+        means[gained] - means[low] > size * POURED_AN_HOUR * Math.max(1, hours);
+      if (
+        means[at] < means[peak] - limits[at] ||
+        points[at].time - points[gained].time >
+          (isPoured ? POURING_PAUSE : RAIN_PAUSE)
+      ) {
+        break;
+      }
     }
   }
   return peak;
 }
 
-/**
- * Where a rise meets the level at `extreme`, looking outward from `inside`.
- * The extreme itself may lie anywhere along a flat night.
- */
-function edge(
-  {points, means, limits}: Smoothed,
-  inside: number,
-  extreme: number,
-  outward: 1 | -1,
-): number {
-  const close = Math.min(
-    limits[extreme] / 3,
-    points[extreme].noise.sigma * 1.5,
-  );
-  let at = inside;
-  while (at !== extreme && (means[extreme] - means[at]) * outward > close) {
-    at += outward;
+/** The level at a point, with those beyond it in which the water stood still. */
+function restingAt({points}: Smoothed, at: number, outward: 1 | -1): Edge {
+  const {time, noise} = points[at];
+  let {level, weight} = points[at];
+  for (let next = at + outward; points[next]; next += outward) {
+    const point = points[next];
+    const spread = noise.sigma * Math.sqrt(1 / weight + 1 / point.weight);
+    if (
+      Math.abs(point.time - time) > LONGEST_REST ||
+      Math.abs(point.level - level) > 1.5 * spread
+    ) {
+      break;
+    }
+    weight += point.weight;
+    level += ((point.level - level) * point.weight) / weight;
   }
-  // Smoothing spreads a sudden rise out; the points themselves show its edge.
-  const {time} = points[at];
-  const level = means[at];
-  while (
-    at !== inside &&
-    Math.abs(points[at - outward].time - time) <= SMOOTHING &&
-    (level - points[at - outward].level) * outward <= close
-  ) {
-    at -= outward;
-  }
-  return at;
+  // Rounding does not average out.
+  const error = Math.max(noise.sigma / Math.sqrt(weight), noise.step * 0.3);
+  return {at, level, error};
 }
 
-/** The means level off before the last point does, so a filling that goes on would seem over. */
-function orStillFilling({points, limits}: Smoothed, end: number): number {
-  const last = points.length - 1;
-  return points[last].time - points[end].time <= SMOOTHING &&
-    points[last].level > points[end].level + limits[last]
-    ? last
-    : end;
+/**
+ * Where a rise meets the level at `extreme`, looking outward from `inside` and
+ * not past `bound`. The extreme itself may lie anywhere along a flat night.
+ */
+function edgeOf(
+  smoothed: Smoothed,
+  inside: number,
+  extreme: number,
+  bound: number,
+  outward: 1 | -1,
+): Edge {
+  const {points, means, limits} = smoothed;
+  const close = Math.min(limits[extreme] / 2, points[extreme].noise.sigma * 2);
+  const heightAt = (at: number) => points[at].level * outward;
+  // On a busy tank the hourly means cut the corner; the points themselves show it.
+  let top = means[extreme] * outward;
+  let furthest = inside;
+  for (; ; furthest += outward) {
+    top = Math.max(top, heightAt(furthest) - close);
+    if (
+      furthest === bound ||
+      (points[furthest + outward].time - points[extreme].time) * outward >
+        SMOOTHING
+    ) {
+      break;
+    }
+  }
+  let at = inside;
+  while (at !== furthest && heightAt(at) < top - close) {
+    at += outward;
+  }
+  return restingAt(smoothed, at, outward);
+}
+
+/**
+ * Warmth changes what a sensor reads, so the level seems to rise a little at
+ * about the same time each day. Rain keeps no such hours.
+ */
+function withoutSwings(rises: Rise[], {points, size}: Smoothed): Rise[] {
+  const small = rises.flatMap(rise => {
+    const [start, end] = [points[rise.from.at].time, points[rise.to.at].time];
+    const share = (rise.to.level - rise.from.level) / size;
+    const most = Math.max(SMALL_SWING, (SWING_AN_HOUR * (end - start)) / HOUR);
+    return share < Math.min(most, REFILL_SHARE) && end - start < DAY
+      ? [{rise, time: (start + end) / 2}]
+      : [];
+  });
+  const times = small.map(({time}) => time);
+  const risesAround = (time: number) =>
+    times[indexFrom(times, time - SWING.within)] <= time + SWING.within;
+  const swings = new Set<Rise>();
+  for (const {rise, time} of small) {
+    let others = 0;
+    for (let days = 1; days <= SWING.days; days++) {
+      others += Number(risesAround(time - days * DAY));
+      others += Number(risesAround(time + days * DAY));
+    }
+    if (others >= SWING.fewest) {
+      swings.add(rise);
+    }
+  }
+  return rises.filter(rise => !swings.has(rise));
 }
 
 /** Every rise above the noise that lasts, however slow. */
 export function* findRises(smoothed: Smoothed): Steps<Rise[]> {
   const {means, limits} = smoothed;
+  const last = means.length - 1;
   const rises: Rise[] = [];
-  for (let at = 1, low = 0, work = 0; at < means.length; at++) {
+  for (let at = 1, low = 0, first = 0, work = 0; at <= last; at++) {
     const gain = means[at] - means[low];
     if (gain <= 0) {
       low = at;
     } else if (gain > limits[at] && gain > limits[low]) {
       if (stands(smoothed, at, means[low] + limits[at] / 2)) {
-        const peak = peakAfter(smoothed, at);
+        const peak = peakAfter(smoothed, low, at);
         let middle = low + 1;
         while (means[middle] < (means[low] + means[peak]) / 2) {
           middle++;
         }
-        const to = orStillFilling(smoothed, edge(smoothed, middle, peak, 1));
-        rises.push({from: edge(smoothed, middle - 1, low, -1), to});
-        low = at = Math.max(peak, to);
+        const from = edgeOf(smoothed, middle - 1, low, first, -1);
+        const to = edgeOf(smoothed, middle, peak, last, 1);
+        if (to.level > from.level) {
+          rises.push({from, to});
+        }
+        first = to.at;
+        low = at = Math.max(peak, first);
       }
     }
     if (++work % BATCH === 0) {
       yield 0.7;
     }
   }
-  return rises;
+  return withoutSwings(rises, smoothed);
 }

@@ -23,12 +23,12 @@ const showLeak = (nights: Covered[]) =>
 
 /**
  * The nights since a leak showed, if it still does. A night with a draw
- * neither shows a leak nor breaks the run. One doubtful night does not end a
+ * neither shows a leak nor breaks the streak. One doubtful night does not end a
  * leak, but a clearly slower one does.
  */
 function leakingNights(covered: Covered[]): Covered[] {
   const calm: Covered[] = [];
-  let run: Covered[] = [];
+  let streak: Covered[] = [];
   for (const night of covered) {
     const isCalm = night.verdict !== 'uneven';
     if (isCalm) {
@@ -36,16 +36,16 @@ function leakingNights(covered: Covered[]): Covered[] {
     }
     const latest = calm.slice(-NIGHTS_RUNNING);
     const goesOn =
-      run.length > 0 &&
-      night.perHour + 2.5 * night.error >= rateOf(run) / RATES_AGREE &&
+      streak.length > 0 &&
+      night.perHour + 2.5 * night.error >= rateOf(streak) / RATES_AGREE &&
       latest.some(({verdict}) => verdict === 'falling');
     if (!goesOn) {
-      run = isCalm && showLeak(latest) ? latest : [];
+      streak = isCalm && showLeak(latest) ? latest : [];
     } else if (isCalm) {
-      run.push(night);
+      streak.push(night);
     }
   }
-  return run;
+  return streak;
 }
 
 export function checkLeak(nights: Night[], asOf: number): Figure<LeakCheck> {
@@ -56,9 +56,11 @@ export function checkLeak(nights: Night[], asOf: number): Figure<LeakCheck> {
   if (covered.length < NIGHTS_RUNNING || recent.length === 0) {
     return fail('tooFewNights');
   }
-  const run = leakingNights(covered);
+  const streak = leakingNights(covered);
   return ok({
-    possible: run.length ? {perHour: rateOf(run), since: run[0].start} : null,
+    possible: streak.length
+      ? {perHour: rateOf(streak), since: streak[0].start}
+      : null,
     detectablePerHour: quantile(
       recent.map(night => night.detectablePerHour),
       0.5,

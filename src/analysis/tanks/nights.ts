@@ -2,9 +2,10 @@ import {indexFrom} from 'analysis/series';
 import {DAY, HOUR} from 'tools/time';
 import {fromWall, toWall} from 'tools/zone';
 import type {Period, Zone} from 'types';
-import type {Trace, TracePoint} from './trace';
+import type {TracePoint} from './trace';
 import type {Gauge} from './gauge';
-import {DRAWING, type Ledger} from './ledger';
+import {DRAWING, type Balance} from './balance';
+import type {Smoothed} from './points';
 import {mean, overlap} from './numbers';
 import type {Night, NightFit} from './types';
 
@@ -78,8 +79,8 @@ function fitNight(
 
 /** What each of the last nights showed in its quiet hours, oldest first. */
 export function studyNights(
-  {points, size}: Trace,
-  {times, states}: Ledger,
+  {points, size}: Smoothed,
+  {times, states}: Balance,
   unsteady: Period[],
   gauge: Gauge,
   quiet: {start: number; length: number},

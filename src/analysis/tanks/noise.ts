@@ -4,12 +4,16 @@ import {clamp, quantile} from './numbers';
 
 export const WEEK = 7 * DAY;
 
+/** A fall of up to this many times the usual rate is ordinary use. */
+export const BUSY = 3;
+
 const FEWEST_READINGS = 50;
 const MOST_SAMPLES = 500;
 /** Half of all normal errors are smaller than this many standard deviations. */
 const MEDIAN_ERROR = 0.6745;
 /** Further apart, uneven use cannot be told from noise. */
 const SPARSE = 1.5 * HOUR;
+const FALL_SPAN = 5 * HOUR;
 
 /** As shares of the tank. */
 const LEAST_NOISE = 0.0002;
@@ -27,6 +31,18 @@ export interface Noise {
   sigma: number;
   /** What a sensor that rounds, say to whole cm, rounds to. Otherwise 0. */
   step: number;
+  /** How far the level usually falls in a millisecond. */
+  fallRate: number;
+}
+
+/** The median fall over some hours, which refills and echoes hardly move. */
+function usualFallRate({times, levels}: Readings, first: number, last: number) {
+  const rates: number[] = [];
+  for (let at = first - 1, next; at < last; at = next) {
+    next = Math.min(last, indexFrom(times, times[at] + FALL_SPAN));
+    rates.push((levels[at] - levels[next]) / (times[next] - times[at]));
+  }
+  return rates.length < 3 ? 0 : Math.max(0, quantile(rates, 0.5));
 }
 
 /** A sensor that rounds repeats itself, and otherwise mostly moves by one step. */
@@ -45,10 +61,11 @@ function roundingStep(moves: number[], size: number): number {
  * between their neighbours. A median ignores spikes, draws and refills.
  */
 export function noiseOfWeek(
-  {times, levels}: Readings,
+  readings: Readings,
   start: number,
   size: number,
 ): Noise {
+  const {times, levels} = readings;
   const count = times.length;
   const from = Math.max(times[0], Math.min(start, times[count - 1] - WEEK));
   let first = indexFrom(times, from);
@@ -80,5 +97,9 @@ export function noiseOfWeek(
     size * LEAST_NOISE,
     isRough ? size * MOST_SPARSE_NOISE : Infinity,
   );
-  return {sigma: Math.max(sigma, step * 0.4), step};
+  return {
+    sigma: Math.max(sigma, step * 0.4),
+    step,
+    fallRate: usualFallRate(readings, first, last),
+  };
 }

@@ -20,6 +20,7 @@ const {problems} = strings.tankFindings;
 const LONGEST_CM = 10_000;
 const MOST_LITRES = 1e9;
 const MOST_ROWS = 1000;
+const MOST_LINKED = 100;
 /** A sensor may hang a little below the brim. */
 const LOWEST_SENSOR = 0.95;
 
@@ -73,8 +74,12 @@ const anyTank = {
     .optional(),
 };
 
-const measuredTank = {
+const sizedTank = {
   ...anyTank,
+  /** How many tanks of this size are linked, and so share one level. */
+  count: typed(
+    positive(MOST_LINKED).int(problems.notWhole).optional(),
+  ).optional(),
   /** Water below the outlet cannot be drawn. */
   outletCm: typed(fromZero(LONGEST_CM).optional()).optional(),
   /** Given only where the device reports the distance down to the water. */
@@ -90,7 +95,7 @@ function solid<Of extends Shape>(shape: Of) {
   return z.object({
     shape: z.literal(shape),
     dims: z.object(dims, problems.needsDimensions),
-    ...measuredTank,
+    ...sizedTank,
   });
 }
 
@@ -129,11 +134,14 @@ const byShape = z.discriminatedUnion(
     solid('rectangular'),
     solid('coneBottom'),
     solid('sphere'),
-    z.object({shape: z.literal('table'), table, ...measuredTank}),
+    z.object({shape: z.literal('table'), table, ...sizedTank}),
     z.object({
       shape: z.literal('capacity'),
+      /** Of one tank. */
       capacityLitres: typed(positive(MOST_LITRES)),
-      ...anyTank,
+      /** The full level of an upright tank, which turns a length into litres. */
+      heightCm: typed(positive(LONGEST_CM).optional()).optional(),
+      ...sizedTank,
     }),
     z.object({shape: z.literal('none'), ...anyTank}),
   ],
@@ -144,18 +152,44 @@ export type TankSetup = z.output<typeof byShape>;
 
 export const NO_SETUP: TankSetup = {shape: 'none'};
 
-export function geometryOf(setup: TankSetup): Geometry | undefined {
+function geometryOfOne(setup: TankSetup): Geometry | undefined {
+  if (setup.shape === 'capacity' && setup.heightCm) {
+    return tableGeometry([
+      {levelCm: setup.heightCm, litres: setup.capacityLitres},
+    ]);
+  }
   if (setup.shape === 'table') {
     return tableGeometry(setup.table);
   }
   return 'dims' in setup ? solidGeometry(setup) : undefined;
 }
 
+export const countOf = (setup: TankSetup) =>
+  (setup.shape !== 'none' && setup.count) || 1;
+
+/** Of all the linked tanks together, where a level can be turned into litres. */
+export function geometryOf(setup: TankSetup): Geometry | undefined {
+  const one = geometryOfOne(setup);
+  const count = countOf(setup);
+  return one && count > 1
+    ? {...one, litresAt: level => one.litresAt(level) * count}
+    : one;
+}
+
+/** An outlet and a sensor's height mean nothing on a tank of unknown height. */
+function withoutIdleFittings(setup: TankSetup): TankSetup {
+  if (setup.shape === 'capacity' && !setup.heightCm) {
+    delete setup.outletCm;
+    delete setup.sensorToBottomCm;
+  }
+  return setup;
+}
+
 function checkFittings(setup: TankSetup, context: z.RefinementCtx): void {
-  if (setup.shape === 'none' || setup.shape === 'capacity') {
+  const heightCm = geometryOf(setup)?.heightCm;
+  if (setup.shape === 'none' || heightCm === undefined) {
     return;
   }
-  const heightCm = geometryOf(setup)?.heightCm ?? 0;
   const height = formatNumber(heightCm, heightCm % 1 ? 1 : 0);
   const refuse = (field: string, message: string) =>
     context.addIssue({code: 'custom', path: [field], message});
@@ -183,6 +217,7 @@ export const tankSetupSchema = z
   .looseObject({}, problems.notASetup)
   .transform((input): unknown => ({shape: impliedShape(input), ...input}))
   .pipe(byShape)
+  .transform(withoutIdleFittings)
   .pipe(z.custom<TankSetup>().superRefine(checkFittings));
 
 /** The first problem of each field, by a path such as `dims.heightCm` or `table.2.litres`. */

@@ -52,7 +52,7 @@ describe.each(SENSORS)('readings %s', (_, sensor) => {
       Math.abs(valueOf(report.contents).amount - truth.litresAtEnd),
     ).toBeLessThan(30);
     expect(valueOf(report.leak).possible).toBeNull();
-    expect(report).toMatchObject({fastFall: null, unsteady: false});
+    expect(report).toMatchObject({fastFalls: [], unsteady: false});
   });
 
   test.each(SEEDS)('give no days left for an unused tank (%d)', seed => {
@@ -88,14 +88,16 @@ describe.each(SEEDS)('seed %d', seed => {
   test('a tap left running at 60 L an hour is a fast fall', () => {
     const leak = (minute: number) => (minute > 9 * DAY_MINUTES - 420 ? 60 : 0);
     expect(
-      run(seed, {days: 9, gaps: 0, demand: 0.6, leak}).report.fastFall?.ongoing,
+      run(seed, {days: 9, gaps: 0, demand: 0.6, leak}).report.fastFalls.pop()
+        ?.ongoing,
     ).toBe(true);
   });
 
   test('a burst pipe is a fast fall within the hour', () => {
     const burstAt = 5 * DAY_MINUTES - 50;
     const leak = (minute: number) => (minute > burstAt ? 600 : 0);
-    const {fastFall} = run(seed, {days: 5, demand: 0.3, gaps: 0, leak}).report;
+    const [fastFall] = run(seed, {days: 5, demand: 0.3, gaps: 0, leak}).report
+      .fastFalls;
     expect(fastFall?.ongoing).toBe(true);
     expect(Math.abs(fastFall!.start - START - burstAt * MINUTE)).toBeLessThan(
       HOUR,

@@ -5,6 +5,7 @@ import type {Period, Result} from 'types';
 export type Missing =
   | 'needsShape'
   | 'notALevel'
+  | 'whichGallon'
   | 'noReadings'
   | 'outOfRange'
   | 'tooOld'
@@ -36,6 +37,9 @@ export interface Contents {
 export interface Use {
   /** Over the part of the period that the history spans. */
   amount: number;
+  /** The part of `amount` that an inflow hid, and that is estimated from other hours. */
+  hidden: number;
+  /** The mean, leaving out time in which the tank stood empty. */
   perDay: number;
   /** Noise alone could have made this fall. */
   withinNoise: boolean;
@@ -47,12 +51,33 @@ export interface DayUse extends Period {
   inflow: number;
   /** The history starts or ends within this day. */
   partial: boolean;
-  /** The day has no reading: its use is a share of the fall across the gap. */
+  /** The day has no reading, or an inflow hid a part of its use that matters. */
   estimated: boolean;
 }
 
 export interface Inflow extends Period {
   amount: number;
+}
+
+/** From the last reading before the rise to the first one after it. */
+export interface Refill extends Inflow {
+  before: number;
+  after: number;
+  /** What came in is `amount`, which is `after - before`, give or take this much 95 times in 100. */
+  margin: number;
+}
+
+export interface Filling {
+  perHour: number;
+  /** Null where the tank's size is unknown. */
+  fullAt: number | null;
+}
+
+/** A tank that is refilled about every day, or more often. */
+export interface Pumping {
+  timesADay: number;
+  /** From `asOf`, at the usual use of the hours ahead, if the pump does not run. */
+  hoursLeft: number;
 }
 
 export interface NightFit {
@@ -87,35 +112,46 @@ export interface FastFall extends Inflow {
   perHour: number;
   /** It had not stopped by the last reading. */
   ongoing: boolean;
+  /** It came between two readings and then stood for 15 minutes: a real drop, or a sensor fault. */
+  sudden: boolean;
+  /**
+   * The level jumped back at `end`, so this sudden drop was an echo. It keeps
+   * its `start`. It is listed to correct an alert, and must not raise one.
+   */
+  undone: boolean;
 }
 
 export interface TankReport {
   unit: AmountUnit;
   /** The time of the last reading, which every figure is as of. */
   asOf: number | null;
-  /** The latest level, free of spikes. */
+  /** The last of `amounts`. */
   contents: Figure<Contents>;
   /** Over the last 7 days. */
   use: Figure<Use>;
   /** From `asOf`, with no inflow. */
   daysLeft: Figure<number>;
+  /** While the level rises. It stands in place of `daysLeft`. */
+  filling: Filling | null;
+  /** Its `hoursLeft` stands in place of `daysLeft`. */
+  pumping: Pumping | null;
   leak: Figure<LeakCheck>;
   /** The evidence for `leak`, oldest first. */
   nights: Night[];
-  /** The latest within a day of `asOf`. */
-  fastFall: FastFall | null;
+  /** Those of the last 7 days, oldest first. */
+  fastFalls: FastFall[];
   /** Oldest first. */
-  refills: Inflow[];
+  refills: Refill[];
   /** A row for each local day of the history, oldest first. */
   days: DayUse[];
   /** The last week's readings cannot be trusted, and so neither can `contents`. */
   unsteady: boolean;
-  /** The latest reading may be a spike: it has too few neighbours yet to tell. */
+  /** The latest reading may be a spike: it jumps, and has too few neighbours yet to tell. */
   unconfirmed: boolean;
   unsteadyPeriods: Period[];
-  /** Amounts without spikes, about one in 10 minutes at most, for a chart. */
+  /** The readings of `cleanLevel`, as amounts. */
   amounts: Series;
   /** How many readings were left out, by cause. */
-  dropped: {spikes: number; outOfRange: number};
+  dropped: {spikes: number; echoes: number; outOfRange: number};
   usedIn(period: Period): Figure<Use>;
 }

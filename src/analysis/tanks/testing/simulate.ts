@@ -30,9 +30,22 @@ const USUAL = {
   leak: (_minute: number): number => 0,
   /** Fed by drizzle and showers, which may overflow, as well as by deliveries. */
   rain: false,
+  /** Pumped full at about these hours of each day, at 2 to 5% a minute. */
+  pumpHours: [] as number[],
+  /** How many times the sensor rests on a false echo, for 1 to 12 hours. */
+  echoes: 0,
+  /** The most that the day's warmth moves the reading up and down. */
+  swingCm: 0,
+  /** A calibration made at some moment of the second week. */
+  offsetCm: 0,
 };
 
 export type Scenario = Partial<typeof USUAL>;
+
+export interface Pouring extends Inflow {
+  /** `amount`, less what was drawn meanwhile. */
+  rise: number;
+}
 
 interface Simulated {
   /** Depth in cm. */
@@ -40,11 +53,50 @@ interface Simulated {
   /** Litres drawn and leaked. */
   usedPerDay: number;
   /** What stayed in the tank of each delivery or spell of rain. */
-  inflows: Inflow[];
+  inflows: Pouring[];
   litresAtEnd: number;
+  offsets: {from: number; offset: number}[];
 }
 
 const DAY_MINUTES = DAY / MINUTE;
+
+/**
+ * What a real ultrasonic sensor adds to the depth. Its false echoes come from
+ * two fixed places, the top of its range and a fitting, and wander a little.
+ * The reading flickers between echo and water as one comes and goes.
+ */
+function sensorFaults(seed: number, given: typeof USUAL) {
+  const random = seededRandom(Math.imul(seed + 1, 0x85ebca6b));
+  const between = (low: number, high: number) => low + random() * (high - low);
+  const minutes = given.days * DAY_MINUTES;
+  const places = [between(190, 200), between(10, 190)];
+  const echoes = Array.from({length: given.echoes}, () => {
+    const first = between(0, minutes);
+    const depth = places[Math.floor(random() * 2)] + between(-1, 1);
+    return {first, last: first + between(60, 720), depth};
+  });
+  const warmest = between(0, DAY_MINUTES);
+  const weather = Array.from({length: given.days + 2}, () => between(0.4, 1));
+  const calibratedAt = Math.round(between(0.5, 0.95) * minutes);
+  return {
+    offsets: given.offsetCm
+      ? [{from: START + calibratedAt * MINUTE, offset: given.offsetCm}]
+      : [],
+    read(minute: number, depth: number): number {
+      const echo = echoes.find(
+        ({first, last}) =>
+          minute >= first &&
+          minute < last &&
+          (Math.min(minute - first, last - minute) > 30 || random() < 0.6),
+      );
+      const days = (minute - warmest) / DAY_MINUTES + 1;
+      const swing = Math.sin(2 * Math.PI * days) * weather[Math.floor(days)];
+      // Until it is calibrated, the sensor is off by as much.
+      const error = minute < calibratedAt ? -given.offsetCm : 0;
+      return (echo?.depth ?? depth) + swing * given.swingCm + error;
+    },
+  };
+}
 
 /** A tank whose true use and inflow are known, worked out minute by minute. */
 export function simulateTank(seed: number, scenario: Scenario = {}): Simulated {
@@ -87,20 +139,34 @@ export function simulateTank(seed: number, scenario: Scenario = {}): Simulated {
   });
   const times: number[] = [];
   const depths: number[] = [];
-  const inflows: Inflow[] = [];
+  const inflows: Pouring[] = [];
+  const sensor = sensorFaults(seed, given);
   let litres = between(900, 1900);
   let orderAt = between(300, 700);
   let used = 0;
   let flow = {until: 0, perMinute: 0};
   const pour = (minute: number, length: number, total: number) => {
     const start = START + minute * MINUTE;
-    inflows.push({start, end: start + Math.ceil(length) * MINUTE, amount: 0});
+    inflows.push({
+      start,
+      end: start + Math.ceil(length) * MINUTE,
+      amount: 0,
+      rise: 0,
+    });
     flow = {until: minute + length, perMinute: total / Math.ceil(length)};
   };
-  for (let minute = 0, due = 0; minute <= minutes; minute++) {
+  for (let minute = 0, due = 0, pumpAt = -1; minute <= minutes; minute++) {
     if (minute >= flow.until) {
       const isInTime = minute < minutes - (8 * HOUR) / MINUTE;
-      if (litres < orderAt && isInTime && random() < 1 / 120) {
+      if (given.pumpHours.length > 0) {
+        if (given.pumpHours.some(hour => minute % DAY_MINUTES === hour * 60)) {
+          pumpAt = minute + Math.floor(between(0, 30));
+        }
+        const room = CAPACITY - litres;
+        if (minute === pumpAt && isInTime && room > 0) {
+          pour(minute, room / between(40, 100), room);
+        }
+      } else if (litres < orderAt && isInTime && random() < 1 / 120) {
         pour(minute, between(15, 120), between(200, CAPACITY - litres));
         orderAt = between(300, 700);
       } else if (given.rain && random() < 0.5 / DAY_MINUTES) {
@@ -116,6 +182,7 @@ export function simulateTank(seed: number, scenario: Scenario = {}): Simulated {
     if (minute < flow.until) {
       const added = Math.min(flow.perMinute, CAPACITY - litres);
       inflows[inflows.length - 1].amount += added;
+      inflows[inflows.length - 1].rise += added - taken;
       litres += added;
     }
     if (minute >= due) {
@@ -123,7 +190,8 @@ export function simulateTank(seed: number, scenario: Scenario = {}): Simulated {
       const depth =
         random() < given.spikeShare
           ? between(0, CAPACITY / LITRES_PER_CM)
-          : litres / LITRES_PER_CM + normal() * given.noiseCm;
+          : sensor.read(minute, litres / LITRES_PER_CM) +
+            normal() * given.noiseCm;
       if (!gaps.some(([first, last]) => minute > first && minute < last)) {
         times.push(START + minute * MINUTE);
         depths.push(
@@ -139,5 +207,6 @@ export function simulateTank(seed: number, scenario: Scenario = {}): Simulated {
     usedPerDay: used / given.days,
     inflows,
     litresAtEnd: litres,
+    offsets: sensor.offsets,
   };
 }

@@ -1,26 +1,28 @@
 import {indexFrom} from 'analysis/series';
 import type {Steps} from 'tools/steps';
 import type {Period} from 'types';
-import {BATCH, type TracePoint} from './trace';
 import type {Gauge} from './gauge';
-import type {Rise, Smoothed} from './inflow';
-import type {Inflow} from './types';
+import type {Rise} from './inflow';
+import type {Smoothed} from './points';
+import {BATCH, type Trace, type TracePoint} from './trace';
 
 /** What the tank did between a point and the one before it. */
 export const DRAWING = 0;
-const FILLING = 1;
-const FULL_OR_EMPTY = 2;
-const UNTRUSTED = 3;
+export const FILLING = 1;
+export const FULL = 2;
+export const EMPTY = 3;
+const UNTRUSTED = 4;
 
-/** The tank's history as columns, with an entry for each point. */
-export interface Ledger {
+/** What went in and out of the tank, as columns with an entry for each point. */
+export interface Balance {
   times: Float64Array;
   /** Fitted so that they fall, except in an inflow. */
   levels: Float64Array;
   states: Uint8Array;
-  /** The amount drawn since the first point. */
+  /** The amount seen to be drawn since the first point. */
   used: Float64Array;
-  inflows: Inflow[];
+  /** Those outside the unsteady periods. */
+  rises: Rise[];
 }
 
 /**
@@ -60,12 +62,13 @@ function* fitFalling(
   }
 }
 
-export function* keepLedger(
+export function* balanceOf(
   {points, limits}: Smoothed,
-  rises: Rise[],
+  allRises: Rise[],
   unsteady: Period[],
   {amountAt, full, outlet}: Gauge,
-): Steps<Ledger> {
+  {shiftAt}: Trace,
+): Steps<Balance> {
   const count = points.length;
   const times = new Float64Array(count);
   const levels = new Float64Array(count);
@@ -75,12 +78,16 @@ export function* keepLedger(
     times[at] = point.time;
     levels[at] = point.level;
   }
-  for (const {from, to} of rises) {
-    states.fill(FILLING, from + 1, to + 1);
+  for (const {from, to} of allRises) {
+    states.fill(FILLING, from.at + 1, to.at + 1);
   }
   for (const {start, end} of unsteady) {
     states.fill(UNTRUSTED, indexFrom(times, start), indexFrom(times, end) + 1);
   }
+  const rises = allRises.filter(
+    ({from, to}) =>
+      !states.subarray(from.at + 1, to.at + 1).includes(UNTRUSTED),
+  );
 
   for (let from = 0, to = 0; from < count; from = ++to) {
     while (states[to + 1] === DRAWING) {
@@ -90,18 +97,38 @@ export function* keepLedger(
       yield* fitFalling(points, from, to, levels);
     }
   }
+  // A falling fit follows the noise at its two ends, so it is held to the levels beside each rise.
+  for (const {from, to} of rises) {
+    for (
+      let at = from.at;
+      states[at] === DRAWING && levels[at] < from.level;
+      at--
+    ) {
+      levels[at] = from.level;
+    }
+    for (
+      let at = to.at;
+      (at === to.at || states[at] === DRAWING) && levels[at] > to.level;
+      at++
+    ) {
+      levels[at] = to.level;
+    }
+  }
 
   const used = new Float64Array(count);
-  let total = 0;
-  for (let at = 1; at < count; at++) {
+  for (let at = 1, total = 0; at < count; at++) {
     if (states[at] === DRAWING) {
-      const before = levels[at - 1];
-      const level = levels[at];
+      const shift = shiftAt(times[at]);
+      const before = levels[at - 1] + shift;
+      const level = levels[at] + shift;
       const close = limits[at] / 2;
-      if (level > full - close || before < outlet + close) {
-        states[at] = FULL_OR_EMPTY;
-      } else if (level < before) {
+      if (level < before) {
         total += Math.max(0, amountAt(before) - amountAt(level));
+      }
+      if (level > full - close) {
+        states[at] = FULL;
+      } else if (before < outlet + close) {
+        states[at] = EMPTY;
       }
     }
     used[at] = total;
@@ -109,15 +136,5 @@ export function* keepLedger(
       yield 0.8;
     }
   }
-
-  const inflows = rises
-    .filter(
-      ({from, to}) => !states.subarray(from + 1, to + 1).includes(UNTRUSTED),
-    )
-    .map(({from, to}) => ({
-      start: times[from],
-      end: times[to],
-      amount: Math.max(0, amountAt(levels[to]) - amountAt(levels[from])),
-    }));
-  return {times, levels, states, used, inflows};
+  return {times, levels, states, used, rises};
 }

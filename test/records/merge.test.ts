@@ -42,6 +42,7 @@ test("a backup carries every table, but for this phone's own and those that are 
     'fileMoves',
     'files',
     'historySummaries',
+    'lostRows',
     'settings',
     'tankFigures',
     'updatesUnderWay',

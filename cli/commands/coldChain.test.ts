@@ -123,8 +123,8 @@ test('a probe that never read gives no data, and null figures', async () => {
 test('the report names the file and its hash, and is never written over the log', async () => {
   const out = join(folder, 'report.pdf');
   const input = await openLog(warm, {});
-  const {ledger, period, unit, probe} = inputOf([[0, 5]], 1);
-  const judged = {ledger, period, unit, probe};
+  const {record, period, unit, probe} = inputOf([[0, 5]], 1);
+  const judged = {record, period, unit, probe};
   await savePdf(out, warm, input, judged);
   const hash = createHash('sha256').update(readFileSync(warm)).digest('hex');
   expect(linesOf(readFileSync(out))).toEqual(

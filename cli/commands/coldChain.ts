@@ -1,14 +1,14 @@
 import {readFile} from 'node:fs/promises';
 import type {Command} from 'commander';
 import {
-  buildLedger,
+  evaluateProbe,
   customProfile,
   judge,
   logInCelsius,
   MAX_RULES,
   PRESET_IDS,
   PRESETS,
-  rulesSchema,
+  rulesFileSchema,
   type Profile,
 } from 'analysis/coldChain';
 import {rowsOf} from 'analysis/logs/columns';
@@ -46,7 +46,7 @@ async function readRules(file: string): Promise<Profile> {
   const input: unknown = await readFile(file)
     .then(bytes => JSON.parse(new TextDecoder().decode(bytes)))
     .catch(({message}: Error) => Promise.reject(refuse(message)));
-  const parsed = rulesSchema.safeParse(input);
+  const parsed = rulesFileSchema.safeParse(input);
   if (!parsed.success) {
     const [{path, message}] = parsed.error.issues;
     const [index, field = ''] = path;
@@ -107,15 +107,15 @@ async function run(file: string, flags: Flags): Promise<void> {
     );
   }
   const {series, period, unreadable} = read;
-  const ledger = runAtOnce(
-    buildLedger(series, [{from: period.start, profile}]),
+  const record = runAtOnce(
+    evaluateProbe(series, [{from: period.start, profile}]),
   );
   const probe = printable(column.name);
   const unit = column.unit === '°F' ? '°F' : '°C';
   if (flags.pdf !== undefined) {
     const {savePdf} = await import('./coldChainPdf');
     await savePdf(flags.pdf, file, input, {
-      ledger,
+      record,
       period,
       unit,
       probe,
@@ -123,18 +123,18 @@ async function run(file: string, flags: Flags): Promise<void> {
     });
   }
 
-  const judgement = judge(ledger, period);
+  const judgement = runAtOnce(judge(record, period));
   const {zone, log} = input;
   if (flags.json) {
     printJson({
-      ...toJson(judgement, profile, zone),
+      ...toJson(judgement, series, profile, zone),
       series: column.name,
       skipped: log.skipped,
       unreadable,
     });
     return;
   }
-  console.log(toText(judgement, profile, {probe, unit, zone}));
+  console.log(toText(judgement, series, profile, {probe, unit, zone}));
   if (log.skipped + unreadable > 0) {
     console.log(
       `\nRows with no valid time: ${log.skipped}. Rows with no reading: ${unreadable}.`,

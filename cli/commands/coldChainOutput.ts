@@ -1,3 +1,4 @@
+import {displayOf} from 'analysis/display';
 import {
   describeLimit,
   describeOutcome,
@@ -5,25 +6,31 @@ import {
   describeRule,
   explainVerdict,
   formatCoverage,
-  formatTemperature,
+  isSuspectPeak,
   limitsOf,
   type Judgement,
   type Profile,
 } from 'analysis/coldChain';
-import type {Point} from 'analysis/series';
+import type {Point, Series} from 'analysis/series';
 import {report as text} from 'strings/report';
 import {formatDateTime, formatDuration} from 'tools/format';
 import {MINUTE} from 'tools/time';
 import type {Period, TemperatureUnit, Zone} from 'types';
 import {jsonTime} from '../logInput';
 
-export function toJson(judgement: Judgement, profile: Profile, zone: Zone) {
+export function toJson(
+  judgement: Judgement,
+  series: Series,
+  profile: Profile,
+  zone: Zone,
+) {
   const {verdict, min, max, meanC, mktC} = judgement;
   const time = (moment?: number | null) =>
     typeof moment === 'number' ? jsonTime(moment, zone) : null;
   const span = ({start, end}: Period) => ({start: time(start), end: time(end)});
   return {
     verdict,
+    doubts: judgement.doubts,
     coveragePct: judgement.coverage * 100,
     minC: min?.value ?? null,
     minAt: time(min?.time),
@@ -39,9 +46,13 @@ export function toJson(judgement: Judgement, profile: Profile, zone: Zone) {
       at: time(row.time),
       valueC: row.value,
     })),
-    rules: profile.rules.map((rule, index) => {
-      const own = judgement.excursions.filter(({lane}) => lane === index);
+    rules: profile.rules.map(({side, limit, ...rule}, index) => {
+      const own = judgement.excursions.filter(
+        ({ruleIndex}) => ruleIndex === index,
+      );
       return {
+        side,
+        limitC: limit,
         ...rule,
         minutesOut:
           own.reduce((sum, each) => sum + each.durationMs, 0) / MINUTE,
@@ -55,7 +66,7 @@ export function toJson(judgement: Judgement, profile: Profile, zone: Zone) {
           alarm: each.alarm,
           alarmAt: time(each.alarmAt),
           possibleAlarm: each.possibleAlarm,
-          suspect: each.suspect,
+          suspect: isSuspectPeak(series, each),
         })),
       };
     }),
@@ -75,13 +86,15 @@ function list(title: string, lines: string[]): string[] {
 
 export function toText(
   judgement: Judgement,
+  series: Series,
   profile: Profile,
   {probe, unit, zone}: {probe: string; unit: TemperatureUnit; zone: Zone},
 ): string {
   const {verdict, period, min, max, meanC, mktC, excursions, gaps} = judgement;
   const {facts, figures} = text;
   const limits = limitsOf([profile]);
-  const degrees = (celsius: number) => formatTemperature(celsius, unit, limits);
+  const degrees = (celsius: number) =>
+    displayOf('°C', unit).text(celsius, limits);
   const when = (time: number) => formatDateTime(time, zone);
   const span = ({start, end}: Period) => text.span(when(start), when(end));
   const reading = (point: Point | null) =>
@@ -115,7 +128,7 @@ export function toText(
           span(each),
           `${describeLimit(each.rule, unit)} for ${formatDuration(each.durationMs)}, peak ${degrees(each.peak.value)}`,
           !alarm && describeOutcome(each),
-          each.suspect && text.suspect,
+          isSuspectPeak(series, each) && text.suspect,
         ]
           .filter(Boolean)
           .join('  '),

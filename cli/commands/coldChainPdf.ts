@@ -10,7 +10,7 @@ import {printable, type LogInput} from '../logInput';
 
 type Judged = Pick<
   ReportInput,
-  'ledger' | 'period' | 'unit' | 'probe' | 'unreadable'
+  'record' | 'period' | 'unit' | 'probe' | 'unreadable'
 >;
 
 export async function savePdf(

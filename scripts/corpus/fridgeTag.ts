@@ -7,7 +7,7 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {
-  buildLedger,
+  evaluateProbe,
   judgeDays,
   logInCelsius,
   PRESETS,
@@ -36,10 +36,10 @@ const read = logInCelsius(rowsOf(result.value, column), '°C');
 if (!read) {
   throw new Error('The log has no temperatures.');
 }
-const ledger = runAtOnce(
-  buildLedger(read.series, [{from: 0, profile: PRESETS['vaccine-fridge']}]),
+const record = runAtOnce(
+  evaluateProbe(read.series, [{from: 0, profile: PRESETS['vaccine-fridge']}]),
 );
-const days = runAtOnce(judgeDays(ledger, read.period, UTC));
+const days = runAtOnce(judgeDays(record, read.period, UTC));
 
 const differences = [...bytes.toString().matchAll(DAILY_SUMMARY)].map(
   ([, date, below, above]) => {

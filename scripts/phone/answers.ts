@@ -1,6 +1,6 @@
 /** Reads simulated logs and analyses them. It runs unchanged in Node and on Hermes. */
 import {
-  buildLedger,
+  evaluateProbe,
   judge,
   judgeDays,
   logInCelsius,
@@ -87,8 +87,8 @@ function judgeFridge(bytes: Uint8Array) {
   const rows = {times: log.times, values: log.columns[0].values};
   const {series, period} = logInCelsius(rows, '°C')!;
   const changes = [{from: START, profile: PRESETS['who-fridge']}];
-  const ledger = runAtOnce(buildLedger(series, changes));
-  return {log, ledger, period};
+  const record = runAtOnce(evaluateProbe(series, changes));
+  return {log, record, period};
 }
 
 /** Each line of text in the PDF, as glyph numbers. */
@@ -115,9 +115,9 @@ function reportText(fonts: ReportFonts): string[] {
 /** All the answers, as JSON. */
 export function answers(fonts: ReportFonts): string {
   const fridges = Object.entries(FRIDGE_LOGS).map(([name, bytes]) => {
-    const {log, ledger, period} = judgeFridge(bytes);
-    const days = runAtOnce(judgeDays(ledger, period, zone));
-    return {name, log, judgement: judge(ledger, period), days};
+    const {log, record, period} = judgeFridge(bytes);
+    const days = runAtOnce(judgeDays(record, period, zone));
+    return {name, log, judgement: runAtOnce(judge(record, period)), days};
   });
   const levels = open(TANK_LOG);
   const tank = runAtOnce(

@@ -11,3 +11,16 @@ test.each([
 ])('%s %s for a reader of %s is "%s"', (value, unit, preferred, text) =>
   expect(displayOf(unit, preferred).text(value)).toBe(text),
 );
+
+test.each([
+  [8.04, '°C', '°C', 8, '8.04 °C'],
+  [8.002, '°C', '°C', 8, '8.002 °C'],
+  [8, '°C', '°C', 8, '8.0 °C'],
+  [8.02, '°C', '°F', 8, '46.44 °F'],
+  [799.7, 'L', '°C', 800, '799.7 L'],
+  [1013.25, 'hPa', '°C', 1013, '1,013.3 hPa'],
+])(
+  '%s %s is not rounded onto its limit',
+  (value, unit, preferred, limit, text) =>
+    expect(displayOf(unit, preferred).text(value, [limit])).toBe(text),
+);

@@ -4,13 +4,17 @@ import {createSetupService} from 'setup/service';
 import {createFilesService} from 'files/service';
 import {createFirmwareService} from 'firmware/service';
 import {historyWatchers} from 'history/watchers';
-import {alertsWatchers} from 'monitors/watchers';
-import {coldChainWatchers} from 'coldChain/watchers';
-import {tanksWatchers} from 'tanks/watchers';
 import type {AppContext} from 'runtime/context';
 import type {OpenedStorage} from 'storage/load';
 import {createStorageService} from 'storage/service';
 import {createTemporaryFilesService} from 'storage/temporaryFiles';
+import {coldChain} from 'coldChain/useCase';
+import {startDetectors} from 'monitors/alerts/detectors';
+import {alertLimits} from 'monitors/limits/limits';
+import {createRemindersService} from 'monitors/reminders';
+import {createMonitorsService} from 'monitors/service';
+import {followTankPolls} from 'tanks/polls';
+import {tanks} from 'tanks/useCase';
 import {tables} from './store';
 
 /** Makes every service, each after those that it uses. */
@@ -23,11 +27,14 @@ export function startServices(app: AppContext, opened: OpenedStorage): void {
   services.temporaryFiles = createTemporaryFilesService(app);
   services.files = createFilesService(app);
   services.firmware = createFirmwareService(app);
+  followTankPolls(app);
+  services.monitors = createMonitorsService(app, [
+    coldChain,
+    tanks,
+    alertLimits,
+  ]);
+  services.reminders = createRemindersService(app);
+  startDetectors(app);
 }
 
-export const watchers = [
-  ...tanksWatchers,
-  ...coldChainWatchers,
-  ...alertsWatchers,
-  ...historyWatchers,
-];
+export const watchers = historyWatchers;

@@ -15,8 +15,8 @@ import {useLayoutEffect, useMemo, useState} from 'react';
 import {strings} from 'strings';
 import {DAY, SECOND} from 'tools/time';
 import type {Period} from 'types';
-import {describeLimit} from 'monitors/limitForm';
-import {selectLimit} from 'monitors/state';
+import {describeLimit} from 'monitors/limits/limitForm';
+import {selectLimit} from 'monitors/limits/limits';
 import {CalibrationSheet} from 'history/calibrationSheet';
 import {
   selectCalibrations,
@@ -26,7 +26,7 @@ import {
 } from 'history/selectors';
 import {SyncNotice} from 'history/syncNotice';
 import {useSeries} from 'history/useSeries';
-import {selectLimitLines} from 'monitors/monitors';
+import {limitLinesOf} from 'monitors/limitLines';
 import {useDisplay} from 'hooks/useDisplay';
 import {Chart} from './chart';
 import {exportPeriod} from './exportPeriod';
@@ -67,9 +67,13 @@ function ReadingChart({
 }) {
   const app = useApp();
   const zone = useAppSelector(state => selectDeviceZone(state, serial));
-  const limit = useAppSelector(state => selectLimit(state, serial, info.key));
+  const limit = useAppSelector(
+    state => selectLimit(state, serial, info.key),
+    deepEqual,
+  );
   const limits = useAppSelector(
-    state => selectLimitLines(state, serial, info.key),
+    state =>
+      limitLinesOf(app.services.monitors.monitorsOf(state, serial), info.key),
     deepEqual,
   );
   const display = useDisplay(info.unit);

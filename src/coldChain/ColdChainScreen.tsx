@@ -1,6 +1,7 @@
-import {describeRange, type Profile} from 'analysis/coldChain';
+import {describeRange, type Excursion} from 'analysis/coldChain';
 import {
   Button,
+  Chips,
   Cluster,
   EmptyState,
   IconButton,
@@ -17,7 +18,6 @@ import {useEffect, useLayoutEffect, useState} from 'react';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {fillGaps} from './actions';
-import {judgeDevice} from './judging';
 import {CheckSheet} from './parts/checkSheet';
 import {ChecksCard} from './parts/checksCard';
 import {Evidence} from './parts/evidence';
@@ -27,10 +27,17 @@ import {LogNotices} from './parts/logNotices';
 import {MonthCard} from './parts/monthCard';
 import {SettingsCard} from './parts/settingsCard';
 import {VerdictCard} from './parts/verdictCard';
-import {selectLastCheck, selectObstacle, selectProfile} from './selectors';
-import type {Finding} from './state';
-import {useBacklog} from './useBacklog';
-import {useHeadline, useLedger, useUnit, useZone} from './useColdChain';
+import {
+  obstacleOf,
+  type Probe,
+  type ProbeInUse,
+  selectProbesInUse,
+} from './selectors';
+import {summaries} from './state';
+import {alarmsToReview} from './summary';
+import type {Headline} from './headline';
+import deepEqual from 'fast-deep-equal';
+import {useHeadline, useProbe, useUnit, useZone} from './useColdChain';
 import {formatMoment} from './wording';
 
 const words = strings.coldChain;
@@ -46,26 +53,28 @@ const syncAction = (app: AppContext, serial: string) => () => (
 interface Props {
   serial: string;
   name: string;
-  profile: Profile;
+  headline: Headline & {probe: Probe};
+  probes: ProbeInUse[];
 }
 
-function Watched({serial, name, profile}: Props) {
+function Watched({serial, name, headline, probes}: Props) {
   const app = useApp();
   const navigation = useAppNavigation();
   const unit = useUnit();
   const zone = useZone(serial);
-  const headline = useHeadline(serial);
-  const {ledger, now} = useLedger(serial);
-  const {waiting, withdrawn} = useBacklog(serial, ledger, now);
-  const blocked = useAppSelector(state => !!selectObstacle(state, serial));
-  const lastCheck = useAppSelector(state => selectLastCheck(state, serial));
+  const [chosen, choose] = useState(headline.probe.key);
+  const shown = probes.find(({key}) => key === chosen) ?? probes[0];
+  const {key: probe, profile} = shown;
+  const {record, circumstances} = useProbe(serial, probe);
+  const {now, reviews} = circumstances;
+  const waiting = record ? alarmsToReview(record, reviews, now) : [];
+  const blocked = !!obstacleOf(shown);
+  const lastCheck = useAppSelector(
+    state => summaries.one(state, serial)?.lastCheck,
+  );
   const [checking, setChecking] = useState(false);
-  const review = (excursions: Finding[]) =>
-    navigation.navigate('ColdChainReview', {
-      serial,
-      excursions,
-      withdrawn: withdrawn.has(excursions[0]),
-    });
+  const review = (excursions: Excursion[]) =>
+    navigation.navigate('ColdChainReview', {serial, probe, excursions});
   const checked = lastCheck
     ? words.check.last(
         formatMoment(lastCheck.at, zone, now),
@@ -82,7 +91,9 @@ function Watched({serial, name, profile}: Props) {
             icon="file-pdf-box"
             title={words.report.title}
             disabled={blocked}
-            onPress={() => navigation.navigate('ColdChainReport', {serial})}
+            onPress={() =>
+              navigation.navigate('ColdChainReport', {serial, probe})
+            }
           />
           <Button
             grow
@@ -105,15 +116,26 @@ function Watched({serial, name, profile}: Props) {
             onPress={() => review(waiting.slice(-1))}
           />
         )}
-        {ledger === null && (
+        {record === null && (
           <Button
             kind="tonal"
             title={strings.common.retry}
-            onPress={() => judgeDevice(app, serial)}
+            onPress={() => app.services.monitors.evaluate(serial)}
           />
         )}
       </VerdictCard>
-      <LogNotices serial={serial} />
+      {probes.length > 1 && (
+        <Chips
+          label={words.profile.probe}
+          choices={probes.map(({key, series}) => ({
+            value: key,
+            title: series?.label ?? key,
+          }))}
+          value={probe}
+          onChange={choose}
+        />
+      )}
+      <LogNotices serial={serial} probe={shown} />
       {waiting.length > 1 && (
         <ListCard
           title={words.review.toReview}
@@ -123,7 +145,6 @@ function Watched({serial, name, profile}: Props) {
               key={key}
               excursion={alarm}
               reviews={[]}
-              withdrawn={withdrawn.has(alarm)}
               zone={zone}
               onPress={() => review([alarm])}
             />
@@ -135,21 +156,23 @@ function Watched({serial, name, profile}: Props) {
           />
         </ListCard>
       )}
-      {ledger === undefined && <Waiting text={words.reading} />}
-      {ledger && !blocked && (
+      {record === undefined && <Waiting text={words.reading} />}
+      {record && !blocked && (
         <>
-          <Evidence serial={serial} ledger={ledger} now={now} />
+          <Evidence {...{serial, record, circumstances}} probe={shown} />
           <SectionTitle>{strings.report.days.title}</SectionTitle>
           <MonthCard
-            ledger={ledger}
+            record={record}
             zone={zone}
-            now={now}
-            onDay={day => navigation.navigate('ColdChainDay', {serial, day})}
+            circumstances={circumstances}
+            onDay={day =>
+              navigation.navigate('ColdChainDay', {serial, probe, day})
+            }
           />
         </>
       )}
-      <ChecksCard serial={serial} />
-      <SettingsCard serial={serial} profile={profile} />
+      <ChecksCard serial={serial} probe={shown} />
+      <SettingsCard serial={serial} probe={shown} />
       <WatchingNote serial={serial} />
       {checking && (
         <CheckSheet serial={serial} onClose={() => setChecking(false)} />
@@ -162,14 +185,18 @@ export function ColdChainScreen({navigation, route}: ScreenProps<'ColdChain'>) {
   const {serial} = route.params;
   const app = useApp();
   const name = useAppSelector(state => devices.one(state, serial)?.name);
-  const profile = useAppSelector(state => selectProfile(state, serial));
+  const headline = useHeadline(serial);
+  const probes = useAppSelector(
+    state => selectProbesInUse(state, serial),
+    deepEqual,
+  );
   useEffect(() => fillGaps(app, serial), [app, serial]);
   useLayoutEffect(
     () => navigation.setOptions({headerRight: syncAction(app, serial)}),
     [app, navigation, serial],
   );
-  return name && profile ? (
-    <Watched serial={serial} name={name} profile={profile} />
+  return name && headline ? (
+    <Watched {...{serial, name, headline, probes}} />
   ) : (
     <Page>
       <EmptyState icon="snowflake-off" tone="muted" title={words.notWatched}>

@@ -1,9 +1,9 @@
 import {useApp, useAppSelector} from 'hooks';
 import type {ScreenProps} from 'runtime/routes';
 import {strings} from 'strings';
-import {pickProfile} from './actions';
+import {setProfile} from './actions';
 import {RulesEditor} from './parts/rulesEditor';
-import {setups} from './state';
+import {selectProbes} from './selectors';
 
 const words = strings.coldChain.profile;
 
@@ -13,13 +13,18 @@ export function CustomLimitsScreen({
 }: ScreenProps<'ColdChainLimits'>) {
   const {serial, probe} = route.params;
   const app = useApp();
-  const setup = useAppSelector(state => setups.one(state, serial));
+  const last = useAppSelector(
+    state =>
+      selectProbes(state, serial)
+        .find(({key}) => key === probe)
+        ?.changes.slice(-1)[0]?.profile,
+  );
   return (
     <RulesEditor
-      profile={setup?.changes.slice(-1)[0].profile}
-      hint={setup ? words.later : words.first}
+      profile={last}
+      hint={last ? words.later : words.first}
       onSave={profile => {
-        pickProfile(app, serial, probe, profile);
+        setProfile(app, serial, probe, profile);
         navigation.popTo('ColdChain', {serial});
       }}
     />

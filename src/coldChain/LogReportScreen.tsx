@@ -29,7 +29,7 @@ import {LogVerdict} from './parts/logVerdict';
 import {describeProfile, nameOf, ProfileList} from './parts/profileList';
 import {ReportAction} from './parts/reportAction';
 import {RulesEditor} from './parts/rulesEditor';
-import {selectProbe, selectProfile} from './selectors';
+import {selectProbesInUse} from './selectors';
 import {useUnit} from './useColdChain';
 
 const words = strings.coldChain.log;
@@ -40,12 +40,12 @@ function LogReport({open, columns}: {open: OpenLog; columns: Temperature[]}) {
   const app = useApp();
   const serial = open.file.deviceId;
   const shownUnit = useUnit();
-  const [profile, setProfile] = useState<Profile | undefined>(() =>
-    selectProfile(app.getState(), serial),
+  const [profile, setProfile] = useState<Profile | undefined>(
+    () => selectProbesInUse(app.getState(), serial)[0]?.profile,
   );
   const [place, setPlace] = useState(() => {
     const state = app.getState();
-    const watched = selectProbe(state, serial)?.key;
+    const watched = selectProbesInUse(state, serial)[0]?.key;
     return Math.max(
       0,
       columns.findIndex(

@@ -1,6 +1,6 @@
 import {audit} from 'analysis/coldChain';
 import {Card, Page, RadioList} from 'components';
-import {useApp, useAppSelector} from 'hooks';
+import {useApp} from 'hooks';
 import {DatesSheet} from 'charts';
 import type {ScreenProps} from 'runtime/routes';
 import {useState} from 'react';
@@ -10,9 +10,7 @@ import type {Period} from 'types';
 import {ReportAction} from './parts/reportAction';
 import {VerdictCard} from './parts/verdictCard';
 import {REPORT_PERIODS, reportPeriods, saveDeviceReport} from './reports';
-import {selectProbe} from './selectors';
-import {useBacklog, useReviews} from './useBacklog';
-import {useLedger, useZone} from './useColdChain';
+import {useProbe, useZone} from './useColdChain';
 import {describeDays, verdictWords} from './wording';
 
 const words = strings.coldChain.report;
@@ -23,10 +21,9 @@ export function ReportScreen({route}: ScreenProps<'ColdChainReport'>) {
   const {serial} = route.params;
   const app = useApp();
   const zone = useZone(serial);
-  const {ledger, now} = useLedger(serial);
-  const {withdrawn} = useBacklog(serial, ledger, now);
-  const reviews = useReviews(serial);
-  const first = useAppSelector(state => selectProbe(state, serial)?.first);
+  const {probe, record, circumstances} = useProbe(serial, route.params.probe);
+  const {now} = circumstances;
+  const first = probe?.series?.first;
   const periods = reportPeriods(now, zone);
   const [choice, choose] = useState<Named | Period>(
     (first ?? now) < periods.lastMonth.end ? 'lastMonth' : 'thisMonth',
@@ -34,14 +31,15 @@ export function ReportScreen({route}: ScreenProps<'ColdChainReport'>) {
   const [picking, setPicking] = useState(false);
   const isNamed = typeof choice === 'string';
   const period = isNamed ? periods[choice] : choice;
-  const found =
-    ledger && audit(ledger, period, now, {reviews, withdrawn: [...withdrawn]});
+  const found = record && audit(record, period, circumstances);
   return (
     <Page
       footer={
         <ReportAction
           key={`${period.start} ${period.end}`}
-          make={job => saveDeviceReport(app, serial, period, job)}
+          make={job =>
+            saveDeviceReport(app, serial, route.params.probe, period, job)
+          }
         />
       }>
       <Card flush>
@@ -68,7 +66,7 @@ export function ReportScreen({route}: ScreenProps<'ColdChainReport'>) {
       {found && (
         <VerdictCard
           subject={words.preview}
-          {...verdictWords(found.judgement)}
+          {...verdictWords(found.finding)}
           lines={found.reasons}
         />
       )}

@@ -1,4 +1,4 @@
-import {coversAlarm, matcher, noteSchema} from 'analysis/coldChain';
+import {isSuspectPeak, indexReviews, noteSchema} from 'analysis/coldChain';
 import {
   Button,
   Card,
@@ -8,19 +8,17 @@ import {
   Text,
   useSnackbar,
 } from 'components';
-import {useApp, useAppSelector} from 'hooks';
+import {useApp} from 'hooks';
 import type {ScreenProps} from 'runtime/routes';
 import {useState} from 'react';
 import {strings} from 'strings';
 import {formatDateTime} from 'tools/format';
-import {saveNote} from './actions';
+import {saveReview} from './actions';
 import {ExcursionChart, ExcursionFacts} from './parts/excursionFacts';
 import {ExcursionRow, noteText} from './parts/excursionRow';
 import {useInitialsField} from './parts/initialsField';
 import {ListCard} from './parts/listCard';
-import {selectProbe} from './selectors';
-import {useReviews} from './useBacklog';
-import {useLedger, useUnit, useZone} from './useColdChain';
+import {useProbe, useUnit, useZone} from './useColdChain';
 import {describeExcursion} from './wording';
 
 const words = strings.coldChain.review;
@@ -29,17 +27,17 @@ export function ReviewScreen({
   navigation,
   route,
 }: ScreenProps<'ColdChainReview'>) {
-  const {serial, excursions, withdrawn} = route.params;
+  const {serial, probe: key, excursions} = route.params;
   const [first] = excursions;
   const isLone = excursions.length === 1;
   const app = useApp();
   const say = useSnackbar();
   const unit = useUnit();
   const zone = useZone(serial);
-  const {ledger, now} = useLedger(serial);
-  const label = useAppSelector(state => selectProbe(state, serial)?.label);
-  const reviews = useReviews(serial, first.probe);
-  const [earlier] = useState(() => (isLone ? matcher(reviews)(first) : []));
+  const {probe, record, circumstances} = useProbe(serial, key);
+  const label = probe?.series?.label;
+  const [index] = useState(() => indexReviews(circumstances.reviews));
+  const earlier = isLone ? index.of(first) : [];
   const initials = useInitialsField();
   const [text, setText] = useState('');
   const [stage, setStage] = useState<'typing' | 'tried' | 'saving'>('typing');
@@ -51,7 +49,10 @@ export function ReviewScreen({
       return setStage('tried');
     }
     setStage('saving');
-    const saved = saveNote(app, serial, excursions, {note, initials: signed});
+    const saved = saveReview(app, serial, key, excursions, {
+      note,
+      initials: signed,
+    });
     navigation.popTo('ColdChain', {serial});
     if (await saved) {
       say(words.saved);
@@ -60,7 +61,7 @@ export function ReviewScreen({
   const longest = excursions.reduce((a, b) =>
     b.durationMs > a.durationMs ? b : a,
   );
-  const isReview = first.alarm && !coversAlarm(earlier);
+  const isReview = first.alarm && index.stateOf(first) !== 'reviewed';
   return (
     <Page
       footer={
@@ -74,7 +75,7 @@ export function ReviewScreen({
         <ExcursionFacts
           excursion={first}
           reviews={earlier}
-          withdrawn={withdrawn}
+          suspect={!!record && isSuspectPeak(record.series, first)}
           zone={zone}
         />
       ) : (
@@ -90,8 +91,8 @@ export function ReviewScreen({
       )}
       {earlier.length > 0 && (
         <Card title={words.notes}>
-          {earlier.map((review, index) => (
-            <Text key={index} selectable>
+          {earlier.map((review, place) => (
+            <Text key={place} selectable>
               {noteText(review, zone)}
             </Text>
           ))}
@@ -108,15 +109,18 @@ export function ReviewScreen({
         />
         {initials.field}
       </Card>
-      {isLone && !withdrawn && ledger && label !== undefined && (
-        <ExcursionChart excursion={first} {...{zone, ledger, now, label}} />
+      {isLone && record && label !== undefined && (
+        <ExcursionChart
+          excursion={first}
+          {...{zone, record, circumstances, label}}
+        />
       )}
       {!isLone && (
         <ListCard
           title={words.toReview}
           items={excursions}
-          renderRow={(alarm, key) => (
-            <ExcursionRow key={key} excursion={alarm} zone={zone} />
+          renderRow={(alarm, id) => (
+            <ExcursionRow key={id} excursion={alarm} zone={zone} />
           )}
         />
       )}

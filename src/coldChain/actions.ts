@@ -1,104 +1,181 @@
-/** What the person can do. Judging follows by itself. */
+/** What the person can do. Evaluation follows by itself. */
 import {
-  dailyCheck,
-  markOf,
-  sameProfile,
-  type DailyCheck,
+  checkFigures,
+  type Excursion,
   type Profile,
+  type ProbeRecord,
   type Review,
+  subjectOfStandstill,
+  subjectsOf,
 } from 'analysis/coldChain';
-import {askToNotify, clearAlert} from 'monitors';
+import type {Standstill} from 'analysis/episodes';
+import deepEqual from 'fast-deep-equal';
+import {readSeries} from 'history/read';
+import {selectDeviceTime, selectRecordDoubts} from 'history/selectors';
 import {syncNow} from 'history/sync';
+import {askToNotify} from 'monitors/alerts/notify';
+import {saveSetting} from 'monitors/settings';
 import type {AppContext} from 'runtime/context';
-import {selectOpenAlerts} from './announce';
-import {judgeDevice} from './judging';
-import {selectChecks, selectNotes, selectSince} from './selectors';
+import {type JobOptions, runInSlices} from 'tools/steps';
+import type {Period} from 'types';
 import {
-  checks,
-  notes,
-  setups,
-  standings,
-  type Finding,
-  type Note,
-} from './state';
+  type Probe,
+  selectCircumstances,
+  selectProbes,
+  selectProbesInUse,
+  selectSince,
+} from './selectors';
+import {checks, type ProbeCheck, profiles, reviews, summaries} from './state';
+import {evaluatedProbe} from './useCase';
 
-/** The first profile covers the past too; a later one counts from now. */
-export function pickProfile(
+type Signature = Pick<Review, 'note' | 'initials'>;
+
+/** A probe's first profile covers the past too, and a later one counts from now. Null marks it as not in use. */
+export function setProfile(
   app: AppContext,
   serial: string,
-  probe: string,
-  profile: Profile,
+  reading: string,
+  profile: Profile | null,
+  initials?: string,
 ): void {
-  const before = setups.one(app.getState(), serial)?.changes ?? [];
-  const current = before[before.length - 1]?.profile;
-  const changes =
-    current && sameProfile(current, profile)
-      ? before
-      : [...before, {from: Date.now(), profile}];
-  app.dispatch(setups.put(serial, {probe, changes, stopped: false}));
-  askToNotify(app);
+  const current = selectProbes(app.getState(), serial).find(
+    ({key}) => key === reading,
+  )?.profile;
+  if (!deepEqual(current, profile)) {
+    saveSetting(app, profiles, serial, {
+      reading,
+      profile,
+      ...(initials && {initials}),
+    });
+  }
+  if (profile) {
+    void askToNotify(app);
+  }
 }
 
 /** A gap from while the app was closed is likely in the device's log, so that is fetched at once. */
 export function fillGaps(app: AppContext, serial: string): void {
   const state = app.getState();
-  const verdict = standings.one(state, serial)?.verdict;
-  if (state.presence[serial] && verdict === 'incomplete') {
+  if (
+    state.presence[serial] &&
+    summaries
+      .one(state, serial)
+      ?.probes.some(({doubts}) => doubts.includes('gap'))
+  ) {
     void syncNow(app, serial);
   }
 }
 
-export function stopWatching(app: AppContext, serial: string): void {
-  const state = app.getState();
-  const setup = setups.one(state, serial);
-  if (setup) {
-    app.dispatch(setups.put(serial, {...setup, stopped: true}));
-  }
-  for (const {condition} of selectOpenAlerts(state, serial)) {
-    clearAlert(app, serial, condition);
-  }
-}
-
-/** One note on these excursions and no others. Resolves with whether it reached storage. */
-export async function saveNote(
+async function sign(
   app: AppContext,
   serial: string,
-  excursions: Finding[],
-  words: Pick<Review, 'note' | 'initials'>,
-): Promise<boolean> {
-  const at = Date.now();
-  const byRule = new Map<string, Note>();
-  for (const excursion of excursions) {
-    const {probe, lane, rule, alarm, peak} = excursion;
-    const id = [lane, rule.side, alarm, probe].join();
-    const known = byRule.get(id);
-    if (known) {
-      known.mark.moments.push(peak.time);
-    } else {
-      byRule.set(id, {...words, at, probe, mark: markOf(excursion)});
-    }
-  }
-  const before = selectNotes(app.getState(), serial);
-  app.dispatch(notes.put(serial, [...before, ...byRule.values()]));
-  await judgeDevice(app, serial);
+  reading: string,
+  subjects: Pick<Review, 'about' | 'seen'>[],
+  signature: Signature,
+) {
+  const signed = subjects.map(subject => ({
+    ...subject,
+    ...signature,
+    reading,
+    at: Date.now(),
+  }));
+  app.dispatch(reviews.add(app.getState(), serial, ...signed));
+  await app.services.monitors.evaluate(serial);
   return app.services.storage.save();
 }
 
-/** What a check made now would record, yet to be signed; undefined if the history cannot be read. */
+/** One note on these excursions, as they were shown, and no others. Resolves with whether it reached storage. */
+export const saveReview = (
+  app: AppContext,
+  serial: string,
+  reading: string,
+  excursions: Excursion[],
+  signature: Signature,
+) => sign(app, serial, reading, subjectsOf(excursions), signature);
+
+/** Says that the temperature really stood still. */
+export const acceptStandstill = (
+  app: AppContext,
+  serial: string,
+  reading: string,
+  stretch: Standstill,
+  signature: Signature,
+) => sign(app, serial, reading, [subjectOfStandstill(stretch)], signature);
+
+/** A probe's evaluation with the readings of a period; undefined if it has none. */
+export async function readProbe(
+  app: AppContext,
+  serial: string,
+  probe: Probe,
+  period: Period,
+  job: JobOptions = {},
+): Promise<ProbeRecord | undefined> {
+  const evaluated = evaluatedProbe(app, serial, probe);
+  return (
+    evaluated && {
+      ...evaluated,
+      series: await readSeries(app, serial, probe.key, period, job),
+    }
+  );
+}
+
+export type CheckDraft = Omit<ProbeCheck, 'at' | 'initials'>;
+
+/**
+ * What a check made now would record for each probe in use; undefined if one
+ * cannot be judged. `synced` is whether a sync has just run to its end.
+ */
 export async function draftCheck(
   app: AppContext,
   serial: string,
   synced: boolean,
-): Promise<DailyCheck | undefined> {
-  const ledger = await judgeDevice(app, serial);
-  const at = Date.now();
-  const since = selectSince(app.getState(), serial, at);
-  return ledger && dailyCheck(ledger, since, {at, synced, initials: ''});
+): Promise<CheckDraft[] | undefined> {
+  await app.services.monitors.evaluate(serial);
+  const state = app.getState();
+  const now = selectDeviceTime(state, serial, Date.now());
+  const facts = {
+    synced: synced && selectRecordDoubts(state, serial).length === 0,
+    online: !!state.presence[serial],
+  };
+  const drafts: CheckDraft[] = [];
+  for (const probe of selectProbesInUse(state, serial)) {
+    const since = selectSince(state, serial, probe, now);
+    const record = await readProbe(app, serial, probe, {
+      start: since,
+      end: Infinity,
+    });
+    if (!record) {
+      return undefined;
+    }
+    const circumstances = selectCircumstances(state, serial, probe.key, now);
+    drafts.push({
+      ...(await runInSlices(
+        checkFigures(record, since, {...circumstances, ...facts}),
+      )),
+      reading: probe.key,
+    });
+  }
+  return drafts;
 }
 
-/** Resolves with whether it reached storage. */
-export function saveCheck(app: AppContext, serial: string, check: DailyCheck) {
-  const before = selectChecks(app.getState(), serial);
-  app.dispatch(checks.put(serial, [...before, check]));
+/** Records the figures of this moment. Resolves with whether they reached storage. */
+export async function signCheck(
+  app: AppContext,
+  serial: string,
+  {initials, synced}: {initials: string; synced: boolean},
+): Promise<boolean> {
+  const drafts = await draftCheck(app, serial, synced);
+  if (!drafts) {
+    return false;
+  }
+  const at = Date.now();
+  app.dispatch(
+    checks.add(
+      app.getState(),
+      serial,
+      ...drafts.map(draft => ({...draft, at, initials})),
+    ),
+  );
+  await app.services.monitors.evaluate(serial);
   return app.services.storage.save();
 }

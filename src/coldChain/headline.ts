@@ -1,30 +1,37 @@
-import {VERDICT_TONES} from 'analysis/coldChain/judge';
-import {isMisdated} from 'analysis/coldChain/wrongClock';
-import {selectDeviceZone} from 'history/selectors';
-import {selectSettings} from 'storage/preferences';
+/** A device's cold chain in words: the worst of its probes. */
+import {isMisdated, VERDICT_TONES} from 'analysis/coldChain';
+import {selectFamily} from 'devices/families';
+import {selectDeviceTime, selectDeviceZone} from 'history/selectors';
+import {selectEvaluationState} from 'monitors/state';
+import type {Badge} from 'monitors/useCase';
 import type {RootState} from 'runtime/context';
+import {selectSettings} from 'storage/preferences';
 import {strings} from 'strings';
 import {formatDuration} from 'tools/format';
 import {MINUTE} from 'tools/time';
 import type {Tone} from 'types';
-import {selectHeld, selectObstacle} from './selectors';
-import {standings, type Standing} from './state';
+import {
+  obstacleOf,
+  type Probe,
+  selectProbeName,
+  selectProbes,
+  selectProbesInUse,
+} from './selectors';
+import {profiles, summaries} from './state';
 import {describeExcursion, formatMoment} from './wording';
 
 const words = strings.coldChain.headline;
 const {report} = strings;
 
-/** A fridge's state in words: `title` is shown large, and `brief` in lists. */
-interface Headline {
+/** `title` is shown large, and `brief` in lists. */
+export interface Headline {
   tone: Tone;
   title: string;
   brief: string;
   lines: string[];
+  /** The latest reading is fresh, and out of range. */
+  isNow?: boolean;
 }
-
-/** A verdict from before the phone's clock was set back is not fresh either. */
-export const isFresh = ({freshUntil, judgedAt}: Standing, now: number) =>
-  freshUntil !== null && now <= freshUntil && now > judgedAt - MINUTE;
 
 const plain = (tone: Tone, title: string, ...lines: string[]): Headline => ({
   tone,
@@ -33,118 +40,184 @@ const plain = (tone: Tone, title: string, ...lines: string[]): Headline => ({
   lines,
 });
 
-function verdictOf(state: RootState, serial: string): Headline {
-  const standing = standings.one(state, serial);
-  const obstacle = selectObstacle(state, serial);
-  if (obstacle || standing?.work === 'failed') {
-    const {title, text} = words.blocked[obstacle ?? 'unreadable'];
-    return plain('warning', title, text);
+const blocked = (reason: keyof typeof words.blocked) =>
+  plain('warning', words.blocked[reason].title, words.blocked[reason].text);
+
+/** What is known of one probe: an episode now, alarms not yet reviewed, or else the verdict since the last check. */
+export function selectProbeHeadline(
+  state: RootState,
+  serial: string,
+  probe: Probe,
+): Headline {
+  const {status} = selectEvaluationState(state, serial);
+  const {evaluatedAt = 0, probes = []} = summaries.one(state, serial) ?? {};
+  const summary = probes.find(({reading}) => reading === probe.key);
+  const obstacle = probe.profile ? obstacleOf(probe) : 'noProfile';
+  if (obstacle || !summary) {
+    return obstacle || status === 'failed'
+      ? blocked(obstacle ?? 'unreadable')
+      : plain('muted', words.checking);
   }
-  if (!standing) {
-    return plain('muted', words.checking);
-  }
-  const {verdict, reasons, ongoing, lastReadingAt, outsideMs} = standing;
-  const now = Date.now();
+
+  const {
+    verdict,
+    doubts,
+    reasons,
+    ongoing,
+    lastReadingAt,
+    freshUntil,
+    outsideMs,
+    unreviewed,
+    newestUnreviewed,
+  } = summary;
+  const now = selectDeviceTime(state, serial, Date.now());
   const when = (time: number) =>
     formatMoment(time, selectDeviceZone(state, serial), now);
-  if (lastReadingAt === null) {
-    return plain('warning', report.verdict.noData, report.reason.noData);
+  const online = state.presence[serial];
+  // A verdict from before the clock was set back is not fresh either.
+  const fresh =
+    online !== false &&
+    status !== 'failed' &&
+    now <= (freshUntil ?? -Infinity) &&
+    now > evaluatedAt - MINUTE;
+  const asOf = lastReadingAt === null ? '' : when(lastReadingAt);
+  const silence =
+    status === 'failed'
+      ? words.blocked.unreadable.title
+      : lastReadingAt === null
+        ? report.reason.noData
+        : report.noDataSince(asOf);
+  const window = words.window(
+    summary.since < (lastReadingAt ?? 0) && when(summary.since),
+    asOf,
+  );
+
+  const waiting: string[] = [];
+  if (newestUnreviewed) {
+    const {start} = newestUnreviewed;
+    const what = describeExcursion(
+      newestUnreviewed,
+      selectSettings(state).temperatureUnit,
+    );
+    waiting.push(
+      report.facts.unreviewed(unreviewed),
+      isMisdated(start, now)
+        ? words.undated(what)
+        : words.dated(what, when(start)),
+    );
   }
-  const fresh = isFresh(standing, now);
-  const silence = report.noDataSince(when(lastReadingAt));
-  const since = standing.since < lastReadingAt && when(standing.since);
-  const window = fresh ? words.window(since, when(lastReadingAt)) : silence;
-  const title = report.verdict[verdict];
-  if (verdict === 'alarm') {
-    return ongoing === 'alarm'
-      ? {
-          tone: 'alarm',
-          title,
-          brief: fresh ? words.stillOut : silence,
-          lines: [report.endedBy.endOfData, ...reasons, window],
-        }
-      : {
-          ...plain('warning', words.reviewed, ...reasons, window),
-          brief: fresh ? words.reviewed : silence,
-        };
-  }
-  if (!fresh) {
+
+  if (ongoing && fresh) {
+    const title = words.now[ongoing.side];
+    const lasted = words.lasted(
+      formatDuration(Math.max(MINUTE, now - ongoing.start)),
+    );
+    const outcome = ongoing.alarm ? report.verdict.alarm : words.notYet;
     return {
-      tone: 'warning',
-      title: verdict === 'noData' ? title : report.verdict.incomplete,
-      brief: silence,
-      lines: [silence, words.catchUp],
+      tone: 'alarm',
+      title,
+      brief: `${title}, ${lasted}`,
+      lines: [`${outcome}, ${lasted}`, ...waiting, window],
+      isNow: true,
     };
   }
-  if (ongoing) {
-    return plain('warning', words.outOfRange, words.notYet, ...reasons, window);
+  if (newestUnreviewed) {
+    return {
+      tone: 'alarm',
+      title: report.verdict.alarm,
+      brief: waiting[0],
+      lines: [...waiting, fresh ? words.inRange(asOf) : silence],
+    };
   }
-  if (verdict === 'noAlarm' && standing.work === 'due') {
+  if (status === 'failed') {
+    return blocked('unreadable');
+  }
+  if (lastReadingAt === null) {
+    return plain('warning', report.verdict.noData, silence);
+  }
+  if (!fresh) {
+    const title = ongoing?.alarm
+      ? report.verdict.alarm
+      : verdict === 'noData'
+        ? report.verdict.noData
+        : report.verdict.incomplete;
+    const lines = [silence, ongoing ? report.endedBy.endOfData : words.catchUp];
+    return {
+      tone: ongoing?.alarm ? 'alarm' : 'warning',
+      title,
+      brief: silence,
+      lines,
+    };
+  }
+  if (verdict === 'alarm') {
+    return plain('warning', words.reviewed, ...reasons, window);
+  }
+  if (verdict !== 'noAlarm') {
+    const [doubt] = doubts;
+    const title = report.verdict[verdict];
+    return {
+      tone: VERDICT_TONES[verdict],
+      title,
+      brief: doubt ? `${title}: ${words.doubts[doubt].brief}` : title,
+      lines: [
+        ...reasons,
+        ...doubts.map(one => words.doubts[one].advice),
+        window,
+      ],
+    };
+  }
+  if (status === 'due' || !online) {
     return plain('muted', words.checking);
   }
+  const brief = [
+    `${report.verdict.noAlarm} ${report.asOf(asOf)}`,
+    outsideMs > 0 && report.reason.outside(formatDuration(outsideMs)),
+  ];
   return {
-    tone: VERDICT_TONES[verdict],
-    title,
-    brief: outsideMs
-      ? `${title}, ${report.reason.outside(formatDuration(outsideMs))}`
-      : title,
+    tone: 'good',
+    title: report.verdict.noAlarm,
+    brief: brief.filter(Boolean).join(', '),
     lines: [...reasons, window],
   };
 }
 
-/** How the fridge stands at this moment, whatever went before. */
-function presentOf(state: RootState, serial: string, now: number): string {
-  const standing = standings.one(state, serial);
-  if (
-    !standing?.lastReadingAt ||
-    standing.work === 'failed' ||
-    selectObstacle(state, serial)
-  ) {
-    return verdictOf(state, serial).brief;
+const GRAVEST_FIRST: Tone[] = ['alarm', 'warning', 'muted', 'info', 'good'];
+const rank = ({tone, isNow}: Headline) =>
+  isNow ? -1 : GRAVEST_FIRST.indexOf(tone);
+
+/** The worst of a device's probes, by name where it has several. One that has no profile yet keeps it from being green. */
+export function selectHeadline(
+  state: RootState,
+  serial: string,
+): (Headline & {probe: Probe}) | undefined {
+  if (selectProbesInUse(state, serial).length === 0) {
+    return undefined;
   }
-  const last = formatMoment(
-    standing.lastReadingAt,
-    selectDeviceZone(state, serial),
-    now,
-  );
-  if (!isFresh(standing, now)) {
-    return report.noDataSince(last);
-  }
-  return standing.ongoing ? report.endedBy.endOfData : words.inRange(last);
+  const [worst] = selectProbes(state, serial)
+    .filter(({profile}) => profile !== null)
+    .map(probe => ({...selectProbeHeadline(state, serial, probe), probe}))
+    .sort((a, b) => rank(a) - rank(b));
+  const name =
+    worst.tone === 'good'
+      ? undefined
+      : selectProbeName(state, serial, worst.probe.key);
+  return name
+    ? {
+        ...worst,
+        brief: `${name}: ${worst.brief}`,
+        lines: [words.probe(name), ...worst.lines],
+      }
+    : worst;
 }
 
-export const selectUnreviewed = (state: RootState, serial: string) =>
-  Math.max(
-    selectHeld(state, serial).length,
-    standings.one(state, serial)?.unreviewed ?? 0,
-  );
-
-/** Any alarm not yet reviewed, or else the verdict since the last check. */
-export function selectHeadline(state: RootState, serial: string): Headline {
-  const unreviewed = selectUnreviewed(state, serial);
-  if (unreviewed === 0) {
-    return verdictOf(state, serial);
+export function selectBadges(state: RootState, serial: string): Badge[] {
+  const headline = selectHeadline(state, serial);
+  if (headline) {
+    return [{tone: headline.tone, text: headline.brief, isNow: headline.isNow}];
   }
-  const now = Date.now();
-  const brief = report.facts.unreviewed(unreviewed);
-  const latest = selectHeld(state, serial)
-    .slice(-1)
-    .map(alarm => {
-      const what = describeExcursion(
-        alarm,
-        selectSettings(state).temperatureUnit,
-      );
-      return isMisdated(alarm.start, now)
-        ? words.undated(what)
-        : words.dated(
-            what,
-            formatMoment(alarm.start, selectDeviceZone(state, serial), now),
-          );
-    });
-  return {
-    tone: 'alarm',
-    title: report.verdict.alarm,
-    brief,
-    lines: [brief, ...latest, presentOf(state, serial, now)],
-  };
+  const isNew =
+    selectFamily(state, serial).useCase === 'coldChain' &&
+    !profiles.one(state, serial) &&
+    selectProbes(state, serial).length > 0;
+  return isNew ? [{tone: 'info', icon: 'snowflake', text: words.invite}] : [];
 }

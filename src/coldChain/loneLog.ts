@@ -1,5 +1,5 @@
 /** The verdict and the report for one file of My Files. */
-import {buildLedger, judge, readyLog, type Profile} from 'analysis/coldChain';
+import {evaluateProbe, judge, readyLog, type Profile} from 'analysis/coldChain';
 import {calibrate, type Calibration} from 'analysis/history/calibration';
 import {rowsOf} from 'analysis/logs/columns';
 import type {Log, LogColumn} from 'analysis/logs/types';
@@ -9,7 +9,7 @@ import {columnId, type Correction} from 'history/state';
 import type {AppContext, RootState} from 'runtime/context';
 import {runInSlices, type JobOptions} from 'tools/steps';
 import {saveReport} from './reports';
-import {selectKeyOf} from './selectors';
+import {selectSeriesKey} from 'monitors/settings';
 
 /** `id` is the column's name in its device's history, which a correction does not change. */
 export type Temperature = LogColumn & {id: string};
@@ -32,7 +32,7 @@ export const selectKeyOfColumn = (
   state: RootState,
   serial: string,
   {id}: Temperature,
-) => selectKeyOf(state, serial, `log:${id}`);
+) => selectSeriesKey(state, serial, `log:${id}`);
 
 export type JudgedLog = NonNullable<Awaited<ReturnType<typeof judgeLog>>>;
 
@@ -56,13 +56,13 @@ export async function judgeLog(
   // A copy, since the log's own values are shared with other screens.
   const series = {...read.series, values: read.series.values.slice()};
   await runInSlices(calibrate(series, calibrations), {signal});
-  const ledger = await runInSlices(
-    buildLedger(series, [{from: period.start, profile}]),
+  const record = await runInSlices(
+    evaluateProbe(series, [{from: period.start, profile}]),
     job,
   );
-  const judgement = judge(ledger, period);
+  const judgement = await runInSlices(judge(record, period), {signal});
   return {
-    ledger,
+    record,
     period,
     unreadable,
     judgement,
@@ -74,7 +74,7 @@ export async function judgeLog(
 export async function saveLogReport(
   app: AppContext,
   {file, bytes, log, zone}: OpenLog,
-  {ledger, period, probe, unreadable, calibrations}: JudgedLog,
+  {record, period, probe, unreadable, calibrations}: JudgedLog,
   job: JobOptions,
 ) {
   const source = {
@@ -87,7 +87,7 @@ export async function saveLogReport(
     app,
     {serial: file.deviceId, deviceName: file.deviceName},
     {
-      ledger,
+      record,
       period,
       zone,
       probe,

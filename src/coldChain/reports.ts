@@ -6,6 +6,7 @@ import {saveToMyFiles} from 'files/myFiles';
 import {monthOf} from 'charts/calendar';
 import {
   selectCalibrations,
+  selectDeviceTime,
   selectDeviceZone,
   selectSummary,
 } from 'history/selectors';
@@ -18,10 +19,13 @@ import {fail} from 'tools/result';
 import {runInSlices, type JobOptions} from 'tools/steps';
 import {isoInZone, startOfDay} from 'tools/zone';
 import type {Period, Zone} from 'types';
-import {backlogOf, reviewsOf, selectRecords} from './backlog';
-import {followLedger, judgeDevice} from './judging';
 import {loadReportWriter} from './reportWriter';
-import {selectChecks, selectProbe} from './selectors';
+import {readProbe} from './actions';
+import {
+  selectChecks,
+  selectCircumstances,
+  selectProbesInUse,
+} from './selectors';
 
 export const REPORT_PERIODS = ['lastMonth', 'thisMonth', 'lastWeek'] as const;
 
@@ -62,17 +66,11 @@ export async function saveReport(
   return saveToMyFiles(app, {...owner, fileName, type: 'pdf', bytes});
 }
 
-async function wholeLedger(app: AppContext, serial: string) {
-  const letGo = followLedger(app, serial, () => {});
-  const ledger = await judgeDevice(app, serial);
-  letGo();
-  return ledger;
-}
-
 /** Syncs first if the log may hold more of the period. What stays missing is printed as a gap. */
 export async function saveDeviceReport(
   app: AppContext,
   serial: string,
+  key: string,
   period: Period,
   job: JobOptions,
 ) {
@@ -80,26 +78,34 @@ export async function saveDeviceReport(
   if (app.getState().presence[serial] && (lastSyncAt ?? 0) < period.end) {
     await syncNow(app, serial);
   }
-  const ledger = await wholeLedger(app, serial);
-  const madeAt = Date.now();
+  await app.services.monitors.evaluate(serial);
   const state = app.getState();
+  const madeAt = selectDeviceTime(state, serial, Date.now());
   const device = devices.one(state, serial);
-  const probe = selectProbe(state, serial);
-  if (!ledger || !device || !probe) {
+  const probe = selectProbesInUse(state, serial).find(one => one.key === key);
+  const record =
+    probe &&
+    (await readProbe(
+      app,
+      serial,
+      probe,
+      {start: period.start, end: Infinity},
+      job,
+    ));
+  if (!record || !device) {
     return fail('unreadable');
   }
-  const records = selectRecords(state, serial);
-  const sources = await listSources(app, serial, period, probe.key);
+  const sources = await listSources(app, serial, period, key);
   return saveReport(
     app,
     {serial, deviceName: device.name},
     {
-      ledger,
+      record,
       period,
       madeAt,
       zone: selectDeviceZone(state, serial),
       name: device.name,
-      probe: probe.label,
+      probe: probe.series?.label ?? key,
       unreadable: sources.reduce((sum, {noReading}) => sum + noReading, 0),
       sources: sources
         .filter(
@@ -114,11 +120,10 @@ export async function saveDeviceReport(
       device: {
         serial,
         model: device.model,
-        reviews: reviewsOf(records),
-        checks: selectChecks(state, serial),
-        withdrawn: backlogOf(records, ledger, madeAt).absent,
+        ...selectCircumstances(state, serial, key, madeAt),
+        checks: selectChecks(state, serial, key),
       },
-      calibrations: selectCalibrations(state, serial, probe.key),
+      calibrations: selectCalibrations(state, serial, key),
     },
     job,
   );

@@ -2,11 +2,10 @@
 import {
   celsiusSchema,
   customProfile,
-  ruleSchema,
+  alarmRuleSchema,
   type Profile,
-  type Rule,
-  type Side,
 } from 'analysis/coldChain';
+import type {Rule, Side} from 'analysis/episodes';
 import type {Display} from 'analysis/display';
 import {strings} from 'strings';
 import {fail, ok} from 'tools/result';
@@ -38,9 +37,9 @@ export function formOf({minC, maxC, rules}: Profile, display: Display) {
     celsius === null ? '' : typedText(display.toShown(celsius));
   return {
     range: {low: text(minC), high: text(maxC)},
-    rules: rules.map(({limitC, delayMin, ...rest}) => ({
+    rules: rules.map(({limit, delayMin, ...rest}) => ({
       ...rest,
-      limit: text(limitC),
+      limit: text(limit),
       delay: typedText(delayMin),
     })),
   } satisfies RulesForm;
@@ -80,21 +79,21 @@ function readTemperature(text: string, display: Display): number | string {
 }
 
 export function readRule(
-  {limit, delay, ...rest}: RuleForm,
+  {limit: typed, delay, ...rest}: RuleForm,
   display: Display,
 ): Result<Rule, RuleErrors> {
-  const limitC = readTemperature(limit, display);
-  const {data: delayMin} = ruleSchema.shape.delayMin.safeParse(
+  const limit = readTemperature(typed, display);
+  const {data: delayMin} = alarmRuleSchema.shape.delayMin.safeParse(
     parseTyped(delay.trim() || '0'),
   );
-  if (typeof limitC === 'string' || delayMin === undefined) {
+  if (typeof limit === 'string' || delayMin === undefined) {
     return fail({
-      limit: typeof limitC === 'string' ? limitC : undefined,
+      limit: typeof limit === 'string' ? limit : undefined,
       delay: delayMin === undefined ? words.badDelay : undefined,
     });
   }
   // With no delay there is nothing to add up.
-  return ok({...rest, limitC, delayMin, mode: delayMin ? rest.mode : 'single'});
+  return ok({...rest, limit, delayMin, mode: delayMin ? rest.mode : 'single'});
 }
 
 export function readForm(
@@ -125,11 +124,11 @@ export function readForm(
     if (!rule.ok) {
       return rule.failure;
     }
-    const {side, limitC} = rule.value;
+    const {side, limit} = rule.value;
     const takesInRange =
       side === 'high'
-        ? limitC <= (minC ?? -Infinity)
-        : limitC >= (maxC ?? Infinity);
+        ? limit <= (minC ?? -Infinity)
+        : limit >= (maxC ?? Infinity);
     return takesInRange ? {limit: words.wrongSide} : {};
   });
   const rules = read.flatMap(rule => (rule.ok ? [rule.value] : []));

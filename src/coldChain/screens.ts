@@ -7,15 +7,15 @@ import {DayScreen} from './DayScreen';
 import {LogReportScreen} from './LogReportScreen';
 import {ReportScreen} from './ReportScreen';
 import {ReviewScreen} from './ReviewScreen';
-import type {Finding} from './state';
+import type {Excursion} from 'analysis/coldChain';
 
 type ColdChainRoutes = {
   ColdChain: {serial: string};
-  ColdChainDay: {serial: string; day: Period};
+  ColdChainDay: {serial: string; probe: string; day: Period};
   ColdChainLimits: {serial: string; probe: string};
   /** The note covers what the person was shown, and no alarm that comes meanwhile. */
-  ColdChainReview: {serial: string; excursions: Finding[]; withdrawn?: boolean};
-  ColdChainReport: {serial: string};
+  ColdChainReview: {serial: string; probe: string; excursions: Excursion[]};
+  ColdChainReport: {serial: string; probe: string};
   LogReport: {fileId: string};
 };
 

@@ -1,121 +1,168 @@
 /** What the store alone says about a device's cold chain. */
 import {createSelector} from '@reduxjs/toolkit';
-import type {DailyCheck} from 'analysis/coldChain';
-import type {PlannedColumn} from 'history/plan';
+import type {
+  Circumstances,
+  Doubt,
+  Profile,
+  ProfileChange,
+} from 'analysis/coldChain';
+import type {SeriesInfo} from 'history/plan';
 import {
   selectPlan,
+  selectRecordDoubts,
   selectSeries,
-  selectSummary,
   selectSync,
 } from 'history/selectors';
+import {selectSettingsByReading, seriesKeyIn} from 'monitors/settings';
 import type {RootState} from 'runtime/context';
+import {selectUnusableTables} from 'storage/health';
 import {DAY} from 'tools/time';
-import {checks, heldAlarms, notes, setups} from './state';
+import {checks, profiles, reviews, summaries} from './state';
 
-const NONE: never[] = [];
-
-/** Undefined unless the device is being judged. */
-export function selectSetup(state: RootState, serial: string) {
-  const setup = setups.one(state, serial);
-  return setup?.stopped ? undefined : setup;
+/** A temperature of a device, and what the person has said of it. */
+export interface Probe {
+  /** The series' key. */
+  key: string;
+  /** Undefined if this phone has no readings of it. */
+  series: SeriesInfo | undefined;
+  /** Null if it is marked as not in use, and undefined until the person has said. */
+  profile: Profile | null | undefined;
+  /** Every profile that it has had. A time in which it was not in use is judged too. */
+  changes: ProfileChange[];
 }
 
-export const selectProfile = (state: RootState, serial: string) =>
-  selectSetup(state, serial)?.changes.slice(-1)[0].profile;
+export type ProbeInUse = Probe & {profile: Profile};
 
-export const selectNotes = (state: RootState, serial: string) =>
-  notes.one(state, serial) ?? NONE;
+/** Those that can be judged at once, from a log, come first. */
+export function selectProbes(state: RootState, serial: string): Probe[] {
+  const {list, columns} = selectPlan(state, serial);
+  const settings = selectSettingsByReading(state, profiles, serial);
+  const rank = ({key, unit}: SeriesInfo) =>
+    unit === null ? 2 : Number(!columns.some(one => one.seriesKey === key));
+  const temperatures = list
+    .filter(({kind}) => kind === 'temperature')
+    .sort((a, b) => rank(a) - rank(b));
+  return [
+    ...new Set([...temperatures.map(({key}) => key), ...settings.keys()]),
+  ].map(key => {
+    const entries = settings.get(key) ?? [];
+    return {
+      key,
+      series: selectSeries(state, serial, key),
+      profile: entries[entries.length - 1]?.profile,
+      changes: entries.flatMap(({from, profile}) =>
+        profile ? {from, profile} : [],
+      ),
+    };
+  });
+}
 
-export const selectHeld = (state: RootState, serial: string) =>
-  heldAlarms.one(state, serial) ?? NONE;
+export const selectProbesInUse = (state: RootState, serial: string) =>
+  profiles.one(state, serial)
+    ? selectProbes(state, serial).filter(
+        (probe): probe is ProbeInUse => !!probe.profile,
+      )
+    : [];
 
-export const selectChecks = (state: RootState, serial: string): DailyCheck[] =>
-  checks.one(state, serial) ?? NONE;
+/** Why a probe can have no verdict, if so. */
+export function obstacleOf({series}: Probe) {
+  if (series?.kind !== 'temperature') {
+    return 'noProbe';
+  }
+  return series.unit === '°C' ? undefined : 'unit';
+}
 
-export const selectLastCheck = (
+/** Names a probe where its device has several. */
+export const selectProbeName = (
   state: RootState,
   serial: string,
-): DailyCheck | undefined => selectChecks(state, serial).slice(-1)[0];
-
-/** A log's column keeps being the same probe when it joins a live reading. */
-export const keyOf = (columns: PlannedColumn[], probe: string) =>
-  columns.find(({id}) => `log:${id}` === probe)?.seriesKey ?? probe;
-
-export const selectKeyOf = (state: RootState, serial: string, probe: string) =>
-  keyOf(selectPlan(state, serial).columns, probe);
+  key: string,
+) =>
+  selectProbes(state, serial).filter(({profile}) => profile !== null).length > 1
+    ? (selectSeries(state, serial, key)?.label ?? key)
+    : undefined;
 
 export const selectHasLog = (state: RootState, serial: string, key: string) =>
   selectPlan(state, serial).columns.some(({seriesKey}) => seriesKey === key);
 
-/** The temperatures that could be judged. Those that can be at once, from a log, come first. */
-export const selectProbes = createSelector([selectPlan], ({list, columns}) => {
-  const rank = ({key, unit}: (typeof list)[number]) =>
-    unit === null ? 2 : Number(!columns.some(one => one.seriesKey === key));
-  return list
-    .filter(({kind}) => kind === 'temperature')
-    .sort((a, b) => rank(a) - rank(b));
-});
+const ofProbe = <Item extends {reading?: string}>(table: {
+  of(state: RootState, serial: string): Item[];
+}) =>
+  createSelector(
+    [
+      table.of,
+      (state: RootState, serial: string) => selectPlan(state, serial).columns,
+      (_: RootState, __: string, key: string) => key,
+    ],
+    (items, columns, key) =>
+      items.filter(
+        ({reading}) =>
+          reading === undefined || seriesKeyIn(columns, reading) === key,
+      ),
+  );
 
-export function selectProbe(state: RootState, serial: string) {
-  const probe = setups.one(state, serial)?.probe;
-  return probe === undefined
-    ? undefined
-    : selectSeries(state, serial, selectKeyOf(state, serial, probe));
-}
+export const selectReviews = ofProbe(reviews);
+/** Empty until `storage.load` has read them, which the first evaluation does. */
+export const selectChecks = ofProbe(checks);
 
-/** Why there can be no verdict, if so. */
-export function selectObstacle(state: RootState, serial: string) {
-  const probe = selectProbe(state, serial);
-  if (probe?.kind !== 'temperature') {
-    return 'noProbe';
-  }
-  return probe.unit === '°C' ? undefined : 'unit';
-}
-
-/** Whether the log is known to begin where its readings on this phone do. */
-function hasWholeLog(
+/** What, beside its readings, bears on a probe's verdict. */
+export function selectCircumstances(
   state: RootState,
   serial: string,
   key: string,
   now: number,
+): Required<Circumstances> {
+  const isSettingLost = selectUnusableTables(state, serial).some(
+    table => !SIGNATURES.includes(table),
+  );
+  const doubts: Doubt[] = [
+    ...selectRecordDoubts(state, serial),
+    ...(isSettingLost ? (['settingLost'] as const) : []),
+  ];
+  return {now, doubts, reviews: selectReviews(state, serial, key)};
+}
+
+/** The loss of one of these can only make a verdict stricter. */
+const SIGNATURES: string[] = [checks.name, reviews.name, 'alerts'];
+
+/**
+ * Where a probe's present verdict starts: at the last reading of the last check
+ * that saw the log. Before any, it takes in the last day and all the time since
+ * its first profile was picked.
+ */
+export function selectSince(
+  state: RootState,
+  serial: string,
+  {key, series, changes}: Probe,
+  now: number,
 ) {
-  const {failure, question} = selectSync(state, serial);
-  return (
+  const checked = selectChecks(state, serial, key).reduce(
+    (latest, {synced, upTo}) =>
+      synced && upTo <= now ? Math.max(latest, upTo) : latest,
+    -Infinity,
+  );
+  if (checked > -Infinity) {
+    return checked;
+  }
+  // A log that is known to be whole may begin within the last day.
+  const hasWholeLog =
     selectPlan(state, serial).columns.some(
       ({seriesKey, first}) => seriesKey === key && first <= now,
     ) &&
-    failure === null &&
-    question?.about !== 'dateOrder' &&
-    selectSummary(state, serial).oversized === undefined
+    selectSync(state, serial).failure === null &&
+    selectRecordDoubts(state, serial).length === 0;
+  return Math.min(
+    changes[0]?.from ?? now,
+    Math.max(now - DAY, series && hasWholeLog ? series.first : -Infinity),
+    now,
   );
 }
 
-/**
- * Where the present verdict starts: at the last check that saw the log. Before
- * any, it takes in the last day and all the time since a profile was picked.
- */
-export function selectSince(state: RootState, serial: string, now: number) {
-  // A check that is dated ahead of the clock vouches for nothing yet.
-  const check = selectChecks(state, serial)
-    .filter(({at, synced}) => synced && at <= now)
-    .pop();
-  const probe = selectProbe(state, serial);
-  const firstReading =
-    probe && hasWholeLog(state, serial, probe.key, now)
-      ? probe.first
-      : -Infinity;
-  return (
-    check?.at ??
-    Math.min(
-      setups.one(state, serial)?.changes[0].from ?? now,
-      Math.max(now - DAY, firstReading),
-      now,
-    )
-  );
-}
-
-/** Those of the newest note or check, on any device. */
+/** Those of the newest review or check, on any device. */
 export const selectLastInitials = (state: RootState) =>
-  [...Object.values(notes.all(state)), ...Object.values(checks.all(state))]
-    .flatMap((list): {at: number; initials: string}[] => list.slice(-1))
-    .sort((a, b) => b.at - a.at)[0]?.initials ?? '';
+  [
+    ...Object.values(reviews.all(state)).flatMap(list => list.slice(-1)),
+    ...Object.values(summaries.all(state)).flatMap(
+      ({lastCheck}) => lastCheck ?? [],
+    ),
+  ].sort((a, b) => b.at - a.at)[0]?.initials ?? '';

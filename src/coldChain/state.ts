@@ -1,96 +1,57 @@
 import type {StateFromReducersMapObject} from '@reduxjs/toolkit';
-import type {Excursion} from 'analysis/coldChain/excursions';
-import {VERDICTS} from 'analysis/coldChain/judge';
-import {profileChangeSchema, sameProfile} from 'analysis/coldChain/profiles';
-import {dailyCheckSchema, reviewSchema} from 'analysis/coldChain/records';
-import {ruleSchema} from 'analysis/coldChain/rules';
-import {defineTable} from 'storage/table';
+import {
+  dailyCheckSchema,
+  DOUBTS,
+  profileSchema,
+  reviewSchema,
+  VERDICTS,
+} from 'analysis/coldChain';
+import {ruleSchema, sideSchema} from 'analysis/episodes';
+import {mergeSettings, settingSchema} from 'monitors/settings';
+import {defineListTable, defineTable, migration} from 'storage/table';
 import {z} from 'zod';
+import {CHECKS_V1, NOTES_V1, SETUP_V1} from './migrations';
 
-/** Every different item of both lists, in order of time. */
-const union =
-  <Item>(timeOf: (item: Item) => number) =>
-  (mine: Item[], theirs: Item[]) => {
-    const textOf = (item: unknown): string =>
-      item && typeof item === 'object'
-        ? Object.entries(item)
-            .map(([key, value]) => key + textOf(value))
-            .sort()
-            .join()
-        : JSON.stringify(item);
-    const all = new Map([...theirs, ...mine].map(one => [textOf(one), one]));
-    return [...all.values()].sort((a, b) => timeOf(a) - timeOf(b));
-  };
-
-const setupSchema = z.object({
-  /** The key that the judged series had when it was chosen. */
-  probe: z.string(),
-  changes: z.array(profileChangeSchema).min(1),
-  /** Nothing is judged for now, and the records stay. */
-  stopped: z.boolean(),
+/** A null profile marks a probe as not in use. */
+const profileSettingSchema = settingSchema.extend({
+  profile: profileSchema.nullable(),
 });
-export type Setup = z.infer<typeof setupSchema>;
+export type ProfileSetting = z.infer<typeof profileSettingSchema>;
 
-export const setups = defineTable({
-  name: 'coldChainSetups',
+export const profiles = defineListTable<'profiles', ProfileSetting>({
+  name: 'profiles',
   version: 1,
-  schema: setupSchema,
-  merge: (mine: Setup, theirs: Setup) => ({
-    probe: mine.probe,
-    stopped: mine.stopped && theirs.stopped,
-    changes: union<Setup['changes'][number]>(({from}) => from)(
-      mine.changes,
-      theirs.changes,
-    ).filter(
-      ({profile}, index, all) =>
-        index === 0 || !sameProfile(profile, all[index - 1].profile),
-    ),
-  }),
+  itemSchema: profileSettingSchema,
+  timeOf: ({from}) => from,
+  merge: mergeSettings<ProfileSetting>,
+  migrations: [SETUP_V1],
 });
 
-const noteSchema = reviewSchema.extend({probe: z.string()});
-export type Note = z.infer<typeof noteSchema>;
+const probeReviewSchema = reviewSchema.extend({reading: z.string()});
+export type ProbeReview = z.infer<typeof probeReviewSchema>;
 
-export const notes = defineTable({
-  name: 'coldChainNotes',
+export const reviews = defineListTable<'reviews', ProbeReview>({
+  name: 'reviews',
   version: 1,
-  schema: z.array(noteSchema),
-  merge: union<Note>(({at}) => at),
+  itemSchema: probeReviewSchema,
+  timeOf: ({at}) => at,
+  migrations: [NOTES_V1],
 });
 
-export const checks = defineTable({
-  name: 'coldChainChecks',
+/** Format 1 judged one probe, and its checks name none. */
+const probeCheckSchema = dailyCheckSchema.extend({
+  reading: z.string().optional(),
+});
+export type ProbeCheck = z.infer<typeof probeCheckSchema>;
+
+/** A device's check is one item for each probe in use, all with the same time. */
+export const checks = defineListTable<'checks', ProbeCheck>({
+  name: 'checks',
   version: 1,
-  schema: z.array(dailyCheckSchema),
-  merge: union<z.infer<typeof dailyCheckSchema>>(({at}) => at),
-});
-
-/** An excursion and the probe that showed it. */
-export type Finding = Excursion & {probe: string};
-
-const findingSchema: z.ZodType<Finding> = z.object({
-  probe: z.string(),
-  start: z.number(),
-  end: z.number(),
-  lane: z.number(),
-  rule: ruleSchema,
-  durationMs: z.number(),
-  unknownMs: z.number(),
-  peak: z.object({time: z.number(), value: z.number()}),
-  lastAt: z.number(),
-  endedBy: z.enum(['inRange', 'gap', 'limitsChanged', 'endOfData']),
-  alarm: z.boolean(),
-  alarmAt: z.number().nullable(),
-  possibleAlarm: z.boolean(),
-  suspect: z.boolean(),
-});
-
-/** Alarms with no review yet. Only a review takes one off, whatever becomes of the readings. */
-export const heldAlarms = defineTable({
-  name: 'coldChainAlarms',
-  version: 1,
-  schema: z.array(findingSchema),
-  merge: union<Finding>(({start}) => start),
+  lazy: true,
+  itemSchema: probeCheckSchema,
+  timeOf: ({at}) => at,
+  migrations: [CHECKS_V1],
 });
 
 /** The hour of the daily check's reminder, on the phone's clock. */
@@ -101,39 +62,56 @@ export const reminders = defineTable({
   merge: (mine: number) => mine,
 });
 
-const standingSchema = z.object({
-  judgedAt: z.number(),
+const probeSummarySchema = z.object({
+  reading: z.string(),
+  /** Since the last check. */
   verdict: z.enum(VERDICTS),
-  reasons: z.array(z.string()),
+  doubts: z.enum(DOUBTS).array(),
+  reasons: z.string().array(),
   since: z.number(),
   outsideMs: z.number(),
   lastReadingAt: z.number().nullable(),
-  /** When the last reading stops speaking for the present. Null once it has. */
+  /** When the last reading stops speaking for the present. */
   freshUntil: z.number().nullable(),
-  /** What the last reading was in the middle of. */
-  ongoing: z.enum(['alarm', 'excursion']).nullable(),
+  /** The episode that the last reading is part of, an alarm first. */
+  ongoing: z
+    .object({side: sideSchema, start: z.number(), alarm: z.boolean()})
+    .nullable(),
+  /** How many alarms wait for a review, and the newest of them. */
   unreviewed: z.number(),
-  /** `due`: the history has changed since. `failed`: it could not be read. */
-  work: z.enum(['done', 'due', 'failed']),
+  newestUnreviewed: z
+    .object({rule: ruleSchema, start: z.number(), durationMs: z.number()})
+    .nullable(),
 });
-export type Standing = z.infer<typeof standingSchema>;
+export type ProbeSummary = z.infer<typeof probeSummarySchema>;
 
-/** The verdict since each device's last check, so that lists read no history. */
-export const standings = defineTable({
-  name: 'coldChainStandings',
+/** What lists need of each device's evaluation, so that they read no history. */
+export const summaries = defineTable({
+  name: 'coldChainSummaries',
   version: 1,
-  schema: standingSchema,
+  derived: true,
+  schema: z.object({
+    /** On the device's clock. */
+    evaluatedAt: z.number(),
+    probes: probeSummarySchema.array(),
+    lastCheck: dailyCheckSchema.pick({at: true, initials: true}).nullable(),
+  }),
+  migrations: [
+    migration(
+      {table: 'coldChainStandings', version: 1, schema: z.unknown()},
+      () => ({evaluatedAt: 0, probes: [], lastCheck: null}),
+    ),
+  ],
 });
 
 export const reducers = {
-  coldChainSetups: setups.reducer,
-  coldChainNotes: notes.reducer,
-  coldChainChecks: checks.reducer,
-  coldChainAlarms: heldAlarms.reducer,
+  profiles: profiles.reducer,
+  reviews: reviews.reducer,
+  checks: checks.reducer,
   coldChainReminders: reminders.reducer,
-  coldChainStandings: standings.reducer,
+  coldChainSummaries: summaries.reducer,
 };
-export const tables = [setups, notes, checks, heldAlarms, reminders, standings];
+export const tables = [profiles, reviews, checks, reminders, summaries];
 
 declare module 'runtime/context' {
   interface RootState extends StateFromReducersMapObject<typeof reducers> {}

@@ -1,12 +1,15 @@
-import type {Ledger} from 'analysis/coldChain';
+import type {ProbeRecord} from 'analysis/coldChain';
+import deepEqual from 'fast-deep-equal';
+import {selectDeviceTime, selectDeviceZone} from 'history/selectors';
+import {useSeries} from 'history/useSeries';
 import {useApp, useAppSelector, useNow} from 'hooks';
-import {selectDeviceZone} from 'history/selectors';
-import {useEffect, useState} from 'react';
-import {shallowEqual} from 'react-redux';
+import {selectEvaluationState} from 'monitors/state';
+import {useMemo} from 'react';
 import {selectSettings} from 'storage/preferences';
 import {MINUTE} from 'tools/time';
 import {selectHeadline} from './headline';
-import {followLedger} from './judging';
+import {selectCircumstances, selectProbesInUse} from './selectors';
+import {evaluatedProbe} from './useCase';
 
 export const useUnit = () =>
   useAppSelector(state => selectSettings(state).temperatureUnit);
@@ -15,23 +18,37 @@ export const useZone = (serial: string) =>
   useAppSelector(state => selectDeviceZone(state, serial));
 
 export const useHeadline = (serial: string) =>
-  useAppSelector(
-    state => selectHeadline(state, serial),
-    (a, b) =>
-      a.tone === b.tone &&
-      a.title === b.title &&
-      shallowEqual(a.lines, b.lines),
-  );
+  useAppSelector(state => selectHeadline(state, serial), deepEqual);
 
-/** A device's whole history, judged: undefined while it loads, and null if it cannot be read. */
-export function useLedger(serial: string) {
+const ALL_TIME = {start: -Infinity, end: Infinity};
+
+/** A probe in use, with its record: undefined while that loads, and null if it cannot be read. */
+export function useProbe(serial: string, key: string) {
   const app = useApp();
   const tick = useNow(MINUTE);
-  const [read, setRead] = useState<{ledger: Ledger | null; at: number}>();
-  useEffect(
-    () =>
-      followLedger(app, serial, ledger => setRead({ledger, at: Date.now()})),
-    [app, serial],
+  const {revision, status} = useAppSelector(state =>
+    selectEvaluationState(state, serial),
   );
-  return {ledger: read?.ledger, now: Math.max(tick, read?.at ?? 0)};
+  const probe = useAppSelector(
+    state => selectProbesInUse(state, serial).find(one => one.key === key),
+    deepEqual,
+  );
+  const {value: series, failed} = useSeries(serial, key, ALL_TIME);
+
+  return useMemo(() => {
+    const state = app.getState();
+    const now = selectDeviceTime(state, serial, Date.now());
+    const evaluated = probe && evaluatedProbe(app, serial, probe);
+    const record: ProbeRecord | null | undefined =
+      failed || status === 'failed'
+        ? null
+        : evaluated && series && {...evaluated, series};
+    return {
+      probe,
+      record,
+      circumstances: selectCircumstances(state, serial, key, now),
+      revision,
+      tick,
+    };
+  }, [app, serial, key, probe, series, failed, status, revision, tick]);
 }

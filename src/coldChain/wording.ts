@@ -1,9 +1,9 @@
+import {displayOf} from 'analysis/display';
 import {
   describeLimit,
   explainVerdict,
-  formatTemperature,
   VERDICT_TONES,
-  type Judgement,
+  type Finding,
   limitsOf,
   type DailyCheck,
   type Excursion,
@@ -36,13 +36,13 @@ export function formatMoment(time: number, zone: Zone, now: number): string {
 
 /** `Above 8 °C for 2 h 5 min` */
 export const describeExcursion = (
-  {rule, durationMs}: Excursion,
+  {rule, durationMs}: Pick<Excursion, 'rule' | 'durationMs'>,
   unit: TemperatureUnit,
 ) =>
   words.excursion.lasted(describeLimit(rule, unit), formatDuration(durationMs));
 
 export const describePeak = ({peak, rule}: Excursion, unit: TemperatureUnit) =>
-  formatTemperature(peak.value, unit, [rule.limitC]);
+  displayOf('°C', unit).text(peak.value, [rule.limit]);
 
 /** `6 Jan 2027` or `1 Jan 2027 to 6 Jan 2027`, up to today at most. */
 export function describeDays({start, end}: Period, zone: Zone, now = Infinity) {
@@ -58,14 +58,14 @@ export const degreesOrNone = (
 ) =>
   celsius === null
     ? strings.report.none
-    : formatTemperature(celsius, unit, limitsOf(profile ? [profile] : []));
+    : displayOf('°C', unit).text(celsius, limitsOf(profile ? [profile] : []));
 
 export function describeCheckVerdict({verdict, synced}: DailyCheck) {
   const text = strings.report.verdict[verdict];
   return synced ? text : strings.report.checks.notSynced(text);
 }
 
-export const verdictWords = (judgement: Judgement, ...more: string[]) => ({
+export const verdictWords = (judgement: Finding, ...more: string[]) => ({
   tone: VERDICT_TONES[judgement.verdict],
   title: strings.report.verdict[judgement.verdict],
   lines: [...explainVerdict(judgement), ...more],

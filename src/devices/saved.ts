@@ -64,4 +64,9 @@ export function removeDevice(
   app.dispatch(devices.drop(serial));
   app.dispatch(lastHealth.drop(serial));
   app.dispatch(deviceRemoved({serial, withRecords}));
+  if (withRecords) {
+    app.services.storage
+      .dropRows(serial)
+      .catch(app.log.failure('Deleting records', serial));
+  }
 }

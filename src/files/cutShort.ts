@@ -1,9 +1,6 @@
-import {raiseAlert} from 'monitors';
+import {raiseAlert} from 'monitors/alerts/update';
 import type {AppContext} from 'runtime/context';
-import {strings} from 'strings';
 import {downloadChanged, downloadKey, downloadsUnderWay, files} from './state';
-
-const words = strings.files.cutShort;
 
 /** Says which of these downloads, still on record at start-up, ended with the app. */
 export function tellOfCutDownloads(
@@ -25,12 +22,10 @@ export function tellOfCutDownloads(
   }
   for (const [serial, {at, names}] of cut) {
     raiseAlert(app, serial, {
-      condition: 'files/cutShort',
-      tone: 'warning',
-      title: words.title,
-      body: words.body(names),
-      at,
-      endedAt: at,
+      kind: 'downloadCut',
+      figures: {names},
+      start: at,
+      end: at,
     });
   }
 }

@@ -1,21 +1,17 @@
-import {raiseAlert} from 'monitors';
+import {raiseAlert} from 'monitors/alerts/update';
 import type {AppContext} from 'runtime/context';
 import {otaJobChanged, updatesUnderWay} from './state';
-import {describeFailure} from './wording';
 
 /** An update that is still on record at start-up ended with the app. */
 export function tellOfCutUpdates(app: AppContext): void {
   const left = Object.entries(updatesUnderWay.all(app.getState()));
   for (const [serial, {at, during, ...plan}] of left) {
     const failure = {reason: 'appClosed', during} as const;
-    const {title, text} = describeFailure(failure);
     raiseAlert(app, serial, {
-      condition: 'firmware/cutShort',
-      tone: 'warning',
-      title,
-      body: text,
-      at,
-      endedAt: at,
+      kind: 'updateCut',
+      figures: {during},
+      start: at,
+      end: at,
     });
     app.dispatch(
       otaJobChanged({serial, job: {...plan, state: 'failed', during, failure}}),

@@ -1,6 +1,6 @@
 import {isOldReading} from 'devices/health';
 import type {Verdict} from 'devices/readingWords';
-import {selectBounds} from './monitors';
+import {selectEvaluationState} from './state';
 import type {Reading} from 'protocol/replies';
 import type {RootState} from 'runtime/context';
 import {strings} from 'strings';
@@ -25,16 +25,17 @@ export function selectVerdict(
   if (value === null) {
     return {tone: 'warning', word: words.unreadable};
   }
-  const bounds = selectBounds(state, serial, key, status?.readingAt ?? now);
-  const high = Math.min(...bounds.map(one => one.high ?? Infinity));
-  const low = Math.max(...bounds.map(one => one.low ?? -Infinity));
-  if (value > high || value < low) {
-    return {tone: 'alarm', word: value > high ? words.above : words.below};
+  const monitors = selectEvaluationState(state, serial).monitors.filter(
+    ({reading}) => reading === key,
+  );
+  const [episode] = monitors.flatMap(({ongoing}) => ongoing);
+  if (episode) {
+    return {
+      tone: 'alarm',
+      word: episode.rule.side === 'high' ? words.above : words.below,
+    };
   }
-  if (value === high || value === low) {
-    return {tone: 'warning', word: words.atLimit};
-  }
-  return Number.isFinite(high) || Number.isFinite(low)
+  return monitors.length > 0
     ? {tone: 'good', word: words.inRange}
     : {tone: 'info', word: words.live};
 }

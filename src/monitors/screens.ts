@@ -1,7 +1,7 @@
 import type {Screens} from 'runtime/routes';
 import {strings} from 'strings';
-import {AlertsScreen} from './AlertsScreen';
-import {LimitsScreen} from './LimitsScreen';
+import {AlertsScreen} from './alerts/AlertsScreen';
+import {LimitsScreen} from './limits/LimitsScreen';
 
 type AlertsRoutes = {
   Alerts: undefined;

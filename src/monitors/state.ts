@@ -1,82 +1,61 @@
-import type {StateFromReducersMapObject} from '@reduxjs/toolkit';
-import {defineTable} from 'storage/table';
-import {z} from 'zod';
+import {
+  createSlice,
+  type PayloadAction,
+  type StateFromReducersMapObject,
+} from '@reduxjs/toolkit';
+import type {Episode} from 'analysis/episodes';
+import {deviceRemoved} from 'devices/state';
+import type {RootState} from 'runtime/context';
+import {alerts} from './alerts/state';
+import {limits} from './limits/state';
 
-export const KEPT_PER_DEVICE = 200;
-export const MAX_DELAY_MIN = 1440;
+/** An episode that the latest reading is part of. */
+export type Ongoing = Pick<Episode, 'start' | 'rule' | 'alarmAt'>;
 
-const alertSchema = z.object({
-  /** Names what is wrong. One condition has at most one open alert. */
-  condition: z.string(),
-  tone: z.enum(['warning', 'alarm']),
-  title: z.string(),
-  /** `{0}` stands for the first figure, which is shown in the person's unit. */
-  body: z.string(),
-  figures: z.array(z.object({value: z.number(), unit: z.string()})),
-  at: z.number(),
-  endedAt: z.number().nullable(),
-  seen: z.boolean(),
-});
-export type Alert = z.infer<typeof alertSchema>;
+interface SourceState {
+  /** `due`: something has changed since. `failed`: the record could not be read. */
+  status: 'due' | 'done' | 'failed';
+  /** For each monitor that has a rule in force. */
+  monitors: {id: string; reading: string; ongoing: Ongoing[]}[];
+  /** Counts the evaluations, so that a screen can follow them. */
+  revision: number;
+}
 
-export const isOpen = (alert: Alert) => alert.endedAt === null;
+const NOT_EVALUATED: SourceState = {status: 'due', monitors: [], revision: 0};
 
-/** Newest first. The oldest ended alerts go when there are too many. */
-export const tidied = (list: Alert[]) =>
-  [...list]
-    .sort((a, b) => b.at - a.at)
-    .filter((alert, index) => index < KEPT_PER_DEVICE || isOpen(alert));
-
-export const alerts = defineTable({
-  name: 'alerts',
-  version: 1,
-  schema: z.array(alertSchema),
-  merge: (mine: Alert[], theirs: Alert[]) =>
-    tidied([
-      ...mine,
-      ...theirs.filter(
-        alert =>
-          !mine.some(
-            own =>
-              own.condition === alert.condition &&
-              (own.at === alert.at || (isOpen(own) && isOpen(alert))),
-          ),
-      ),
-    ]),
-});
-
-const limitSchema = z.object({
-  seriesKey: z.string(),
-  label: z.string(),
-  /** The series' unit, which `low` and `high` are in. */
-  unit: z.string(),
-  low: z.number().nullable(),
-  high: z.number().nullable(),
-  delayMin: z.number().min(0).max(MAX_DELAY_MIN),
-  /** Readings before this moment raise nothing. */
-  setAt: z.number(),
-});
-export type Limit = z.infer<typeof limitSchema>;
-
-export const limits = defineTable({
-  name: 'limits',
-  version: 1,
-  schema: z.array(limitSchema),
-  merge: (mine: Limit[], theirs: Limit[]) => [
-    ...mine,
-    ...theirs.filter(
-      limit => !mine.some(own => own.seriesKey === limit.seriesKey),
-    ),
-  ],
+/** How each source's evaluation stands. It is not stored, so nothing is green after a start until it has been looked at. */
+const slice = createSlice({
+  name: 'evaluations',
+  initialState: {} as Record<string, SourceState | undefined>,
+  reducers: {
+    evaluationDue(state, {payload: serial}: PayloadAction<string>) {
+      state[serial] = {...(state[serial] ?? NOT_EVALUATED), status: 'due'};
+    },
+    evaluationEnded(
+      state,
+      {
+        payload: {serial, ...result},
+      }: PayloadAction<{serial: string} & Omit<SourceState, 'revision'>>,
+    ) {
+      state[serial] = {...result, revision: (state[serial]?.revision ?? 0) + 1};
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(deviceRemoved, (state, {payload}) => {
+      delete state[payload.serial];
+    }),
 });
 
-export const selectLimit = (
-  state: Parameters<typeof limits.all>[0],
-  serial: string,
-  seriesKey: string,
-) => limits.one(state, serial)?.find(limit => limit.seriesKey === seriesKey);
+export const {evaluationDue, evaluationEnded} = slice.actions;
 
-export const reducers = {alerts: alerts.reducer, limits: limits.reducer};
+export const selectEvaluationState = (state: RootState, serial: string) =>
+  state.evaluations[serial] ?? NOT_EVALUATED;
+
+export const reducers = {
+  evaluations: slice.reducer,
+  alerts: alerts.reducer,
+  alertLimits: limits.reducer,
+};
 export const tables = [alerts, limits];
 
 declare module 'runtime/context' {

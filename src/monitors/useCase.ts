@@ -1,31 +1,65 @@
+import type {Evaluation, Timeline} from 'analysis/episodes';
+import type {Series} from 'analysis/series';
 import type {IconName} from 'components';
-import type {RootState} from 'runtime/context';
+import type {Notice} from 'platform/contracts';
+import type {AppContext, RootState} from 'runtime/context';
+import type {Table} from 'storage/table';
 import type {Tone} from 'types';
+import type {AlertKind} from './alerts/kinds';
+import type {AlertUpdate} from './alerts/update';
 
-/** What one use case says about a device on the Devices list. */
-export interface Glance {
+/** One series with its rules. */
+export interface Monitor {
+  /** Unique within its source. */
+  id: string;
+  /** The series' key. */
+  reading: string;
+  timelines: Timeline[];
+  /** What the last poll read, in the rules' unit. When that crosses a limit, it is evaluated at once. */
+  polled: number | null;
+}
+
+/** What a use case says about a device on the Devices list. */
+export interface Badge {
   tone: Tone;
   text: string;
   icon?: IconName;
   /** Stands in for the main reading while that is current, as litres do for a tank's cm. */
   value?: string;
+  /** A reading is out of range at this moment, which comes before all else. */
+  isNow?: boolean;
 }
 
-/** The range that a series should keep from a time on, in the series' own unit. */
-export interface Bounds {
-  from: number;
-  low: number | null;
-  high: number | null;
+/** A notification that a closed app still shows. */
+export interface Reminder extends Notice {
+  at: number;
 }
 
-/** What a use case tells the rest of the app. Each reads only the store, and is quick. */
-export interface Monitor {
-  /** Whether the person has asked for this device to be watched. */
-  watches(state: RootState, serial: string): boolean;
-  glance(state: RootState, serial: string): Glance | undefined;
-  /** By time; the first holds for the past too. Empty if it sets no limits there. */
-  bounds(state: RootState, serial: string, seriesKey: string): Bounds[];
+/** One turn of the scheduler for one source. */
+export interface EvaluationJob {
+  app: AppContext;
+  serial: string;
+  /** On the source's clock. */
+  now: number;
+  /** Evaluates a monitor on the record, or on a series that the use case worked out from it. */
+  evaluate(monitor: Monitor, series?: Series): Promise<Evaluation>;
 }
 
-export const boundsAt = (bounds: Bounds[], time: number): Bounds | undefined =>
-  bounds.filter(({from}, index) => index === 0 || from <= time).pop();
+/** Turns a person's settings into monitors, and their episodes into alerts and badges. */
+export interface UseCase {
+  /** A change to a source's row in any of these has it evaluated again. */
+  tables: Table[];
+  /** How often live readings are evaluated while none crosses a limit. */
+  everyMs: number;
+  alertKinds: AlertKind[];
+  /** Whether any rule applies to the source, defaults included. */
+  isOn(state: RootState, serial: string): boolean;
+  monitors(state: RootState, serial: string): Monitor[];
+  /** Stores what its screens need, and says which alerts there are. Kinds that it leaves out stay as they were. */
+  evaluate(job: EvaluationJob): Promise<AlertUpdate[]>;
+  /** Reads only the store, and is quick. */
+  badges(state: RootState, serial: string): Badge[];
+  reminders?(state: RootState, now: number): Reminder[];
+  /** The recent readings without a sensor's artefacts, for a reading that it knows better than the record does. */
+  clean?(job: EvaluationJob, reading: string): Promise<Series> | undefined;
+}

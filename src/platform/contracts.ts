@@ -155,7 +155,9 @@ export interface Notifier {
   ask(): Promise<boolean>;
   show(notice: Notice): Promise<void>;
   /** On a phone the notice is shown even if the app is closed by then. */
-  schedule(notice: Notice, at: number, repeat?: 'daily'): Promise<void>;
+  schedule(notice: Notice, at: number): Promise<void>;
+  /** Those that are still to come, also from an earlier run. */
+  scheduledIds(): Promise<string[]>;
   cancel(id: string): Promise<void>;
   /** Also reports the tap that started the app. */
   onTap(listener: (serial: string) => void): Unsubscribe;

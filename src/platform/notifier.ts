@@ -3,7 +3,6 @@ import notifee, {
   AndroidImportance,
   AuthorizationStatus,
   EventType,
-  RepeatFrequency,
   TriggerType,
   type Event,
   type Notification,
@@ -11,7 +10,7 @@ import notifee, {
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {strings} from 'strings';
-import {DAY, SECOND} from 'tools/time';
+import {SECOND} from 'tools/time';
 import PQueue from 'p-queue';
 import type {Notice, Notifier} from './contracts';
 import {reportFailure} from './failures';
@@ -93,21 +92,20 @@ export const notifier: Notifier = {
         await notifee.displayNotification(await compose(notice));
       }
     }),
-  schedule: (notice, at, repeat) =>
+  schedule: (notice, at) =>
     queue.add(async () => {
       if (!(await notifier.isAllowed())) {
         return;
       }
       const notification = await compose(notice);
-      const late = Math.max(0, Date.now() + LEAST_NOTICE_MS - at);
       await notifee.createTriggerNotification(notification, {
         type: TriggerType.TIMESTAMP,
-        timestamp: at + (repeat ? Math.ceil(late / DAY) * DAY : late),
-        repeatFrequency: repeat ? RepeatFrequency.DAILY : RepeatFrequency.NONE,
+        timestamp: Math.max(at, Date.now() + LEAST_NOTICE_MS),
         // This kind fires while the phone dozes, and needs no exact-alarm permission.
         alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
       });
     }),
+  scheduledIds: () => notifee.getTriggerNotificationIds(),
   cancel: id => queue.add(() => notifee.cancelNotification(id)),
   onTap(listener) {
     listeners.add(listener);

@@ -1,5 +1,4 @@
-import {DAY, MINUTE} from 'tools/time';
-import {fromWall, localZone, toWall} from 'tools/zone';
+import {MINUTE} from 'tools/time';
 import type {Notice, Notifier} from './contracts';
 
 const tapListeners = new Set<(serial: string) => void>();
@@ -23,21 +22,14 @@ function show({id, title, body, serial}: Notice): void {
 }
 
 /** Looks at the clock every minute, as a long timer stands still while the computer sleeps. */
-function showAt(notice: Notice, at: number, repeat?: 'daily'): void {
+function showAt(notice: Notice, at: number): void {
   clearTimeout(timers.get(notice.id));
   const wake = () => {
     if (Date.now() < at) {
-      return showAt(notice, at, repeat);
+      return showAt(notice, at);
     }
     show(notice);
-    if (repeat) {
-      const zone = localZone();
-      let wall = toWall(at, zone);
-      while (fromWall(wall, zone) <= Date.now()) {
-        wall += DAY;
-      }
-      showAt(notice, fromWall(wall, zone), repeat);
-    }
+    timers.delete(notice.id);
   };
   timers.set(notice.id, setTimeout(wake, Math.min(at - Date.now(), MINUTE)));
 }
@@ -48,7 +40,8 @@ export const notifier: Notifier = {
   ask: async () =>
     isSupported && (await Notification.requestPermission()) === 'granted',
   show: async notice => show(notice),
-  schedule: async (notice, at, repeat) => showAt(notice, at, repeat),
+  schedule: async (notice, at) => showAt(notice, at),
+  scheduledIds: async () => [...timers.keys()],
   async cancel(id) {
     clearTimeout(timers.get(id));
     timers.delete(id);

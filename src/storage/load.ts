@@ -33,7 +33,12 @@ export async function readRows(
         row: isItem ? [row] : row,
       });
       if (upgraded.length === 0) {
-        newer.push(stored);
+        // An earlier version of what is derived needs no migration.
+        if (version < stored.table.version && stored.table.derived) {
+          outdatedKeys.push(key);
+        } else {
+          newer.push(stored);
+        }
       } else if (upgraded[0].isCurrent) {
         current.push({...upgraded[0], id});
       } else {

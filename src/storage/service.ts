@@ -95,5 +95,23 @@ export function createStorageService(
   every(app, SAVE_DERIVED_MS, save);
   app.onStop(appState.onChange(active => active || save()));
 
-  return {tables, save, load};
+  /** Deletes all that is stored for a source in the tables that go with one. */
+  async function dropRows(id: string): Promise<void> {
+    const own: Table[] = [
+      lostRows,
+      ...tables.filter(({merge, derived}) => merge || derived),
+    ];
+    const drop = (table: Table) =>
+      rowOf(app.getState(), table, id) !== undefined &&
+      app.dispatch(table.drop(id));
+    own.forEach(drop);
+    // Those of a lazy table may not have been read, and then the saver would not know of them.
+    for (const table of own.filter(({list}) => list?.lazy)) {
+      await load(table, id);
+      await save();
+      drop(table);
+    }
+  }
+
+  return {tables, save, load, dropRows};
 }

@@ -20,13 +20,56 @@ export const alerts = {
     general:
       'Mondev watches only while it is open on the same network as your devices, and catches up from their logs afterwards. It is not a round-the-clock alarm.',
   },
+  withdrawn: 'No longer in the readings',
+  named: (title: string, probe?: string) =>
+    probe ? `${title} (${probe})` : title,
+  since: (start: string) => `Out since ${start}.`,
+  lasted: (start: string, time: string) => `Out for ${time} from ${start}.`,
+  undated: "The logger's clock was wrong at the time.",
+  earlier: (others: number) => `The log shows ${others} more before it.`,
+  excursion: {
+    title: {high: 'Alarm, too warm', low: 'Alarm, too cold'},
+    body: (peak: string, limit: string) =>
+      `Reached ${peak} against a limit of ${limit}.`,
+  },
+  stuck: {
+    title: 'Probe may be stuck',
+    body: (value: string) =>
+      `It has read exactly ${value} for a day or more. Check it against another thermometer.`,
+  },
   limit: {
-    high: (label: string) => `${label} high`,
-    low: (label: string) => `${label} low`,
-    above: (peak: string, limit: string) =>
-      `Reached ${peak}, above the limit of ${limit}.`,
-    below: (peak: string, limit: string) =>
-      `Reached ${peak}, below the limit of ${limit}.`,
+    title: {
+      high: (label: string) => `${label} high`,
+      low: (label: string) => `${label} low`,
+    },
+    body: {
+      high: (peak: string, limit: string) =>
+        `Reached ${peak}, above the limit of ${limit}.`,
+      low: (peak: string, limit: string) =>
+        `Reached ${peak}, below the limit of ${limit}.`,
+    },
+  },
+  tankLevel: {
+    low: {
+      title: 'Tank low',
+      body: (amount: string, level: string) =>
+        `The level fell to ${amount}, below your low level of ${level}.`,
+    },
+    high: {
+      title: 'Tank high',
+      body: (amount: string, level: string) =>
+        `The level rose to ${amount}, above your high level of ${level}.`,
+    },
+  },
+  fastFall: {
+    title: 'Falling fast',
+    body: (amount: string, span: string) =>
+      `${amount} went in ${span}, far more than usual. Look for an open tap or a burst pipe.`,
+  },
+  leak: {
+    title: 'Possible leak',
+    body: (amount: string) =>
+      `The level falls by about ${amount} an hour in the quiet hours, night after night.`,
   },
   battery: {
     title: 'Battery low',

@@ -9,8 +9,47 @@ export const coldChain = {
   headline: {
     checking: 'Checking the log',
     reviewed: 'Alarm, reviewed',
-    stillOut: 'Alarm, still out of range',
-    outOfRange: 'Out of range',
+    now: {high: 'Too warm now', low: 'Too cold now'},
+    lasted: (time: string) => `for ${time}`,
+    probe: (name: string) => `Probe: ${name}`,
+    invite: 'Pick a profile for alarms',
+    doubts: {
+      gap: {
+        brief: 'readings are missing',
+        advice:
+          'Sync to fill the gap. If it stays, do a daily check to start afresh.',
+      },
+      sparse: {
+        brief: 'too few readings',
+        advice: 'Set the logger to record more often.',
+      },
+      stuck: {
+        brief: 'probe may be stuck',
+        advice: 'Check the probe against another thermometer.',
+      },
+      clock: {
+        brief: 'wrong clock',
+        advice:
+          "Set the logger's clock, or correct its zone in History settings.",
+      },
+      conflict: {
+        brief: 'rows disagree',
+        advice: 'Look at the conflicting rows in the report.',
+      },
+      zoneUnknown: {
+        brief: 'time zone not confirmed',
+        advice: "Say which zone the logger's clock is in.",
+      },
+      logUnread: {
+        brief: 'a log is not read',
+        advice: 'Sync again, or look at the file in History settings.',
+      },
+      settingLost: {
+        brief: 'a setting was lost',
+        advice:
+          "Check this device's settings, then dismiss the notice on its screen.",
+      },
+    },
     notYet: 'No alarm yet',
     inRange: (asOf: string) => `In range as of ${asOf}`,
     dated: (alarm: string, start: string) => `${alarm}, from ${start}`,
@@ -19,6 +58,10 @@ export const coldChain = {
     window: (since: string | false, asOf: string) =>
       since ? `Since ${since}, as of ${asOf}` : `As of ${asOf}`,
     blocked: {
+      noProfile: {
+        title: 'No profile',
+        text: 'Pick a profile for this probe, or mark it as not in use.',
+      },
       unit: {
         title: 'Unit not confirmed',
         text: 'Nothing is judged until you say whether the log is in °C or °F.',
@@ -44,7 +87,6 @@ export const coldChain = {
     probe: 'Probe',
     first: 'Earlier readings are judged too.',
     later: 'A change counts from now, and the report lists it.',
-    otherProbe: 'Another probe is judged from its first reading.',
     anyReading: (range: string) => `${range}. Alarm on any reading outside.`,
     withRules: (range: string, rules: string[]) =>
       `${range}. Alarm: ${rules.map(rule => rule[0].toLowerCase() + rule.slice(1)).join(', or ')}.`,
@@ -101,9 +143,7 @@ export const coldChain = {
     brief: (start: string, peak: string) => `${start} · peak ${peak}`,
     none: 'None in this period',
     reviewed: 'Reviewed',
-    withdrawn: 'No longer in the readings',
-    withdrawnWhy:
-      'The probe, the log or its settings changed after this alarm was raised. Say what happened to close it.',
+    outgrown: 'Longer or worse than reviewed',
     showMore: (left: number) => `Show more (${left})`,
     peak: (value: string, time: string) => `${value} at ${time}`,
     facts: {start: 'Start', end: 'End', peak: 'Peak', rule: 'Rule'},
@@ -149,7 +189,8 @@ export const coldChain = {
     at: (time: string) => `Every day at ${time}`,
     hint: 'You are not reminded on a day when the check is already done.',
     title: 'Daily temperature check',
-    body: (device: string) => `Time to check ${device}.`,
+    body: (names: string[]) =>
+      `Time to check ${names.length > 1 ? `${names.length} units` : names[0]}.`,
   },
   report: {
     title: 'Report',
@@ -184,16 +225,5 @@ export const coldChain = {
     judging: 'Judging the log',
     leftOut: (skipped: number, unreadable: number) =>
       `Rows with no valid time: ${skipped}. Rows with no reading: ${unreadable}.`,
-  },
-  alert: {
-    title: {high: 'Alarm, too warm', low: 'Alarm, too cold'},
-    ongoing: (start: string) =>
-      `Reached {0} against a limit of {1}. Out since ${start}.`,
-    undated:
-      "Reached {0} against a limit of {1}, while the logger's clock was wrong.",
-    ended: (start: string, time: string) =>
-      `Reached {0} against a limit of {1}. Out for ${time} from ${start}.`,
-    more: (latest: string, others: number) =>
-      `${latest} The log shows ${others} more before it.`,
   },
 };

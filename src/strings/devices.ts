@@ -27,7 +27,6 @@ export const devices = {
   reading: {
     live: 'Live',
     inRange: 'In range',
-    atLimit: 'At the limit',
     above: 'Above limit',
     below: 'Below limit',
     unreadable: 'Check sensor',

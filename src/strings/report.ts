@@ -14,6 +14,12 @@ export const report = {
     gaps: (time: string) => `${time} with no readings`,
     conflicts: (amount: number) =>
       `${counted(amount, 'conflicting row')} outside the limits`,
+    sparse: (spacing: string) =>
+      `Readings are ${spacing} apart, which is too sparse`,
+    stuck: (time: string) => `The probe may be stuck: one value for ${time}`,
+    zoneUnknown: "The log's time zone is not confirmed",
+    logUnread: 'A log file could not be read',
+    settingLost: 'A saved setting was lost',
     clockReset: "The logger's clock was reset, so some dates are wrong",
     clockAhead: "The log's clock is ahead: check the device's time and zone",
     outside: (time: string) => `${time} outside the range`,
@@ -158,11 +164,6 @@ export const report = {
     count: (amount: number) =>
       `${counted(amount, 'alarm')} with a wrong date may belong in a gap`,
   },
-  withdrawn: {
-    title: 'Alarms that the readings no longer show',
-    count: (amount: number) =>
-      `${counted(amount, 'earlier alarm')} not reviewed, and no longer in the readings`,
-  },
   otherNotes: {
     title: 'Notes on excursions that the readings no longer show',
     head: ['Excursion began', 'Note'],
@@ -225,7 +226,7 @@ export const report = {
   more: (amount: number) =>
     `${amount} more are not listed. They count in every figure. A report on a shorter period lists them.`,
   liveReadings:
-    'Live readings taken by the phone fill in where the log has nothing, and those beyond a limit always count.',
+    'Live readings taken by the phone count beside the rows of the log.',
   method:
     'A reading holds until the next one if that comes within 2.5 logging intervals. Any other time is a gap, which is unknown and never counted as in range. Readings are not smoothed. Mean kinetic temperature (MKT) uses ΔH/R = 10,000 K and has no part in the verdict. The limits come from published summaries of the standards, and this report is no certificate.',
   missingGlyphs:

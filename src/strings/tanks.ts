@@ -5,7 +5,7 @@ export const tanks = {
   underADay: 'less than a day left',
   overAYear: 'over a year left',
   noneLeft: 'none left to draw',
-  glance: {
+  badge: {
     needsSetup: 'Needs tank setup',
     outOfRange: 'Level outside the tank',
     was: (amount: string, when: string) => `${amount} on ${when}`,
@@ -34,31 +34,9 @@ export const tanks = {
     invite: 'Give the tank’s shape and size, once.',
     setUp: 'Set up tank',
   },
-  alerts: {
-    low: {
-      title: 'Tank low',
-      body: (amount: string, level: string) =>
-        `The level fell to ${amount}, below your low level of ${level}.`,
-    },
-    high: {
-      title: 'Tank high',
-      body: (amount: string, level: string) =>
-        `The level rose to ${amount}, above your high level of ${level}.`,
-    },
-    fastFall: {
-      title: 'Falling fast',
-      body: (amount: string, span: string) =>
-        `${amount} went in ${span}, far more than usual. Look for an open tap or a burst pipe.`,
-    },
-    leak: {
-      title: 'Possible leak',
-      body: (amount: string) =>
-        `The level falls by about ${amount} an hour in the quiet hours, night after night.`,
-    },
-    lowSoon: {
-      title: 'Should run low today',
-      body: 'This is an estimate from recent use. Open Mondev on the tank’s Wi-Fi to check.',
-    },
+  lowSoon: {
+    title: 'Should run low today',
+    body: 'This is an estimate from recent use. Open Mondev on the tank’s Wi-Fi to check.',
   },
   setup: {
     title: 'Tank setup',

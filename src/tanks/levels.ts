@@ -1,37 +1,15 @@
-import {isBeyond, isClear, type Threshold} from 'analysis/breaches';
-import type {Contents} from 'analysis/tanks';
+import {
+  beyond,
+  type Side,
+  SIDES,
+  type Timeline,
+  timelinesOf,
+} from 'analysis/episodes';
 import type {Levels} from './state';
-
-export const SIDES = ['low', 'high'] as const;
-export type Side = (typeof SIDES)[number];
 
 const MARGIN_PERCENT = 5;
 /** Of the level itself, for a tank of unknown size. */
 const MARGIN_SHARE = {low: 0.25, high: 0.05};
-
-/** The margin never reaches past full or empty, or an alert could not end. */
-function thresholdOf({unit}: Levels, side: Side, limit: number): Threshold {
-  const room = side === 'low' ? 100 - limit : limit;
-  const margin =
-    unit === '%'
-      ? Math.min(MARGIN_PERCENT, room / 2)
-      : limit * MARGIN_SHARE[side];
-  return {side, limit, margin, delayMs: 0};
-}
-
-/** Whether these contents would start an alert, or end the open one. */
-export function turnsAlert(
-  levels: Levels,
-  side: Side,
-  {percent, litres}: Contents,
-  isOpen: boolean,
-): boolean {
-  const limit = levels[side];
-  const value = levels.unit === '%' ? percent : litres;
-  return limit === null || value === null
-    ? isOpen
-    : (isOpen ? isClear : isBeyond)(thresholdOf(levels, side, limit), value);
-}
 
 /** A level in the unit of the tank's amounts, where it is set and the tank's size allows. */
 export function amountAtLevel(
@@ -47,17 +25,27 @@ export function amountAtLevel(
   return full === null ? null : (full * limit) / 100;
 }
 
-/** A side's threshold in the unit of the tank's amounts, where there is one. */
-export function thresholdInAmounts(
-  levels: Levels,
-  side: Side,
-  full: number | null,
-): Threshold | null {
-  const level = levels[side];
-  const limit = amountAtLevel(levels, side, full);
-  if (!level || limit === null) {
-    return null;
-  }
-  const threshold = thresholdOf(levels, side, level);
-  return {...threshold, limit, margin: (threshold.margin * limit) / level};
+/** As a share of the level. It never reaches past full or empty, or an alert could not end. */
+function marginShare({unit, ...levels}: Levels, side: Side) {
+  const level = levels[side] ?? 0;
+  const room = side === 'low' ? 100 - level : level;
+  return unit === '%'
+    ? Math.min(MARGIN_PERCENT, room / 2) / level
+    : MARGIN_SHARE[side];
 }
+
+/** The low and high levels as rules on the tank's amounts. */
+export const levelTimelines = (
+  levels: Levels,
+  full: number | null,
+): Timeline[] =>
+  timelinesOf([
+    {
+      start: -Infinity,
+      rules: SIDES.flatMap(side => {
+        const limit = amountAtLevel(levels, side, full);
+        return limit ? beyond(side, limit) : [];
+      }),
+      marginOf: ({side, limit}) => limit * marginShare(levels, side),
+    },
+  ]);

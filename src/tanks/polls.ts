@@ -1,16 +1,16 @@
 /** Each tank's latest polls. Their median is the live level, and costs no analysis. */
-import {toSeries, type Point, type Series} from 'analysis/series';
+import type {Point} from 'analysis/series';
+import {statusReceived} from 'devices/state';
+import {historyChanged} from 'history/state';
 import {quantile} from 'analysis/tanks/numbers';
 import {shallowEqual} from 'react-redux';
-import {perApp, type AppContext} from 'runtime/context';
+import type {AppContext} from 'runtime/context';
 import {MINUTE} from 'tools/time';
-import {selectLevelReading} from './selectors';
+import {selectIsTank, selectLevelReading} from './selectors';
 import {liveLevelChanged} from './state';
 
 const KEPT = 9;
 const KEPT_FOR = 5 * MINUTE;
-/** Fewer polls than this could all be one false echo. */
-export const POLLS_TO_TRUST = 5;
 const READINGS_TO_OUTVOTE = 3;
 
 interface Poll extends Point {
@@ -19,30 +19,11 @@ interface Poll extends Point {
   receivedAt: number;
 }
 
-const allPolls = perApp(() => new Map<string, Poll[]>());
-
-export function recentPolls(app: AppContext, serial: string): Poll[] {
-  const {key, unit} = selectLevelReading(app.getState(), serial) ?? {};
-  return (allPolls(app).get(serial) ?? []).filter(
-    poll =>
-      poll.key === key &&
-      poll.unit === unit &&
-      Math.abs(Date.now() - poll.receivedAt) <= KEPT_FOR,
-  );
-}
-
-export const forgetPolls = (app: AppContext, serial: string) =>
-  allPolls(app).delete(serial);
-
-export const seriesOfPolls = (polls: Poll[]): Series =>
-  toSeries(
-    polls.map(({time}) => time),
-    polls.map(({value}) => value),
-    MINUTE,
-  );
-
-/** Takes in the status that the store now holds. */
-export function notePoll(app: AppContext, serial: string): void {
+function notePoll(
+  app: AppContext,
+  allPolls: Map<string, Poll[]>,
+  serial: string,
+): void {
   const state = app.getState();
   const status = state.statuses[serial];
   const reading = selectLevelReading(state, serial);
@@ -51,10 +32,15 @@ export function notePoll(app: AppContext, serial: string): void {
     const {key, unit, value} = reading;
     const {readingAt: time, receivedAt} = status;
     const polls = [
-      ...recentPolls(app, serial),
+      ...(allPolls.get(serial) ?? []).filter(
+        poll =>
+          poll.key === key &&
+          poll.unit === unit &&
+          Math.abs(receivedAt - poll.receivedAt) <= KEPT_FOR,
+      ),
       {key, unit, value, time, receivedAt},
     ].slice(-KEPT);
-    allPolls(app).set(serial, polls);
+    allPolls.set(serial, polls);
     const values = polls.map(poll => poll.value);
     const lone =
       new Set(polls.map(poll => poll.time)).size < READINGS_TO_OUTVOTE;
@@ -63,4 +49,25 @@ export function notePoll(app: AppContext, serial: string): void {
   if (!shallowEqual(level, state.liveLevels[serial])) {
     app.dispatch(liveLevelChanged({serial, level}));
   }
+}
+
+export function followTankPolls(app: AppContext): void {
+  const allPolls = new Map<string, Poll[]>();
+  app.listen({
+    actionCreator: statusReceived,
+    effect({payload: {serial}}) {
+      if (selectIsTank(app.getState(), serial)) {
+        notePoll(app, allPolls, serial);
+      }
+    },
+  });
+  app.listen({
+    actionCreator: historyChanged,
+    effect({payload: {serial, cause}}) {
+      // They were taken with the calibration of before.
+      if (cause === 'rebuilt' && allPolls.delete(serial)) {
+        notePoll(app, allPolls, serial);
+      }
+    },
+  });
 }

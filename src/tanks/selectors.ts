@@ -6,15 +6,16 @@ import {
   type Figure,
 } from 'analysis/tanks';
 import {converter} from 'analysis/units';
-import {familyOf, mainReading} from 'devices/families';
+import {mainReading, selectFamily} from 'devices/families';
 import {tank} from 'devices/families/tank';
 import {isOldReading} from 'devices/health';
-import {devices} from 'devices/state';
 import type {Reading} from 'protocol/replies';
 import type {RootState} from 'runtime/context';
 import {ok} from 'tools/result';
 import {DAY} from 'tools/time';
-import {alerts, isOpen} from 'monitors/state';
+import {type AlertKind, describeAlert} from 'monitors/alerts/kinds';
+import {selectOpenAlerts} from 'monitors/alerts/selectors';
+import {selectSettings} from 'storage/preferences';
 import {selectPlan} from 'history/selectors';
 import {selectReadings} from 'history/readings';
 import {DEFAULT_SETTINGS, tankFigures, tankSettings} from './state';
@@ -23,7 +24,7 @@ import {DEFAULT_SETTINGS, tankFigures, tankSettings} from './state';
 const USE_HOLDS_FOR = DAY;
 
 export const selectIsTank = (state: RootState, serial: string) =>
-  familyOf(devices.one(state, serial)?.family ?? '') === tank;
+  selectFamily(state, serial).useCase === 'tank';
 
 export const selectTankSettings = (state: RootState, serial: string) =>
   tankSettings.one(state, serial) ?? DEFAULT_SETTINGS;
@@ -58,10 +59,15 @@ export function selectLevelReading(
   return mainReading(tank.id, lengths.length > 0 ? lengths : all);
 }
 
-/** Alarms first. */
+export const TANK_ALERTS: AlertKind[] = ['tankLevel', 'fastFall', 'leak'];
+
+/** Those that are open, in words, alarms first. */
 export const selectTankAlerts = (state: RootState, serial: string) =>
-  (alerts.one(state, serial) ?? [])
-    .filter(alert => isOpen(alert) && alert.condition.startsWith('tank/'))
+  selectOpenAlerts(state, serial, TANK_ALERTS)
+    .map(alert => ({
+      kind: alert.kind,
+      ...describeAlert(alert, selectSettings(state)),
+    }))
     .sort((a, b) => Number(b.tone === 'alarm') - Number(a.tone === 'alarm'));
 
 export interface TankNow {

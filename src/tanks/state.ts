@@ -14,6 +14,8 @@ const amountUnit = z.enum(['L', '%']);
 
 const settingsSchema = z.object({
   setup: tankSetupSchema,
+  /** A spell beyond a level that was over by then raises nothing. */
+  savedAt: z.number().optional(),
   /** In percent of the volume, or in litres where the capacity is unknown. */
   levels: z.object({
     unit: amountUnit,
@@ -66,8 +68,6 @@ const figuresSchema = z.object({
   unsteady: z.boolean(),
   /** When the tank should be down to its low level. */
   lowAt: z.number().nullable(),
-  /** The first analysis with these settings. Earlier levels raise nothing. */
-  watchedSince: z.number().optional(),
 });
 export type TankFigures = z.infer<typeof figuresSchema>;
 
@@ -75,6 +75,7 @@ export type TankFigures = z.infer<typeof figuresSchema>;
 export const tankFigures = defineTable({
   name: 'tankFigures',
   version: 1,
+  derived: true,
   schema: figuresSchema,
 });
 

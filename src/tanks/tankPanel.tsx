@@ -11,10 +11,8 @@ import {
   Text,
 } from 'components';
 import deepEqual from 'fast-deep-equal';
-import {useApp, useAppNavigation, useAppSelector} from 'hooks';
-import {useEffect} from 'react';
+import {useAppNavigation, useAppSelector} from 'hooks';
 import {StyleSheet} from 'react-native';
-import {shallowEqual} from 'react-redux';
 import {strings} from 'strings';
 import {CARD, SPACE} from 'theme';
 import {formatDate, formatDateTime} from 'tools/format';
@@ -23,18 +21,13 @@ import {localZone} from 'tools/zone';
 import type {Tone} from 'types';
 import {ShapeSketch} from './drawing/shapePictures';
 import {TankPicture} from './drawing/tankPicture';
-import {SIDES} from './levels';
-import {reviewTank} from './review';
 import {
-  selectIsTank,
-  selectLevelReading,
   selectTankAlerts,
   selectTankNow,
   selectTankSettings,
   type TankNow,
 } from './selectors';
 import type {TankSettings} from './state';
-import {CONDITIONS} from './tankAlerts';
 import {amountText, daysLeftText, flowText, unitOf} from './wording';
 
 const words = strings.tanks.panel;
@@ -100,19 +93,15 @@ function Level({tank, contents, settings, tone}: LevelProps) {
   );
 }
 
-function Tank({serial}: {serial: string}) {
-  const app = useApp();
+/** A tank's level, days left and open alerts. */
+export function TankPanel({serial}: {serial: string}) {
   const navigation = useAppNavigation();
   const settings = useAppSelector(state => selectTankSettings(state, serial));
   const tank = useAppSelector(state => selectTankNow(state, serial), deepEqual);
   const open = useAppSelector(
     state => selectTankAlerts(state, serial),
-    shallowEqual,
+    deepEqual,
   );
-  const key = useAppSelector(state => selectLevelReading(state, serial)?.key);
-  useEffect(() => {
-    void reviewTank(app, serial);
-  }, [app, serial, key]);
 
   const setUp = () => navigation.navigate('TankSetup', {serial});
   const contents = tank?.contents;
@@ -134,15 +123,13 @@ function Tank({serial}: {serial: string}) {
       </Card>
     );
   }
-  const ofLevel = open.find(({condition}) =>
-    SIDES.some(side => CONDITIONS[side] === condition),
-  );
+  const ofLevel = open.find(({kind}) => kind === 'tankLevel');
   const liveTone = ofLevel?.tone ?? (tank?.unsteady ? 'warning' : 'info');
   const {shape} = settings.setup;
   return (
     <>
-      {open.map(({condition, tone, title, body}) => (
-        <Banner key={condition} tone={tone} title={title} text={body} />
+      {open.map(({tone, title, body}) => (
+        <Banner key={title} tone={tone} title={title} text={body} />
       ))}
       {tank?.unsteady && (
         <Banner tone="warning" title={missing.unsteady} text={words.unsteady} />
@@ -184,12 +171,6 @@ function Tank({serial}: {serial: string}) {
       </Card>
     </>
   );
-}
-
-/** A tank's level, days left and open alerts. Nothing for another family. */
-export function TankPanel({serial}: {serial: string}) {
-  const isTank = useAppSelector(state => selectIsTank(state, serial));
-  return isTank && <Tank serial={serial} />;
 }
 
 const styles = StyleSheet.create({

@@ -70,5 +70,6 @@ export const NotifeeApiModule = {
   },
   cancelAllNotificationsWithIds: ([id], kind) => cancel(id, kind),
   cancelNotification: id => cancel(id, ALL),
+  getTriggerNotificationIds: async () => [...tray.scheduled.keys()],
   cancelTriggerNotification: id => cancel(id, 2),
 };

@@ -41,7 +41,7 @@ export function createNotifier() {
     permission: 'granted' as Grant,
     /** Every notice that was shown, oldest first. */
     shown: [] as Notice[],
-    scheduled: new Map<string, Notice & {at: number; repeat?: 'daily'}>(),
+    scheduled: new Map<string, Notice & {at: number}>(),
     cancelled: [] as string[],
     tap: taps.tell,
   };
@@ -57,11 +57,15 @@ export function createNotifier() {
         controls.shown.push(notice);
       }
     },
-    async schedule(notice, at, repeat) {
+    async schedule(notice, at) {
       if (allowed()) {
-        controls.scheduled.set(notice.id, {...notice, at, repeat});
+        controls.scheduled.set(notice.id, {...notice, at});
       }
     },
+    scheduledIds: async () =>
+      [...controls.scheduled]
+        .filter(([, {at}]) => at > Date.now())
+        .map(([id]) => id),
     async cancel(id) {
       controls.scheduled.delete(id);
       controls.cancelled.push(id);

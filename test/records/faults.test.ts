@@ -1,5 +1,7 @@
 import {devices} from 'devices/state';
 import {syncNow} from 'history/sync';
+import {checks} from 'coldChain/state';
+import {parseKey} from 'storage/rows';
 import {tables} from 'app/store';
 import {TEMPORARY_FOLDER} from 'storage/temporaryFiles';
 import {restoreBackup} from 'backup/restoreBackup';
@@ -25,10 +27,10 @@ const SPOILERS = {
 const ENTERED = [
   'devices',
   'historyChoices',
-  'limits',
-  'coldChainSetups',
-  'coldChainNotes',
-  'coldChainChecks',
+  'alertLimits',
+  'profiles',
+  'reviews',
+  'checks',
   'coldChainReminders',
   'tankSettings',
 ];
@@ -74,7 +76,7 @@ const inCase = (name, check) =>
 describe.each(Object.entries(SPOILERS))('%s', (how, spoil) => {
   test('a row is set aside and reported, the rest is whole, and a backup mends it', async () => {
     const {site, stored, backup, entered} = await startSite();
-    const used = Object.keys(stored.rows).map(key => key.split('/')[0]);
+    const used = Object.keys(stored.rows).map(key => parseKey(key).table);
     expect(used).toEqual(
       expect.arrayContaining(
         tables.filter(({merge}) => merge).map(({name}) => name),
@@ -85,10 +87,14 @@ describe.each(Object.entries(SPOILERS))('%s', (how, spoil) => {
         const bad = spoil(Buffer.from(text)).toString();
         const rows = {...stored.rows, [key]: bad};
         const phone = await startOn(site, {...stored, rows});
-        expect(damageOf(phone)).toBe(1);
+        await phone.app.services.storage.load(checks, FRIDGE);
+        const {table, id} = parseKey(key);
+        expect(damageOf(phone)).toBe(
+          tables.find(({name}) => name === table).derived ? 0 : 1,
+        );
         expect(await seriesOf(phone)).toEqual(WHOLE);
         const others = {...entered};
-        delete others[key];
+        delete others[`${table}/${id}`];
         expect(enteredOf(phone)).toMatchObject(others);
 
         expect((await restore(phone, backup)).ok).toBe(true);

@@ -1,8 +1,7 @@
 import {PRESETS} from 'analysis/coldChain';
 import {selectBackupDevices} from 'backup/makeBackup';
 import {deviceRemoved, devices} from 'devices/state';
-import {pickProfile} from 'coldChain/actions';
-import {judgeDevice} from 'coldChain/judging';
+import {setProfile} from 'coldChain/actions';
 import {choose} from 'history/choices';
 import {selectChoices} from 'history/selectors';
 import {tables} from 'app/store';
@@ -35,13 +34,15 @@ test("a backup carries every table, but for this phone's own and those that are 
   const {phone, site} = await startSite();
   const fresh = await startOn(site);
   await restore(fresh, await backUp(phone));
+  await fresh.app.services.monitors.idle();
   const leftOut = tables.filter(({merge}) => !merge).map(({name}) => name);
   expect(leftOut.sort()).toEqual([
-    'coldChainStandings',
+    'coldChainSummaries',
     'downloadsUnderWay',
     'fileMoves',
     'files',
     'historySummaries',
+    'lastHealth',
     'lostRows',
     'settings',
     'tankFigures',
@@ -55,7 +56,7 @@ test("a backup carries every table, but for this phone's own and those that are 
   expect(fresh.platform.notifier.shown).toEqual([]);
 });
 
-test("two phones that swap backups both hold each one's reviews, checks and profile changes", async () => {
+test("two phones that swap backups both hold each one's reviews and checks, and keep their own profiles", async () => {
   const {phone: one, site, setClock} = await startSite();
   const other = await startOn(site, await storageOf(one));
 
@@ -63,44 +64,38 @@ test("two phones that swap backups both hold each one's reviews, checks and prof
   await take(one.app, FRIDGE, fridgeLog(5, 5, 1, 5), at(90));
   await reviewAlarms(one.app, 'Thermostat turned down', 'AB');
   await signCheck(one.app, 'AB');
-  pickProfile(one.app, FRIDGE, 'temp', PRESETS['who-fridge']);
+  setProfile(one.app, FRIDGE, 'temp', PRESETS['who-fridge']);
 
   setClock(at(100));
   await take(other.app, FRIDGE, fridgeLog(5, 5, 1, 5, 5), at(100));
   await reviewAlarms(other.app, 'Moved off the back wall', 'CD');
   await signCheck(other.app, 'CD');
-  pickProfile(other.app, FRIDGE, 'temp', PRESETS['food-chilled']);
+  setProfile(other.app, FRIDGE, 'temp', PRESETS['food-chilled']);
 
   const backups = [await backUp(one), await backUp(other)];
   for (const phone of [one, other]) {
     for (const backup of [...backups, ...backups]) {
       await restore(phone, backup);
     }
-    await judgeDevice(phone.app, FRIDGE);
+    await phone.app.services.monitors.evaluate(FRIDGE);
     const state = phone.app.getState();
-    expect(state.coldChainNotes[FRIDGE].map(({note}) => note)).toEqual([
+    expect(state.reviews[FRIDGE].map(({note}) => note)).toEqual([
       'Door left ajar, stock checked',
       'Thermostat turned down',
       'Moved off the back wall',
     ]);
     expect(
-      state.coldChainChecks[FRIDGE].map(check => [check.at, check.initials]),
+      state.checks[FRIDGE].map(check => [check.at, check.initials]),
     ).toEqual([
       [at(60), 'AB'],
       [at(90), 'AB'],
       [at(100), 'CD'],
     ]);
-    expect(
-      state.coldChainSetups[FRIDGE].changes.map(({from, profile}) => [
-        from,
-        profile.id,
-      ]),
-    ).toEqual([
-      [at(60), 'vaccine-fridge'],
-      [at(90), 'who-fridge'],
-      [at(100), 'food-chilled'],
+    expect(state.profiles[FRIDGE].map(({profile}) => profile.id)).toEqual([
+      'vaccine-fridge',
+      phone === one ? 'who-fridge' : 'food-chilled',
     ]);
-    expect(state.coldChainStandings[FRIDGE].unreviewed).toBe(0);
+    expect(state.coldChainSummaries[FRIDGE].probes[0].unreviewed).toBe(0);
     expect(await readingsOf(phone.app, FRIDGE, 'temp')).toMatch(
       / 70:4.5 80:0.5 90:4.5 100:4.5$/,
     );
@@ -133,6 +128,6 @@ test('the kept records of a removed device can be backed up', async () => {
   ]);
   const fresh = await startOn(site);
   await restore(fresh, await backUp(phone));
-  expect(fresh.app.getState().coldChainChecks[FRIDGE]).toHaveLength(1);
+  expect(fresh.app.getState().checks[FRIDGE]).toHaveLength(1);
   expect(await readingsOf(fresh.app, FRIDGE, 'temp')).toMatch(/^0:5 10:5.5 /);
 });

@@ -1,4 +1,4 @@
-/** The whole app, with all watchers, on storage that a test can copy and spoil. */
+/** The whole app, with every service, on storage that a test can copy and spoil. */
 import {makeBackup} from 'backup/makeBackup';
 import {restoreBackup} from 'backup/restoreBackup';
 import {afterTest, startTestApp} from '../app';
@@ -26,7 +26,9 @@ export async function startOn(site, {rows = {}, files = {}} = {}) {
   for (const [path, bytes] of Object.entries(files)) {
     await platform.disk.write(path, bytes);
   }
-  return startTestApp({site, platform});
+  const phone = await startTestApp({site, platform});
+  await phone.app.services.monitors.idle();
+  return phone;
 }
 
 export async function backUp({app, platform}) {

@@ -1,18 +1,18 @@
 /** A small site's records, made through the app's own actions. */
 import {PRESETS} from 'analysis/coldChain';
 import {devices, statusReceived} from 'devices/state';
-import {setLimit} from 'monitors/limits';
+import {setLimit} from 'monitors/limits/limits';
 import {exportPeriod} from 'charts/exportPeriod';
-import {draftCheck, pickProfile, saveCheck, saveNote} from 'coldChain/actions';
-import {judgeDevice} from 'coldChain/judging';
-import {setReminder} from 'coldChain/reminder';
-import {heldAlarms} from 'coldChain/state';
+import {saveReview, setProfile, signCheck as sign} from 'coldChain/actions';
+import {selectProbesInUse, selectReviews} from 'coldChain/selectors';
+import {alarmsToReview} from 'coldChain/summary';
+import {setReminder} from 'coldChain/reminders';
+import {evaluatedProbe} from 'coldChain/useCase';
 import {addCalibration, choose} from 'history/choices';
 import {readSeries} from 'history/read';
 import {flush} from 'history/recorder';
 import {selectSeriesList} from 'history/selectors';
 import {takeDownloadedFile} from 'history/sources';
-import {reviews} from 'tanks/review';
 import {tankSettings} from 'tanks/state';
 import {settingsChanged} from 'storage/preferences';
 import {MINUTE} from 'tools/time';
@@ -58,15 +58,19 @@ export async function take(app, serial, text, modifiedAt) {
 }
 
 export async function reviewAlarms(app, note, initials) {
-  await judgeDevice(app, FRIDGE);
-  const alarms = heldAlarms.one(app.getState(), FRIDGE);
-  await saveNote(app, FRIDGE, alarms, {note, initials});
+  await app.services.monitors.evaluate(FRIDGE);
+  const [probe] = selectProbesInUse(app.getState(), FRIDGE);
+  const reviews = selectReviews(app.getState(), FRIDGE, probe.key);
+  const alarms = alarmsToReview(
+    evaluatedProbe(app, FRIDGE, probe),
+    reviews,
+    Date.now(),
+  );
+  await saveReview(app, FRIDGE, probe.key, alarms, {note, initials});
 }
 
-export async function signCheck(app, initials) {
-  const draft = await draftCheck(app, FRIDGE, true);
-  await saveCheck(app, FRIDGE, {...draft, initials});
-}
+export const signCheck = (app, initials) =>
+  sign(app, FRIDGE, {initials, synced: true});
 
 /**
  * A fridge with a profile, a review, a check, a calibration, a limit and an
@@ -107,8 +111,7 @@ export async function makeRecords(app, setClock) {
     }),
   );
   setLimit(app, FRIDGE, {
-    seriesKey: 'temp',
-    label: 'Temperature',
+    reading: 'temp',
     unit: '°C',
     low: 1,
     high: 10,
@@ -118,7 +121,7 @@ export async function makeRecords(app, setClock) {
   poll(60, 5);
   await take(app, FRIDGE, logOf('Temperature (°C)', FRIDGE_LOG), at(50));
   await take(app, TANK, logOf('Level (cm)', [150, 150, 149.5, 149.5]), at(30));
-  pickProfile(app, FRIDGE, 'temp', PRESETS['vaccine-fridge']);
+  setProfile(app, FRIDGE, 'temp', PRESETS['vaccine-fridge']);
   await reviewAlarms(app, 'Door left ajar, stock checked', 'AB');
   await signCheck(app, 'AB');
   await setReminder(app, FRIDGE, 9);
@@ -128,8 +131,8 @@ export async function makeRecords(app, setClock) {
   await flush(app, FRIDGE);
   const list = selectSeriesList(app.getState(), FRIDGE);
   await exportPeriod(app, FRIDGE, list, FIRST_DAY);
-  await judgeDevice(app, FRIDGE);
-  await reviews(app).running;
+  await app.services.monitors.evaluate(FRIDGE);
+  await app.services.monitors.idle();
   await app.services.storage.save();
 }
 

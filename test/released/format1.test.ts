@@ -1,26 +1,46 @@
 /** What release 1.0.0 stored must open in every later one. Change the code, never these files. */
 import {readFile as readMyFile} from 'files/myFiles';
-import {judgeDevice} from 'coldChain/judging';
+import {PRESETS} from 'analysis/coldChain';
+import {describeAlert} from 'monitors/alerts/kinds';
+import {encodeRow} from 'storage/rows';
 import {selectDeviceZone} from 'history/selectors';
 import {listSources} from 'history/sources';
 import {readdirSync, readFileSync, statSync} from 'node:fs';
 import {join, sep} from 'node:path';
 import {selectSettings} from 'storage/preferences';
-import {startTestSite} from '../app';
-import {mockClock, restore, startOn} from '../records/phone';
+import {startTestApp, startTestSite} from '../app';
+import {createNodePlatform} from '../nodePlatform';
+import {mockClock, restore, startOn, storageOf} from '../records/phone';
 import {at, FRIDGE, readingsOf, TANK} from '../records/site';
 
 const FOLDER = join(__dirname, 'format-1');
 const read = path => readFileSync(join(FOLDER, path));
 
-async function openStore() {
+function readStore(more = {}) {
   const files = readdirSync(join(FOLDER, 'disk'), {recursive: true})
     .filter(path => statSync(join(FOLDER, 'disk', path)).isFile())
     .map(path => [path.replaceAll(sep, '/'), read(join('disk', path))]);
-  return startOn(await startTestSite(), {
-    rows: JSON.parse(read('keyValues.json').toString()),
+  return {
+    rows: {...JSON.parse(read('keyValues.json').toString()), ...more},
     files: Object.fromEntries(files),
-  });
+  };
+}
+
+const openStore = async (more = {}) =>
+  startOn(await startTestSite(), readStore(more));
+
+async function openKilled(call) {
+  const site = await startTestSite();
+  const {rows, files} = readStore();
+  const platform = createNodePlatform(site);
+  await platform.storage.write(rows);
+  platform.storage[call] = () => Promise.reject(new Error('Killed'));
+  const killed = await startTestApp({site, platform});
+  await killed.app.services.storage.save();
+  killed.stop();
+  const left = (await storageOf(killed)).rows;
+  expect(left).toHaveProperty(['coldChainChecks/LG-1']);
+  return startOn(site, {rows: left, files});
 }
 
 async function openBackup() {
@@ -39,6 +59,14 @@ describe.each([
   test.each([
     ['store', openStore],
     ['backup', openBackup],
+    [
+      'store whose migration was killed before it wrote',
+      () => openKilled('write'),
+    ],
+    [
+      'store whose migration was killed before it removed',
+      () => openKilled('remove'),
+    ],
   ])('the %s opens with all its records', async (__, open) => {
     mockClock()(now);
     const {app} = await open();
@@ -54,7 +82,7 @@ describe.each([
       {name: 'log.csv', modifiedAt: at(50)},
     ]);
 
-    await judgeDevice(app, FRIDGE);
+    await app.services.monitors.evaluate(FRIDGE);
     const state = app.getState();
     expect(selectDeviceZone(state, FRIDGE).name).toBe('+02:00');
     expect(state).toMatchObject({
@@ -63,18 +91,18 @@ describe.each([
         [FRIDGE]: {name: 'Ward fridge', model: 'L200'},
         [TANK]: {name: 'Rain tank', family: 'tank'},
       },
-      limits: {[FRIDGE]: [{seriesKey: 'temp', low: 1, high: 10}]},
-      coldChainSetups: {
-        [FRIDGE]: {
-          changes: [{profile: {id: 'vaccine-fridge', minC: 2, maxC: 8}}],
-        },
+      alertLimits: {
+        [FRIDGE]: [{reading: 'temp', low: 1, high: 10, from: at(0)}],
       },
-      coldChainNotes: {
+      profiles: {
+        [FRIDGE]: [{reading: 'temp', profile: PRESETS['vaccine-fridge']}],
+      },
+      reviews: {
         [FRIDGE]: [
           {note: 'Door left ajar, stock checked', initials: 'AB', at: at(60)},
         ],
       },
-      coldChainChecks: {
+      checks: {
         [FRIDGE]: [
           {
             at: at(60),
@@ -86,7 +114,7 @@ describe.each([
           },
         ],
       },
-      coldChainStandings: {[FRIDGE]: {unreviewed: 0}},
+      coldChainSummaries: {[FRIDGE]: {probes: [{unreviewed: 0}]}},
       coldChainReminders: {[FRIDGE]: 9},
       tankSettings: {
         [TANK]: {
@@ -99,13 +127,20 @@ describe.each([
         },
       },
     });
-    expect(state.alerts[FRIDGE]).toContainEqual(
-      expect.objectContaining({
-        title: 'Temperature high',
-        at: at(30),
-        endedAt: at(40),
-      }),
-    );
+    expect(
+      state.alerts[FRIDGE].map(alert => ({
+        ...alert,
+        ...describeAlert(alert, selectSettings(state)),
+      })),
+    ).toMatchObject([
+      {
+        body: 'Reached 11.5 °C against a limit of 8.0 °C. Out for 20 min from 2 Mar 2026, 02:20.',
+        seen: false,
+      },
+      {title: 'Temperature high', start: at(30), end: at(40), seen: false},
+      {title: 'Alarm, too warm', start: at(20), end: at(40), seen: true},
+    ]);
+    expect(app.platform.notifier.shown).toEqual([]);
   });
 });
 
@@ -116,4 +151,87 @@ test("the store keeps the app's settings and My Files", async () => {
   expect(Buffer.from((await readMyFile(app, file)).value).toString()).toContain(
     '2026-03-02T03:02:00+02:00,4,4.5\r\n',
   );
+});
+
+test('no row of a former table is left once the store has been saved', async () => {
+  const phone = await openStore();
+  await phone.app.services.storage.save();
+  expect(
+    [...phone.platform.storage.entries.keys()].filter(key =>
+      /^(limits|coldChain(Setups|Notes|Checks|Alarms|Standings))\//.test(key),
+    ),
+  ).toEqual([]);
+});
+
+test('alerts that were stored as words keep their words, and get their figures back', async () => {
+  const worded = [
+    [
+      'tank/low',
+      'alarm',
+      'Tank low',
+      'The level fell to 1,380 L, below your low level of 25%.',
+    ],
+    [
+      'tank/fastFall',
+      'alarm',
+      'Falling fast',
+      '320 L went in 2 h 5 min, far more than usual. Look for an open tap or a burst pipe.',
+    ],
+    [
+      'tank/leak',
+      'warning',
+      'Possible leak',
+      'The level falls by about 5.1 L an hour in the quiet hours, night after night.',
+    ],
+    [
+      'battery',
+      'warning',
+      'Battery low',
+      '18% is left. Charge or replace it soon.',
+    ],
+    [
+      'files/cutShort',
+      'warning',
+      'Download not finished',
+      'Mondev closed before a.csv was saved.',
+    ],
+  ];
+  const row = worded.map(([condition, tone, title, body], index) => ({
+    ...{
+      condition,
+      tone,
+      title,
+      body,
+      figures: [],
+      at: at(9 - index),
+      endedAt: at(10),
+      seen: true,
+    },
+  }));
+  const {app} = await openStore({[`alerts/${TANK}`]: encodeRow(1, row)});
+  const list = app.getState().alerts[TANK];
+  expect(list.map(({kind}) => kind)).toEqual([
+    'tankLevel',
+    'fastFall',
+    'leak',
+    'battery',
+    'message',
+  ]);
+  expect(
+    list.map(alert => describeAlert(alert, selectSettings(app.getState()))),
+  ).toEqual(worded.map(([, tone, title, body]) => ({tone, title, body})));
+});
+
+test('a profile that was stopped stays stopped, and one saved with the clock set back stays the later', async () => {
+  const {
+    changes: [first],
+    ...setup
+  } = JSON.parse(readStore().rows['coldChainSetups/LG-1'].split('\t')[0]).row;
+  const changes = [first, {from: 0, profile: {...first.profile, id: 'custom'}}];
+  const {app} = await openStore({
+    'coldChainSetups/LG-1': encodeRow(1, {...setup, changes, stopped: true}),
+  });
+  expect(
+    app.getState().profiles[FRIDGE].map(({profile}) => profile?.id),
+  ).toEqual(['vaccine-fridge', 'custom', undefined]);
 });

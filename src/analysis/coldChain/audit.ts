@@ -1,73 +1,68 @@
-import {within} from 'analysis/series';
 import {report as text} from 'strings/report';
 import type {Period} from 'types';
-import type {Excursion} from './excursions';
-import {judge, type Judgement} from './judge';
-import type {Ledger} from './ledger';
-import {
-  alarmsOf,
-  coversAlarm,
-  matcher,
-  strayReviews,
-  type Review,
-} from './records';
+import {alarmsOf, type Evaluated, type Excursion} from './excursions';
+import {indexReviews, type Review} from './reviews';
+import {type Circumstances, type Finding, findVerdict} from './verdict';
 import {explainVerdict} from './wording';
 import {isMisdated} from './wrongClock';
 
-export interface DeviceRecords {
-  reviews: readonly Review[];
-  /** Alarms that were raised and never reviewed, and that the ledger no longer shows. */
-  withdrawn?: readonly Excursion[];
+/** A corrected zone, unit or offset can take an excursion away. These are the notes that it leaves. */
+export function strayReviews(
+  {period, excursions}: Finding,
+  reviews: readonly Review[],
+): Review[] {
+  const placed = new Set(excursions.flatMap(indexReviews(reviews).of));
+  return reviews.filter(
+    review =>
+      review.about !== 'standstill' &&
+      !placed.has(review) &&
+      review.seen.some(({at}) => at >= period.start && at < period.end),
+  );
 }
 
-/** What a report says of a period: its readings, and a device's records that bear on them. */
+/** What a report says of a period: its verdict, and a device's reviews that bear on it. */
 export function audit(
-  ledger: Ledger,
+  probe: Evaluated,
   period: Period,
-  now: number,
-  device?: DeviceRecords,
+  circumstances: Circumstances,
 ) {
-  const read = judge(ledger, period, device && now);
-  const reviews = device?.reviews ?? [];
-  const reviewsOf = matcher(reviews);
+  const finding = findVerdict(probe, period, circumstances);
+  const {now, reviews} = circumstances;
+  const index = indexReviews(reviews ?? []);
   const awaitsReview = (excursion: Excursion) =>
-    !!device && excursion.alarm && !coversAlarm(reviewsOf(excursion));
-  const withdrawn = (device?.withdrawn ?? []).filter(
-    ({start, end}) => start < period.end && end > period.start,
-  );
-  // They may belong in any gap, unless a review shows that they came before the
-  // period. It does not if the clock was reset again and wrote the same times twice.
-  const misdated = (
-    device && read.gaps.length > 0 && !isMisdated(period.start, now)
-      ? alarmsOf(ledger, now)
-      : []
-  ).filter(
-    alarm =>
-      isMisdated(alarm.start, now) &&
-      (reviewsOf(alarm).every(({at}) => at >= period.start) ||
-        within(ledger.series, alarm).conflicts.length > 0),
-  );
-  const otherNotes = strayReviews(read, reviews);
-  const judgement: Judgement =
-    read.verdict === 'noAlarm' && withdrawn.length > 0
-      ? {...read, verdict: 'incomplete'}
-      : read;
+    !!reviews && excursion.alarm && index.stateOf(excursion) !== 'reviewed';
+
+  // They may belong in any gap, unless a review shows that they came before the period.
+  const misdated =
+    now !== undefined &&
+    finding.gaps.length > 0 &&
+    !isMisdated(period.start, now)
+      ? alarmsOf(probe).filter(
+          alarm =>
+            isMisdated(alarm.start, now) &&
+            (awaitsReview(alarm) ||
+              index.of(alarm).some(({at}) => at >= period.start)),
+        )
+      : [];
+  const otherNotes = strayReviews(finding, reviews ?? []);
   const counted = [
-    [read.excursions.filter(awaitsReview), text.facts.unreviewed],
+    [finding.excursions.filter(awaitsReview), text.facts.unreviewed],
     [misdated, text.misdated.count],
-    [withdrawn, text.withdrawn.count],
-    [otherNotes.filter(({mark}) => mark.alarm), text.otherNotes.count],
+    [
+      otherNotes.filter(({about}) => about !== 'standstill' && about.alarm),
+      text.otherNotes.count,
+    ],
   ] as const;
+
   return {
-    judgement,
+    finding,
     reasons: [
-      ...explainVerdict(judgement),
+      ...explainVerdict(finding),
       ...counted.flatMap(([{length}, say]) => (length ? say(length) : [])),
     ],
-    withdrawn,
     misdated,
     otherNotes,
-    reviewsOf,
+    reviewsOf: index.of,
     awaitsReview,
   };
 }

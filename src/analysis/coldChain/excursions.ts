@@ -1,118 +1,97 @@
-import {holdEnd, indexFrom, type Point} from 'analysis/series';
 import type {Period} from 'types';
-import type {Ledger} from './ledger';
-import {delayOf, looksLikeProbeFault, type Rule} from './rules';
+import {countedMs, delayOf, type Episode, type Evaluation} from '../episodes';
+import {indexFrom, type Series} from '../series';
+import {countWhile, touching} from '../spans';
+import type {Criteria} from './profiles';
 
-import {timeWithin, touching} from './spans';
-import type {Run} from './timekeeper';
+/** A probe's whole record, evaluated. The verdict on any period follows from this alone. */
+export type Evaluated = Criteria & Evaluation;
 
-/** Always whole: one that crosses the edge of a period is not cut or timed anew. */
-export interface Excursion extends Period {
+/** An episode of an alarm rule. It is always whole, also where it crosses the edge of a period. */
+export interface Excursion extends Episode {
   /** Which rule, followed through changes of profile. With one profile, its index. */
-  lane: number;
-  rule: Rule;
-  /** The time known to be out, and the time of the gaps inside. */
-  durationMs: number;
+  ruleIndex: number;
+  /** The time of the gaps inside it. */
   unknownMs: number;
-  peak: Point;
-  /** When its last reading was taken. */
-  lastAt: number;
-  /** `endOfData` is still open: no reading since has been inside the limit. */
-  endedBy: Run['endedBy'];
+  /** How many rows inside it disagree with another of their time. */
+  conflicts: number;
   alarm: boolean;
-  alarmAt: number | null;
   /** No alarm, but one if the gaps inside it or next to it were out too. */
   possibleAlarm: boolean;
-  /** The peak is one wild reading, as from a faulty probe. */
-  suspect: boolean;
 }
 
-/** The time that no reading covers just before and just after an excursion. */
-function unknownAround({series, gaps}: Ledger, run: Run, period: Period) {
-  const {times} = series;
-  const before =
-    run.start === times[0] ? Math.max(0, run.start - period.start) : 0;
-  const after =
-    run.endedBy === 'endOfData' && run.end === holdEnd(series, times.length - 1)
-      ? Math.max(0, period.end - run.end)
-      : 0;
-  return (
-    gaps.length === 0
-      ? []
-      : touching(gaps, {start: run.start - 1, end: run.end + 1})
-  ).reduce(
-    (sum, gap) =>
-      gap.end === run.start || gap.start === run.end
-        ? sum + gap.end - gap.start
-        : sum,
-    before + after,
-  );
-}
-
-function standsAlone({series}: Ledger, peak: Point): boolean {
-  const index = indexFrom(series.times, peak.time);
-  const neighbours = [index - 1, index + 1]
-    .filter(other => other >= 0 && other < series.values.length)
-    .map(other => series.values[other]);
-  return (
-    neighbours.length > 0 &&
-    neighbours.every(other => looksLikeProbeFault(peak.value, other))
-  );
-}
-
-/** The last reading holds only up to `now`: an alarm is not raised ahead of time. */
-export function toExcursion(
-  ledger: Ledger,
-  run: Run,
-  lane: number,
+/** The time that no reading covers just before and just after an episode. */
+function unknownAround(
+  {evidence: {span, gaps}}: Evaluated,
+  {start, end}: Episode,
   period: Period,
-  now = Infinity,
+) {
+  const before = start === span?.start ? Math.max(0, start - period.start) : 0;
+  const after = end === span?.end ? Math.max(0, period.end - end) : 0;
+  return touching(gaps, {start: start - 1, end: end + 1})
+    .filter(gap => gap.end === start || gap.start === end)
+    .reduce((sum, gap) => sum + gap.end - gap.start, before + after);
+}
+
+export function toExcursion(
+  probe: Evaluated,
+  episode: Episode,
+  ruleIndex: number,
+  period: Period = episode,
 ): Excursion {
-  const {start, rule, peak, lastAt, endedBy} = run;
-  const end =
-    endedBy === 'endOfData'
-      ? Math.min(run.end, Math.max(now, lastAt + 1, start + 1))
-      : run.end;
-  const alarmAt =
-    run.alarmAt !== null && run.alarmAt <= end ? run.alarmAt : null;
-  const unknownMs = run.end - start - run.durationMs;
-  const toCome = run.end - end;
+  const {start, end, durationMs, alarmAt, rule} = episode;
+  const unknownMs = end - start - durationMs;
+  const conflictsBefore = (time: number) =>
+    countWhile(probe.evidence.conflicts, row => row.time < time);
   return {
-    start,
-    end,
-    lane,
-    rule,
-    durationMs: run.durationMs - toCome,
+    ...episode,
+    ruleIndex,
     unknownMs,
-    peak,
-    lastAt,
-    endedBy,
+    conflicts: conflictsBefore(end) - conflictsBefore(start),
     alarm: alarmAt !== null,
-    alarmAt,
     possibleAlarm:
       alarmAt === null &&
-      run.timerMs - toCome + unknownMs + unknownAround(ledger, run, period) >=
+      countedMs(episode) + unknownMs + unknownAround(probe, episode, period) >=
         delayOf(rule),
-    suspect:
-      looksLikeProbeFault(peak.value, rule.limitC) && standsAlone(ledger, peak),
   };
 }
 
-/** Joins each lane's excursions into one list, by start. Sorting is slow on Hermes. */
-export function inOrder(lanes: Excursion[][]): Excursion[] {
-  const [first = [], ...others] = lanes.filter(({length}) => length > 0);
+/** Every excursion that touches a period, by start. */
+export function excursionsIn(probe: Evaluated, period: Period): Excursion[] {
+  const [first = [], ...others] = probe.episodes
+    .slice(0, probe.alarmRules)
+    .map((episodes, ruleIndex) =>
+      touching(episodes, period).map(one =>
+        toExcursion(probe, one, ruleIndex, period),
+      ),
+    )
+    .filter(({length}) => length > 0);
   return others.length === 0
     ? first
     : first
         .concat(...others)
-        .sort((a, b) => a.start - b.start || a.lane - b.lane);
+        .sort((a, b) => a.start - b.start || a.ruleIndex - b.ruleIndex);
 }
 
-/** The time within a period that is known to be in one of the runs. */
-export const knownTime = ({gaps}: Ledger, runs: Run[], period: Period) =>
-  touching(runs, period).reduce((sum, run) => {
-    const start = run.start > period.start ? run.start : period.start;
-    const end = run.end < period.end ? run.end : period.end;
-    const hasGaps = run.durationMs < run.end - run.start;
-    return sum + end - start - (hasGaps ? timeWithin(gaps, {start, end}) : 0);
-  }, 0);
+/** Every alarm in the record, by start. */
+export const alarmsOf = (probe: Evaluated) =>
+  excursionsIn(probe, {start: -Infinity, end: Infinity}).filter(
+    ({alarm}) => alarm,
+  );
+
+const IMPOSSIBLE_JUMP_C = 40;
+
+/** Whether the peak is one wild reading, such as the 85 °C that a common probe reports as it powers up. It is still judged. */
+export function isSuspectPeak({times, values}: Series, {peak, rule}: Episode) {
+  const index = indexFrom(times, peak.time);
+  const neighbours = [values[index - 1], values[index + 1]].filter(
+    value => value !== undefined,
+  );
+  return (
+    times[index] === peak.time &&
+    neighbours.length > 0 &&
+    [rule.limit, ...neighbours].every(
+      other => Math.abs(peak.value - other) > IMPOSSIBLE_JUMP_C,
+    )
+  );
+}

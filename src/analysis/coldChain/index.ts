@@ -1,10 +1,11 @@
 export * from './audit';
-export type {Excursion} from './excursions';
+export * from './checks';
+export * from './excursions';
+export * from './figures';
 export * from './judge';
-export {buildLedger, type Ledger, type Resume} from './ledger';
 export {logInCelsius, readyLog} from './loneLog';
 export * from './profiles';
-export * from './records';
-export * from './rules';
+export * from './reviews';
+export * from './verdict';
 export * from './wording';
 export {isMisdated} from './wrongClock';

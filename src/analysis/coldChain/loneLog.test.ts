@@ -1,6 +1,6 @@
 import {runAtOnce} from 'tools/steps';
 import {MINUTE} from 'tools/time';
-import {buildLedger, judge, logInCelsius, PRESETS} from '.';
+import {evaluateProbe, findVerdict, logInCelsius, PRESETS} from '.';
 
 function verdictOf(minutes: number[], skipped: number) {
   const times = Float64Array.from(minutes, minute => minute * MINUTE);
@@ -9,7 +9,7 @@ function verdictOf(minutes: number[], skipped: number) {
     '°C',
   )!;
   const changes = [{from: 0, profile: PRESETS['vaccine-fridge']}];
-  return judge(runAtOnce(buildLedger(series, changes)), period).verdict;
+  return findVerdict(runAtOnce(evaluateProbe(series, changes)), period).verdict;
 }
 
 test.each([

@@ -1,11 +1,38 @@
+import {HOUR} from 'tools/time';
+import type {Period} from 'types';
 import {z} from 'zod';
 import {
-  anyReadingBeyond,
-  celsiusSchema,
-  rulesSchema,
+  beyond,
+  CLOSEST_SPACING,
   type Rule,
+  ruleSchema,
   type Side,
-} from './rules';
+  timelinesOf,
+} from '../episodes';
+
+export const MAX_RULES = 12;
+const YEAR_MIN = 366 * 24 * 60;
+/** A temperature that hovers at a limit is one alert. */
+export const MARGIN_C = 0.5;
+
+export const celsiusSchema = z.number().min(-200).max(1000);
+
+export const alarmRuleSchema = ruleSchema.extend({
+  limit: celsiusSchema,
+  delayMin: z.number().min(0).max(YEAR_MIN),
+});
+
+/** With no rule at all, every fridge would pass. */
+const listOfRules = <Given>(rule: z.ZodType<Rule, Given>) =>
+  z.array(rule).min(1).max(MAX_RULES);
+
+/** Rules as the command's RULES.json writes them, and as format 1 stored them. */
+export const rulesFileSchema = listOfRules(
+  alarmRuleSchema
+    .omit({limit: true})
+    .extend({limitC: celsiusSchema})
+    .transform(({limitC, ...rule}) => ({...rule, limit: limitC})),
+);
 
 export const PRESET_IDS = [
   'vaccine-fridge',
@@ -25,27 +52,25 @@ export const profileSchema = z
     /** The storage range; null where it is open. */
     minC: celsiusSchema.nullable(),
     maxC: celsiusSchema.nullable(),
-    rules: rulesSchema,
+    rules: listOfRules(alarmRuleSchema),
   })
   .refine(({minC, maxC}) => (minC ?? -Infinity) < (maxC ?? Infinity), {
     path: ['maxC'],
   });
 
-export const profileChangeSchema = z.object({
-  from: z.number(),
-  profile: profileSchema,
-});
-
 type PresetId = (typeof PRESET_IDS)[number];
 export type Profile = z.infer<typeof profileSchema>;
 /** The first of a list covers the past too; each later one counts from its time. */
-export type ProfileChange = z.infer<typeof profileChangeSchema>;
+export interface ProfileChange {
+  from: number;
+  profile: Profile;
+}
 
 type Range = Pick<Profile, 'minC' | 'maxC'>;
 
 export const rangeRules = ({minC, maxC}: Range): Rule[] => [
-  ...(minC === null ? [] : [anyReadingBeyond('low', minC)]),
-  ...(maxC === null ? [] : [anyReadingBeyond('high', maxC)]),
+  ...(minC === null ? [] : [beyond('low', minC)]),
+  ...(maxC === null ? [] : [beyond('high', maxC)]),
 ];
 
 const preset = (
@@ -55,10 +80,9 @@ const preset = (
   rules = rangeRules({minC, maxC}),
 ): Profile => ({id, minC, maxC, rules});
 
-const atOrBeyond = (side: Side, limitC: number, delayMin: number): Rule => ({
-  ...anyReadingBeyond(side, limitC),
+const atOrBeyond = (side: Side, limit: number, delayMin: number): Rule => ({
+  ...beyond(side, limit, delayMin),
   limitItselfIsOut: true,
-  delayMin,
 });
 
 export const PRESETS: Record<PresetId, Profile> = {
@@ -72,7 +96,7 @@ export const PRESETS: Record<PresetId, Profile> = {
   'food-chilled': preset('food-chilled', null, 5),
   'food-frozen': preset('food-frozen', null, -18),
   'food-frozen-transport': preset('food-frozen-transport', null, -18, [
-    anyReadingBeyond('high', -15),
+    beyond('high', -15),
   ]),
   room: preset('room', 20, 25, rangeRules({minC: 15, maxC: 30})),
 };
@@ -81,7 +105,7 @@ export const PRESETS: Record<PresetId, Profile> = {
 export function customProfile(rules: Rule[], range?: Range): Profile {
   const tightest = (side: Side, pick: typeof Math.min) => {
     const own = rules.filter(rule => rule.side === side);
-    return own.length ? pick(...own.map(rule => rule.limitC)) : null;
+    return own.length ? pick(...own.map(rule => rule.limit)) : null;
   };
   const {minC, maxC} = range ?? {
     minC: tightest('low', Math.max),
@@ -90,41 +114,52 @@ export function customProfile(rules: Rule[], range?: Range): Profile {
   return {id: 'custom', minC, maxC, rules};
 }
 
-const termsText = ({id, minC, maxC, rules}: Profile) =>
-  JSON.stringify([
-    id,
-    minC,
-    maxC,
-    rules.map(one => Object.entries(one).sort()),
-  ]);
-
-export const sameProfile = (a: Profile, b: Profile) =>
-  termsText(a) === termsText(b);
-
 /** MKT models the slow decay of medicines. It says nothing of food or frozen goods. */
 export const mktApplies = ({id, maxC}: Profile) =>
   !id.startsWith('food') && (maxC === null || maxC > 0);
 
+/** Readings further apart than this are no evidence. For vaccines it is CDC's limit. */
+export const longestSpacing = ({id}: Profile) =>
+  /^(vaccine|who)-/.test(id) ? CLOSEST_SPACING : 2 * HOUR;
+
 /** A profile and the time for which it is in force. */
-export interface Term {
-  start: number;
-  end: number;
+export interface ProfilePeriod extends Period {
   profile: Profile;
 }
 
-/** Terms that follow each other and cover all time. */
-export function termsOf(changes: readonly ProfileChange[]): Term[] {
-  // The order of saving decides, so a clock set back cannot backdate a change.
-  let latest = -Infinity;
-  const starts = changes.map(({from}, index) => {
-    latest = Math.max(latest, from);
-    return index === 0 ? -Infinity : latest;
-  });
-  return changes
-    .map(({profile}, index) => ({
-      start: starts[index],
-      end: starts[index + 1] ?? Infinity,
+/** What one probe is judged by. */
+export interface Criteria {
+  /** They follow each other and cover all time. */
+  profiles: ProfilePeriod[];
+  /** The alarm rules, then the ends of the storage range. */
+  timelines: ReturnType<typeof timelinesOf>;
+  alarmRules: number;
+}
+
+/** Takes one change or more, in order of time. */
+export function criteriaOf(changes: readonly ProfileChange[]): Criteria {
+  if (changes.length === 0) {
+    throw new RangeError('Nothing can be judged without a profile.');
+  }
+  const profiles = changes
+    .map(({from, profile}, index) => ({
+      start: index === 0 ? -Infinity : from,
+      end: changes[index + 1]?.from ?? Infinity,
       profile,
     }))
     .filter(({start, end}) => start < end);
+  const follow = (rulesOf: (profile: Profile) => Rule[]) =>
+    timelinesOf(
+      profiles.map(({start, profile}) => ({
+        start,
+        rules: rulesOf(profile),
+        marginOf: () => MARGIN_C,
+      })),
+    );
+  const alarms = follow(({rules}) => rules);
+  return {
+    profiles,
+    timelines: [...alarms, ...follow(rangeRules)],
+    alarmRules: alarms.length,
+  };
 }

@@ -1,19 +1,14 @@
 import fc from 'fast-check';
 import {runAtOnce} from 'tools/steps';
 import {MINUTE} from 'tools/time';
-import {buildLedger, customProfile, judge, type Rule} from '.';
-import {
-  above,
-  ledgerOf,
-  minutes,
-  seriesOf,
-  steady,
-  type Row,
-} from './testing/build';
+import {criteriaOf, customProfile, evaluateProbe} from '.';
+import {advance, evaluate, type Rule} from '../episodes';
+import {within} from '../series';
+import {judge, minutes, seriesOf, steady, type Row} from './testing/build';
 
 const INTERVAL = 2;
 
-/** Spells of steady readings, some longer than a block, with missed rows and gaps. */
+/** Spells of steady readings, with missed rows and gaps. */
 const log = fc
   .array(
     fc.record({
@@ -35,7 +30,7 @@ const log = fc
 const ruleOn = (side: Rule['side']) =>
   fc.record({
     side: fc.constant(side),
-    limitC: side === 'high' ? fc.constantFrom(8, 10) : fc.constantFrom(0, 2),
+    limit: side === 'high' ? fc.constantFrom(8, 10) : fc.constantFrom(0, 2),
     limitItselfIsOut: fc.boolean(),
     delayMin: fc.constantFrom(0, 3, 20, 700, 1500),
     mode: fc.constantFrom('single' as const, 'cumulative' as const),
@@ -84,7 +79,7 @@ function simulate(
     if (celsius === undefined) {
       return;
     }
-    const beyond = (celsius - rule.limitC) * (rule.side === 'high' ? 1 : -1);
+    const beyond = (celsius - rule.limit) * (rule.side === 'high' ? 1 : -1);
     if (beyond < 0 || (beyond === 0 && !rule.limitItselfIsOut)) {
       timer = rule.mode === 'single' ? 0 : timer;
       open = undefined;
@@ -126,21 +121,21 @@ test('any period agrees with a minute-by-minute simulation, and no gap passes as
         const end = Math.floor((known.length * Math.max(a, b)) / 95) + 1;
         const period = minutes(start, end);
         const result = judge(
-          runAtOnce(buildLedger(seriesOf(rows, INTERVAL), profiles)),
+          runAtOnce(evaluateProbe(seriesOf(rows, INTERVAL), profiles)),
           period,
         );
 
-        const expected = [0, 1].map(lane =>
+        const expected = [0, 1].map(ruleIndex =>
           simulate(known, minute => {
             const inForce = profiles.findLast(
               ({from}) => from <= minute * MINUTE,
             );
-            return (inForce ?? profiles[0]).profile.rules[lane];
+            return (inForce ?? profiles[0]).profile.rules[ruleIndex];
           }).filter(each => each.start < period.end && each.end > period.start),
         );
         expect(
-          [0, 1].map(lane =>
-            result.excursions.filter(each => each.lane === lane),
+          [0, 1].map(ruleIndex =>
+            result.excursions.filter(each => each.ruleIndex === ruleIndex),
           ),
         ).toMatchObject(expected);
 
@@ -188,63 +183,36 @@ test('any period agrees with a minute-by-minute simulation, and no gap passes as
   );
 });
 
-test('a resumed ledger is the ledger of the whole, and leaves the earlier one alone', () => {
+test('going on from checkpoints gives the evaluation of the whole, and leaves them alone', () => {
   fc.assert(
     fc.property(
       log,
-      log,
       changes,
-      fc.nat(100),
-      (rows, others, profiles, percent) => {
-        const cut = Math.floor((rows.length * percent) / 100);
-        const changedAt = (rows[cut - 1]?.[0] ?? 0) + 1;
-        const later = [
-          ...rows.slice(0, cut),
-          ...others.map(([minute, celsius]): Row => [
-            changedAt - 1 + minute,
-            celsius,
-          ]),
-        ];
-        const ledger = runAtOnce(
-          buildLedger(seriesOf(rows, INTERVAL), profiles),
+      fc.array(fc.nat(100), {maxLength: 4}),
+      fc.nat(),
+      (rows, profiles, percents, seed) => {
+        const whole = seriesOf(rows, INTERVAL);
+        whole.extra = Uint8Array.from(rows, (_, index) =>
+          Number((index * 7 + seed) % 5 === 0),
         );
-        const before = JSON.stringify(ledger.ruleRuns);
-        const series = seriesOf(later, INTERVAL);
+        const {timelines} = criteriaOf(profiles);
+        const now = rows.at(-1)[0] * MINUTE + 1;
+        let checkpoint;
+        const rest = () =>
+          within(whole, {start: checkpoint?.next ?? -Infinity, end: Infinity});
+        for (const percent of percents.sort((a, b) => a - b)) {
+          const [before, text] = [checkpoint, JSON.stringify(checkpoint)];
+          const next = runAtOnce(
+            advance(rest(), timelines, before, (now * percent) / 100),
+          );
+          expect(JSON.stringify(before)).toBe(text);
+          checkpoint = next && JSON.parse(JSON.stringify(next));
+        }
         expect(
-          runAtOnce(
-            buildLedger(series, profiles, {
-              ledger,
-              changedFrom: changedAt * MINUTE,
-            }),
-          ),
-        ).toEqual(runAtOnce(buildLedger(series, profiles)));
-        expect(JSON.stringify(ledger.ruleRuns)).toBe(before);
+          runAtOnce(evaluate(rest(), timelines, {now, checkpoint})),
+        ).toEqual(runAtOnce(evaluate(whole, timelines, {now})));
       },
     ),
-    {seed: 6, numRuns: 200},
+    {seed: 6, numRuns: 300},
   );
-});
-
-describe('resuming after one new reading', () => {
-  const rows = steady(0, 5000, 1, 9);
-  const ledger = ledgerOf(seriesOf(rows), above(10, 0));
-  const resumed = (newRows: Row[], profile = above(10, 0)) =>
-    runAtOnce(
-      buildLedger(seriesOf(newRows), [{from: 0, profile}], {
-        ledger,
-        changedFrom: 5000 * MINUTE,
-      }),
-    );
-
-  test('reads only the last block again', () => {
-    const {blocks} = resumed([...rows, [5000, 9]]);
-    expect(blocks.filter(block => !ledger.blocks.includes(block))).toHaveLength(
-      1,
-    );
-  });
-
-  test('starts over if the limits changed, or rows came in earlier than was said', () => {
-    expect(resumed(rows, above(8, 0)).ruleRuns[0]).toMatchObject([{start: 0}]);
-    expect(resumed([[-1, 12], ...rows]).ruleRuns[0]).toHaveLength(1);
-  });
 });

@@ -1,48 +1,21 @@
-import {converter} from 'analysis/units';
 import {report as text} from 'strings/report';
 import {formatDuration, formatNumber} from 'tools/format';
 import type {TemperatureUnit} from 'types';
+import {displayOf} from '../display';
+import {delayOf, type Rule} from '../episodes';
 import type {Excursion} from './excursions';
-import type {Judgement} from './judge';
 import type {Profile} from './profiles';
-import {addsUpExcursions, delayOf, type Rule} from './rules';
+import type {Doubt, Finding} from './verdict';
 import {spansClockReset} from './wrongClock';
 
-const toFahrenheit = converter('°C', '°F');
-
-export const inUnit = (celsius: number, unit: TemperatureUnit) =>
-  unit === '°F' && toFahrenheit ? toFahrenheit(celsius) : celsius;
-
-/** `5.0 °C`. Give the limits, and 8.04 is not rounded onto a limit of 8. */
-export function formatTemperature(
-  celsius: number,
-  unit: TemperatureUnit,
-  limitsC: readonly number[] = [],
-): string {
-  const value = inUnit(celsius, unit);
-  const readsAsLimit = (decimals: number) =>
-    limitsC.some(
-      limit =>
-        limit !== celsius &&
-        formatNumber(inUnit(limit, unit), decimals) ===
-          formatNumber(value, decimals),
-    );
-  const decimals = [1, 2, 3].find(places => !readsAsLimit(places)) ?? 1;
-  return `${formatNumber(value, decimals)} ${unit}`;
-}
-
-/** `8 °C` or `-0.5 °C` */
-export const formatLimit = (celsius: number, unit: TemperatureUnit) =>
-  `${Number(inUnit(celsius, unit).toFixed(2))} ${unit}`;
-
-/** Every limit of the profiles, for `formatTemperature` and for charts. */
+/** Every limit of the profiles, so that no reading is rounded onto one. */
 export const limitsOf = (profiles: readonly Profile[]): number[] => [
   ...new Set(
     profiles
       .flatMap(({minC, maxC, rules}) => [
         minC,
         maxC,
-        ...rules.map(rule => rule.limitC),
+        ...rules.map(rule => rule.limit),
       ])
       .filter(limit => limit !== null),
   ),
@@ -57,7 +30,7 @@ export const formatCoverage = (coverage: number) =>
 /** `2 °C to 8 °C` */
 export function describeRange({minC, maxC}: Profile, unit: TemperatureUnit) {
   const [min, max] = [minC, maxC].map(limit =>
-    limit === null ? null : formatLimit(limit, unit),
+    limit === null ? null : displayOf('°C', unit).exact(limit),
   );
   if (min && max) {
     return text.range.between(min, max);
@@ -71,7 +44,7 @@ export function describeRange({minC, maxC}: Profile, unit: TemperatureUnit) {
 /** `At or above 8 °C` */
 export const describeLimit = (rule: Rule, unit: TemperatureUnit) =>
   text.limit[rule.side][rule.limitItselfIsOut ? 'atOrBeyond' : 'beyond'](
-    formatLimit(rule.limitC, unit),
+    displayOf('°C', unit).exact(rule.limit),
   );
 
 /** `At or above 8 °C for 10 h at a stretch` */
@@ -81,7 +54,7 @@ export function describeRule(rule: Rule, unit: TemperatureUnit): string {
     return text.rule.atOnce(limit);
   }
   const delay = formatDuration(delayOf(rule));
-  return addsUpExcursions(rule)
+  return rule.mode === 'cumulative'
     ? text.rule.cumulative(limit, delay)
     : text.rule.single(limit, delay);
 }
@@ -94,32 +67,51 @@ export function describeOutcome({alarm, possibleAlarm, endedBy}: Excursion) {
   return endedBy === 'endOfData' ? text.outcome.notYet : text.outcome.short;
 }
 
-/** What stands beside every verdict: `40 min outside the range`. */
-function describeTimeOutside({verdict, outsideMs}: Judgement): string {
-  if (verdict === 'noData') {
-    return text.reason.noData;
+/** Each reason for doubt, with what to do about it. */
+function describeDoubt(
+  doubt: Doubt,
+  {period, coveredMs, gaps, sparse, stuck, conflicts}: Finding,
+) {
+  const {reason} = text;
+  switch (doubt) {
+    case 'gap':
+      return gaps.length > 0
+        ? reason.gaps(formatDuration(period.end - period.start - coveredMs))
+        : [];
+    case 'sparse':
+      return reason.sparse(
+        formatDuration(
+          sparse.reduce((most, {spacingMs}) => Math.max(most, spacingMs), 0),
+        ),
+      );
+    case 'stuck':
+      return reason.stuck(
+        formatDuration(Math.max(...stuck.map(({start, end}) => end - start))),
+      );
+    case 'clock':
+      return spansClockReset(period) ? reason.clockReset : reason.clockAhead;
+    case 'conflict':
+      return reason.conflicts(conflicts.length);
+    default:
+      return reason[doubt];
   }
-  return outsideMs > 0
-    ? text.reason.outside(formatDuration(outsideMs))
-    : text.reason.neverOutside;
 }
 
 /** The reasons for a verdict, gravest first, with the time outside the range last. */
-export function explainVerdict(judgement: Judgement): string[] {
-  const {verdict, excursions, gaps, conflicts, period, coveredMs} = judgement;
+export function explainVerdict(finding: Finding): string[] {
+  const {verdict, doubts, excursions, outsideMs} = finding;
+  const {reason} = text;
+  if (verdict === 'noData') {
+    return [reason.noData];
+  }
   const alarms = excursions.filter(({alarm}) => alarm).length;
   const possible = excursions.filter(each => each.possibleAlarm).length;
-  const missing = formatDuration(period.end - period.start - coveredMs);
-  const reasons = [
-    alarms > 0 && text.reason.alarms(alarms),
-    possible > 0 && text.reason.possibleAlarms(possible),
-    gaps.length > 0 && text.reason.gaps(missing),
-    spansClockReset(period) && text.reason.clockReset,
-    judgement.clockIsAhead && text.reason.clockAhead,
-    conflicts.length > 0 && text.reason.conflicts(conflicts.length),
-  ].filter(reason => reason !== false);
   return [
-    ...(verdict === 'noData' ? [] : reasons),
-    describeTimeOutside(judgement),
+    ...(alarms > 0 ? [reason.alarms(alarms)] : []),
+    ...(possible > 0 ? [reason.possibleAlarms(possible)] : []),
+    ...doubts.flatMap(doubt => describeDoubt(doubt, finding)),
+    outsideMs > 0
+      ? reason.outside(formatDuration(outsideMs))
+      : reason.neverOutside,
   ];
 }

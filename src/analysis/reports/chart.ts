@@ -1,5 +1,5 @@
-import {formatLimit, inUnit} from 'analysis/coldChain';
-import {clip} from 'analysis/coldChain/spans';
+import {displayOf} from 'analysis/display';
+import {clip} from 'analysis/spans';
 import type {Point} from 'analysis/series';
 import {thin, type Summary} from 'analysis/thin';
 import {timeTicks} from 'analysis/timeTicks';
@@ -51,7 +51,7 @@ export function* drawChart(
 ): Steps<void> {
   const {doc} = sheet;
   const {judgement, unit, zone, limits} = facts;
-  const {period, min, max, terms, excursions, gaps} = judgement;
+  const {period, min, max, profiles, excursions, gaps} = judgement;
   sheet.write(text.chart.title(unit), PAGE.left, sheet.y, {
     size: 10,
     bold: true,
@@ -70,21 +70,22 @@ export function* drawChart(
     return;
   }
 
-  const lowest = inUnit(Math.min(min.value, ...limits), unit);
-  const highest = inUnit(Math.max(max.value, ...limits), unit);
+  const {toShown} = displayOf('°C', unit);
+  const lowest = toShown(Math.min(min.value, ...limits));
+  const highest = toShown(Math.max(max.value, ...limits));
   const room = (highest - lowest) * HEADROOM || 1;
   const scale = scaleLinear(
     [lowest - room, highest + room],
     [bottom, top],
   ).nice(MOST_TICKS);
-  const yOf = (celsius: number) => scale(inUnit(celsius, unit));
+  const yOf = (celsius: number) => scale(toShown(celsius));
   const xOf = scaleLinear([period.start, period.end], [LEFT, RIGHT]);
   const across = (span: Period) => {
     const {start, end} = clip(span, period);
     return [xOf(start), xOf(end)];
   };
 
-  for (const {profile, ...term} of terms) {
+  for (const {profile, ...term} of profiles) {
     const [from, to] = across(term);
     const upper = profile.maxC === null ? top : yOf(profile.maxC);
     const lower = profile.minC === null ? bottom : yOf(profile.minC);
@@ -129,21 +130,24 @@ export function* drawChart(
     sheet.write(label, xOf(time), bottom + 5, {...SMALL, align: 'center'});
   }
   doc.rect(LEFT, top, RIGHT - LEFT, bottom - top);
-  for (const {profile, ...term} of terms) {
+  for (const {profile, ...term} of profiles) {
     const [from, to] = across(term);
-    profile.rules.forEach(rule => drawLimit(sheet, yOf(rule.limitC), from, to));
+    profile.rules.forEach(rule => drawLimit(sheet, yOf(rule.limit), from, to));
   }
   let labelled = -Infinity;
-  const lastRules = terms[terms.length - 1].profile.rules;
-  for (const limit of lastRules
-    .map(rule => rule.limitC)
-    .sort((a, b) => b - a)) {
+  const lastRules = profiles[profiles.length - 1].profile.rules;
+  for (const limit of lastRules.map(rule => rule.limit).sort((a, b) => b - a)) {
     if (yOf(limit) - labelled >= 8) {
       labelled = yOf(limit);
-      sheet.write(formatLimit(limit, unit), RIGHT + 4, labelled - 4.5, {
-        ...SMALL,
-        color: TONES.alarm.ink,
-      });
+      sheet.write(
+        displayOf('°C', unit).exact(limit),
+        RIGHT + 4,
+        labelled - 4.5,
+        {
+          ...SMALL,
+          color: TONES.alarm.ink,
+        },
+      );
     }
   }
   drawLegend(sheet, bottom + 22);

@@ -1,15 +1,19 @@
-import {audit, formatTemperature, limitsOf} from 'analysis/coldChain';
+import {displayOf} from 'analysis/display';
+import {audit, figuresOf, limitsOf} from 'analysis/coldChain';
 import {report as text} from 'strings/report';
 import {formatDateTime} from 'tools/format';
+import type {Steps} from 'tools/steps';
 import {DAY} from 'tools/time';
 import {isoInZone} from 'tools/zone';
 import type {ReportInput} from './types';
 
 /** The judgement that every page is drawn from, and one way to write its values. */
-export function gatherFacts(input: ReportInput) {
-  const {ledger, zone, unit, device} = input;
-  const found = audit(ledger, input.period, input.madeAt, device);
-  const limits = limitsOf(found.judgement.terms.map(({profile}) => profile));
+export function* gatherFacts(input: ReportInput) {
+  const {record, zone, unit, device} = input;
+  const circumstances = device ? {...device, now: input.madeAt} : {};
+  const {finding, ...found} = audit(record, input.period, circumstances);
+  const judgement = {...finding, ...(yield* figuresOf(record.series, finding))};
+  const limits = limitsOf(judgement.profiles.map(({profile}) => profile));
   const offset = (time: number) =>
     `UTC${isoInZone(time, zone).match(/[+-]\d\d:\d\d$/)?.[0] ?? ''}`;
   /** Whether the clock shows this time twice, on the night that it goes back. */
@@ -22,16 +26,18 @@ export function gatherFacts(input: ReportInput) {
   return {
     ...input,
     ...found,
-    now: device && input.madeAt,
+    judgement,
+    circumstances,
     limits,
     offset,
     when: (time: number) =>
       formatDateTime(time, zone) + (isRepeated(time) ? ` ${offset(time)}` : ''),
     degrees: (celsius: number | null | undefined) =>
       typeof celsius === 'number'
-        ? formatTemperature(celsius, unit, limits)
+        ? displayOf('°C', unit).text(celsius, limits)
         : text.none,
   };
 }
 
-export type Facts = ReturnType<typeof gatherFacts>;
+export type Facts =
+  ReturnType<typeof gatherFacts> extends Steps<infer Value> ? Value : never;

@@ -54,8 +54,8 @@ export function drawVerdict(sheet: Sheet, facts: Facts) {
 
 export function drawParticulars(sheet: Sheet, facts: Facts) {
   const {judgement, device, name, probe, zone, unit, when, offset} = facts;
-  const {period, terms} = judgement;
-  const {profile} = terms[terms.length - 1];
+  const {period, profiles} = judgement;
+  const {profile} = profiles[profiles.length - 1];
   const {name: profileName, basis} = text.profile[profile.id];
   const offsets = [...new Set([period.start, period.end].map(offset))].join(
     ', ',
@@ -82,8 +82,8 @@ export function drawParticulars(sheet: Sheet, facts: Facts) {
       labels.rules,
       profile.rules.map(rule => describeRule(rule, unit)).join('\n'),
     ],
-    ...(terms.length > 1
-      ? [[labels.changed, labels.changes(terms.length - 1)]]
+    ...(profiles.length > 1
+      ? [[labels.changed, labels.changes(profiles.length - 1)]]
       : []),
   ];
   for (const [label, value] of rows) {
@@ -100,7 +100,8 @@ export function drawParticulars(sheet: Sheet, facts: Facts) {
 }
 
 export function drawFigures(sheet: Sheet, {judgement, when, degrees}: Facts) {
-  const {min, max, meanC, mktC, coverage, coveredMs, gaps, terms} = judgement;
+  const {min, max, meanC, mktC, coverage, coveredMs, gaps, profiles} =
+    judgement;
   const {outsideMs, belowMs, aboveMs} = judgement;
   const labels = text.figures;
   const hasData = meanC !== null;
@@ -114,7 +115,7 @@ export function drawFigures(sheet: Sheet, {judgement, when, degrees}: Facts) {
     ],
     [labels.coverage, formatCoverage(coverage), labels.gaps(gaps.length)],
     [labels.mean, degrees(meanC), labels.byTime],
-    ...(terms.every(({profile}) => mktApplies(profile))
+    ...(profiles.every(({profile}) => mktApplies(profile))
       ? [
           [
             labels.mkt,

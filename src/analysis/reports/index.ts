@@ -14,7 +14,7 @@ export type {ReportFonts, ReportInput, ReportSource} from './types';
 const CHART_HEIGHT = {least: 150, most: 330};
 
 /** The period's readings and one more at each end, which is all that the chart needs. */
-function chartSeries({ledger: {series}, judgement}: Facts) {
+function chartSeries({record: {series}, judgement}: Facts) {
   const {from, to} = holdingWithin(series, judgement.period);
   return within(series, {
     start: series.times[from - 1] ?? -Infinity,
@@ -77,7 +77,7 @@ export function* writeReport(
 ): Steps<Uint8Array> {
   const sheet = new Sheet();
   yield* sheet.loadFonts(fonts);
-  const facts = gatherFacts(input);
+  const facts = yield* asPart(gatherFacts(input), 0.1, 0.1);
   const summary = yield* asPart(summarise(chartSeries(facts)), 0.1, 0.2);
   for (const part of [drawVerdict, drawParticulars, drawFigures]) {
     part(sheet, facts);

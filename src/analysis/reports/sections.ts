@@ -1,18 +1,18 @@
+import {displayOf} from 'analysis/display';
 import {
   describeLimit,
   describeOutcome,
   describeRange,
   describeRule,
   formatCoverage,
-  inUnit,
   judgeDays,
   isMisdated,
+  isSuspectPeak,
   VERDICT_TONES,
   type Excursion,
   type Review,
   type Verdict,
 } from 'analysis/coldChain';
-import {indexFrom} from 'analysis/series';
 import {report as text} from 'strings/report';
 import {formatDate, formatDuration, formatNumber} from 'tools/format';
 import type {Steps} from 'tools/steps';
@@ -32,13 +32,13 @@ const verdictCell = (verdict: Verdict, words = text.verdict[verdict]): Cell =>
 const reviewLine = ({when}: Facts, {initials, at, note}: Review) =>
   text.excursions.review(initials, when(at), note.replace(/\s+/g, ' '));
 
-const changes: Section = (sheet, {judgement: {terms}, unit, when}) =>
+const changes: Section = (sheet, {judgement: {profiles}, unit, when}) =>
   drawTable(sheet, {
     ...text.changes,
     widths: [TIME + 10, 120, 100],
-    items: terms.length > 1 ? terms : [],
+    items: profiles.length > 1 ? profiles : [],
     cells: term => [
-      term === terms[0] ? text.changes.before : when(term.start),
+      term === profiles[0] ? text.changes.before : when(term.start),
       text.profile[term.profile.id].name,
       describeRange(term.profile, unit),
       term.profile.rules.map(rule => describeRule(rule, unit)).join('\n'),
@@ -87,7 +87,7 @@ function drawExcursions(
         ? text.wrongDate
         : (each.start < period.start || each.end > period.end) &&
           words.crossesEdge,
-      each.suspect && text.suspect,
+      isSuspectPeak(facts.record.series, each) && text.suspect,
     ]
       .filter(Boolean)
       .map(remark => `${remark}.`)
@@ -122,27 +122,12 @@ const misdated: Section = (sheet, facts) =>
     items: facts.misdated,
   });
 
-const withdrawn: Section = (sheet, facts) =>
-  drawTable(sheet, {
-    title: text.withdrawn.title,
-    head: text.excursions.head,
-    widths: EXCURSION_WIDTHS,
-    items: facts.withdrawn,
-    cells: each => [
-      ...excursionCells(facts, each),
-      {text: text.notReviewed, tone: 'alarm'},
-    ],
-  });
-
 const otherNotes: Section = (sheet, facts) =>
   drawTable(sheet, {
     ...text.otherNotes,
     widths: [TIME + 10],
     items: facts.otherNotes,
-    cells: review => [
-      facts.when(review.mark.moments[0]),
-      reviewLine(facts, review),
-    ],
+    cells: review => [facts.when(review.seen[0].at), reviewLine(facts, review)],
   });
 
 const gaps: Section = (sheet, {judgement, when}) =>
@@ -158,25 +143,23 @@ const gaps: Section = (sheet, {judgement, when}) =>
     ],
   });
 
-const conflicts: Section = (sheet, {judgement, ledger, when, degrees}) => {
-  const {times, values} = ledger.series;
-  return drawTable(sheet, {
+const conflicts: Section = (sheet, {judgement, when, degrees}) =>
+  drawTable(sheet, {
     ...text.conflicts,
     widths: [2 * TIME, 2 * TIME],
     items: judgement.conflicts,
-    cells: ({time, value}) => [
+    cells: ({time, value, stands}) => [
       when(time),
       degrees(value),
-      degrees(values[indexFrom(times, time)]),
+      degrees(stands),
     ],
   });
-};
 
 function* days(sheet: Sheet, facts: Facts): Steps<void> {
-  const {ledger, period, zone, now, degrees} = facts;
+  const {record, period, zone, circumstances, degrees} = facts;
   const time = (ms: number, verdict: Verdict) =>
     verdict === 'noData' ? text.none : formatDuration(ms);
-  const all = yield* judgeDays(ledger, period, zone, now);
+  const all = yield* judgeDays(record, period, zone, circumstances);
   const known = all.filter(({verdict}) => verdict !== 'noData');
   const isSparse = all.length - known.length > MOST_EMPTY_DAYS;
   yield* drawTable(sheet, {
@@ -231,7 +214,9 @@ const calibration: Section = (
     widths: [2 * TIME],
     items: made.filter((_, index) => (made[index + 1]?.from ?? end) > start),
     cells: ({from, offset: offsetC}) => {
-      const offset = inUnit(offsetC, unit) - inUnit(0, unit);
+      const offset =
+        displayOf('°C', unit).toShown(offsetC) -
+        displayOf('°C', unit).toShown(0);
       return [
         when(from),
         `${offset > 0 ? '+' : ''}${formatNumber(offset, 2)} ${unit}`,
@@ -267,7 +252,6 @@ export const SECTIONS: Section[] = [
   changes,
   excursions,
   misdated,
-  withdrawn,
   otherNotes,
   gaps,
   conflicts,

@@ -1,4 +1,4 @@
-import type {DailyCheck, DeviceRecords, Ledger} from 'analysis/coldChain';
+import type {DailyCheck, Circumstances, ProbeRecord} from 'analysis/coldChain';
 import type {Period, TemperatureUnit, Zone} from 'types';
 
 export interface ReportSource {
@@ -14,7 +14,7 @@ export interface ReportSource {
 }
 
 export interface ReportInput {
-  ledger: Ledger;
+  record: ProbeRecord;
   period: Period;
   zone: Zone;
   unit: TemperatureUnit;
@@ -26,13 +26,13 @@ export interface ReportInput {
   /** Rows with a time but no reading from this probe. */
   unreadable?: number;
   /** Left out for a lone log file, which has no reviews or checks. */
-  device?: DeviceRecords & {
+  device?: Circumstances & {
     serial: string;
     model?: string;
     /** All of them: the report picks those of its period. */
     checks: readonly DailyCheck[];
   };
-  /** The offsets, in °C, that the ledger's readings have had added. */
+  /** The offsets, in °C, that the record's readings have had added. */
   calibrations?: readonly {from: number; offset: number}[];
   appVersion: string;
   /** For a device this is also "now", where a period that reaches it ends. */

@@ -1,9 +1,9 @@
 import {Button, Card, EmptyState, Page, Row} from 'components';
 import {useAppSelector} from 'hooks';
-import {AlertsPanel} from 'monitors/alertsPanel';
-import {ColdChainPanel} from 'coldChain/coldChainPanel';
+import {AlertsPanel} from 'monitors/alerts/alertsPanel';
+import {familyOf} from 'devices/families';
 import {HistoryPanel} from 'history/historyPanel';
-import {TankPanel} from 'tanks/tankPanel';
+import {panelsOf} from './panels';
 import type {ScreenProps} from 'runtime/routes';
 import {useLayoutEffect} from 'react';
 import {strings} from 'strings';
@@ -56,8 +56,9 @@ export function DeviceDetailScreen({
     <Page>
       <StateCard device={device} />
       <AlertsPanel serial={serial} />
-      <ColdChainPanel serial={serial} />
-      <TankPanel serial={serial} />
+      {panelsOf(familyOf(device.family)).map((Panel, index) => (
+        <Panel key={index} serial={serial} />
+      ))}
       <ReadingCards serial={serial} />
       <HistoryPanel serial={serial} />
       <Card flush>

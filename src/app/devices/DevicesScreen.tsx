@@ -7,21 +7,21 @@ import {
   Page,
   PAGE_PADDING,
 } from 'components';
-import {useAppNavigation} from 'hooks';
-import {AlertsButton} from 'monitors/alertsButton';
-import {useLayoutEffect, useMemo, useState} from 'react';
+import {useApp, useAppNavigation} from 'hooks';
+import {AlertsButton} from 'monitors/alerts/alertsButton';
+import {useCallback, useLayoutEffect, useMemo, useState} from 'react';
 import {strings} from 'strings';
 import {DeviceRow} from './deviceRow';
 import {ListHead, type Narrowing} from './listHead';
-import {narrow, selectStandings, type Standing} from './list';
+import {narrow, selectListEntries, type ListEntry} from './list';
 import {useThrottledSelector} from 'hooks/useThrottledSelector';
 import {useRefresh} from './useRefresh';
 
 const words = strings.devices.list;
 const EVERYTHING: Narrowing = {query: '', filter: 'all'};
 
-const keyOf = ({serial}: Standing) => serial;
-const renderRow = ({item}: {item: Standing}) => (
+const keyOf = ({serial}: ListEntry) => serial;
+const renderRow = ({item}: {item: ListEntry}) => (
   <DeviceRow serial={item.serial} hasNamesake={item.hasNamesake} />
 );
 
@@ -61,15 +61,18 @@ function AddButtons() {
 }
 
 export function DevicesScreen() {
+  const app = useApp();
   const navigation = useAppNavigation();
-  const standings = useThrottledSelector(selectStandings);
+  const entries = useThrottledSelector(
+    useCallback(state => selectListEntries(app, state), [app]),
+  );
   const {refreshing, onRefresh} = useRefresh();
   const [narrowing, setNarrowing] = useState(EVERYTHING);
   const shown = useMemo(
-    () => narrow(standings, narrowing.filter, narrowing.query),
-    [standings, narrowing],
+    () => narrow(entries, narrowing.filter, narrowing.query),
+    [entries, narrowing],
   );
-  const isEmpty = standings.length === 0;
+  const isEmpty = entries.length === 0;
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -98,7 +101,7 @@ export function DevicesScreen() {
           ListHeaderComponent={
             <ListHead
               {...narrowing}
-              standings={standings}
+              entries={entries}
               onChange={setNarrowing}
             />
           }

@@ -1,5 +1,5 @@
 import {Badge, Card, Cluster, Line, Stack, Text} from 'components';
-import {useAppNavigation, useAppSelector, useNow} from 'hooks';
+import {useApp, useAppNavigation, useAppSelector, useNow} from 'hooks';
 import {memo, useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import {CARD, SPACE} from 'theme';
@@ -9,11 +9,12 @@ import {FamilyMark} from 'devices/familyMark';
 import {lastSeenInWords, presenceInWords} from 'devices/health';
 import {selectLastSeenAt} from 'devices/state';
 import {useTextWidth} from 'hooks/useTextWidth';
-import {selectRow, type Standing} from './list';
+import {selectRow, type ListEntry} from './list';
 import {useThrottledSelector} from 'hooks/useThrottledSelector';
 
 const NARROWEST_NAME = 130;
 const MARK_TONES = {
+  now: 'alarm',
   alarm: 'alarm',
   offline: 'muted',
   warning: 'warning',
@@ -27,12 +28,13 @@ function LastSeen({serial}: {serial: string}) {
   );
 }
 
-type Props = Pick<Standing, 'serial' | 'hasNamesake'>;
+type Props = Pick<ListEntry, 'serial' | 'hasNamesake'>;
 
 export const DeviceRow = memo(({serial, hasNamesake}: Props) => {
+  const app = useApp();
   const navigation = useAppNavigation();
   const row = useThrottledSelector(
-    useCallback(state => selectRow(state, serial), [serial]),
+    useCallback(state => selectRow(app, state, serial), [app, serial]),
   );
   const flexBasis = useTextWidth(NARROWEST_NAME);
   if (!row) {
@@ -72,10 +74,10 @@ export const DeviceRow = memo(({serial, hasNamesake}: Props) => {
               </Text>
             )}
           </Cluster>
-          {row.notes.length > 0 && (
+          {row.badges.length > 0 && (
             <Cluster gap="xs">
-              {row.notes.map(note => (
-                <Badge key={note.text} {...note} />
+              {row.badges.map(badge => (
+                <Badge key={badge.text} {...badge} />
               ))}
             </Cluster>
           )}

@@ -1,9 +1,8 @@
 import {displayOf} from 'analysis/display';
-import type {Glance} from 'monitors/useCase';
-import {selectGlances} from 'monitors/monitors';
+import type {Badge} from 'monitors/useCase';
 import {selectReadings} from 'history/readings';
 import {selectSettings} from 'storage/preferences';
-import type {RootState} from 'runtime/context';
+import type {AppContext, RootState} from 'runtime/context';
 import {strings} from 'strings';
 import {formatDuration} from 'tools/format';
 import type {Tone} from 'types';
@@ -13,11 +12,11 @@ import {readingText} from 'devices/readingWords';
 import {devices, type Device} from 'devices/state';
 
 /** Why a device comes where it does in the list, most pressing first. */
-const CONCERNS = ['alarm', 'offline', 'warning', 'none'] as const;
+const CONCERNS = ['now', 'alarm', 'offline', 'warning', 'none'] as const;
 type Concern = (typeof CONCERNS)[number];
 
 /** What the list needs to order, search and filter a device. A new value changes none of it. */
-export interface Standing {
+export interface ListEntry {
   serial: string;
   family: string;
   online: boolean | undefined;
@@ -31,26 +30,26 @@ export interface Standing {
 export type Filter =
   'all' | 'attention' | 'online' | 'offline' | `family:${string}`;
 
-function selectNotes(state: RootState, {id, family}: Device) {
+function selectBadges(app: AppContext, state: RootState, {id, family}: Device) {
   const status = state.presence[id] ? state.statuses[id] : undefined;
   const main = status && mainReading(family, selectReadings(state, id));
-  const notes: Glance[] = selectGlances(state, id);
+  const badges = app.services.monitors.badgesOf(state, id);
   const now = Date.now();
   const isOld = !!status && isOldReading(status, now);
   if (isOld) {
     const age = formatDuration(now - status.readingAt);
     const text = strings.devices.reading.isOld(age);
-    notes.push({tone: 'warning', text, icon: 'clock-alert-outline'});
+    badges.push({tone: 'warning', text, icon: 'clock-alert-outline'});
   } else if (main?.value === null) {
-    notes.push({tone: 'warning', text: strings.common.noReading});
+    badges.push({tone: 'warning', text: strings.common.noReading});
   }
-  return {notes, main, isOld};
+  return {badges, main, isOld};
 }
 
-function concernOf(notes: Glance[], online: boolean | undefined): Concern {
-  const has = (tone: Tone) => notes.some(note => note.tone === tone);
+function concernOf(badges: Badge[], online: boolean | undefined): Concern {
+  const has = (tone: Tone) => badges.some(badge => badge.tone === tone);
   if (has('alarm')) {
-    return 'alarm';
+    return badges.some(({isNow}) => isNow) ? 'now' : 'alarm';
   }
   return online === false ? 'offline' : has('warning') ? 'warning' : 'none';
 }
@@ -60,7 +59,10 @@ const sortKey = ({name, id}: Device) =>
   `${name.toLowerCase().replace(/\d+/g, digits => digits.padStart(12, '0'))} ${id}`;
 
 /** Every saved device: what needs attention first, then by name. */
-export function selectStandings(state: RootState): Standing[] {
+export function selectListEntries(
+  app: AppContext,
+  state: RootState,
+): ListEntry[] {
   const saved = Object.values(devices.all(state));
   const bearers = new Map<string, number>();
   saved.forEach(({name}) => bearers.set(name, (bearers.get(name) ?? 0) + 1));
@@ -68,14 +70,17 @@ export function selectStandings(state: RootState): Standing[] {
     .map(device => {
       const {id, name, family, model, ip} = device;
       const online = state.presence[id];
-      const concern = concernOf(selectNotes(state, device).notes, online);
+      const concern = concernOf(
+        selectBadges(app, state, device).badges,
+        online,
+      );
       const searchText = [name, id, model, ip, familyOf(family).label]
         .join(' ')
         .toLowerCase();
       const hasNamesake = bearers.get(name) !== 1;
       return {
         key: CONCERNS.indexOf(concern) + sortKey(device),
-        standing: {
+        entry: {
           serial: id,
           family,
           online,
@@ -86,10 +91,10 @@ export function selectStandings(state: RootState): Standing[] {
       };
     })
     .sort((a, b) => (a.key < b.key ? -1 : 1))
-    .map(({standing}) => standing);
+    .map(({entry}) => entry);
 }
 
-function passes({family, online, concern}: Standing, filter: Filter) {
+function passes({family, online, concern}: ListEntry, filter: Filter) {
   switch (filter) {
     case 'all':
       return true;
@@ -103,35 +108,35 @@ function passes({family, online, concern}: Standing, filter: Filter) {
   }
 }
 
-export function narrow(standings: Standing[], filter: Filter, query = '') {
+export function narrow(entries: ListEntry[], filter: Filter, query = '') {
   const words = query.toLowerCase().split(/\s+/);
-  return standings.filter(
-    standing =>
-      passes(standing, filter) &&
-      words.every(word => standing.searchText.includes(word)),
+  return entries.filter(
+    entry =>
+      passes(entry, filter) &&
+      words.every(word => entry.searchText.includes(word)),
   );
 }
 
 /** All that one row shows. */
-export function selectRow(state: RootState, serial: string) {
+export function selectRow(app: AppContext, state: RootState, serial: string) {
   const device = devices.one(state, serial);
   if (!device) {
     return undefined;
   }
   const online = state.presence[serial];
-  const {notes, main, isOld} = selectNotes(state, device);
+  const {badges, main, isOld} = selectBadges(app, state, device);
   const {temperatureUnit} = selectSettings(state);
   const value =
     main && main.value !== null
-      ? (notes.find(note => note.value && !isOld)?.value ??
+      ? (badges.find(badge => badge.value && !isOld)?.value ??
         readingText(main, displayOf(main.unit, temperatureUnit)))
       : undefined;
   return {
     name: device.name,
     family: device.family,
     online,
-    concern: concernOf(notes, online),
-    notes: notes.map(({tone, text, icon}) => ({tone, text, icon})),
+    concern: concernOf(badges, online),
+    badges: badges.map(({tone, text, icon}) => ({tone, text, icon})),
     value,
     isOld,
   };

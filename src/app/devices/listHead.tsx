@@ -4,7 +4,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {strings} from 'strings';
 import {SPACE} from 'theme';
 import {FAMILIES} from 'devices/families';
-import {narrow, type Filter, type Standing} from './list';
+import {narrow, type Filter, type ListEntry} from './list';
 
 /** Up to this many devices fit on a screen or two, and need no search. */
 const SHORT_LIST = 6;
@@ -28,19 +28,19 @@ export interface Narrowing {
 }
 
 interface Props extends Narrowing {
-  standings: Standing[];
+  entries: ListEntry[];
   onChange(narrowing: Narrowing): void;
 }
 
-export function ListHead({standings, query, filter, onChange}: Props) {
+export function ListHead({entries, query, filter, onChange}: Props) {
   const offWifi = useAppSelector(state => state.onWifi === false);
-  const count = (one: Filter) => narrow(standings, one).length;
+  const count = (one: Filter) => narrow(entries, one).length;
   const summary = [
-    words.onlineCount(count('online'), standings.length),
+    words.onlineCount(count('online'), entries.length),
     count('attention') > 0 && words.attentionCount(count('attention')),
   ];
   const canNarrow =
-    standings.length > SHORT_LIST || query !== '' || filter !== 'all';
+    entries.length > SHORT_LIST || query !== '' || filter !== 'all';
   return (
     <Stack gap="xs" style={styles.head}>
       {offWifi && <Banner tone="warning" icon="wifi-off" text={words.noWifi} />}

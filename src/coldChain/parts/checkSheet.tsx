@@ -1,4 +1,4 @@
-import {VERDICT_TONES, type DailyCheck} from 'analysis/coldChain';
+import {VERDICT_TONES} from 'analysis/coldChain';
 import {
   Badge,
   Banner,
@@ -16,9 +16,9 @@ import {syncNow} from 'history/sync';
 import {explain} from 'protocol/failure';
 import {useCallback} from 'react';
 import {strings} from 'strings';
-import {draftCheck, saveCheck} from '../actions';
-import {selectUnreviewed} from '../headline';
-import {selectProfile} from '../selectors';
+import {type CheckDraft, draftCheck, signCheck} from '../actions';
+import {summaries} from '../state';
+import {selectProbeName, selectProbesInUse} from '../selectors';
 import {useUnit, useZone} from '../useColdChain';
 import {degreesOrNone, formatMoment} from '../wording';
 import {useInitialsField} from './initialsField';
@@ -27,10 +27,16 @@ const words = strings.coldChain.check;
 const {figures, verdict: verdictWords} = strings.report;
 const APART = {justifyContent: 'space-between'} as const;
 
-function CheckFigures({serial, check}: {serial: string; check: DailyCheck}) {
+function CheckFigures({serial, check}: {serial: string; check: CheckDraft}) {
   const unit = useUnit();
   const zone = useZone(serial);
-  const profile = useAppSelector(state => selectProfile(state, serial));
+  const {reading = ''} = check;
+  const profile = useAppSelector(
+    state =>
+      selectProbesInUse(state, serial).find(({key}) => key === reading)
+        ?.profile,
+  );
+  const name = useAppSelector(state => selectProbeName(state, serial, reading));
   const shown = [
     [words.current, check.currentC],
     [figures.min, check.minC],
@@ -38,9 +44,10 @@ function CheckFigures({serial, check}: {serial: string; check: DailyCheck}) {
   ] as const;
   return (
     <>
+      {name && <Text variant="title">{name}</Text>}
       <Cluster style={APART}>
         <Text tone="muted">
-          {words.since(formatMoment(check.since, zone, check.at))}
+          {words.since(formatMoment(check.since, zone, Date.now()))}
         </Text>
         <Badge
           tone={VERDICT_TONES[check.verdict]}
@@ -48,10 +55,10 @@ function CheckFigures({serial, check}: {serial: string; check: DailyCheck}) {
         />
       </Cluster>
       <Cluster style={APART}>
-        {shown.map(([name, celsius]) => (
-          <Stack key={name} accessible gap="xs">
+        {shown.map(([title, celsius]) => (
+          <Stack key={title} accessible gap="xs">
             <Text variant="detail" tone="muted">
-              {name}
+              {title}
             </Text>
             <Text variant="heading">
               {degreesOrNone(celsius, unit, profile)}
@@ -63,7 +70,7 @@ function CheckFigures({serial, check}: {serial: string; check: DailyCheck}) {
   );
 }
 
-/** Syncs, shows the figures since the last check, and records exactly those. */
+/** Syncs, shows the figures since the last check, and records those at the moment of signing. */
 export function CheckSheet({
   serial,
   onClose,
@@ -75,7 +82,12 @@ export function CheckSheet({
   const say = useSnackbar();
   const initials = useInitialsField();
   const progress = useAppSelector(state => selectSync(state, serial).progress);
-  const unreviewed = useAppSelector(state => selectUnreviewed(state, serial));
+  const unreviewed = useAppSelector(
+    state =>
+      summaries
+        .one(state, serial)
+        ?.probes.reduce((sum, probe) => sum + probe.unreviewed, 0) ?? 0,
+  );
   const {value, running, rerun} = useJob(
     useCallback(async () => {
       const sync = await syncNow(app, serial);
@@ -87,7 +99,9 @@ export function CheckSheet({
     const signed = initials.read();
     if (check && signed) {
       onClose();
-      if (await saveCheck(app, serial, {...check, initials: signed})) {
+      if (
+        await signCheck(app, serial, {initials: signed, synced: !!sync?.ok})
+      ) {
         say(words.saved);
       }
     }
@@ -103,7 +117,9 @@ export function CheckSheet({
           <ProgressBar label={words.syncing} fraction={progress || undefined} />
         </>
       )}
-      {check && <CheckFigures serial={serial} check={check} />}
+      {check?.map(one => (
+        <CheckFigures key={one.reading} serial={serial} check={one} />
+      ))}
       {check && unreviewed > 0 && (
         <Banner
           tone="alarm"

@@ -3,21 +3,26 @@ import {Row, TONE_ICON} from 'components';
 import {useAppSelector} from 'hooks';
 import {strings} from 'strings';
 import {formatDateTime} from 'tools/format';
-import {selectChecks, selectProfile} from '../selectors';
+import {type ProbeInUse, selectChecks} from '../selectors';
 import {useUnit, useZone} from '../useColdChain';
 import {degreesOrNone, describeCheckVerdict} from '../wording';
 import {ListCard} from './listCard';
 
-export function ChecksCard({serial}: {serial: string}) {
+export function ChecksCard({
+  serial,
+  probe: {key: probe, profile},
+}: {
+  serial: string;
+  probe: ProbeInUse;
+}) {
   const unit = useUnit();
   const zone = useZone(serial);
-  const profile = useAppSelector(state => selectProfile(state, serial));
   const degrees = (celsius: number | null) =>
     degreesOrNone(celsius, unit, profile);
   return (
     <ListCard
       title={strings.report.checks.title}
-      items={useAppSelector(state => selectChecks(state, serial))}
+      items={useAppSelector(state => selectChecks(state, serial, probe))}
       renderRow={(check, key) => (
         <Row
           key={key}

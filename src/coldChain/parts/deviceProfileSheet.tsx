@@ -1,19 +1,15 @@
-import {
-  describeRange,
-  formatTemperature,
-  isOut,
-  rangeRules,
-  type Profile,
-} from 'analysis/coldChain';
+import {displayOf} from 'analysis/display';
+import {describeRange, rangeRules, type Profile} from 'analysis/coldChain';
 import {Chips, Confirm, Sheet, Stack, Text} from 'components';
 import {useApp, useAppNavigation, useAppSelector} from 'hooks';
 import {selectReadings} from 'history/readings';
 import {useState} from 'react';
 import {strings} from 'strings';
 import {CARD} from 'theme';
-import {pickProfile} from '../actions';
-import {selectProbe, selectProbes, selectProfile} from '../selectors';
-import {setups} from '../state';
+import {setProfile} from '../actions';
+import {selectProbes} from '../selectors';
+import deepEqual from 'fast-deep-equal';
+import {isOut} from 'analysis/episodes';
 import {useUnit} from '../useColdChain';
 import {nameOf, ProfileList} from './profileList';
 
@@ -22,36 +18,40 @@ const PADDED = {paddingHorizontal: CARD.padding};
 
 export function DeviceProfileSheet({
   serial,
+  probe: opensOn,
   onClose,
 }: {
+  probe?: string;
   serial: string;
   onClose(): void;
 }) {
   const app = useApp();
   const navigation = useAppNavigation();
   const unit = useUnit();
-  const probes = useAppSelector(state => selectProbes(state, serial));
-  const current = useAppSelector(state => selectProfile(state, serial));
-  const setup = useAppSelector(state => setups.one(state, serial));
-  const judged = useAppSelector(state => selectProbe(state, serial)?.key);
-  const [chosen, setChosen] = useState(judged);
+  const probes = useAppSelector(
+    state => selectProbes(state, serial),
+    deepEqual,
+  );
+  const [chosen, setChosen] = useState(opensOn);
   const [doubted, setDoubted] = useState<Profile>();
-  const probe =
-    (probes.find(({key}) => key === chosen) ?? probes[0])?.key ??
-    setup?.probe ??
-    '';
+  const {
+    key: probe,
+    profile: current,
+    changes,
+  } = probes.find(({key}) => key === chosen) ?? probes[0];
+  const isFirst = changes.length === 0;
   const reading = useAppSelector(
     state =>
       selectReadings(state, serial).find(({key}) => key === probe)?.value,
   );
 
   const pick = (profile: Profile) => {
-    pickProfile(app, serial, probe, profile);
+    setProfile(app, serial, probe, profile);
     onClose();
   };
   // A first profile cannot be taken back, so a likely slip of the thumb is queried.
   const isUnlikely = (profile: Profile) =>
-    !setup &&
+    isFirst &&
     typeof reading === 'number' &&
     rangeRules(profile).some(rule => isOut(reading, rule));
 
@@ -60,7 +60,7 @@ export function DeviceProfileSheet({
       <Confirm
         title={words.unlikely.title(nameOf(doubted))}
         body={words.unlikely.body(
-          formatTemperature(reading, unit),
+          displayOf('°C', unit).text(reading),
           describeRange(doubted, unit),
         )}
         confirm={words.unlikely.confirm}
@@ -69,7 +69,6 @@ export function DeviceProfileSheet({
       />
     );
   }
-  const note = probe === judged ? words.later : words.otherProbe;
   return (
     <Sheet flush title={words.ask} onClose={onClose}>
       <Stack gap="xs" style={PADDED}>
@@ -80,9 +79,9 @@ export function DeviceProfileSheet({
             </Text>
             <Chips
               label={words.probe}
-              choices={probes.map(({key, label}) => ({
+              choices={probes.map(({key, series}) => ({
                 value: key,
-                title: label,
+                title: series?.label ?? key,
               }))}
               value={probe}
               onChange={setChosen}
@@ -90,11 +89,11 @@ export function DeviceProfileSheet({
           </>
         )}
         <Text variant="detail" tone="muted">
-          {setup ? note : words.first}
+          {isFirst ? words.first : words.later}
         </Text>
       </Stack>
       <ProfileList
-        current={probe === judged ? current : undefined}
+        current={current ?? undefined}
         onPick={profile => (isUnlikely(profile) ? setDoubted : pick)(profile)}
         onCustom={() => {
           onClose();

@@ -1,22 +1,26 @@
 import {
-  judge,
-  matcher,
+  type Circumstances,
+  figuresOf,
+  findVerdict,
+  indexReviews,
+  isSuspectPeak,
   strayReviews,
   VERDICT_TONES,
   type Excursion,
-  type Ledger,
+  type ProbeRecord,
 } from 'analysis/coldChain';
 import {Badge, Card, Row} from 'components';
-import {useAppNavigation, useAppSelector} from 'hooks';
+import {useAppNavigation, useAppSelector, useJob} from 'hooks';
 import {PeriodChips, useChartPeriod} from 'charts';
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import type {RootState} from 'runtime/context';
 import {strings} from 'strings';
 import {formatDateTime} from 'tools/format';
 import {DAY, HOUR} from 'tools/time';
 import type {Period} from 'types';
-import {selectHeld, selectProbe, selectSince} from '../selectors';
-import {useReviews} from '../useBacklog';
+import type {Probe} from '../selectors';
+import {summaries} from '../state';
+import {runInSlices} from 'tools/steps';
 import {useZone} from '../useColdChain';
 import {describeDays, verdictWords} from '../wording';
 import {ExcursionRow, noteText} from './excursionRow';
@@ -28,40 +32,58 @@ const {report} = strings;
 
 interface Props {
   serial: string;
-  ledger: Ledger;
-  now: number;
+  record: ProbeRecord;
+  probe: Probe;
+  circumstances: Required<Circumstances>;
   /** Without it, a choice of period. */
   day?: Period;
 }
 
 /** After a weekend, the chart opens on all of it. A check may be a little late. */
-function selectOpeningSpan(state: RootState, serial: string, now: number) {
-  const alarm = selectHeld(state, serial).slice(-1)[0]?.start ?? now;
-  return alarm < now - DAY ||
-    selectSince(state, serial, now) < now - DAY - 6 * HOUR
+function selectOpeningSpan(
+  state: RootState,
+  serial: string,
+  {key}: Probe,
+  now: number,
+) {
+  const {newestUnreviewed, since = now} =
+    summaries.one(state, serial)?.probes.find(({reading}) => reading === key) ??
+    {};
+  return (newestUnreviewed?.start ?? now) < now - DAY ||
+    since < now - DAY - 6 * HOUR
     ? 'week'
     : 'day';
 }
 
 /** The chart, verdict, figures and excursions of the period in view. */
-export function Evidence({serial, ledger, now, day}: Props) {
+export function Evidence({serial, probe, record, circumstances, day}: Props) {
   const navigation = useAppNavigation();
   const zone = useZone(serial);
-  const probe = useAppSelector(state => selectProbe(state, serial));
-  const reviews = useReviews(serial);
-  const span = useAppSelector(state => selectOpeningSpan(state, serial, now));
+  const {now, reviews} = circumstances;
+  const span = useAppSelector(state =>
+    selectOpeningSpan(state, serial, probe, now),
+  );
   const view = useChartPeriod(now, day ?? span);
   const {period} = view;
   const judgement = useMemo(
-    () => judge(ledger, period, now),
-    [ledger, period, now],
+    () => findVerdict(record, period, circumstances),
+    [record, period, circumstances],
   );
-  const reviewsOf = useMemo(() => matcher(reviews), [reviews]);
+  const reviewsOf = useMemo(() => indexReviews(reviews).of, [reviews]);
+  // Over a year they take too long for one frame of a pan.
+  const {value: figures} = useJob(
+    useCallback(
+      job =>
+        runInSlices(figuresOf(record.series, judgement), {signal: job.signal}),
+      [record, judgement],
+    ),
+  );
   const {verdict, excursions} = judgement;
   const open = (excursion: Excursion) =>
     navigation.navigate('ColdChainReview', {
       serial,
-      excursions: [{...excursion, probe: probe?.key ?? ''}],
+      probe: probe.key,
+      excursions: [excursion],
     });
   return (
     <>
@@ -75,9 +97,9 @@ export function Evidence({serial, ledger, now, day}: Props) {
       )}
       <Card>
         <JudgedChart
-          ledger={ledger}
+          record={record}
           judgement={judgement}
-          label={probe?.label ?? ''}
+          label={probe.series?.label ?? ''}
           period={period}
           zone={zone}
           moves={day ? undefined : view.moves}
@@ -85,7 +107,7 @@ export function Evidence({serial, ledger, now, day}: Props) {
         {!day && (
           <Badge tone={VERDICT_TONES[verdict]} text={report.verdict[verdict]} />
         )}
-        <Figures judgement={judgement} />
+        {figures && <Figures judgement={{...judgement, ...figures}} />}
       </Card>
       <ListCard
         title={report.excursions.title}
@@ -98,6 +120,7 @@ export function Evidence({serial, ledger, now, day}: Props) {
             key={key}
             excursion={excursion}
             reviews={reviewsOf(excursion)}
+            suspect={isSuspectPeak(record.series, excursion)}
             zone={zone}
             onPress={() => open(excursion)}
           />
@@ -109,7 +132,7 @@ export function Evidence({serial, ledger, now, day}: Props) {
         renderRow={(review, key) => (
           <Row
             key={key}
-            title={formatDateTime(review.mark.moments[0], zone)}
+            title={formatDateTime(review.seen[0].at, zone)}
             detail={noteText(review, zone)}
           />
         )}

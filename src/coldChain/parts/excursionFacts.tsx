@@ -1,9 +1,10 @@
 import {
   describeRule,
   isMisdated,
-  judge,
+  type Circumstances,
+  findVerdict,
   type Excursion,
-  type Ledger,
+  type ProbeRecord,
   type Review,
 } from 'analysis/coldChain';
 import {Card, Fact, Stack, Text} from 'components';
@@ -28,16 +29,15 @@ interface Props {
 export function ExcursionFacts({
   zone,
   ...shown
-}: Props & {reviews: Review[]; withdrawn?: boolean}) {
+}: Props & {reviews: Review[]; suspect: boolean}) {
   const unit = useUnit();
-  const {excursion, withdrawn} = shown;
+  const {excursion} = shown;
   const {start, end, endedBy, peak, rule, unknownMs} = excursion;
   const when = (time: number) => formatDateTime(time, zone);
   const remarks = [
     isMisdated(start, Date.now()) && `${report.wrongDate}.`,
     endedBy !== 'inRange' && `${report.endedBy[endedBy]}.`,
     unknownMs > 0 && `${report.excursions.unknown(formatDuration(unknownMs))}.`,
-    withdrawn && words.withdrawnWhy,
   ].filter(Boolean);
   return (
     <Card>
@@ -74,21 +74,29 @@ export function ExcursionFacts({
 export function ExcursionChart({
   excursion: {start, end},
   zone,
-  ledger,
-  now,
+  record,
+  circumstances,
   label,
-}: Props & {ledger: Ledger; now: number; label: string}) {
+}: Props & {
+  record: ProbeRecord;
+  circumstances: Required<Circumstances>;
+  label: string;
+}) {
   const {period, judgement} = useMemo(() => {
+    const {now} = circumstances;
     const margin = Math.max(HOUR, (end - start) / 2);
     const around = {
       start: start - margin,
       end: Math.min(Math.max(now, end), end + margin),
     };
-    return {period: around, judgement: judge(ledger, around, now)};
-  }, [ledger, start, end, now]);
+    return {
+      period: around,
+      judgement: findVerdict(record, around, circumstances),
+    };
+  }, [record, start, end, circumstances]);
   return (
     <Card>
-      <JudgedChart {...{ledger, judgement, label, period, zone}} />
+      <JudgedChart {...{record, judgement, label, period, zone}} />
     </Card>
   );
 }

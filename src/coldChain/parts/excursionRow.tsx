@@ -1,5 +1,5 @@
 import {
-  coversAlarm,
+  indexReviews,
   describeOutcome,
   type Excursion,
   type Review,
@@ -20,14 +20,17 @@ interface Props {
   excursion: Excursion;
   /** Undefined for a lone log, whose alarms nobody reviews here. */
   reviews?: Review[];
-  withdrawn?: boolean;
+  /** Its peak looks like a fault of the probe. */
+  suspect?: boolean;
 }
 
 const toneOf = ({alarm, possibleAlarm}: Excursion): Tone =>
   alarm ? 'alarm' : possibleAlarm ? 'warning' : 'muted';
 
-export function ExcursionBadges({excursion, reviews, withdrawn}: Props) {
-  const reviewed = excursion.alarm && reviews && coversAlarm(reviews);
+export function ExcursionBadges({excursion, reviews, suspect}: Props) {
+  const state =
+    excursion.alarm && reviews && indexReviews(reviews).stateOf(excursion);
+  const reviewed = state === 'reviewed';
   return (
     <Cluster gap="xs" style={styles.below}>
       <Badge
@@ -39,14 +42,11 @@ export function ExcursionBadges({excursion, reviews, withdrawn}: Props) {
         }
       />
       {reviewed && <Badge tone="info" icon="check" text={words.reviewed} />}
-      {withdrawn ? (
-        <Badge tone="muted" text={words.withdrawn} />
-      ) : (
-        excursion.endedBy === 'endOfData' && (
-          <Badge tone="warning" text={report.excursions.open} />
-        )
+      {state === 'outgrown' && <Badge tone="warning" text={words.outgrown} />}
+      {excursion.endedBy === 'endOfData' && (
+        <Badge tone="warning" text={report.excursions.open} />
       )}
-      {excursion.suspect && <Badge tone="warning" text={report.suspect} />}
+      {suspect && <Badge tone="warning" text={report.suspect} />}
     </Cluster>
   );
 }

@@ -1,9 +1,10 @@
+import {displayOf} from 'analysis/display';
 import {
   formatCoverage,
-  formatTemperature,
   limitsOf,
+  type Finding,
   type Judgement,
-  type Ledger,
+  type ProbeRecord,
 } from 'analysis/coldChain';
 import {Fact, Stack} from 'components';
 import {Chart, type ChartMarks} from 'charts';
@@ -14,15 +15,15 @@ import {useUnit} from '../useColdChain';
 
 const {figures} = strings.report;
 
-function marksOf({terms, excursions}: Judgement): ChartMarks {
+function marksOf({profiles, excursions}: Finding): ChartMarks {
   return {
-    bands: terms.map(({profile, ...during}) => ({
+    bands: profiles.map(({profile, ...during}) => ({
       low: profile.minC,
       high: profile.maxC,
       during,
     })),
-    limits: terms.flatMap(({profile, ...during}) =>
-      profile.rules.map(({limitC}) => ({value: limitC, during})),
+    limits: profiles.flatMap(({profile, ...during}) =>
+      profile.rules.map(({limit}) => ({value: limit, during})),
     ),
     spans: excursions.map(during => ({
       during,
@@ -32,14 +33,14 @@ function marksOf({terms, excursions}: Judgement): ChartMarks {
 }
 
 type Props = Pick<ComponentProps<typeof Chart>, 'period' | 'zone' | 'moves'> & {
-  ledger: Ledger;
-  judgement: Judgement;
+  record: ProbeRecord;
+  judgement: Finding;
   label: string;
 };
 
 /** The readings with the storage range, the alarm limits and the excursions. */
-export function JudgedChart({ledger, judgement, label, ...view}: Props) {
-  const {series} = ledger;
+export function JudgedChart({record, judgement, label, ...view}: Props) {
+  const {series} = record;
   const lines = useMemo(() => [{label, unit: '°C', series}], [label, series]);
   const marks = useMemo(() => marksOf(judgement), [judgement]);
   return <Chart hideStats lines={lines} marks={marks} {...view} />;
@@ -47,9 +48,10 @@ export function JudgedChart({ledger, judgement, label, ...view}: Props) {
 
 export function Figures({judgement}: {judgement: Judgement}) {
   const unit = useUnit();
-  const {min, max, meanC, mktC, terms, coverage, coveredMs} = judgement;
-  const limits = limitsOf(terms.map(({profile}) => profile));
-  const degrees = (celsius: number) => formatTemperature(celsius, unit, limits);
+  const {min, max, meanC, mktC, profiles, coverage, coveredMs} = judgement;
+  const limits = limitsOf(profiles.map(({profile}) => profile));
+  const degrees = (celsius: number) =>
+    displayOf('°C', unit).text(celsius, limits);
   if (!min || !max || meanC === null) {
     return null;
   }

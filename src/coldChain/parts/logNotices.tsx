@@ -3,23 +3,21 @@ import {useAppNavigation, useAppSelector} from 'hooks';
 import {selectSummary, selectSync} from 'history/selectors';
 import {SyncNotice} from 'history/syncNotice';
 import {strings} from 'strings';
-import {selectHasLog, selectProbe} from '../selectors';
+import {type Probe, selectHasLog} from '../selectors';
 
 const {history} = strings;
 const words = strings.coldChain.liveOnly;
 
 /** Whatever keeps the device's log from being judged, with the way out. */
-export function LogNotices({serial}: {serial: string}) {
+export function LogNotices({serial, probe}: {serial: string; probe: Probe}) {
   const navigation = useAppNavigation();
   const {progress, question} = useAppSelector(state =>
     selectSync(state, serial),
   );
   const unmatched = useAppSelector(state => {
-    const probe = selectProbe(state, serial);
-    return probe &&
-      selectSummary(state, serial).columns.length > 0 &&
+    return selectSummary(state, serial).columns.length > 0 &&
       !selectHasLog(state, serial, probe.key)
-      ? probe.label
+      ? probe.series?.label
       : undefined;
   });
   return (

@@ -1,3 +1,4 @@
+import {isSuspectPeak} from 'analysis/coldChain';
 import {Card, Text} from 'components';
 import {useChartPeriod} from 'charts';
 import type {OpenLog} from 'charts/logGate';
@@ -20,7 +21,7 @@ interface Props {
 }
 
 export function LogVerdict({open: {file, log, zone}, judged, children}: Props) {
-  const {ledger, judgement, period, probe, unreadable, calibrations} = judged;
+  const {record, judgement, period, probe, unreadable, calibrations} = judged;
   const view = useChartPeriod(period.end, period);
   return (
     <>
@@ -31,7 +32,7 @@ export function LogVerdict({open: {file, log, zone}, judged, children}: Props) {
       {children}
       <Card>
         <JudgedChart
-          ledger={ledger}
+          record={record}
           judgement={judgement}
           label={probe}
           period={view.period}
@@ -54,7 +55,12 @@ export function LogVerdict({open: {file, log, zone}, judged, children}: Props) {
         title={report.excursions.title}
         items={judgement.excursions}
         renderRow={(excursion, key) => (
-          <ExcursionRow key={key} excursion={excursion} zone={zone} />
+          <ExcursionRow
+            key={key}
+            excursion={excursion}
+            suspect={isSuspectPeak(record.series, excursion)}
+            zone={zone}
+          />
         )}
       />
     </>

@@ -1,8 +1,9 @@
 import {
-  judgeDays,
+  type Circumstances,
+  findDays,
   VERDICT_TONES,
   VERDICTS,
-  type Ledger,
+  type ProbeRecord,
 } from 'analysis/coldChain';
 import {Card, Cluster, Icon, Line, Text, TONE_ICON} from 'components';
 import {MonthGrid, monthOf} from 'charts';
@@ -10,7 +11,6 @@ import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {strings} from 'strings';
 import {SPACE} from 'theme';
-import {runAtOnce} from 'tools/steps';
 import type {Period, Tone, Zone} from 'types';
 
 const {verdict: verdictWords} = strings.report;
@@ -20,18 +20,19 @@ const mark = (tone: Tone) => (
 );
 
 interface Props {
-  ledger: Ledger;
+  record: ProbeRecord;
   zone: Zone;
-  now: number;
+  circumstances: Required<Circumstances>;
   onDay(day: Period): void;
 }
 
 /** A month at a glance: each day's verdict. */
-export function MonthCard({ledger, zone, now, onDay}: Props) {
+export function MonthCard({record, zone, circumstances, onDay}: Props) {
+  const {now} = circumstances;
   const [month, setMonth] = useState(() => monthOf(now, zone));
   const days = useMemo(
-    () => runAtOnce(judgeDays(ledger, month, zone, now)),
-    [ledger, month, zone, now],
+    () => findDays(record, month, zone, circumstances),
+    [record, month, zone, circumstances],
   );
   const lookOf = ({start}: Period) => {
     const {verdict = 'noData'} =

@@ -5,10 +5,10 @@ import {
   PRESET_IDS,
   PRESETS,
   rangeRules,
-  sameProfile,
   type Profile,
 } from 'analysis/coldChain';
 import {RadioList} from 'components';
+import deepEqual from 'fast-deep-equal';
 import {strings} from 'strings';
 import type {TemperatureUnit} from 'types';
 import {useUnit} from '../useColdChain';
@@ -18,7 +18,7 @@ const words = strings.coldChain.profile;
 /** `2 °C to 8 °C. Alarm on any reading outside.` */
 export function describeProfile(profile: Profile, unit: TemperatureUnit) {
   const range = describeRange(profile, unit);
-  return sameProfile(profile, {...profile, rules: rangeRules(profile)})
+  return deepEqual(profile.rules, rangeRules(profile))
     ? words.anyReading(range)
     : words.withRules(
         range,

@@ -1,4 +1,3 @@
-import type {Profile} from 'analysis/coldChain';
 import {Card, Chips, Confirm, Row, SectionTitle, Sheet, Text} from 'components';
 import {useApp, useAppNavigation, useAppSelector} from 'hooks';
 import {NotificationsBanner} from 'monitors/notificationsBanner';
@@ -7,10 +6,10 @@ import {strings} from 'strings';
 import {formatClock} from 'tools/format';
 import {HOUR} from 'tools/time';
 import {UTC} from 'tools/zone';
-import {stopWatching} from '../actions';
-import {setReminder} from '../reminder';
-import {selectHeld, selectProbe} from '../selectors';
-import {reminders} from '../state';
+import {setProfile} from '../actions';
+import {setReminder} from '../reminders';
+import type {ProbeInUse} from '../selectors';
+import {reminders, summaries} from '../state';
 import {useUnit} from '../useColdChain';
 import {DeviceProfileSheet} from './deviceProfileSheet';
 import {describeProfile, nameOf} from './profileList';
@@ -29,19 +28,23 @@ const HOURS = [
 
 export function SettingsCard({
   serial,
-  profile,
+  probe: {key, profile, series},
 }: {
   serial: string;
-  profile: Profile;
+  probe: ProbeInUse;
 }) {
   const app = useApp();
   const navigation = useAppNavigation();
   const unit = useUnit();
   const hour = useAppSelector(state => reminders.one(state, serial)) ?? null;
   const awaitsReview = useAppSelector(
-    state => selectHeld(state, serial).length > 0,
+    state =>
+      !!summaries
+        .one(state, serial)
+        ?.probes.some(
+          ({reading, unreviewed}) => reading === key && unreviewed > 0,
+        ),
   );
-  const probe = useAppSelector(state => selectProbe(state, serial)?.label);
   const [open, setOpen] = useState<'profile' | 'reminder' | 'stop'>();
   const close = () => setOpen(undefined);
   return (
@@ -56,7 +59,7 @@ export function SettingsCard({
           detail={words.profile.summary(
             nameOf(profile),
             describeProfile(profile, unit),
-            probe,
+            series?.label,
             strings.report.profile[profile.id].basis,
           )}
           onPress={() => setOpen('profile')}
@@ -82,7 +85,7 @@ export function SettingsCard({
         />
       </Card>
       {open === 'profile' && (
-        <DeviceProfileSheet serial={serial} onClose={close} />
+        <DeviceProfileSheet serial={serial} probe={key} onClose={close} />
       )}
       {open === 'reminder' && (
         <Sheet title={words.reminder.row} onClose={close}>
@@ -105,7 +108,7 @@ export function SettingsCard({
           body={stop.body}
           confirm={stop.title}
           onConfirm={() => {
-            stopWatching(app, serial);
+            setProfile(app, serial, key, null);
             navigation.goBack();
           }}
           onClose={close}

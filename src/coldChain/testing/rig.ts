@@ -48,14 +48,14 @@ function withFridge(running, clock) {
       pickProfile(app, SERIAL, key, PRESETS[profile] ?? profile);
       await judged();
     },
-    async ledger() {
+    async record() {
       const letGo = followLedger(app, SERIAL, () => {});
       return judged().finally(letGo);
     },
     async waiting() {
-      const ledger = await fridge.ledger();
+      const record = await fridge.record();
       const records = selectRecords(app.getState(), SERIAL);
-      const {shown, absent} = backlogOf(records, ledger, Date.now());
+      const {shown, absent} = backlogOf(records, record, Date.now());
       return [...absent, ...shown];
     },
     review: async (note = 'Door left open') =>

@@ -4,7 +4,7 @@ import {Circle, G, Path, Rect, Text} from 'react-native-svg';
 import {strings} from 'strings';
 import {usePalette} from 'theme';
 import type {Tone} from 'types';
-import {SIDES} from '../levels';
+import {SIDES} from 'analysis/episodes';
 import type {TankSettings} from '../state';
 import {amountText} from '../wording';
 import {bodyOf} from './bodies';

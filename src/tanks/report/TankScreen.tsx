@@ -34,7 +34,8 @@ import {
 } from 'history/selectors';
 import {useSeries} from 'history/useSeries';
 import {exportDailyUse} from '../exportUse';
-import {amountAtLevel, SIDES} from '../levels';
+import {SIDES} from 'analysis/episodes';
+import {amountAtLevel} from '../levels';
 import {selectLevelReading, selectTankSettings} from '../selectors';
 import type {TankSettings} from '../state';
 import {refillText} from '../wording';

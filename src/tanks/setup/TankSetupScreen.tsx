@@ -14,9 +14,9 @@ import {useApp, useAppSelector} from 'hooks';
 import type {ScreenProps} from 'runtime/routes';
 import {Keyboard} from 'react-native';
 import {strings} from 'strings';
-import {askToNotify} from 'monitors';
+import {askToNotify} from 'monitors/alerts/notify';
 import {NotificationsBanner} from 'monitors/notificationsBanner';
-import {SIDES} from '../levels';
+import {SIDES} from 'analysis/episodes';
 import {selectLevelReading} from '../selectors';
 import {tankSettings} from '../state';
 import {amountText} from '../wording';
@@ -59,8 +59,10 @@ export function TankSetupScreen({route, navigation}: ScreenProps<'TankSetup'>) {
       Keyboard.dismiss();
       return state.showProblems();
     }
-    app.dispatch(tankSettings.put(serial, read.value));
-    askToNotify(app);
+    app.dispatch(
+      tankSettings.put(serial, {...read.value, savedAt: Date.now()}),
+    );
+    void askToNotify(app);
     // A failed save has its own banner, and is tried again.
     void app.services.storage.save().then(worked => worked && say(words.saved));
     const [opener] = navigation.getState().routes.slice(-2);

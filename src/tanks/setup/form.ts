@@ -15,7 +15,7 @@ import {strings} from 'strings';
 import {fail, ok} from 'tools/result';
 import {parseTyped, typedText} from 'tools/typed';
 import type {Result} from 'types';
-import {SIDES, type Side} from '../levels';
+import {SIDES, type Side} from 'analysis/episodes';
 import {isLength} from '../selectors';
 import {DEFAULT_SETTINGS, type Levels, type TankSettings} from '../state';
 

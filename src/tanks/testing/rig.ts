@@ -5,7 +5,7 @@ import {alerts, isOpen} from 'monitors/state';
 import {takeDownloadedFile} from 'history/sources';
 import {historyChoices, NO_CHOICES} from 'history/state';
 import {historyWatchers} from 'history/watchers';
-import {tanksMonitor} from '../monitor';
+import {tanksMonitor} from '../badges';
 import {reviews} from '../review';
 import {tankSettings} from '../state';
 import {tanksWatchers} from '../watchers';

@@ -1,15 +1,14 @@
+import {beyond, type Rule} from 'analysis/episodes';
 import {toSeries, type Series} from 'analysis/series';
 import {runAtOnce} from 'tools/steps';
 import {MINUTE} from 'tools/time';
 import {
-  anyReadingBeyond,
-  buildLedger,
+  evaluateProbe,
   customProfile,
-  judge,
+  judge as judgeInSteps,
   logInCelsius,
   type Profile,
   type ProfileChange,
-  type Rule,
 } from '..';
 
 export type Row = readonly [minute: number, celsius: number | null];
@@ -42,16 +41,19 @@ export const minutes = (start: number, end: number) => ({
 });
 
 export const above = (
-  limitC: number,
+  limit: number,
   delayMin: number,
   mode: Rule['mode'] = 'single',
-) => customProfile([{...anyReadingBeyond('high', limitC), delayMin, mode}]);
+) => customProfile([{...beyond('high', limit), delayMin, mode}]);
 
-export const ledgerOf = (
+export const recordOf = (
   series: Series,
   profile: Profile,
   ...later: ProfileChange[]
-) => runAtOnce(buildLedger(series, [{from: 0, profile}, ...later]));
+) => runAtOnce(evaluateProbe(series, [{from: 0, profile}, ...later]));
+
+export const judge = (record, period, now = undefined, more = {}) =>
+  runAtOnce(judgeInSteps(record, period, {now, ...more}));
 
 /** Judges rows as a whole log file. */
 export function judgeRows(
@@ -66,5 +68,5 @@ export function judgeRows(
     '°C',
     intervalMin && intervalMin * MINUTE,
   )!;
-  return judge(ledgerOf(series, profile), period);
+  return judge(recordOf(series, profile), period);
 }

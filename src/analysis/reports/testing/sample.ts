@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {PRESETS} from 'analysis/coldChain';
-import {ledgerOf, seriesOf, type Row} from 'analysis/coldChain/testing/build';
+import {recordOf, seriesOf, type Row} from 'analysis/coldChain/testing/build';
 import {DAY, MINUTE} from 'tools/time';
 import {UTC} from 'tools/zone';
 import type {ReportInput} from '..';
@@ -19,7 +19,7 @@ export const inputOf = (
   profile = PRESETS['vaccine-fridge'],
   ...changes
 ): ReportInput => ({
-  ledger: ledgerOf(
+  record: recordOf(
     seriesOf(
       rows.map(([minute, celsius]) => [START / MINUTE + minute, celsius]),
     ),

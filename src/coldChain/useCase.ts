@@ -1,0 +1,151 @@
+/** Cold chain: each probe's profile as a monitor, and what its episodes mean. */
+import {
+  acceptsStandstill,
+  criteriaOf,
+  type Evaluated,
+  indexReviews,
+  toExcursion,
+} from 'analysis/coldChain';
+import {stuckStretches} from 'analysis/episodes';
+import deepEqual from 'fast-deep-equal';
+import {selectReadings} from 'history/readings';
+import type {FoundAlert} from 'monitors/alerts/alert';
+import {alertSpells} from 'monitors/alerts/update';
+import type {Monitor, UseCase} from 'monitors/useCase';
+import type {AppContext, RootState} from 'runtime/context';
+import {MINUTE} from 'tools/time';
+import {selectBadges} from './headline';
+import {checkReminders} from './reminders';
+import {
+  obstacleOf,
+  type Probe,
+  selectProbeName,
+  selectProbesInUse,
+  selectReviews,
+} from './selectors';
+import {checks, profiles, reminders, reviews, summaries} from './state';
+import {summarise} from './summary';
+
+const monitorId = (key: string) => `profile/${key}`;
+
+const selectJudged = (state: RootState, serial: string) =>
+  selectProbesInUse(state, serial).filter(probe => !obstacleOf(probe));
+
+const monitorOf = (
+  state: RootState,
+  serial: string,
+  {key, changes}: Probe,
+): Monitor => ({
+  id: monitorId(key),
+  reading: key,
+  timelines: criteriaOf(changes).timelines,
+  polled:
+    selectReadings(state, serial).find(reading => reading.key === key)?.value ??
+    null,
+});
+
+/** A probe's latest evaluation, if there is one with its present profiles. */
+export function evaluatedProbe(
+  app: AppContext,
+  serial: string,
+  {key, changes}: Probe,
+): Evaluated | undefined {
+  const result = app.services.monitors.resultOf(serial, monitorId(key));
+  const criteria =
+    result && changes.length > 0 ? criteriaOf(changes) : undefined;
+  return result &&
+    criteria &&
+    deepEqual(criteria.timelines, result.monitor.timelines)
+    ? {...criteria, ...result.evaluation}
+    : undefined;
+}
+
+function alertsOf(
+  state: RootState,
+  serial: string,
+  reading: string,
+  probe: Evaluated,
+): FoundAlert[] {
+  const signed = selectReviews(state, serial, reading);
+  const index = indexReviews(signed);
+  const label = selectProbeName(state, serial, reading);
+  const named = label === undefined ? {} : {label};
+  const excursions = alertSpells(probe, probe.alarmRules).flatMap(
+    (spells, ruleIndex) =>
+      spells.map(({alarms, start, end, worst: {rule, peak}}): FoundAlert => ({
+        kind: 'excursion',
+        reading,
+        start,
+        end,
+        figures: {
+          side: rule.side,
+          limit: rule.limit,
+          peak: peak.value,
+          ...named,
+        },
+        reviewed: alarms.every(
+          alarm =>
+            index.stateOf(toExcursion(probe, alarm, ruleIndex)) === 'reviewed',
+        ),
+      })),
+  );
+  const stuck = stuckStretches(probe.evidence).map((stretch): FoundAlert => ({
+    kind: 'stuck',
+    reading,
+    start: stretch.start,
+    end: stretch === probe.evidence.current ? null : stretch.end,
+    figures: {value: stretch.value, ...named},
+    reviewed: acceptsStandstill(signed, stretch),
+  }));
+  return [...excursions, ...stuck];
+}
+
+export const coldChain: UseCase = {
+  tables: [profiles, reviews, checks, reminders],
+  everyMs: MINUTE,
+  alertKinds: ['excursion', 'stuck'],
+  isOn: (state, serial) => selectProbesInUse(state, serial).length > 0,
+  monitors: (state, serial) =>
+    selectJudged(state, serial).map(probe => monitorOf(state, serial, probe)),
+
+  async evaluate({app, serial, now, evaluate}) {
+    await app.services.storage.load(checks, serial);
+    const evaluated: [Probe, Evaluated][] = [];
+    for (const probe of selectJudged(app.getState(), serial)) {
+      const evaluation = await evaluate(
+        monitorOf(app.getState(), serial, probe),
+      );
+      evaluated.push([probe, {...criteriaOf(probe.changes), ...evaluation}]);
+    }
+
+    const state = app.getState();
+    if (profiles.one(state, serial)) {
+      const [lastCheck] = checks
+        .of(state, serial)
+        .slice(-1)
+        .map(({at, initials}) => ({at, initials}));
+      const probes = evaluated.map(([probe, result]) =>
+        summarise(state, serial, probe, result, now),
+      );
+      app.dispatch(
+        summaries.put(serial, {
+          evaluatedAt: now,
+          probes,
+          lastCheck: lastCheck ?? null,
+        }),
+      );
+    }
+    const found = evaluated.flatMap(([{key}, result]) =>
+      alertsOf(state, serial, key, result),
+    );
+    const since = new Map(evaluated.map(([{key}]) => [key, -Infinity]));
+    return coldChain.alertKinds.map(kind => ({
+      kind,
+      since,
+      found: found.filter(alert => alert.kind === kind),
+    }));
+  },
+
+  badges: selectBadges,
+  reminders: checkReminders,
+};

@@ -1,0 +1,178 @@
+/** Keeps the alert list in step with the episodes, and notifies of each once. */
+import {type Evaluation, type Spell, spellsOf} from 'analysis/episodes';
+import {devices} from 'devices/state';
+import deepEqual from 'fast-deep-equal';
+import type {AppContext} from 'runtime/context';
+import {selectSeriesKey} from '../settings';
+import {
+  type Alert,
+  type FoundAlert,
+  isOpen,
+  isSameEvent,
+  OPEN_AT_STEP,
+} from './alert';
+import type {AlertFacts, AlertKind} from './kinds';
+import {notify} from './notify';
+import {alerts, KEPT_PER_DEVICE, trimAlerts} from './state';
+
+/** All the alerts of one kind that there now are. */
+export interface AlertUpdate {
+  kind: AlertKind;
+  found: FoundAlert[];
+  /** By reading, or by `''` for all: from when `found` is whole. An alert since then that it lacks is marked as withdrawn. */
+  since?: Map<string, number>;
+}
+
+/** The newest spells of an evaluation's rules, or of its first few. */
+export const alertSpells = (
+  {episodes}: Evaluation,
+  rules = episodes.length,
+): Spell[][] =>
+  episodes.slice(0, rules).map(list => spellsOf(list, KEPT_PER_DEVICE));
+
+const limitOf = ({figures}: AlertFacts) =>
+  'limit' in figures ? figures.limit : undefined;
+
+function applyUpdate(
+  list: Alert[],
+  {kind, found, since}: AlertUpdate,
+  now: number,
+  news: Set<Alert>,
+): Alert[] {
+  const unmatched = new Set(list.filter(alert => alert.kind === kind));
+  const current = found.map(({reviewed = false, ...episode}): Alert => {
+    const candidates = [...unmatched].filter(alert =>
+      isSameEvent(alert, episode),
+    );
+    // Two rules on one side have an alert each, and two phones may each have one for the same episode.
+    const sameRule = candidates.filter(
+      alert => limitOf(alert) === limitOf(episode),
+    );
+    const isOwnRule = (alert: Alert) =>
+      found.some(
+        other => limitOf(other) === limitOf(alert) && isSameEvent(alert, other),
+      );
+    const told =
+      sameRule.length > 0
+        ? sameRule
+        : candidates.filter(alert => !isOwnRule(alert));
+    told.forEach(alert => unmatched.delete(alert));
+
+    const {openAt = -Infinity, start = episode.start} = told[0] ?? {};
+    const alert = {
+      ...episode,
+      // What was looked at may not reach back to the episode's start.
+      start:
+        episode.start <= (since?.get(episode.reading ?? '') ?? -Infinity)
+          ? Math.min(start, episode.start)
+          : episode.start,
+      seen: told.length > 0 ? told.some(({seen}) => seen) : reviewed,
+      ...(isOpen(episode) && {
+        openAt: Math.abs(now - openAt) < OPEN_AT_STEP ? openAt : now,
+      }),
+    };
+    if (told.length === 0 && !reviewed) {
+      news.add(alert);
+    }
+    return alert;
+  });
+
+  const left = [...unmatched].map(({openAt, ...alert}): Alert => ({
+    ...alert,
+    end:
+      alert.end ??
+      Math.max(alert.start, Math.min(now, (openAt ?? now) + OPEN_AT_STEP)),
+    ...(alert.start >= (since?.get(alert.reading ?? '') ?? Infinity) && {
+      withdrawn: true,
+    }),
+  }));
+  return [...list.filter(alert => alert.kind !== kind), ...current, ...left];
+}
+
+/** Says whether any alert was new. */
+export function updateAlerts(
+  app: AppContext,
+  serial: string,
+  updates: AlertUpdate[],
+  now: number,
+): boolean {
+  const state = app.getState();
+  if (!devices.one(state, serial)) {
+    return false;
+  }
+  const before = alerts.one(state, serial) ?? [];
+  const news = new Set<Alert>();
+  const after = trimAlerts(
+    updates.reduce(
+      (list, update) => applyUpdate(list, update, now, news),
+      before.map(alert =>
+        alert.reading === undefined
+          ? alert
+          : {...alert, reading: selectSeriesKey(state, serial, alert.reading)},
+      ),
+    ),
+  );
+  const listed = after.filter(alert => news.has(alert));
+  // A kill between these two repeats a notification. The other way round it would lose one.
+  notify(app, serial, listed, after);
+  if (!deepEqual(after, before)) {
+    app.dispatch(alerts.put(serial, after));
+  }
+  return listed.length > 0;
+}
+
+/** For a condition that a detector sees begin, or an event with an `end`. While one of its kind is open, nothing changes. */
+export function raiseAlert(
+  app: AppContext,
+  serial: string,
+  facts: AlertFacts & Partial<Pick<Alert, 'start' | 'end'>>,
+): void {
+  const list = alerts.one(app.getState(), serial) ?? [];
+  const alert = {start: Date.now(), end: null, seen: false, ...facts};
+  const isKnown = list.some(
+    known =>
+      known.kind === alert.kind &&
+      (isOpen(known) || known.start === alert.start),
+  );
+  if (!isKnown && devices.one(app.getState(), serial)) {
+    notify(app, serial, [alert], list);
+    app.dispatch(alerts.put(serial, trimAlerts([alert, ...list])));
+  }
+}
+
+function changeAlerts(
+  app: AppContext,
+  serial: string,
+  applies: (alert: Alert) => boolean,
+  change: (alert: Alert) => Alert,
+) {
+  const list = alerts.one(app.getState(), serial);
+  if (list?.some(applies)) {
+    app.dispatch(
+      alerts.put(
+        serial,
+        list.map(alert => (applies(alert) ? change(alert) : alert)),
+      ),
+    );
+  }
+}
+
+/** For a condition that a detector sees clear. */
+export const endAlert = (app: AppContext, serial: string, kind: AlertKind) =>
+  changeAlerts(
+    app,
+    serial,
+    alert => alert.kind === kind && isOpen(alert),
+    alert => ({...alert, end: Math.max(Date.now(), alert.start)}),
+  );
+
+export function markAlertsSeen(app: AppContext): void {
+  for (const serial of Object.keys(alerts.all(app.getState()))) {
+    changeAlerts(
+      app,
+      serial,
+      ({seen}) => !seen,
+      alert => ({...alert, seen: true}),
+    );
+  }
+}

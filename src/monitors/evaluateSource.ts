@@ -1,0 +1,100 @@
+/** One turn for one source: its use cases, then their alerts. */
+import {evaluate, type Evaluation, ongoingEpisode} from 'analysis/episodes';
+import deepEqual from 'fast-deep-equal';
+import {saveLivePoints} from 'history/record';
+import {selectDeviceTime} from 'history/selectors';
+import type {AppContext} from 'runtime/context';
+import {runInSlices} from 'tools/steps';
+import {type AlertUpdate, updateAlerts} from './alerts/update';
+import {createEvaluator, type Evaluator} from './checkpoints';
+import type {EvaluationJob, Monitor, UseCase} from './useCase';
+
+/** What is held in memory for a source, by monitor. All of it is derived. */
+export interface SourceMemory {
+  evaluators: Map<string, Evaluator>;
+  results: Map<
+    string,
+    {useCase: UseCase; monitor: Monitor; evaluation: Evaluation}
+  >;
+}
+
+/** The episodes that each monitor's latest reading is part of. */
+export const ongoingOf = ({results}: SourceMemory) =>
+  [...results.values()]
+    .filter(
+      ({monitor, evaluation}) =>
+        evaluation.latest &&
+        monitor.timelines.some(periods => periods[periods.length - 1].rule),
+    )
+    .map(({monitor: {id, reading}, evaluation}) => ({
+      id,
+      reading,
+      ongoing: evaluation.episodes
+        .flatMap(episodes => ongoingEpisode(evaluation, episodes) ?? [])
+        .map(({start, rule, alarmAt}) => ({start, rule, alarmAt})),
+    }));
+
+/** Gives the use cases that failed. */
+export async function evaluateSource(
+  app: AppContext,
+  serial: string,
+  due: readonly UseCase[],
+  all: readonly UseCase[],
+  {evaluators, results}: SourceMemory,
+): Promise<UseCase[]> {
+  const now = selectDeviceTime(app.getState(), serial, Date.now());
+
+  function evaluatorOf(monitor: Monitor) {
+    const known = evaluators.get(monitor.id);
+    const evaluator =
+      known?.reading === monitor.reading &&
+      deepEqual(known.timelines, monitor.timelines)
+        ? known
+        : createEvaluator(app, serial, monitor);
+    evaluators.set(monitor.id, evaluator);
+    return evaluator;
+  }
+
+  const updates: AlertUpdate[] = [];
+  const failed: UseCase[] = [];
+  for (const useCase of due) {
+    const fresh: SourceMemory['results'] = new Map();
+    const job: EvaluationJob = {
+      app,
+      serial,
+      now,
+      async evaluate(monitor, given) {
+        const series =
+          given ??
+          (await all
+            .map(other => other.clean?.(job, monitor.reading))
+            .find(Boolean));
+        const evaluation = await (series
+          ? runInSlices(evaluate(series, monitor.timelines, {now}), app)
+          : evaluatorOf(monitor).evaluate(now));
+        fresh.set(monitor.id, {useCase, monitor, evaluation});
+        return evaluation;
+      },
+    };
+    const found = useCase.isOn(app.getState(), serial)
+      ? await useCase.evaluate(job).catch(app.log.failure('Evaluating', serial))
+      : useCase.alertKinds.map(kind => ({kind, found: []}));
+    if (found) {
+      updates.push(...found);
+    } else {
+      failed.push(useCase);
+    }
+    results.forEach(
+      (result, id) => result.useCase === useCase && results.delete(id),
+    );
+    fresh.forEach((result, id) => results.set(id, result));
+  }
+
+  if (!app.signal.aborted && updateAlerts(app, serial, updates, now)) {
+    // What was told must not be lost with the points that are still in memory.
+    await saveLivePoints(app, serial).catch(
+      app.log.failure('Saving live readings', serial),
+    );
+  }
+  return failed;
+}

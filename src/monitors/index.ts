@@ -1,7 +1,0 @@
-export {
-  askToNotify,
-  clearAlert,
-  openAlertOf,
-  quietly,
-  raiseAlert,
-} from './alerts';

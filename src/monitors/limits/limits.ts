@@ -1,0 +1,165 @@
+/** The use case of alert limits: a low and a high one on any reading. */
+import {beyond, type Rule, SIDES, timelinesOf} from 'analysis/episodes';
+import {converter} from 'analysis/units';
+import {selectReadings} from 'history/readings';
+import {selectSeries} from 'history/selectors';
+import type {AppContext, RootState} from 'runtime/context';
+import {selectSettings} from 'storage/preferences';
+import {strings} from 'strings';
+import {MINUTE} from 'tools/time';
+import type {FoundAlert} from '../alerts/alert';
+import {describeAlert} from '../alerts/kinds';
+import {askToNotify} from '../alerts/notify';
+import {PLAIN_KINDS, selectOpenAlerts} from '../alerts/selectors';
+import {alertSpells} from '../alerts/update';
+import {saveSetting, selectSettingsByReading} from '../settings';
+import {selectEvaluationState} from '../state';
+import type {Monitor, UseCase} from '../useCase';
+import {type Limit, limits} from './state';
+
+const MARGINS = new Map([
+  ['°C', 0.5],
+  ['%RH', 2],
+  ['%', 2],
+]);
+const MARGIN_SHARE = 0.02;
+const ID = 'limit/';
+
+const isSet = ({low, high}: Pick<Limit, 'low' | 'high'>) =>
+  low !== null || high !== null;
+
+function marginOf({unit, low, high}: Limit, {limit}: Rule) {
+  const isOnOff = unit === '' && limit >= 0 && limit <= 1;
+  const usual = MARGINS.get(unit) ?? Math.abs(limit) * MARGIN_SHARE;
+  return isOnOff
+    ? 0
+    : Math.min(usual, ((high ?? Infinity) - (low ?? -Infinity)) / 4);
+}
+
+/** Each reading's limits over time, in the unit that its series has now. Those in a unit of another kind set nothing. */
+function selectLimits(state: RootState, serial: string) {
+  return [...selectSettingsByReading(state, limits, serial)].map(
+    ([reading, entries]) => ({
+      reading,
+      entries: entries.map((entry): Limit => {
+        const series = selectSeries(state, serial, reading);
+        const unit = series ? (series.unit ?? '') : entry.unit;
+        const convert = converter(entry.unit, unit);
+        const [low, high] = SIDES.map(side =>
+          convert && entry[side] !== null ? convert(entry[side]) : null,
+        );
+        return {...entry, unit, low, high};
+      }),
+    }),
+  );
+}
+
+/** The limits that a reading has now. */
+export function selectLimit(state: RootState, serial: string, key: string) {
+  const limit = selectLimits(state, serial)
+    .find(({reading}) => reading === key)
+    ?.entries.slice(-1)[0];
+  return limit && isSet(limit) ? limit : undefined;
+}
+
+/** Sets a reading's limits from now on. With neither side it removes them. */
+export function setLimit(
+  app: AppContext,
+  serial: string,
+  limit: Omit<Limit, 'from'>,
+): void {
+  saveSetting(app, limits, serial, limit);
+  if (isSet(limit)) {
+    void askToNotify(app);
+  }
+}
+
+const monitors = (state: RootState, serial: string): Monitor[] =>
+  selectLimits(state, serial).map(({reading, entries}) => ({
+    id: ID + reading,
+    reading,
+    polled:
+      selectReadings(state, serial).find(({key}) => key === reading)?.value ??
+      null,
+    timelines: timelinesOf(
+      entries.map(entry => ({
+        start: entry.from,
+        rules: SIDES.flatMap(side =>
+          entry[side] === null ? [] : beyond(side, entry[side], entry.delayMin),
+        ),
+        marginOf: rule => marginOf(entry, rule),
+      })),
+    ),
+  }));
+
+export const alertLimits: UseCase = {
+  tables: [limits],
+  everyMs: MINUTE,
+  alertKinds: ['limit'],
+  isOn: (state, serial) =>
+    selectLimits(state, serial).some(({entries}) =>
+      isSet(entries[entries.length - 1]),
+    ),
+  monitors,
+
+  async evaluate({app, serial, evaluate}) {
+    const found: FoundAlert[] = [];
+    const since = new Map<string, number>();
+    for (const monitor of monitors(app.getState(), serial)) {
+      const {reading} = monitor;
+      const evaluation = await evaluate(monitor);
+      const state = app.getState();
+      const {label = reading, unit} =
+        selectSeries(state, serial, reading) ?? {};
+      const first = limits
+        .of(state, serial)
+        .find(entry => entry.reading === reading)?.from;
+      since.set(
+        reading,
+        Math.max(
+          first ?? Infinity,
+          evaluation.evidence.span?.start ?? Infinity,
+        ),
+      );
+      for (const {start, end, worst} of alertSpells(evaluation).flat()) {
+        const {side, limit} = worst.rule;
+        found.push({
+          kind: 'limit',
+          reading,
+          start,
+          end,
+          figures: {
+            side,
+            limit,
+            peak: worst.peak.value,
+            label,
+            unit: unit ?? '',
+          },
+        });
+      }
+    }
+    return [{kind: 'limit', found, since}];
+  },
+
+  badges(state, serial) {
+    const open = selectOpenAlerts(state, serial, PLAIN_KINDS).map(alert =>
+      describeAlert(alert, selectSettings(state)),
+    );
+    const worst = open.find(({tone}) => tone === 'alarm') ?? open[0];
+    const isNow =
+      !!state.presence[serial] &&
+      selectEvaluationState(state, serial).monitors.some(
+        ({id, ongoing}) =>
+          id.startsWith(ID) && ongoing.some(({alarmAt}) => alarmAt !== null),
+      );
+    return worst
+      ? [
+          {
+            tone: worst.tone,
+            text: strings.alerts.more(worst.title, open.length - 1),
+            isNow,
+          },
+        ]
+      : [];
+  },
+};

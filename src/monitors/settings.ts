@@ -1,0 +1,104 @@
+/** Settings that count from a date: each is an entry in a list, and none is ever overwritten. */
+import {initialsSchema, noteSchema} from 'analysis/coldChain';
+import {logKey, type PlannedColumn} from 'history/plan';
+import {selectDeviceTime, selectPlan} from 'history/selectors';
+import type {AppContext, RootState} from 'runtime/context';
+import {z} from 'zod';
+
+export const settingSchema = z.object({
+  /** The key that the series had when this was saved. */
+  reading: z.string(),
+  /** On the device's clock. */
+  from: z.number(),
+  initials: initialsSchema.optional(),
+  /** On a second copy of a setting that was saved by mistake. The past is judged without it, and reports list it. */
+  withdrawn: z
+    .object({at: z.number(), initials: initialsSchema, reason: noteSchema})
+    .optional(),
+});
+
+type Setting = z.infer<typeof settingSchema>;
+
+/** A log's column keeps being the same reading when it joins a live one. */
+export const seriesKeyIn = (columns: PlannedColumn[], reading: string) =>
+  columns.find(({id}) => logKey(id) === reading)?.seriesKey ?? reading;
+
+export const selectSeriesKey = (
+  state: RootState,
+  serial: string,
+  reading: string,
+) => seriesKeyIn(selectPlan(state, serial).columns, reading);
+
+/** A restore adds the settings of a reading only where this phone has none for it. */
+export function mergeSettings<Entry extends Setting>(
+  mine: Entry[],
+  theirs: Entry[],
+) {
+  return [
+    ...mine,
+    ...theirs.filter(({reading}) => !mine.some(own => own.reading === reading)),
+  ].sort((a, b) => a.from - b.from);
+}
+
+interface SettingsTable<Entry> {
+  of(state: RootState, serial: string): Entry[];
+  add(
+    state: RootState,
+    serial: string,
+    entry: Entry,
+  ): Parameters<AppContext['dispatch']>[0];
+}
+
+/** The settings that have not been withdrawn, oldest first, by the present key of their series. */
+export function selectSettingsByReading<Entry extends Setting>(
+  state: RootState,
+  table: SettingsTable<Entry>,
+  serial: string,
+) {
+  const withdrawn = table.of(state, serial).filter(one => one.withdrawn);
+  const byReading = new Map<string, Entry[]>();
+  for (const entry of table.of(state, serial)) {
+    if (
+      !withdrawn.some(
+        ({reading, from}) => reading === entry.reading && from === entry.from,
+      )
+    ) {
+      const key = selectSeriesKey(state, serial, entry.reading);
+      byReading.set(key, [...(byReading.get(key) ?? []), entry]);
+    }
+  }
+  return byReading;
+}
+
+/** It counts from now, and after every earlier one, so that a clock set back cannot backdate it. */
+export function saveSetting<Entry extends Setting>(
+  app: AppContext,
+  table: SettingsTable<Entry>,
+  serial: string,
+  entry: Omit<Entry, 'from'>,
+): void {
+  const state = app.getState();
+  const earlier = table
+    .of(state, serial)
+    .filter(({reading}) => reading === entry.reading);
+  const from = Math.max(
+    selectDeviceTime(state, serial, Date.now()),
+    ...earlier.map(one => one.from + 1),
+  );
+  app.dispatch(table.add(state, serial, {...entry, from} as Entry));
+}
+
+export function withdrawSetting<Entry extends Setting>(
+  app: AppContext,
+  table: SettingsTable<Entry>,
+  serial: string,
+  entry: Entry,
+  signed: {initials: string; reason: string},
+): void {
+  app.dispatch(
+    table.add(app.getState(), serial, {
+      ...entry,
+      withdrawn: {at: Date.now(), ...signed},
+    }),
+  );
+}

@@ -8,11 +8,13 @@ import {checkAnalysisOnHermes} from './hermes';
 import {checkIosProject} from './ios';
 import {checkAutolinking, checkCodegen, checkPatches} from './modules';
 import type {Check} from './project';
+import {checkNativeSyntax} from './syntax';
 
 const CHECKS: Record<string, Check> = {
   'android project': checkAndroidProject,
   'ios project': checkIosProject,
   patches: checkPatches,
+  'native syntax': checkNativeSyntax,
   autolinking: checkAutolinking,
   codegen: checkCodegen,
   hermes: checkAnalysisOnHermes,

@@ -1,5 +1,6 @@
 import {act, render} from '@testing-library/react-native';
 import {CodeCamera} from 'platform/CodeCamera';
+import {Platform} from 'react-native';
 import {camera} from '../../test/native/camera';
 
 function open(first = {}) {
@@ -24,6 +25,7 @@ test('reports each code that has text, from one output across renders', () => {
   expect(onCode.mock.calls).toEqual([['one'], ['two']]);
   expect(onReady.mock.calls).toEqual([[{hasTorch: true}]]);
   expect(camera.outputsMade).toBe(1);
+  expect(camera.callbacksSet).toBe(Platform.OS === 'ios' ? 1 : 0);
 });
 
 test('lets go of the camera while inactive, and lights the torch again after', () => {

@@ -19,10 +19,9 @@ let deciding = Promise.resolve();
 let pendingBind: Promise<boolean> | null = null;
 
 const force = (toWifi: boolean) =>
-  WifiManager.forceWifiUsageWithOptions(toWifi, {noInternet: toWifi}).then(
-    () => true,
-    () => false,
-  );
+  WifiManager.forceWifiUsageWithOptions(toWifi, {noInternet: toWifi})
+    .then(() => true, reportFailure('Binding to a network'))
+    .then(Boolean);
 
 /** With no Wi-Fi the library's call waits, and binds whenever some appears. */
 function bind(): Promise<boolean> {
@@ -43,8 +42,8 @@ function bind(): Promise<boolean> {
 
 async function bindIfWifiIsBypassed(): Promise<void> {
   const [route, {ip}] = await Promise.all([readDefaultRoute(), readWifiLink()]);
-  // A VPN or a cable may be the very way to the devices, so those are left alone.
-  const isBypassed = ip !== null && (route === 'cellular' || route === 'none');
+  // NetInfo usually names a VPN after its carrier, so a VPN gets no rule of its own.
+  const isBypassed = ip !== null && route !== 'wifi' && route !== 'ethernet';
   if (!isHeldBySetup) {
     await (isBypassed && internetJobs === 0 ? bind() : force(false));
   }

@@ -1,6 +1,7 @@
 import axios from 'axios';
 import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import type {Http} from './contracts';
+import {CONNECTION_HEADERS} from './httpHeaders';
 
 const client = axios.create({
   // As text, React Native drops a whole packet for one byte that is not UTF-8,
@@ -14,7 +15,7 @@ const client = axios.create({
   maxRedirects: 0,
   proxy: false,
   // A cached reply would make a dead device look online.
-  headers: {'Cache-Control': 'no-cache, no-store'},
+  headers: {'Cache-Control': 'no-cache, no-store', ...CONNECTION_HEADERS},
 });
 
 export const http: Http = {

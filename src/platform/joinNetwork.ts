@@ -21,6 +21,9 @@ const ANDROID_OUTCOMES = new Map<unknown, JoinOutcome>([
   ['android10ImmediatelyDroppedConnection', 'perhaps'],
 ]);
 
+/** The library's own message, after it has watched for the network's name for 10 s. */
+const IOS_GAVE_UP = /^Unable to connect to /;
+
 const codeOf = (error: unknown) => (error as {code?: unknown} | null)?.code;
 
 /** Android throws on other names and keys, and takes a key of spaces for an open network. */
@@ -60,23 +63,32 @@ async function joinOnAndroid(
   }
 }
 
-async function joinOnIos(ssid: string, key: string): Promise<JoinOutcome> {
+async function joinOnIos(
+  ssid: string,
+  key: string,
+  signal: AbortSignal,
+): Promise<JoinOutcome> {
+  const before = await readWifiLink();
+  if (signal.aborted) {
+    return 'refused';
+  }
   try {
     await WifiManager.connectToProtectedSSIDOnce(ssid, key, false, true);
     return 'joined';
   } catch (error) {
-    // This code also stands for a phone that is on the network already.
-    const mayBeOnIt =
-      codeOf(error) === 'unableToConnect' && (await readWifiLink()).ip !== null;
-    return mayBeOnIt ? 'perhaps' : 'refused';
+    const {ip} = await readWifiLink();
+    const hasFailed =
+      IOS_GAVE_UP.test((error as Error).message) && ip === before.ip;
+    // The code also stands for a phone that is on the network already.
+    return codeOf(error) === 'unableToConnect' && ip !== null && !hasFailed
+      ? 'perhaps'
+      : 'refused';
   }
 }
 
 /** Asks the OS to join. It never rejects, and may never settle once the network is left. */
-export const joinNetwork: typeof joinOnAndroid = (ssid, key, signal) =>
-  Platform.OS === 'android'
-    ? joinOnAndroid(ssid, key, signal)
-    : joinOnIos(ssid, key);
+export const joinNetwork: typeof joinOnIos = (...request) =>
+  (Platform.OS === 'android' ? joinOnAndroid : joinOnIos)(...request);
 
 /** Android's `disconnect` would leave the library holding on to the dead network. */
 export async function forgetNetwork(ssid: string): Promise<void> {

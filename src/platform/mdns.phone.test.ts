@@ -11,17 +11,22 @@ const tank = {
 };
 const wait = ms => jest.advanceTimersByTimeAsync(ms);
 
-function browse() {
+function browse(thorough = true) {
   const records: ServiceRecord[] = [];
-  const stop = mdns.browse(record => records.push(record));
+  const stop = mdns.browse(record => records.push(record), {thorough});
   return {records, stop, addresses: () => records.flatMap(r => r.addresses)};
 }
 
 jest.useFakeTimers();
 beforeEach(bonjour.reset);
 afterEach(async () => {
-  mdns.browse(() => {})();
+  // A service that NSD finds makes the adapter trust it again.
+  bonjour.nsd = 'works';
+  bonjour.announce(tank);
+  const {stop} = browse(false);
   await wait(1000);
+  stop();
+  await wait(6000);
   expect(bonjour.scanning.size).toBe(0);
   expect(jest.getTimerCount()).toBe(0);
 });
@@ -95,8 +100,37 @@ if (isAndroid) {
       await wait(ms);
       expect(records).toEqual([{...tank, hostname: null}]);
       stop();
-      await wait(1000);
+      await wait(6000);
     }
+  });
+
+  test("the other engine's late exit does not deafen the next search", async () => {
+    bonjour.nsd = 'silent';
+    browse();
+    await wait(4000);
+    const {records} = browse();
+    await wait(7000);
+    bonjour.announce(tank);
+    expect(records).toHaveLength(1);
+  });
+
+  test('silence starts the other engine once for a person, and never in the background', async () => {
+    bonjour.announce({...tank, name: 'ghost', resolves: false});
+    for (const thorough of [false, true, false, false]) {
+      browse(thorough);
+      await wait(20000);
+    }
+    expect(bonjour.dnssdScans).toBe(1);
+  });
+
+  test('once only the other engine has found a device, the background uses it too', async () => {
+    bonjour.nsd = 'silent';
+    bonjour.announce(tank);
+    browse();
+    await wait(10000);
+    const {records} = browse(false);
+    await wait(10000);
+    expect(records).toHaveLength(1);
   });
 
   test('keeps to NSD while it serves every device', async () => {

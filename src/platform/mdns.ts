@@ -3,10 +3,13 @@ import Zeroconf, {type Engine, type Service} from 'react-native-zeroconf';
 import {isIpv4} from 'tools/address';
 import type {Mdns, ServiceRecord} from './contracts';
 
-/** A scan that starts while the last one is still stopping finds nothing. */
-const REST_MS = 500;
-/** How long Android's own browser gets to give every service an IPv4 address. */
-const NSD_PATIENCE_MS = 3000;
+/**
+ * How long an engine must have been stopped. A scan that starts while the last is
+ * stopping finds nothing, and DNSSD exits 5 s after a stop even if it is in use again.
+ */
+const REST_MS = {NSD: 500, DNSSD: 6000};
+/** How long Android's own browser may stay silent before DNSSD is tried too. */
+const NSD_SILENCE_MS = 3000;
 /** The errors that mean a scan never began. Others concern one service, or a stop. */
 const SCAN_FAILED = /^(Starting service discovery|Exception During Scan)/;
 
@@ -14,6 +17,8 @@ const SCAN_FAILED = /^(Starting service discovery|Exception During Scan)/;
 const browser = new Zeroconf();
 const stoppedAt = {NSD: -Infinity, DNSSD: -Infinity};
 let stopBrowsing = () => {};
+/** DNSSD has found a service in a browse in which NSD found none. */
+let isNsdDeaf = false;
 
 /** Scans once the engine has rested, until the returned function is called. */
 function scan(engine: Engine): () => void {
@@ -22,7 +27,7 @@ function scan(engine: Engine): () => void {
     isScanning = true;
     browser.scan('mondev', 'tcp', 'local.', engine);
   };
-  const rest = Math.min(REST_MS, stoppedAt[engine] + REST_MS - Date.now());
+  const rest = REST_MS[engine] - Math.max(0, Date.now() - stoppedAt[engine]);
   const timer = rest > 0 ? setTimeout(begin, rest) : undefined;
   if (timer === undefined) {
     begin();
@@ -44,45 +49,49 @@ function toRecord(service: Service): ServiceRecord {
   return {name, hostname: hostname ?? null, port, addresses, txt};
 }
 
-/** NSD gives one address for a service, maybe IPv6, and on some phones nothing at all. */
-function scanWithFallback(): () => void {
-  const hasIpv4 = new Map<string, boolean>();
-  let stopScan = () => {};
-  let hasFallenBack = false;
-  const fallBack = () => {
-    if (!hasFallenBack) {
-      hasFallenBack = true;
-      clearInterval(review);
-      stopScan();
-      stopScan = scan('DNSSD');
-    }
-  };
-  const review = setInterval(() => {
-    if (hasIpv4.size === 0 || [...hasIpv4.values()].includes(false)) {
-      fallBack();
-    }
-  }, NSD_PATIENCE_MS);
+/**
+ * NSD gives one address for a service, maybe IPv6, and on some phones nothing at all.
+ * DNSSD can crash when it is restarted, so an empty network alone does not start it.
+ */
+function scanWithFallback(thorough: boolean): () => void {
+  let stopDnssd: (() => void) | undefined;
+  let hasNsdFound = false;
+  let hasResolved = false;
+  const fallBack = () => (stopDnssd ??= scan('DNSSD'));
+  const timer = setTimeout(
+    () => !hasResolved && (thorough || isNsdDeaf) && fallBack(),
+    NSD_SILENCE_MS,
+  );
   browser
-    .on('found', name => hasIpv4.set(name, hasIpv4.get(name) ?? false))
-    .on('resolved', ({name, addresses = []}) => {
-      if (addresses.some(isIpv4)) {
-        hasIpv4.set(name, true);
+    // DNSSD has no such event.
+    .on('found', () => {
+      hasNsdFound = true;
+      isNsdDeaf = false;
+    })
+    .on('resolved', ({addresses = []}) => {
+      hasResolved = true;
+      isNsdDeaf = !hasNsdFound;
+      if (!addresses.some(isIpv4)) {
+        fallBack();
       }
     })
     .on('error', ({message}) => SCAN_FAILED.test(message) && fallBack());
-  stopScan = scan('NSD');
+  const stopNsd = scan('NSD');
   return () => {
-    clearInterval(review);
-    stopScan();
+    clearTimeout(timer);
+    stopNsd();
+    stopDnssd?.();
   };
 }
 
 export const mdns: Mdns = {
-  browse(onRecord) {
+  browse(onRecord, options) {
     stopBrowsing();
     browser.on('resolved', service => onRecord(toRecord(service)));
     const stopScan =
-      Platform.OS === 'android' ? scanWithFallback() : scan('NSD');
+      Platform.OS === 'android'
+        ? scanWithFallback(!!options?.thorough)
+        : scan('NSD');
     const stop = () => {
       if (stopBrowsing === stop) {
         stopBrowsing = () => {};

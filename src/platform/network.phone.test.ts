@@ -91,13 +91,23 @@ test('does not stay bound to a link that has gone', async () => {
   expect(radio.isBound()).toBe(false);
 });
 
-test('leaves a VPN alone', async () => {
-  radio.vpn = true;
-  radio.moveTo(null);
-  radio.moveTo(SHED);
-  await routeOfRequest();
-  expect(radio.isBound()).toBe(false);
-});
+test.each(['named', 'asCarrier'])(
+  'reaches devices on Wi-Fi beside a VPN that is %s',
+  async vpn => {
+    radio.moveTo(SHED);
+    radio.startVpn(vpn);
+    expect(await routeOfRequest()).toBe('Shed');
+  },
+);
+
+test.each(['127.0.3.0', '127.0.200.255'])(
+  '%s on a wide subnet is an address like any other',
+  async ip => {
+    radio.moveTo({...SHED, ip, subnet: '255.255.0.0'});
+    expect(await network.current()).toMatchObject({onWifi: true, ip});
+    expect(await routeOfRequest()).toBe('Shed');
+  },
+);
 
 if (isAndroid) {
   test('a bind that Wi-Fi vanished under holds up nothing, and is undone when it lands', async () => {

@@ -1,7 +1,9 @@
+import {useCallback, useLayoutEffect, useRef} from 'react';
 import {
   isScannedCode,
   useObjectOutput,
   type CameraOutput,
+  type ScannedObject,
   type ScannedObjectType,
 } from 'react-native-vision-camera';
 
@@ -9,11 +11,18 @@ import {
 const TYPES: ScannedObjectType[] = ['qr'];
 
 /** Reads QR codes with the system's scanner, which keeps ML Kit out of the iOS app. */
-export const useCodeOutput = (onCode: (text: string) => void): CameraOutput =>
-  useObjectOutput({
-    types: TYPES,
-    onObjectsScanned: objects =>
+export function useCodeOutput(onCode: (text: string) => void): CameraOutput {
+  const latest = useRef(onCode);
+  useLayoutEffect(() => {
+    latest.current = onCode;
+  });
+  // The library hands each new callback to the running native output.
+  const onObjectsScanned = useCallback(
+    (objects: ScannedObject[]) =>
       objects
         .filter(isScannedCode)
-        .forEach(({value}) => value && onCode(value)),
-  });
+        .forEach(({value}) => value && latest.current(value)),
+    [],
+  );
+  return useObjectOutput({types: TYPES, onObjectsScanned});
+}

@@ -1,4 +1,6 @@
 import NetInfo, {type NetInfoWifiState} from '@react-native-community/netinfo';
+import {Platform} from 'react-native';
+import WifiManager from 'react-native-wifi-reborn';
 import type {Unsubscribe} from 'types';
 
 // Left alone, the library asks a Google server whether the internet is there.
@@ -20,7 +22,11 @@ const known = (address?: string | null) =>
 /** The phone's Wi-Fi, also while mobile data carries its other traffic. Never prompts. */
 export async function readWifiLink(): Promise<WifiLink> {
   const {details} = (await NetInfo.fetch('wifi')) as NetInfoWifiState;
-  const ip = known(details.ipAddress);
+  // On Android NetInfo gives no address where it ends in .0 or .255.
+  const ip = known(
+    details.ipAddress ??
+      (Platform.OS === 'android' ? await WifiManager.getIP() : null),
+  );
   return {ip, subnet: ip && known(details.subnet), ssid: details.ssid ?? null};
 }
 

@@ -10,6 +10,8 @@ export const camera = {
   hasTorch: true,
   /** How many native outputs were built. */
   outputsMade: 0,
+  /** How often iOS's native output was handed a callback. */
+  callbacksSet: 0,
   isRunning: () => running().length > 0,
   isTorchOn: () => running().some(({current}) => current.torchMode === 'on'),
   /** One frame that holds these QR codes; `undefined` is one with no text. Call it in `act`. */
@@ -23,7 +25,12 @@ export const camera = {
     mounted.forEach(({current}) => current.onError(new Error('Camera error')));
   },
   reset() {
-    Object.assign(camera, {exists: true, hasTorch: true, outputsMade: 0});
+    Object.assign(camera, {
+      exists: true,
+      hasTorch: true,
+      outputsMade: 0,
+      callbacksSet: 0,
+    });
   },
 };
 
@@ -74,6 +81,9 @@ export const visionCamera = {
     if (Platform.OS === 'android') {
       throw new Error('CameraObjectOutput is not available on Android!');
     }
+    useEffect(() => {
+      camera.callbacksSet++;
+    }, [onObjectsScanned]);
     return useOutput(types, 'qr', texts =>
       onObjectsScanned(texts.map(value => ({type: 'qr', value}))),
     );

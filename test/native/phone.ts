@@ -12,16 +12,19 @@ interface Hooks {
   /** Where that setup network's device listens, or null if the join fails. */
   onJoin(ssid: string, key: string): Address | null | Promise<Address | null>;
   onLeave?(ssid: string): void;
+  /** Where the site's router listens. It has the first address of the site's subnet. */
+  router?: Address;
 }
 
 /** The first address of the subnet that the fake gives a setup network. */
 const ACCESS_POINT = '127.0.7.1';
+const ROUTER = '127.0.0.1';
 
 /**
  * Starts a phone on the site's Wi-Fi with mobile data on. Its `network` has no
  * origin for an address that the phone's traffic would not reach at that moment.
  */
-export function startPhone({onJoin, onLeave = () => {}}: Hooks) {
+export function startPhone({onJoin, onLeave = () => {}, router}: Hooks) {
   [system, radio, bonjour].forEach(fake => fake.reset());
   const devices = new Map<string, Address | null>();
   radio.onLeave = onLeave;
@@ -31,7 +34,11 @@ export function startPhone({onJoin, onLeave = () => {}}: Hooks) {
   function follow(address: Address): Address | null | undefined {
     const route = radio.localRoute();
     if (route === radio.site?.ssid) {
-      return address.port === 80 ? null : address;
+      return address.port !== 80
+        ? address
+        : address.host === ROUTER
+          ? router
+          : null;
     }
     return route && address.host === ACCESS_POINT ? devices.get(route) : null;
   }

@@ -22,7 +22,8 @@ const defaults = () => ({
   wifiOn: true,
   locationOn: true,
   mobileData: true,
-  vpn: false,
+  /** NetInfo names a VPN only where it has no carrier to name, as on Android 8. */
+  vpn: null as 'named' | 'asCarrier' | null,
   /** The network that the phone returns to by itself. */
   site: {...SITE} as Link | null,
   link: {...SITE} as Link | null,
@@ -61,6 +62,10 @@ export const radio = {
       emit('netInfo.networkStatusDidChange', stateOf());
     }
   },
+  startVpn(vpn: 'named' | 'asCarrier') {
+    radio.vpn = vpn;
+    emit('netInfo.networkStatusDidChange', stateOf());
+  },
   joinByHand: (ssid: string) => radio.moveTo({...SETUP, ssid}),
   joinByApp: (ssid: string) =>
     radio.moveTo({...SETUP, ssid, joinedByApp: true}),
@@ -88,7 +93,7 @@ function defaultRoute() {
   const {link, mobileData, vpn} = radio;
   // Android never makes a network that an app asked for the default one.
   const isOwn = isAndroid && system.androidApi >= 29 && link?.joinedByApp;
-  if (vpn) {
+  if (vpn === 'named') {
     return 'vpn';
   }
   if (link && !isOwn && (link.hasInternet || !mobileData)) {
@@ -108,13 +113,17 @@ function ssidDetails({link, locationOn} = radio) {
   return tellsSsid ? {ssid: isNamed ? link.ssid : null} : {};
 }
 
+/** Android's side goes through a BigInteger, which drops a last byte that only repeats the sign. */
+function losesAddress(ip = '') {
+  const [, , third, last] = ip.split('.').map(Number);
+  return isAndroid && last === (third < 128 ? 0 : 255);
+}
+
 function stateOf(asked?: string) {
   const type = asked ?? defaultRoute();
+  const {ip = '0.0.0.0', subnet = '0.0.0.0'} = radio.link ?? {};
   const details = {
-    ipAddress: radio.link?.ip ?? '0.0.0.0',
-    ...(radio.link || !isAndroid
-      ? {subnet: radio.link?.subnet ?? '0.0.0.0'}
-      : {}),
+    ...(!losesAddress(ip) && {ipAddress: ip, subnet}),
     ...ssidDetails(),
   };
   return {

@@ -26,13 +26,17 @@ const ios = {
       if (radio.link.joinedByApp) {
         return;
       }
-      throw nativeError('unableToConnect');
+      throw Object.assign(nativeError('unableToConnect'), {
+        message: 'already associated.',
+      });
     }
     if (!(await askPerson())) {
       throw nativeError('userDenied');
     }
     if (!radio.wifiOn || !(await radio.onJoin(ssid, key))) {
-      throw nativeError('unableToConnect');
+      throw Object.assign(nativeError('unableToConnect'), {
+        message: `Unable to connect to /${ssid}`,
+      });
     }
     radio.joinByApp(ssid);
   },
@@ -112,6 +116,7 @@ const android = {
     radio.joinByApp(ssid);
     return 'connected';
   },
+  getIP: async () => radio.link?.ip ?? '0.0.0.0',
   isRemoveWifiNetwork: async ssid => remove(ssid),
   async forceWifiUsageWithOptions(useWifi, options) {
     if (useWifi && typeof options.noInternet !== 'boolean') {

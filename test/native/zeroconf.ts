@@ -12,6 +12,8 @@ export interface Announcement {
 
 /** A stop takes this long, and a scan that starts meanwhile finds nothing. */
 const STOPPING_MS = 200;
+/** DNSSD's loop ends this long after each stop, and a new scan does not call that off. */
+const LATE_EXIT_MS = 5000;
 
 const defaults = () => ({
   services: new Map<string, Announcement>(),
@@ -22,11 +24,15 @@ const defaults = () => ({
   scanning: new Set<string>(),
   deaf: new Set<string>(),
   stoppedAt: {} as Record<string, number>,
+  /** When the running DNSSD scan goes deaf. */
+  dnssdExitsAt: Infinity,
+  dnssdScans: 0,
 });
 
 function report(engine: string, service: Announcement) {
   const {name, port, addresses, txt = {}, resolves = true} = service;
-  if (!bonjour.scanning.has(engine) || bonjour.deaf.has(engine)) {
+  const hasExited = engine === 'DNSSD' && Date.now() >= bonjour.dnssdExitsAt;
+  if (!bonjour.scanning.has(engine) || bonjour.deaf.has(engine) || hasExited) {
     return;
   }
   if (engine !== 'DNSSD') {
@@ -34,6 +40,16 @@ function report(engine: string, service: Announcement) {
   }
   if (resolves) {
     const [first] = addresses;
+    if (engine === 'iOS' && addresses.length > 1) {
+      // Addresses come one by one. Only with our patch does the library pass on the later ones.
+      emit('RNZeroconfResolved', {
+        name,
+        port,
+        txt,
+        host: `${name}.local.`,
+        addresses: [first],
+      });
+    }
     emit('RNZeroconfResolved', {
       name,
       port,
@@ -93,6 +109,11 @@ function scan(type, protocol, _domain, engine = 'iOS') {
       Date.now() - bonjour.stoppedAt[engine] < STOPPING_MS;
     bonjour.deaf[isDeaf ? 'add' : 'delete'](engine);
     bonjour.scanning.add(engine);
+    if (engine === 'DNSSD') {
+      const exitsAt = bonjour.stoppedAt.DNSSD + LATE_EXIT_MS;
+      bonjour.dnssdExitsAt = exitsAt > Date.now() ? exitsAt : Infinity;
+      bonjour.dnssdScans++;
+    }
     Promise.resolve().then(() =>
       bonjour.services.forEach(service => report(engine, service)),
     );

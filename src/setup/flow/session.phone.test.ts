@@ -1,6 +1,7 @@
 /** Setup on the real Wi-Fi, network, mDNS and permission adapters. */
 import {devices} from 'devices/state';
 import {permissions} from 'platform/permissions';
+import {listen, send as reply} from '../../../standin/wire';
 import {
   afterTest,
   eventually,
@@ -18,7 +19,12 @@ afterAll(() => new Promise(resolve => setTimeout(resolve, 300)));
 
 async function start(faults = {}) {
   const site = await startTestSite();
+  const router = await listen({host: '127.0.0.1', port: 0}, (_, response) =>
+    reply(response, 404, 'text/html', '<h1>Not found</h1>'),
+  );
+  afterTest(router.close);
   const phone = startPhone({
+    router: router.address,
     onJoin: (ssid, key) => site.join(ssid, key),
     onLeave: () => site.leave(),
   });
@@ -149,6 +155,12 @@ test('a refused join is made by hand, and bound although mobile data is on', asy
   expect((await settled()).step.name).toBe('form');
   const wrong = {...site.wifi, password: 'not-the-password'};
   expect((await send(wrong)).error.reason).toBe('wrong_password');
+});
+
+test('a wrong key is a refused join, although the home router answers', async () => {
+  const {tank, scan, states} = await start();
+  expect((await scan(`${tank.setupCode}0`)).error.reason).toBe('refused');
+  expect(states.map(({step}) => step.stage)).not.toContain('reading');
 });
 
 const wifiOff = isOff => {

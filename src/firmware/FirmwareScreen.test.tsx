@@ -45,6 +45,39 @@ test('a sync that fails lets the person choose', async () => {
   await screen.findByText('Update done');
 });
 
+test('Retry reads the catalog again', async () => {
+  const {site} = await openFirmware({}, started =>
+    started.site.catalog.set({corruptHash: true}),
+  );
+  await press('Update');
+  await press('Start update');
+  await screen.findByText('Corrupt firmware');
+  site.catalog.set({corruptHash: false});
+  await press('Retry');
+  await press('Start update');
+  expect(await screen.findByText('Update done')).toBeOnTheScreen();
+});
+
+test('Device Detail shows an update running, and then that the device refused it', async () => {
+  const {app, device, navigation, open} = await openFirmware({
+    faults: {ota: 'refuses'},
+  });
+  const {disk} = app.platform;
+  const {asRequestBody} = disk;
+  let goOn;
+  const held = new Promise(resolve => (goOn = resolve));
+  disk.asRequestBody = path => held.then(() => asRequestBody(path));
+  await press('Update');
+  await press('Start update');
+  await act(async () => navigation.reset({routes: [{name: 'Tabs'}]}));
+  await open('DeviceDetail', {serial: device.serial});
+  await screen.findByText(/^Updating: downloading/);
+  goOn();
+  expect(
+    await screen.findByText('The device refused the update'),
+  ).toBeOnTheScreen();
+});
+
 test('a device with no version is unknown, never up to date', async () => {
   await openFirmware({fw: ''});
   await screen.findByLabelText('Latest 1.3.0');

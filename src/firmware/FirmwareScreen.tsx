@@ -8,9 +8,9 @@ import {fetchCatalog} from 'protocol/catalog';
 import {useCallback, useEffect, useState} from 'react';
 import {strings} from 'strings';
 import type {JobOptions} from 'tools/steps';
-import {batteryBlock, isSameVersion, offerFor} from './rules';
+import {batteryBlock, offerFor} from './rules';
 import {StageList} from './stageList';
-import {isRunning, type OtaJob} from './state';
+import {isRunning, selectOtaJob, type OtaJob} from './state';
 import {canCancel} from './service';
 import {VersionCard} from './versionCard';
 import {describeFailure} from './wording';
@@ -24,12 +24,6 @@ const STANDINGS = {
   notListed: undefined,
 } as const;
 
-/** A device that came back late, with the new version, was updated after all. */
-const inHindsight = (job: OtaJob | undefined, current: string) =>
-  job?.state === 'failed' && isSameVersion(current, job.targetVersion)
-    ? ({...job, state: 'done'} as const)
-    : job;
-
 const hasBegun = (job: OtaJob) =>
   job.state !== 'failed' || job.during !== 'syncing';
 
@@ -41,7 +35,7 @@ export function FirmwareScreen({navigation, route}: ScreenProps<'Firmware'>) {
     const status = state.statuses[serial];
     return status && batteryBlock(status);
   });
-  const latestJob = useAppSelector(state => state.otaJobs[serial]);
+  const job = useAppSelector(state => selectOtaJob(state, serial));
   const [isWarning, setWarning] = useState(false);
   const catalog = useJob(
     useCallback(
@@ -54,20 +48,11 @@ export function FirmwareScreen({navigation, route}: ScreenProps<'Firmware'>) {
       [app, serial],
     ),
   );
-  // An outcome that has been seen is not shown again on the next visit.
-  useEffect(
-    () => () => {
-      if (!isRunning(app.getState().otaJobs[serial])) {
-        app.services.firmware.dismiss(serial);
-      }
-    },
-    [app, serial],
-  );
+  useEffect(() => app.services.firmware.onScreen(serial), [app, serial]);
   if (!device) {
     return null;
   }
 
-  const job = inHindsight(latestJob, device.firmwareVersion);
   const running = isRunning(job);
   const listed = catalog.running ? undefined : catalog.value;
   const offer = listed?.ok ? offerFor(device, listed.value) : undefined;
@@ -92,7 +77,13 @@ export function FirmwareScreen({navigation, route}: ScreenProps<'Firmware'>) {
       <Button
         title={failure ? strings.common.retry : words.update}
         disabled={isBlocked}
-        onPress={() => setWarning(true)}
+        onPress={() => {
+          if (failure) {
+            // The fault may have been the catalog's.
+            catalog.rerun();
+          }
+          setWarning(true);
+        }}
       />
     );
   }
@@ -134,7 +125,7 @@ export function FirmwareScreen({navigation, route}: ScreenProps<'Firmware'>) {
         }
       />
       {job && hasBegun(job) && <StageList job={job} />}
-      {!job && catalog.running && <Waiting text={words.checking} />}
+      {!running && catalog.running && <Waiting text={words.checking} />}
       {!running && listed?.ok === false && (
         <Banner
           tone="warning"

@@ -64,54 +64,65 @@ async function syncLogs(app: AppContext, update: Update): Promise<boolean> {
   return synced.ok;
 }
 
-/** The binary, once its SHA-256 is the catalog's. */
+/** Downloads the binary, and gives its length if its SHA-256 is the catalog's. */
 async function fetchBinary(
   app: AppContext,
   update: Update,
   {url, sizeBytes, sha256}: Release,
-): Step<Uint8Array> {
+  path: string,
+): Step<number> {
   update.report('downloading', 0);
   if (url === null) {
     return fail({reason: 'unsafeUrl'});
   }
-  return withTemporaryFile(app, async (path): Step<Uint8Array> => {
-    const {disk} = app.platform;
-    const fetched = await downloadRelease(
-      app.platform,
-      {url, sizeBytes},
-      {
-        path,
-        signal: update.signal,
-        onProgress: progressOf(update, 'downloading'),
-      },
-    );
-    if (!fetched.ok) {
-      return fail({reason: 'notDownloaded', call: fetched.failure});
-    }
-    return fetched.value > 0 && (await disk.sha256(path)) === sha256
-      ? ok(await disk.read(path))
-      : fail({reason: 'corrupt'});
-  });
+  const fetched = await downloadRelease(
+    app.platform,
+    {url, sizeBytes},
+    {
+      path,
+      signal: update.signal,
+      onProgress: progressOf(update, 'downloading'),
+    },
+  );
+  if (!fetched.ok) {
+    return fail({reason: 'notDownloaded', call: fetched.failure});
+  }
+  return fetched.value > 0 && (await app.platform.disk.sha256(path)) === sha256
+    ? fetched
+    : fail({reason: 'corrupt'});
 }
 
-/** Sends once. A link that ends after the last byte may be the reboot, so that is no failure yet. */
-async function sendBinary(
+/** Fetches the binary and sends it once. False if the device turned out to have it already. */
+async function transfer(
   app: AppContext,
   update: Update,
-  {address}: Answer,
-  binary: {bytes: Uint8Array; sha256: string},
-): Step {
-  let sentAll = false;
-  const sent = await app.client.sendFirmware(address, binary, {
-    signal: update.signal,
-    onProgress(done, total) {
-      sentAll = done >= total;
-      progressOf(update, 'transferring')(done, total);
-    },
-  });
-  return sent.ok || (sentAll && sent.failure.reason !== 'refused')
-    ? ok(undefined)
-    : fail({reason: 'notSent', call: sent.failure});
+  release: Release,
+  path: string,
+): Step<boolean> {
+  const size = await fetchBinary(app, update, release, path);
+  if (!size.ok) {
+    return size;
+  }
+  const body = await app.platform.disk.asRequestBody(path);
+  update.report('transferring', 0);
+  // After a kill, the next start must not say that nothing was sent.
+  await app.services.storage.save();
+  const device = await checkDevice(app, update, release);
+  if (!device.ok) {
+    return device;
+  }
+  if (isSameVersion(device.value.info.fw, release.version)) {
+    return ok(false);
+  }
+  const sent = await app.client.sendFirmware(
+    device.value.address,
+    {body, size: size.value, sha256: release.sha256},
+    {signal: update.signal, onProgress: progressOf(update, 'transferring')},
+  );
+  // A broken link may be the reboot, and progress does not prove how much went. The device will say.
+  return !sent.ok && sent.failure.reason === 'refused'
+    ? fail({reason: 'refused', call: sent.failure})
+    : ok(true);
 }
 
 /** One whole update. With `sync`, the device's logs are saved first, in case it erases them. */
@@ -131,23 +142,13 @@ export async function install(
   if (sync && !(await syncLogs(app, update))) {
     return fail({reason: 'notSynced'});
   }
-  const binary = await fetchBinary(app, update, release);
-  if (!binary.ok) {
-    return binary;
+  const sent = await withTemporaryFile(app, path =>
+    transfer(app, update, release, path),
+  );
+  if (!sent.ok) {
+    return sent;
   }
-  update.report('transferring', 0);
-  // After a kill, the next start must not say that nothing was sent.
-  await app.services.storage.save();
-  const device = await checkDevice(app, update, release);
-  if (!device.ok) {
-    return device;
-  }
-  if (isSameVersion(device.value.info.fw, release.version)) {
-    return ok(undefined);
-  }
-  const sent = await sendBinary(app, update, device.value, {
-    bytes: binary.value,
-    sha256: release.sha256,
-  });
-  return sent.ok ? awaitNewVersion(app, update, release.version) : sent;
+  return sent.value
+    ? awaitNewVersion(app, update, release.version)
+    : ok(undefined);
 }

@@ -125,6 +125,20 @@ test('a device that resets the link after the last byte and returns in 15 s is d
   expect(sent()).toHaveLength(1);
 });
 
+test('a link that breaks is followed by a question to the device, whatever the progress said', async () => {
+  const {app, platform, update} = await start({
+    faults: {ota: 'resetsAfterLastByte'},
+  });
+  const {request} = platform.http;
+  jest
+    .spyOn(platform.http, 'request')
+    .mockImplementation(sent => request({...sent, onUploadProgress() {}}));
+  expect((await update({sync: false})).state).toBe('done');
+  const steps = app.log.entries().map(({text}) => text);
+  expect(steps).toContain('Update to 1.3.0: transferring');
+  expect(steps).toContain('Update to 1.3.0: done');
+});
+
 test('a device that returns with the old version has failed, and the update is still offered', async () => {
   const {update, offer} = await start({faults: {ota: 'returnsWithOldVersion'}});
   expect((await update()).failure).toEqual({
@@ -157,10 +171,9 @@ test('a device that stays away fails after 120 s', async () => {
 });
 
 test.each([
-  ['refuses', {reason: 'notSent', call: {reason: 'refused', status: 409}}],
+  ['refuses', {reason: 'refused', call: {reason: 'refused', status: 409}}],
   ['failsVerifying', {reason: 'rejected'}],
-  // Whether the socket had taken every byte by then decides the reason.
-  ['cutOff', {reason: expect.stringMatching(/notSent|otherVersion/)}],
+  ['cutOff', {reason: 'otherVersion'}],
 ])('a device that %s has failed, and is sent it once', async (ota, failure) => {
   const {update, sent} = await start({faults: {ota}});
   expect((await update()).failure).toMatchObject(failure);

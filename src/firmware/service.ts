@@ -21,6 +21,7 @@ export const canCancel = (job: OtaJob | undefined) =>
 export function createFirmwareService(app: AppContext) {
   tellOfCutUpdates(app);
   const running = new Map<string, AbortController>();
+  const shown = new Set<string>();
   const stop = (serial: string) => {
     running.get(serial)?.abort();
     running.delete(serial);
@@ -44,6 +45,8 @@ export function createFirmwareService(app: AppContext) {
     const {signal} = controller;
     running.set(serial, controller);
     const plan = {targetVersion: release.version, syncs: sync};
+    const note = (step: string) =>
+      app.log.add(serial, `Update to ${release.version}: ${step}`);
     const show = (job: OtaJob) => {
       if (!signal.aborted) {
         app.dispatch(otaJobChanged({serial, job}));
@@ -54,6 +57,7 @@ export function createFirmwareService(app: AppContext) {
     const report: Update['report'] = (state, progressPct = null) => {
       const isNext = state !== during || shownPct === undefined;
       if (isNext && !signal.aborted) {
+        note(state);
         app.dispatch(
           updatesUnderWay.put(serial, {...plan, during: state, at: Date.now()}),
         );
@@ -85,17 +89,30 @@ export function createFirmwareService(app: AppContext) {
         ? {...plan, state: 'done'}
         : {...plan, state: 'failed', during, failure: result.failure},
     );
+    note(result.ok ? 'done' : `failed, ${JSON.stringify(result.failure)}`);
     stop(serial);
+  }
+
+  function dismiss(serial: string) {
+    if (!running.has(serial) || canCancel(app.getState().otaJobs[serial])) {
+      stop(serial);
+      app.dispatch(otaJobChanged({serial}));
+    }
   }
 
   return {
     start,
     /** Forgets a job that has ended, or cancels one that can be. */
-    dismiss(serial: string) {
-      if (!running.has(serial) || canCancel(app.getState().otaJobs[serial])) {
-        stop(serial);
-        app.dispatch(otaJobChanged({serial}));
-      }
+    dismiss,
+    /** Firmware shows this device until the result is called. An outcome that was seen is then forgotten. */
+    onScreen(serial: string) {
+      shown.add(serial);
+      return () => {
+        shown.delete(serial);
+        if (!running.has(serial)) {
+          dismiss(serial);
+        }
+      };
     },
   };
 }

@@ -1,12 +1,15 @@
 import {
   createAction,
   createReducer,
+  createSelector,
   type StateFromReducersMapObject,
 } from '@reduxjs/toolkit';
-import {deviceRemoved} from 'devices/state';
+import {deviceRemoved, devices} from 'devices/state';
 import type {CallFailure} from 'protocol/failure';
+import type {RootState} from 'runtime/context';
 import {defineTable} from 'storage/table';
 import {z} from 'zod';
+import {isSameVersion} from './rules';
 
 /** The steps of an update, in order. */
 export const STAGES = [
@@ -31,7 +34,7 @@ export type OtaFailure =
         | 'notBack'
         | 'phoneFailed';
     }
-  | {reason: 'notDownloaded' | 'notReached' | 'notSent'; call: CallFailure}
+  | {reason: 'notDownloaded' | 'notReached' | 'refused'; call: CallFailure}
   | {reason: 'otherVersion'; running: string}
   | {reason: 'appClosed'; during: Stage};
 
@@ -59,6 +62,19 @@ const otaJobs = createReducer(
       .addCase(deviceRemoved, (state, {payload}) => {
         delete state[payload.serial];
       }),
+);
+
+/** A device's update. One that came back late, with the new version, was updated after all. */
+export const selectOtaJob = createSelector(
+  [
+    (state: RootState, serial: string) => state.otaJobs[serial],
+    (state: RootState, serial: string) =>
+      devices.one(state, serial)?.firmwareVersion ?? '',
+  ],
+  (job, current): OtaJob | undefined =>
+    job?.state === 'failed' && isSameVersion(current, job.targetVersion)
+      ? {...job, state: 'done'}
+      : job,
 );
 
 /** Each running update by serial, stored so that the next start can tell of one that was killed. */

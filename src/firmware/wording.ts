@@ -18,8 +18,9 @@ export function describeFailure(failure: OtaFailure) {
         text: `${downloadCause(failure.call)} ${words.unchanged}`,
       };
     case 'notReached':
-    case 'notSent':
-      return {title: words[failure.reason], text: explain(failure.call)};
+      return {title: words.notReached, text: explain(failure.call)};
+    case 'refused':
+      return {title: words.refused, text: words.mayBeBusy(failure.call.status)};
     case 'otherVersion':
       return {
         title: words.otherVersion,

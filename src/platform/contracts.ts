@@ -44,6 +44,8 @@ export interface Disk {
   freeBytes(): Promise<number>;
   /** Lower-case hex. */
   sha256(path: string): Promise<string>;
+  /** The file as the `data` of a request. On a phone its bytes stay outside JavaScript. */
+  asRequestBody(path: string): Promise<object>;
   /**
    * Streams a URL to a file. Resolves for any HTTP status, and may resolve for
    * a body that ended early. Rejects when the link fails, and at once when the
@@ -189,8 +191,8 @@ export interface HttpRequest {
   url: string;
   method?: 'POST';
   headers?: Record<string, string>;
-  /** Bytes are sent as they are, and anything else as JSON. */
-  data?: ArrayBuffer | object;
+  /** Sent as JSON, unless it is from `asRequestBody` and has a `Content-Type` header. */
+  data?: object;
   signal: AbortSignal;
   onUploadProgress?(event: {loaded: number}): void;
   onDownloadProgress?(event: {loaded: number; total?: number}): void;

@@ -88,5 +88,8 @@ export const disk: Disk = {
   },
   freeBytes: async () => (await getFSInfo()).freeSpace,
   sha256: async path => hash(locate(path), 'sha256'),
+  // React Native would turn an ArrayBuffer into one long string, and holds a Blob natively.
+  asRequestBody: async path =>
+    (await fetch(encodeURI(`file://${locate(path)}`))).blob(),
   download,
 };

@@ -38,6 +38,8 @@ export const disk: Disk = {
     return Math.max(0, quota - usage);
   },
 
+  asRequestBody: async path => new Blob([await readFile(path)]),
+
   async sha256(path) {
     const digest = await crypto.subtle.digest('SHA-256', await readFile(path));
     return bytesToHex(new Uint8Array(digest));

@@ -18,9 +18,20 @@ const client = axios.create({
   headers: {'Cache-Control': 'no-cache, no-store', ...CONNECTION_HEADERS},
 });
 
-export const http: Http = {
-  async request(request) {
-    const {status, headers, data} = await client.request<string>(request);
+/** `uploadCounts` is how many times the system counts each byte that it sends. */
+export const createHttp = (uploadCounts = 1): Http => ({
+  async request({onUploadProgress, ...request}) {
+    const {status, headers, data} = await client.request<string>({
+      ...request,
+      // axios takes React Native's Blob for a plain object.
+      ...(request.headers?.['Content-Type'] && {transformRequest: []}),
+      // axios caps its own `loaded` at the total.
+      onUploadProgress:
+        onUploadProgress &&
+        (({event}) => onUploadProgress({loaded: event.loaded / uploadCounts})),
+    });
     return {status, data, location: String(headers.location ?? '')};
   },
-};
+});
+
+export const http = createHttp();

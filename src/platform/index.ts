@@ -1,3 +1,4 @@
+import {Platform as System} from 'react-native';
 import {build} from './build';
 import type {Platform} from './contracts';
 import {disk} from './disk';
@@ -5,7 +6,7 @@ import {appState} from './appState';
 import {storage} from './storage';
 import {onFailure} from './failures';
 import {feedback} from './feedback';
-import {http} from './http';
+import {createHttp} from './http';
 import {mdns} from './mdns';
 import {network} from './network';
 import {notifier} from './notifier';
@@ -18,7 +19,8 @@ export const platform: Platform = {
   build,
   disk,
   feedback,
-  http,
+  // See React Native's ProgressRequestBody.kt.
+  http: createHttp(System.OS === 'android' ? 2 : 1),
   appState,
   storage,
   mdns,

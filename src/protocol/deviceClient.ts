@@ -102,12 +102,11 @@ export function createDeviceClient(
 
     sendFirmware: (
       address: Address,
-      {bytes, sha256}: {bytes: Uint8Array; sha256: string},
+      {body, size, sha256}: {body: object; size: number; sha256: string},
       {signal, onProgress}: JobOptions = {},
     ) =>
       post(address, 'ota', {signal, limitMs: FIRMWARE_STALL_MS}, deadline => ({
-        // axios would send the whole buffer behind a view.
-        data: new Uint8Array(bytes).buffer,
+        data: body,
         headers: {
           'Content-Type': 'application/octet-stream',
           'X-SHA256': sha256,
@@ -115,7 +114,7 @@ export function createDeviceClient(
         onUploadProgress({loaded}) {
           deadline.extend();
           moved(address);
-          onProgress?.(loaded, bytes.length);
+          onProgress?.(loaded, size);
         },
       })),
 

@@ -62,7 +62,6 @@ export const devices = {
     clockText:
       "Live readings use this phone's time instead. Times in its log files may be wrong.",
     files: 'Files',
-    firmware: 'Firmware',
     reconfigure: 'Reconfigure Wi-Fi',
     about: 'About',
     facts: {

@@ -41,6 +41,8 @@ export const firmware = {
     ahead: 'not started',
   },
   percent: (pct: number) => `${pct}%`,
+  underWay: (stage: string, pct: number | null) =>
+    `Updating: ${stage.toLowerCase()}${pct === null ? '' : `, ${pct}%`}`,
   done: 'Update done',
   doneBody: (version: string) => `The device now runs ${version}.`,
   failed: 'Update failed',
@@ -99,7 +101,9 @@ export const firmware = {
   },
   unchanged: UNCHANGED,
   notReached: 'The update did not start',
-  notSent: 'The update did not reach the device',
+  refused: 'The device refused the update',
+  mayBeBusy: (status?: number) =>
+    `It may be busy (HTTP ${status}), and still runs the version that it had. Try again in a minute.`,
   otherVersion: 'The update was not installed',
   stillRuns: (version: string) =>
     `The device runs ${version || 'an unknown version'}.`,

@@ -164,6 +164,10 @@ export function createMemoryDisk({capacity = 2 ** 32} = {}) {
       alive();
       return Math.max(0, disk.capacity - used);
     },
+    async asRequestBody(path) {
+      alive();
+      return new Uint8Array(contentOf(path)).buffer;
+    },
     async sha256(path) {
       alive();
       return createHash('sha256').update(contentOf(path)).digest('hex');

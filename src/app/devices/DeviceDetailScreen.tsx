@@ -2,6 +2,7 @@ import {Button, Card, EmptyState, Page, Row} from 'components';
 import {useAppSelector} from 'hooks';
 import {AlertsPanel} from 'monitors/alerts/alertsPanel';
 import {familyOf} from 'devices/families';
+import {FirmwareRow} from 'firmware/firmwareRow';
 import {HistoryPanel} from 'history/historyPanel';
 import {panelsOf} from './panels';
 import type {ScreenProps} from 'runtime/routes';
@@ -68,12 +69,7 @@ export function DeviceDetailScreen({
           title={words.files}
           onPress={() => navigation.navigate('DeviceFiles', {serial})}
         />
-        <Row
-          opens
-          icon="chip"
-          title={words.firmware}
-          onPress={() => navigation.navigate('Firmware', {serial})}
-        />
+        <FirmwareRow serial={serial} />
         <Row
           opens
           icon="wifi-cog"

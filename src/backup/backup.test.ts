@@ -1,7 +1,7 @@
 import {renameDevice} from 'devices/saved';
 import {devices} from 'devices/state';
-import {setLimit} from 'monitors/limits';
-import {limits} from 'monitors/state';
+import {setLimit} from 'monitors/limits/limits';
+import {limits} from 'monitors/limits/state';
 import {csv, SERIAL, startHistory, written} from 'history/testing/rig';
 import {gunzipSync, gzipSync} from 'node:zlib';
 import {makeBackup} from './makeBackup';
@@ -12,8 +12,7 @@ async function phone(name, rows, seriesKey = name) {
   await running.addSaved({kind: 'fridge', serial: SERIAL, name});
   await running.take(`${name}.csv`, csv(rows));
   setLimit(running.app, SERIAL, {
-    seriesKey,
-    label: name,
+    reading: seriesKey,
     unit: '°C',
     low: 2,
     high: 8,
@@ -46,10 +45,12 @@ test('a restore keeps all of both sides, and a second one changes nothing', asyn
   const state = after.app.getState();
   expect(written(await after.read('temp'))).toBe('0:5 10:9 20:4 100:6 102:7');
   expect(devices.one(state, SERIAL).name).toBe('Mine');
-  expect(limits.one(state, SERIAL).map(({label}) => label)).toEqual([
-    'Mine',
-    'Theirs',
-  ]);
+  expect(
+    limits
+      .one(state, SERIAL)
+      .map(({reading}) => reading)
+      .sort(),
+  ).toEqual(['Mine', 'Theirs']);
 });
 
 test('only the chosen devices go, and a long log arrives whole', async () => {

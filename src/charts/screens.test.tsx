@@ -4,7 +4,7 @@ import {settingsChanged} from 'storage/preferences';
 import {HOUR, MINUTE} from 'tools/time';
 import {startTestApp} from '../../test/app';
 import {press, renderApp, type} from '../../test/screens';
-import {selectLimit} from 'monitors/state';
+import {selectLimit} from 'monitors/limits/limits';
 import {selectChoices} from 'history/selectors';
 import {historyChoices, NO_CHOICES} from 'history/state';
 import {syncNow} from 'history/sync';

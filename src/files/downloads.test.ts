@@ -1,6 +1,7 @@
 import {removeDevice} from 'devices/saved';
 import {historyChanged} from 'history/state';
-import {alerts} from 'monitors/state';
+import {describeAlert} from 'monitors/alerts/kinds';
+import {alerts} from 'monitors/alerts/state';
 import {STALL_MS} from 'protocol/download';
 import {eventually, startTestApp} from '../../test/app';
 import {listDeviceFiles} from './downloads';
@@ -206,7 +207,9 @@ test('a downloaded log also goes into history', async () => {
 
 describe('after a kill', () => {
   const told = (app, {serial}) =>
-    (alerts.one(app.getState(), serial) ?? []).map(({body}) => body);
+    (alerts.one(app.getState(), serial) ?? []).map(
+      alert => describeAlert(alert, {}).body,
+    );
 
   test('the next start tells once of what was not saved, and keeps what was', async () => {
     const {device, listed, ...run} = await start({

@@ -1,3 +1,4 @@
+import {describeAlert} from 'monitors/alerts/kinds';
 import {removeDevice} from 'devices/saved';
 import {devices} from 'devices/state';
 import {pathsOnDisk} from 'files/testing/saved';
@@ -266,10 +267,9 @@ test.each(STAGES)(
     });
     const {alerts, otaJobs} = (await next.restart()).app.getState();
     expect(otaJobs).toEqual({});
-    expect(alerts[device.serial]).toMatchObject([
-      {title: 'Update not finished'},
-    ]);
-    expect(alerts[device.serial][0].body.includes('Nothing was sent')).toBe(
+    const told = alerts[device.serial].map(alert => describeAlert(alert, {}));
+    expect(told).toMatchObject([{title: 'Update not finished'}]);
+    expect(told[0].body.includes('Nothing was sent')).toBe(
       STAGES.indexOf(during) < STAGES.indexOf('transferring'),
     );
   },

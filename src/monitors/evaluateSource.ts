@@ -4,6 +4,7 @@ import deepEqual from 'fast-deep-equal';
 import {saveLivePoints} from 'history/record';
 import {selectDeviceTime} from 'history/selectors';
 import type {AppContext} from 'runtime/context';
+import {rowOf} from 'storage/table';
 import {runInSlices} from 'tools/steps';
 import {type AlertUpdate, updateAlerts} from './alerts/update';
 import {createEvaluator, type Evaluator} from './checkpoints';
@@ -76,9 +77,16 @@ export async function evaluateSource(
         return evaluation;
       },
     };
-    const found = useCase.isOn(app.getState(), serial)
-      ? await useCase.evaluate(job).catch(app.log.failure('Evaluating', serial))
-      : useCase.alertKinds.map(kind => ({kind, found: []}));
+    // Settings that are no longer in force still say how the past is judged.
+    const hasSettings = useCase.tables.some(
+      table => rowOf(app.getState(), table, serial) !== undefined,
+    );
+    const found =
+      hasSettings || useCase.isOn(app.getState(), serial)
+        ? await useCase
+            .evaluate(job)
+            .catch(app.log.failure('Evaluating', serial))
+        : useCase.alertKinds.map(kind => ({kind, found: []}));
     if (found) {
       updates.push(...found);
     } else {

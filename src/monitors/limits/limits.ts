@@ -12,7 +12,11 @@ import {describeAlert} from '../alerts/kinds';
 import {askToNotify} from '../alerts/notify';
 import {PLAIN_KINDS, selectOpenAlerts} from '../alerts/selectors';
 import {alertSpells} from '../alerts/update';
-import {saveSetting, selectSettingsByReading} from '../settings';
+import {
+  saveSetting,
+  selectSeriesKey,
+  selectSettingsByReading,
+} from '../settings';
 import {selectEvaluationState} from '../state';
 import type {Monitor, UseCase} from '../useCase';
 import {type Limit, limits} from './state';
@@ -104,20 +108,25 @@ export const alertLimits: UseCase = {
 
   async evaluate({app, serial, evaluate}) {
     const found: FoundAlert[] = [];
-    const since = new Map<string, number>();
+    // The first limit that a reading ever had, withdrawn or not.
+    const since = new Map(
+      [...limits.of(app.getState(), serial)]
+        .reverse()
+        .map(({reading, from}) => [
+          selectSeriesKey(app.getState(), serial, reading),
+          from,
+        ]),
+    );
     for (const monitor of monitors(app.getState(), serial)) {
       const {reading} = monitor;
       const evaluation = await evaluate(monitor);
       const state = app.getState();
       const {label = reading, unit} =
         selectSeries(state, serial, reading) ?? {};
-      const first = limits
-        .of(state, serial)
-        .find(entry => entry.reading === reading)?.from;
       since.set(
         reading,
         Math.max(
-          first ?? Infinity,
+          since.get(reading) ?? Infinity,
           evaluation.evidence.span?.start ?? Infinity,
         ),
       );

@@ -1,0 +1,35 @@
+import {displayOf} from 'analysis/display';
+import {powerInWords, signalInWords} from './health';
+import {readingText} from './readingWords';
+
+test.each([
+  [-60, 'Strong signal'],
+  [-61, 'Good signal'],
+  [-71, 'Weak signal'],
+  [-81, 'Very weak signal'],
+])('%d dBm is "%s"', (rssi, text) => {
+  expect(signalInWords(rssi).text).toBe(text);
+});
+
+test.each([
+  ['mains', 5, 'Mains power'],
+  ['battery', 30, 'Battery good, 30%'],
+  ['battery', 29.9, 'Battery low, 29%'],
+  ['battery', 0, 'Battery almost empty, 0%'],
+  ['battery', null, 'On battery, charge unknown'],
+  [null, null, undefined],
+])('%s power at %s is "%s"', (power, batteryPct, text) => {
+  expect(powerInWords({power, batteryPct})?.text).toBe(text);
+});
+
+test.each([
+  ['pump', 1, '', 'On'],
+  ['relay_2', 0, '', 'Off'],
+  ['door_count', 1, '', '1'],
+  ['water_ph', 1, '', '1'],
+  ['temperature', 0, '°C', '0.0 °C'],
+  ['pump', null, '', 'No reading'],
+])('%s at %s %s reads "%s"', (key, value, unit, text) => {
+  const reading = {key, label: key, value, unit};
+  expect(readingText(reading, displayOf(unit, '°C'))).toBe(text);
+});

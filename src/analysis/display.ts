@@ -1,7 +1,19 @@
-import {converter, kindOfUnit} from 'analysis/units';
+import {converter, GALLONS, kindOfUnit} from 'analysis/units';
 import {strings} from 'strings';
 import {formatNumber} from 'tools/format';
+import {parseTyped} from 'tools/typed';
 import type {TemperatureUnit} from 'types';
+
+export const VOLUME_UNITS = ['L', ...GALLONS] as const;
+/** Inches are written as feet and inches. */
+export const LENGTH_UNITS = ['cm', 'in'] as const;
+
+/** The units that a person reads and types. */
+export interface Units {
+  temperatureUnit: TemperatureUnit;
+  volumeUnit: (typeof VOLUME_UNITS)[number];
+  lengthUnit: (typeof LENGTH_UNITS)[number];
+}
 
 /** How values of one unit are shown to this person. */
 export interface Display {
@@ -14,8 +26,12 @@ export interface Display {
   number(value: number, limits?: readonly number[]): string;
   /** The same with its unit: `4.5 °C`. */
   text(value: number | null, limits?: readonly number[]): string;
+  /** A figure that was worked out, which is whole unless it is small: `180 L`, `5.4 L`. */
+  rounded(value: number, limits?: readonly number[]): string;
   /** A limit as it was entered: `8 °C`. */
   exact(value: number): string;
+  /** What a person typed in the shown unit, in the series' unit. */
+  parse(text: string): number | undefined;
 }
 
 const DECIMALS = new Map([
@@ -23,8 +39,12 @@ const DECIMALS = new Map([
   ['°F', 1],
   ['%RH', 0],
   ['cm', 1],
+  ['in', 1],
   ['L', 0],
+  ['US gal', 0],
+  ['imp gal', 0],
 ]);
+const METRIC = ['mm', 'cm', 'm', 'L', 'kL', 'm³'];
 
 /** A unit that the app does not know keeps four significant digits. */
 const significantDecimals = (value: number) =>
@@ -33,19 +53,56 @@ const significantDecimals = (value: number) =>
 const withoutZeros = (digits: string) =>
   digits.includes('.') ? digits.replace(/\.?0+$/, '') : digits;
 
+/** A metric reader gets a device's own metric unit, since its mm or m³ suit what it measures. */
+function shownUnit(own: string, units: Units | TemperatureUnit): string {
+  const wanted =
+    typeof units === 'string'
+      ? [units]
+      : [units.temperatureUnit, units.volumeUnit, units.lengthUnit];
+  const unit = wanted.find(one => converter(own, one)) ?? own;
+  return kindOfUnit(own) === 'level' &&
+    [own, unit].every(one => METRIC.includes(one))
+    ? own
+    : unit;
+}
+
+/** `5'3"` for `63.0` */
+function asFeetAndInches(digits: string): string {
+  const inches = Math.abs(Number(digits.replaceAll(',', '')));
+  const feet = inches < 12 ? '' : `${formatNumber(Math.floor(inches / 12))}'`;
+  const rest = withoutZeros((inches % 12).toFixed(4));
+  return `${digits.startsWith('-') ? '-' : ''}${feet}${rest}"`;
+}
+
+/** iOS types curly quotes in place of straight ones. */
+const FEET_AND_INCHES =
+  /^(?:([\d.,]+) *(?:['‘’′]|ft|feet|foot)[ -]*)?(?:([\d.,]+) *(?:["“”″]|['‘’′]{2}|in|inch|inches)?)?$/i;
+
+function parseInches(text: string): number | undefined {
+  const [, feet, inches] = FEET_AND_INCHES.exec(text.trim()) ?? [];
+  const [whole = NaN, rest = NaN] = [feet, inches].map(part =>
+    parseTyped(part ?? '0'),
+  );
+  const isSound = feet ? whole >= 0 && rest < 12 : inches && rest >= 0;
+  return isSound ? whole * 12 + rest : parseTyped(text);
+}
+
+/** For a temperature, the reader's temperature unit is all that it needs. */
 export function displayOf(
   seriesUnit: string | null,
-  temperatureUnit: TemperatureUnit,
+  units: Units | TemperatureUnit,
 ): Display {
   const own = seriesUnit ?? '';
-  const unit = kindOfUnit(own) === 'temperature' ? temperatureUnit : own;
+  const unit = shownUnit(own, units);
   const decimals = DECIMALS.get(unit);
   const toShown = converter(own, unit) ?? Number;
+  const fromShown = converter(unit, own) ?? Number;
   const withUnit = (digits: string) =>
-    `${digits}${unit === '%' ? '' : ' '}${unit}`.trim();
+    unit === 'in'
+      ? asFeetAndInches(digits)
+      : `${digits}${unit === '%' ? '' : ' '}${unit}`.trim();
 
-  function number(value: number, limits: readonly number[] = []) {
-    const usual = decimals ?? significantDecimals(toShown(value));
+  function apartFrom(value: number, usual: number, limits: readonly number[]) {
     const digitsOf = (one: number, places: number) =>
       formatNumber(toShown(one), places);
     const standsApart = (places: number) =>
@@ -54,10 +111,15 @@ export function displayOf(
           limit === value ||
           digitsOf(limit, places) !== digitsOf(value, places),
       );
-    const digits = digitsOf(
+    return digitsOf(
       value,
       [usual, usual + 1, usual + 2].find(standsApart) ?? usual,
     );
+  }
+
+  function number(value: number, limits: readonly number[] = []) {
+    const usual = decimals ?? significantDecimals(toShown(value));
+    const digits = apartFrom(value, usual, limits);
     return decimals === undefined ? withoutZeros(digits) : digits;
   }
 
@@ -65,17 +127,26 @@ export function displayOf(
     unit,
     decimals,
     toShown,
-    fromShown: converter(unit, own) ?? Number,
+    fromShown,
     number,
     text: (value, limits) =>
       value === null
         ? strings.common.noReading
         : withUnit(number(value, limits)),
+    rounded(value, limits = []) {
+      const size = Math.abs(toShown(value));
+      const usual = size >= 9.95 ? 0 : size >= 0.095 ? 1 : 2;
+      return withUnit(withoutZeros(apartFrom(value, usual, limits)));
+    },
     exact: value =>
       withUnit(
         withoutZeros(
           formatNumber(toShown(value), decimals === undefined ? 6 : 2),
         ),
       ),
+    parse(text) {
+      const shown = unit === 'in' ? parseInches(text) : parseTyped(text);
+      return shown === undefined ? undefined : fromShown(shown);
+    },
   };
 }

@@ -51,7 +51,7 @@ export function Chart({
   loading,
 }: Props) {
   const palette = usePalette();
-  const {temperatureUnit} = useAppSelector(selectSettings);
+  const units = useAppSelector(selectSettings);
   const [width, setWidth] = useState(300);
   const [pointed, setPointed] = useState<number>();
   const length = period.end - period.start;
@@ -80,10 +80,10 @@ export function Chart({
       summarised.value?.map((line, index) => ({
         ...line,
         color: palette.series[index % palette.series.length],
-        display: displayOf(line.unit, temperatureUnit),
+        display: displayOf(line.unit, units),
         thinned: thin(line.summary, period, width / PIXELS_A_BUCKET),
       })),
-    [summarised.value, period, width, palette, temperatureUnit],
+    [summarised.value, period, width, palette, units],
   );
   const plots = [...new Set(thinned?.map(({unit}) => unit))].map(
     (unit, index) => {

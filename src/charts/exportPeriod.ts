@@ -31,7 +31,7 @@ export async function exportPeriod(
   const zone = selectDeviceZone(state, serial);
   const columns: ExportColumn[] = [];
   for (const {key, label, unit} of list) {
-    const display = displayOf(unit, selectSettings(state).temperatureUnit);
+    const display = displayOf(unit, selectSettings(state));
     const isCalibrated = selectCalibrations(state, serial, key).length > 0;
     for (const raw of isCalibrated ? [false, true] : [false]) {
       const series = await readSeries(app, serial, key, period, {

@@ -4,9 +4,6 @@ import {selectSettings} from 'storage/preferences';
 import {displayOf} from 'analysis/display';
 
 export function useDisplay(unit: string | null) {
-  const {temperatureUnit} = useAppSelector(selectSettings);
-  return useMemo(
-    () => displayOf(unit, temperatureUnit),
-    [unit, temperatureUnit],
-  );
+  const units = useAppSelector(selectSettings);
+  return useMemo(() => displayOf(unit, units), [unit, units]);
 }

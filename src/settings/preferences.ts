@@ -1,8 +1,9 @@
+import {LENGTH_UNITS, VOLUME_UNITS} from 'analysis/display';
 import type {Choice, IconName} from 'components';
 import {strings} from 'strings';
 import type {Preferences} from 'storage/preferences';
 
-const {refresh, theme, unit} = strings.settings;
+const {refresh, theme, unit, volume, length} = strings.settings;
 
 export interface Preference {
   key: keyof Preferences;
@@ -30,6 +31,18 @@ export const PREFERENCES: Preference[] = [
       {value: '°C', title: unit.celsius},
       {value: '°F', title: unit.fahrenheit},
     ],
+  },
+  {
+    key: 'volumeUnit',
+    title: volume.title,
+    icon: 'cup-water',
+    choices: VOLUME_UNITS.map(value => ({value, title: volume[value]})),
+  },
+  {
+    key: 'lengthUnit',
+    title: length.title,
+    icon: 'ruler',
+    choices: LENGTH_UNITS.map(value => ({value, title: length[value]})),
   },
   {
     key: 'theme',

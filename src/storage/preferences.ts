@@ -1,10 +1,11 @@
 import type {StateFromReducersMapObject} from '@reduxjs/toolkit';
-import {defineTable, type Rows} from './table';
+import {LENGTH_UNITS, VOLUME_UNITS} from 'analysis/display';
+import {defineTable, migration, type Rows} from './table';
 import {z} from 'zod';
 
 const REFRESH_SECONDS = {min: 2, max: 30};
 
-const schema = z.object({
+const schemaV1 = z.object({
   refreshSeconds: z
     .number()
     .int()
@@ -13,16 +14,32 @@ const schema = z.object({
   theme: z.enum(['system', 'light', 'dark']),
   temperatureUnit: z.enum(['°C', '°F']),
 });
+const schema = schemaV1.extend({
+  volumeUnit: z.enum(VOLUME_UNITS),
+  lengthUnit: z.enum(LENGTH_UNITS),
+});
 export type Preferences = z.infer<typeof schema>;
 
 const DEFAULTS: Preferences = {
   refreshSeconds: 5,
   theme: 'system',
   temperatureUnit: '°C',
+  volumeUnit: 'L',
+  lengthUnit: 'cm',
 };
 const ONLY_ROW = 'app';
 
-const table = defineTable({name: 'settings', version: 1, schema});
+const table = defineTable({
+  name: 'settings',
+  version: 2,
+  schema,
+  migrations: [
+    migration(
+      {table: 'settings', version: 1, schema: schemaV1},
+      (old): Preferences => ({...DEFAULTS, ...old}),
+    ),
+  ],
+});
 
 type State = {settings: Rows<Preferences>};
 

@@ -17,6 +17,13 @@ export const settings = {
     celsius: 'Celsius (°C)',
     fahrenheit: 'Fahrenheit (°F)',
   },
+  volume: {
+    title: 'Volume unit',
+    L: 'Litres',
+    'US gal': 'US gallons',
+    'imp gal': 'Imperial gallons',
+  },
+  length: {title: 'Length unit', cm: 'Centimetres', in: 'Feet and inches'},
   backup: {
     title: 'Backup and restore',
     detail: 'Devices, history and records in one file',

@@ -125,11 +125,10 @@ export function selectRow(app: AppContext, state: RootState, serial: string) {
   }
   const online = state.presence[serial];
   const {badges, main, isOld} = selectBadges(app, state, device);
-  const {temperatureUnit} = selectSettings(state);
   const value =
     main && main.value !== null
       ? (badges.find(badge => badge.value && !isOld)?.value ??
-        readingText(main, displayOf(main.unit, temperatureUnit)))
+        readingText(main, displayOf(main.unit, selectSettings(state))))
       : undefined;
   return {
     name: device.name,

@@ -1,9 +1,8 @@
 /** Every kind of alert: the figures that are stored, and how it is worded when shown. */
-import {displayOf} from 'analysis/display';
+import {displayOf, type Units} from 'analysis/display';
 import {type Side, sideSchema} from 'analysis/episodes';
 import {strings} from 'strings';
 import {formatDuration} from 'tools/format';
-import type {TemperatureUnit} from 'types';
 import {z} from 'zod';
 
 const words = strings.alerts;
@@ -63,7 +62,7 @@ const KINDS = {
       tone: side === 'low' ? 'alarm' : 'warning',
       title: words.tankLevel[side].title,
       body: words.tankLevel[side].body(
-        show(unit).text(peak),
+        show(unit).rounded(peak, unit === limitUnit ? [limit] : []),
         show(limitUnit).exact(limit),
       ),
     }),
@@ -74,7 +73,7 @@ const KINDS = {
       tone: 'alarm',
       title: words.fastFall.title,
       body: words.fastFall.body(
-        show(unit).exact(amount),
+        show(unit).rounded(amount),
         formatDuration(durationMs),
       ),
     }),
@@ -83,7 +82,7 @@ const KINDS = {
   leak: kind(flow, ({amount, unit}, show) => ({
     tone: 'warning',
     title: words.leak.title,
-    body: words.leak.body(show(unit).exact(amount)),
+    body: words.leak.body(show(unit).rounded(amount)),
   })),
   battery: kind({percent: z.number()}, ({percent}) => ({
     tone: 'warning',
@@ -136,10 +135,7 @@ export const factsSchema = z.union(
 export const sideOf = ({figures}: AlertFacts): Side | undefined =>
   'side' in figures ? figures.side : undefined;
 
-export const describeAlert = (
-  facts: AlertFacts,
-  {temperatureUnit}: {temperatureUnit: TemperatureUnit},
-): Wording =>
+export const describeAlert = (facts: AlertFacts, units: Units): Wording =>
   KINDS[facts.kind].describe(facts.figures as never, unit =>
-    displayOf(unit, temperatureUnit),
+    displayOf(unit, units),
   );

@@ -27,11 +27,11 @@ export function readForm(
 ): Result<Pick<Limit, keyof LimitForm>, Partial<LimitForm>> {
   const errors: Partial<LimitForm> = {};
   const [low, high] = (['low', 'high'] as const).map(side => {
-    const value = parseTyped(form[side]);
+    const value = display.parse(form[side]);
     if (value === undefined && form[side].trim()) {
       errors[side] = strings.common.notANumber;
     }
-    return value === undefined ? null : display.fromShown(value);
+    return value ?? null;
   });
   if (low !== null && high !== null && low >= high) {
     errors.low = words.order;

@@ -2,6 +2,7 @@ const preset = require('@react-native/jest-preset');
 
 /** Packages that ship only ES modules or untranspiled source. */
 const transpiled = [
+  'saxen',
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',

@@ -32,7 +32,7 @@ export interface LogInput {
 export const addLogCommand = (program: Command, name: string): Command =>
   program
     .command(name)
-    .argument('<file>', 'a log: delimited text, JSON or JSON Lines')
+    .argument('<file>', 'a log: delimited text, JSON, JSON Lines or .xlsx')
     .option('--json', 'print JSON')
     .option('--series <text>', "a part of the column's header")
     .option(
@@ -42,8 +42,8 @@ export const addLogCommand = (program: Command, name: string): Command =>
     .addOption(
       new Option(
         '--date-order <order>',
-        'for dates that could be either',
-      ).choices(['dmy', 'mdy']),
+        'for dates that could be read in several ways',
+      ).choices(['dmy', 'mdy', 'ymd']),
     )
     .option(
       '--zone <zone>',
@@ -81,11 +81,9 @@ export async function openLog(
   const bytes = await readBytes(file);
   const result = runAtOnce(readLog(bytes, {zone, dateOrder: flags.dateOrder}));
   if (!result.ok) {
-    const {reason, message} = result.failure;
-    const wayOut =
-      reason === 'dateOrderUnknown'
-        ? ' Add --date-order dmy or --date-order mdy.'
-        : '';
+    const {message, orders} = result.failure;
+    const choices = orders?.map(order => `--date-order ${order}`);
+    const wayOut = choices ? ` Add ${choices.join(' or ')}.` : '';
     throw new Error(printable(`${file}: ${message}${wayOut}`));
   }
   return {log: result.value, zone, bytes};

@@ -29,9 +29,9 @@ export function checkUntimed(untimed: number, timed: number): void {
   }
 }
 
-/** Numbers gathered block by block. Rows that no block covers are NaN. */
-export class Pieces {
-  /** Of one size, as a wide file's blocks hold only a few rows each. */
+/** A column of numbers that grows as rows are read. Rows that were never added are NaN. */
+export class NumberList {
+  /** Of one size, since a wide file adds only a few rows at a time. */
   private pages = new Map<number, Float64Array>();
 
   add(firstRow: number, values: Float64Array): void {

@@ -1,6 +1,6 @@
 import {isNumber} from './numbers';
 import type {Row} from './rows';
-import {parseStamp} from './stamps';
+import {parseTimestamp} from './time/timestamps';
 
 /** This many rows with the same decimals show that a logger always writes them. */
 const HABIT_ROWS = 30;
@@ -10,7 +10,7 @@ const decimalsOf = (cell: string) =>
 const wholeDigitsOf = (cell: string) => /\d+/.exec(cell)?.[0].length ?? 0;
 
 function isCutShort(cell: string, earlier: string[]): boolean {
-  if (earlier.every(other => parseStamp(other))) {
+  if (earlier.every(other => parseTimestamp(other))) {
     return earlier.every(other => cell.length < other.length);
   }
   const numbers = earlier.filter(isNumber);

@@ -1,8 +1,10 @@
 import type {Steps} from 'tools/steps';
 import {withoutCutCell} from './cutRow';
+import {explainNoTimes} from './explain';
 import {findTable, isWellSampled} from './layout';
+import {Unreadable} from './limits';
 import {wholeLines} from './lines';
-import {splitEvenRows, splitRows, type Row} from './rows';
+import {splitRows, type Row} from './rows';
 import {startTable} from './tableReader';
 import type {TextChunk} from './text';
 import type {Log, LogOptions} from './types';
@@ -27,11 +29,11 @@ function mendEnd(rows: Row[], earlier: Row[]): Row[] {
   ];
 }
 
-/** Reads comma, semicolon, tab or bar separated text. None if it has no table with times. */
+/** Reads text whose cells are set apart by commas, semicolons, tabs, bars or spaces. */
 export function* readDelimited(
   chunks: Iterable<TextChunk>,
   options: LogOptions,
-): Steps<Log | undefined> {
+): Steps<Log> {
   const pieces = wholeLines(chunks);
   let head = '';
   let next = pieces.next();
@@ -54,10 +56,11 @@ export function* readDelimited(
   const table =
     found && (yield* startTable(found.rows, found.layout, found.delimiter));
   if (!found || !table) {
-    return undefined;
+    const rows = head.split('\n', 500).map(line => line.split(/[,;\t|]/));
+    throw new Unreadable('notALog', explainNoTimes(rows));
   }
   const {delimiter, layout} = found;
-  const {builder, width, addRows} = table;
+  const {addRows, finish} = table;
   const first = found.rows.slice(layout.start);
   yield* addRows(next.done && isOpen(head) ? mendEnd(first, []) : first, 0);
   let {rest} = found;
@@ -74,23 +77,17 @@ export function* readDelimited(
       continue;
     }
     const open = isOpen(text);
-    const even = open ? undefined : splitEvenRows(text, delimiter, width);
-    if (even) {
-      rest = '';
-      builder.add(even);
-    } else {
-      const split = splitRows(text, delimiter, open);
-      rest = split.rest;
-      yield* addRows(
-        open ? mendEnd(split.rows, rowsBefore()) : split.rows,
-        progress,
-      );
-    }
+    const split = splitRows(text, delimiter, open);
+    rest = split.rest;
+    yield* addRows(
+      open ? mendEnd(split.rows, rowsBefore()) : split.rows,
+      progress,
+    );
     if (next.value.text && recent.push(next.value.text) > 2) {
       recent.shift();
     }
     yield progress;
   }
   yield* addRows(splitRows(rest, delimiter, true).rows, 1);
-  return yield* builder.finish(options);
+  return yield* finish(options);
 }

@@ -15,13 +15,15 @@ const NOT_MEASURED =
 const OTHER_QUANTITY =
   /batt|signal|rssi|precip|snow|elevation|altitude|\b(?:rain|rainfall|light|sound|noise|co|flow)\b/;
 const TIME =
-  /time|date|datum|zeit|fecha|heure|tijd|epoch|unix|czas|日時|时间|時刻|\b(?:ts|dt|t|at|utc|gmt|day|hora|data|when|changed|updated|created|recorded|logged)\b/;
+  /time|date|datum|zeit|fecha|heure|tijd|epoch|unix|czas|čas|tarih|врем|дата|日時|日付|时间|時間|時刻|日期|\b(?:yy(?:yy)?|hh|tid|dato|aika|ora|ts|dt|t|at|utc|gmt|day|hora|data|when|changed|updated|created|recorded|logged)\b/;
 const BOOKKEEPING =
-  /^(?:#|n[or°º]?|num|number|index|idx|id|seq|sequence|row|line|rec|record|sample|scan|ms|sn|s n|(?:entry|record|rec|row|sample|reading|serial|seq) (?:id|no|nr|num|number)|serial|.* id|.* name|notes?|comments?|remarks?|status|version)$/;
+  /^(?:#|n[or°º]?|num|number|index|idx|id|seq|sequence|row|table|line|rec|record|sample|scan|ms|sn|s n|(?:entry|record|rec|row|sample|reading|serial|seq) (?:id|no|nr|num|number)|serial|.* id|.* name|notes?|comments?|remarks?|status|version)$/;
 const PLAIN_VALUE =
   /^(?:value|val|v|state|reading|measurement|data|wert|messwert|valeur|valor)$/;
 /** As a word in a name, these are more often something else than a unit. */
 const DOUBTFUL_WORDS = /^(?:k|m|l|v|c|f|oc|of)$/;
+const PLACE =
+  /^(?:tank|probe|sensor|fridge|freezer|shelf|rack|room|zone|type|channel|ch)$/;
 
 /** A header as lower-case words: `AirTC_Avg` gives `air tc avg`. */
 export const wordsOf = (heading: string) =>
@@ -93,15 +95,18 @@ function unitInName(name: string, kind?: Kind): string | undefined {
   const words = wordsOf(outside.replace('%', ' % ')).split(' ').reverse();
   for (const [place, word] of words.entries()) {
     const unit = knownUnit(word.replace(/^temp(?=[cf]$)/, ''));
-    // `Fridge C` and `Tank L` are names; `temp_c` and `level_m` hold units.
+    // `Shelf_C` and `Tank L` are names; `Temp C` and `level_m` hold units.
+    const before = words[place + 1] ?? '';
+    const isOfKind = kindOfUnit(unit ?? '') === kind;
     const fits =
       !DOUBTFUL_WORDS.test(word) ||
-      (place < words.length - 1 &&
-        !/^(?:tank|probe|sensor|fridge|room|zone|type)$/.test(
-          words[place + 1],
-        ) &&
-        (kindOfUnit(unit ?? '') === kind ||
-          /[a-z]_[cf]$|[a-z][CF]$/.test(name)));
+      (before !== '' &&
+        !PLACE.test(before) &&
+        ((isOfKind &&
+          (kindByWords(before) ||
+            /^(?:\d+|in|deg|avg|min|max)$/.test(before))) ||
+          (place === 0 && isOfKind && /_[a-z]$/.test(name)) ||
+          (place === 0 && /[a-z](?:_[cf]|[CF])$/.test(name))));
     if (
       unit &&
       fits &&
@@ -111,6 +116,27 @@ function unitInName(name: string, kind?: Kind): string | undefined {
     }
   }
   return undefined;
+}
+
+const LONE_LETTER = /(^|[\s_.([-])[a-z](?=$|[\s_.)\]-])/gi;
+
+/**
+ * A name without the letter that only tells it from its siblings: `Temp C`
+ * beside `Temp A` is the third probe, and says nothing of Celsius.
+ */
+export function withoutSiblingLetter(name: string, names: string[]): string {
+  const bare = (text: string) => text.replace(LONE_LETTER, '$1');
+  const isLettered =
+    bare(name) !== name &&
+    names.some(
+      other =>
+        other !== name &&
+        bare(other) === bare(name) &&
+        /\b[abder]\b/.test(wordsOf(other)),
+    );
+  return isLettered
+    ? name.replace(/(^|[\s_.([-])[cfklmv](?=$|[\s_.)\]-])/gi, '$1')
+    : name;
 }
 
 export interface Quantity {
@@ -142,6 +168,6 @@ export function quantityOf(fullName: string, statedUnit?: string): Quantity {
 
 /** The first cell of a table's header, as opposed to a remark that mentions time. */
 export const opensTable = (cell: string) =>
-  /^(?:(?:start|begin|from)(?: (?:date|time))?|date ?time|date|time(?:stamp)?|datum|zeit)$/.test(
+  /^(?:(?:start|begin|from)(?: (?:date|time))?|date ?time|date|time(?:stamp)?|datum|(?:uhr)?zeit|heure|hora|hhmm)$/.test(
     wordsOf(cell),
   );

@@ -9,9 +9,9 @@ import {
 } from './headings';
 import {MAX_COLUMNS} from './limits';
 import {isNumber} from './numbers';
-import {isBlank, splitRows, textAt, type Row} from './rows';
-import {parseStamp} from './stamps';
-import {isSerialDate, timeInParts} from './timeColumns';
+import {isBlank, SPACES, splitRows, textAt, type Row} from './rows';
+import {parseTimestamp} from './time/timestamps';
+import {isSerialDate, timeInParts} from './time/timeColumns';
 
 /** Where the table lies among a file's first rows. */
 export interface Layout {
@@ -22,10 +22,11 @@ export interface Layout {
   start: number;
   /** Some of the rows that have a time. */
   sample: Row[];
+  hasNumbers: boolean;
 }
 
-/** The comma comes last, because it also turns up in the numbers and dates of the others. */
-const DELIMITERS = [';', '\t', '|', ','];
+/** Commas and spaces come last, because they also turn up in the numbers and dates of the others. */
+const DELIMITERS = [';', '\t', '|', ',', SPACES];
 const SAMPLE_ROWS = 48;
 const HEADER_ROWS_TRIED = 12;
 const CELLS_PER_STEP = 300;
@@ -49,7 +50,7 @@ function* timedRows(rows: Row[]): Steps<{column: number; places: number[]}> {
     let column = row.findIndex(
       (cell, at) =>
         (at < TIME_REACH || at >= row.length - TIME_REACH) &&
-        (parseStamp(cell) || isSerialDate(cell, names[at])),
+        (parseTimestamp(cell) || isSerialDate(cell, names[at])),
     );
     if (
       partsColumn !== undefined &&
@@ -82,17 +83,23 @@ function* timedRows(rows: Row[]): Steps<{column: number; places: number[]}> {
   return best;
 }
 
-/** How well a row would do as the names of the columns that hold numbers. */
-function headerScore(row: Row, time: number, numeric: number[]): number {
+/** How well a row would do as the names of the columns that hold times and numbers. */
+function headerScore(row: Row, times: number[], numeric: number[]): number {
+  const cells = numeric.map(column => textAt(row, column));
+  const isOverTime = times.some(column => namesTime(textAt(row, column)));
+  // A line such as `Start:,2026-03-14` or `High alarm,8,°C` states a fact.
+  if (
+    cells.some(cell => parseTimestamp(cell)) ||
+    (!isOverTime &&
+      (cells.some(cell => isNumber(cell) && !/[a-z]{3}/i.test(cell)) ||
+        /[:=]$/.test(textAt(row, 0))))
+  ) {
+    return 0;
+  }
   const labels = new Set(
-    numeric
-      .map(column => textAt(row, column))
-      .filter(cell => isLabel(cell) || /[a-z]{3}/i.test(cell)),
+    cells.filter(cell => isLabel(cell) || /[a-z]{3}/i.test(cell)),
   );
-  let score =
-    namesTime(textAt(row, time)) && row.filter(cell => cell.trim()).length > 1
-      ? 3
-      : 0;
+  let score = isOverTime && row.filter(cell => cell.trim()).length > 1 ? 3 : 0;
   for (const label of labels) {
     if (knownUnit(withoutBrackets(label))) {
       score += 1;
@@ -161,6 +168,14 @@ export function* findLayout(rows: Row[]): Steps<Layout | undefined> {
   const numeric = others.filter(column =>
     typical.some(row => isNumber(row[column])),
   );
+  const times = [
+    time,
+    ...others.filter(
+      column =>
+        !numeric.includes(column) &&
+        typical.some(row => parseTimestamp(textAt(row, column))),
+    ),
+  ];
   const isData = (row: Row) =>
     numeric.some(column => isNumber(row[column])) &&
     !numeric.some(column => column < time && isLabel(textAt(row, column)));
@@ -179,7 +194,7 @@ export function* findLayout(rows: Row[]): Steps<Layout | undefined> {
       break;
     }
     if (!isBlank(row) && !/^\d/.test(textAt(row, time))) {
-      const score = headerScore(row, time, numeric.length ? numeric : others);
+      const score = headerScore(row, times, numeric.length ? numeric : others);
       if (score > best) {
         best = score;
         header = place;
@@ -202,7 +217,7 @@ export function* findLayout(rows: Row[]): Steps<Layout | undefined> {
   const sample = places
     .filter(place => place >= start)
     .map(place => rows[place]);
-  return {header, unitsRow, start, sample};
+  return {header, unitsRow, start, sample, hasNumbers: numeric.length > 0};
 }
 
 export const isWellSampled = ({sample}: Layout) =>
@@ -220,7 +235,14 @@ export function* findTable(
     const split = splitRows(text, delimiter, whole);
     yield 0;
     const layout = yield* findLayout(split.rows);
-    if (layout && layout.sample.length > (best?.layout.sample.length ?? 0)) {
+    const toBeat = best?.layout.sample.length ?? 0;
+    // Spaces cut a date out of almost any line, so they must do far better.
+    if (
+      layout &&
+      (delimiter === SPACES
+        ? layout.hasNumbers && layout.sample.length > 2 * toBeat
+        : layout.sample.length > toBeat)
+    ) {
       best = {delimiter, layout, ...split};
     }
     if (best && isWellSampled(best.layout)) {

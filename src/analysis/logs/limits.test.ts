@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {strings} from 'strings';
 import {runAtOnce} from 'tools/steps';
-import {Pieces} from './columns';
+import {NumberList} from './columns';
 import {MAX_DATE_CHANGES, MAX_UNTIMED} from './limits';
 import {failureOf, lines, read, stamp, table} from './testing/read';
 
@@ -46,14 +46,14 @@ test('blocks of any size, with gaps between them, join in their places', () => {
   const size = fc.integer({min: 0, max: 5000});
   fc.assert(
     fc.property(fc.array(fc.tuple(size, size), {maxLength: 12}), blocks => {
-      const pieces = new Pieces();
+      const list = new NumberList();
       const wanted: number[] = [];
       for (const [length, gap] of blocks) {
         const values = Float64Array.from({length}, (_, at) => at + gap);
-        pieces.add(wanted.length, values);
+        list.add(wanted.length, values);
         wanted.push(...values, ...Array(gap).fill(NaN));
       }
-      expect(runAtOnce(pieces.join(wanted.length)).join()).toBe(wanted.join());
+      expect(runAtOnce(list.join(wanted.length)).join()).toBe(wanted.join());
     }),
     {seed: 1, numRuns: 25},
   );

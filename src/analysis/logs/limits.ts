@@ -10,7 +10,7 @@ export const MAX_JSON_DEPTH = 32;
 /** Rows with no time: this many, and a few more for each row that has one. */
 export const MAX_UNTIMED = 100_000;
 export const UNTIMED_PER_ROW = 4;
-/** How often a row's date may differ from the one before. */
+/** How often a date such as `1.2.26` may differ from the one in the row before. */
 export const MAX_DATE_CHANGES = 1_000_000;
 
 /** How many rows a pass over numbers handles between two pauses. */
@@ -21,6 +21,7 @@ export class Unreadable extends Error {
   constructor(
     readonly reason: LogFailure['reason'],
     message: string,
+    readonly orders?: LogFailure['orders'],
   ) {
     super(message);
   }

@@ -8,7 +8,9 @@ import type {TextChunk} from './text';
  */
 export function mendLineEnds(text: string): string {
   const lines = text.includes('\n') ? text : text.replaceAll('\r', '\n');
-  return lines.includes('\0') ? lines.replace(/\0+/g, '\ufffd\n') : lines;
+  return lines.includes('\0')
+    ? lines.replace(/^\0+/gm, '\n').replace(/\0+/g, '\ufffd\n')
+    : lines;
 }
 
 /** Regroups text so that each piece ends a line. Only a last line may lack its end. */

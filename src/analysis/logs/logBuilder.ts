@@ -1,95 +1,79 @@
-import {mayHoldFaults} from 'analysis/noReading';
 import {strings} from 'strings';
 import type {Steps} from 'tools/steps';
-import {
-  blankFaults,
-  checkSize,
-  checkUntimed,
-  pick,
-  Pieces,
-  spread,
-  withUniqueNames,
-} from './columns';
-import {decideOrder} from './dateOrder';
+import {checkSize, checkUntimed, NumberList, withUniqueNames} from './columns';
+import {LabelReader} from './labels';
 import {MAX_DATE_CHANGES, Unreadable} from './limits';
-import {toMoments} from './moments';
-import {NumberReader} from './numbers';
+import {NumberReader, suffixOf} from './numbers';
 import type {Plan, ValueColumn} from './plan';
-import {rowAt, type Block, type Row} from './rows';
-import {Sensors} from './sensors';
-import {stampsOf} from './timeColumns';
-import {TimeReader} from './timeReader';
+import type {Row} from './rows';
+import {findSensors, type SensorColumn} from './sensors';
+import {describeSeries, seriesOf, type OpenColumn} from './columnSeries';
+import {decideOrder} from './time/dateOrder';
+import {toEpochTimes} from './time/epochTimes';
+import {TimeReader} from './time/timeReader';
 import type {Log, LogColumn, LogOptions} from './types';
 
 /** What a row without a valid time is: lost data, text, nothing, or another table's header. */
 export type Untimed = 'data' | 'text' | 'nothing' | {header: string};
 
-interface Gathered {
-  column: ValueColumn;
-  reader: NumberReader;
-  pieces: Pieces;
-}
-
-function without(block: Block, rejected: number[]): Block {
-  const {stride, count} = block;
-  const cells: string[] = [];
-  for (let row = 0, next = 0; row < count; row++) {
-    if (row === rejected[next]) {
-      next++;
-    } else {
-      for (let at = row * stride; at < (row + 1) * stride; at++) {
-        cells.push(block.cells[at]);
-      }
-    }
-  }
-  return {cells, stride, count: count - rejected.length};
-}
-
-/** Gathers blocks of cells into a log, by a plan. */
+/** Gathers rows of cells into a log, by a plan. */
 export class LogBuilder {
   private skipped = 0;
   private untimed = 0;
   /** Lines of text since the last timed row. If no such row follows, they are a footer. */
   private textLines = 0;
   private otherHeader?: string;
-  private readonly timeReader = new TimeReader();
-  private readonly clocks = new Pieces();
-  private readonly gathered: Gathered[] = [];
-  private readonly sensors: Sensors;
+  private readonly timeReader: TimeReader;
+  private readonly clocks = new NumberList();
+  private readonly columns: OpenColumn[] = [];
+  private readonly labels: LabelReader[];
 
   constructor(
     readonly plan: Plan,
     private readonly classify: (row: Row) => Untimed,
   ) {
-    this.sensors = new Sensors(plan);
+    this.timeReader = new TimeReader(plan.time);
+    this.labels = plan.labels.map(({index}) => new LabelReader(index));
     this.addColumns(plan.values);
   }
 
   addColumns(columns: ValueColumn[]): void {
     for (const column of columns) {
-      const reader = new NumberReader(column.thousands);
-      this.gathered.push({column, reader, pieces: new Pieces()});
+      const {thousands, unitColumn} = column;
+      this.columns.push({
+        ...column,
+        reader: new NumberReader(thousands),
+        list: new NumberList(),
+        units:
+          unitColumn === undefined ? undefined : new LabelReader(unitColumn),
+      });
     }
   }
 
-  add(all: Block): void {
+  add(all: Row[]): void {
     const firstRow = this.timeReader.count;
-    const {clocks, rejected} = this.timeReader.read(
-      ...stampsOf(all, this.plan.time),
-    );
-    if (this.timeReader.runs.dates.length > MAX_DATE_CHANGES) {
+    const {clocks, rejected} = this.timeReader.read(all);
+    if (this.timeReader.changes.dates.length > MAX_DATE_CHANGES) {
       throw new Unreadable('tooLarge', strings.logs.tooManyDates);
     }
     this.passOver(rejected.length);
     this.countSkipped(all, rejected);
-    const block = rejected.length > 0 ? without(all, rejected) : all;
+    const leftOut = new Set(rejected);
+    const rows = leftOut.size ? all.filter((_, row) => !leftOut.has(row)) : all;
     this.clocks.add(firstRow, clocks);
-    this.sensors.add(block, firstRow);
+    this.labels.forEach((labels, at) => {
+      labels.add(rows, firstRow);
+      checkSize(0, this.plan.labels[at].isNamed ? labels.texts.length - 1 : 0);
+    });
     let found = 0;
-    for (const {column, reader, pieces} of this.gathered) {
-      const values = reader.read(block, column.index);
-      if (reader.found) {
-        pieces.add(firstRow, values);
+    for (const column of this.columns) {
+      const values = column.reader.read(rows, column.index);
+      if (column.reader.hasSuffixes) {
+        column.units ??= new LabelReader(column.index, suffixOf);
+      }
+      if (column.reader.found) {
+        column.list.add(firstRow, values);
+        column.units?.add(rows, firstRow);
         found++;
       }
     }
@@ -104,26 +88,28 @@ export class LogBuilder {
   }
 
   *finish({zone, dateOrder}: LogOptions): Steps<Log> {
-    const {runs, count} = this.timeReader;
-    const times = yield* this.clocks.join(count);
-    const order = decideOrder(runs, times, this.plan.order, dateOrder);
-    yield* toMoments(times, runs, order, this.plan.zone ?? zone);
-    const columns: LogColumn[] = [];
-    for (const gathered of this.gathered) {
-      yield* this.finishColumn(gathered, columns);
-    }
+    const {plan} = this;
+    const {changes, count} = this.timeReader;
+    const clocks = yield* this.clocks.join(count);
+    const order = decideOrder(changes, clocks, plan.order, dateOrder);
+    const times = yield* toEpochTimes(
+      clocks,
+      changes,
+      order,
+      plan.zone ?? zone,
+    );
     return {
       times,
-      columns: withUniqueNames(columns),
+      columns: withUniqueNames(yield* this.finishColumns(times)),
       skipped: this.skipped,
       statesZone:
-        this.plan.zone !== undefined || !runs.statesOffset.includes(false),
+        plan.zone !== undefined || !changes.statesOffset.includes(false),
     };
   }
 
-  private countSkipped(block: Block, rejected: number[]): void {
+  private countSkipped(rows: Row[], rejected: number[]): void {
     let previous = -1;
-    for (const row of [...rejected, block.count]) {
+    for (const row of [...rejected, rows.length]) {
       if (row > previous + 1) {
         if (this.otherHeader !== undefined) {
           throw new Unreadable(
@@ -135,7 +121,7 @@ export class LogBuilder {
         this.textLines = 0;
       }
       previous = row;
-      const untimed = row < block.count && this.classify(rowAt(block, row));
+      const untimed = row < rows.length && this.classify(rows[row]);
       if (typeof untimed === 'object') {
         this.otherHeader = untimed.header;
       }
@@ -144,39 +130,56 @@ export class LogBuilder {
     }
   }
 
-  /** Adds a column's series, one for each sensor. A sensor that only ever failed is kept. */
-  private *finishColumn(
-    {column, reader, pieces}: Gathered,
-    columns: LogColumn[],
-  ): Steps<void> {
-    const {count} = this.timeReader;
-    const sensors = this.sensors.all;
-    const cellUnit = reader.mixesUnits ? undefined : reader.unit;
-    const key = column.key === undefined ? {} : {key: column.key};
-    if (sensors.length <= 1) {
-      const about = this.sensors.describe(column, sensors[0], cellUnit);
-      if (reader.found || about.kind !== 'other') {
-        checkSize(count, columns.length + 1);
-        const whole = {...about, ...key, values: yield* pieces.join(count)};
-        if (mayHoldFaults(reader.lowest, reader.highest, whole.unit)) {
-          yield* blankFaults(whole);
-        }
-        columns.push(whole);
+  /** A series for each column and sensor. A lone sensor that only ever failed is kept. */
+  private *finishColumns(times: Float64Array): Steps<LogColumn[]> {
+    const {length} = times;
+    const labels: SensorColumn[] = [];
+    for (const [at, reader] of this.labels.entries()) {
+      if (!reader.isOverfull) {
+        labels.push({
+          ...this.plan.labels[at],
+          ...(yield* reader.finish(length)),
+        });
       }
-    } else if (reader.found) {
-      const all = yield* pieces.join(count);
+    }
+    const isIn = (some: SensorColumn[], {index}: OpenColumn) =>
+      some.some(other => other.index === index);
+    const first = this.columns.find(
+      one => one.reader.found && !isIn(labels, one),
+    );
+    const values = first && (yield* first.list.join(length));
+    const {sensors, naming} = yield* findSensors({
+      times,
+      values,
+      columns: labels,
+    });
+
+    const series: LogColumn[] = [];
+    for (const column of this.columns.filter(one => !isIn(naming, one))) {
+      const {reader, list} = column;
+      const isDeadSensor =
+        sensors.length === 1 &&
+        !isIn(labels, column) &&
+        describeSeries(column, sensors[0], sensors).kind !== 'other';
+      if (!reader.found && !isDeadSensor) {
+        continue;
+      }
+      checkSize(length, series.length + 1);
+      const all =
+        values && column === first ? values : yield* list.join(length);
+      const units = column.units && (yield* column.units.finish(length));
       for (const sensor of sensors) {
-        const about = this.sensors.describe(column, sensor, cellUnit);
-        const own = {...about, ...key, values: pick(all, sensor.rows)};
-        yield 1;
-        if (own.values.some(value => !Number.isNaN(value))) {
-          checkSize(count, columns.length + 1);
-          yield* blankFaults(own);
-          columns.push(
-            yield* spread(own, Uint32Array.from(sensor.rows), count),
-          );
+        for (const one of yield* seriesOf(
+          column,
+          all,
+          units,
+          sensor,
+          sensors,
+        )) {
+          checkSize(length, series.push(one));
         }
       }
     }
+    return series;
   }
 }

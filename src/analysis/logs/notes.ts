@@ -1,7 +1,7 @@
 import {kindOfUnit, knownUnit} from 'analysis/units';
 import {findZone, fixedZone} from 'tools/zone';
 import type {Zone} from 'types';
-import {parseOffset} from './clocks';
+import {parseOffset} from './time/clocks';
 import {quantityOf, withoutBrackets, wordsOf} from './headings';
 
 // Notes are the lines above a table, or the fields around a JSON list as `key: value`.

@@ -1,6 +1,5 @@
-import {converter, knownUnit} from 'analysis/units';
-import {keep, remembering} from './remember';
-import type {Block} from './rows';
+import {addToCache} from './cache';
+import type {Row} from './rows';
 
 export type Mark = ',' | '.';
 
@@ -16,8 +15,6 @@ const GROUPED = {
 };
 /** `1,234` or `1.234`: only the rest of the file can tell which it means. */
 const EITHER = /^[1-9]\d{0,2}[.,]\d{3}$/;
-
-const unitOf = remembering(text => knownUnit(text) ?? null);
 
 const matchNumber = (cell: string) =>
   cell.length > MAX_NUMBER_LENGTH
@@ -42,6 +39,9 @@ export function isNumber(cell = ''): boolean {
   const match = matchNumber(cell);
   return match !== null && !Number.isNaN(valueOf(match));
 }
+
+/** What follows a cell's number, such as its unit. */
+export const suffixOf = (cell: string) => matchNumber(cell)?.[4] ?? '';
 
 /** What a sample of a column shows about its commas and points. */
 export interface Marks {
@@ -74,10 +74,9 @@ export function marksOf(cells: string[]): Marks {
 
 /** Reads one column's cells as numbers, with NaN for anything else. */
 export class NumberReader {
-  /** The first unit met after a value. Later values are converted to it. */
-  unit?: string;
-  /** Whether some value came with a unit that measures something else. */
-  mixesUnits = false;
+  /** Whether some number had text after it, and whether some had none. */
+  hasSuffixes = false;
+  hasBareNumbers = false;
   /** The extremes of the numbers met so far. */
   lowest = Infinity;
   highest = -Infinity;
@@ -91,11 +90,11 @@ export class NumberReader {
     return this.lowest <= this.highest;
   }
 
-  read({cells, stride, count}: Block, column: number): Float64Array {
-    const values = new Float64Array(count);
+  read(rows: Row[], column: number): Float64Array {
+    const values = new Float64Array(rows.length);
     const {known} = this;
-    for (let row = 0, at = column; row < count; row++, at += stride) {
-      const cell = cells[at];
+    for (let row = 0, {length} = rows; row < length; row++) {
+      const cell = rows[row][column] ?? '';
       values[row] = known.get(cell) ?? this.learn(cell);
     }
     return values;
@@ -105,29 +104,23 @@ export class NumberReader {
     const value = this.parse(cell);
     this.lowest = value < this.lowest ? value : this.lowest;
     this.highest = value > this.highest ? value : this.highest;
-    return keep(this.known, cell, value);
+    return addToCache(this.known, cell, value);
   }
 
   private parse(cell: string): number {
     const plain = PLAIN.exec(cell);
     if (plain && !this.thousands.includes(plain[1] as Mark)) {
+      this.hasBareNumbers = true;
       return +(plain[1] === ',' ? cell.replace(',', '.') : cell) + 0;
     }
     const match = matchNumber(cell);
     if (!match) {
       return NaN;
     }
-    const value = valueOf(
+    this[match[4] ? 'hasSuffixes' : 'hasBareNumbers'] = true;
+    return valueOf(
       match,
       this.thousands.find(mark => match[2].includes(mark)),
     );
-
-    const unit = match[4] && unitOf(match[4]);
-    if (!unit) {
-      return value;
-    }
-    const convert = converter(unit, (this.unit ??= unit));
-    this.mixesUnits ||= !convert;
-    return convert ? convert(value) : value;
   }
 }

@@ -3,15 +3,22 @@ import {strings} from 'strings';
 import type {Steps} from 'tools/steps';
 import type {Zone} from 'types';
 import {checkSize} from './columns';
-import {statedOrder} from './dateOrder';
-import type {Order} from './dates';
-import {namesPlainValue, quantityOf} from './headings';
+import {statedOrder} from './time/dateOrder';
+import type {DateOrder} from './types';
+import {
+  namesPlainValue,
+  quantityOf,
+  withoutSiblingLetter,
+  wordsOf,
+} from './headings';
 import {Unreadable} from './limits';
 import {statedZone, unitFromNotes, unitNotes} from './notes';
 import {isNumber, marksOf, type Mark, type Marks} from './numbers';
-import {roleOf} from './roles';
+import {mayTellSensors, roleOf} from './roles';
 import {textAt, type Row} from './rows';
-import {findTimeSource, type TimeSource} from './timeColumns';
+import {findTimeSource, type TimeSource} from './time/timeColumns';
+
+const LABELS_TRIED = 6;
 
 export interface Heading {
   /** Empty where the file gives none. */
@@ -22,19 +29,27 @@ export interface Heading {
 
 export interface ValueColumn extends Heading {
   index: number;
+  /** The words that say what it measures. */
+  subject: string;
   /** The column whose cells give this one's unit, row by row. */
   unitColumn?: number;
   thousands: Mark[];
+}
+
+export interface LabelColumn {
+  index: number;
+  /** Its header says that it names the sensor. Otherwise only the rows can show that. */
+  isNamed: boolean;
 }
 
 /** What each column of a table is for. */
 export interface Plan {
   time: TimeSource;
   values: ValueColumn[];
-  /** Columns that say which sensor a row belongs to. */
-  sensors: number[];
+  /** Columns that may say which sensor a row belongs to, the likeliest first. */
+  labels: LabelColumn[];
   zone?: Zone;
-  order?: Order;
+  order?: DateOrder;
 }
 
 interface Sample {
@@ -74,28 +89,51 @@ function thousandsMarks(
   return [];
 }
 
-/** Ties each column of units to the values of its kind, or else to its neighbour. */
+/**
+ * Ties each column of units to values: those that its header names, as
+ * `TempUnit` does, or else those of its kind, or else its neighbour.
+ */
 function attachUnits(
   values: ValueColumn[],
   unitColumns: number[],
+  names: string[],
   cells: string[][],
 ) {
-  const open = values.filter(
-    ({name, unit, index}) =>
-      !quantityOf(name, unit).unit && cells[index].some(isNumber),
-  );
+  const filled = values.filter(({index}) => cells[index].some(isNumber));
   for (const column of unitColumns) {
-    const kind = kindOfUnit(cells[column].map(knownUnit).find(Boolean) ?? '');
-    const free = open.filter(value => value.unitColumn === undefined);
-    const alike = free.filter(
-      ({name}) =>
-        namesPlainValue(name) ||
-        (kind !== 'other' && quantityOf(name).kind === kind),
+    const stem = wordsOf(names[column]).replace(
+      / ?(?:units?|uom|einheit).*/,
+      '',
     );
-    const near = free.filter(({index}) => Math.abs(index - column) === 1);
-    for (const value of unitColumns.length === 1 && alike.length
-      ? alike
-      : near.slice(0, 1)) {
+    const kind = kindOfUnit(cells[column].map(knownUnit).find(Boolean) ?? '');
+    const free = filled.filter(value => value.unitColumn === undefined);
+    const byName = free.filter(
+      ({name}) => stem !== '' && ` ${wordsOf(name)}`.includes(` ${stem}`),
+    );
+    const alike = free.filter(
+      ({subject}) =>
+        namesPlainValue(subject) ||
+        (kind !== 'other' && quantityOf(subject).kind === kind),
+    );
+    const open = free.filter(
+      ({subject, unit}) => !quantityOf(subject, unit).unit,
+    );
+    const near = open.filter(
+      ({index, subject}) =>
+        Math.abs(index - column) === 1 &&
+        !(stem !== '' && /units?$/.test(wordsOf(names[column]))) &&
+        (kind === 'other' ||
+          ['other', kind].includes(quantityOf(subject).kind)),
+    );
+    const choices = [
+      byName,
+      unitColumns.length === 1 || stem
+        ? alike.filter(one => open.includes(one))
+        : [],
+      near.slice(0, 1),
+      alike.slice(0, alike.length === 1 ? 1 : 0),
+    ];
+    for (const value of choices.find(some => some.length > 0) ?? []) {
       value.unitColumn = column;
     }
   }
@@ -117,8 +155,13 @@ export function* makePlan(sample: Sample): Steps<Plan | undefined> {
   const around = {
     hasPlainValue: names.some(namesPlainValue),
     repeatsTimes: new Set(stamps).size * 3 <= stamps.length * 2,
+    hasLaterNumbers: cells.some(
+      (own, index) =>
+        index > 0 && !time.columns.includes(index) && own.some(isNumber),
+    ),
   };
-  const sensors: number[] = [];
+  const named: number[] = [];
+  const unnamed: number[] = [];
   const unitColumns: number[] = [];
   const candidates: {index: number; marks: Marks}[] = [];
   for (const [index, name] of names.entries()) {
@@ -129,8 +172,14 @@ export function* makePlan(sample: Sample): Steps<Plan | undefined> {
     if (role === 'unit') {
       unitColumns.push(index);
     } else if (role === 'sensor') {
-      sensors.push(index);
-    } else if (role === 'value') {
+      named.push(index);
+    } else if (
+      !time.columns.includes(index) &&
+      mayTellSensors(name, cells[index])
+    ) {
+      unnamed.push(index);
+    }
+    if (role === 'value') {
       candidates.push({index, marks: marksOf(cells[index])});
     }
   }
@@ -142,17 +191,19 @@ export function* makePlan(sample: Sample): Steps<Plan | undefined> {
     yield 0;
     const {key} = headings[index];
     const name = names[index] || strings.logs.unnamedColumn(index + 1);
+    const subject = withoutSiblingLetter(name, names);
     const unit =
       headings[index].unit ||
-      (quantityOf(name).unit
+      (quantityOf(subject).unit
         ? undefined
         : unitFromNotes(name, noted, candidates.length === 1));
     const thousands = thousandsMarks({name, unit}, marks, decimals, delimiter);
-    values.push({index, name, key, unit, thousands});
+    values.push({index, name, subject, key, unit, thousands});
   }
   if (unitColumns.length > 0) {
-    attachUnits(values, unitColumns, cells);
+    attachUnits(values, unitColumns, names, cells);
   }
+  const isText = (index: number) => !cells[index].every(isNumber);
   const timeHeading = time.columns
     .map(column => `${names[column] ?? ''} ${headings[column]?.unit ?? ''}`)
     .join(' ')
@@ -160,7 +211,12 @@ export function* makePlan(sample: Sample): Steps<Plan | undefined> {
   return {
     time,
     values,
-    sensors,
+    labels: [
+      ...named.map(index => ({index, isNamed: true})),
+      ...[...unnamed.filter(isText), ...unnamed.filter(index => !isText(index))]
+        .slice(0, LABELS_TRIED)
+        .map(index => ({index, isNamed: false})),
+    ],
     zone: statedZone(timeHeading, notes),
     order:
       statedOrder(timeHeading) ??

@@ -3,16 +3,29 @@ import {fail, ok} from 'tools/result';
 import {asPart, type Steps} from 'tools/steps';
 import type {Result} from 'types';
 import {readDelimited} from './delimited';
-import {readJson} from './json';
-import {lineRecords, listedRecords, parseRecord, REMARK} from './jsonRecords';
+import {readJson} from './json/readJson';
+import {
+  documentRecords,
+  lineRecords,
+  parseRecord,
+  REMARK,
+} from './json/records';
 import {MAX_LOG_BYTES, Unreadable} from './limits';
 import {mendLineEnds} from './lines';
 import {decodeChunks, type TextChunk} from './text';
 import type {Log, LogFailure, LogOptions} from './types';
+import {readWorkbook} from './workbook/readWorkbook';
 
 export {MAX_LOG_BYTES};
 
 const JSON_START = /^\s*(?:\{\s*["}]|\[\s*(?:[{[\]]|$))/;
+/** Files that their first bytes give away, and what to say of each. */
+const OTHER_FORMATS = [
+  ['%PDF-', strings.logs.pdf],
+  ['\xd0\xcf\x11\xe0', strings.logs.oldWorkbook],
+  ['\x1f\x8b', strings.logs.archive],
+];
+const ZIP_START = 'PK\x03\x04';
 /** The share of the progress that reading the text takes; the rest is for the last passes. */
 const READING_SHARE = 0.99;
 
@@ -28,13 +41,8 @@ function isJsonLines(head: string): boolean {
   );
 }
 
-function* readAnyShape(
-  text: Iterable<TextChunk>,
-  options: LogOptions,
-): Steps<Log | undefined> {
-  const decoded = (function* () {
-    yield* text;
-  })();
+function* readText(bytes: Uint8Array, options: LogOptions): Steps<Log> {
+  const decoded = decodeChunks(bytes);
   const first = decoded.next().value;
   if (!first || (first.progress === 1 && first.text.trim() === '')) {
     throw new Unreadable('notALog', strings.logs.empty);
@@ -53,35 +61,24 @@ function* readAnyShape(
   if (isJsonLines(body)) {
     return yield* readJson(lineRecords(chunksFrom(body)), options);
   }
-  if (!JSON_START.test(body)) {
-    return yield* readDelimited(chunksFrom(first.text), options);
-  }
-  const log = yield* readJson(listedRecords(chunksFrom(body)), options);
-  // JSON Lines with one line so far is a document with no list of times.
-  const lone = {list: 0, envelope: '', records: [body], progress};
-  const isRecord = progress === 1 && !/\[\s*["\d]/.test(body);
-  return log ?? (isRecord ? yield* readJson([lone], options) : log);
+  return yield* JSON_START.test(body)
+    ? readJson(documentRecords(chunksFrom(body)), options)
+    : readDelimited(chunksFrom(first.text), options);
 }
 
-/** Reads a log that is already text. */
-export function* readText(
-  text: Iterable<TextChunk>,
-  options: LogOptions,
-): Steps<Result<Log, LogFailure>> {
-  try {
-    const log = yield* asPart(readAnyShape(text, options), 0, READING_SHARE);
-    if (!log?.times.length) {
-      return fail({reason: 'notALog', message: strings.logs.noTimes});
-    }
-    return log.columns.length > 0
-      ? ok(log)
-      : fail({reason: 'notALog', message: strings.logs.noReadings});
-  } catch (error) {
-    if (error instanceof Unreadable) {
-      return fail({reason: error.reason, message: error.message});
-    }
-    throw error;
+function readAnyFormat(bytes: Uint8Array, options: LogOptions): Steps<Log> {
+  if (bytes.length > MAX_LOG_BYTES) {
+    throw new Unreadable('tooLarge', strings.logs.tooLarge);
   }
+  const start = String.fromCharCode(...bytes.subarray(0, 8));
+  const other = OTHER_FORMATS.find(([mark]) => start.startsWith(mark));
+  if (other) {
+    throw new Unreadable('notALog', other[1]);
+  }
+  return (start.startsWith(ZIP_START) ? readWorkbook : readText)(
+    bytes,
+    options,
+  );
 }
 
 /** Reads a logger's file, whatever its shape. Run it with `runInSlices` or `runAtOnce`. */
@@ -89,7 +86,19 @@ export function* readLog(
   bytes: Uint8Array,
   options: LogOptions,
 ): Steps<Result<Log, LogFailure>> {
-  return bytes.length > MAX_LOG_BYTES
-    ? fail({reason: 'tooLarge', message: strings.logs.tooLarge})
-    : yield* readText(decodeChunks(bytes), options);
+  try {
+    const log = yield* asPart(readAnyFormat(bytes, options), 0, READING_SHARE);
+    if (log.times.length === 0) {
+      return fail({reason: 'notALog', message: strings.logs.noTimes});
+    }
+    return log.columns.length > 0
+      ? ok(log)
+      : fail({reason: 'notALog', message: strings.logs.noReadings});
+  } catch (error) {
+    if (error instanceof Unreadable) {
+      const {reason, message, orders} = error;
+      return fail({reason, message, ...(orders && {orders})});
+    }
+    throw error;
+  }
 }

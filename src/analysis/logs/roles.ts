@@ -7,8 +7,8 @@ import {
   wordsOf,
 } from './headings';
 import {isNumber} from './numbers';
-import {parseStamp} from './stamps';
-import {isSerialDate} from './timeColumns';
+import {parseTimestamp} from './time/timestamps';
+import {isSerialDate} from './time/timeColumns';
 
 /** What a column is for, when it is not the row's time. */
 export type Role = 'value' | 'unit' | 'sensor' | 'ignored';
@@ -19,14 +19,22 @@ export interface Surroundings {
   hasPlainValue: boolean;
   /** Neighbouring rows share a time, as they do with several sensors. */
   repeatsTimes: boolean;
+  /** Some column but the first holds numbers. */
+  hasLaterNumbers: boolean;
 }
 
 const UNIT = /^(?:.* )?(?:units?|uom|einheit|unit of measurement)$/;
 const SENSOR =
   /^(?:entity|sensor|device|probe|channel|logger|tank|metric|parameter|variable|quantity|topic|field|key|serial)(?: (?:id|name|no|number))?$/;
-const SENSOR_BESIDE_VALUE = /^(?:name|label|type|id|location|measurement|tag)$/;
+const SENSOR_BESIDE_VALUE =
+  /^(?:name|label|type|id|location|description|measurement|tag)$/;
 const STATE =
-  /^(?:ok|good|normal|err(?:or)?|fault|nan|null|n\/a|full|empty|low|high|on|off|true|false)$/i;
+  /^(?:ok|good|bad|normal|err(?:or)?|fault|alarm|warn(?:ing)?|nan|null|n\/a|-+|full|empty|lo|low|hi|high|on|off|open|closed|yes|no|true|false|[ap]m)$/i;
+/** These come round in turn, or change with the reading, and so could pass for sensors. */
+const NEVER_SENSOR =
+  /\b(?:(?:week)?day|week|month|hour|minute|sec(?:ond)?s?|ms|shift|initials?|by|staff|user|operator|status|state|alarms?|flags?|quality|notes?|comments?|remarks?|events?)\b/;
+const WEEKDAY =
+  /^(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?$/i;
 
 const isWhole = (cell: string) => /^\d+$/.test(cell);
 
@@ -35,9 +43,9 @@ function namesSensor(
   cells: string[],
   around: Surroundings,
 ): boolean {
-  const isText = cells.every(
-    cell => cell && !isNumber(cell) && !STATE.test(cell),
-  );
+  // A name may stand only on the first of its rows.
+  const isText =
+    cells[0] !== '' && !cells.some(cell => isNumber(cell) || STATE.test(cell));
   if (SENSOR.test(words)) {
     const numbered =
       words.includes(' ') || around.hasPlainValue || around.repeatsTimes;
@@ -45,6 +53,7 @@ function namesSensor(
   }
   return (
     isText &&
+    cells.every(Boolean) &&
     SENSOR_BESIDE_VALUE.test(words) &&
     (around.repeatsTimes ||
       (around.hasPlainValue &&
@@ -52,8 +61,26 @@ function namesSensor(
   );
 }
 
-/** Row numbers: a first column that goes up or down, mostly by one. */
-function countsRows(name: string, cells: string[]): boolean {
+/** Whether a column's cells are labels, which could tell sensors apart whatever its header is. */
+export function mayTellSensors(name: string, cells: string[]): boolean {
+  const isText = cells.every(cell => cell && !isNumber(cell));
+  const {kind, unit} = quantityOf(name);
+  const isCode =
+    cells.every(cell => /^\d\w*$/.test(cell) || (cell && !isNumber(cell))) &&
+    new Set(cells).size * 2 <= cells.length &&
+    kind === 'other' &&
+    unit === null;
+  return (
+    (isText || isCode) &&
+    !namesPlainValue(name) &&
+    !NEVER_SENSOR.test(wordsOf(name)) &&
+    !cells.some(cell => STATE.test(cell) || WEEKDAY.test(cell)) &&
+    !parseTimestamp(cells[0] ?? '')
+  );
+}
+
+/** Row numbers: whole numbers that go up or down, mostly by one. */
+export function countsRows(cells: string[]): boolean {
   const steps = cells
     .slice(1)
     .map((cell, row) => Number(cell) - Number(cells[row]));
@@ -61,9 +88,21 @@ function countsRows(name: string, cells: string[]): boolean {
     cells.every(isWhole) &&
     [1, -1].some(
       one => steps.filter(step => step === one).length * 2 > steps.length,
-    ) &&
+    )
+  );
+}
+
+/** A logger may put its own name, such as `Freezer Temp`, over its row numbers. */
+function isRowNumber(name: string, cells: string[], around: Surroundings) {
+  const {kind, unit} = quantityOf(name);
+  const countsEveryRow =
+    (cells.length >= 8 || Number(cells[0]) <= 1) &&
+    cells.every((cell, row) => Number(cell) === Number(cells[0]) + row);
+  return (
+    countsRows(cells) &&
     !namesPlainValue(name) &&
-    quantityOf(name).kind === 'other'
+    (kind === 'other' ||
+      (unit === null && countsEveryRow && around.hasLaterNumbers))
   );
 }
 
@@ -76,21 +115,23 @@ export function roleOf(
   const words = wordsOf(name);
   if (
     namesTime(name) &&
-    cells.some(cell => parseStamp(cell) || isSerialDate(cell, name))
+    cells.some(cell => parseTimestamp(cell) || isSerialDate(cell, name))
   ) {
     return 'ignored';
   }
   const holdsUnits = UNIT.test(words)
     ? !cells.some(isNumber) &&
       cells.some(cell => (around.hasPlainValue && cell) || knownUnit(cell))
-    : !name && cells.every(knownUnit);
+    : cells.every(knownUnit) &&
+      (!name || /^scale$/.test(words) || cells.some(cell => cell.length > 1));
   if (holdsUnits) {
     return 'unit';
   }
   if (namesSensor(words, cells, around)) {
     return 'sensor';
   }
-  return namesBookkeeping(name) || (index === 0 && countsRows(name, cells))
+  return namesBookkeeping(name) ||
+    (index === 0 && isRowNumber(name, cells, around))
     ? 'ignored'
     : 'value';
 }

@@ -2,12 +2,8 @@ import Papa from 'papaparse';
 
 export type Row = string[];
 
-/** Rows of equal width laid end to end: cell `c` of row `r` is at `r * stride + c`. */
-export interface Block {
-  cells: string[];
-  stride: number;
-  count: number;
-}
+/** The delimiter of columns that are lined up with spaces. */
+export const SPACES = ' ';
 
 /** A quote that stays open for longer than this was never closed. */
 const MAX_QUOTED_LENGTH = 16_384;
@@ -18,24 +14,55 @@ export const MAX_TEXT_LENGTH = 200;
 export const textAt = (row: Row | undefined, column: number) =>
   (row?.[column] ?? '').trim().slice(0, MAX_TEXT_LENGTH);
 
+export const tidy = (cell = '') =>
+  cell.slice(0, MAX_TEXT_LENGTH).replace(/\s+/g, ' ').trim();
+
 export const isBlank = (row: Row) => row.every(cell => cell.trim() === '');
 
-const parserFor = (delimiter: string) =>
-  new Papa.Parser({delimiter, newline: '\n'});
+/** Among spaces, these hold together: a quoted text, a date with a month's name, a clock with its ending, and a word with its unit. */
+const SPACED_CELL = new RegExp(
+  [
+    /"[^"]*"/,
+    /\d\d?\.? [a-z]{3,9}\.? \d{4}|[a-z]{3,9} +\d\d?,? \d{4}/,
+    /\S*\d:\d\d\S*(?: [ap]m\b)?(?: (?:utc|gmt|ces?t|[cemp][sd]t|[+-]\d\d:\d\d|[+-]0\d[03]0)\b)?/,
+    /\S+(?: [([][^)\]]*[)\]]| [°%]\S*)?/,
+  ]
+    .map(part => part.source)
+    .join('|'),
+  'gi',
+);
 
-const parse = (
-  text: string,
-  delimiter: string,
-  leaveOpenRow = false,
-): Papa.ParseResult<Row> => parserFor(delimiter).parse(text, 0, leaveOpenRow);
+/** A line of names may have single spaces within a name, if it has wider ones between them. */
+const spacesToTabs = (line: string) =>
+  (!/^\s*\d|\d:\d/.test(line) && /\S {2,}\S/.test(line)
+    ? line.trim().split(/ {2,}/)
+    : (line.match(SPACED_CELL) ?? [])
+  ).join('\t');
 
-/** Line by line, so that a stray quote spoils its own row and no other. */
-const splitEachLine = (text: string, delimiter: string): Row[] => {
-  const parser = parserFor(delimiter);
-  return text
-    .split('\n')
-    .flatMap((line): Row[] => parser.parse(line.trimEnd(), 0, false).data);
-};
+function parse(text: string, delimiter: string): Papa.ParseResult<Row> {
+  if (delimiter === SPACES) {
+    return parse(text.split('\n').map(spacesToTabs).join('\n'), '\t');
+  }
+  const result = Papa.parse<Row>(text, {delimiter, newline: '\n'});
+  if (text.endsWith('\n')) {
+    result.data.pop();
+  }
+  return result;
+}
+
+/** Where the last row starts, in text that ends inside a quoted cell. */
+function startOfOpenRow(text: string): number | undefined {
+  const from = Math.max(0, text.length - MAX_QUOTED_LENGTH);
+  const lines = text.slice(from).split('\n');
+  let start = text.length + 1;
+  for (const line of lines.slice(from > 0 ? 1 : 0).reverse()) {
+    start -= line.length + 1;
+    if (line.split('"').length % 2 === 0) {
+      return start;
+    }
+  }
+  return undefined;
+}
 
 /**
  * The rows of a piece of text. Unless it is the `last`, `rest` is a row that
@@ -46,65 +73,19 @@ export function splitRows(
   delimiter: string,
   last: boolean,
 ): {rows: Row[]; rest: string} {
-  const {data, errors, meta} = parse(text, delimiter, !last);
-  const rest = last ? '' : text.slice(meta.cursor);
-  return errors.length > 0 || rest.length > MAX_QUOTED_LENGTH
-    ? {rows: splitEachLine(text, delimiter), rest: ''}
-    : {rows: data, rest};
-}
-
-export function toBlock(rows: Row[], width: number): Block {
-  const cells = new Array<string>(rows.length * width).fill('');
-  for (let index = 0; index < rows.length; index++) {
-    const row = rows[index];
-    const filled = row.length < width ? row.length : width;
-    for (let column = 0, at = index * width; column < filled; column++) {
-      cells[at++] = row[column];
-    }
+  const {data, errors} = parse(text, delimiter);
+  if (errors.length === 0) {
+    return {rows: data, rest: ''};
   }
-  return {cells, stride: width, count: rows.length};
-}
-
-export const rowAt = ({cells, stride}: Block, row: number): Row =>
-  cells.slice(row * stride, (row + 1) * stride);
-
-/** The text with its quotes dropped, unless they guard a delimiter or a line end. */
-function unquoted(text: string, delimiter: string): string | undefined {
-  const parts = text.split('"');
-  let inside = '';
-  for (let at = 1; at < parts.length; at += 2) {
-    inside += parts[at];
+  const start = last ? undefined : startOfOpenRow(text);
+  const before = start !== undefined && parse(text.slice(0, start), delimiter);
+  if (before && before.errors.length === 0) {
+    return {rows: before.data, rest: text.slice(start)};
   }
-  return inside.includes(delimiter) || inside.includes('\n')
-    ? undefined
-    : parts.join('');
-}
-
-/**
- * Whole lines of `width` cells each are split as one long row, with each line
- * end as a cell. That spares an array for every row, which on Hermes is over
- * half the cost of splitting.
- */
-export function splitEvenRows(
-  lines: string,
-  delimiter: string,
-  width: number,
-): Block | undefined {
-  const text = lines.includes('"') ? unquoted(lines, delimiter) : lines;
-  if (text === undefined) {
-    return undefined;
-  }
-  const joined = text.replaceAll('\n', `${delimiter}\0${delimiter}`);
-  const count = (joined.length - text.length) / 2;
-  const cells = parse(joined, delimiter).data[0];
-  const stride = width + 1;
-  if (cells?.length !== count * stride + 1) {
-    return undefined;
-  }
-  for (let at = width, end = cells.length; at < end; at += stride) {
-    if (cells[at] !== '\0') {
-      return undefined;
-    }
-  }
-  return {cells, stride, count};
+  // Line by line, so that a stray quote spoils its own row and no other.
+  const lines = text.split('\n');
+  return {
+    rows: lines.flatMap(line => parse(line.trimEnd(), delimiter).data),
+    rest: '',
+  };
 }

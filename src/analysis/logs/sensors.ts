@@ -1,79 +1,141 @@
+/** Sorts the rows of a table by sensor, where one column holds several sensors' readings. */
+import {inStretches} from 'analysis/seriesOrder';
+import type {Steps} from 'tools/steps';
 import {checkSize} from './columns';
-import {namesPlainValue, quantityOf} from './headings';
+import type {Labels} from './labels';
+import type {LabelColumn} from './plan';
+import {isNewestFirst} from './time/epochTimes';
 
-import type {Plan, ValueColumn} from './plan';
-import {textAt, type Block} from './rows';
+export type SensorColumn = LabelColumn & Labels;
 
-/** The rows of one sensor, in a file whose rows each name their sensor or unit. */
 export interface Sensor {
-  /** The cells that name it, by column. */
-  cells: Map<number, string>;
-  rows: number[];
+  /** Its label in each of the columns that tell the sensors apart. */
+  labels: string[];
+  /** None where it has every row. */
+  rows?: number[];
 }
 
-/** Sorts rows by the sensor and units that they name. */
-export class Sensors {
-  private readonly byName = new Map<string, Sensor>();
-  private readonly columns: number[];
-  private last?: Sensor;
+interface Table {
+  times: Float64Array;
+  /** Some column's readings. */
+  values?: Float64Array;
+  columns: SensorColumn[];
+}
 
-  constructor(private readonly plan: Plan) {
-    const units = plan.values.flatMap(({unitColumn}) => unitColumn ?? []);
-    this.columns = [...new Set([...plan.sensors, ...units])];
-  }
-
-  get all(): Sensor[] {
-    return [...this.byName.values()];
-  }
-
-  add({cells, stride, count}: Block, firstRow: number): void {
-    const {columns} = this;
-    for (let row = 0; row < count && columns.length > 0; row++) {
-      const at = row * stride;
-      let name = '';
-      for (let part = 0; part < columns.length; part++) {
-        name += cells[at + columns[part]].trim() + '\n';
+/**
+ * Whether a column's labels are sensors, and not states or places of one
+ * sensor. When the label changes to another sensor, time stands still or goes
+ * back; or that sensor keeps its own pace, or goes on from its own last value.
+ */
+function* labelsAreSensors(
+  {ids}: SensorColumn,
+  {times, values, columns}: Table,
+  sensors: Sensor[],
+): Steps<boolean> {
+  const direction = isNewestFirst(times) ? -1 : 1;
+  const count = {changes: 0, back: 0, onPace: 0, ownValue: 0, against: 0};
+  for (const {rows} of sensors) {
+    const lastRows: number[] = [];
+    const lastGaps: number[] = [];
+    yield* inStretches((rows ?? times).length, (from, to) => {
+      for (let own = from; own < to; own++) {
+        const row = rows ? rows[own] : own;
+        const before = rows ? rows[own - 1] : own - 1;
+        const id = ids[row];
+        const last = lastRows[id];
+        const gap = Math.abs(times[row] - times[last]);
+        const step = direction * (times[row] - times[before]);
+        if (own > 0 && id !== ids[before]) {
+          count.changes++;
+          const pace = gap / lastGaps[id];
+          const isOnPace = pace > 0.75 && pace < 1.33;
+          const isOwnValue =
+            values !== undefined &&
+            3 * Math.abs(values[row] - values[last]) <
+              Math.abs(values[row] - values[before]);
+          if (step <= 0) {
+            count.back++;
+          } else if (isOnPace || isOwnValue) {
+            count[isOnPace ? 'onPace' : 'ownValue']++;
+          } else if (last === undefined || lastGaps[id] >= 0) {
+            count.against++;
+          }
+        } else if (step === 0 && haveSameLabels(columns, row, before)) {
+          count.against++;
+        }
+        lastRows[id] = row;
+        lastGaps[id] = gap;
       }
-      // A row that names nothing, such as an event, stays with the one before.
-      if (name.length > columns.length || !this.last) {
-        this.last = this.byName.get(name) ?? this.create(name, cells, at);
+    });
+  }
+  const {changes, back, onPace, ownValue, against} = count;
+  // Now and then, a row unlike its neighbours is a spike, as when a door opens.
+  const takesTurns = changes * 3 > times.length;
+  const inFavour = back + onPace + (takesTurns ? ownValue : 0);
+  return (
+    (back > 0 || inFavour > 2) &&
+    inFavour >= 3 * (against + (takesTurns ? 0 : ownValue))
+  );
+}
+
+const haveSameLabels = (columns: Labels[], row: number, other: number) =>
+  columns.every(({ids}) => ids[row] === ids[other]);
+
+/** Splits each sensor's rows by one more column. A row with no label stays with the one before. */
+function* splitBy({ids, texts}: Labels, sensors: Sensor[]): Steps<Sensor[]> {
+  const split: Sensor[] = [];
+  for (const {labels, rows} of sensors) {
+    const byId: number[][] = [];
+    let last = 0;
+    yield* inStretches((rows ?? ids).length, (from, to) => {
+      for (let own = from; own < to; own++) {
+        const row = rows ? rows[own] : own;
+        const id = (last = ids[row] || last);
+        if (!byId[id]) {
+          byId[id] = [];
+          split.push({labels: [...labels, texts[id]], rows: byId[id]});
+        }
+        byId[id].push(row);
       }
-      this.last.rows.push(firstRow + row);
+    });
+    checkSize(0, split.length);
+  }
+  return split;
+}
+
+/** A table's sensors, and the columns that name them. */
+export function* findSensors(
+  table: Table,
+): Steps<{sensors: Sensor[]; naming: SensorColumn[]}> {
+  let sensors: Sensor[] = [{labels: []}];
+  const naming: SensorColumn[] = [];
+  for (const column of table.columns) {
+    const {isNamed, texts} = column;
+    if (isNamed && texts.length <= 2) {
+      sensors.forEach(({labels}) => labels.push(texts[1] ?? ''));
+      naming.push(column);
+    } else if (
+      isNamed ||
+      (texts.length > 2 &&
+        (texts.length - 1) * 2 <= table.times.length &&
+        (yield* labelsAreSensors(column, table, sensors)))
+    ) {
+      sensors = yield* splitBy(column, sensors);
+      naming.push(column);
     }
   }
+  return {sensors, naming};
+}
 
-  /** The name, kind and unit of a column for one sensor. */
-  describe(column: ValueColumn, sensor: Sensor | undefined, cellUnit?: string) {
-    const {all} = this;
-    const cell = (index = -1) => sensor?.cells.get(index) ?? '';
-    const differs = (index = -1) =>
-      all.some(other => other.cells.get(index) !== sensor?.cells.get(index));
-    const plain = namesPlainValue(column.name);
-    const telling = this.plan.sensors.filter(differs);
-    // Of a key and a label, the last alone will do if no other sensor shares it.
-    const last = telling.at(-1) ?? -1;
-    const isOwn =
-      all.filter(other => other.cells.get(last) === cell(last)).length === 1;
-    const label = (isOwn ? [last] : telling).map(cell).join(' ');
-    const about = plain ? this.plan.sensors.map(cell).join(' ') : '';
-    return {
-      name: label && plain ? label : `${label} ${column.name}`.trim(),
-      ...quantityOf(
-        about || [column.name, column.key].join(' ').trim(),
-        cellUnit ?? (cell(column.unitColumn) || column.unit),
-      ),
-    };
-  }
-
-  private create(name: string, cells: string[], at: number): Sensor {
-    checkSize(0, this.byName.size + 1);
-    const sensor = {
-      cells: new Map(
-        this.columns.map(column => [column, textAt(cells, at + column)]),
-      ),
-      rows: [],
-    };
-    this.byName.set(name, sensor);
-    return sensor;
-  }
+/** What tells a sensor from the others. Of a key and a name, the last will do if it is its own. */
+export function nameOf({labels}: Sensor, all: Sensor[]): string {
+  const telling = labels
+    .map((label, at) => ({
+      label,
+      sharers: all.filter(other => other.labels[at] === label).length,
+    }))
+    .filter(({sharers}) => sharers < all.length);
+  return (telling.at(-1)?.sharers === 1 ? telling.slice(-1) : telling)
+    .map(({label}) => label)
+    .join(' ');
 }

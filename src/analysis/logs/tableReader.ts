@@ -1,62 +1,21 @@
-import {strings} from 'strings';
 import type {Steps} from 'tools/steps';
 import {checkSize} from './columns';
-import {namesTime, opensTable, quantityOf} from './headings';
+import {explainNoTimes} from './explain';
+import {headingsOf} from './header';
+import {opensTable, quantityOf} from './headings';
 import type {Layout} from './layout';
 import {Unreadable} from './limits';
 import {LogBuilder, type Untimed} from './logBuilder';
 import {isNumber} from './numbers';
 import {makePlan, type Plan} from './plan';
-import {isBlank, MAX_TEXT_LENGTH, textAt, toBlock, type Row} from './rows';
-import {findTimeSource} from './timeColumns';
+import {isBlank, SPACES, tidy, type Row} from './rows';
+import type {Log, LogOptions} from './types';
 
-const CELLS_PER_BLOCK = 2048;
+const CELLS_PER_STEP = 8192;
 const NOTES_KEPT = 100;
 
 const SUMMARY =
   /^(?:total|sum|min|max|av[ge]|mean|count|mkt|std|gesamt|mittel)/i;
-
-const tidy = (cell = '') =>
-  cell.slice(0, MAX_TEXT_LENGTH).replace(/\s+/g, ' ').trim();
-
-/** A header lacks a cell where the time has no name, or has a comma before its clock. */
-function aligned(header: Row | undefined, sample: Row[]): Row | undefined {
-  if (
-    !header ||
-    !sample.every(
-      row => row.length === header.length + 1 && textAt(row, header.length),
-    )
-  ) {
-    return header;
-  }
-  const last = findTimeSource(sample, [])?.columns.at(-1);
-  return last === undefined || namesTime(textAt(header, last))
-    ? header
-    : [...header.slice(0, last), '', ...header.slice(last)];
-}
-
-/** The header's width, unless most rows go beyond it. */
-function widthOf(
-  header: Row | undefined,
-  sample: Row[],
-  delimiter: string,
-): number {
-  const widths = sample.map(row => row.length).sort((a, b) => a - b);
-  if (!header) {
-    return widths[widths.length - 1];
-  }
-  const overflowing = sample.filter(row =>
-    row.slice(header.length).some(cell => /^\d+\s*$/.test(cell)),
-  );
-  if (
-    delimiter === ',' &&
-    overflowing.length * 4 > sample.length &&
-    !sample.some(row => row.some(cell => /^\s*[+-]?\d+\.\d+\s*$/.test(cell)))
-  ) {
-    throw new Unreadable('ambiguous', strings.logs.commaSplitsNumbers);
-  }
-  return Math.max(header.length, widths[(widths.length - 1) >> 1]);
-}
 
 /** Sorts out rows without a time. A header may repeat, as after a restart, but not change. */
 function classifier(plan: Plan, headerRows: Row[], header?: Row) {
@@ -64,7 +23,7 @@ function classifier(plan: Plan, headerRows: Row[], header?: Row) {
   const spell = (row: Row) =>
     row
       .map(cell => tidy(cell))
-      .filter(cell => cell && cell !== '\0')
+      .filter(Boolean)
       .join(', ');
   const repeats = new Set(
     ['', ...headerRows.map(spell)].map(line => line.toLowerCase()),
@@ -103,45 +62,79 @@ function classifier(plan: Plan, headerRows: Row[], header?: Row) {
   };
 }
 
+function haveLength(rows: Row[], cells: number): boolean {
+  let row = rows.length - 1;
+  while (row >= 0 && rows[row].length === cells) {
+    row--;
+  }
+  return row < 0;
+}
+
+export interface TableReader {
+  addRows(rows: Row[], progress: number): Steps<void>;
+  finish(options: LogOptions): Steps<Log>;
+}
+
 /** Reads rows that are already split, by the layout found among them. */
-export function* startTable(rows: Row[], layout: Layout, delimiter?: string) {
-  const header = aligned(rows[layout.header ?? -1], layout.sample);
-  const units = rows[layout.unitsRow ?? -1] as Row | undefined;
-  const width = widthOf(header, layout.sample, delimiter ?? '');
+export function* startTable(
+  rows: Row[],
+  layout: Layout,
+  delimiter?: string,
+): Steps<TableReader | undefined> {
+  const {sample, start} = layout;
+  const header = rows[layout.header ?? -1] as Row | undefined;
+  const lengths = sample.map(row => row.length).sort((a, b) => a - b);
+  const usual = lengths[(lengths.length - 1) >> 1];
+  const width = Math.max(usual, header?.length ?? lengths[lengths.length - 1]);
   checkSize(0, width);
-  const above = rows
-    .slice(0, layout.header ?? layout.start)
-    .filter(row => !isBlank(row));
-  const plan = yield* makePlan({
-    headings: Array.from({length: width}, (_, column) => ({
-      name: textAt(header, column).replace(/\s*[\r\n]\s*/g, ' '),
-      unit: tidy(units?.[column]).replace(/^[([]?-*[)\]]?$/, ''),
-    })),
-    rows: layout.sample,
-    notes: above
-      .filter(
-        (_, line) => line < NOTES_KEPT || line >= above.length - NOTES_KEPT,
-      )
-      .map(row => tidy(row.join(' ').slice(0, 120))),
+  const headings = yield* headingsOf(
+    {header, units: rows[layout.unitsRow ?? -1], sample, width},
     delimiter,
-  });
+  );
+  const notes = rows
+    .slice(0, layout.header ?? start)
+    .filter(row => !isBlank(row))
+    .filter(
+      (_, line, all) => line < NOTES_KEPT || line >= all.length - NOTES_KEPT,
+    )
+    .map(row => tidy(row.join(' ').slice(0, 120)));
+  const plan = yield* makePlan({headings, rows: sample, notes, delimiter});
   if (!plan) {
     return undefined;
   }
-  const headerRows = rows.slice(Math.max(0, layout.start - 20), layout.start);
+  const headerRows = rows.slice(Math.max(0, start - 20), start);
   const builder = new LogBuilder(plan, classifier(plan, headerRows, header));
-  function* addRows(more: Row[], progress: number): Steps<void> {
-    // Numbers beyond the last column mean that cells have slipped, as when two rows run together.
-    const sound = more.filter(
-      row => row.length <= width || !row.slice(width).some(isNumber),
-    );
-    const filled = sound.filter(row => row.length > 1 || !isBlank(row));
-    builder.passOver(more.length - filled.length, more.length - sound.length);
-    const size = Math.ceil(CELLS_PER_BLOCK / width);
-    for (let from = 0; from < filled.length; from += size) {
-      builder.add(toBlock(filled.slice(from, from + size), width));
-      yield progress;
-    }
-  }
-  return {builder, width, addRows};
+  const lastNumber = sample[lengths.length >> 1]
+    .map(isNumber)
+    .lastIndexOf(true);
+  // Numbers beyond the last column mean that cells have slipped, as when two
+  // rows run together. So does a short row among spaces, where no cell is empty.
+  const hasSlipped = (row: Row) =>
+    row.slice(width).some(isNumber) ||
+    (delimiter === SPACES &&
+      row.length <= lastNumber &&
+      /^\d/.test(row[plan.time.columns.at(-1) ?? 0] ?? '') &&
+      row.length > 1);
+  return {
+    *addRows(all, progress) {
+      let filled = all;
+      if (!haveLength(all, usual)) {
+        const sound = all.filter(row => !hasSlipped(row));
+        filled = sound.filter(row => row.length > 1 || !isBlank(row));
+        builder.passOver(all.length - filled.length, all.length - sound.length);
+      }
+      const size = Math.ceil(CELLS_PER_STEP / width);
+      for (let from = 0; from < filled.length; from += size) {
+        builder.add(filled.slice(from, from + size));
+        yield progress;
+      }
+    },
+    *finish(options) {
+      const log = yield* builder.finish(options);
+      if (log.times.length === 0) {
+        throw new Unreadable('notALog', explainNoTimes(rows));
+      }
+      return log;
+    },
+  };
 }

@@ -2,7 +2,6 @@ import {getBOMEncoding, TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import {detect} from 'jschardet';
 
 const CHUNK_BYTES = 16 * 1024;
-const DETECTION_BYTES = 64 * 1024;
 /** With ASCII among them, a plain file is told at once, without scoring the others. */
 const ENCODINGS = ['ascii', 'UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'];
 
@@ -15,7 +14,7 @@ export interface TextChunk {
 function encodingOf(bytes: Uint8Array): string {
   const encoding =
     getBOMEncoding(bytes) ??
-    detect(bytes.subarray(0, DETECTION_BYTES), {detectEncodings: ENCODINGS})
+    detect(bytes.subarray(0, CHUNK_BYTES), {detectEncodings: ENCODINGS})
       .encoding;
   // The detector writes `utf-16-le` where the decoder wants `utf-16le`.
   return encoding === null || encoding === 'ascii'

@@ -1,6 +1,6 @@
 import type {Kind, Zone} from 'types';
 
-export type DateOrder = 'dmy' | 'mdy';
+export type DateOrder = 'dmy' | 'mdy' | 'ymd';
 
 export interface LogOptions {
   /** The device's clock, for rows with no offset of their own. */
@@ -40,4 +40,6 @@ export interface LogFailure {
   reason: 'tooLarge' | 'notALog' | 'dateOrderUnknown' | 'ambiguous';
   /** One line for a person that names the cause. */
   message: string;
+  /** With `dateOrderUnknown`, the orders that fit the file. */
+  orders?: DateOrder[];
 }

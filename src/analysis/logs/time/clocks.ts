@@ -1,6 +1,6 @@
 import {DAY, HOUR, MINUTE, SECOND} from 'tools/time';
 import {findZone} from 'tools/zone';
-import {remembering} from './remember';
+import {memoize} from '../cache';
 
 /** Zone abbreviations with one meaning, in hours. CST, IST and the like have several. */
 const ABBREVIATIONS = new Map(
@@ -29,7 +29,7 @@ const ENDING =
 const MAX_CLOCK_LENGTH = 64;
 
 /** What follows the figures: AM or PM, then an offset. */
-const parseEnding = remembering(text => {
+const parseEnding = memoize(text => {
   const match = ENDING.exec(text);
   if (!match) {
     return null;
@@ -40,12 +40,12 @@ const parseEnding = remembering(text => {
   return offset === undefined && /\d/.test(zone) ? null : {half, offset};
 });
 
-const parseMinute = remembering(text => {
+const parseMinute = memoize(text => {
   const match = /^\s*(\d\d?):([0-5]\d)$/.exec(text);
   return match && Number(match[1]) * HOUR + Number(match[2]) * MINUTE;
 });
 
-const parseSecond = remembering(text =>
+const parseSecond = memoize(text =>
   /^:(?:[0-5]\d|60)$/.test(text) ? Number(text.slice(1)) * SECOND : null,
 );
 

@@ -1,17 +1,18 @@
 import {parseOffset} from './clocks';
 import {fromSerialDays} from './dates';
-import {namesBookkeeping, namesTime, wordsOf} from './headings';
-import {textAt, type Block, type Row} from './rows';
-import {parseStamp} from './stamps';
+import {namesBookkeeping, namesTime, opensTable, wordsOf} from '../headings';
+import {textAt, type Row} from '../rows';
+import {parseTimestamp} from './timestamps';
 
 /** Where a row's time is written. */
 export interface TimeSource {
   columns: number[];
-  /** Makes one stamp of the row that starts at `at`, unless its cell is one as it stands. */
-  compose?: (cells: string[], at: number) => string;
+  /** Makes one timestamp of a row, unless its cell is one as it stands. */
+  compose?: (row: Row) => string;
 }
 
 const ROWS_SAMPLED = 16;
+const BARE_CLOCK = /^(?:\d{1,6}|\d+[.,h]\d+)$/;
 const PARTS = [
   /^(?:year|yyyy|yr|jahr)$/,
   /^(?:month|mon?|monat)$/,
@@ -41,11 +42,11 @@ export function timeInParts(names: string[]): TimeSource | undefined {
   const clock = words.indexOf('time');
   return {
     columns: [...places, clock].filter(place => place >= 0),
-    compose(cells, at) {
+    compose(row) {
       const [year, month, day, ...rest] = places.map(place =>
-        place < 0 ? '00' : (cells[at + place] ?? '').trim().padStart(2, '0'),
+        place < 0 ? '00' : (row[place] ?? '').trim().padStart(2, '0'),
       );
-      return `${year}-${month}-${day} ${clock < 0 ? rest.join(':') : cells[at + clock]}`;
+      return `${year}-${month}-${day} ${clock < 0 ? rest.join(':') : row[clock]}`;
     },
   };
 }
@@ -59,8 +60,8 @@ export const isSerialDate = (cell = '', name = '') =>
 function serialSource(column: number, clock?: number): TimeSource {
   return {
     columns: clock === undefined ? [column] : [column, clock],
-    compose(cells, at) {
-      const cell = cells[at + column];
+    compose(row) {
+      const cell = row[column];
       if (!isSerialDate(cell, 'date')) {
         return '';
       }
@@ -68,33 +69,55 @@ function serialSource(column: number, clock?: number): TimeSource {
       const iso = new Date(fromSerialDays(days)).toISOString();
       return clock === undefined
         ? iso.slice(0, 19)
-        : iso.slice(0, 11) + cells[at + clock];
+        : iso.slice(0, 11) + row[clock];
     },
   };
 }
 
-/** The column of clocks that belongs to a column of dates: the nearest, looking right first. */
-function clockColumn(rows: Row[], date: number, width: number) {
-  return Array.from({length: width}, (_, column) => column)
+/**
+ * The column of clocks that belongs to a column of dates: the nearest, looking
+ * right first. Figures such as `0930` count only under a header such as `Time`.
+ */
+function clockColumn(
+  rows: Row[],
+  names: string[],
+  date: number,
+  width: number,
+) {
+  const nearest = Array.from({length: width}, (_, column) => column)
     .sort((a, b) => Math.abs(a - date - 0.1) - Math.abs(b - date - 0.1))
-    .slice(1, 9)
-    .find(column => mostly(cellsOf(rows, column), isClock));
+    .slice(1, 9);
+  return (
+    nearest.find(column => mostly(cellsOf(rows, column), isClock)) ??
+    nearest.find(
+      column =>
+        opensTable(names[column] ?? '') &&
+        mostly(cellsOf(rows, column), cell => BARE_CLOCK.test(cell)),
+    )
+  );
 }
 
 function withClock(rows: Row[], date: number, clock: number): TimeSource {
   const half = mostly(cellsOf(rows, clock + 1), cell => /^[ap]m$/i.test(cell));
   const midnights = cellsOf(rows, date).some(cell => cell.includes(':'));
+  const clocks = cellsOf(rows, clock);
+  const longest = Math.max(...clocks.map(cell => cell.length));
+  // A spreadsheet drops the zeros before `0930`.
+  const figures = mostly(clocks, cell => /^\d+$/.test(cell))
+    ? Math.max(4, longest + (longest % 2))
+    : 0;
   return {
     columns: half ? [date, clock, clock + 1] : [date, clock],
-    compose(cells, at) {
-      const day = cells[at + date];
-      const time = cells[at + clock];
+    compose(row) {
+      const day = row[date] ?? '';
+      const cell = row[clock] ?? '';
+      const time = figures && cell ? cell.trim().padStart(figures, '0') : cell;
       // Without its clock a row has no time; it must not land on midnight.
-      return time === undefined || time.length < 4
+      return time.length < 4
         ? ''
         : (midnights ? day.replace(/[ T]\d\d?:.*/, '') : day) +
             ' ' +
-            (half ? time + cells[at + clock + 1] : time);
+            (half ? time + row[clock + 1] : time);
     },
   };
 }
@@ -102,23 +125,23 @@ function withClock(rows: Row[], date: number, clock: number): TimeSource {
 function rate(rows: Row[], names: string[], column: number, width: number) {
   const name = names[column] ?? '';
   const cells = cellsOf(rows, column);
-  const stamps = cells.flatMap(cell => parseStamp(cell) ?? []);
+  const stamps = cells.flatMap(cell => parseTimestamp(cell) ?? []);
   const named = namesTime(name);
   if (stamps.length === 0) {
     return cells.some(cell => isSerialDate(cell, name))
       ? {
-          source: serialSource(column, clockColumn(rows, column, width)),
+          source: serialSource(column, clockColumn(rows, names, column, width)),
           score: 0,
         }
       : undefined;
   }
   const inFigures = cells.every(cell => /^[\s\d]*(?:[.,]\d+)?\s*$/.test(cell));
   const clocks = stamps.some(stamp => stamp.time !== 0);
-  const clock = clocks ? undefined : clockColumn(rows, column, width);
+  const clock = clocks ? undefined : clockColumn(rows, names, column, width);
   const source =
     clock === undefined ? {columns: [column]} : withClock(rows, column, clock);
   const varies =
-    new Set(rows.map(row => source.compose?.(row, 0) ?? row[column])).size > 1;
+    new Set(rows.map(row => source.compose?.(row) ?? row[column])).size > 1;
   // A serial number or a meter's total can pass for an epoch.
   if (
     inFigures &&
@@ -142,18 +165,18 @@ function withOffsetColumn(
   rows: Row[],
   names: string[],
 ): TimeSource {
-  const {columns, compose = (cells, at) => cells[at + columns[0]]} = source;
+  const {columns, compose = row => row[columns[0]]} = source;
   const column = names.findIndex(
     (name, place) =>
       /^(?:(?:utc|tz|gmt) offset|time ?zone|tz)$/.test(wordsOf(name)) &&
       mostly(cellsOf(rows, place), cell => parseOffset(cell) !== undefined),
   );
-  const stamp = parseStamp(compose(rows[0] ?? [], 0) ?? '');
+  const stamp = parseTimestamp(compose(rows[0] ?? []) ?? '');
   return column < 0 || stamp?.form !== 'dateAndClock' || stamp.statesOffset
     ? source
     : {
         columns: [...columns, column],
-        compose: (cells, at) => `${compose(cells, at)} ${cells[at + column]}`,
+        compose: row => `${compose(row)} ${row[column]}`,
       };
 }
 
@@ -175,20 +198,4 @@ export function findTimeSource(
   }
   const source = best?.source ?? timeInParts(names);
   return source && withOffsetColumn(source, rows, names);
-}
-
-/** A block's times as one column of stamps. */
-export function stampsOf(
-  block: Block,
-  {columns, compose}: TimeSource,
-): [Block, number] {
-  if (!compose) {
-    return [block, columns[0]];
-  }
-  const {cells, stride, count} = block;
-  const stamps = new Array<string>(count);
-  for (let row = 0; row < count; row++) {
-    stamps[row] = compose(cells, row * stride);
-  }
-  return [{cells: stamps, stride: 1, count}, 0];
 }

@@ -1,16 +1,18 @@
 import {HOLD_INTERVALS} from 'analysis/series';
 import {strings} from 'strings';
 import {DAY} from 'tools/time';
-import type {Order, WrittenDate} from './dates';
-import {Unreadable} from './limits';
-import type {DateRuns} from './timeReader';
-import type {DateOrder} from './types';
+import type {WrittenDate} from './dates';
+import {Unreadable} from '../limits';
+import type {DateChanges} from './timeReader';
+import type {DateOrder} from '../types';
 
 const SPACINGS_SAMPLED = 2000;
 const MIDNIGHTS_SAMPLED = 2000;
+/** `14-03-25` is not taken for a log of 2014 unless its rows or the person say so. */
+const EARLIEST_YEAR_FIRST = Date.UTC(2020, 0, 1);
 
 /** The order that a format such as `dd/MM/yyyy` or `TT.MM.JJJJ` names. */
-export function statedOrder(text: string): Order | undefined {
+export function statedOrder(text: string): DateOrder | undefined {
   const format =
     /\b(d{1,2}|tt|jj|m{1,2}|yy)[-/. ](d{1,2}|m{1,2})[-/. ](?:yy|jj|aa|dd)/i.exec(
       text,
@@ -26,12 +28,12 @@ export function statedOrder(text: string): Order | undefined {
 }
 
 /** The median step between rows of the same day, if any day has two. */
-function usualSpacing({firstRows}: DateRuns, clocks: Float64Array): number {
+function usualSpacing({firstRows}: DateChanges, clocks: Float64Array): number {
   const steps: number[] = [];
   const end = Math.min(clocks.length, 10 * SPACINGS_SAMPLED);
-  for (let row = 1, run = 1; row < end; row++) {
-    if (row === firstRows[run]) {
-      run++;
+  for (let row = 1, next = 1; row < end; row++) {
+    if (row === firstRows[next]) {
+      next++;
     } else if (clocks[row] !== clocks[row - 1]) {
       if (
         steps.push(Math.abs(clocks[row] - clocks[row - 1])) === SPACINGS_SAMPLED
@@ -45,15 +47,16 @@ function usualSpacing({firstRows}: DateRuns, clocks: Float64Array): number {
 
 /** The only order, if there is one, in which rows cross midnight at their usual spacing. */
 function orderByMidnights(
-  orders: Order[],
-  runs: DateRuns,
+  orders: DateOrder[],
+  changes: DateChanges,
   clocks: Float64Array,
-): Order | undefined {
-  const longest = HOLD_INTERVALS * usualSpacing(runs, clocks);
-  const changes = runs.firstRows.slice(1, MIDNIGHTS_SAMPLED);
+): DateOrder | undefined {
+  const longest = HOLD_INTERVALS * usualSpacing(changes, clocks);
+  const rows = changes.firstRows.slice(1, MIDNIGHTS_SAMPLED);
   const fitting = orders.filter(order =>
-    changes.some((row, index) => {
-      const days = runs.dates[index + 1][order] - runs.dates[index][order];
+    rows.some((row, index) => {
+      const days =
+        changes.dates[index + 1][order] - changes.dates[index][order];
       return (
         days !== 0 && Math.abs(days + clocks[row] - clocks[row - 1]) <= longest
       );
@@ -73,16 +76,28 @@ const onlyYearsChange = (dates: WrittenDate[]) =>
         (index === 0 || Math.abs(ymd - dates[index - 1].ymd) === DAY),
     );
 
+/** Year first gives a recent year, and spreads the rows no wider than `usual` does. */
+function mayBeYearFirst(dates: WrittenDate[], usual: DateOrder): boolean {
+  const first = dates[0];
+  const last = dates[dates.length - 1];
+  const span = (order: DateOrder) => Math.abs(last[order] - first[order]);
+  return (
+    first?.ymd >= EARLIEST_YEAR_FIRST &&
+    (first.ymd !== first[usual] || last.ymd !== last[usual]) &&
+    span('ymd') <= span(usual)
+  );
+}
+
 /** Decides the order for a whole file from what it holds, and never by a guess. */
 export function decideOrder(
-  runs: DateRuns,
+  changes: DateChanges,
   clocks: Float64Array,
-  stated: Order | undefined,
+  stated: DateOrder | undefined,
   answer: DateOrder | undefined,
-): Order {
-  const against: Partial<Record<Order, WrittenDate>> = {};
+): DateOrder {
+  const against: Partial<Record<DateOrder, WrittenDate>> = {};
   let open: WrittenDate | undefined;
-  for (const date of runs.dates) {
+  for (const date of changes.dates) {
     if (date.dmy !== date.mdy) {
       open ??= date;
       against.dmy ??= Number.isNaN(date.dmy) ? date : undefined;
@@ -96,9 +111,12 @@ export function decideOrder(
   if (stated && possible.includes(stated)) {
     return stated;
   }
-  const byMidnights = orderByMidnights(possible, runs, clocks);
+  const byMidnights = orderByMidnights(possible, changes, clocks);
   // Year first with two figures is rare, so it needs the rows to show it.
-  if (byMidnights === 'ymd' || (!against.ymd && onlyYearsChange(runs.dates))) {
+  if (
+    byMidnights === 'ymd' ||
+    (!against.ymd && onlyYearsChange(changes.dates))
+  ) {
     return 'ymd';
   }
   if (against.dmy && against.mdy) {
@@ -107,15 +125,24 @@ export function decideOrder(
       strings.logs.mixedDateOrder(against.mdy.text, against.dmy.text),
     );
   }
-  if (against.dmy || against.mdy || !open) {
-    return against.dmy ? 'mdy' : 'dmy';
+  const usual = possible.filter(order => order !== 'ymd');
+  if (byMidnights || (answer === 'ymd' && !against.ymd)) {
+    return byMidnights ?? 'ymd';
   }
-  const order = byMidnights ?? (/\d\./.test(open.text) ? 'dmy' : answer);
-  if (!order) {
-    throw new Unreadable(
-      'dateOrderUnknown',
-      strings.logs.dateOrderUnknown(open.text),
-    );
+  const [first] = changes.dates;
+  const hasDots = /\d\./.test((open ?? first)?.text ?? '');
+  const yearMayLead =
+    !against.ymd && !answer && mayBeYearFirst(changes.dates, usual[0]);
+  if (hasDots || (!yearMayLead && (usual.length === 1 || !open))) {
+    return usual[0];
   }
-  return order;
+  if (answer && answer !== 'ymd') {
+    return answer;
+  }
+  const orders = yearMayLead ? possible : usual;
+  throw new Unreadable(
+    'dateOrderUnknown',
+    strings.logs.dateOrderUnknown((open ?? first).text, orders),
+    orders,
+  );
 }

@@ -1,23 +1,24 @@
-const MAX_REMEMBERED = 8192;
+const MAX_ENTRIES = 8192;
 
 /** Logs repeat the same few texts, so each is worked out once, up to a bound. */
-export function keep<Value>(
+export function addToCache<Value>(
   known: Map<string, Value>,
   text: string,
   value: Value,
 ): Value {
-  if (known.size < MAX_REMEMBERED && text.length <= 40) {
+  if (known.size < MAX_ENTRIES && text.length <= 40) {
     known.set(text, value);
   }
   return value;
 }
 
-export function remembering<Value>(
+/** `work`, with its results kept for short texts. */
+export function memoize<Value>(
   work: (text: string) => Value | null,
 ): (text: string) => Value | null {
   const known = new Map<string, Value | null>();
   return text => {
     const value = known.get(text);
-    return value === undefined ? keep(known, text, work(text)) : value;
+    return value === undefined ? addToCache(known, text, work(text)) : value;
   };
 }

@@ -1,3 +1,4 @@
+import {strings} from 'strings';
 import type {Steps} from 'tools/steps';
 import {
   blankFaults,
@@ -7,10 +8,34 @@ import {
   withUniqueNames,
 } from './columns';
 import {namesPlainValue, quantityOf} from './headings';
+import {Unreadable} from './limits';
 import type {Log, LogColumn} from './types';
 
-/** One log of several lists, such as `{"temperature": […], "humidity": […]}`. */
-export function* joinLists(lists: {name: string; log: Log}[]): Steps<Log> {
+interface Table<Content = Log> {
+  name: string;
+  log: Content;
+}
+
+/**
+ * One log of a workbook's sheets, or of JSON lists such as `temperature` and
+ * `humidity`. A table that is no log has its reason, and one is given if all are so.
+ */
+export function* joinTables(tables: Table<Log | string>[]): Steps<Log> {
+  const read = tables.filter(
+    (one): one is Table => typeof one.log !== 'string',
+  );
+  const lists = read.filter(({log}) => log.columns.length > 0);
+  if (read.length === 0) {
+    const {noTimes} = strings.logs;
+    const reasons = tables.map(({log}) => String(log));
+    throw new Unreadable(
+      'notALog',
+      reasons.find(one => one !== noTimes) ?? noTimes,
+    );
+  }
+  if (lists.length <= 1) {
+    return (lists[0] ?? read[0]).log;
+  }
   const logs = lists.map(({log}) => log);
   const total = (count: (log: Log) => number) =>
     logs.reduce((sum, log) => sum + count(log), 0);

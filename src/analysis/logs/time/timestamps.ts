@@ -1,10 +1,10 @@
 import {DAY} from 'tools/time';
 import {parseClock, type Clock} from './clocks';
 import {certainDate, parseDate, type WrittenDate} from './dates';
-import {remembering} from './remember';
+import {memoize} from '../cache';
 
 /** One row's time, before the date order and the zone are known. */
-export interface Stamp extends Clock {
+export interface Timestamp extends Clock {
   date: WrittenDate;
   form: 'dateAndClock' | 'dateOnly' | 'epoch';
   /** The text before the clock, where a later row can be matched against it. */
@@ -15,16 +15,16 @@ export interface Stamp extends Clock {
   scale?: number;
 }
 
-/** A number counts as a moment only from 2000 to 2100, which also tells its unit. */
+/** A number counts as a time only from 2000 to 2100, which also tells its unit. */
 export const FIRST_EPOCH = Date.UTC(2000, 0, 1) - DAY;
 export const LAST_EPOCH = Date.UTC(2100, 0, 1);
 const EPOCH_SCALES = [1000, 1, 1e-3, 1e-6];
 const EPOCH_DATE = certainDate(0);
-const MAX_STAMP_LENGTH = 80;
+const MAX_TIMESTAMP_LENGTH = 80;
 
 const IN_FIGURES = /^\d+[-/.]\d+[-/.]\d+$/;
 
-const knownDate = remembering(parseDate);
+const knownDate = memoize(parseDate);
 
 /** Rarer forms, each rewritten as a date followed by a clock with colons. */
 const WITHOUT_COLONS: [RegExp, string][] = [
@@ -33,18 +33,28 @@ const WITHOUT_COLONS: [RegExp, string][] = [
   [/^((?:19|20)\d{6})[T _-]?(\d\d)(\d\d)(?!\d)/, '$1 $2:$3'],
   // 4.3.2026 10.20.30 and 2026-03-04_10-20-30
   [/^(.{6,}[ T_]\d\d?)[.-](\d\d)[.-](\d\d)/, '$1:$2:$3'],
-  [/^(.{6,} \d\d?)[.h](\d\d)/, '$1:$2'],
+  [/^(.{6,} \d\d?)h ?(\d\d)m ?(\d\d)s/, '$1:$2:$3'],
+  [/^(.{6,} \d\d?)[.h](\d\d)(?!\d)/, '$1:$2'],
+  // 2026-03-04 1020
+  [/^(.{6,}[ T_]\d\d)(\d\d)(\d\d)$/, '$1:$2:$3'],
+  [/^(.{6,}[ T_]\d\d)(\d\d)$/, '$1:$2'],
   // 4 Mar 2026 9 AM
   [/^(.{6,} \d\d?)( ?[ap]m)$/i, '$1:00$2'],
 ];
 const OUT_OF_ORDER: [RegExp, string][] = [
+  // 2026:03:04 10:20:30 and 04/Mar/2026:10:20:30
+  [/^(\d{4}):(\d\d):(\d\d)/, '$1-$2-$3'],
+  [/^([^:]+\d{4}):(?=\d\d:)/, '$1 '],
+  // 2026/3/4 下午 3:20:30
+  [/^(.+?) ?(?:上午|午前|오전) ?(.+)$/, '$1 $2 AM'],
+  [/^(.+?) ?(?:下午|午後|오후) ?(.+)$/, '$1 $2 PM'],
   // Wed Mar 4 10:20:30 UTC 2026
   [/^([^:]+) (\d\d?:\d\d.*) (\d{4})$/, '$1 $3 $2'],
   // 10:20:30 04/03/2026
   [/^(\d\d?:[\d:.]+(?: ?[ap]m)?),? (.+)$/i, '$2 $1'],
 ];
 
-function dateAndClock(text: string): Stamp | null {
+function dateAndClock(text: string): Timestamp | null {
   const colon = text.indexOf(':');
   if (colon < 7) {
     return null;
@@ -64,13 +74,13 @@ function dateAndClock(text: string): Stamp | null {
   );
 }
 
-function dateAlone(text: string): Stamp | null {
+function dateAlone(text: string): Timestamp | null {
   const date = knownDate(text);
   return date && {date, time: 0, statesOffset: false, form: 'dateOnly'};
 }
 
 /** Reads a cell by its usual spelling, and finds what stands around the clock in the cell itself. */
-function respelled(cell: string, usual: string): Stamp | null {
+function respelled(cell: string, usual: string): Timestamp | null {
   const stamp = dateAndClock(usual);
   if (!stamp) {
     return null;
@@ -80,7 +90,7 @@ function respelled(cell: string, usual: string): Stamp | null {
   return {...stamp, prefix, suffix};
 }
 
-function epoch(text: string): Stamp | null {
+function epoch(text: string): Timestamp | null {
   const count = /^\d{9,19}(?:[.,]\d+)?$/.test(text)
     ? Number(text.replace(',', '.'))
     : NaN;
@@ -99,8 +109,8 @@ function epoch(text: string): Stamp | null {
 }
 
 /** Reads a cell as a date with or without a clock, or as an epoch number. */
-export function parseStamp(cell: string): Stamp | null {
-  if (cell.length < 6 || cell.length > MAX_STAMP_LENGTH) {
+export function parseTimestamp(cell: string): Timestamp | null {
+  if (cell.length < 6 || cell.length > MAX_TIMESTAMP_LENGTH) {
     return null;
   }
   const usual = IN_FIGURES.test(cell) ? dateAlone(cell) : dateAndClock(cell);
@@ -110,6 +120,7 @@ export function parseStamp(cell: string): Stamp | null {
   const text = cell
     .normalize('NFKC')
     .replace(/^[\s="'[]+|[\s"'\]]+$/g, '')
+    .replace(/^[#(<{*`|]+ ?(.*?) ?[#)>}*`|]+$/, '$1')
     .replace(/\s+/g, ' ');
   const counted = epoch(text);
   if (counted) {

@@ -1,16 +1,16 @@
 import {strings} from 'strings';
-import {checkSize} from './columns';
-import {MAX_JSON_DEPTH, Unreadable} from './limits';
-import type {Heading} from './plan';
-import {MAX_TEXT_LENGTH, type Row} from './rows';
-import {parseStamp} from './stamps';
+import {checkSize} from '../columns';
+import {MAX_JSON_DEPTH, Unreadable} from '../limits';
+import type {Heading} from '../plan';
+import {MAX_TEXT_LENGTH, type Row} from '../rows';
+import {parseTimestamp} from '../time/timestamps';
 
 type Fields = Record<string, unknown>;
 
 export const isNested = (value: unknown): value is Fields =>
   typeof value === 'object' && value !== null;
 
-const isObject = (value: unknown): value is Fields =>
+export const isObject = (value: unknown): value is Fields =>
   isNested(value) && !Array.isArray(value);
 
 export const cellOf = (value: unknown) =>
@@ -20,6 +20,12 @@ const textOf = (value: unknown) =>
   typeof value === 'string' && value !== ''
     ? value.slice(0, MAX_TEXT_LENGTH)
     : undefined;
+
+export function checkDepth(depth: number): void {
+  if (depth > MAX_JSON_DEPTH) {
+    throw new Unreadable('notALog', strings.logs.nestedTooDeep(MAX_JSON_DEPTH));
+  }
+}
 
 /** Lays JSON records out as rows, with a column for each field met so far. */
 export class FieldTable {
@@ -33,12 +39,7 @@ export class FieldTable {
   }
 
   private fill(row: Row, fields: Fields, path: string, depth: number): void {
-    if (depth > MAX_JSON_DEPTH) {
-      throw new Unreadable(
-        'notALog',
-        strings.logs.nestedTooDeep(MAX_JSON_DEPTH),
-      );
-    }
+    checkDepth(depth);
     for (const field of Object.keys(fields)) {
       const value = fields[field];
       const name = path + field;
@@ -103,20 +104,25 @@ export class FieldTable {
 }
 
 /** The fields around a list, as `[path, value]`. */
-export function envelopeFields(value: unknown, path = ''): [string, unknown][] {
+export function envelopeFields(
+  value: unknown,
+  path: string[] = [],
+): [string, unknown][] {
+  checkDepth(path.length);
   return isObject(value)
     ? Object.entries(value).flatMap(([field, inner]) =>
-        envelopeFields(inner, path ? `${path}.${field}` : field),
+        envelopeFields(inner, [...path, field]),
       )
-    : [[path, value]];
+    : [[path.join('.'), value]];
 }
 
-const isStamp = (value: unknown) => parseStamp(cellOf(value)) !== null;
+export const isTimestamp = (value: unknown) =>
+  parseTimestamp(cellOf(value)) !== null;
 const isTimedList = (value: unknown): value is unknown[] =>
   Array.isArray(value) &&
   isObject(value[0]) &&
   !('key' in value[0]) &&
-  Object.values(value[0]).some(isStamp);
+  Object.values(value[0]).some(isTimestamp);
 
 /** A record that holds a list of timed records stands for those, each with its names. */
 export function innerRecords(record: unknown): unknown[] {
@@ -129,7 +135,7 @@ export function innerRecords(record: unknown): unknown[] {
   }
   const names = Object.fromEntries(
     Object.entries(record).filter(
-      ([, value]) => textOf(value) && !isStamp(value),
+      ([, value]) => textOf(value) && !isTimestamp(value),
     ),
   );
   return list.map(inner => (isObject(inner) ? {...names, ...inner} : inner));

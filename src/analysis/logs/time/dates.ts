@@ -1,9 +1,8 @@
 import {DAY} from 'tools/time';
-
-export type Order = 'dmy' | 'mdy' | 'ymd';
+import type {DateOrder} from '../types';
 
 /** The midnight that a written date means in each order, as if in UTC; NaN if none. */
-export interface WrittenDate extends Record<Order, number> {
+export interface WrittenDate extends Record<DateOrder, number> {
   text: string;
 }
 
@@ -23,7 +22,7 @@ const MONTHS = [
   /^(?:d[eé][cz]|dic)/,
 ];
 
-const NUMERIC = /^(\d{1,4})([-/.]) ?(\d\d?)\2 ?(\d{1,4})\.?$/;
+const NUMERIC = /^(\d{1,4})([-/._]) ?(\d\d?)\2 ?(\d{1,4})\.?$/;
 const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
 const EAST_ASIAN = /^(\d{4})[年년] ?(\d\d?)[月월] ?(\d\d?)[日일]$/;
 const WEEKDAY =
@@ -93,7 +92,9 @@ export function parseDate(written: string): WrittenDate | null {
   const bare = NUMERIC.exec(written);
   const date = bare
     ? inFigures(written, bare[1], bare[3], bare[4])
-    : readDate(written.replace(/(?:[\s,_@-]|T|\bat\b|\bum\b)+$/, '').trim());
+    : readDate(
+        written.replace(/(?:[\s,;:|/_@-]|T|\bat\b|\bum\b)+$/, '').trim(),
+      );
   return Number.isNaN(date.dmy) && Number.isNaN(date.mdy) ? null : date;
 }
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {HOUR, MINUTE} from 'tools/time';
 import {findZone, isoInZone} from 'tools/zone';
-import {failureOf, lines, read} from './testing/read';
+import {failureOf, lines, read} from '../testing/read';
 
 const berlin = findZone('Europe/Berlin')!;
 const logOf = (stamps: string[], header = 'time') =>

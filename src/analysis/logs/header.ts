@@ -1,0 +1,174 @@
+/** Checks a table's header against what its columns hold. */
+import {knownUnit} from 'analysis/units';
+import {strings} from 'strings';
+import type {Steps} from 'tools/steps';
+import {namesTime, opensTable, quantityOf} from './headings';
+import {Unreadable} from './limits';
+import {isNumber} from './numbers';
+import type {Heading} from './plan';
+import {countsRows} from './roles';
+import {SPACES, textAt, tidy, type Row} from './rows';
+import {findTimeSource} from './time/timeColumns';
+
+type Content = 'time' | 'rowNumbers' | 'numbers' | 'text' | 'nothing';
+
+interface TableHead {
+  header?: Row;
+  units?: Row;
+  sample: Row[];
+  width: number;
+}
+
+/** For each column, the header's cell that stands over it, or -1. */
+type Alignment = number[];
+
+const NOTES = /^(?:notes?|comments?|remarks?)$/i;
+
+function contentOf(cells: string[]): Content {
+  if (cells.some(isNumber)) {
+    return cells.length > 3 && countsRows(cells) ? 'rowNumbers' : 'numbers';
+  }
+  return cells.some(Boolean) ? 'text' : 'nothing';
+}
+
+const namesReading = (name: string) =>
+  quantityOf(name).kind !== 'other' || knownUnit(name) !== undefined;
+
+/** 1 for a name that cannot be right. Less where a dead sensor would explain it. */
+function misfit(name: string, content: Content = 'nothing'): number {
+  switch (content) {
+    case 'time':
+      return name && !namesTime(name) && namesReading(name) ? 1 : 0;
+    case 'numbers':
+      return !name || opensTable(name) || NOTES.test(name) ? 1 : 0;
+    case 'rowNumbers':
+      return opensTable(name) ? 1 : 0;
+    default:
+      return namesReading(name) ? 0.25 : 0;
+  }
+}
+
+/** The ways in which a header is known to slip: by empty cells, or by one cell around the time. */
+function alignments(names: string[], contents: Content[]): Alignment[] {
+  const cells = names.map((_, cell) => cell);
+  const filled = cells.filter(cell => names[cell] !== '');
+  const over = (wanted: Content[]) => {
+    const left = [...filled];
+    const placed = contents.map(content =>
+      wanted.includes(content) ? (left.shift() ?? -1) : -1,
+    );
+    return [...placed, ...left];
+  };
+  const nearTime = Array.from(
+    {length: Math.min(contents.lastIndexOf('time') + 2, 8)},
+    (_, at) => at,
+  );
+  return [
+    over(['time', 'rowNumbers', 'numbers', 'text']),
+    over(['time', 'rowNumbers', 'numbers']),
+    over(['time', 'numbers']),
+    ...nearTime
+      .filter(at => contents[at] !== 'numbers')
+      .map(at => [...cells.slice(0, at), -1, ...cells.slice(at)]),
+    ...nearTime
+      .filter(at => namesTime(names[at] ?? '') || /^#/.test(names[at]))
+      .map(at => cells.filter(cell => cell !== at)),
+  ];
+}
+
+/** `7,8` in a comma-separated file is two cells, so its rows outgrow the header. */
+function commasSplitNumbers(header: Row, sample: Row[], contents: Content[]) {
+  if (
+    sample.some(row => row.some(cell => /^\s*[+-]?\d+\.\d+\s*$/.test(cell)))
+  ) {
+    return false;
+  }
+  const beyond = sample.map(row => row.slice(header.length));
+  const isCommon = (test: (cells: Row) => boolean) =>
+    beyond.filter(test).length * 4 > sample.length;
+  const holdsFractions = (column: number) => {
+    const cells = sample.map(row => textAt(row, column));
+    return (
+      contents[column - 1] === 'numbers' &&
+      (isCommon(extra => extra.length > 0) ||
+        quantityOf(header[column] ?? '').kind === 'humidity') &&
+      new Set(cells).size > 2 &&
+      (cells.every(cell => /^\d$/.test(cell)) ||
+        (cells.every(cell => /^\d\d$/.test(cell)) &&
+          cells.some(cell => cell[0] === '0')))
+    );
+  };
+  return (
+    isCommon(cells => cells.some(cell => /^\d+\s*$/.test(cell))) ||
+    (isCommon(cells => cells.length > 1) &&
+      contents.filter(content => content === 'numbers').length > 1) ||
+    contents.some((_, column) => holdsFractions(column))
+  );
+}
+
+/** The name and unit over each column. A wrong name is worse than none. */
+export function* headingsOf(
+  {header = [], units, sample, width}: TableHead,
+  delimiter?: string,
+): Steps<Heading[]> {
+  const names = header.map(cell =>
+    cell
+      .trim()
+      .slice(0, 200)
+      .replace(/\s*[\r\n]\s*/g, ' '),
+  );
+  const times = findTimeSource(sample, names)?.columns ?? [];
+  const contents: Content[] = [];
+  for (let column = 0; column < width; column++) {
+    yield 0;
+    const cells = sample.map(row => textAt(row, column));
+    contents.push(times.includes(column) ? 'time' : contentOf(cells));
+  }
+  const misfits = (alignment: Alignment) =>
+    Array.from({length: Math.max(width, alignment.length)}, (_, column) =>
+      misfit(names[alignment[column]] ?? '', contents[column]),
+    );
+  const total = (alignment: Alignment) =>
+    misfits(alignment).reduce((sum, one) => sum + one, 0);
+  const isSound = (alignment: Alignment) => !misfits(alignment).includes(1);
+
+  const asWritten = names.map((_, cell) => cell);
+  let best = asWritten;
+  if (names.length > 0 && !isSound(best)) {
+    for (const other of alignments(names, contents)) {
+      yield 0;
+      best = total(other) < total(best) ? other : best;
+    }
+  }
+  if (
+    delimiter === ',' &&
+    names.length > 0 &&
+    (best === asWritten || !isSound(best)) &&
+    commasSplitNumbers(header, sample, contents)
+  ) {
+    throw new Unreadable('ambiguous', strings.logs.commaSplitsNumbers);
+  }
+  // Among spaces, a name of two words cannot be told from two names.
+  const isWrong =
+    delimiter === SPACES
+      ? !isSound(best) ||
+        best.some(
+          (cell, column) =>
+            names[cell] && (contents[column] ?? 'nothing') === 'nothing',
+        )
+      : times.some(column => misfits(best)[column] === 1) &&
+        contents.some(
+          (content, column) => content === 'numbers' && !names[best[column]],
+        );
+  const left = names.filter((name, cell) => name && !best.includes(cell));
+  return contents.map((_, column) => {
+    const cell = isWrong ? -1 : best[column];
+    return {
+      // A second name for the time may state its zone or format.
+      name: [names[cell] ?? '', ...(column === times[0] ? left : [])]
+        .join(' ')
+        .trim(),
+      unit: tidy(units?.[cell]).replace(/^[([]?-*[)\]]?$/, ''),
+    };
+  });
+}

@@ -1,0 +1,129 @@
+import {addToCache} from '../cache';
+import type {Row} from '../rows';
+import {parseClock} from './clocks';
+import {certainDate, type WrittenDate} from './dates';
+import type {TimeSource} from './timeColumns';
+import {FIRST_EPOCH, LAST_EPOCH, parseTimestamp} from './timestamps';
+
+/**
+ * The rows at which the date changes, as parallel lists. A date that reads the
+ * same in every order is counted into its rows' clocks, and is no change.
+ */
+export interface DateChanges {
+  firstRows: number[];
+  dates: WrittenDate[];
+  statesOffset: boolean[];
+}
+
+const IN_THE_CLOCK = certainDate(0);
+/** The engine reads these faster than we do. It would take 30 February for 2 March. */
+const SAFE_ISO_DATE = /^(?:19|2[01])\d\d-\d\d-(?:[01]\d|2[0-8])$/;
+
+/**
+ * Reads the time of row after row. Most rows repeat the date before them and
+ * a clock seen on an earlier day, and cost one comparison and one look-up.
+ */
+export class TimeReader {
+  readonly changes: DateChanges = {firstRows: [], dates: [], statesOffset: []};
+  /** How many rows had a valid time. */
+  count = 0;
+  /** How the last timestamp that was parsed in full is written. */
+  private form = {
+    prefix: undefined as string | undefined,
+    suffix: undefined as string | undefined,
+    scale: undefined as number | undefined,
+    midnight: 0,
+    statesOffset: false,
+    isIso: false,
+    clocks: new Map<string, number>(),
+  };
+  private readonly localClocks = new Map<string, number>();
+  private readonly offsetClocks = new Map<string, number>();
+
+  constructor(private readonly source: TimeSource) {}
+
+  /** The clocks of the rows with a valid time, and the places of the others. */
+  read(rows: Row[]) {
+    const {compose} = this.source;
+    const [column] = this.source.columns;
+    const clocks = new Float64Array(rows.length);
+    const rejected: number[] = [];
+    let kept = 0;
+    let {prefix, suffix, scale, midnight, isIso, clocks: known} = this.form;
+    let cut = prefix?.length ?? 0;
+    for (let row = 0, {length} = rows; row < length; row++) {
+      const cell = (compose ? compose(rows[row]) : rows[row][column]) ?? '';
+      let time = NaN;
+      if (prefix !== undefined) {
+        if (cell.startsWith(prefix) && (!suffix || cell.endsWith(suffix))) {
+          const clock = suffix
+            ? cell.slice(cut, -suffix.length)
+            : cell.slice(cut);
+          time = midnight + (known.get(clock) ?? this.newClock(cell, clock));
+        }
+      } else if (scale !== undefined) {
+        const epoch = +cell * scale;
+        if (epoch >= FIRST_EPOCH && epoch < LAST_EPOCH) {
+          time = epoch % 1 === 0 ? epoch : Math.round(epoch);
+        }
+      } else if (isIso && SAFE_ISO_DATE.test(cell)) {
+        time = Date.parse(cell);
+      }
+      // Only NaN fails this test, which is far quicker than a call on Hermes.
+      if (!(time > -Infinity)) {
+        time = this.newTimestamp(cell, this.count + kept);
+        ({prefix, suffix, scale, midnight, isIso, clocks: known} = this.form);
+        cut = prefix?.length ?? 0;
+      }
+      if (time > -Infinity) {
+        clocks[kept++] = time;
+      } else {
+        rejected.push(row);
+      }
+    }
+    this.count += kept;
+    return {clocks: clocks.subarray(0, kept), rejected};
+  }
+
+  private newClock(cell: string, text: string): number {
+    const {isIso, midnight, statesOffset, clocks} = this.form;
+    // Times with milliseconds seldom repeat, and the engine reads their ISO form faster.
+    if (isIso && statesOffset && text.length === 13 && text[12] === 'Z') {
+      return Date.parse(cell) - midnight;
+    }
+    const clock = parseClock(text);
+    return clock?.statesOffset === statesOffset
+      ? addToCache(clocks, text, clock.time)
+      : NaN;
+  }
+
+  private newTimestamp(cell: string, row: number): number {
+    const timestamp = parseTimestamp(cell);
+    if (!timestamp) {
+      return NaN;
+    }
+    const {prefix, suffix, scale, statesOffset} = timestamp;
+    const {dmy, mdy, ymd} = timestamp.date;
+    const isCertain = dmy === mdy && dmy === ymd;
+    const date = isCertain ? IN_THE_CLOCK : timestamp.date;
+    const {changes} = this;
+    if (
+      date.text !== changes.dates[changes.dates.length - 1]?.text ||
+      statesOffset !== this.form.statesOffset
+    ) {
+      changes.firstRows.push(row);
+      changes.dates.push(date);
+      changes.statesOffset.push(statesOffset);
+    }
+    this.form = {
+      prefix,
+      suffix,
+      scale,
+      midnight: isCertain ? ymd : 0,
+      statesOffset,
+      isIso: /^\d{4}-\d\d-\d\d(?:$|T.*Z$)/.test(cell),
+      clocks: statesOffset ? this.offsetClocks : this.localClocks,
+    };
+    return this.form.midnight + timestamp.time;
+  }
+}

@@ -29,7 +29,7 @@ async function openLog(
   zone: Zone,
   dateOrder: DateOrder | undefined,
   job: JobOptions,
-): Promise<Result<OpenLog, {reason?: LogFailure['reason']; message: string}>> {
+): Promise<Result<OpenLog, Partial<LogFailure>>> {
   if (!file) {
     return fail({message: explainFileFailure('missing')});
   }
@@ -86,7 +86,7 @@ export function LogGate({fileId, children}: Props) {
           icon="calendar-question"
           title={words.whichOrder}
           text={value.failure.message}>
-          {(['dmy', 'mdy'] as const).map(order => (
+          {value.failure.orders?.map(order => (
             <Button
               key={order}
               kind="tonal"

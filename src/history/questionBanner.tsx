@@ -8,7 +8,7 @@ import {useSeries} from './useSeries';
 
 const words = strings.history;
 
-export const DATE_ORDERS = ['dmy', 'mdy'] as const;
+export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 
 export const dateOrderText = (order: (typeof DATE_ORDERS)[number]) =>
   `${words.dateOrders[order]} (${words.dateExamples[order]})`;

@@ -17,7 +17,7 @@ const COPY_BYTES = 1 << 20;
 
 /** Names that are worth reading as a log. */
 export const mayBeLog = (name: string) =>
-  !/\.(pdf|bin|zip|gz|hex|uf2|png|jpe?g|xlsx?|html?)$/i.test(name);
+  !/\.(pdf|bin|zip|gz|hex|uf2|png|jpe?g|xls|html?)$/i.test(name);
 
 /** Takes a temporary file into history, and says whether it was a log. */
 export function takeFile(

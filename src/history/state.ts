@@ -29,7 +29,7 @@ const choicesSchema = z.object({
     .nullable(),
   /** The zone is just the phone's at that time, so a backup that states one knows better. */
   zoneIsAssumed: z.boolean(),
-  dateOrder: z.enum(['dmy', 'mdy']).nullable(),
+  dateOrder: z.enum(['dmy', 'mdy', 'ymd']).nullable(),
   corrections: z.array(correctionSchema),
   calibrations: z.array(
     z.object({

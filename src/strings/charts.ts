@@ -57,6 +57,7 @@ export const charts = {
     whichOrder: 'Which comes first in its dates?',
     dmy: 'Day first (31/01)',
     mdy: 'Month first (01/31)',
+    ymd: 'Year first (26-01-31)',
     rows: (rows: string, skipped: string) =>
       `${rows} rows read, ${skipped} skipped.`,
   },

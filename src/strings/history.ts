@@ -25,10 +25,10 @@ export const history = {
   dateQuestion: {
     title: 'Day or month first?',
     text: (name: string) =>
-      `The dates in ${name} can be read both ways. How does this device write 3 April?`,
+      `The dates in ${name} can be read in more than one way. How does this device write 3 April?`,
   },
-  dateOrders: {dmy: 'Day first', mdy: 'Month first'},
-  dateExamples: {dmy: '03/04', mdy: '04/03'},
+  dateOrders: {dmy: 'Day first', mdy: 'Month first', ymd: 'Year first'},
+  dateExamples: {dmy: '03/04', mdy: '04/03', ymd: '26-04-03'},
   unitQuestion: {
     title: 'Which unit?',
     text: (name: string) =>

@@ -43,10 +43,7 @@ export class CellsReader {
   private *start(progress: number, isLastTry: boolean): Steps<void> {
     const layout = yield* findLayout(this.waiting);
     // A few dates among many rows are a summary above the table.
-    if (
-      layout &&
-      (isLastTry || layout.sample.length > 12)
-    ) {
+    if (layout && (isLastTry || layout.sample.length > 12)) {
       this.table = yield* startTable(this.waiting, layout);
       yield* (
         this.table?.addRows(this.waiting.slice(layout.start), progress) ?? []

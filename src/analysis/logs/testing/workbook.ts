@@ -2,7 +2,12 @@ import {strToU8, zipSync} from 'fflate';
 import {DAY} from 'tools/time';
 
 /** Text, a plain number, a number with a format, a cell's own XML, or nothing. */
-type Cell = string | number | {value: number; format: string | number} | {xml: string} | null;
+type Cell =
+  | string
+  | number
+  | {value: number; format: string | number}
+  | {xml: string}
+  | null;
 
 export const dateCell = (time: number, format: string | number = 22) => ({
   value: time / DAY + 25_569,
@@ -13,7 +18,10 @@ const escaped = (text: string) =>
   text.replace(/[&<"]/g, mark => `&#${mark.charCodeAt(0)};`);
 
 /** The parts of an .xlsx file, laid out as Excel writes them. */
-export function workbookParts(sheets: Record<string, Cell[][]>, properties = '') {
+export function workbookParts(
+  sheets: Record<string, Cell[][]>,
+  properties = '',
+) {
   const texts: string[] = [];
   const formats: (string | number)[] = [0];
   const cellXml = (cell: Cell, address: string) => {
@@ -49,7 +57,8 @@ export function workbookParts(sheets: Record<string, Cell[][]>, properties = '')
       : '',
   );
   const styles = formats.map(
-    (format, at) => `<xf numFmtId="${typeof format === 'string' ? 164 + at : format}"/>`,
+    (format, at) =>
+      `<xf numFmtId="${typeof format === 'string' ? 164 + at : format}"/>`,
   );
   parts['xl/styles.xml'] =
     `<styleSheet><numFmts>${custom.join('')}</numFmts><cellStyleXfs><xf numFmtId="0"/></cellStyleXfs><cellXfs>${styles.join('')}</cellXfs></styleSheet>`;

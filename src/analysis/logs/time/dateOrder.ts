@@ -126,18 +126,20 @@ export function decideOrder(
     );
   }
   const usual = possible.filter(order => order !== 'ymd');
-  if (byMidnights || (answer === 'ymd' && !against.ymd)) {
-    return byMidnights ?? 'ymd';
+  if (byMidnights) {
+    return byMidnights;
   }
   const [first] = changes.dates;
   const hasDots = /\d\./.test((open ?? first)?.text ?? '');
-  const yearMayLead =
-    !against.ymd && !answer && mayBeYearFirst(changes.dates, usual[0]);
-  if (hasDots || (!yearMayLead && (usual.length === 1 || !open))) {
+  if (hasDots && answer !== 'ymd') {
     return usual[0];
   }
-  if (answer && answer !== 'ymd') {
+  if (answer && possible.includes(answer)) {
     return answer;
+  }
+  const yearMayLead = !against.ymd && mayBeYearFirst(changes.dates, usual[0]);
+  if (!yearMayLead && (usual.length === 1 || !open)) {
+    return usual[0];
   }
   const orders = yearMayLead ? possible : usual;
   throw new Unreadable(

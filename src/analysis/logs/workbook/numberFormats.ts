@@ -45,8 +45,11 @@ export function writerFor(
     return value => `${asShown(Number(value) * 100)}%`;
   }
   const unit = knownUnit(
-    Array.from(format.matchAll(LITERAL), match => match[1] ?? match[2]).join(''),
+    Array.from(format.matchAll(LITERAL), match => match[1] ?? match[2]).join(
+      '',
+    ),
   );
   return value =>
-    (value.length > 15 ? asShown(Number(value)) : value) + (unit ? ` ${unit}` : '');
+    (value.length > 15 ? asShown(Number(value)) : value) +
+    (unit ? ` ${unit}` : '');
 }

@@ -100,7 +100,9 @@ export function* parsePart(
         if (done > size || sinceTag > MAX_LINE_LENGTH) {
           throw damaged();
         }
-        unlessDamaged(() => parser.write(decoder.decode(piece, {stream: true})));
+        unlessDamaged(() =>
+          parser.write(decoder.decode(piece, {stream: true})),
+        );
         yield done / size;
       }
     }

@@ -37,7 +37,10 @@ function* listSheets(workbook: Workbook) {
   return {sheets: [...names], startsIn1904};
 }
 
-function* readLookups(workbook: Workbook, startsIn1904: boolean): Steps<Lookups> {
+function* readLookups(
+  workbook: Workbook,
+  startsIn1904: boolean,
+): Steps<Lookups> {
   const formats = new Map<number, string>();
   const writers: CellWriter[] = [];
   let section = '';
@@ -64,7 +67,10 @@ function* readLookups(workbook: Workbook, startsIn1904: boolean): Steps<Lookups>
 }
 
 /** Reads every visible sheet of an .xlsx workbook that holds a log. */
-export function* readWorkbook(bytes: Uint8Array, options: LogOptions): Steps<Log> {
+export function* readWorkbook(
+  bytes: Uint8Array,
+  options: LogOptions,
+): Steps<Log> {
   const workbook = openWorkbook(bytes);
   if (!workbook.sizes.has(SHEET_LIST)) {
     throw new Unreadable('notALog', strings.logs.archive);

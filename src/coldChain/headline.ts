@@ -5,6 +5,7 @@ import {selectDeviceTime, selectDeviceZone} from 'history/selectors';
 import {selectEvaluationState} from 'monitors/state';
 import type {Badge} from 'monitors/useCase';
 import type {RootState} from 'runtime/context';
+import {selectUnusableTables} from 'storage/health';
 import {selectSettings} from 'storage/preferences';
 import {strings} from 'strings';
 import {formatDuration} from 'tools/format';
@@ -214,6 +215,9 @@ export function selectBadges(state: RootState, serial: string): Badge[] {
   const headline = selectHeadline(state, serial);
   if (headline) {
     return [{tone: headline.tone, text: headline.brief, isNow: headline.isNow}];
+  }
+  if (selectUnusableTables(state, serial).includes(profiles.name)) {
+    return [{tone: 'warning', text: report.reason.settingLost}];
   }
   const isNew =
     selectFamily(state, serial).useCase === 'coldChain' &&

@@ -1,102 +1,193 @@
 import {PRESETS} from 'analysis/coldChain';
 import {removeDevice, renameDevice} from 'devices/saved';
-import {HOUR} from 'tools/time';
+import {HOUR as HOUR_MS, MINUTE} from 'tools/time';
 import {localZone, startOfDay} from 'tools/zone';
-import {draftCheck, saveCheck} from './actions';
-import {setReminder} from './reminder';
+import {setReminder} from './reminders';
 import {selectLastInitials} from './selectors';
-import {checks, notes, setups, tables} from './state';
-import {at, SERIAL, startFridge, steady} from './testing/rig';
+import {checks, reviews} from './state';
+import {
+  at,
+  DAY,
+  HOUR,
+  SERIAL,
+  startFridge,
+  startWatched,
+  steady,
+  warmAt,
+} from './testing/rig';
 
-const ROWS = steady(0, 100, minute => ([20, 60].includes(minute) ? 9 : 5));
+const ROWS = steady(0, 100, warmAt(20, 60));
 
-async function check({app}, initials) {
-  await saveCheck(app, SERIAL, {
-    ...(await draftCheck(app, SERIAL, true)),
-    initials,
+describe('a daily check', () => {
+  test('takes the live reading, not the last row', async () => {
+    const fridge = await startWatched(steady(0, 100, 4));
+    await fridge.polls('93:7.6');
+    expect(await fridge.check()).toMatchObject([
+      {currentC: 7.6, minC: 4, maxC: 7.6},
+    ]);
   });
-}
 
-/** The rows that a backup holds, as they come out of its file. */
-const backUp = ({app}) =>
-  tables.flatMap((table: any) => {
-    const row = table.merge && table.one(app.getState(), SERIAL);
-    return row
-      ? [[table, table.schema.parse(JSON.parse(JSON.stringify(row)))]]
-      : [];
+  test('of an offline fridge has no current value, and does not close its days', async () => {
+    const friday = steady(0, DAY);
+    const fridge = await startWatched(friday);
+    await fridge.polls(`${3 * DAY}:5`);
+    fridge.device.set({powerOff: true});
+    await fridge.pass(MINUTE);
+    expect(await fridge.check()).toMatchObject([
+      {synced: false, verdict: 'incomplete', currentC: null},
+    ]);
+    fridge.device.heal();
+    await fridge.polls(`${3 * DAY + 2}:5`);
+    expect(fridge.badge().text).toMatch(/^Incomplete/);
+    await fridge.log([
+      ...friday,
+      ...steady(DAY, 3 * DAY, minute => (minute % 60 ? 7 : 7.1)),
+    ]);
+    expect(await fridge.check()).toMatchObject([
+      {verdict: 'noAlarm', maxC: 7.1},
+    ]);
   });
 
-async function restore(fridge, rows) {
-  for (const [table, theirs] of rows) {
-    const mine = table.one(fridge.app.getState(), SERIAL);
-    fridge.app.dispatch(
-      table.put(SERIAL, mine ? table.merge(mine, theirs) : theirs),
-    );
-  }
-  await fridge.judged();
-}
+  test('made while a log is over 100 MB clears no gap', async () => {
+    const fridge = await startWatched([...steady(0, 100), ...steady(600, 700)]);
+    fridge.device.putFile('huge.csv', new Uint8Array(105 * 2 ** 20));
+    expect(await fridge.check()).toMatchObject([
+      {synced: false, verdict: 'incomplete'},
+    ]);
+    fridge.device.setFiles({});
+    await fridge.log([...steady(0, 100), ...steady(600, 720)]);
+    expect(fridge.badge().text).toBe('Incomplete: readings are missing');
+  });
 
-describe('backups', () => {
-  test("both phones' notes, checks and profiles are kept, and each only once", async () => {
-    const old = await startFridge();
-    await old.log(ROWS.slice(0, 5));
-    await old.pick();
-    await old.review('First');
-    await check(old, 'AB');
-    const rows = backUp(old);
+  test('made while the phone is a day ahead clears nothing that came after', async () => {
+    const fridge = await startWatched(steady(0, 100));
+    const {clock} = fridge.device;
+    fridge.device.clock = time => clock(time - DAY * MINUTE);
+    fridge.setMinute(DAY + 90);
+    await fridge.check();
+    fridge.device.clock = clock;
+    fridge.setMinute(95);
+    await fridge.log([...steady(0, 5 * HOUR), ...steady(10 * HOUR, 2 * DAY)]);
+    expect(fridge.badge().text).toBe('Incomplete: readings are missing');
+  });
+});
 
-    const fridge = await startFridge();
+describe('a restore', () => {
+  test("keeps both phones' reviews and checks once each, and this phone's profile", async () => {
+    const fridge = await startWatched(ROWS.slice(0, 5), 'who-fridge');
+    await fridge.check('AB');
+    const backup = await fridge.changePhone();
     await fridge.log(ROWS);
-    await fridge.pick('who-fridge');
-    await check(fridge, 'CD');
-    await restore(fridge, rows);
-    await restore(fridge, [...rows, ...backUp(fridge)]);
-
-    const state = fridge.app.getState();
-    expect(notes.one(state, SERIAL)).toMatchObject([{note: 'First'}]);
-    expect(checks.one(state, SERIAL)).toMatchObject([
+    await fridge.pick();
+    await fridge.check('CD');
+    await fridge.restore(backup);
+    await fridge.restore(backup);
+    expect(checks.of(fridge.state(), SERIAL)).toMatchObject([
       {initials: 'AB'},
       {initials: 'CD'},
     ]);
-    expect(setups.one(state, SERIAL).changes).toEqual([
-      {from: at(40), profile: PRESETS['vaccine-fridge']},
-      {from: at(90), profile: PRESETS['who-fridge']},
+    expect(fridge.probeOf().changes).toMatchObject([
+      {profile: PRESETS['vaccine-fridge']},
     ]);
-    expect(await fridge.waiting()).toMatchObject([{start: at(60)}]);
-    expect(selectLastInitials(state)).toBe('CD');
+    expect(fridge.waiting()).toHaveLength(2);
+    expect(selectLastInitials(fridge.state())).toBe('CD');
+    await fridge.polls('95:12');
+    expect(fridge.notified()).toHaveLength(2);
   });
 
-  test('an unreviewed alarm is flagged even where its readings did not come along', async () => {
-    const old = await startFridge();
-    await old.log(ROWS);
-    await old.pick();
+  test('does not start a watch that this phone stopped, nor stop one that is on', async () => {
+    const fridge = await startWatched(ROWS);
+    const watching = await fridge.changePhone();
+    await fridge.log(ROWS);
+    await fridge.pick();
+    await fridge.pick(null);
+    await fridge.restore(watching);
+    expect(fridge.probeOf().profile).toBeNull();
+
+    const stopped = await fridge.changePhone();
+    await fridge.log(ROWS);
+    await fridge.pick();
+    await fridge.restore(stopped);
+    expect(fridge.badge().text).toBe('2 alarms not reviewed');
+  });
+
+  test('onto an empty phone brings the alarms and their reviews', async () => {
+    const fridge = await startWatched(ROWS.slice(0, 5));
+    await fridge.review('First');
+    await fridge.log(ROWS);
+    const backup = await fridge.changePhone();
+    await fridge.restore(backup);
+    await fridge.restore(backup);
+    expect(reviews.of(fridge.state(), SERIAL)).toMatchObject([{note: 'First'}]);
+    expect(fridge.waiting()).toMatchObject([{start: at(60)}]);
+    expect(fridge.badge().text).toBe('1 alarm not reviewed');
+  });
+});
+
+describe('one damaged character', () => {
+  async function damage(fridge, table) {
+    await fridge.finish(fridge.app.services.storage.save());
+    const {storage} = fridge.platform;
+    const key = [...storage.entries.keys()]
+      .filter(one => one.startsWith(`${table}:`))
+      .sort()
+      .at(-1);
+    storage.entries.set(key, storage.entries.get(key).replace('row', 'rox'));
+    await fridge.reopen();
+  }
+
+  test('costs one check at most', async () => {
+    const fridge = await startWatched(steady(0, 100));
+    await fridge.check('AB');
+    fridge.setMinute(95);
+    await fridge.check('CD');
+    await damage(fridge, 'checks');
+    expect(checks.of(fridge.state(), SERIAL)).toMatchObject([{initials: 'AB'}]);
+  });
+
+  test.each([
+    ['a later profile', ['who-fridge', 'vaccine-fridge']],
+    ['the only profile', ['vaccine-fridge']],
+  ])('in %s is told, and leaves nothing green', async (_, ids) => {
     const fridge = await startFridge();
-    await restore(fridge, backUp(old));
-    expect(fridge.glance().text).toBe('2 alarms not reviewed');
-    await fridge.review();
-    expect(fridge.glance().text).toBe('No temperature');
+    await fridge.log(steady(0, 100));
+    for (const id of ids) {
+      await fridge.pick(id);
+    }
+    await damage(fridge, 'profiles');
+    await fridge.reopen();
+    expect(fridge.badge()).toMatchObject({
+      tone: 'warning',
+      text: expect.stringMatching(/setting was lost/),
+    });
   });
 });
 
 test('the reminder skips a day that is done, and follows its device', async () => {
-  const zone = localZone();
-  const midnight = startOfDay(at(2 * 1440), zone);
-  const fridge = await startFridge((midnight + 6 * HOUR - at(0)) / 60_000);
+  const midnight = startOfDay(at(2 * DAY), localZone());
+  const fridge = await startFridge((midnight + 6 * HOUR_MS - at(0)) / MINUTE);
   await fridge.log(ROWS);
   await fridge.pick();
-  const scheduled = ({platform}) => [...platform.notifier.scheduled.values()];
+  async function next() {
+    await fridge.finish(fridge.app.services.reminders.plan());
+    return [...fridge.platform.notifier.scheduled.values()]
+      .filter(({id}) => id.startsWith('check/'))
+      .sort((a, b) => a.at - b.at)[0];
+  }
   fridge.platform.notifier.permission = 'unasked';
-  await setReminder(fridge.app, SERIAL, 9);
-  expect(scheduled(fridge)).toMatchObject([
-    {at: midnight + 9 * HOUR, repeat: 'daily', serial: SERIAL},
-  ]);
+  await fridge.finish(setReminder(fridge.app, SERIAL, 9));
+  expect(await next()).toMatchObject({
+    at: midnight + 9 * HOUR_MS,
+    serial: SERIAL,
+  });
 
-  await check(fridge, 'AB');
-  const again = await fridge.restart();
-  renameDevice(again.app, SERIAL, 'Clinic');
-  expect(scheduled(again)).toMatchObject([
-    {at: midnight + 33 * HOUR, body: 'Time to check Clinic.'},
-  ]);
-  removeDevice(again.app, SERIAL, {withRecords: false});
-  expect(scheduled(again)).toEqual([]);
+  await fridge.check();
+  await fridge.reopen();
+  renameDevice(fridge.app, SERIAL, 'Clinic');
+  expect(await next()).toMatchObject({
+    at: midnight + 33 * HOUR_MS,
+    body: 'Time to check Clinic.',
+  });
+  removeDevice(fridge.app, SERIAL, {withRecords: false});
+  expect(await next()).toBeUndefined();
 });

@@ -24,7 +24,7 @@ test('the alarms move with the range, unless they were set apart from it', () =>
   expect(read(moved).value).toMatchObject({
     minC: 3,
     maxC: 6.5,
-    rules: [{limitC: 0}, {limitC: 6.5}],
+    rules: [{limit: 0}, {limit: 6.5}],
   });
 });
 

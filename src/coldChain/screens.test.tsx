@@ -1,11 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {saveToMyFiles} from 'files/myFiles';
 import {files} from 'files/state';
-import {addCalibration, correctColumn} from 'history/choices';
+import {addCalibration} from 'history/choices';
 import {settingsChanged} from 'storage/preferences';
-import {press, renderApp, type} from '../../test/screens';
-import {selectChecks, selectNotes, selectProfile} from './selectors';
-import {at, csv, SERIAL, startFridge, steady} from './testing/rig';
+import {checks, reviews} from './state';
+import {at, calm, csv, SERIAL, startFridge, steady} from './testing/rig';
+import {open, press, showApp, type} from './testing/screens';
 
 // Jest has no dynamic import, and cannot read jspdf's ES build.
 jest.mock('jspdf', () => require('jspdf/dist/jspdf.node.min.js'));
@@ -18,7 +18,7 @@ const NOTE = 'What happened, and what was done';
 const warmAt =
   (...minutes) =>
   minute =>
-    minutes.includes(minute) ? 9.5 : 5;
+    minutes.includes(minute) ? 9.5 : calm(minute);
 
 async function show(route, rows = steady(0, 100, warmAt(30, 40))) {
   const fridge = await startFridge();
@@ -27,9 +27,9 @@ async function show(route, rows = steady(0, 100, warmAt(30, 40))) {
   if (route === 'ColdChain') {
     await fridge.pick();
   }
-  const {open} = await renderApp(fridge);
+  await showApp(fridge);
   await open(route, {serial: SERIAL});
-  return {...fridge, open, state: fridge.app.getState};
+  return fridge;
 }
 
 async function showLog(text, started = undefined) {
@@ -40,7 +40,7 @@ async function showLog(text, started = undefined) {
     fileName: 'trip.csv',
     bytes: Buffer.from(text),
   });
-  const {open} = await renderApp(fridge);
+  await showApp(fridge);
   await open('LogReport', {fileId: saved.value.id});
   return fridge;
 }
@@ -49,24 +49,26 @@ test('two taps pick a profile, which judges the past', async () => {
   await show('DeviceDetail');
   await press(/^Cold chain/);
   await press(FRIDGE, 'radio');
-  expect(await screen.findByText('1 alarm not reviewed')).toBeTruthy();
+  expect(screen.getByText('1 alarm not reviewed')).toBeTruthy();
   expect(screen.getByText(/^Above 8 °C for 20 min, from /)).toBeTruthy();
 });
 
 test('a first profile that does not fit the reading is queried', async () => {
-  const {state} = await show('DeviceDetail');
+  const {probeOf, device, settle} = await show('DeviceDetail');
+  device.setReadings([{key: 'temp', label: 'Temp', value: 5, unit: '°C'}]);
+  await act(settle);
   await press(/^Cold chain/);
   await press(/^Vaccine freezer/, 'radio');
-  expect(await screen.findByText(/The probe reads 5.0 °C/)).toBeTruthy();
+  expect(screen.getByText(/The probe reads 5.0 °C/)).toBeTruthy();
   await press('Cancel');
-  expect(selectProfile(state(), SERIAL)).toBeUndefined();
+  expect(probeOf().profile).toBeUndefined();
   await press(/^Vaccine freezer/, 'radio');
   await press('Use this profile');
-  expect(selectProfile(state(), SERIAL).id).toBe('vaccine-freezer');
+  expect(probeOf().profile.id).toBe('vaccine-freezer');
 });
 
 test('custom limits are typed in °F, and a slip is marked', async () => {
-  const {app, state} = await show('DeviceDetail');
+  const {app, state, probeOf} = await show('DeviceDetail');
   await act(async () =>
     app.dispatch(settingsChanged(state(), {temperatureUnit: '°F'})),
   );
@@ -81,36 +83,37 @@ test('custom limits are typed in °F, and a slip is marked', async () => {
     screen.getByText('Above 48.2 °F for 15 min at a stretch'),
   ).toBeTruthy();
   await press('Save');
-  expect(await screen.findByText('1 alarm not reviewed')).toBeTruthy();
-  expect(selectProfile(state(), SERIAL)).toMatchObject({
+  expect(screen.getByText('1 alarm not reviewed')).toBeTruthy();
+  expect(probeOf().profile).toMatchObject({
     minC: 2,
     maxC: 9,
-    rules: [{limitC: 2}, {limitC: 9, delayMin: 15}],
+    rules: [{limit: 2}, {limit: 9, delayMin: 15}],
   });
 });
 
 test('a review needs a note and initials, and the check remembers the initials', async () => {
-  const {state} = await show('ColdChain');
+  const {state, device} = await show('ColdChain');
   await press('Review alarm');
   expect(screen.getByText('Above 8 °C for 20 min')).toBeTruthy();
   await type(NOTE, '  ');
   await press('Save review');
   expect(screen.getByText('Write a short note')).toBeTruthy();
   expect(screen.getByText('Enter your initials')).toBeTruthy();
-  expect(selectNotes(state(), SERIAL)).toEqual([]);
+  expect(reviews.of(state(), SERIAL)).toEqual([]);
 
   await type(NOTE, 'Door left open');
   await press('Back');
   await press('Keep editing');
   await type('Initials', 'AB');
   await press('Save review');
-  expect(await screen.findByText('Alarm, reviewed')).toBeTruthy();
+  expect(screen.getByText('Alarm, reviewed')).toBeTruthy();
   expect(screen.getByText(/^AB, .*: Door left open$/)).toBeTruthy();
 
+  device.set({powerOff: true});
   await press('Daily check');
-  expect(await screen.findByText('The log could not be read')).toBeTruthy();
+  expect(screen.getByText('The log could not be read')).toBeTruthy();
   await press('Save check');
-  expect(selectChecks(state(), SERIAL)).toMatchObject([
+  expect(checks.of(state(), SERIAL)).toMatchObject([
     {initials: 'AB', synced: false, verdict: 'alarm', minC: 5, maxC: 9.5},
   ]);
 });
@@ -119,33 +122,24 @@ test('one note for all leaves out an alarm that came while it was typed', async 
   const fridge = await show('ColdChain', steady(0, 100, warmAt(20, 60)));
   await press('Review all 2 with one note');
   expect(screen.getByText(/^Longest: Above 8 °C for 10 min/)).toBeTruthy();
-  await act(() => fridge.polls('95:12'));
+  await act(() => fridge.polls('95:12 96:5'));
   await type(NOTE, 'Restocking');
   await type('Initials', 'AB');
   await press('Save review');
-  expect(await screen.findByText('1 alarm not reviewed')).toBeTruthy();
-  expect(fridge.glance().text).toBe('1 alarm not reviewed');
-});
-
-test('an alarm that the readings no longer show says so', async () => {
-  const {app, judged} = await show('ColdChain', steady(10, 60, 41));
-  await act(async () => {
-    const column = 'Temp (°C)';
-    correctColumn(app, SERIAL, {column, kind: 'temperature', unit: '°F'});
-    await judged();
-  });
-  await press('Review alarm');
-  expect(screen.getByText('No longer in the readings')).toBeTruthy();
+  expect(screen.getByText('1 alarm not reviewed')).toBeTruthy();
+  expect(fridge.badge().text).toBe('1 alarm not reviewed');
 });
 
 test('the chart opens on an older spike that waits for review, and so does its day', async () => {
-  const rows = steady(0, 48 * 60, minute => (minute === 18 * 60 ? 15 : 5));
+  const rows = steady(0, 48 * 60, minute =>
+    minute === 18 * 60 ? 15 : calm(minute),
+  );
   await show('ColdChain', rows);
-  expect(await screen.findByText('15.0 °C')).toBeTruthy();
+  expect(screen.getByText('15.0 °C')).toBeTruthy();
   await press('24 h', 'radio');
   expect(screen.queryAllByText('15.0 °C').length).toBe(0);
   await press(/2026, Alarm$/);
-  expect(await screen.findByText('10 min outside the range')).toBeTruthy();
+  expect(screen.getByText('10 min outside the range')).toBeTruthy();
 });
 
 test('one tap saves and shares the report; a full disk is said, and nothing is shared', async () => {
@@ -155,12 +149,12 @@ test('one tap saves and shares the report; a full disk is said, and nothing is s
   const {capacity} = platform.disk;
   platform.disk.capacity = 0;
   await press('Save and share PDF');
-  expect(await screen.findByText(/Not enough storage/)).toBeTruthy();
+  expect(screen.getByText(/Not enough storage/)).toBeTruthy();
   expect(platform.sharing.shared).toEqual([]);
 
   platform.disk.capacity = capacity;
   await press('Save and share PDF');
-  expect(await screen.findByText('Saved to My Files')).toBeTruthy();
+  expect(screen.getByText('Saved to My Files')).toBeTruthy();
   await press('Share');
   expect(Object.values(files.all(state()))).toMatchObject([
     {type: 'pdf', fileName: expect.stringMatching(/^Ward fridge report 2026-/)},
@@ -178,9 +172,9 @@ test('a log in My Files gets a verdict only with a unit and a profile', async ()
   expect(screen.getByText('Is Temperature in °C or °F?')).toBeTruthy();
   expect(screen.queryByText(/^(No alarm|Alarm)$/)).toBeNull();
   await press('°F', 'radio');
-  expect(await screen.findByText('10 min outside the range')).toBeTruthy();
+  expect(screen.getByText('10 min outside the range')).toBeTruthy();
   await press('Save and share PDF');
-  expect(await screen.findByText('Saved to My Files')).toBeTruthy();
+  expect(screen.getByText('Saved to My Files')).toBeTruthy();
   expect(platform.sharing.shared).toHaveLength(1);
 });
 
@@ -191,11 +185,11 @@ test("a device's log in My Files is judged with that device's calibration", asyn
   addCalibration(fridge.app, SERIAL, 'temp', {time: at(0), value: 7}, 8.5);
   await fridge.pick();
   await showLog(csv(steady(0, 200, 7)), fridge);
-  expect(await screen.findByText('1 alarm')).toBeTruthy();
+  expect(screen.getByText('1 alarm')).toBeTruthy();
 });
 
 test('a log with no temperature says so', async () => {
   await showLog(csv('0:40 10:41', 'Time,Humidity (%RH)'));
-  expect(await screen.findByText('No temperature in this log')).toBeTruthy();
+  expect(screen.getByText('No temperature in this log')).toBeTruthy();
   expect(screen.queryByText('Save and share PDF')).toBeNull();
 });

@@ -1,0 +1,27 @@
+/** The screens of an app on a fake clock, where time passes only after each thing that the person does. */
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {renderApp} from '../../../test/screens';
+
+let shown;
+
+export const wait = (ms = 600) => act(() => shown.pass(ms));
+
+export async function showApp(rig) {
+  shown = await renderApp(rig);
+  await wait();
+}
+
+export async function open(route, params = undefined) {
+  await shown.open(route, params);
+  await wait();
+  await wait();
+}
+
+export async function press(name, role = 'button') {
+  await act(async () => fireEvent.press(screen.getByRole(role, {name})));
+  await wait();
+  await wait();
+}
+
+export const type = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));

@@ -46,6 +46,8 @@ test('a stale record cannot be added until its device has power', async ({
   await expect(page.getByText('Unsupported')).toBeVisible();
   await button(page, `Add ${dead.name}`).click();
   await expect(page.getByRole('alert')).toContainText("Can't reach the device");
+  await button(page, 'Add all').click();
+  await expect(page.getByText(/^2 devices added. 1 could not/)).toBeVisible();
   await takeShots(page, 'discover-trouble');
   await expectAccessible(page);
 

@@ -94,7 +94,7 @@ test('acceptance 5: the right password saves the device, which is then online', 
   await openScan(page);
   await sendPassword(page, site.wifi.password);
   await expect(connected(page, tank)).toBeVisible();
-  await expect(page.getByText('64 %').last()).toBeVisible();
+  await expect(page.getByText('64%').last()).toBeVisible();
   await review(page, 'done');
 
   tank.rssi = -82;
@@ -160,6 +160,57 @@ for (const [name, pose] of Object.entries({
     await expect(heading(page, 'Wi-Fi Setup')).toBeVisible();
   });
 }
+
+test('a mistyped code can be edited, and a box run names its devices and flags the weak one', async ({
+  page,
+  site,
+}) => {
+  const first = await site.add({kind: 'fridge', boxed: true});
+  const weak = await site.add({kind: 'fridge', boxed: true, rssi: -79});
+  const inService = await site.add({kind: 'tank', faults: {isolated: true}});
+  const mistyped = first.setupCode.replace('S:LG-1001', 'S:LG-1007');
+  await openScan(page);
+  await typeCode(page, mistyped);
+  await expect(
+    page.getByText(/says LG-1007, but the device says LG-1001/),
+  ).toBeVisible();
+  await review(page, 'mistyped');
+  await button(page, 'Edit code').click();
+  await expect(page.getByRole('textbox')).toHaveValue(mistyped);
+  await typeCode(page, first.setupCode);
+  await sendPassword(page, `${site.wifi.password} `);
+  await expect(page.getByText('Wrong password')).toBeVisible();
+  await expect(page.getByText(/ends with a space/)).toBeVisible();
+  await review(page, 'space');
+  await sendPassword(page, site.wifi.password);
+  await button(page, 'Rename').click();
+  await page.getByLabel('Name', {exact: true}).fill('Fridge 3');
+  await button(page, 'Save').click();
+
+  await button(page, 'Set up another').click();
+  await typeCode(page, weak.setupCode);
+  await expect(
+    page.getByText('2 set up, 2 reporting, 1 weak signal'),
+  ).toBeVisible();
+  await review(page, 'name');
+  await button(page, 'Name it Fridge 4').click();
+  await button(page, 'Open device').click();
+  await expect(heading(page, 'Fridge 4')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await button(page, 'Set up another').click();
+  await typeCode(page, inService.setupCode);
+  await expect(page.getByText('has been set up before')).toBeVisible();
+  expect(inService.sent('POST', '/api/wifi')).toEqual([]);
+  await review(page, 'in-service');
+  inService.heal();
+  await button(page, 'Send').click();
+  await expect(
+    page.getByText('New network not confirmed', {exact: true}),
+  ).toBeVisible();
+  await expect(page.getByText(/^Name it Fridge/)).toHaveCount(0);
+  await review(page, 'unconfirmed');
+});
 
 test('a refused join can be made by hand, and the log is shared without secrets', async ({
   page,

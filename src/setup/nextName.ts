@@ -28,18 +28,17 @@ export function nextName(name: string, taken: readonly string[]) {
   return nameRule.safeParse(next).data;
 }
 
-/** For a device that the person has not named: the name after the last one that they gave in this run. */
+/** For a device that the person has not named: the name after the last one that they gave its family in this run. */
 export function selectNextName(
   state: RootState,
   serial: string,
   finished: readonly {serial: string}[],
 ): string | undefined {
+  const own = devices.one(state, serial);
   const last = finished
     .map(one => devices.one(state, one.serial))
-    .filter(device => device?.renamed)
+    .filter(device => device?.renamed && device.family === own?.family)
     .at(-1);
   const taken = Object.values(devices.all(state)).map(({name}) => name);
-  return last && !devices.one(state, serial)?.renamed
-    ? nextName(last.name, taken)
-    : undefined;
+  return last && !own?.renamed ? nextName(last.name, taken) : undefined;
 }

@@ -19,7 +19,7 @@ export const setup = {
     useCamera: 'Use the camera',
     connect: 'Connect',
     editCode: 'Edit code',
-    mayBeMistyped: 'The code may be mistyped, so compare it with the label.',
+    mayBeMistyped: 'The code may be mistyped.',
     repeatAction: 'Use it again',
     deniedTitle: 'Mondev needs the camera',
     denied:

@@ -1,6 +1,7 @@
 import {createPollerService} from 'devices/polling/service';
 import {createDiscoveryService} from 'discovery/service';
 import {createSetupService} from 'setup/service';
+import {createBackupService} from 'backup/service';
 import {createFilesService} from 'files/service';
 import {createFirmwareService} from 'firmware/service';
 import {historyWatchers} from 'history/watchers';
@@ -26,6 +27,7 @@ export function startServices(app: AppContext, opened: OpenedStorage): void {
   services.setup = createSetupService(app);
   services.temporaryFiles = createTemporaryFilesService(app);
   services.files = createFilesService(app);
+  services.backup = createBackupService(app);
   services.firmware = createFirmwareService(app);
   followTankPolls(app);
   services.monitors = createMonitorsService(app, [

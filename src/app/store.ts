@@ -1,5 +1,6 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import * as preferences from 'storage/preferences';
+import * as backup from 'backup/state';
 import * as devices from 'devices/state';
 import * as discovery from 'discovery/state';
 import * as files from 'files/state';
@@ -14,6 +15,7 @@ import * as health from 'storage/health';
 export const reducer = combineReducers({
   ...health.reducers,
   ...preferences.reducers,
+  ...backup.reducers,
   ...devices.reducers,
   ...discovery.reducers,
   ...files.reducers,

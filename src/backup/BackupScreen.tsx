@@ -1,131 +1,111 @@
 import {Banner, Button, Card, Page, ProgressBar, Row, Text} from 'components';
 import deepEqual from 'fast-deep-equal';
-import {useApp, useAppSelector} from 'hooks';
-import {useEffect, useRef, useState} from 'react';
+import {files} from 'files/state';
+import {useApp, useAppSelector, useTask} from 'hooks';
+import {useState} from 'react';
 import {strings} from 'strings';
 import {formatBytes} from 'tools/format';
-import type {JobOptions} from 'tools/steps';
 import {makeBackup, selectBackupDevices, type BackupFile} from './makeBackup';
-import {restorePicked} from './restoreBackup';
+import {RestoreCard} from './restoreCard';
 
-const {save, restore} = strings.backup;
-
-interface Outcome {
-  worked: boolean;
-  text: string;
-  file?: BackupFile;
-}
+const words = strings.backup.save;
 
 export function BackupScreen() {
   const app = useApp();
   const saved = useAppSelector(selectBackupDevices, deepEqual);
+  const isRestoring = useAppSelector(
+    ({restore}) => restore.progress !== undefined,
+  );
   const [leftOut, setLeftOut] = useState<string[]>([]);
-  const [work, setWork] = useState<{label: string; fraction: number}>();
-  const [outcome, setOutcome] = useState<Outcome>();
-  const running = useRef<AbortController>(undefined);
-  useEffect(() => () => running.current?.abort(), []);
+  const [withFiles, setWithFiles] = useState(true);
   const chosen = saved.map(({id}) => id).filter(id => !leftOut.includes(id));
+  const offered = Object.values(useAppSelector(files.all)).filter(
+    ({deviceId}) => !leftOut.includes(deviceId),
+  );
+  const myFiles = withFiles ? offered : [];
 
-  async function run(
-    label: string,
-    task: (job: JobOptions) => Promise<Outcome | undefined>,
-  ) {
-    const {signal} = (running.current = new AbortController());
+  const sharing = useTask('Sharing a backup', (_, {path}: BackupFile) =>
+    app.platform.sharing.share(path, 'application/octet-stream'),
+  );
+  const making = useTask('Making a backup', async job => {
+    sharing.cancel();
     const letSleep = app.platform.feedback.keepAwake();
-    setOutcome(undefined);
-    setWork({label, fraction: 0});
-    const result = await task({
-      signal,
-      onProgress: (done, total) => setWork({label, fraction: done / total}),
-    });
-    letSleep();
-    setWork(undefined);
-    setOutcome(signal.aborted ? undefined : result);
-  }
-  const share = ({path}: BackupFile) =>
-    app.platform.sharing
-      .share(path, 'application/octet-stream')
-      .catch(() =>
-        setOutcome({worked: false, text: strings.files.failures.notShared}),
-      );
-  const backUp = () =>
-    run(save.working, async job => {
-      const made = await makeBackup(app, chosen, job);
-      if (!made.ok) {
-        return {worked: false, text: save.failed};
-      }
-      void share(made.value);
-      return {
-        worked: true,
-        text: save.done(formatBytes(made.value.size)),
-        file: made.value,
-      };
-    });
-  const restoreOne = () =>
-    run(restore.working, async job => {
-      const result = await restorePicked(app, job);
-      return (
-        result && {
-          worked: result.ok,
-          text: result.ok
-            ? restore.done(result.value.devices)
-            : restore.failures[result.failure],
-        }
-      );
-    });
+    const result = await makeBackup(app, chosen, {...job, myFiles}).finally(
+      letSleep,
+    );
+    if (result.ok && !job.signal.aborted) {
+      void sharing.start(result.value);
+    }
+    return result;
+  });
+  const made = making.value;
 
-  const footer = work ? (
+  const footer = making.running ? (
     <>
-      <Text variant="label">{work.label}</Text>
-      <ProgressBar {...work} />
+      <Text variant="label">{words.working}</Text>
+      <ProgressBar label={words.working} fraction={making.progress ?? 0} />
       <Button
         kind="tonal"
         title={strings.common.cancel}
-        onPress={() => running.current?.abort()}
+        onPress={making.cancel}
       />
     </>
   ) : (
     <>
-      {outcome && (
-        <Banner tone={outcome.worked ? 'good' : 'alarm'} text={outcome.text}>
-          {outcome.file && (
-            <Button
-              kind="text"
-              title={strings.common.share}
-              onPress={() => outcome.file && share(outcome.file)}
-            />
-          )}
+      {made?.ok === false && <Banner tone="alarm" text={words.failed} />}
+      {made?.ok && (
+        <Banner
+          tone={sharing.failed ? 'alarm' : 'good'}
+          text={
+            sharing.failed
+              ? strings.files.failures.notShared
+              : words.done(formatBytes(made.value.size))
+          }>
+          <Button
+            kind="text"
+            title={strings.common.share}
+            onPress={() => sharing.start(made.value)}
+          />
         </Banner>
       )}
       <Button
         icon="archive-arrow-up-outline"
-        title={save.button(chosen.length)}
-        disabled={chosen.length === 0}
-        onPress={backUp}
+        title={words.button(chosen.length)}
+        disabled={isRestoring || chosen.length + myFiles.length === 0}
+        onPress={making.start}
       />
     </>
   );
 
   return (
     <Page footer={footer}>
-      <Card title={restore.title}>
-        <Text variant="detail">{restore.text}</Text>
-        <Button
-          kind="tonal"
-          icon="archive-arrow-down-outline"
-          title={restore.button}
-          disabled={!!work}
-          onPress={restoreOne}
-        />
+      <RestoreCard disabled={making.running} />
+      <Card title={words.title}>
+        <Text variant="detail">
+          {saved.length + offered.length ? words.text : words.none}
+        </Text>
       </Card>
-      <Card title={save.title}>
-        <Text variant="detail">{saved.length ? save.text : save.none}</Text>
-      </Card>
+      {offered.length > 0 && (
+        <Card flush>
+          <Row
+            role="checkbox"
+            title={strings.common.tabs.files}
+            detail={words.myFiles(
+              offered.length,
+              formatBytes(
+                offered.reduce((sum, file) => sum + file.sizeBytes, 0),
+              ),
+            )}
+            checked={withFiles}
+            onPress={() => setWithFiles(!withFiles)}
+          />
+        </Card>
+      )}
       {saved.length > 0 && (
         <Card flush>
           <Row
             role="checkbox"
-            title={save.all}
+            title={words.all}
             checked={chosen.length === saved.length}
             onPress={() =>
               setLeftOut(chosen.length === saved.length ? chosen : [])

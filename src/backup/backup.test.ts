@@ -7,12 +7,12 @@ import {gunzipSync, gzipSync} from 'node:zlib';
 import {makeBackup} from './makeBackup';
 import {restoreBackup} from './restoreBackup';
 
-async function phone(name, rows, seriesKey = name) {
+async function phone(name, rows) {
   const running = await startHistory();
   await running.addSaved({kind: 'fridge', serial: SERIAL, name});
   await running.take(`${name}.csv`, csv(rows));
   setLimit(running.app, SERIAL, {
-    reading: seriesKey,
+    reading: name,
     unit: '°C',
     low: 2,
     high: 8,
@@ -39,8 +39,14 @@ test('a restore keeps all of both sides, and a second one changes nothing', asyn
   const mine = await phone('Mine', '10:9 20:4');
   const bytes = await backUp(theirs);
 
-  expect(await restore(mine, bytes)).toEqual({ok: true, value: {devices: 1}});
-  expect(await restore(mine, bytes)).toEqual({ok: true, value: {devices: 1}});
+  expect(await restore(mine, bytes)).toEqual({
+    ok: true,
+    value: {devices: 1, removed: 0, files: 0, differences: []},
+  });
+  expect(await restore(mine, bytes)).toEqual({
+    ok: true,
+    value: {devices: 1, removed: 0, files: 0, differences: []},
+  });
   const after = await mine.restart();
   const state = after.app.getState();
   expect(written(await after.read('temp'))).toBe('0:5 10:9 20:4 100:6 102:7');
@@ -93,7 +99,7 @@ test.each([
   ['an empty file', Buffer.alloc(0), 'notABackup'],
   ['a log', Buffer.from(csv('0:5')), 'notABackup'],
   ['a gzip of zeros', gzipSync(Buffer.alloc(5e7)), 'notABackup'],
-  ['a later format', gzipSync('Mondev backup 2\n'), 'tooNew'],
+  ['a later format', gzipSync('Mondev backup 3\n'), 'tooNew'],
   [
     'an endless entry',
     gzipSync(`Mondev backup 1\n${'['.repeat(5e7)}`),

@@ -38,6 +38,19 @@ const entrySchema = z.discriminatedUnion('kind', [
     size: z.number().int().min(0).max(MAX_LOG_BYTES),
     sha256: z.string(),
   }),
+  z.object({
+    kind: z.literal('myFile'),
+    file: z.object({
+      id: z.string().regex(/^[\w-]{1,64}$/),
+      deviceId: z.string(),
+      deviceName: z.string(),
+      fileName: z.string(),
+      type: z.string(),
+      downloadedAt: z.number(),
+    }),
+    size: z.number().int().min(0),
+    sha256: z.string(),
+  }),
   z.object({kind: z.literal('end')}),
 ]);
 export type Entry = z.infer<typeof entrySchema>;
@@ -57,6 +70,8 @@ export function decodeEntry(line: Uint8Array): Entry {
     if (text.startsWith(bytesToHex(sha256(line.subarray(DIGEST_LENGTH + 1))))) {
       return entrySchema.parse(JSON.parse(text.slice(DIGEST_LENGTH)));
     }
-  } catch {}
-  throw new BadFile();
+  } catch (cause) {
+    throw new BadFile(String(cause));
+  }
+  throw new BadFile('An entry does not match its checksum.');
 }

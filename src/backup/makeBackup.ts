@@ -1,4 +1,5 @@
 import {devices} from 'devices/state';
+import type {LocalFile} from 'files/state';
 import {withPrimaryFiles} from 'history/primaryFiles';
 import {historySummaries} from 'history/state';
 import type {AppContext, RootState} from 'runtime/context';
@@ -17,6 +18,7 @@ import {
   TITLE,
 } from './format';
 import {gzipWriter} from './gzipFile';
+import {entryOf} from './myFiles';
 
 /** Holds the latest backup only, until it is shared. */
 const FOLDER = 'Backup';
@@ -35,14 +37,16 @@ export const selectBackupDevices = (state: RootState) =>
     }),
   );
 
-/** Writes the chosen devices to one file. A failure or a cancel leaves none. */
+/** Writes the chosen devices and files to one file. A failure or a cancel leaves none. */
 export async function makeBackup(
   app: AppContext,
   serials: string[],
-  {signal, onProgress}: JobOptions = {},
+  {signal, onProgress, myFiles = []}: JobOptions & {myFiles?: LocalFile[]} = {},
 ): Promise<Result<BackupFile, 'notSaved'>> {
   const {disk} = app.platform;
   const path = `${FOLDER}/${strings.backup.fileName(isoInZone(Date.now(), localZone()).slice(0, 10))}`;
+  /** Each device is a part of the progress, and My Files is one more. */
+  const parts = serials.length + Math.sign(myFiles.length);
   try {
     await disk.remove(FOLDER);
     const out = gzipWriter(disk, path, signal);
@@ -70,17 +74,31 @@ export async function makeBackup(
             }),
           );
           await out.copyFrom(source, size, bytes =>
-            onProgress?.(done + (copied + bytes) / total, serials.length),
+            onProgress?.(done + (copied + bytes) / total, parts),
           );
           copied += size;
         }
       });
     }
+    for (const [done, file] of myFiles.entries()) {
+      const entry = await entryOf(app, file);
+      if (entry) {
+        await out.write(encodeEntry(entry));
+        await out.copyFrom(file.path, entry.size, bytes =>
+          onProgress?.(
+            serials.length + (done + bytes / entry.size) / myFiles.length,
+            parts,
+          ),
+        );
+      }
+    }
     await out.write(encodeEntry({kind: 'end'}));
     await out.end();
     return ok({path, size: (await disk.size(path)) ?? 0});
-  } catch {
-    await disk.remove(FOLDER).catch(() => {});
+  } catch (error) {
+    const logFailure = app.log.failure('Making a backup');
+    logFailure(error);
+    await disk.remove(FOLDER).catch(logFailure);
     return fail('notSaved');
   }
 }

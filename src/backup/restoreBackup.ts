@@ -1,3 +1,4 @@
+import {devices} from 'devices/state';
 import {mergePrimaryFile} from 'history/primaryFiles';
 import {historyChanged} from 'history/state';
 import type {AppContext} from 'runtime/context';
@@ -6,8 +7,9 @@ import {rowOf} from 'storage/table';
 import {withTemporaryFile} from 'storage/temporaryFiles';
 import type {strings} from 'strings';
 import {fail, ok} from 'tools/result';
-import type {JobOptions} from 'tools/steps';
+import {Cancelled, type JobOptions} from 'tools/steps';
 import type {Result} from 'types';
+import {findDifference, type Difference} from './differences';
 import {
   decodeEntry,
   deviceTables,
@@ -18,13 +20,14 @@ import {
   TITLE,
 } from './format';
 import {BadFile, gzipReader} from './gzipFile';
+import {restoreMyFile} from './myFiles';
 
-type Outcome = Result<
-  {devices: number},
+export type RestoreResult = Result<
+  {devices: number; removed: number; files: number; differences: Difference[]},
   keyof typeof strings.backup.restore.failures
 >;
 
-/** False, with nothing merged, if a row is from a later release. */
+/** Gives what differs. Undefined, with nothing merged, if a row is from a later release. */
 async function mergeRows(
   app: AppContext,
   {serial, rows, versions}: Extract<Entry, {kind: 'rows'}>,
@@ -35,21 +38,21 @@ async function mergeRows(
         version: versions?.[name] ?? 1,
         row,
       });
-    } catch {
-      throw new BadFile();
+    } catch (cause) {
+      throw new BadFile(`${name}: ${cause}`);
     }
   });
   if (upgraded.some(({length}) => length === 0)) {
-    return false;
+    return undefined;
   }
   await loadRows(app, serial);
-  for (const {table, row} of upgraded.flat()) {
+  return upgraded.flat().flatMap(({table, row}) => {
     const mine = rowOf(app.getState(), table, serial);
     app.dispatch(
       table.put(serial, mine === undefined ? row : table.merge?.(mine, row)),
     );
-  }
-  return true;
+    return mine === undefined ? [] : findDifference(app, table, serial, row);
+  });
 }
 
 /** Merges a backup by serial. It only adds, so it can be cut short and run again. */
@@ -57,9 +60,11 @@ export async function restoreBackup(
   app: AppContext,
   path: string,
   job: JobOptions = {},
-): Promise<Outcome> {
+): Promise<RestoreResult> {
   const {disk} = app.platform;
   const serials = new Set<string>();
+  const differences: Difference[] = [];
+  let files = 0;
   let isBackup = false;
   try {
     const input = gzipReader(disk, path, (await disk.size(path)) ?? 0, job);
@@ -74,15 +79,25 @@ export async function restoreBackup(
     for (;;) {
       const entry = decodeEntry(await input.line(MAX_ENTRY_BYTES));
       if (entry.kind === 'end') {
+        const saved = [...serials].filter(serial =>
+          devices.one(app.getState(), serial),
+        ).length;
         return (await app.services.storage.save())
-          ? ok({devices: serials.size})
+          ? ok({
+              devices: saved,
+              removed: serials.size - saved,
+              files,
+              differences,
+            })
           : fail('notSaved');
       }
-      serials.add(entry.serial);
       if (entry.kind === 'rows') {
-        if (!(await mergeRows(app, entry))) {
+        serials.add(entry.serial);
+        const found = await mergeRows(app, entry);
+        if (!found) {
           return fail('tooNew');
         }
+        differences.push(...found);
         continue;
       }
       await withTemporaryFile(app, async copy => {
@@ -90,13 +105,22 @@ export async function restoreBackup(
         if ((await disk.sha256(copy)) !== entry.sha256) {
           throw new BadFile();
         }
-        await mergePrimaryFile(app, entry.serial, {
-          path: copy,
-          about: entry.about,
-        });
+        if (entry.kind === 'myFile') {
+          await restoreMyFile(app, entry, copy);
+          files++;
+        } else {
+          await mergePrimaryFile(app, entry.serial, {
+            path: copy,
+            about: entry.about,
+          });
+        }
       });
     }
   } catch (error) {
+    app.log.failure('Restoring')(error);
+    if (error instanceof Cancelled) {
+      return fail('stopped');
+    }
     return fail(
       error instanceof BadFile
         ? isBackup
@@ -110,14 +134,3 @@ export async function restoreBackup(
     );
   }
 }
-
-/** Restores the file that the person picks; undefined if they pick none. */
-export const restorePicked = (
-  app: AppContext,
-  job: JobOptions,
-): Promise<Outcome | undefined> =>
-  withTemporaryFile(app, async path =>
-    (await app.platform.sharing.pick(path))
-      ? restoreBackup(app, path, job)
-      : undefined,
-  ).catch(() => fail('notSaved'));

@@ -38,8 +38,10 @@ test('a maximum from before the period says that it is carried over', async () =
   expect(await show('°C', [4.5, 5, 4, 5])).not.toMatch(/carried/);
 });
 
-test('the axis has room for the digits that tell its labels apart', async () => {
-  await show('hPa', [1013.3, 1013.25, 1013.41, 1013.3]);
+test('figures and axis have the digits that tell them apart, and room for them', async () => {
+  expect(await show('hPa', [1013.3, 1013.25, 1013.41, 1013.35])).toMatch(
+    /minimum 1,013.3 hPa.*maximum 1,013.4 hPa.*mean 1,013.33 hPa/,
+  );
   const labels = screen
     .UNSAFE_getAllByType(SvgText)
     .map(({props}) => props)

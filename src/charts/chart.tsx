@@ -126,8 +126,9 @@ export function Chart({
     );
   }
   const reach = (length / span) * CURSOR_REACH_PIXELS;
-  const drawn = thinned.map(line => ({
+  const drawn = thinned.map((line, index) => ({
     ...line,
+    limits: (index === 0 && marks.limits?.map(({value}) => value)) || [],
     picked:
       cursor === undefined
         ? undefined

@@ -14,10 +14,18 @@ const words = strings.charts;
 interface ShownLine extends ChartLine {
   thinned: Thinned;
   display: Display;
+  limits: number[];
 }
 
-const textOf = ({display}: ShownLine, value: number | null) =>
-  display.text(value);
+/** With the digits that tell it from the line's extremes and limits. */
+const textOf = (
+  {display, thinned: {stats}, limits}: ShownLine,
+  value: number | null,
+) =>
+  display.text(value, [
+    ...limits,
+    ...(stats ? [stats.min.value, stats.max.value] : []),
+  ]);
 
 /** Names each extreme that is a reading from before the period, and so is in none of its rows. */
 const carriedOver = ({stats}: Thinned, {start}: Period, zone: Zone) =>

@@ -7,7 +7,7 @@ import {
   VERDICTS,
 } from 'analysis/coldChain';
 import {ruleSchema, sideSchema} from 'analysis/episodes';
-import {mergeSettings, settingSchema} from 'monitors/settings';
+import {mergeSettings, settingSchema, takeSettings} from 'monitors/settings';
 import {defineListTable, defineTable, migration} from 'storage/table';
 import {z} from 'zod';
 import {CHECKS_V1, NOTES_V1, SETUP_V1} from './migrations';
@@ -24,6 +24,7 @@ export const profiles = defineListTable<'profiles', ProfileSetting>({
   itemSchema: profileSettingSchema,
   timeOf: ({from}) => from,
   merge: mergeSettings<ProfileSetting>,
+  take: takeSettings<ProfileSetting>,
   migrations: [SETUP_V1],
 });
 

@@ -38,6 +38,8 @@ export const devices = defineTable({
   schema: deviceSchema,
   merge: (mine: Device, {name, renamed}: Device) =>
     renamed && !mine.renamed ? {...mine, name, renamed} : mine,
+  take: (mine: Device, {name, renamed}: Device) =>
+    renamed ? {...mine, name, renamed} : mine,
 });
 
 /** A device's signal and power when its answers or our polling last stopped. */

@@ -46,12 +46,13 @@ test('a sync that fails lets the person choose', async () => {
 });
 
 test('Retry reads the catalog again', async () => {
-  const {site} = await openFirmware({}, started =>
+  const {app, site} = await openFirmware({}, started =>
     started.site.catalog.set({corruptHash: true}),
   );
   await press('Update');
   await press('Start update');
   await screen.findByText('Corrupt firmware');
+  expect(app.getState().alerts).toEqual({});
   site.catalog.set({corruptHash: false});
   await press('Retry');
   await press('Start update');
@@ -76,6 +77,11 @@ test('Device Detail shows an update running, and then that the device refused it
   expect(
     await screen.findByText('The device refused the update'),
   ).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(app.platform.notifier.shown).toMatchObject([
+      {body: expect.stringMatching(/^The update to 1.3.0 did not finish/)},
+    ]),
+  );
 });
 
 test('a device with no version is unknown, never up to date', async () => {

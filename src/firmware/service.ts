@@ -1,4 +1,5 @@
 import {deviceRemoved} from 'devices/state';
+import {raiseAlert} from 'monitors/alerts/update';
 import type {Release} from 'protocol/catalog';
 import type {AppContext} from 'runtime/context';
 import {fail} from 'tools/result';
@@ -90,6 +91,18 @@ export function createFirmwareService(app: AppContext) {
         : {...plan, state: 'failed', during, failure: result.failure},
     );
     note(result.ok ? 'done' : `failed, ${JSON.stringify(result.failure)}`);
+    if (
+      !result.ok &&
+      !(shown.has(serial) && app.platform.appState.isActive())
+    ) {
+      const now = Date.now();
+      raiseAlert(app, serial, {
+        kind: 'updateFailed',
+        figures: {version: release.version},
+        start: now,
+        end: now,
+      });
+    }
     stop(serial);
   }
 

@@ -1,5 +1,6 @@
 /** Settings that count from a date: each is an entry in a list, and none is ever overwritten. */
 import {initialsSchema, noteSchema} from 'analysis/coldChain';
+import deepEqual from 'fast-deep-equal';
 import {logKey, type PlannedColumn} from 'history/plan';
 import {selectDeviceTime, selectPlan} from 'history/selectors';
 import type {AppContext, RootState} from 'runtime/context';
@@ -40,6 +41,36 @@ export function mergeSettings<Entry extends Setting>(
   ].sort((a, b) => a.from - b.from);
 }
 
+const isWithdrawn = (all: Setting[], entry: Setting) =>
+  all.some(
+    ({withdrawn, reading, from}) =>
+      withdrawn && reading === entry.reading && from === entry.from,
+  );
+
+/** Each reading's latest setting, without when it was made and by whom. */
+const latestOf = <Entry extends Setting>(all: Entry[]) =>
+  new Map(
+    all
+      .filter(entry => !isWithdrawn(all, entry))
+      .map(entry => [entry.reading, {...entry, from: 0, initials: undefined}]),
+  );
+
+/** A backup's settings count from when the person takes them, so the past is judged as before. */
+export function takeSettings<Entry extends Setting>(
+  mine: Entry[],
+  theirs: Entry[],
+  now: number,
+): Entry[] {
+  const own = latestOf(mine);
+  const from = Math.max(now, ...mine.map(entry => entry.from + 1));
+  return [
+    ...mine,
+    ...[...latestOf(theirs).values()]
+      .filter(entry => !deepEqual(entry, own.get(entry.reading)))
+      .map(entry => ({...entry, from})),
+  ];
+}
+
 interface SettingsTable<Entry> {
   of(state: RootState, serial: string): Entry[];
   add(
@@ -55,14 +86,10 @@ export function selectSettingsByReading<Entry extends Setting>(
   table: SettingsTable<Entry>,
   serial: string,
 ) {
-  const withdrawn = table.of(state, serial).filter(one => one.withdrawn);
+  const all = table.of(state, serial);
   const byReading = new Map<string, Entry[]>();
-  for (const entry of table.of(state, serial)) {
-    if (
-      !withdrawn.some(
-        ({reading, from}) => reading === entry.reading && from === entry.from,
-      )
-    ) {
+  for (const entry of all) {
+    if (!isWithdrawn(all, entry)) {
       const key = selectSeriesKey(state, serial, entry.reading);
       byReading.set(key, [...(byReading.get(key) ?? []), entry]);
     }

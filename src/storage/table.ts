@@ -30,6 +30,11 @@ interface TableOptions<Name extends string, Row> {
   derived?: boolean;
   /** For rows that belong in a backup, by serial: joins this phone's row and the backup's. */
   merge?(mine: Row, theirs: Row): Row;
+  /**
+   * This phone's row once the person takes the backup's settings, at `now` on the
+   * device's clock. Without it a list gains all items, and other rows merge the other way round.
+   */
+  take?(mine: Row, theirs: Row, now: number): Row;
 }
 
 /** Any table, whatever its rows. */

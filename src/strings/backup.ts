@@ -9,7 +9,10 @@ export const backup = {
     none: 'Add a device first, and it can be backed up.',
     all: 'All devices',
     removed: 'Records of a removed device',
-    button: (devices: number) => `Back up ${counted(devices, 'device')}`,
+    button: (devices: number) =>
+      devices ? `Back up ${counted(devices, 'device')}` : 'Back up',
+    myFiles: (count: number, size: string) =>
+      `${counted(count, 'file')}, ${size}: downloads, exports and saved reports`,
     working: 'Making the backup',
     done: (size: string) =>
       `The backup is ready (${size}). It is safe only once a copy is off this phone.`,
@@ -20,8 +23,24 @@ export const backup = {
     text: 'Adds what a backup holds to this phone. Nothing here is removed, and where both have a setting, this phone keeps its own.',
     button: 'Choose a backup',
     working: 'Restoring',
-    done: (devices: number) => `Restored ${counted(devices, 'device')}.`,
+    underWay: 'A backup is being restored. Keep the app open.',
+    stop: 'Stop restoring',
+    done: ({devices, removed, files}: Record<string, number>) =>
+      `Restored ${[
+        counted(devices, 'device'),
+        ...(removed
+          ? [`the records of ${counted(removed, 'removed device')}`]
+          : []),
+        ...(files ? [`${counted(files, 'file')} in My Files`] : []),
+      ]
+        .join(', ')
+        .replace(/, ([^,]*)$/, ' and $1')}.`,
+    differs: 'Some settings differ in the backup, and this phone kept its own.',
+    take: "Use the backup's",
+    taken: 'Taken from the backup',
     failures: {
+      stopped:
+        'The restore was stopped part of the way. Restore the backup again to get the rest.',
       notABackup: 'This file is not a Mondev backup. Nothing was changed.',
       tooNew:
         'This backup is from a newer Mondev. Update the app, then restore it.',

@@ -1,3 +1,18 @@
+/** What each stored table holds for a device. */
+const TABLE_NAMES: Record<string, string> = {
+  devices: 'Device name and details',
+  alerts: 'Past alerts',
+  alertLimits: 'Alert limits',
+  profiles: 'Cold chain profile',
+  reviews: 'Alarm reviews',
+  checks: 'Daily checks',
+  coldChainReminders: 'Daily check reminder',
+  tankSettings: 'Tank setup and levels',
+  historyChoices: 'Clock and log columns',
+  calibrations: 'Calibration',
+  calibrationWithdrawals: 'Withdrawn calibrations',
+};
+
 export const common = {
   appName: 'Mondev',
   tabs: {devices: 'Devices', files: 'My Files', settings: 'Settings'},
@@ -31,6 +46,19 @@ export const common = {
     body: 'Your devices and records are safe. Try again, or go back.',
   },
   storage: {
+    nameOf: (table: string) => TABLE_NAMES[table] ?? 'Other data',
+    lost: {
+      title: 'Saved data was damaged',
+      line: (name: string, count: number) =>
+        `${name}: ${count === 1 ? '1 entry' : `${count} entries`} lost.`,
+      advice: 'Restore a backup, or enter what is missing again.',
+      restore: 'Restore a backup',
+      dismiss: 'Dismiss',
+      question: 'Is this device set up as it should be?',
+      consequence:
+        'It is judged by the settings that it has now. A limit that was lost and not entered again raises no alert.',
+      confirm: 'Yes, dismiss',
+    },
     newer:
       'Some data was saved by a newer Mondev. Update the app to see or change it.',
     unreadableTitle: "Can't open your saved data",
@@ -39,7 +67,7 @@ export const common = {
     notSaved:
       'Your latest changes are not saved yet. Free some space on this phone and keep the app open.',
     damaged: (count: number) =>
-      `${count === 1 ? 'One saved record was' : `${count} saved records were`} damaged and set aside. Everything else opened. A backup can restore what is missing.`,
+      `${count === 1 ? 'One saved record was' : `${count} saved records were`} damaged and set aside. Everything else opened. Each device says what it lost, and a backup can restore it.`,
   },
   failures: {
     unreachable:

@@ -46,6 +46,8 @@ export const firmware = {
   done: 'Update done',
   doneBody: (version: string) => `The device now runs ${version}.`,
   failed: 'Update failed',
+  failedAway: (version: string) =>
+    `The update to ${version} did not finish. Open Firmware to see why, and to try again.`,
   failures: {
     batteryLow: {
       title: 'Battery too low to update',

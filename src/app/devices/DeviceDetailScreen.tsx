@@ -1,4 +1,5 @@
 import {Button, Card, EmptyState, Page, Row} from 'components';
+import {LostRowsNotice} from 'backup/lostRowsNotice';
 import {useAppSelector} from 'hooks';
 import {AlertsPanel} from 'monitors/alerts/alertsPanel';
 import {familyOf} from 'devices/families';
@@ -56,6 +57,7 @@ export function DeviceDetailScreen({
   return (
     <Page>
       <StateCard device={device} />
+      <LostRowsNotice source={serial} />
       <AlertsPanel serial={serial} />
       {panelsOf(familyOf(device.family)).map((Panel, index) => (
         <Panel key={index} serial={serial} />

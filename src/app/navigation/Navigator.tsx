@@ -17,12 +17,13 @@ import {guarded} from './guarded';
 import {Header} from './header';
 import type {Routes} from 'runtime/routes';
 import {screens} from './screens';
+import {RestoreBanner} from 'backup/restoreBanner';
 import {StorageBanner} from './storageBanner';
 import {Tabs} from './Tabs';
 
 const Stack = createStackNavigator<Routes>();
 
-const header = ({options, navigation}: StackHeaderProps) => (
+const header = ({options, navigation, route}: StackHeaderProps) => (
   <>
     <Header
       title={options.title ?? ''}
@@ -30,6 +31,7 @@ const header = ({options, navigation}: StackHeaderProps) => (
       actions={options.headerRight?.({canGoBack: true})}
     />
     <StorageBanner />
+    {route.name !== 'Backup' && <RestoreBanner />}
   </>
 );
 

@@ -17,6 +17,7 @@ import {FONT, usePalette} from 'theme';
 import {guarded} from './guarded';
 import {Header} from './header';
 import type {TabRoutes} from 'runtime/routes';
+import {RestoreBanner} from 'backup/restoreBanner';
 import {StorageBanner} from './storageBanner';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -29,6 +30,7 @@ const header = ({options}: BottomTabHeaderProps) => (
       actions={options.headerRight?.({canGoBack: false})}
     />
     <StorageBanner />
+    <RestoreBanner />
   </>
 );
 

@@ -95,6 +95,11 @@ const KINDS = {
     title: strings.files.cutShort.title,
     body: strings.files.cutShort.body(names),
   })),
+  updateFailed: kind({version: z.string()}, ({version}) => ({
+    tone: 'warning',
+    title: strings.firmware.failed,
+    body: strings.firmware.failedAway(version),
+  })),
   updateCut: kind(
     {
       during: z.enum(

@@ -16,6 +16,8 @@ export const alerts = defineTable({
   version: 2,
   schema: alertSchema.array(),
   migrations: ALERT_MIGRATIONS,
+  // Alerts hold no setting.
+  take: (mine: Alert[]) => mine,
   merge: (mine: Alert[], theirs: Alert[]) =>
     trimAlerts([
       ...mine,

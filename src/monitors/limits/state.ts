@@ -1,6 +1,6 @@
 import {defineListTable, migration} from 'storage/table';
 import {z} from 'zod';
-import {mergeSettings, settingSchema} from '../settings';
+import {mergeSettings, settingSchema, takeSettings} from '../settings';
 
 export const MAX_DELAY_MIN = 1440;
 
@@ -23,6 +23,7 @@ export const limits = defineListTable({
   itemSchema: limitSchema,
   timeOf: ({from}) => from,
   merge: mergeSettings<Limit>,
+  take: takeSettings<Limit>,
   migrations: [
     migration(
       {

@@ -1,0 +1,37 @@
+/** My Files in a backup. */
+import {addFile} from 'files/folder';
+import {files, type LocalFile} from 'files/state';
+import type {AppContext} from 'runtime/context';
+import type {Entry} from './format';
+
+type MyFileEntry = Extract<Entry, {kind: 'myFile'}>;
+
+/** Undefined for a file that has gone from the disk. */
+export async function entryOf(
+  {platform: {disk}}: AppContext,
+  file: LocalFile,
+): Promise<MyFileEntry | undefined> {
+  const {id, deviceId, deviceName, fileName, type, downloadedAt, path} = file;
+  const size = await disk.size(path);
+  return size === null
+    ? undefined
+    : {
+        kind: 'myFile',
+        file: {id, deviceId, deviceName, fileName, type, downloadedAt},
+        size,
+        sha256: await disk.sha256(path),
+      };
+}
+
+/** Moves a backup's file into My Files, under a name that is free, unless it is there already. */
+export async function restoreMyFile(
+  app: AppContext,
+  {file, size}: MyFileEntry,
+  path: string,
+): Promise<void> {
+  const {deviceId: serial, downloadedAt, ...named} = file;
+  if (!files.one(app.getState(), file.id)) {
+    const added = await addFile(app, path, {...named, serial, sizeBytes: size});
+    app.dispatch(files.put(added.id, {...added, downloadedAt}));
+  }
+}

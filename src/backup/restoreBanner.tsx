@@ -1,0 +1,39 @@
+import {Banner, Button} from 'components';
+import {useAppNavigation, useAppSelector} from 'hooks';
+import {strings} from 'strings';
+import type {RestoreResult} from './restoreBackup';
+
+const words = strings.backup.restore;
+
+export function describeRestore(result: RestoreResult) {
+  if (!result.ok) {
+    return {
+      tone: result.failure === 'stopped' ? 'warning' : 'alarm',
+      text: words.failures[result.failure],
+    } as const;
+  }
+  const {differences, ...counts} = result.value;
+  const differs = differences.length > 0 ? ` ${words.differs}` : '';
+  return {tone: 'good', text: words.done(counts) + differs} as const;
+}
+
+/** Says on other screens that a restore is running, and then how it ended. */
+export function RestoreBanner() {
+  const navigation = useAppNavigation();
+  const running = useAppSelector(({restore}) => restore.progress !== undefined);
+  const result = useAppSelector(({restore}) => restore.result);
+  return (
+    (running || !!result) && (
+      <Banner
+        {...(result
+          ? describeRestore(result)
+          : {tone: 'info', text: words.underWay})}>
+        <Button
+          kind="text"
+          title={strings.common.open}
+          onPress={() => navigation.navigate('Backup')}
+        />
+      </Banner>
+    )
+  );
+}

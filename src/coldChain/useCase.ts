@@ -10,6 +10,7 @@ import {stuckStretches} from 'analysis/episodes';
 import deepEqual from 'fast-deep-equal';
 import {selectReadings} from 'history/readings';
 import type {FoundAlert} from 'monitors/alerts/alert';
+import type {AlertKind} from 'monitors/alerts/kinds';
 import {alertSpells} from 'monitors/alerts/update';
 import type {Monitor, UseCase} from 'monitors/useCase';
 import type {AppContext, RootState} from 'runtime/context';
@@ -65,39 +66,40 @@ function alertsOf(
   serial: string,
   reading: string,
   probe: Evaluated,
+  kind: AlertKind,
 ): FoundAlert[] {
   const signed = selectReviews(state, serial, reading);
-  const index = indexReviews(signed);
   const label = selectProbeName(state, serial, reading);
   const named = label === undefined ? {} : {label};
-  const excursions = alertSpells(probe, probe.alarmRules).flatMap(
-    (spells, ruleIndex) =>
-      spells.map(({alarms, start, end, worst: {rule, peak}}): FoundAlert => ({
-        kind: 'excursion',
-        reading,
-        start,
-        end,
-        figures: {
-          side: rule.side,
-          limit: rule.limit,
-          peak: peak.value,
-          ...named,
-        },
-        reviewed: alarms.every(
-          alarm =>
-            index.stateOf(toExcursion(probe, alarm, ruleIndex)) === 'reviewed',
-        ),
-      })),
+  if (kind === 'stuck') {
+    return stuckStretches(probe.evidence).map((stretch): FoundAlert => ({
+      kind: 'stuck',
+      reading,
+      start: stretch.start,
+      end: stretch === probe.evidence.current ? null : stretch.end,
+      figures: {value: stretch.value, ...named},
+      reviewed: acceptsStandstill(signed, stretch),
+    }));
+  }
+  const index = indexReviews(signed);
+  return alertSpells(probe, probe.alarmRules).flatMap((spells, ruleIndex) =>
+    spells.map(({alarms, start, end, worst: {rule, peak}}): FoundAlert => ({
+      kind: 'excursion',
+      reading,
+      start,
+      end,
+      figures: {
+        side: rule.side,
+        limit: rule.limit,
+        peak: peak.value,
+        ...named,
+      },
+      reviewed: alarms.every(
+        alarm =>
+          index.stateOf(toExcursion(probe, alarm, ruleIndex)) === 'reviewed',
+      ),
+    })),
   );
-  const stuck = stuckStretches(probe.evidence).map((stretch): FoundAlert => ({
-    kind: 'stuck',
-    reading,
-    start: stretch.start,
-    end: stretch === probe.evidence.current ? null : stretch.end,
-    figures: {value: stretch.value, ...named},
-    reviewed: acceptsStandstill(signed, stretch),
-  }));
-  return [...excursions, ...stuck];
 }
 
 export const coldChain: UseCase = {
@@ -108,7 +110,7 @@ export const coldChain: UseCase = {
   monitors: (state, serial) =>
     selectJudged(state, serial).map(probe => monitorOf(state, serial, probe)),
 
-  async evaluate({app, serial, now, evaluate}) {
+  async evaluate({app, serial, now, evaluate, isUnchanged}) {
     await app.services.storage.load(checks, serial);
     const evaluated: [Probe, Evaluated][] = [];
     for (const probe of selectJudged(app.getState(), serial)) {
@@ -135,14 +137,14 @@ export const coldChain: UseCase = {
         }),
       );
     }
-    const found = evaluated.flatMap(([{key}, result]) =>
-      alertsOf(state, serial, key, result),
-    );
     const since = new Map(evaluated.map(([{key}]) => [key, -Infinity]));
-    return coldChain.alertKinds.map(kind => ({
+    const kinds: AlertKind[] = isUnchanged() ? ['stuck'] : coldChain.alertKinds;
+    return kinds.map(kind => ({
       kind,
       since,
-      found: found.filter(alert => alert.kind === kind),
+      found: evaluated.flatMap(([{key}, result]) =>
+        alertsOf(state, serial, key, result, kind),
+      ),
     }));
   },
 

@@ -76,6 +76,22 @@ export async function evaluateSource(
         fresh.set(monitor.id, {useCase, monitor, evaluation});
         return evaluation;
       },
+      isUnchanged() {
+        const before = [...results.values()].filter(
+          result => result.useCase === useCase,
+        );
+        return (
+          before.length > 0 &&
+          before.length === fresh.size &&
+          before.every(({monitor, evaluation}) =>
+            fresh
+              .get(monitor.id)
+              ?.evaluation.episodes.every(
+                (list, index) => list === evaluation.episodes[index],
+              ),
+          )
+        );
+      },
     };
     // Settings that are no longer in force still say how the past is judged.
     const hasSettings = useCase.tables.some(

@@ -43,6 +43,8 @@ export interface EvaluationJob {
   now: number;
   /** Evaluates a monitor on the record, or on a series that the use case worked out from it. */
   evaluate(monitor: Monitor, series?: Series): Promise<Evaluation>;
+  /** Whether the monitors evaluated so far have just the episodes of the last turn, so that their alerts stand. */
+  isUnchanged(): boolean;
 }
 
 /** Turns a person's settings into monitors, and their episodes into alerts and badges. */

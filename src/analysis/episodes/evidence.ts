@@ -77,11 +77,12 @@ function noteHolds(
   to: number,
 ) {
   const {times, intervals} = series;
+  const closest = CLOSEST_SPACING;
   for (let index = from; index < to; index++) {
     const interval = intervals[index];
     const start = times[index];
     const next = times[index + 1];
-    if (next - start <= interval && interval <= CLOSEST_SPACING) {
+    if (next - start <= interval && interval <= closest) {
       continue;
     }
     const end = holdEnd(series, index);
@@ -115,6 +116,8 @@ function noteStandstills(
     heldMs: 0,
   };
   let {fineSteps, coarseSteps} = evidence;
+  const {least, most} = COARSE_STEP;
+  const reach = HOLD_INTERVALS;
   for (let index = from; index < to; index++) {
     if (extra?.[index]) {
       continue;
@@ -122,16 +125,17 @@ function noteStandstills(
     const time = times[index];
     const next = values[index];
     if (next === value) {
-      heldMs += Math.min(time - end, HOLD_INTERVALS * intervals[index]);
+      const longest = reach * intervals[index];
+      heldMs += time - end < longest ? time - end : longest;
       readings++;
     } else {
       if (heldMs >= STUCK_AFTER && readings >= STUCK_READINGS) {
         evidence.standstills.push({start, end, value, readings, heldMs});
       }
       const step = next > value ? next - value : value - next;
-      if (step < COARSE_STEP.least) {
+      if (step < least) {
         fineSteps++;
-      } else if (step <= COARSE_STEP.most) {
+      } else if (step <= most) {
         coarseSteps++;
       }
       start = time;

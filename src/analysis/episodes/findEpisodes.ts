@@ -65,6 +65,21 @@ function close(episode: Episode | undefined, endedBy: Episode['endedBy']) {
   }
 }
 
+/** Passes over the readings that are inside a limit, which are nearly all. */
+function skipInside(
+  values: Float64Array,
+  sign: number,
+  signedLimit: number,
+  from: number,
+  last: number,
+) {
+  let index = from;
+  while (index < last && sign * values[index] < signedLimit) {
+    index++;
+  }
+  return index;
+}
+
 /** Adds to `episodes`, and changes the last of them. */
 function readPeriod(
   episodes: Episode[],
@@ -87,10 +102,7 @@ function readPeriod(
 
   for (let index = from; index < to; index++) {
     if (!last || last.cleared) {
-      // Nearly all readings are passed over here.
-      while (index < to - 1 && sign * values[index] < sign * limit) {
-        index++;
-      }
+      index = skipInside(values, sign, sign * limit, index, to - 1);
     }
     const time = times[index];
     const value = values[index];

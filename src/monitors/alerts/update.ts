@@ -97,10 +97,12 @@ export function updateAlerts(
   now: number,
 ): boolean {
   const state = app.getState();
-  if (!devices.one(state, serial)) {
+  const before = alerts.one(state, serial) ?? [];
+  const matters = ({kind, found}: AlertUpdate) =>
+    found.length > 0 || before.some(alert => alert.kind === kind);
+  if (!devices.one(state, serial) || !updates.some(matters)) {
     return false;
   }
-  const before = alerts.one(state, serial) ?? [];
   const news = new Set<Alert>();
   const after = trimAlerts(
     updates.reduce(

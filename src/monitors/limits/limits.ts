@@ -1,5 +1,11 @@
 /** The use case of alert limits: a low and a high one on any reading. */
-import {beyond, type Rule, SIDES, timelinesOf} from 'analysis/episodes';
+import {
+  beyond,
+  type Evaluation,
+  type Rule,
+  SIDES,
+  timelinesOf,
+} from 'analysis/episodes';
 import {converter} from 'analysis/units';
 import {selectReadings} from 'history/readings';
 import {selectSeries} from 'history/selectors';
@@ -106,21 +112,26 @@ export const alertLimits: UseCase = {
     ),
   monitors,
 
-  async evaluate({app, serial, evaluate}) {
+  async evaluate({app, serial, evaluate, isUnchanged}) {
+    const evaluations = new Map<string, Evaluation>();
+    for (const monitor of monitors(app.getState(), serial)) {
+      evaluations.set(monitor.reading, await evaluate(monitor));
+    }
+    if (isUnchanged()) {
+      return [];
+    }
+    const state = app.getState();
     const found: FoundAlert[] = [];
     // The first limit that a reading ever had, withdrawn or not.
     const since = new Map(
-      [...limits.of(app.getState(), serial)]
+      [...limits.of(state, serial)]
         .reverse()
         .map(({reading, from}) => [
-          selectSeriesKey(app.getState(), serial, reading),
+          selectSeriesKey(state, serial, reading),
           from,
         ]),
     );
-    for (const monitor of monitors(app.getState(), serial)) {
-      const {reading} = monitor;
-      const evaluation = await evaluate(monitor);
-      const state = app.getState();
+    for (const [reading, evaluation] of evaluations) {
       const {label = reading, unit} =
         selectSeries(state, serial, reading) ?? {};
       since.set(

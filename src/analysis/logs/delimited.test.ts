@@ -274,3 +274,19 @@ test('a cut time in the last column is skipped, and a reading after failures is 
     [NaN, NaN, 9],
   ]);
 });
+
+test.each([1, 40, 41, 512, 4096])(
+  '%i zero bytes after a power cut cost no row',
+  count => {
+    const file = CLEAN.replace(stamp(1), '\0'.repeat(count) + stamp(1));
+    for (const encoding of ['utf8', 'latin1'] as const) {
+      const {times, kinds, values, skipped} = read(CLEAN);
+      expect(read(Buffer.from(file, encoding))).toMatchObject({
+        times,
+        kinds,
+        values,
+        skipped,
+      });
+    }
+  },
+);

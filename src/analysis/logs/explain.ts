@@ -12,12 +12,14 @@ const NOT_TEXT = /[^\s\x20-\ufffc]/g;
 /** The first cell with a figure in it under a header such as `Time`. */
 function firstTimeCell(rows: Row[]): string | undefined {
   for (const [line, row] of rows.slice(0, 50).entries()) {
-    const column = row.findIndex(
-      (cell, at) => at < 24 && (namesTime(cell) || /millis/i.test(cell)),
-    );
+    const columns = row
+      .slice(0, 24)
+      .flatMap((name, at) =>
+        namesTime(name) || /millis/i.test(name) ? at : [],
+      );
     const cell = rows
       .slice(line + 1, line + 4)
-      .map(below => textAt(below, column))
+      .map(below => columns.map(column => textAt(below, column)).join(' '))
       .find(text => /\d/.test(text));
     if (row.length > 1 && cell && !row.some(isNumber)) {
       return cell.slice(0, 40);

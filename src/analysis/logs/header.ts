@@ -86,6 +86,7 @@ function commasSplitNumbers(header: Row, sample: Row[], contents: Content[]) {
   const beyond = sample.map(row => row.slice(header.length));
   const isCommon = (test: (cells: Row) => boolean) =>
     beyond.filter(test).length * 4 > sample.length;
+  const numbers = contents.filter(content => content === 'numbers').length;
   const holdsFractions = (column: number) => {
     const cells = sample.map(row => textAt(row, column));
     return (
@@ -95,13 +96,14 @@ function commasSplitNumbers(header: Row, sample: Row[], contents: Content[]) {
       new Set(cells).size > 2 &&
       (cells.every(cell => /^\d$/.test(cell)) ||
         (cells.every(cell => /^\d\d$/.test(cell)) &&
-          cells.some(cell => cell[0] === '0')))
+          cells.some(
+            cell => cell[0] === '0' || Math.abs(+cell - +cells[0]) > 45,
+          )))
     );
   };
   return (
     isCommon(cells => cells.some(cell => /^\d+\s*$/.test(cell))) ||
-    (isCommon(cells => cells.length > 1) &&
-      contents.filter(content => content === 'numbers').length > 1) ||
+    isCommon(cells => cells.length > 1 && cells.length * 2 <= numbers) ||
     contents.some((_, column) => holdsFractions(column))
   );
 }
@@ -152,6 +154,7 @@ export function* headingsOf(
   const isWrong =
     delimiter === SPACES
       ? !isSound(best) ||
+        !names.some(namesTime) ||
         best.some(
           (cell, column) =>
             names[cell] && (contents[column] ?? 'nothing') === 'nothing',

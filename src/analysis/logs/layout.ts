@@ -91,6 +91,7 @@ function headerScore(row: Row, times: number[], numeric: number[]): number {
   if (
     cells.some(cell => parseTimestamp(cell)) ||
     (!isOverTime &&
+      !row.some(opensTable) &&
       (cells.some(cell => isNumber(cell) && !/[a-z]{3}/i.test(cell)) ||
         /[:=]$/.test(textAt(row, 0))))
   ) {

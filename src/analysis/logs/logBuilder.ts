@@ -135,7 +135,14 @@ export class LogBuilder {
     const {length} = times;
     const labels: SensorColumn[] = [];
     for (const [at, reader] of this.labels.entries()) {
-      if (!reader.isOverfull) {
+      // A probe that was plugged in late gives text at first, and then readings.
+      const holdsReadings = reader.texts.some(text =>
+        /^[+-]?\d+[.,]\d+$/.test(text),
+      );
+      if (
+        this.plan.labels[at].isNamed ||
+        !(reader.isOverfull || holdsReadings)
+      ) {
         labels.push({
           ...this.plan.labels[at],
           ...(yield* reader.finish(length)),
@@ -159,7 +166,6 @@ export class LogBuilder {
       const {reader, list} = column;
       const isDeadSensor =
         sensors.length === 1 &&
-        !isIn(labels, column) &&
         describeSeries(column, sensors[0], sensors).kind !== 'other';
       if (!reader.found && !isDeadSensor) {
         continue;

@@ -64,7 +64,7 @@ function* labelsAreSensors(
           count.against++;
         }
         lastRows[id] = row;
-        lastGaps[id] = gap;
+        lastGaps[id] = gap || lastGaps[id];
       }
     });
   }

@@ -11,11 +11,28 @@ export interface TextChunk {
   progress: number;
 }
 
+/** The zeros that a power cut leaves on a card would pass for UTF-16, which has no more than three in a row. */
+function withoutZeroRuns(bytes: Uint8Array): Uint8Array {
+  const sample = new Uint8Array(bytes);
+  for (
+    let from = sample.indexOf(0), to;
+    from >= 0;
+    from = sample.indexOf(0, to)
+  ) {
+    for (to = from; sample[to] === 0; to++) {}
+    if (to - from > 3) {
+      sample.fill(0x20, from, to);
+    }
+  }
+  return sample;
+}
+
 function encodingOf(bytes: Uint8Array): string {
   const encoding =
     getBOMEncoding(bytes) ??
-    detect(bytes.subarray(0, CHUNK_BYTES), {detectEncodings: ENCODINGS})
-      .encoding;
+    detect(withoutZeroRuns(bytes.subarray(0, CHUNK_BYTES)), {
+      detectEncodings: ENCODINGS,
+    }).encoding;
   // The detector writes `utf-16-le` where the decoder wants `utf-16le`.
   return encoding === null || encoding === 'ascii'
     ? 'utf-8'

@@ -147,3 +147,42 @@ test.each([
 ])('%s is not a log', file => {
   expect(failureOf(file)?.reason).toBe('notALog');
 });
+
+test.each([
+  [
+    'a list of times beside lists of values',
+    {hourly: {time: [stamp(0), stamp(1)], temp: [5, 6]}},
+  ],
+  ['records under their times', {[stamp(0)]: {temp: 5}, [stamp(1)]: {temp: 6}}],
+  [
+    'records under keys',
+    {a: {time: stamp(0), temp: 5}, b: {time: stamp(1), temp: 6}},
+  ],
+])('reads %s', (_, document) => {
+  expect(read(JSON.stringify(document))).toMatchObject({
+    times: [stamp(0), stamp(1)],
+    values: [[5, 6]],
+  });
+});
+
+test('a document too large to parse at once gives the same log', () => {
+  const list = records(32_000);
+  const log = read(JSON.stringify({unit: 'C', log: {records: list}}));
+  expect(log.values).toEqual([list.map(record => record.temp_c)]);
+});
+
+test.each(['{x},', '{"ts":17735', '{"ts":"2026-', '\0\0\0,'])(
+  'reading goes on after %j, and each list keeps its own records',
+  damage => {
+    const point = (row: number, value) =>
+      `{"ts":"${stamp(row)}","value":${value}}`;
+    const log = read(
+      `{"temperature":[${point(0, 5)},${damage}${point(1, 'nan')},${point(2, 7)}],"humidity":[${point(0, 60)}]}`,
+    );
+    expect([log.names, log.values, log.skipped]).toEqual([
+      ['temperature', 'humidity'],
+      [[5, NaN, 7], [60]],
+      1,
+    ]);
+  },
+);

@@ -31,7 +31,8 @@ const MAX_CLOCK_LENGTH = 64;
 /** What follows the figures: AM or PM, then an offset. */
 const parseEnding = memoize(text => {
   const match = ENDING.exec(text);
-  if (!match) {
+  // The `-4` of `08:00 -4,5` starts a reading, and is no offset.
+  if (!match || /(?:^|[^TC])\s[+−-]\d\d?\s*$/.test(text)) {
     return null;
   }
   const [, letter, morning, afternoon, zone = ''] = match;

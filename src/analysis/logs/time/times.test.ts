@@ -30,6 +30,17 @@ test.each([
   '20260314T150405Z',
   '20260314150405',
   '2026年3月14日 15:04:05',
+  '14-03-26/15:04:05',
+  '2026-03-14|15:04:05',
+  '2026_03_14 15:04:05',
+  '14/Mar/2026:15:04:05 +0000',
+  '2026:03:14 15:04:05',
+  '#2026-03-14 15:04:05#',
+  '(2026-03-14 15:04:05)',
+  '<2026-03-14 15:04:05>',
+  '2026-03-14 15h04m05s',
+  '2026-03-14 150405',
+  '2026/3/14 下午 3:04:05',
   '1773500645',
   '1773500645000',
   ' 1773500645.0',
@@ -46,6 +57,23 @@ test('12 AM is midnight, 12 PM noon, and 24:00 the end of the day', () => {
     '2026-03-14T00:05:00Z',
     '2026-03-14T12:05:00Z',
     '2026-03-15T00:00:00Z',
+  ]);
+});
+
+test('dates alone are checked against the calendar', () => {
+  const log = read(
+    logOf([
+      '2026-02-27',
+      '2026-02-28',
+      '2026-02-30',
+      '2026-13-01',
+      '2026-03-00',
+      '2026-03-31',
+    ]),
+  );
+  expect([log.times.map(time => time.slice(5, 10)), log.skipped]).toEqual([
+    ['02-27', '02-28', '03-31'],
+    3,
   ]);
 });
 
@@ -70,6 +98,9 @@ test.each([
   ['Date;Time;;T', '3/14/2026;3:04;PM;5'],
   ['Date;Time;T', '2026-03-14 00:00:00;15:04;5'],
   ['Year;Month;Day;Hour;Minute;T', '2026;3;14;15;4;5'],
+  ['Date;Time;T', '2026-03-14;1504;5'],
+  ['Date;Time;T', '2026-03-14;15.04;5'],
+  ['Date;Time;T', '20260314;150400;5'],
   ['Date;T', '46095,627777778;5'],
   [
     'Started;Local;UTC time;T',
@@ -151,6 +182,35 @@ describe('day or month first', () => {
     for (const dateOrder of [undefined, 'dmy', 'mdy']) {
       expect(timesOf(stamps, {dateOrder}, header)[0]).toContain(`2026-${day}`);
     }
+  });
+
+  test.each([
+    [
+      ['26-03-14 08:00', '26-03-14 08:10'],
+      ['dmy', 'ymd'],
+    ],
+    [
+      ['26/03/04 08:00', '26/03/09 08:00'],
+      ['dmy', 'ymd'],
+    ],
+  ])('%j may be year first, and is asked about', (stamps, orders) => {
+    expect(failureOf(logOf(stamps))).toMatchObject({
+      reason: 'dateOrderUnknown',
+      orders,
+    });
+    expect(failureOf(logOf(stamps), {dateOrder: 'mdy'})?.orders).toEqual(
+      orders,
+    );
+    expect(timesOf(stamps, {dateOrder: 'ymd'})[0]).toMatch(/^2026-03/);
+    expect(timesOf(stamps, {dateOrder: 'dmy'})[0]).toMatch(/-03-26T/);
+  });
+
+  test.each([
+    [['14-03-25 08:00'], '2025-03-14'],
+    [['25/03/26 08:00', '26/03/26 08:00'], '2026-03-25'],
+    [['25.03.26 08:00'], '2026-03-25'],
+  ])('%j is not year first', (stamps, day) => {
+    expect(timesOf(stamps)[0]).toContain(day);
   });
 
   test('a file with both orders is refused, naming a date of each', () => {

@@ -55,7 +55,7 @@ test('a chart and its sheets fit a small phone with large text', async ({
   await page.getByRole('radio', {name: 'Dates'}).click();
   await look(page, 'dates');
   await button(page, 'Close').click();
-  await button(page, 'Calibrate').click();
+  await button(page, 'Adjust reading').click();
   await look(page, 'calibration');
   await button(page, 'Close').click();
   await row(page, /^Export/).click();

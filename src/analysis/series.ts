@@ -8,6 +8,8 @@ export interface Point {
   value: number;
 }
 
+export const pointId = ({time, value}: Point) => `${time} ${value}`;
+
 /** The readings of one quantity, as columns of equal length. */
 export interface Series {
   /** Epoch milliseconds, strictly ascending. */

@@ -4,7 +4,7 @@ import {createSetupService} from 'setup/service';
 import {createBackupService} from 'backup/service';
 import {createFilesService} from 'files/service';
 import {createFirmwareService} from 'firmware/service';
-import {historyWatchers} from 'history/watchers';
+import {createHistoryService} from 'history/service';
 import type {AppContext} from 'runtime/context';
 import type {OpenedStorage} from 'storage/load';
 import {createStorageService} from 'storage/service';
@@ -26,6 +26,7 @@ export function startServices(app: AppContext, opened: OpenedStorage): void {
   services.discovery = createDiscoveryService(app);
   services.setup = createSetupService(app);
   services.temporaryFiles = createTemporaryFilesService(app);
+  services.history = createHistoryService(app);
   services.files = createFilesService(app);
   services.backup = createBackupService(app);
   services.firmware = createFirmwareService(app);
@@ -35,8 +36,12 @@ export function startServices(app: AppContext, opened: OpenedStorage): void {
     tanks,
     alertLimits,
   ]);
+  services.history.monitoredKeys = serial =>
+    services.monitors
+      .monitorsOf(app.getState(), serial)
+      .map(({reading}) => reading);
   services.reminders = createRemindersService(app);
   startDetectors(app);
 }
 
-export const watchers = historyWatchers;
+export const watchers = [];

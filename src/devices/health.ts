@@ -73,6 +73,7 @@ export function presenceInWords(online: boolean | undefined): InWords {
     : {tone: 'warning', text: words.offline, icon: 'wifi-off'};
 }
 
+/** `now` is by the device's clock. */
 export const isOldReading = ({readingAt}: LiveStatus, now: number) =>
   now - readingAt > OLD_READING_MS;
 

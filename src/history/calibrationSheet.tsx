@@ -2,26 +2,31 @@ import type {Point} from 'analysis/series';
 import {
   Banner,
   Button,
-  Fact,
-  NumberField,
+  Line,
   Sheet,
   Stack,
+  Text,
   useSnackbar,
   Waiting,
 } from 'components';
-import {useApp, useAppSelector, useJob, useNow} from 'hooks';
-import {selectRawReadings} from './readings';
-import {useDisplay} from 'hooks/useDisplay';
+import {useApp, useAppSelector, useDisplay, useJob, useNow} from 'hooks';
 import {useCallback, useState} from 'react';
 import {strings} from 'strings';
 import {formatClock, formatDateTime} from 'tools/format';
 import {HOUR, MINUTE} from 'tools/time';
-import {parseTyped} from 'tools/typed';
 import {localZone} from 'tools/zone';
-import {addCalibration} from './choices';
+import {OffsetForm, WithdrawalForm} from './calibrationForms';
+import {addCalibration, withdrawCalibration} from './choices';
 import {offsetText} from './offsetText';
 import {readSeries} from './read';
-import {selectCalibrations, selectSeries} from './selectors';
+import {selectRawReadings} from './readings';
+import {
+  selectCalibrations,
+  selectDeviceTime,
+  selectSeries,
+  selectWithdrawnCalibrations,
+} from './selectors';
+import type {SavedCalibration} from './state';
 
 const words = strings.history.calibration;
 
@@ -31,24 +36,21 @@ const FRESH_MS = HOUR;
 /** The sensor's latest raw reading if it is fresh: the live one, or else the log's last. */
 function useRawReading(serial: string, key: string) {
   const app = useApp();
-  const now = useNow(MINUTE);
+  const phoneTime = useNow(MINUTE);
+  const now = useAppSelector(state =>
+    selectDeviceTime(state, serial, phoneTime),
+  );
   const value = useAppSelector(
     state =>
       selectRawReadings(state, serial).find(one => one.key === key)?.value,
   );
   const time = useAppSelector(state => state.statuses[serial]?.readingAt);
   const logged = useJob(
-    useCallback(
-      () =>
-        readSeries(
-          app,
-          serial,
-          key,
-          {start: Date.now(), end: Date.now() + MINUTE},
-          {raw: true},
-        ),
-      [app, serial, key],
-    ),
+    useCallback(() => {
+      const start = selectDeviceTime(app.getState(), serial, Date.now());
+      const period = {start, end: start + MINUTE};
+      return readSeries(app, serial, key, period, {raw: true});
+    }, [app, serial, key]),
   );
   const last = (logged.value?.times.length ?? 0) - 1;
   const raw = [
@@ -79,79 +81,96 @@ export function CalibrationSheet({serial, seriesKey, onClose}: Props) {
   );
   const display = useDisplay(series?.unit ?? null);
   const {raw, loading} = useRawReading(serial, seriesKey);
-  const [text, setText] = useState('');
-  const [tried, setTried] = useState(false);
+  const withdrawn = useAppSelector(state =>
+    selectWithdrawnCalibrations(state, serial, seriesKey),
+  );
+  const [isDirty, setIsDirty] = useState(false);
+  const [withdrawing, setWithdrawing] = useState<SavedCalibration>();
 
-  const typed = parseTyped(text);
-  const reference = typed === undefined ? undefined : display.fromShown(typed);
-  const current = calibrations[calibrations.length - 1];
+  const current: SavedCalibration | undefined =
+    calibrations[calibrations.length - 1];
+  const lastInitials = current?.initials ?? '';
   const needsUnit = series?.kind === 'temperature' && series.unit === null;
   const zone = localZone();
+  const title = words.title(series?.label ?? seriesKey);
 
-  const apply = (reading: Point, value: number) => {
-    addCalibration(app, serial, seriesKey, reading, value);
+  function apply(reading: Point, value: number, initials: string) {
+    addCalibration(app, serial, seriesKey, reading, value, initials);
     say(words.saved(offsetText(value - reading.value, display)));
     onClose();
-  };
-  const save = () =>
-    raw && reference !== undefined ? apply(raw, reference) : setTried(true);
+  }
 
+  if (withdrawing) {
+    return (
+      <Sheet holdsInput title={title} onClose={onClose}>
+        <WithdrawalForm
+          offset={offsetText(withdrawing.offset, display)}
+          lastInitials={lastInitials}
+          onCancel={() => setWithdrawing(undefined)}
+          onSave={signed => {
+            withdrawCalibration(app, serial, withdrawing, signed);
+            say(words.withdrawn);
+            onClose();
+          }}
+        />
+      </Sheet>
+    );
+  }
   return (
-    <Sheet
-      title={words.title(series?.label ?? seriesKey)}
-      holdsInput={text !== ''}
-      onClose={onClose}>
+    <Sheet title={title} holdsInput={isDirty} onClose={onClose}>
       {loading && <Waiting />}
       {!loading && (needsUnit || !raw) && (
         <Banner tone="info" text={needsUnit ? words.noUnit : words.noReading} />
       )}
       {raw && !needsUnit && (
-        <>
-          <Fact
-            name={words.sensorReads(formatClock(raw.time, zone))}
-            value={display.text(raw.value)}
-          />
-          <NumberField
-            signed
-            label={words.reference}
-            suffix={display.unit}
-            value={text}
-            onChangeText={setText}
-            onSubmitEditing={save}
-            error={
-              tried && reference === undefined
-                ? strings.common.notANumber
-                : undefined
-            }
-            hint={
-              reference === undefined
-                ? words.hint
-                : words.preview(offsetText(reference - raw.value, display))
-            }
-          />
-          <Button title={words.save} onPress={save} />
-        </>
-      )}
-      {current && (
-        <Stack gap="s">
-          {[...calibrations].reverse().map(one => (
-            <Fact
-              key={`${one.madeAt} ${one.offset}`}
-              name={(one === current ? words.current : words.earlier)(
-                formatDateTime(one.from, zone),
-              )}
-              value={offsetText(one.offset, display)}
-            />
-          ))}
-        </Stack>
-      )}
-      {!!current?.offset && (
-        <Button
-          kind="text"
-          title={words.remove}
-          onPress={() => apply({time: raw?.time ?? Date.now(), value: 0}, 0)}
+        <OffsetForm
+          raw={raw}
+          rawName={words.sensorReads(formatClock(raw.time, zone))}
+          kind={series?.kind ?? 'other'}
+          display={display}
+          lastInitials={lastInitials}
+          onDirty={setIsDirty}
+          onSave={(reference, initials) => apply(raw, reference, initials)}
+          onStop={
+            current?.offset
+              ? initials => apply(raw, raw.value, initials)
+              : undefined
+          }
         />
       )}
+      {[...calibrations].reverse().map(one => (
+        <Line key={one.madeAt}>
+          <Stack fill gap="none">
+            <Text>{offsetText(one.offset, display)}</Text>
+            <Text variant="detail" tone="muted">
+              {[
+                (one === current ? words.current : words.earlier)(
+                  formatDateTime(one.from, zone),
+                ),
+                one.initials,
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+            </Text>
+          </Stack>
+          <Button
+            kind="text"
+            title={words.withdraw}
+            label={words.withdrawLabel(offsetText(one.offset, display))}
+            onPress={() => setWithdrawing(one)}
+          />
+        </Line>
+      ))}
+      {[...withdrawn].reverse().map(({calibration, at, initials, reason}) => (
+        <Text key={`${calibration.madeAt} ${at}`} variant="detail" tone="muted">
+          {words.withdrawal(
+            offsetText(calibration.offset, display),
+            formatDateTime(at, zone),
+            initials,
+            reason,
+          )}
+        </Text>
+      ))}
     </Sheet>
   );
 }

@@ -21,8 +21,12 @@ const zoneTitle = (name: string) => (/^[+-]/.test(name) ? `UTC${name}` : name);
 export function ClockRows({serial}: {serial: string}) {
   const app = useApp();
   const zone = useAppSelector(state => selectDeviceZone(state, serial)).name;
-  const {dateOrder} = useAppSelector(state => selectChoices(state, serial));
-  const [open, setOpen] = useState<'clock' | 'typedZone' | 'dateOrder'>();
+  const {dateOrder, zoneIsUnknown} = useAppSelector(state =>
+    selectChoices(state, serial),
+  );
+  const [open, setOpen] = useState<
+    'clock' | 'typedZone' | 'dateOrder' | undefined
+  >(zoneIsUnknown ? 'clock' : undefined);
   const close = () => setOpen(undefined);
   const pick = (change: Partial<Choices>) => {
     choose(app, serial, change);
@@ -39,7 +43,7 @@ export function ClockRows({serial}: {serial: string}) {
       <Row
         icon="clock-outline"
         title={words.clock}
-        detail={zoneTitle(zone)}
+        detail={zoneIsUnknown ? words.noZone : zoneTitle(zone)}
         onPress={() => setOpen('clock')}
       />
       <Row
@@ -53,7 +57,7 @@ export function ClockRows({serial}: {serial: string}) {
           <RadioList
             label={words.clock}
             choices={zones}
-            value={zone}
+            value={zoneIsUnknown ? '' : zone}
             onChange={name => pick({zone: name})}
           />
           <Row

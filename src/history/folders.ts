@@ -1,12 +1,11 @@
-/** Where history lies on disk, and whose turn it is to change it. */
+/** Where history lies on disk, and how its files are written and checked. */
 import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex} from '@noble/hashes/utils.js';
 import {decodeLines} from 'analysis/history/journal';
-import {perApp, type AppContext} from 'runtime/context';
+import type {AppContext} from 'runtime/context';
 import {damageFound} from 'storage/health';
 import {withTemporaryFile} from 'storage/temporaryFiles';
-import PQueue from 'p-queue';
 import {runInSlices} from 'tools/steps';
 import {v4 as uuid} from 'uuid';
 import type {ZodType} from 'zod';
@@ -23,6 +22,7 @@ export const folderOf = (serial: string) => `${ROOT}/${safeName(serial)}`;
 export const writeWhole = (app: AppContext, path: string, bytes: Uint8Array) =>
   withTemporaryFile(app, async temporary => {
     await app.platform.disk.write(temporary, bytes);
+    await app.platform.disk.remove(path);
     await app.platform.disk.move(temporary, path);
   });
 
@@ -33,6 +33,7 @@ export async function setAside(app: AppContext, serial: string, path: string) {
     const name = `${uuid()}-${path.split('/').pop()}`;
     await disk.move(path, `${folderOf(serial)}/damaged/${name}`);
   }
+  app.log.add(serial, `${path} was damaged or missing`);
   app.dispatch(damageFound());
 }
 
@@ -47,15 +48,7 @@ export async function readLines<Entry>(
   return runInSlices(decodeLines(bytes, schema));
 }
 
-const turns = perApp(() => new Map<string, PQueue>());
-
-/** Changes to one device's folder run one at a time. */
-export function inTurn<Value>(
-  app: AppContext,
-  serial: string,
-  job: () => Promise<Value>,
-): Promise<Value> {
-  const queue = turns(app).get(serial) ?? new PQueue({concurrency: 1});
-  turns(app).set(serial, queue);
-  return queue.add(job, {throwOnTimeout: true});
+export async function isIntact(app: AppContext, path: string, hash: string) {
+  const {disk} = app.platform;
+  return (await disk.size(path)) !== null && (await disk.sha256(path)) === hash;
 }

@@ -1,4 +1,3 @@
-import {MAX_LOG_BYTES} from 'analysis/logs/readLog';
 import {
   Banner,
   Button,
@@ -15,13 +14,18 @@ import {useApp, useAppNavigation, useAppSelector, useNow} from 'hooks';
 import {StyleSheet, View} from 'react-native';
 import {strings} from 'strings';
 import {CARD, SPACE} from 'theme';
-import {formatBytes, formatDate} from 'tools/format';
+import {formatDate, formatDuration} from 'tools/format';
 import {MINUTE} from 'tools/time';
 import {localZone} from 'tools/zone';
 import {LogOnlyRows} from './logOnlyRows';
-import {selectSummary, selectSync} from './selectors';
+import {
+  selectDrift,
+  selectRecordDoubts,
+  selectSummary,
+  selectSync,
+} from './selectors';
 import {cancelSync, syncNow} from './sync';
-import {SyncNotice} from './syncNotice';
+import {SyncNotice, UnreadNotice} from './syncNotice';
 
 const words = strings.history;
 
@@ -38,13 +42,17 @@ function SyncLine({serial}: {serial: string}) {
   const sync = async () => {
     const result = await syncNow(app, serial);
     if (result.ok) {
-      say(words.taken(result.value.files));
+      const doubts = selectRecordDoubts(app.getState(), serial);
+      say(
+        doubts.includes('logUnread')
+          ? words.notAllRead
+          : words.taken(result.value.files),
+      );
     }
   };
+  const unsynced = since < Infinity ? words.notSyncedHere : words.neverSynced;
   const state =
-    lastSyncAt === null
-      ? words.neverSynced
-      : words.synced(timeAgo(lastSyncAt, now));
+    lastSyncAt === null ? unsynced : words.synced(timeAgo(lastSyncAt, now));
   const empty = lastSyncAt === null ? words.firstSync : words.noLog;
   return (
     <>
@@ -78,28 +86,18 @@ function SyncLine({serial}: {serial: string}) {
 /** Device Detail's card for Sync, and for the series that have no live reading. */
 export function HistoryPanel({serial}: {serial: string}) {
   const navigation = useAppNavigation();
-  const unread = useAppSelector(state =>
-    selectSummary(state, serial).unread.find(
-      ({reason}) => reason !== 'dateOrderUnknown',
-    ),
-  );
-  const {oversized} = useAppSelector(state => selectSummary(state, serial));
+  const drift = useAppSelector(state => selectDrift(state, serial));
   return (
     <Card title={words.title}>
       <SyncLine serial={serial} />
       <SyncNotice serial={serial} />
-      {unread && (
+      <UnreadNotice serial={serial} />
+      {drift !== null && (
         <Banner
-          tone="warning"
-          title={words.unread(unread.name)}
-          text={unread.message}
-        />
-      )}
-      {oversized !== undefined && (
-        <Banner
-          tone="warning"
-          title={words.unread(oversized)}
-          text={words.oversized(formatBytes(MAX_LOG_BYTES))}
+          tone="info"
+          icon="clock-alert-outline"
+          title={words.drift(formatDuration(Math.abs(drift)), drift > 0)}
+          text={words.driftText}
         />
       )}
       <View style={styles.rows}>

@@ -2,9 +2,9 @@ import {displayOf} from 'analysis/display';
 import {selectReadings} from './readings';
 import {addCalibration} from './choices';
 import {offsetText} from './offsetText';
-import {flush} from './recorder';
+import {saveLivePoints} from './record';
 import {selectCalibrations} from './selectors';
-import {historyChoices, NO_CHOICES} from './state';
+import {calibrations} from './state';
 import {
   ALL_TIME,
   at,
@@ -59,7 +59,7 @@ describe('live points', () => {
       3, 7,
     ]);
     expect(gapsOf(series)).toEqual([]);
-    await flush(app, SERIAL);
+    await saveLivePoints(app, SERIAL);
     expect(await (await restart()).read('temp')).toEqual(series);
   });
 
@@ -147,16 +147,15 @@ describe('a calibration', () => {
     expect(written(await read('temp'))).toBe('0:5 5:8.5 10:6');
   });
 
-  test("from a backup joins this phone's", () => {
-    const made = (...times) => ({
-      ...NO_CHOICES,
-      calibrations: times.map(from => ({
-        key: 'temp',
-        from,
-        offset: 1,
-        madeAt: from,
-      })),
-    });
-    expect(historyChoices.merge(made(2, 3), made(1, 2))).toEqual(made(1, 2, 3));
+  test('from a backup never changes the offset that this phone uses', () => {
+    const made = (key, ...times) =>
+      times.map(from => ({key, from, offset: from, madeAt: from}));
+    const {merge} = calibrations;
+    expect(merge(made('a', 2), made('a', 1, 3))).toEqual(made('a', 2));
+    expect(merge(made('a', 2), made('a', 1, 2, 3))).toEqual(made('a', 1, 2));
+    expect(merge(made('a', 2), made('b', 3))).toEqual([
+      ...made('a', 2),
+      ...made('b', 3),
+    ]);
   });
 });

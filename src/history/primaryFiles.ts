@@ -1,65 +1,59 @@
-/** For backups: the files that a device's history is derived from. Choices and calibrations are in a table. */
-import {decodePoints, type LivePoint} from 'analysis/history/livePoints';
+/** For backups: the files that a device's history is derived from. Choices and calibrations are in tables. */
+import {pointId} from 'analysis/series';
 import type {AppContext} from 'runtime/context';
-import {withTemporaryFile} from 'storage/temporaryFiles';
-import {strings} from 'strings';
+import {pause} from 'tools/steps';
+import {SECOND} from 'tools/time';
 import {z} from 'zod';
-import {withCatalog} from './archive';
-import {bytesPath, originSchema, type Catalog} from './catalog';
-import {checkBytes} from './derive';
-import {inTurn} from './folders';
+import {isIntact} from './folders';
+import {saveLivePoints, trackOf} from './recorder';
+import {selectSummary} from './selectors';
+import {commitNowAndThen, importInto, withCopy} from './sources';
+import {channelSchema, historyChanged} from './state';
+import {bytesPath, originSchema, type Catalog} from './store/catalog';
 import {
   appendPoints,
   byDay,
+  dayOf,
+  decodeFile,
+  inLiveTurn,
   listDays,
-  noteChannels,
   noteEdit,
-} from './liveFiles';
-import {flush} from './recorder';
-import {salvage} from './salvage';
-import {selectSummary} from './selectors';
-import {takeCopy} from './sources';
-import {channelSchema, historyChanged, type Channel} from './state';
+  packDays,
+  readDay,
+} from './store/liveFiles';
+import {withCatalog} from './store/open';
+import {commit} from './store/publish';
+import {repair} from './store/repair';
+import {noteChannels} from './summary';
+
+const liveAboutSchema = channelSchema.extend({
+  kind: z.literal('live'),
+  packed: z.boolean().optional(),
+});
 
 /** What a backup must keep beside each file's bytes. It is plain JSON. */
 export const primaryAboutSchema = z.discriminatedUnion('kind', [
   originSchema.extend({kind: z.literal('source')}),
-  channelSchema.extend({kind: z.literal('live')}),
+  liveAboutSchema,
 ]);
-type PrimaryAbout = z.infer<typeof primaryAboutSchema>;
 
 interface PrimaryFile {
   path: string;
   size: number;
-  about: PrimaryAbout;
+  about: z.infer<typeof primaryAboutSchema>;
 }
 
-/** `spare` is a folder for what is salvaged from damaged sources. */
-async function listPrimaryFiles(catalog: Catalog, spare: string) {
-  const {app, serial, sources} = catalog;
-  const files: PrimaryFile[] = [];
-  for (const source of [...sources.values()]) {
-    const {sha256, length: size, name, modifiedAt, joined} = source;
-    const about = {kind: 'source', name, modifiedAt, joined} as const;
-    if (await checkBytes(catalog, source)) {
-      files.push({path: bytesPath(catalog, sha256), size, about});
-      continue;
-    }
-    const bytes = await salvage(catalog, source);
-    if (bytes) {
-      const path = `${spare}/${sha256}`;
-      await app.platform.disk.write(path, bytes);
-      files.push({
-        path,
-        size: bytes.length,
-        about: {...about, name: strings.history.salvaged(name)},
-      });
-    }
-  }
-  const {channels} = selectSummary(app.getState(), serial);
-  for (const {key, label, unit} of channels) {
-    const about = {kind: 'live', key, label, unit} as const;
-    for (const {path, size} of await listDays(app, serial, about)) {
+async function listPrimaryFiles(catalog: Catalog) {
+  const {app, source} = catalog;
+  const files = [...catalog.files.values()].map((file): PrimaryFile => ({
+    path: bytesPath(catalog, file),
+    size: file.length,
+    about: {kind: 'source', ...originSchema.parse(file)},
+  }));
+  for (const channel of selectSummary(app.getState(), source).channels) {
+    const days = await listDays(app, source, channel);
+    for (const {path, size, packed} of [...days.values()].flat()) {
+      const about = liveAboutSchema.parse({...channel, kind: 'live', packed});
       files.push({path, size, about});
     }
   }
@@ -67,61 +61,62 @@ async function listPrimaryFiles(catalog: Catalog, spare: string) {
 }
 
 /**
- * Gives `job` a device's source files and live points, which stand still until
- * it ends. The job may read the disk, but must not wait on this device's history.
+ * Gives `job` a device's log files and live points, which stand still until it
+ * ends. The job may read the disk, but must not wait on this device's history.
  */
 export async function withPrimaryFiles<Value>(
   app: AppContext,
   serial: string,
   job: (files: PrimaryFile[]) => Promise<Value>,
 ): Promise<Value> {
-  await flush(app, serial);
-  return withCatalog(app, serial, catalog =>
-    withTemporaryFile(app, async spare =>
-      job(await listPrimaryFiles(catalog, spare)),
-    ),
-  );
+  await saveLivePoints(app, serial);
+  return withCatalog(app, serial, async catalog => {
+    for (const file of [...catalog.files.values()]) {
+      if (!(await isIntact(app, bytesPath(catalog, file), file.sha256))) {
+        await repair(catalog, file);
+      }
+    }
+    await commit(catalog);
+    return inLiveTurn(app, serial, async () =>
+      job(await listPrimaryFiles(catalog)),
+    );
+  });
 }
 
 /** Many times what a day of polls can leave. */
 const MAX_LIVE_BYTES = 4_000_000;
 
-const idOf = ({time, value}: LivePoint) => `${time} ${value}`;
-
 async function mergePoints(
   app: AppContext,
   serial: string,
-  channel: Channel,
   path: string,
+  {packed, ...channel}: z.infer<typeof liveAboutSchema>,
 ) {
-  const {disk} = app.platform;
-  if (((await disk.size(path)) ?? 0) > MAX_LIVE_BYTES) {
+  if (((await app.platform.disk.size(path)) ?? 0) > MAX_LIVE_BYTES) {
     throw new Error(`${path} is too large to be a day of live readings.`);
   }
-  const theirs = decodePoints(await disk.read(path)).points.filter(
+  const theirs = (await decodeFile(app, {path, packed})).points.filter(
     ({time, value}) => time >= 0 && time <= 8e15 && Number.isFinite(value),
   );
-  const files = await listDays(app, serial, channel);
+  const days = await listDays(app, serial, channel);
   let from = Infinity;
-  for (const [day, points] of byDay(theirs)) {
-    const fresh = new Map(points.map(point => [idOf(point), point]));
-    for (const file of files.filter(one => one.day === day)) {
-      decodePoints(await disk.read(file.path)).points.forEach(point =>
-        fresh.delete(idOf(point)),
-      );
+  for (const [day, points] of byDay(theirs, ({time}) => dayOf(time))) {
+    const fresh = new Map(points.map(point => [pointId(point), point]));
+    for (const point of await readDay(app, serial, days.get(day))) {
+      fresh.delete(pointId(point));
     }
     if (fresh.size > 0) {
+      trackOf(app, serial, channel).recent = undefined;
       await noteEdit(app, serial);
+      await appendPoints(app, serial, channel, [...fresh.values()]);
+      fresh.forEach(({time}) => (from = Math.min(from, time)));
     }
-    await appendPoints(app, serial, channel, [...fresh.values()]);
-    fresh.forEach(({time}) => (from = Math.min(from, time)));
   }
-  noteChannels(app, serial, [
-    {...channel, times: theirs.map(({time}) => time)},
-  ]);
+  noteChannels(app, serial, [{channel, points: theirs}]);
   if (from < Infinity) {
     app.dispatch(historyChanged({serial, cause: 'source', from}));
   }
+  return from;
 }
 
 /**
@@ -134,9 +129,25 @@ export async function mergePrimaryFile(
   serial: string,
   {path, about}: Omit<PrimaryFile, 'size'>,
 ): Promise<void> {
-  if (about.kind === 'source') {
-    await takeCopy(app, serial, path, about);
-  } else {
-    await inTurn(app, serial, () => mergePoints(app, serial, about, path));
+  if (about.kind === 'live') {
+    const from = await inLiveTurn(app, serial, () =>
+      mergePoints(app, serial, path, about),
+    );
+    if (about.packed && from < Infinity) {
+      await packDays(app, serial, about, dayOf(from) + 1);
+    }
+    return;
   }
+  await withCopy(app, path, copy =>
+    withCatalog(app, serial, async catalog => {
+      await importInto(catalog, copy, about);
+      await commitNowAndThen(catalog);
+      // No call says which file is the last, so the rest is saved a little later.
+      if (catalog.unsaved === 1) {
+        pause(SECOND, app.signal)
+          .then(() => withCatalog(app, serial, commit))
+          .catch(app.log.failure('Restoring history', serial));
+      }
+    }),
+  );
 }

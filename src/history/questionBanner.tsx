@@ -1,5 +1,5 @@
 import {Banner, Button} from 'components';
-import {useApp} from 'hooks';
+import {useApp, useAppNavigation} from 'hooks';
 import {strings} from 'strings';
 import {choose, correctColumn} from './choices';
 import type {PlannedColumn} from './plan';
@@ -74,6 +74,20 @@ function UnitQuestion({
   );
 }
 
+function ZoneQuestion({serial}: {serial: string}) {
+  const navigation = useAppNavigation();
+  const {title, text, choose: action} = words.zoneQuestion;
+  return (
+    <Banner tone="info" icon="help-circle-outline" title={title} text={text}>
+      <Button
+        kind="text"
+        title={action}
+        onPress={() => navigation.navigate('HistorySettings', {serial})}
+      />
+    </Banner>
+  );
+}
+
 /** Asks what only the person knows, with the answers as buttons. */
 export const QuestionBanner = ({
   serial,
@@ -84,6 +98,8 @@ export const QuestionBanner = ({
 }) =>
   question.about === 'dateOrder' ? (
     <DateOrderQuestion serial={serial} fileName={question.fileName} />
+  ) : question.about === 'zone' ? (
+    <ZoneQuestion serial={serial} />
   ) : (
     <UnitQuestion serial={serial} column={question.column} />
   );

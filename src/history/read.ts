@@ -1,35 +1,53 @@
-import {blocksAround, decodeBlock} from 'analysis/history/blocks';
+import {blocksAround} from 'analysis/history/blocks';
 import {calibrate} from 'analysis/history/calibration';
-import {seriesOfPoints, shareCadence} from 'analysis/history/livePoints';
+import {
+  pointsFrom,
+  seriesOfPoints,
+  shareCadence,
+  type LivePoint,
+} from 'analysis/history/livePoints';
 import {mergePieces} from 'analysis/history/merge';
 import {cutTo, overlayLive, reaching} from 'analysis/history/overlay';
-import {indexFrom, NO_READINGS, type Series} from 'analysis/series';
+import {concat} from 'analysis/history/pieces';
+import {NO_READINGS, type Series} from 'analysis/series';
 import {converter} from 'analysis/units';
 import type {AppContext} from 'runtime/context';
 import {
+  runAtOnce,
   runInSlices,
   throwIfCancelled,
   type JobOptions,
-  type Steps,
 } from 'tools/steps';
-import {DAY} from 'tools/time';
+import {DAY, HOUR} from 'tools/time';
 import type {Period} from 'types';
-import {currentCatalog} from './archive';
-import {byPrecedence, type Catalog} from './catalog';
-import {byDay, dayOf, listDays, readPoints} from './liveFiles';
-import {pendingPoints} from './recorder';
+import {trackOf, unsavedPoints, type Track} from './recorder';
 import {
   selectCalibrations,
+  selectDeviceTime,
   selectPlan,
   selectSeries,
   type SeriesInfo,
 } from './selectors';
-import {readStored, StoredSeriesGone} from './storedSeries';
 import {columnId} from './state';
+import {columnsOf, filesInOrder, type Catalog} from './store/catalog';
+import {byDay, dayOf, inLiveTurn, listDays, readDay} from './store/liveFiles';
+import {currentCatalog, withCatalog} from './store/open';
+import {borrowerId, commit} from './store/publish';
+import {withRepair} from './store/repair';
+import {readBlocks, SeriesMissing} from './store/seriesFiles';
+
+/** A series' last hours stay in memory once they have been read. */
+const RECENT_MS = 3 * HOUR;
 
 interface ReadOptions extends JobOptions {
   /** The same readings in the same unit, without their calibration offsets. */
   raw?: boolean;
+}
+
+interface Request extends JobOptions, Period {
+  info: SeriesInfo;
+  /** From here on the series is worth keeping in memory. */
+  recentStart: number;
 }
 
 /** Changes the piece. Units with no conversion between them were joined as they are. */
@@ -49,86 +67,118 @@ function converted(
   return piece;
 }
 
-async function readLogged(
-  catalog: Catalog,
-  {key, unit}: SeriesInfo,
-  {start, end}: Period,
-  job: JobOptions,
-): Promise<Series> {
+/** The logged rows of a period, with the one before it and at least one after. */
+async function readLogged(catalog: Catalog, request: Request): Promise<Series> {
+  const {info, start, end, recentStart} = request;
   const units = new Map(
-    selectPlan(catalog.app.getState(), catalog.serial)
-      .columns.filter(({seriesKey}) => seriesKey === key)
+    selectPlan(catalog.app.getState(), catalog.source)
+      .columns.filter(({seriesKey}) => seriesKey === info.key)
       .map(column => [column.id, column.unit]),
   );
-  const all = [...catalog.sources.values()].sort(byPrecedence).flatMap(source =>
-    source.columns.flatMap(column => {
-      const from = units.get(columnId(column));
-      return from === undefined
-        ? []
-        : column.blocks.map(block => ({source, column, block, from}));
-    }),
-  );
-  // A file with one reading shows no interval, so it takes that of the reading before.
-  const isLone = ({column}: (typeof all)[number]) =>
-    column.first === column.last;
-  const lone = blocksAround(all, start, end)
-    .filter(isLone)
-    .map(({column}) => column.first)
-    .sort((a, b) => a - b);
-  const wanted = blocksAround(all, Math.min(start, lone[0] ?? start), end);
-  const bytes = await readStored(catalog, wanted, job);
-  function* decode(): Steps<Series> {
-    const pieces = [];
-    for (const [index, {from}] of wanted.entries()) {
-      pieces.push(converted(decodeBlock(bytes[index]), from, unit));
-      yield 1;
-    }
-    const series = yield* mergePieces(pieces);
-    for (const index of lone.map(time => indexFrom(series.times, time))) {
-      series.intervals[index] = series.intervals[Math.max(0, index - 1)];
-    }
-    return series;
-  }
-  return runInSlices(decode(), {signal: job.signal});
-}
-
-async function readLive(
-  {app, serial}: Catalog,
-  {key, unit}: SeriesInfo,
-  {start, end}: Period,
-  signal?: AbortSignal,
-): Promise<Series> {
-  const pieces: Series[] = [];
-  for (const channel of selectPlan(app.getState(), serial).channels) {
-    if (channel.seriesKey !== key) {
-      continue;
-    }
-    // Taken before the files are listed, so that a point written meanwhile is in one of them.
-    const pending = byDay(pendingPoints(app, serial, channel));
-    const files = (await listDays(app, serial, channel)).filter(
-      ({size}) => size > 0,
+  async function readFiles(from: number, to: number) {
+    const all = filesInOrder(catalog).flatMap(file =>
+      columnsOf(file)
+        .filter(column => units.has(columnId(column)))
+        .flatMap(column => column.blocks.map(block => ({file, column, block}))),
     );
-    const days = [...new Set([...files.map(({day}) => day), ...pending.keys()])]
-      .filter(day => day * DAY < end + DAY)
-      .sort((a, b) => b - a);
-    for (const day of days) {
-      throwIfCancelled(signal);
-      let points = pending.get(day) ?? [];
-      for (const {path} of files.filter(file => file.day === day)) {
-        points = (await readPoints(app, serial, path)).concat(points);
-      }
-      const piece = converted(seriesOfPoints(points), channel.unit, unit);
-      shareCadence(piece);
-      pieces.push(piece);
-      if (day <= dayOf(start) && piece.times[0] < start) {
-        break;
+    const wanted = blocksAround(all, from, to);
+    const pieces = await readBlocks(catalog, wanted, request);
+    wanted.forEach(({file, column}, index) => {
+      const interval = catalog.borrowed.get(borrowerId(file, column));
+      interval && pieces[index].intervals.fill(interval);
+      converted(pieces[index], units.get(columnId(column)) ?? null, info.unit);
+    });
+    const merged = await runInSlices(mergePieces(pieces), {
+      signal: request.signal,
+    });
+    return reaching(merged, {start: from, end: Infinity});
+  }
+  if (start < recentStart) {
+    return readFiles(start, end);
+  }
+  const {recent} = catalog.cache;
+  const id = JSON.stringify([info.unit, ...units]);
+  let held = recent.get(id);
+  if (!held || start < held.start) {
+    // A copy, so that the rest of its block can be freed.
+    const series = runAtOnce(concat([await readFiles(recentStart, Infinity)]));
+    recent.set(id, (held = {start: recentStart, series}));
+  }
+  return runAtOnce(concat([reaching(held.series, {start, end: Infinity})]));
+}
+
+/** A channel's saved points of a period, with those of the days around it, a day at a time and newest first. */
+async function eachSavedDay(
+  app: AppContext,
+  source: string,
+  {channel}: Track,
+  {start, end, signal}: Period & JobOptions,
+  visit: (points: LivePoint[], day: number) => void,
+) {
+  const days = [...(await listDays(app, source, channel))].reverse();
+  for (const [day, files] of days.filter(([one]) => one * DAY < end + DAY)) {
+    throwIfCancelled(signal);
+    const points = await readDay(app, source, files);
+    visit(points, day);
+    if (points.some(({time}) => time < start)) {
+      break;
+    }
+  }
+}
+
+/** A channel's points, saved or not, in pieces. */
+async function readTrack(
+  {app, source}: Catalog,
+  track: Track,
+  request: Request,
+): Promise<Series[]> {
+  const {start, recentStart} = request;
+  if (start < recentStart) {
+    return inLiveTurn(app, source, async () => {
+      const unsaved = byDay(unsavedPoints(track), ({time}) => dayOf(time));
+      const pieces: Series[] = [];
+      await eachSavedDay(app, source, track, request, (points, day) => {
+        pieces.push(seriesOfPoints(points.concat(unsaved.get(day) ?? [])));
+        unsaved.delete(day);
+      });
+      return [...pieces, ...[...unsaved.values()].map(seriesOfPoints)];
+    });
+  }
+  const recent =
+    track.recent && track.recent.start <= start
+      ? track.recent
+      : await inLiveTurn(app, source, async () => {
+          let all: LivePoint[] = [];
+          const period = {start: recentStart, end: Infinity};
+          await eachSavedDay(app, source, track, period, points => {
+            all = points.concat(all);
+          });
+          return (track.recent = {start: -Infinity, points: all});
+        });
+  if (recent.start < recentStart - HOUR) {
+    recent.start = recentStart;
+    recent.points = pointsFrom(recent.points, recentStart);
+  }
+  const saved = pointsFrom(recent.points, start);
+  return [seriesOfPoints(saved.concat(unsavedPoints(track)))];
+}
+
+async function readLive(catalog: Catalog, request: Request): Promise<Series> {
+  const {app, source} = catalog;
+  const {info, signal} = request;
+  const pieces: Series[] = [];
+  for (const channel of selectPlan(app.getState(), source).channels) {
+    if (channel.seriesKey === info.key) {
+      const track = trackOf(app, source, channel);
+      for (const piece of await readTrack(catalog, track, request)) {
+        pieces.push(converted(piece, channel.unit, info.unit));
       }
     }
   }
-  return runInSlices(mergePieces(pieces), {signal});
+  const live = await runInSlices(mergePieces(pieces), {signal});
+  await runInSlices(shareCadence(live), {signal});
+  return live;
 }
-
-const ATTEMPTS = 5;
 
 /**
  * A series over a period, calibrated, in the unit that `selectSeriesList` gives.
@@ -138,35 +188,35 @@ const ATTEMPTS = 5;
  */
 export async function readSeries(
   app: AppContext,
-  serial: string,
+  source: string,
   key: string,
   period: Period,
   {raw, ...job}: ReadOptions = {},
 ): Promise<Series> {
-  for (let attempt = 1; ; attempt++) {
-    const catalog = await currentCatalog(app, serial);
+  async function read(catalog: Catalog) {
     const state = app.getState();
-    const info = selectSeries(state, serial, key);
+    const info = selectSeries(state, source, key);
     if (!info) {
       return NO_READINGS;
     }
-    const calibrations = selectCalibrations(state, serial, key);
-    try {
-      const log = await readLogged(catalog, info, period, job);
-      const live = await readLive(catalog, info, period, job.signal);
-      const whole = await runInSlices(
-        overlayLive(reaching(log, {start: period.start, end: Infinity}), live),
-        {signal: job.signal},
-      );
-      const series = cutTo(whole, period);
-      await runInSlices(calibrate(series, raw ? [] : calibrations), {
-        signal: job.signal,
-      });
-      return series;
-    } catch (error) {
-      if (!(error instanceof StoredSeriesGone) || attempt === ATTEMPTS) {
-        throw error;
-      }
-    }
+    const now = selectDeviceTime(state, source, Date.now());
+    const recentStart = Math.min(info.last, now) - RECENT_MS;
+    const request = {...job, ...period, info, recentStart};
+    const log = await readLogged(catalog, request);
+    const live = await readLive(catalog, request);
+    const {signal} = job;
+    const whole = await runInSlices(overlayLive(log, live), {signal});
+    const series = cutTo(whole, period);
+    const offsets = raw ? [] : selectCalibrations(state, source, key);
+    await runInSlices(calibrate(series, offsets), {signal});
+    return series;
   }
+  return read(await currentCatalog(app, source)).catch(error => {
+    if (!(error instanceof SeriesMissing)) {
+      throw error;
+    }
+    return withCatalog(app, source, catalog =>
+      withRepair(catalog, () => commit(catalog).then(() => read(catalog))),
+    );
+  });
 }

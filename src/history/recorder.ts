@@ -1,140 +1,170 @@
 /** Turns polls into live points, and writes them out every little while. */
+import {nextDrift, POLL_GAP_MS} from 'analysis/history/clock';
 import {
   cadenceOf,
   keepExtremes,
   LIVE_INTERVAL,
   type LivePoint,
 } from 'analysis/history/livePoints';
-import {HOLD_INTERVALS} from 'analysis/series';
 import type {LiveStatus} from 'devices/state';
+import type {AppContext} from 'runtime/context';
 import {withKnownUnit} from './readings';
-import {perApp, type AppContext} from 'runtime/context';
-import {inTurn} from './folders';
-import {appendPoints, channelId, noteChannels} from './liveFiles';
 import {selectSummary} from './selectors';
-import {historyChanged, type Channel} from './state';
+import {channelId, historyChanged, type Channel} from './state';
+import {
+  appendPoints,
+  dayOf,
+  inLiveTurn,
+  noteEdit,
+  packDays,
+} from './store/liveFiles';
+import {noteChannels, updateSummary} from './summary';
 
-/** Polls further apart than this mean that the phone was not watching. */
-const WATCH_MS = HOLD_INTERVALS * LIVE_INTERVAL;
-
-interface Track {
+/** One channel's points in memory. */
+export interface Track {
   channel: Channel;
   /** Points of past minutes that are not on disk yet. */
   waiting: LivePoint[];
-  /** The extremes of the latest minute. */
+  /** The extremes of the latest minute, and the latest poll. */
   minute: LivePoint[];
-  written: WeakSet<LivePoint>;
   latest?: LivePoint;
+  saved: WeakSet<LivePoint>;
+  /** A point came out of order, since a clock was set back. */
+  isEdited?: boolean;
+  /** Every saved point from `start` on, and the one before, so that reading the present needs no disk. */
+  recent?: {start: number; points: LivePoint[]};
+  /** The days before this one are packed. */
+  packedDay?: number;
 }
 
-interface Watch {
-  tracks: Map<string, Track>;
-  receivedAt: number;
+/** What a device's polls have shown since the app started. */
+export interface Polls {
   readingAt: number;
+  receivedAt: number;
+  /** By the phone's clock, since when they have come with no break. */
+  unbrokenSince: number;
   spacing: number;
   cadence: number;
 }
 
-export const watches = perApp(() => new Map<string, Watch>());
-
-const unwritten = ({waiting, minute, latest, written}: Track) =>
-  [...new Set([...waiting, ...minute, ...(latest ? [latest] : [])])].filter(
-    point => !written.has(point),
-  );
-
-export function pendingPoints(
-  app: AppContext,
-  serial: string,
-  channel: Channel,
-) {
-  const track = watches(app).get(serial)?.tracks.get(channelId(channel));
-  return track ? unwritten(track) : [];
+export function trackOf(app: AppContext, source: string, channel: Channel) {
+  const {tracks} = app.services.history.of(source);
+  const track: Track = tracks.get(channelId(channel)) ?? {
+    channel,
+    waiting: [],
+    minute: [],
+    saved: new WeakSet(),
+  };
+  tracks.set(channelId(channel), track);
+  return track;
 }
 
-/** Writes a device's points. What fails stays in memory for the next time. */
-export const flush = (app: AppContext, serial: string) =>
-  inTurn(app, serial, async () => {
-    for (const track of watches(app).get(serial)?.tracks.values() ?? []) {
-      const points = unwritten(track);
+export const unsavedPoints = ({waiting, minute, latest, saved}: Track) =>
+  [...new Set([...waiting, ...minute, ...(latest ? [latest] : [])])].filter(
+    point => !saved.has(point),
+  );
+
+/** Writes a device's points, by default those of the running minute too. What fails stays in memory for the next time. */
+export const saveLivePoints = (
+  app: AppContext,
+  source: string,
+  pointsOf = unsavedPoints,
+): Promise<void> =>
+  inLiveTurn(app, source, async () => {
+    for (const track of app.services.history.of(source).tracks.values()) {
+      const {channel, saved} = track;
+      const points = pointsOf(track).filter(point => !saved.has(point));
       if (points.length > 0) {
-        await appendPoints(app, serial, track.channel, points);
-        points.forEach(point => track.written.add(point));
+        if (track.isEdited) {
+          await noteEdit(app, source);
+          track.isEdited = false;
+        }
+        await appendPoints(app, source, channel, points);
+        points.forEach(point => saved.add(point));
+        track.recent?.points.push(...points);
       }
-      track.waiting = track.waiting.filter(point => !track.written.has(point));
+      track.waiting = track.waiting.filter(point => !saved.has(point));
     }
   });
 
-function follow(app: AppContext, serial: string, status: LiveStatus): Watch {
+/** Writes the minutes that are over, and packs the days that are. */
+export async function saveFinished(app: AppContext, source: string) {
+  const {tracks, polls} = app.services.history.of(source);
+  const isPolled =
+    Math.abs(Date.now() - (polls?.receivedAt ?? 0)) < POLL_GAP_MS;
+  await saveLivePoints(app, source, track =>
+    isPolled && track.waiting.length > 0 ? track.waiting : unsavedPoints(track),
+  );
+  for (const track of tracks.values()) {
+    const today = track.latest && dayOf(track.latest.time);
+    if (today !== undefined && today !== track.packedDay) {
+      track.packedDay = today;
+      await packDays(app, source, track.channel, today);
+    }
+  }
+}
+
+/** Measures how often the device takes a reading, and how far its clock is off. */
+function followClock(app: AppContext, source: string, status: LiveStatus) {
+  const held = app.services.history.of(source);
+  const {channels, drift} = selectSummary(app.getState(), source);
   const {receivedAt, readingAt} = status;
-  const watch = watches(app).get(serial) ?? {
-    tracks: new Map(),
-    receivedAt: -Infinity,
-    readingAt,
+  const before = held.polls;
+  const isUnbroken =
+    before && Math.abs(receivedAt - before.receivedAt) <= POLL_GAP_MS;
+  const polls = {
     spacing: 0,
-    cadence: selectSummary(app.getState(), serial).channels[0]?.cadence ?? 0,
+    cadence: channels[0]?.cadence ?? 0,
+    ...before,
+    receivedAt,
+    readingAt,
+    unbrokenSince: isUnbroken ? before.unbrokenSince : receivedAt,
   };
-  watches(app).set(serial, watch);
-  const spacing = readingAt - watch.readingAt;
-  if (spacing > 0 && receivedAt - watch.receivedAt <= WATCH_MS) {
-    watch.cadence = cadenceOf(spacing, watch.spacing);
-    watch.spacing = spacing;
+  if (isUnbroken && readingAt > before.readingAt) {
+    polls.spacing = readingAt - before.readingAt;
+    polls.cadence = cadenceOf(polls.spacing, before.spacing);
   }
-  return Object.assign(watch, {receivedAt, readingAt});
+  const measured = nextDrift(drift, before, status);
+  if (measured !== drift) {
+    updateSummary(app, source, {drift: measured});
+  }
+  return (held.polls = polls);
 }
 
-const minuteOf = ({time}: LivePoint) => Math.floor(time / LIVE_INTERVAL);
-
-/** Says whether the point is a minute's first. */
-function add(track: Track, point: LivePoint): boolean {
-  const isNewMinute =
-    !track.minute[0] || minuteOf(track.minute[0]) !== minuteOf(point);
-  if (isNewMinute) {
-    track.waiting.push(...track.minute);
-    track.minute = [];
-  }
-  track.minute = keepExtremes(track.minute, point);
-  track.latest = point;
-  return isNewMinute;
-}
+const minuteOf = (time: number) => time - (time % LIVE_INTERVAL);
 
 export function recordStatus(
   app: AppContext,
   serial: string,
   status: LiveStatus,
 ) {
-  const state = app.getState();
-  const {tracks, cadence} = follow(app, serial, status);
-  const time = status.readingAt;
+  const {cadence} = followClock(app, serial, status);
+  const {channels} = selectSummary(app.getState(), serial);
+  const time = Math.round(status.readingAt);
   const noted = [];
   let from = Infinity;
   for (const {value, ...channel} of status.readings.map(withKnownUnit)) {
-    const known = tracks.get(channelId(channel));
-    const track: Track = known ?? {
-      channel,
-      waiting: [],
-      minute: [],
-      written: new WeakSet(),
-    };
-    tracks.set(channelId(channel), track);
-    if (value === null) {
-      noted.push(...(known ? [] : [{...channel, times: []}]));
-      continue;
-    }
+    const track = trackOf(app, serial, channel);
     const {latest} = track;
-    if (latest?.time === time && latest.value === value) {
+    const known = channels.find(
+      ({key, unit}) => key === channel.key && unit === channel.unit,
+    );
+    if (value === null || (latest?.time === time && latest.value === value)) {
+      noted.push(...(known ? [] : [{channel, points: []}]));
       continue;
     }
-    // How long the point before holds depends on this one.
-    const before =
-      track.minute[0]?.time ??
-      selectSummary(state, serial).channels.find(
-        one => channelId(one) === channelId(channel),
-      )?.span?.last ??
-      time;
-    from = Math.min(from, time, before - (before % LIVE_INTERVAL));
-    if (add(track, {time, value, cadence})) {
-      noted.push({...channel, times: [time], cadence});
+    const point = {time, value, cadence};
+    const before = latest?.time ?? known?.span?.last ?? time;
+    if (!latest || minuteOf(latest.time) !== minuteOf(time)) {
+      track.waiting.push(...track.minute);
+      track.minute = [];
+      noted.push({channel, points: [point]});
     }
+    track.minute = keepExtremes(track.minute, point);
+    track.latest = point;
+    track.isEdited ||= time < before;
+    // The points of the minute before may have gone, or hold for another time.
+    from = Math.min(from, time, minuteOf(before));
   }
   if (noted.length > 0) {
     noteChannels(app, serial, noted);

@@ -2,10 +2,9 @@ import {startApp} from 'app/startApp';
 import {TEMPORARY_FOLDER} from 'storage/temporaryFiles';
 import {createNodePlatform} from '../../test/nodePlatform';
 import {choose} from './choices';
-import {flush} from './recorder';
+import {saveLivePoints} from './record';
 import {historySummaries} from './state';
 import {csv, SERIAL, startHistory, withHelpers, written} from './testing/rig';
-import {historyWatchers} from './watchers';
 
 const OLD = '0:5 10:6 20:7';
 const NEW = '10:6 20:7 30:8';
@@ -25,7 +24,7 @@ async function startOn(site, from, {copy = false} = {}) {
     }
   }
   return withHelpers({
-    ...(await startApp(platform, historyWatchers)),
+    ...(await startApp(platform)),
     platform,
   });
 }
@@ -52,9 +51,10 @@ async function cutEverywhere(base, limit, change, check) {
 }
 
 describe.each(['bytes', 'calls'])('a kill after any number of %s', limit => {
-  test('while a ring buffer is joined loses nothing', async () => {
+  test('while a version of a ring buffer is dropped loses nothing', async () => {
     const base = await startHistory();
-    await base.take('log.csv', csv(OLD), 1);
+    await base.take('log.csv', csv('0:5 10:6'), 0);
+    await base.take('log.csv', csv('10:6 20:7'), 1);
     await cutEverywhere(
       base,
       limit,
@@ -63,7 +63,7 @@ describe.each(['bytes', 'calls'])('a kill after any number of %s', limit => {
         expect([OLD, BOTH]).toContain(written(await read()));
         await take('log.csv', csv(NEW), 2);
         expect(written(await read())).toBe(BOTH);
-        expect(disk.paths()).toHaveLength(4);
+        expect(disk.paths()).toHaveLength(7);
       },
     );
   }, 120000);
@@ -71,25 +71,25 @@ describe.each(['bytes', 'calls'])('a kill after any number of %s', limit => {
   test('while live points are written loses no earlier one', async () => {
     const base = await startHistory();
     base.poll(0, 5);
-    await flush(base.app, SERIAL);
+    await saveLivePoints(base.app, SERIAL);
     await cutEverywhere(
       base,
       limit,
       ({poll, app}) => {
         poll(1, 6);
         poll(2, 7);
-        return flush(app, SERIAL);
+        return saveLivePoints(app, SERIAL);
       },
       async ({read, poll, app}) => {
         poll(3, 8);
-        await flush(app, SERIAL);
+        await saveLivePoints(app, SERIAL);
         expect(written(await read('temp'))).toMatch(/^0:5( 1:6( 2:7)?)? 3:8$/);
       },
     );
   });
 });
 
-test('a kill at any point of a rebuild, or of shortening the catalog, loses nothing', async () => {
+test('a kill at any point of a rebuild loses nothing', async () => {
   const base = await startHistory();
   choose(base.app, SERIAL, {zone: 'UTC'});
   for (let date = 0; date < 10; date++) {
@@ -119,10 +119,10 @@ test('a disk that fills at any point loses nothing, and recovers', async () => {
     taken = await take('log.csv', csv(NEW), 2);
     expect([OLD, BOTH]).toContain(written(await read()));
     poll(60, 9);
-    await flush(app, SERIAL).catch(() => {});
+    await saveLivePoints(app, SERIAL).catch(() => {});
     disk.capacity = Infinity;
     await take('log.csv', csv(NEW), 2);
-    await flush(app, SERIAL);
+    await saveLivePoints(app, SERIAL);
     expect(written(await read('temp'))).toBe(`${BOTH} 60:9`);
     expect(damage({app})).toBe(0);
     stop();
@@ -169,7 +169,7 @@ test('a damaged source keeps its readings until a fresh copy comes', async () =>
 test('a damaged live file keeps its good points, and is reported once', async () => {
   const first = await startHistory();
   [0, 1, 2].forEach(minute => first.poll(minute, 5));
-  await flush(first.app, SERIAL);
+  await saveLivePoints(first.app, SERIAL);
   const next = await spoil(first, /live\/\w+\/\d+$/);
   expect(written(await next.read('temp'))).toBe('0:5 2:5');
   expect(written(await next.read('temp'))).toBe('0:5 2:5');
@@ -181,7 +181,7 @@ test('a lost summary is found again on disk', async () => {
   const first = await startHistory();
   first.poll(40, 8);
   await first.take('a.csv', csv(OLD));
-  await flush(first.app, SERIAL);
+  await saveLivePoints(first.app, SERIAL);
   first.app.dispatch(historySummaries.drop(SERIAL));
   const {poll, read} = await first.restart();
   poll(50, 9, {unit: '°F'});

@@ -1,12 +1,17 @@
 /** What the store alone says about history. Nothing here reads the disk. */
 import {createSelector} from '@reduxjs/toolkit';
-import type {Calibration} from 'analysis/history/calibration';
+import {inOrder, type Calibration} from 'analysis/history/calibration';
 import type {RootState} from 'runtime/context';
+import {MINUTE} from 'tools/time';
 import {findZone, localZone} from 'tools/zone';
 import type {Zone} from 'types';
 import {planSeries, type PlannedColumn, type SeriesInfo} from './plan';
 import {
+  calibrations,
+  calibrationWithdrawals,
   historyChoices,
+  isSameCalibration,
+  type SavedCalibration,
   historySummaries,
   NO_CHOICES,
   NO_SUMMARY,
@@ -40,25 +45,55 @@ export const selectSeriesList = (
 export const selectSeries = (state: RootState, serial: string, key: string) =>
   selectSeriesList(state, serial).find(series => series.key === key);
 
-/** The device's clock: the phone's zone when its first file was read, unless the person chose another. */
+/** The zone of the device's clock, as the app worked it out or the person chose it. */
 export const selectDeviceZone = createSelector(
   [(state: RootState, serial: string) => selectChoices(state, serial).zone],
   (name): Zone => (name && findZone(name)) || localZone(),
 );
 
+/** The offsets of all of a source's series, without those that were withdrawn. */
+export const selectCalibrationsInUse = createSelector(
+  [
+    (state: RootState, source: string) => calibrations.of(state, source),
+    (state: RootState, source: string) =>
+      calibrationWithdrawals.of(state, source),
+  ],
+  (all, withdrawals) =>
+    all
+      .filter(one => !withdrawals.some(other => isSameCalibration(one, other)))
+      .sort(inOrder),
+);
+
 /** A series' offsets, oldest first, in the series' unit. Each counts from its `from`. */
 export const selectCalibrations = createSelector(
   [
-    (state: RootState, serial: string) =>
-      selectChoices(state, serial).calibrations,
-    (_state: RootState, _serial: string, key: string) => key,
+    selectCalibrationsInUse,
+    (_state: RootState, _source: string, key: string) => key,
   ],
-  (all, key): Calibration[] => all.filter(one => one.key === key),
+  (all, key): SavedCalibration[] => all.filter(one => one.key === key),
+);
+
+/** A series' withdrawn offsets for reports, oldest first. Each had counted from `calibration.from` until `at`. */
+export const selectWithdrawnCalibrations = createSelector(
+  [
+    (state: RootState, source: string) => calibrations.of(state, source),
+    (state: RootState, source: string) =>
+      calibrationWithdrawals.of(state, source),
+    (_state: RootState, _source: string, key: string) => key,
+  ],
+  (all, withdrawals, key) =>
+    withdrawals.flatMap(({at, reason, initials, ...named}) => {
+      const calibration = all.find(one => isSameCalibration(one, named));
+      return calibration?.key === key
+        ? {calibration, at, reason, initials}
+        : [];
+    }),
 );
 
 /** Something that only the person knows, and without which readings are missing or unjudged. */
 export type Question =
   | {about: 'dateOrder'; fileName: string}
+  | {about: 'zone'}
   | {about: 'unit'; column: PlannedColumn};
 
 interface SyncState extends SyncRun {
@@ -72,8 +107,9 @@ export const selectSync = createSelector(
     (state: RootState, serial: string) => state.syncRuns[serial],
     selectSummary,
     selectPlan,
+    selectChoices,
   ],
-  (run, {lastSyncAt, unread}, {columns}): SyncState => {
+  (run, {lastSyncAt, unread}, {columns}, {zoneIsUnknown}): SyncState => {
     const file = unread.find(({reason}) => reason === 'dateOrderUnknown');
     const column = columns.find(
       ({kind, unit}) => kind === 'temperature' && unit === null,
@@ -84,19 +120,35 @@ export const selectSync = createSelector(
       lastSyncAt,
       question: file
         ? {about: 'dateOrder', fileName: file.name}
-        : column
-          ? {about: 'unit', column}
-          : null,
+        : zoneIsUnknown
+          ? {about: 'zone'}
+          : column
+            ? {about: 'unit', column}
+            : null,
     };
   },
 );
 
 /** A moment by the phone's clock, on the device's. */
 export const selectDeviceTime = (
-  _state: RootState,
-  _source: string,
+  state: RootState,
+  source: string,
   phoneTime: number,
-): number => phoneTime;
+): number => phoneTime + selectSummary(state, source).drift;
+
+const SHOWN_DRIFT_MS = 2 * MINUTE;
+
+/** How far the device's clock is ahead of the phone's, in milliseconds and negative if behind. Null unless it is over 2 minutes. */
+export function selectDrift(state: RootState, source: string): number | null {
+  const {drift} = selectSummary(state, source);
+  return Math.abs(drift) > SHOWN_DRIFT_MS ? drift : null;
+}
+
+/** The first few logs that could not be read, and why. One that only waits for an answer is in `selectSync`. */
+export const selectUnread = createSelector(
+  [(state: RootState, source: string) => selectSummary(state, source).unread],
+  unread => unread.filter(({reason}) => reason !== 'dateOrderUnknown'),
+);
 
 /** `logUnread`: a listed log is oversized, garbled, unreadable or waits for a date order. */
 export type RecordDoubt = 'zoneUnknown' | 'logUnread';
@@ -108,6 +160,11 @@ export const selectRecordDoubts = createSelector(
       const {unread, oversized} = selectSummary(state, source);
       return unread.length > 0 || oversized !== undefined;
     },
+    (state: RootState, source: string) =>
+      selectChoices(state, source).zoneIsUnknown,
   ],
-  (isUnread): RecordDoubt[] => (isUnread ? ['logUnread'] : []),
+  (isUnread, zoneIsUnknown): RecordDoubt[] => [
+    ...(zoneIsUnknown ? (['zoneUnknown'] as const) : []),
+    ...(isUnread ? (['logUnread'] as const) : []),
+  ],
 );

@@ -12,7 +12,7 @@ const words = strings.history.settings;
 const PAGE = 20;
 
 function SourceRow({source, zone}: {source: SourceInfo; zone: Zone}) {
-  const {name, span, length, skipped, problem, joined} = source;
+  const {name, span, length, skipped, problem, joined, recovered} = source;
   const dates =
     span &&
     words.span(formatDate(span.first, zone), formatDate(span.last, zone));
@@ -21,7 +21,12 @@ function SourceRow({source, zone}: {source: SourceInfo; zone: Zone}) {
     <Row
       icon={problem ? 'file-alert-outline' : 'file-table-outline'}
       title={name}
-      detail={[dates, formatBytes(length), joined && words.joined]
+      detail={[
+        dates,
+        formatBytes(length),
+        joined && words.joined,
+        recovered && words.recovered,
+      ]
         .filter(Boolean)
         .join(' · ')}>
       {warning && (

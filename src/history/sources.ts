@@ -1,17 +1,25 @@
-/** The log files behind a device's history. */
-import {MAX_LOG_BYTES} from 'analysis/logs/readLog';
-import type {LogFailure} from 'analysis/logs/types';
+/** The log files behind a source's record. */
+import {MAX_LOG_BYTES} from 'analysis/logs/limits';
 import type {AppContext} from 'runtime/context';
 import {withTemporaryFile} from 'storage/temporaryFiles';
 import {throwIfCancelled} from 'tools/steps';
+import {DAY, FIRST_REAL_DATE} from 'tools/time';
 import {localZone} from 'tools/zone';
 import type {Period} from 'types';
-import {admit} from './admit';
-import {currentCatalog, publish, withCatalog} from './archive';
-import {byPrecedence, spanOf, type Origin} from './catalog';
 import {choose} from './choices';
-import {selectChoices, selectPlan} from './selectors';
-import {historyChanged} from './state';
+import {selectChoices, selectDeviceTime, selectPlan} from './selectors';
+import {columnId} from './state';
+import {
+  columnsOf,
+  filesInOrder,
+  spanOf,
+  type Catalog,
+  type LogFile,
+  type Origin,
+} from './store/catalog';
+import {importFile, type ImportOptions} from './store/importFile';
+import {currentCatalog, withCatalog} from './store/open';
+import {commit} from './store/publish';
 
 const COPY_BYTES = 1 << 20;
 
@@ -19,45 +27,58 @@ const COPY_BYTES = 1 << 20;
 export const mayBeLog = (name: string) =>
   !/\.(pdf|bin|zip|gz|hex|uf2|png|jpe?g|xls|html?)$/i.test(name);
 
-/** Takes a temporary file into history, and says whether it was a log. */
-export function takeFile(
+export const hasNoDate = ({modifiedAt}: Pick<Origin, 'modifiedAt'>) =>
+  (modifiedAt ?? 0) < FIRST_REAL_DATE;
+
+/** Whether the device may still be writing a file, by its date. */
+export const mayBeGrowing = (
   app: AppContext,
   serial: string,
+  file: Pick<Origin, 'modifiedAt'>,
+) =>
+  hasNoDate(file) ||
+  selectDeviceTime(app.getState(), serial, Date.now()) -
+    (file.modifiedAt ?? 0) <
+    DAY;
+
+/** Imports a temporary file into a device's history. Its first file fixes the device's zone. */
+export function importInto(
+  catalog: Catalog,
   path: string,
   origin: Origin,
-  signal = app.signal,
-): Promise<boolean> {
-  return withCatalog(app, serial, async catalog => {
-    throwIfCancelled(signal);
-    if (selectChoices(app.getState(), serial).zone === null) {
-      choose(app, serial, {zone: localZone().name, zoneIsAssumed: true});
-    }
-    const {isLog, from} = await admit(catalog, path, origin, signal);
-    publish(catalog);
-    if (from !== undefined && from !== Infinity) {
-      app.dispatch(historyChanged({serial, cause: 'source', from}));
-    }
-    return isLog;
-  });
+  {signal = catalog.app.signal, ...options}: ImportOptions = {},
+) {
+  const {app, source} = catalog;
+  throwIfCancelled(signal);
+  if (selectChoices(app.getState(), source).zone === null) {
+    choose(app, source, {zone: localZone().name, zoneIsAssumed: true});
+  }
+  return importFile(catalog, path, origin, {...options, signal});
 }
 
-/** Takes a copy of a file, which itself stays. */
-export const takeCopy = (
+/** Saving costs more the more files there are, so a long list is saved after every tenth part. */
+export async function commitNowAndThen(catalog: Catalog) {
+  if (catalog.unsaved > (catalog.files.size - 50) / 10) {
+    await commit(catalog);
+  }
+}
+
+/** Lends a copy of a file, unless it is empty or too large to be a log. */
+export const withCopy = <Value>(
   app: AppContext,
-  serial: string,
   path: string,
-  origin: Origin,
+  job: (copy: string) => Promise<Value>,
 ) =>
   withTemporaryFile(app, async copy => {
     const {disk} = app.platform;
     const size = await disk.size(path);
     if (size === 0 || (size ?? 0) > MAX_LOG_BYTES) {
-      return false;
+      return undefined;
     }
     for (let start = 0; start < (size ?? 1); start += COPY_BYTES) {
       await disk.append(copy, await disk.read(path, start, COPY_BYTES));
     }
-    return takeFile(app, serial, copy, origin);
+    return job(copy);
   });
 
 /**
@@ -69,64 +90,62 @@ export const takeCopy = (
 export async function takeDownloadedFile(
   app: AppContext,
   serial: string,
-  {
-    path,
-    name,
-    modifiedAt,
-  }: {path: string; name: string; modifiedAt: number | null},
+  {path, ...file}: {path: string; name: string; modifiedAt: number | null},
 ): Promise<boolean> {
-  return (
-    mayBeLog(name) &&
-    takeCopy(app, serial, path, {name, modifiedAt, joined: false}).catch(
-      () => false,
-    )
-  );
+  const {name, modifiedAt} = file;
+  const origin = {name, modifiedAt, growing: mayBeGrowing(app, serial, file)};
+  const take = (copy: string) =>
+    withCatalog(app, serial, async catalog => {
+      const outcome = await importInto(catalog, copy, origin, {
+        fromDevice: {readingAt: null},
+      });
+      await commit(catalog);
+      return outcome !== 'noLog';
+    });
+  const failure = app.log.failure('Adding a download to history', serial);
+  return mayBeLog(name) && !!(await withCopy(app, path, take).catch(failure));
 }
 
-export interface SourceInfo extends Origin {
-  length: number;
-  sha256: string;
-  /** Rows that had no valid time. */
-  skipped: number;
+export interface SourceInfo extends Pick<
+  LogFile,
+  'name' | 'modifiedAt' | 'length' | 'sha256' | 'skipped' | 'problem'
+> {
+  /** The hash is not that of a file on the device: see `Origin`. */
+  joined: boolean;
+  recovered: boolean;
   /** Rows of the whole file that had a time but no reading of the series asked for. */
   noReading: number;
   /** The times of its first and last reading; null if it has none. */
   span: {first: number; last: number} | null;
-  /** Why it could not be read, if so. */
-  problem: LogFailure | null;
 }
 
 /** The files with readings in a period, oldest first, and those that could not be read. All of them if no period is given. */
 export async function listSources(
   app: AppContext,
-  serial: string,
+  source: string,
   {start, end}: Period = {start: -Infinity, end: Infinity},
   seriesKey?: string,
 ): Promise<SourceInfo[]> {
-  const {sources} = await currentCatalog(app, serial);
-  const ownColumns = selectPlan(app.getState(), serial)
+  const files = filesInOrder(await currentCatalog(app, source));
+  const ownColumns = selectPlan(app.getState(), source)
     .columns.filter(column => column.seriesKey === seriesKey)
     .map(({id}) => id);
-  return [...sources.values()]
-    .sort(byPrecedence)
-    .map(source => {
-      const {name, modifiedAt, joined, length, sha256, skipped, problem} =
-        source;
-      const span = source.columns.length > 0 ? spanOf(source) : null;
-      const noReading = source.noReading.reduce(
-        (sum, [id, rows]) => sum + (ownColumns.includes(id) ? rows : 0),
-        0,
-      );
+  return files
+    .map(file => {
+      const {name, modifiedAt, length, sha256, skipped, problem} = file;
       return {
         name,
         modifiedAt,
-        joined,
         length,
         sha256,
         skipped,
-        noReading,
-        span,
         problem,
+        joined: !!file.joined,
+        recovered: !!file.recovered,
+        noReading: file.columns
+          .filter(column => ownColumns.includes(columnId(column)))
+          .reduce((sum, {noReading}) => sum + noReading, 0),
+        span: columnsOf(file).length > 0 ? spanOf(file) : null,
       };
     })
     .filter(({span}) => !span || (span.last >= start && span.first < end));

@@ -3,11 +3,29 @@ import {
   createReducer,
   type StateFromReducersMapObject,
 } from '@reduxjs/toolkit';
-import {inOrder, type Calibration} from 'analysis/history/calibration';
 import type {CallFailure} from 'protocol/failure';
-import {defineTable} from 'storage/table';
+import {defineListTable, defineTable, migration} from 'storage/table';
 import {findZone} from 'tools/zone';
+import type {Address} from 'types';
 import {z} from 'zod';
+
+const FILE_PREFIX = 'file:';
+
+/** The id of the source that one file in My Files makes, or several together. */
+export const fileSourceId = (...fileIds: string[]) =>
+  FILE_PREFIX + fileIds.sort().join('+');
+
+export const isFileSource = (source: string) => source.startsWith(FILE_PREFIX);
+
+/** Whether a source holds every file of another. */
+export const sharesFile = (whole: string, part: string) => {
+  const filesOf = (id: string) => id.slice(FILE_PREFIX.length).split('+');
+  return (
+    isFileSource(whole) &&
+    isFileSource(part) &&
+    filesOf(part).every(id => filesOf(whole).includes(id))
+  );
+};
 
 export const kindSchema = z.enum(['temperature', 'humidity', 'level', 'other']);
 
@@ -27,57 +45,112 @@ const choicesSchema = z.object({
     .string()
     .refine(name => findZone(name) !== undefined)
     .nullable(),
-  /** The zone is just the phone's at that time, so a backup that states one knows better. */
+  /** The app worked the zone out, so a backup in which a person chose one knows better. */
   zoneIsAssumed: z.boolean(),
+  /** No zone that the app tried fits the device's clock, so the person is asked. */
+  zoneIsUnknown: z.boolean().default(false),
   dateOrder: z.enum(['dmy', 'mdy', 'ymd']).nullable(),
   corrections: z.array(correctionSchema),
-  calibrations: z.array(
-    z.object({
-      key: z.string(),
-      from: z.number(),
-      offset: z.number(),
-      madeAt: z.number(),
-    }),
-  ),
+  /** The names of unreadable files that are no log. */
+  ignored: z.array(z.string()).default([]),
 });
 export type Choices = z.infer<typeof choicesSchema>;
 
 export const NO_CHOICES: Choices = {
   zone: null,
   zoneIsAssumed: true,
+  zoneIsUnknown: false,
   dateOrder: null,
   corrections: [],
-  calibrations: [],
+  ignored: [],
 };
 
-const lastOfEach = <Item>(items: Item[], idOf: (item: Item) => string) => [
-  ...new Map(items.map(item => [idOf(item), item])).values(),
+export const withCorrection = (all: Correction[], ...more: Correction[]) => [
+  ...new Map([...all, ...more].map(one => [one.column, one])).values(),
 ];
 
-export const withCorrection = (all: Correction[], ...more: Correction[]) =>
-  lastOfEach([...all, ...more], ({column}) => column);
+const calibrationSchema = z.object({
+  key: z.string(),
+  from: z.number(),
+  offset: z.number(),
+  madeAt: z.number(),
+  /** The first release asked for none. */
+  initials: z.string().default(''),
+});
+export type SavedCalibration = z.infer<typeof calibrationSchema>;
 
-const calibrationId = (one: Calibration & {key: string}) =>
-  [one.key, one.from, one.offset, one.madeAt].join('\n');
+const CHOICES_1 = {
+  table: 'historyChoices',
+  version: 1,
+  schema: choicesSchema.extend({calibrations: z.array(calibrationSchema)}),
+};
 
-/** What the person has said about each device's logs and sensors. */
+/** What the person has said about each source's logs. */
 export const historyChoices = defineTable({
   name: 'historyChoices',
-  version: 1,
+  version: 2,
   schema: choicesSchema,
-  merge: (mine: Choices, theirs: Choices) => ({
-    zone:
-      mine.zoneIsAssumed && !theirs.zoneIsAssumed
-        ? theirs.zone
-        : (mine.zone ?? theirs.zone),
-    zoneIsAssumed: mine.zoneIsAssumed && theirs.zoneIsAssumed,
-    dateOrder: mine.dateOrder ?? theirs.dateOrder,
-    corrections: withCorrection(theirs.corrections, ...mine.corrections),
-    calibrations: lastOfEach(
-      [...mine.calibrations, ...theirs.calibrations],
-      calibrationId,
-    ).sort(inOrder),
+  migrations: [migration(CHOICES_1, (row): Choices => row)],
+  merge(mine: Choices, theirs: Choices) {
+    const {zone, zoneIsAssumed, zoneIsUnknown} =
+      mine.zone === null || (mine.zoneIsAssumed && !theirs.zoneIsAssumed)
+        ? theirs
+        : mine;
+    return {
+      zone,
+      zoneIsAssumed,
+      zoneIsUnknown,
+      dateOrder: mine.dateOrder ?? theirs.dateOrder,
+      corrections: withCorrection(theirs.corrections, ...mine.corrections),
+      ignored: [...new Set([...mine.ignored, ...theirs.ignored])],
+    };
+  },
+});
+
+export const isSameCalibration = (
+  a: Pick<SavedCalibration, 'key' | 'madeAt'>,
+  b: typeof a,
+) => a.key === b.key && a.madeAt === b.madeAt;
+
+/** A backup adds to a calibrated reading only the earlier offsets that this phone has lost. */
+function mergeCalibrations(
+  mine: SavedCalibration[],
+  theirs: SavedCalibration[],
+) {
+  const added = theirs.filter(one => {
+    const own = mine.filter(({key}) => key === one.key);
+    return (
+      own.length === 0 ||
+      (!own.some(kept => isSameCalibration(kept, one)) &&
+        one.madeAt < own[own.length - 1].madeAt &&
+        own.every(kept => theirs.some(other => isSameCalibration(kept, other))))
+    );
+  });
+  return [...mine, ...added].sort((a, b) => a.madeAt - b.madeAt);
+}
+
+/** Every offset that was saved, withdrawn or not. */
+export const calibrations = defineListTable({
+  name: 'calibrations',
+  version: 1,
+  itemSchema: calibrationSchema,
+  timeOf: ({madeAt}) => madeAt,
+  migrations: [migration(CHOICES_1, row => row.calibrations)],
+  merge: mergeCalibrations,
+});
+
+/** Each names its calibration by `key` and `madeAt`. */
+export const calibrationWithdrawals = defineListTable({
+  name: 'calibrationWithdrawals',
+  version: 1,
+  itemSchema: z.object({
+    key: z.string(),
+    madeAt: z.number(),
+    at: z.number(),
+    reason: z.string(),
+    initials: z.string(),
   }),
+  timeOf: ({at}) => at,
 });
 
 export const columnSchema = z.object({
@@ -103,8 +176,16 @@ export const channelSchema = z.object({
 });
 export type Channel = z.infer<typeof channelSchema>;
 
+export const channelId = ({key, unit}: Channel) => `${key}\n${unit}`;
+
 export const problemSchema = z.object({
-  reason: z.enum(['tooLarge', 'notALog', 'dateOrderUnknown', 'ambiguous']),
+  reason: z.enum([
+    'tooLarge',
+    'notALog',
+    'dateOrderUnknown',
+    'ambiguous',
+    'garbled',
+  ]),
   message: z.string(),
 });
 
@@ -114,6 +195,8 @@ const summarySchema = z.object({
     channelSchema.extend({
       span: z.object({first: z.number(), last: z.number()}).nullable(),
       cadence: z.number(),
+      /** The raw reading at the span's end. */
+      value: z.number().nullable().default(null),
     }),
   ),
   /** The first few log files that could not be read. */
@@ -121,6 +204,10 @@ const summarySchema = z.object({
   lastSyncAt: z.number().nullable(),
   /** The name of a file that the device lists and that is too large to fetch. */
   oversized: z.string().optional(),
+  /** The length of its newest log, which is what a sync costs. */
+  newestBytes: z.number().default(0),
+  /** How far the device's clock is ahead of the phone's, in milliseconds. */
+  drift: z.number().default(0),
 });
 export type Summary = z.infer<typeof summarySchema>;
 
@@ -129,13 +216,22 @@ export const NO_SUMMARY: Summary = {
   channels: [],
   unread: [],
   lastSyncAt: null,
+  newestBytes: 0,
+  drift: 0,
 };
 
-/** What is on disk for each device, so that lists need no read. It is rebuilt from there. */
+/** What is on disk for each source, so that lists need no read. It is rebuilt from there. */
 export const historySummaries = defineTable({
   name: 'historySummaries',
-  version: 1,
+  version: 2,
+  derived: true,
   schema: summarySchema,
+  migrations: [
+    migration(
+      {table: 'historySummaries', version: 1, schema: summarySchema},
+      row => row,
+    ),
+  ],
 });
 
 interface HistoryChange {
@@ -164,6 +260,8 @@ export const syncEnded = createAction<{
   serial: string;
   /** `stopped` by the person, or `gaveWay` to something else that they started. */
   ending: 'done' | 'failed' | 'stopped' | 'gaveWay';
+  /** Where the device was thought to be when it began. */
+  address?: Address;
 }>('history/syncEnded');
 
 const syncRuns = createReducer(
@@ -177,9 +275,16 @@ const syncRuns = createReducer(
 export const reducers = {
   historyChoices: historyChoices.reducer,
   historySummaries: historySummaries.reducer,
+  calibrations: calibrations.reducer,
+  calibrationWithdrawals: calibrationWithdrawals.reducer,
   syncRuns,
 };
-export const tables = [historyChoices, historySummaries];
+export const tables = [
+  historyChoices,
+  historySummaries,
+  calibrations,
+  calibrationWithdrawals,
+];
 
 declare module 'runtime/context' {
   interface RootState extends StateFromReducersMapObject<typeof reducers> {}

@@ -1,14 +1,15 @@
-import {devices, statusReceived} from 'devices/state';
+import {devices} from 'devices/state';
 import {MINUTE} from 'tools/time';
 import {eventually} from '../../test/app';
 import {selectSeriesList, selectSync} from './selectors';
-import {cancelSync, runs, startSync, syncNow} from './sync';
+import {cancelSync, startSync, syncNow} from './sync';
 import {csv, SERIAL, startHistory, written} from './testing/rig';
 
 const YEAR_2026 = Date.UTC(2026, 0);
 
 async function start() {
   const running = await startHistory();
+  running.app.services.poller.pause();
   const device = await running.addSaved({kind: 'fridge', serial: SERIAL});
   device.setFiles({});
   const put = (name, text, date) =>
@@ -40,6 +41,7 @@ test('a sync fetches new and changed logs only, newest first', async () => {
 
   put('new.csv', csv('20:3 30:4 40:5'), 4);
   const next = await restart();
+  next.app.services.poller.pause();
   await syncNow(next.app, SERIAL);
   expect(fetched()).toEqual(['new.csv']);
   expect(written(await next.read())).toBe('0:1 10:2 20:3 30:4 40:5');
@@ -138,30 +140,40 @@ describe('automatic sync', () => {
     const {app} = running;
     const began = Date.now();
     const tries = [];
-    const link = {works: true, mostAtOnce: 0};
-    app.client.info = async ({host: serial}) => {
+    const link = {
+      works: true,
+      answers: true,
+      mostAtOnce: 0,
+      slow: [],
+      bytes: 0,
+    };
+    const wait = ms => new Promise(resolve => setTimeout(resolve, ms));
+    app.client.info = async ({host: serial}) => ({
+      ok: true,
+      value: {serial, family: 'logger', model: 'L200', fw: '1.0.0'},
+    });
+    app.client.status = async ({host: deviceId}) =>
+      link.answers
+        ? {ok: true, value: {deviceId, readings: [], readingAt: Date.now()}}
+        : {ok: false, failure: {reason: 'timeout'}};
+    app.client.files = async ({host}) => {
       tries.push(Math.round((Date.now() - began) / MINUTE));
-      link.mostAtOnce = Math.max(link.mostAtOnce, runs(app).size);
-      await new Promise(resolve => setTimeout(resolve, 100));
+      const {size} = app.services.history.syncs;
+      link.mostAtOnce = Math.max(link.mostAtOnce, size);
+      await wait(link.slow.includes(host) ? 60 * MINUTE : 100);
+      const log = {name: 'log.csv', sizeBytes: link.bytes, modifiedAt: began};
       return link.works
-        ? {ok: true, value: {serial}}
+        ? {ok: true, value: [log]}
         : {ok: false, failure: {reason: 'timeout'}};
     };
-    app.client.files = async () => ({ok: true, value: []});
-    serials.forEach(id => app.dispatch(devices.put(id, {id, ip: id})));
-    async function poll(minutes) {
-      for (let step = 0; step < minutes * 4; step++) {
-        const status = {
-          readings: [],
-          readingAt: Date.now(),
-          receivedAt: Date.now(),
-        };
-        serials.forEach(serial =>
-          app.dispatch(statusReceived({serial, status})),
-        );
-        await jest.advanceTimersByTimeAsync(MINUTE / 4);
-      }
-    }
+    app.client.download = async (_address, _file, {path}) => {
+      await running.disk.write(path, Buffer.from(csv('0:1 10:2')));
+      return {ok: true};
+    };
+    serials.forEach(id =>
+      app.dispatch(devices.put(id, {id, name: id, family: 'logger', ip: id})),
+    );
+    const poll = minutes => jest.advanceTimersByTimeAsync(minutes * MINUTE);
     return {...running, tries, link, poll};
   }
 
@@ -179,6 +191,25 @@ describe('automatic sync', () => {
     link.works = false;
     await poll(100);
     expect(tries.map(minute => Math.round(minute / 15))).toEqual([0, 1, 3]);
+  });
+
+  test('costs a polled device 1 MB an hour, and runs after time that polls missed', async () => {
+    const {poll, tries, link} = await startWatched(['a']);
+    link.bytes = 1_000_000;
+    await poll(80);
+    expect(tries).toEqual([0, 60]);
+    link.answers = false;
+    await poll(5);
+    link.answers = true;
+    await poll(5);
+    expect(tries).toEqual([0, 60, expect.closeTo(86, -0.5)]);
+  });
+
+  test('is not held up by devices that trickle', async () => {
+    const {poll, tries, link} = await startWatched([...'abcd']);
+    link.slow = [...'abc'];
+    await poll(0.4);
+    expect(tries).toHaveLength(4);
   });
 
   test('takes three devices at a time', async () => {

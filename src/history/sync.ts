@@ -1,31 +1,30 @@
 /** Fetches a device's new and changed log files into its history. */
-import {MAX_LOG_BYTES} from 'analysis/logs/readLog';
-import {reach} from 'devices/reach';
+import {MAX_LOG_BYTES} from 'analysis/logs/limits';
+import {addressOf, isSameAddress, reach} from 'devices/reach';
+import {devices} from 'devices/state';
 import type {Reply} from 'protocol/failure';
 import type {RemoteFile} from 'protocol/replies';
 import type {CallOptions} from 'protocol/turns';
-import {perApp, type AppContext} from 'runtime/context';
+import type {AppContext} from 'runtime/context';
 import {withTemporaryFile} from 'storage/temporaryFiles';
-import {addressText} from 'tools/address';
 import {fail, ok} from 'tools/result';
 import {Cancelled} from 'tools/steps';
-import {DAY, FIRST_REAL_DATE} from 'tools/time';
 import type {Address, OnProgress} from 'types';
-import {currentCatalog, withCatalog} from './archive';
-import {record, type Fetched} from './catalog';
+import {filesToFetch, hasStopped, newestFirst} from './fetchRules';
 import {selectSummary, selectSync} from './selectors';
-import {mayBeLog, takeFile} from './sources';
+import {commitNowAndThen, importInto, mayBeGrowing, mayBeLog} from './sources';
 import {syncChanged, syncEnded} from './state';
+import {withCatalog} from './store/open';
+import {commit} from './store/publish';
 import {updateSummary} from './summary';
 
-/** A new log is often a bare header at first, so it gets a few tries. */
-const FREE_MISSES = 2;
 const PROGRESS_STEP = 0.02;
-/** Storing a file takes room for its series, and for a joined copy. */
-const ROOM_FACTOR = 3;
+/** Storing a file takes room for its series too. */
+const ROOM_FACTOR = 2;
 const SPARE_BYTES = 1_000_000;
 
-interface Run {
+export interface SyncJob {
+  startedAt: number;
   controller: AbortController;
   /** A sync that the person waits for no longer gives way. */
   options: Required<CallOptions>;
@@ -37,60 +36,14 @@ interface SyncOutcome {
   files: number;
 }
 
-export const runs = perApp(() => new Map<string, Run>());
-
-function isDue(
-  file: RemoteFile,
-  before: Fetched | undefined,
-  byPerson: boolean,
-) {
-  if (!before) {
-    return true;
-  }
-  const hasChanged =
-    file.sizeBytes !== before.sizeBytes ||
-    file.modifiedAt !== before.modifiedAt;
-  if (before.misses > 0) {
-    const mayRetry =
-      byPerson ||
-      before.misses < FREE_MISSES ||
-      Math.abs(Date.now() - before.at) > DAY;
-    return hasChanged && mayRetry;
-  }
-  return hasChanged;
-}
-
-const hasNoDate = ({modifiedAt}: RemoteFile) =>
-  (modifiedAt ?? 0) < FIRST_REAL_DATE;
-
-/** Newest first. A full ring buffer keeps its length, so with no dates only its bytes show a change. */
-function filesToFetch(
-  listed: RemoteFile[],
-  fetched: Map<string, Fetched>,
-  byPerson: boolean,
-) {
-  const logs = listed
-    .filter(({sizeBytes}) => sizeBytes > 0 && sizeBytes <= MAX_LOG_BYTES)
-    .sort(
-      (a, b) =>
-        (b.modifiedAt ?? 0) - (a.modifiedAt ?? 0) || (a.name < b.name ? 1 : -1),
-    );
-  const undated = logs.filter(
-    file => hasNoDate(file) && fetched.get(file.name)?.misses === 0,
-  );
-  return logs.filter(
-    file =>
-      isDue(file, fetched.get(file.name), byPerson) ||
-      (byPerson ? undated : undated.slice(0, 1)).includes(file),
-  );
-}
-
 /** Each system words a full disk differently, so the free space tells. */
 async function failureOf(app: AppContext, error: unknown, fileBytes = 0) {
   if (error instanceof Cancelled) {
     return fail({reason: 'cancelled'});
   }
-  const free = await app.platform.disk.freeBytes().catch(() => Infinity);
+  const failure = app.log.failure('Storing a log');
+  failure(error);
+  const free = (await app.platform.disk.freeBytes().catch(failure)) ?? Infinity;
   const isFull = free < ROOM_FACTOR * fileBytes + SPARE_BYTES;
   return fail({reason: isFull ? 'noSpace' : 'notStored'});
 }
@@ -100,7 +53,7 @@ const fetchFile = (
   app: AppContext,
   serial: string,
   address: Address,
-  file: RemoteFile,
+  {isNewest, ...file}: RemoteFile & {isNewest: boolean},
   options: CallOptions,
   onProgress: OnProgress,
 ): Reply<boolean> =>
@@ -114,19 +67,80 @@ const fetchFile = (
     if (!after.ok) {
       return after;
     }
-    if (addressText(after.value.address) !== addressText(address)) {
+    if (!isSameAddress(after.value.address, address)) {
       return fail({reason: 'otherDevice'});
     }
     const {name, sizeBytes, modifiedAt} = file;
-    const origin = {name, modifiedAt, joined: false};
-    const isLog = await takeFile(app, serial, path, origin, options.signal);
-    await withCatalog(app, serial, catalog => {
-      const misses = isLog ? 0 : (catalog.fetched.get(name)?.misses ?? 0) + 1;
-      return record(catalog, {
-        fetched: {name, sizeBytes, modifiedAt, at: Date.now(), misses},
+    const status = app.getState().statuses[serial];
+    return withCatalog(app, serial, async catalog => {
+      const before = catalog.fetched.get(name);
+      const growing =
+        mayBeGrowing(app, serial, file) && !hasStopped(file, before);
+      const outcome = await importInto(
+        catalog,
+        path,
+        {name, modifiedAt, growing},
+        {
+          signal: options.signal,
+          fromDevice: {
+            readingAt: isNewest ? (status?.readingAt ?? null) : null,
+          },
+        },
+      );
+      const isRead = outcome === 'read' || outcome === 'waits';
+      const misses = isRead ? 0 : (before?.misses ?? 0) + 1;
+      const at = Date.now();
+      catalog.fetched.set(name, {
+        name,
+        sizeBytes,
+        modifiedAt,
+        at,
+        outcome,
+        misses,
       });
+      catalog.unsaved++;
+      await commitNowAndThen(catalog);
+      return ok(isRead);
     });
-    return ok(isLog);
+  });
+
+/** Notes what the device lists now, and gives the files to fetch. */
+const planSync = (
+  app: AppContext,
+  serial: string,
+  listed: RemoteFile[],
+  byPerson: boolean,
+) =>
+  withCatalog(app, serial, async catalog => {
+    const {fetched} = catalog;
+    const logs = listed.filter(
+      ({name, type}) => type !== 'pdf' && mayBeLog(name),
+    );
+    const names = new Set(logs.map(({name}) => name));
+    for (const name of [...fetched.keys()].filter(one => !names.has(one))) {
+      fetched.delete(name);
+      catalog.unsaved++;
+    }
+    const inOrder = newestFirst(logs);
+    const newest = inOrder.find(
+      ({name}) => fetched.get(name)?.outcome !== 'noLog',
+    );
+    const oversized = logs.find(
+      ({sizeBytes}) => sizeBytes > MAX_LOG_BYTES,
+    )?.name;
+    const isNews =
+      oversized !== selectSummary(app.getState(), serial).oversized;
+    updateSummary(app, serial, {
+      oversized,
+      newestBytes: newest?.sizeBytes ?? 0,
+    });
+    if (isNews) {
+      await app.services.storage.save();
+    }
+    return filesToFetch(inOrder, fetched, byPerson).map(file => ({
+      ...file,
+      isNewest: file === newest,
+    }));
   });
 
 async function sync(
@@ -144,15 +158,8 @@ async function sync(
   if (!listed.ok) {
     return listed;
   }
-  const {fetched} = await currentCatalog(app, serial);
-  const logs = listed.value.filter(
-    ({name, type}) => type !== 'pdf' && mayBeLog(name),
-  );
-  const oversized = logs.find(({sizeBytes}) => sizeBytes > MAX_LOG_BYTES)?.name;
-  if (oversized !== selectSummary(app.getState(), serial).oversized) {
-    updateSummary(app, serial, {oversized});
-  }
-  const files = filesToFetch(logs, fetched, options.priority === 'person');
+  const byPerson = options.priority === 'person';
+  const files = await planSync(app, serial, listed.value, byPerson);
   const total = files.reduce((sum, {sizeBytes}) => sum + sizeBytes, 0);
   let done = 0;
   let outcome: Awaited<Reply<SyncOutcome>> | undefined;
@@ -189,7 +196,8 @@ export function startSync(
   serial: string,
   priority: 'person' | 'sync',
 ): Reply<SyncOutcome> {
-  const running = runs(app).get(serial);
+  const {syncs} = app.services.history;
+  const running = syncs.get(serial);
   if (running) {
     if (priority === 'person') {
       running.options.priority = priority;
@@ -199,6 +207,7 @@ export function startSync(
   const controller = new AbortController();
   const options = {signal: controller.signal, priority};
   const before = selectSync(app.getState(), serial).failure;
+  const address = addressOf(devices.one(app.getState(), serial));
   let shown = 0;
   const report = (progress: number) => {
     if (progress - shown >= PROGRESS_STEP) {
@@ -207,9 +216,10 @@ export function startSync(
     }
   };
   const result = sync(app, serial, options, report)
+    .finally(() => withCatalog(app, serial, commit))
     .catch(error => failureOf(app, error))
     .then(outcome => {
-      runs(app).delete(serial);
+      syncs.delete(serial);
       if (outcome.ok && !controller.signal.aborted) {
         updateSummary(app, serial, {lastSyncAt: Date.now()});
       }
@@ -224,10 +234,10 @@ export function startSync(
           failure: cancelled ? before : failure,
         }),
       );
-      app.dispatch(syncEnded({serial, ending}));
+      app.dispatch(syncEnded({serial, ending, address}));
       return outcome;
     });
-  runs(app).set(serial, {controller, options, result});
+  syncs.set(serial, {startedAt: Date.now(), controller, options, result});
   app.dispatch(syncChanged({serial, progress: 0, failure: null}));
   return result;
 }
@@ -235,14 +245,14 @@ export function startSync(
 /**
  * Syncs for the person, and resolves once history holds what the device lists
  * now. Never rejects; `explain` words the failure. Files taken before a failure
- * or a cancel are kept. A file that waits for an answer (`selectSync`'s
- * question) does not fail the sync.
+ * or a cancel are kept. A log that cannot be read, or waits for an answer, does
+ * not fail the sync: see `selectRecordDoubts`.
  */
 export async function syncNow(
   app: AppContext,
   serial: string,
 ): Reply<SyncOutcome> {
-  const running = runs(app).get(serial);
+  const running = app.services.history.syncs.get(serial);
   const wasAutomatic = running?.options.priority === 'sync';
   const first = await startSync(app, serial, 'person');
   // An automatic sync listed the files a while ago, and may have given way since.
@@ -257,4 +267,4 @@ export async function syncNow(
 
 /** Stops a device's sync, if one runs. */
 export const cancelSync = (app: AppContext, serial: string): void =>
-  runs(app).get(serial)?.controller.abort();
+  app.services.history.syncs.get(serial)?.controller.abort();

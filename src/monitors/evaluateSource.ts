@@ -58,6 +58,7 @@ export async function evaluateSource(
 
   const updates: AlertUpdate[] = [];
   const failed: UseCase[] = [];
+  await app.services.history.ready(serial);
   for (const useCase of due) {
     const fresh: SourceMemory['results'] = new Map();
     const job: EvaluationJob = {

@@ -1,6 +1,8 @@
 import {isOldReading} from 'devices/health';
 import type {Verdict} from 'devices/readingWords';
 import {selectEvaluationState} from './state';
+import {selectReadingAt} from 'history/readings';
+import {selectDeviceTime} from 'history/selectors';
 import type {Reading} from 'protocol/replies';
 import type {RootState} from 'runtime/context';
 import {strings} from 'strings';
@@ -12,13 +14,15 @@ export function selectVerdict(
   state: RootState,
   serial: string,
   {key, value}: Reading,
-  now: number,
+  phoneTime: number,
 ): Verdict {
+  const now = selectDeviceTime(state, serial, phoneTime);
+  const readingAt = selectReadingAt(state, serial) ?? now;
   const words = strings.devices.reading;
   const status = state.statuses[serial];
   const online = state.presence[serial];
-  if (status && (!online || isOldReading(status, now))) {
-    const age = Math.max(SECOND, now - status.readingAt);
+  if (!status || !online || isOldReading(status, now)) {
+    const age = Math.max(SECOND, now - readingAt);
     const tone = online ? 'warning' : 'muted';
     return {tone, word: words.old(formatDuration(age))};
   }

@@ -38,7 +38,7 @@ export const charts = {
   dewPoint: 'Dew point',
   column: 'Column',
   limits: 'Alert limits',
-  calibrate: 'Calibrate',
+  calibrate: 'Adjust reading',
   exportCsv: 'Export this period as CSV',
   exported: (name: string) => `Saved to My Files as ${name}`,
   nothingToExport: 'No readings in this period, so nothing was saved.',

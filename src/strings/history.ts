@@ -6,6 +6,7 @@ export const history = {
   cancelSync: 'Cancel sync',
   syncing: "Reading the device's log",
   neverSynced: 'Not synced yet',
+  notSyncedHere: 'Not synced on this phone yet',
   synced: (when: string) => `Synced ${when}`,
   since: (date: string) => `Logged readings since ${date}`,
   firstSync: "Sync copies the device's log to this phone.",
@@ -14,11 +15,24 @@ export const history = {
     files === 0
       ? 'History is up to date'
       : `Synced ${counted(files, 'log file')}`,
+  notAllRead: 'Synced, but not every log could be read',
   syncFailed: 'Sync did not finish',
   unread: (name: string) => `Can't read ${name}`,
   oversized: (limit: string) =>
     `It is larger than ${limit}, so Sync leaves it out. Have the device begin a new log file.`,
-  salvaged: (name: string) => `Readings saved from a damaged ${name}`,
+  ignore: 'It is not a log',
+  ignoreLabel: (name: string) => `It is not a log: ${name}`,
+  drift: (time: string, isFast: boolean) =>
+    `The device's clock is ${time} ${isFast ? 'ahead of' : 'behind'} this phone's`,
+  driftText:
+    'Its readings and alarms are timed by its own clock. Set whichever clock is wrong.',
+  zoneQuestion: {
+    title: 'Which time zone?',
+    text: "The log states no zone, and its times fit neither this phone's nor UTC. Until you choose one, alarms may be shown at the wrong time.",
+    choose: 'Choose the zone',
+  },
+  garbled: 'It did not arrive as a whole log file. Tap Sync to fetch it again.',
+  recoveredTime: 'Time',
   logOnly: 'Only in the log',
   showAll: (count: number) => `Show all ${count} from the log`,
   showFewer: 'Show fewer',
@@ -41,6 +55,7 @@ export const history = {
     clock: 'Device clock',
     timesHint:
       'These apply where a file leaves its zone or date order open. A change reads the stored files again.',
+    noZone: 'Not known yet',
     phoneZone: "This phone's time zone",
     otherClock: 'Another zone or a fixed offset',
     zoneLabel: 'Zone or offset',
@@ -72,11 +87,12 @@ export const history = {
     showOlder: 'Show older files',
     skipped: (rows: number) => `${counted(rows, 'row')} skipped`,
     joined: 'Joined from versions of a log that drops its oldest rows',
+    recovered: 'Readings saved from a copy that was damaged',
     span: (first: string, last: string) =>
       first === last ? first : `${first} to ${last}`,
   },
   calibration: {
-    title: (label: string) => `Calibrate ${label}`,
+    title: (label: string) => `Adjust reading: ${label}`,
     sensorReads: (time: string) => `The sensor at ${time}, with no offset`,
     reference: 'Your reference instrument reads',
     hint: 'Let both settle side by side first.',
@@ -84,11 +100,31 @@ export const history = {
       `The offset will be ${offset} from this reading on. Earlier readings stay as they are.`,
     save: 'Save offset',
     saved: (offset: string) => `Offset set to ${offset}`,
+    initials: 'Initials',
+    noInitials: 'Enter your initials',
+    farTitle: 'That is far from the sensor',
+    far: (offset: string) =>
+      `Every reading from now on would change by ${offset}. Check the number, its unit and its decimal point.`,
+    saveAnyway: 'Save it anyway',
+    withdraw: 'Withdraw',
+    withdrawLabel: (offset: string) => `Withdraw the offset of ${offset}`,
+    withdrawText: (offset: string) =>
+      `Was the offset of ${offset} a mistake? Past readings will be shown and judged without it, and reports will list the withdrawal.`,
+    reason: 'Reason',
+    noReason: 'Say why it is withdrawn',
+    withdrawConfirm: 'Withdraw offset',
+    withdrawn: 'Offset withdrawn',
+    withdrawal: (
+      offset: string,
+      date: string,
+      initials: string,
+      reason: string,
+    ) => `${offset} was withdrawn on ${date} by ${initials}: ${reason}`,
     remove: 'Stop using an offset',
     current: (date: string) => `Offset since ${date}`,
     earlier: (date: string) => `Earlier, from ${date}`,
     noReading:
-      'Calibrating needs a reading from the last hour. Bring the device online, or sync it.',
+      'Adjusting needs a reading from the last hour. Bring the device online, or sync it.',
     noUnit:
       "Confirm this temperature's unit first, under History on the device's page.",
   },

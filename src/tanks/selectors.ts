@@ -16,7 +16,7 @@ import {DAY} from 'tools/time';
 import {type AlertKind, describeAlert} from 'monitors/alerts/kinds';
 import {selectOpenAlerts} from 'monitors/alerts/selectors';
 import {selectSettings} from 'storage/preferences';
-import {selectPlan} from 'history/selectors';
+import {selectDeviceTime, selectPlan} from 'history/selectors';
 import {selectReadings} from 'history/readings';
 import {DEFAULT_SETTINGS, tankFigures, tankSettings} from './state';
 
@@ -89,7 +89,11 @@ export function selectTankNow(
   const figures = tankFigures.one(state, serial);
   const status = state.presence[serial] ? state.statuses[serial] : undefined;
   const level = state.liveLevels[serial];
-  if (!status || !level || isOldReading(status, Date.now())) {
+  if (
+    !status ||
+    !level ||
+    isOldReading(status, selectDeviceTime(state, serial, Date.now()))
+  ) {
     return figures;
   }
   const {setup} = selectTankSettings(state, serial);

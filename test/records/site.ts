@@ -10,7 +10,7 @@ import {setReminder} from 'coldChain/reminders';
 import {evaluatedProbe} from 'coldChain/useCase';
 import {addCalibration, choose} from 'history/choices';
 import {readSeries} from 'history/read';
-import {flush} from 'history/recorder';
+import {saveLivePoints} from 'history/record';
 import {selectSeriesList} from 'history/selectors';
 import {takeDownloadedFile} from 'history/sources';
 import {tankSettings} from 'tanks/state';
@@ -128,7 +128,7 @@ export async function makeRecords(app, setClock) {
   poll(61, 5.5);
   addCalibration(app, FRIDGE, 'temp', {time: at(61), value: 5.5}, 5);
   poll(62, 4.5);
-  await flush(app, FRIDGE);
+  await saveLivePoints(app, FRIDGE);
   const list = selectSeriesList(app.getState(), FRIDGE);
   await exportPeriod(app, FRIDGE, list, FIRST_DAY);
   await app.services.monitors.evaluate(FRIDGE);

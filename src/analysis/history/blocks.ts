@@ -65,7 +65,7 @@ function viewOf(
   return new (Kind ?? Float64Array)(buffer as ArrayBuffer, at, count);
 }
 
-function pack(numbers: Float64Array): Uint8Array {
+export function pack(numbers: Float64Array): Uint8Array {
   const count = numbers.length;
   const {width, base, step, scale} = findGrid(numbers);
   const buffer = new ArrayBuffer(HEAD_BYTES + padded(count * width));
@@ -140,15 +140,20 @@ export function* encodeBlocks(
   return {bytes, blocks};
 }
 
-/** Reads the block that `bytes` begins with. */
-export function decodeBlock(bytes: Uint8Array): Series {
+/** Gives the packed columns that `bytes` holds, one at each call. */
+export function columnReader(bytes: Uint8Array) {
   const aligned = bytes.byteOffset % 8 === 0 ? bytes : new Uint8Array(bytes);
   let at = aligned.byteOffset;
-  const next = () => {
+  return () => {
     const {numbers, end} = unpack(aligned.buffer, at);
     at = end;
     return numbers;
   };
+}
+
+/** Reads the block that `bytes` begins with. */
+export function decodeBlock(bytes: Uint8Array): Series {
+  const next = columnReader(bytes);
   const [times, values, intervals] = [next(), next(), next()];
   const [otherTimes, otherValues] = [next(), next()];
   const conflicts = Array.from(otherTimes, (time, index) => ({

@@ -1,5 +1,6 @@
 import {indexFrom, type Series} from 'analysis/series';
 import type {Steps} from 'tools/steps';
+import type {Kind} from 'types';
 import {STEP_READINGS} from './pieces';
 
 export interface Calibration {
@@ -46,4 +47,11 @@ export function* calibrate(
     time,
     value: shifted(value, offsetAt(calibrations, time)),
   }));
+}
+
+/** Whether a reference is further from the sensor than a working one is ever off, so that it may be a slip. */
+export function isFarOff(kind: Kind, raw: number, reference: number): boolean {
+  const share = 0.2 * Math.max(Math.abs(raw), Math.abs(reference));
+  const most = {temperature: 3, humidity: 10, level: share, other: share};
+  return Math.abs(reference - raw) > most[kind];
 }

@@ -4,7 +4,7 @@ import {runAtOnce} from 'tools/steps';
 import {z} from 'zod';
 import {decodeBlock, encodeBlocks} from './blocks';
 import {findJoins} from './joins';
-import {decodeLines, encodeLines} from './journal';
+import * as journal from './journal';
 import {decodePoints, encodePoints} from './livePoints';
 import {mergePieces} from './merge';
 import {overlayLive} from './overlay';
@@ -138,10 +138,10 @@ describe('live points over a log', () => {
         times,
         times,
         fc.constantFrom(1, 4, 20),
-        (rows, points, interval) => {
-          const [log, live] = [at(rows, interval), at(points, 4)];
+        (logged, points, interval) => {
+          const [log, live] = [at(logged, interval), at(points, 4)];
           const both = runAtOnce(overlayLive(log, live));
-          expect(new Set(both.times)).toEqual(new Set([...rows, ...points]));
+          expect(new Set(both.times)).toEqual(new Set([...logged, ...points]));
           expect(
             moments.filter(
               time =>
@@ -155,8 +155,8 @@ describe('live points over a log', () => {
 
   test('neither make nor hide a gap where the log covers them', () =>
     check(
-      fc.property(times, times, (rows, points) => {
-        const log = at(rows, 20);
+      fc.property(times, times, (logged, points) => {
+        const log = at(logged, 20);
         const both = runAtOnce(
           overlayLive(
             log,
@@ -175,7 +175,8 @@ describe('live points over a log', () => {
 });
 
 describe('a journal', () => {
-  const read = bytes => runAtOnce(decodeLines(bytes, z.string()));
+  const encodeLines = list => runAtOnce(journal.encodeLines(list));
+  const read = bytes => runAtOnce(journal.decodeLines(bytes, z.string()));
   const entries = ['a\tb\nc;', 'Kühlraum 🧊'];
   const bytes = encodeLines(entries);
 

@@ -8,13 +8,15 @@ const FORMAT = 1;
 const CLOSE = ';';
 
 /** Every line opens with its line break, so it stands clear of a torn one. */
-export const encodeLines = (entries: unknown[]): Uint8Array =>
-  utf8fromStringLoose(
-    entries
-      .map(entry => JSON.stringify({format: FORMAT, entry}))
-      .map(json => `\n${json}\t${checksumOf(json)}${CLOSE}`)
-      .join(''),
-  );
+export function* encodeLines(entries: unknown[]): Steps<Uint8Array> {
+  let text = '';
+  for (const [index, entry] of entries.entries()) {
+    const json = JSON.stringify({format: FORMAT, entry});
+    text += `\n${json}\t${checksumOf(json)}${CLOSE}`;
+    yield index / entries.length;
+  }
+  return utf8fromStringLoose(text);
+}
 
 /** Lines that a kill cut short are skipped; any other bad line counts as damage. */
 export function* decodeLines<Entry>(

@@ -6,7 +6,13 @@ import {
   type Point,
   type Series,
 } from 'analysis/series';
+import {inStretches} from 'analysis/seriesOrder';
+import {concatBytes} from '@noble/hashes/utils.js';
+import {deflateSync, inflateSync} from 'fflate';
+import {runAtOnce, type Steps} from 'tools/steps';
 import {MINUTE} from 'tools/time';
+import {columnReader, pack} from './blocks';
+import {checksumOfBytes} from './fileBytes';
 
 export interface LivePoint extends Point {
   /** How often the device was taking readings, in milliseconds; 0 if unknown. */
@@ -65,6 +71,48 @@ export function decodePoints(bytes: Uint8Array) {
   return {points, damaged};
 }
 
+const checksumBytes = (bytes: Uint8Array) =>
+  new Uint8Array(Int32Array.of(runAtOnce(checksumOfBytes(bytes))).buffer);
+
+/** A finished day in about three bytes a point. A cadence under a minute makes no difference, and is not kept. */
+export function packPoints(points: LivePoint[]): Uint8Array {
+  const sorted = [...points].sort((a, b) => a.time - b.time);
+  const columns = [
+    [sorted[0].time],
+    sorted.map(({time}, index) => time - sorted[Math.max(0, index - 1)].time),
+    sorted.map(({value}) => value),
+    sorted.map(({cadence}) => (cadence > LIVE_INTERVAL ? cadence : 0)),
+  ].map(numbers => pack(Float64Array.from(numbers)));
+  const body = deflateSync(concatBytes(...columns));
+  return concatBytes(checksumBytes(body), body);
+}
+
+export function unpackPoints(bytes: Uint8Array) {
+  const body = bytes.subarray(4);
+  if (checksumBytes(body).some((byte, index) => byte !== bytes[index])) {
+    return {points: [], damaged: true};
+  }
+  const next = columnReader(inflateSync(body));
+  let [time] = next();
+  const [steps, values, cadences] = [next(), next(), next()];
+  const points = Array.from(steps, (step, index): LivePoint => ({
+    time: (time += step),
+    value: values[index],
+    cadence: cadences[index],
+  }));
+  return {points, damaged: false};
+}
+
+/** The points from a time on, and the last before it. They may be in any order. */
+export function pointsFrom(points: LivePoint[], start: number): LivePoint[] {
+  let before = -Infinity;
+  for (let index = 0; index < points.length; index++) {
+    const {time} = points[index];
+    before = time < start && time > before ? time : before;
+  }
+  return points.filter(({time}) => time >= before);
+}
+
 /** The lowest and highest of a minute's points, once `point` has joined them. */
 export function keepExtremes(kept: LivePoint[], point: LivePoint): LivePoint[] {
   const all = [...kept, point];
@@ -111,14 +159,15 @@ export function seriesOfPoints(points: LivePoint[]): Series {
 }
 
 /** The first point of a visit was taken before the cadence was known, and gets the next one's. */
-export function shareCadence({times, intervals}: Series): void {
-  for (let index = 1; index < times.length; index++) {
-    const cadence = intervals[index];
-    if (
-      cadence > intervals[index - 1] &&
-      times[index] - times[index - 1] <= HOLD_INTERVALS * cadence
-    ) {
-      intervals[index - 1] = cadence;
+export const shareCadence = ({times, intervals}: Series): Steps<void> =>
+  inStretches(times.length - 1, (from, to) => {
+    for (let index = from; index < to; index++) {
+      const cadence = intervals[index + 1];
+      if (
+        cadence > intervals[index] &&
+        times[index + 1] - times[index] <= HOLD_INTERVALS * cadence
+      ) {
+        intervals[index] = cadence;
+      }
     }
-  }
-}
+  });

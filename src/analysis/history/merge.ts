@@ -1,15 +1,16 @@
-import {indexFrom, within, type Series} from 'analysis/series';
+import {indexFrom, pointId, within, type Series} from 'analysis/series';
 import type {Steps} from 'tools/steps';
 import {concat} from './pieces';
 
 const lastOf = ({times}: Series) => times[times.length - 1];
 
-/** The readings of both. Where they share a time, those of `over` stand. */
+/** The readings of both. Where they share a time, those of `over` stand, and one that disagrees becomes a conflict. */
 function mergeTwo(under: Series, over: Series): Series {
   const most = under.times.length + over.times.length;
   const times = new Float64Array(most);
   const values = new Float64Array(most);
   const intervals = new Float64Array(most);
+  const conflicts = [...under.conflicts, ...over.conflicts];
   let count = 0;
   let below = 0;
   let above = 0;
@@ -21,24 +22,26 @@ function mergeTwo(under: Series, over: Series): Series {
     times[count] = from.times[index];
     values[count] = from.values[index];
     intervals[count++] = from.intervals[index];
+    if (low === high && under.values[below] !== over.values[above]) {
+      conflicts.push({time: low, value: under.values[below]});
+    }
     below += low <= high ? 1 : 0;
     above += high <= low ? 1 : 0;
   }
-  const stands = ({time}: {time: number}) =>
-    over.times[indexFrom(over.times, time)] !== time;
+  const merged = times.subarray(0, count);
   return {
-    times: times.subarray(0, count),
+    times: merged,
     values: values.subarray(0, count),
     intervals: intervals.subarray(0, count),
-    conflicts: [...under.conflicts.filter(stands), ...over.conflicts].sort(
-      (a, b) => a.time - b.time,
-    ),
+    conflicts: [...new Map(conflicts.map(one => [pointId(one), one])).values()]
+      .filter(({time, value}) => values[indexFrom(merged, time)] !== value)
+      .sort((a, b) => a.time - b.time || a.value - b.value),
   };
 }
 
 /**
  * One series of short pieces that may overlap. At a shared time the piece later
- * in the list wins. Stretches that only one piece covers are just copied.
+ * in the list stands. Stretches that only one piece covers are just copied.
  */
 export function* mergePieces(pieces: Series[]): Steps<Series> {
   const waiting = pieces

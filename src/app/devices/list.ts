@@ -1,6 +1,7 @@
 import {displayOf} from 'analysis/display';
 import type {Badge} from 'monitors/useCase';
 import {selectReadings} from 'history/readings';
+import {selectDeviceTime} from 'history/selectors';
 import {selectSettings} from 'storage/preferences';
 import type {AppContext, RootState} from 'runtime/context';
 import {strings} from 'strings';
@@ -34,7 +35,7 @@ function selectBadges(app: AppContext, state: RootState, {id, family}: Device) {
   const status = state.presence[id] ? state.statuses[id] : undefined;
   const main = status && mainReading(family, selectReadings(state, id));
   const badges = app.services.monitors.badgesOf(state, id);
-  const now = Date.now();
+  const now = selectDeviceTime(state, id, Date.now());
   const isOld = !!status && isOldReading(status, now);
   if (isOld) {
     const age = formatDuration(now - status.readingAt);

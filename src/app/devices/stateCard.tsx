@@ -16,6 +16,7 @@ import {
   presenceInWords,
   timeAgo,
 } from 'devices/health';
+import {selectDeviceTime} from 'history/selectors';
 import {SignalInWords, Vital} from 'devices/signal';
 import {selectLastSeenAt, type Device, type LiveStatus} from 'devices/state';
 
@@ -36,6 +37,9 @@ export function StateCard({device}: {device: Device}) {
   const online = useAppSelector(state => state.presence[device.id]);
   const status = useAppSelector(state => state.statuses[device.id]);
   const now = useNow(5 * SECOND);
+  const deviceTime = useAppSelector(state =>
+    selectDeviceTime(state, device.id, now),
+  );
   const [askingWhy, setAskingWhy] = useState(false);
   const {tone, text} = presenceInWords(online);
   const live = online ? status : undefined;
@@ -54,8 +58,12 @@ export function StateCard({device}: {device: Device}) {
             </Text>
             <Text
               variant="detail"
-              tone={live && isOldReading(live, now) ? 'warning' : 'muted'}>
-              {live ? readingAge(live, now) : lastSeenInWords(lastSeenAt, now)}
+              tone={
+                live && isOldReading(live, deviceTime) ? 'warning' : 'muted'
+              }>
+              {live
+                ? readingAge(live, deviceTime)
+                : lastSeenInWords(lastSeenAt, now)}
             </Text>
           </Stack>
           {online === false && (

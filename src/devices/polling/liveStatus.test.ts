@@ -1,5 +1,5 @@
 import {statusSchema} from 'protocol/replies';
-import {HOUR, MINUTE} from 'tools/time';
+import {DAY, HOUR, MINUTE} from 'tools/time';
 import {toLiveStatus} from './liveStatus';
 
 const NOW = Date.UTC(2026, 4, 4, 9);
@@ -9,8 +9,9 @@ const live = (fields, before = undefined) =>
 test.each([
   ['1970-01-01T00:00:00Z', NOW, true],
   ['2000-01-01T00:07:00Z', NOW, true],
-  [NOW + HOUR, NOW, true],
-  [NOW + MINUTE, NOW, false],
+  [NOW + 365 * DAY, NOW, true],
+  [NOW + 3 * DAY, NOW + 3 * DAY, false],
+  [NOW + MINUTE, NOW + MINUTE, false],
   [undefined, NOW, false],
   [NOW - 2 * HOUR, NOW - 2 * HOUR, false],
 ])('a reading taken at %s', (stated, readingAt, clockIsWrong) => {

@@ -1,12 +1,13 @@
 import {isNoReading} from 'analysis/noReading';
 import {kindOfUnit, knownUnit} from 'analysis/units';
 import type {DeviceStatus, Reading} from 'protocol/replies';
-import {MINUTE} from 'tools/time';
+import {DAY} from 'tools/time';
 import type {LiveStatus} from '../state';
 
 /** A clock that was never set starts in 1970 or 2000. */
 const EARLIEST_READING = Date.UTC(2020, 0, 1);
-const CLOCK_SLACK_MS = 5 * MINUTE;
+/** Up to here it may be the phone that is behind, and the device's log is on the device's clock. */
+const FURTHEST_AHEAD_MS = 31 * DAY;
 
 function blankFault(reading: Reading, before: Reading[] = []): Reading {
   const {key, value} = reading;
@@ -25,7 +26,7 @@ export function toLiveStatus(
   const stated = readingAt ?? receivedAt;
   const clockIsWrong =
     readingAt !== null &&
-    (stated < EARLIEST_READING || stated > receivedAt + CLOCK_SLACK_MS);
+    (stated < EARLIEST_READING || stated > receivedAt + FURTHEST_AHEAD_MS);
   return {
     rssi,
     power,
@@ -33,7 +34,7 @@ export function toLiveStatus(
     wifiState,
     readings: readings.map(reading => blankFault(reading, before?.readings)),
     receivedAt,
-    readingAt: clockIsWrong ? receivedAt : Math.min(stated, receivedAt),
+    readingAt: clockIsWrong ? receivedAt : stated,
     clockIsWrong,
   };
 }

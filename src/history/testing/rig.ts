@@ -4,7 +4,6 @@ import {MINUTE} from 'tools/time';
 import {startTestApp} from '../../../test/app';
 import {readSeries} from '../read';
 import {takeDownloadedFile} from '../sources';
-import {historyWatchers} from '../watchers';
 
 export const SERIAL = 'L-1';
 export const T0 = Date.UTC(2026, 2, 2);
@@ -72,6 +71,5 @@ export function withHelpers(running) {
   };
 }
 
-/** The app with history's watchers alone. */
 export const startHistory = async (options = {}) =>
-  withHelpers(await startTestApp({watchers: historyWatchers, ...options}));
+  withHelpers(await startTestApp(options));

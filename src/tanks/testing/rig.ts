@@ -4,7 +4,6 @@ import {afterTest, startTestApp} from '../../../test/app';
 import {alerts, isOpen} from 'monitors/state';
 import {takeDownloadedFile} from 'history/sources';
 import {historyChoices, NO_CHOICES} from 'history/state';
-import {historyWatchers} from 'history/watchers';
 import {tanksMonitor} from '../badges';
 import {reviews} from '../review';
 import {tankSettings} from '../state';
@@ -85,7 +84,7 @@ export async function startTank(unit, now = NOON) {
   const spy = jest.spyOn(Date, 'now').mockImplementation(() => clock.now);
   afterTest(() => spy.mockRestore());
   const running = await startTestApp({
-    watchers: [...tanksWatchers, ...historyWatchers],
+    watchers: [...tanksWatchers],
   });
   running.app.dispatch(
     devices.put(SERIAL, {

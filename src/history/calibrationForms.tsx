@@ -1,0 +1,149 @@
+import {initialsSchema} from 'analysis/coldChain';
+import type {Display} from 'analysis/display';
+import {isFarOff} from 'analysis/history/calibration';
+import type {Point} from 'analysis/series';
+import {Banner, Button, Fact, FormField, NumberField, Text} from 'components';
+import {numberInput} from 'components/inputRules';
+import {useZodForm} from 'hooks';
+import {useEffect, useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {strings} from 'strings';
+import {parseTyped} from 'tools/typed';
+import type {Kind} from 'types';
+import {z} from 'zod';
+import {offsetText} from './offsetText';
+
+const words = strings.history.calibration;
+
+const initialsInput = z
+  .string()
+  .trim()
+  .min(1, words.noInitials)
+  .pipe(initialsSchema);
+
+const INITIALS_FIELD = {
+  label: words.initials,
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+  maxLength: initialsSchema.maxLength ?? undefined,
+} as const;
+
+const OFFSET = z.object({reference: numberInput, initials: initialsInput});
+
+interface OffsetProps {
+  raw: Point;
+  rawName: string;
+  kind: Kind;
+  display: Display;
+  lastInitials: string;
+  /** Says whether anything has been typed. */
+  onDirty(isDirty: boolean): void;
+  onSave(reference: number, initials: string): void;
+  /** Given while an offset is in use. */
+  onStop?(initials: string): void;
+}
+
+/** Asks what the reference reads, and asks again if that is far from the sensor. */
+export function OffsetForm({
+  raw,
+  display,
+  onDirty,
+  onStop,
+  ...props
+}: OffsetProps) {
+  const {control, handleSubmit, trigger, getValues, formState} = useZodForm(
+    OFFSET,
+    {reference: '', initials: props.lastInitials},
+  );
+  const typed = parseTyped(useWatch({control, name: 'reference'}));
+  const [queried, setQueried] = useState<number>();
+  const {isDirty} = formState;
+  useEffect(() => onDirty(isDirty), [isDirty, onDirty]);
+
+  const isQueried = typed !== undefined && typed === queried;
+  const offset =
+    typed !== undefined &&
+    offsetText(display.fromShown(typed) - raw.value, display);
+  const save = (isConfirmed: boolean) =>
+    handleSubmit(({reference: shown, initials}) => {
+      const reference = display.fromShown(shown);
+      return !isConfirmed && isFarOff(props.kind, raw.value, reference)
+        ? setQueried(shown)
+        : props.onSave(reference, initials);
+    })();
+  const stop = async () =>
+    (await trigger('initials')) && onStop?.(getValues('initials').trim());
+  return (
+    <>
+      <Fact name={props.rawName} value={display.text(raw.value)} />
+      <FormField
+        signed
+        as={NumberField}
+        control={control}
+        name="reference"
+        label={words.reference}
+        suffix={display.unit}
+        hint={offset ? words.preview(offset) : words.hint}
+      />
+      <FormField
+        {...INITIALS_FIELD}
+        control={control}
+        name="initials"
+        onSubmitEditing={() => save(false)}
+      />
+      {isQueried && offset ? (
+        <Banner tone="warning" title={words.farTitle} text={words.far(offset)}>
+          <Button
+            kind="text"
+            title={words.saveAnyway}
+            onPress={() => save(true)}
+          />
+        </Banner>
+      ) : (
+        <Button title={words.save} onPress={() => save(false)} />
+      )}
+      {onStop && <Button kind="text" title={words.remove} onPress={stop} />}
+    </>
+  );
+}
+
+const WITHDRAWAL = z.object({
+  reason: z.string().trim().min(1, words.noReason),
+  initials: initialsInput,
+});
+
+interface WithdrawalProps {
+  offset: string;
+  lastInitials: string;
+  onSave(signed: z.output<typeof WITHDRAWAL>): void;
+  onCancel(): void;
+}
+
+export function WithdrawalForm(props: WithdrawalProps) {
+  const {control, handleSubmit} = useZodForm(WITHDRAWAL, {
+    reason: '',
+    initials: props.lastInitials,
+  });
+  return (
+    <>
+      <Text>{words.withdrawText(props.offset)}</Text>
+      <FormField
+        control={control}
+        name="reason"
+        label={words.reason}
+        maxLength={200}
+      />
+      <FormField {...INITIALS_FIELD} control={control} name="initials" />
+      <Button
+        danger
+        title={words.withdrawConfirm}
+        onPress={() => handleSubmit(signed => props.onSave(signed))()}
+      />
+      <Button
+        kind="text"
+        title={strings.common.cancel}
+        onPress={props.onCancel}
+      />
+    </>
+  );
+}

@@ -1,7 +1,7 @@
 import {devices} from 'devices/state';
 import type {LocalFile} from 'files/state';
 import {withPrimaryFiles} from 'history/primaryFiles';
-import {historySummaries} from 'history/state';
+import {historySummaries, isFileSource} from 'history/state';
 import type {AppContext, RootState} from 'runtime/context';
 import {rowOf, type Table} from 'storage/table';
 import {strings} from 'strings';
@@ -30,12 +30,12 @@ export interface BackupFile {
 
 /** The saved devices, then removed ones whose history was kept. */
 export const selectBackupDevices = (state: RootState) =>
-  Object.keys({...devices.all(state), ...historySummaries.all(state)}).map(
-    id => ({
+  Object.keys({...devices.all(state), ...historySummaries.all(state)})
+    .filter(id => !isFileSource(id))
+    .map(id => ({
       id,
       name: devices.one(state, id)?.name ?? strings.backup.save.removed,
-    }),
-  );
+    }));
 
 /** Writes the chosen devices and files to one file. A failure or a cancel leaves none. */
 export async function makeBackup(

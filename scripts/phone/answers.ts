@@ -7,6 +7,7 @@ import {
   PRESETS,
 } from 'analysis/coldChain';
 import {readLog} from 'analysis/logs/readLog';
+import {dateCell, workbook} from 'analysis/logs/testing/workbook';
 import {writeReport, type ReportFonts} from 'analysis/reports';
 import {toSeries} from 'analysis/series';
 import {analyseTank} from 'analysis/tanks';
@@ -29,7 +30,7 @@ const celsius = (row: number) =>
 const depthCm = (row: number) => 110 - (row % 1008) * 0.08 + wobble(row) / 5;
 
 /** One stretch of rows is missing. */
-const rowsOf = (line: (iso: string, row: number) => string) =>
+const rowsOf = <Line>(line: (iso: string, row: number) => Line) =>
   Array.from({length: ROWS}, (_, row) => row)
     .filter(row => row < 300 || row > 330)
     .map(row => line(new Date(START + row * STEP).toISOString(), row));
@@ -66,6 +67,16 @@ const FRIDGE_LOGS = {
   json: utf8(
     `[${rowsOf((iso, row) => JSON.stringify({time: iso, temperature: celsius(row)}))}]`,
   ),
+  unclosedJson: utf8(
+    `[${rowsOf((iso, row) => JSON.stringify({time: iso, temp_c: celsius(row)}))}`,
+  ),
+  workbook: workbook({
+    Data: [
+      ['Kühlschrank Süd'],
+      ['Time', 'Temperature (°C)'],
+      ...rowsOf((iso, row) => [dateCell(Date.parse(iso)), celsius(row)]),
+    ],
+  }),
 };
 const TANK_LOG = utf8(
   [

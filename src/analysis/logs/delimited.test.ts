@@ -112,6 +112,7 @@ test.each([
   [',', ['"1,020"', '980'], [1020, 980]],
   [',', ['"1,020.5"', '"2,000"'], [1020.5, 2000]],
   [',', ['"1,020"', '"1,5"'], [1.02, 1.5]],
+  [';', ['(4,5)', '4,5-'], [-4.5, -4.5]],
   [',', ['1.020', '1.5e3'], [1.02, 1500]],
 ])('with %s between cells, reads %j', (delimiter, cells, values) => {
   expect(read(table('Volume', cells, delimiter)).values).toEqual([values]);

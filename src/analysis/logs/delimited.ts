@@ -18,6 +18,18 @@ const HAS_CELLS = /[^\s,;|"]/;
 
 const isOpen = (text: string) => /[^\r\n]/.test(text.slice(-1));
 
+/** papaparse is three times slower on text with a quote in it, and most quotes guard nothing. */
+function withoutIdleQuotes(text: string, delimiter: string): string {
+  const parts = text.split('"');
+  let quoted = '';
+  for (let at = 1; at < parts.length; at += 2) {
+    quoted += parts[at];
+  }
+  return quoted.includes(delimiter) || quoted.includes('\n')
+    ? text
+    : parts.join('');
+}
+
 function mendEnd(rows: Row[], earlier: Row[]): Row[] {
   const whole = rows.slice(0, -1);
   const before = [...earlier, ...whole]
@@ -77,7 +89,11 @@ export function* readDelimited(
       continue;
     }
     const open = isOpen(text);
-    const split = splitRows(text, delimiter, open);
+    const split = splitRows(
+      withoutIdleQuotes(text, delimiter),
+      delimiter,
+      open,
+    );
     rest = split.rest;
     yield* addRows(
       open ? mendEnd(split.rows, rowsBefore()) : split.rows,

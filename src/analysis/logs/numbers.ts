@@ -6,8 +6,12 @@ export type Mark = ',' | '.';
 const PLAIN = /^ ?-?\d{1,20}(?:([.,])\d{1,20})?\r?$/;
 const WRITTEN =
   /^[\s="']*([+−–-]?)\s?(\d{1,3}(?:[\s'’]\d{3})+(?:[.,]\d+)?|[\d.,]*\d)(e[+-]?\d+)?\s*((?:deg(?:rees?)? )?[^\s\d.,:;+"\ufffd-][^\s\d"]{0,11}[23]?|\ufffd[cf])?[\s"]*$/i;
-/** Full-width figures, as East Asian keyboards type them. */
-const WIDE = /[\uff01-\uff5e]/;
+/** Full-width figures, as East Asian keyboards type them, and a spreadsheet's `(4.5)` or `4.5-` for -4.5. */
+const UNUSUAL = /[\uff01-\uff5e]|\d[)-]\s*$/;
+const respelled = (cell: string) =>
+  cell
+    .normalize('NFKC')
+    .replace(/^\s*(?:\(([\d.,]+)\)|([\d.,]+)-)\s*$/, '-$1$2');
 const MAX_NUMBER_LENGTH = 40;
 const GROUPED = {
   ',': /^[1-9]\d{0,2}(?:,\d{2,3})?(?:,\d{3}){1,2}(?:\.\d+)?$/,
@@ -20,7 +24,7 @@ const matchNumber = (cell: string) =>
   cell.length > MAX_NUMBER_LENGTH
     ? null
     : (WRITTEN.exec(cell) ??
-      (WIDE.test(cell) ? WRITTEN.exec(cell.normalize('NFKC')) : null));
+      (UNUSUAL.test(cell) ? WRITTEN.exec(respelled(cell)) : null));
 
 function valueOf(match: RegExpExecArray, thousands?: Mark): number {
   let figures = match[2].replace(/[\s'’]/g, '');

@@ -3,13 +3,9 @@ import {fail, ok} from 'tools/result';
 import {asPart, type Steps} from 'tools/steps';
 import type {Result} from 'types';
 import {readDelimited} from './delimited';
+import {parseRecord} from './json/parse';
 import {readJson} from './json/readJson';
-import {
-  documentRecords,
-  lineRecords,
-  parseRecord,
-  REMARK,
-} from './json/records';
+import {documentRecords, lineRecords, REMARK} from './json/records';
 import {MAX_LOG_BYTES, Unreadable} from './limits';
 import {mendLineEnds} from './lines';
 import {decodeChunks, type TextChunk} from './text';

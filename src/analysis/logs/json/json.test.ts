@@ -51,6 +51,17 @@ describe.each([1, 3, 2000])('%i records', count => {
       }),
     ],
     ['a list inside a record', JSON.stringify([{device: 'a', data: list}])],
+    [
+      'an array in a code fence',
+      `\`\`\`json\n${JSON.stringify(list)}\n\`\`\`\n`,
+    ],
+    [
+      'arrays never closed',
+      JSON.stringify([
+        ['time', 'temp_c'],
+        ...list.map(record => [record.time, record.temp_c]),
+      ]).slice(0, -1),
+    ],
     ['JSON Lines', jsonLines(list)],
     [
       'JSON Lines with a remark and old line ends',

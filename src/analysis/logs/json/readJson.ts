@@ -14,7 +14,7 @@ import {
   innerRecords,
   isNested,
 } from './fields';
-import type {Batch} from './records';
+import type {Batch} from './stream';
 
 const NAMES_FIELD = /(?:^|\.)(?:columns|cols|fields|headers?)$/i;
 const FIELDS_KEPT = 200;

@@ -1,56 +1,15 @@
 /** Finds the records in a JSON document or in JSON Lines. */
-import {JSONParser, TokenType} from '@streamparser/json';
-import {strings} from 'strings';
-import {MAX_LINE_LENGTH, Unreadable} from '../limits';
 import {wholeLines} from '../lines';
 import type {TextChunk} from '../text';
-import {
-  checkDepth,
-  envelopeFields,
-  isNested,
-  isObject,
-  isTimestamp,
-} from './fields';
+import {envelopeFields, isNested, isObject, isTimestamp} from './fields';
+import {parsed, parseRecord} from './parse';
+import {streamedRecords, type Batch} from './stream';
 
-/** Some records of one list. */
-export interface Batch {
-  /** The keys that lead to the list, joined by dots. */
-  list: string;
-  /** A record that could not be parsed is `undefined`. */
-  records: unknown[];
-  /** The document, as far as it has been read. */
-  root?: unknown;
-  progress: number;
-}
-
-/** `JSON.parse` is some thirty times quicker than the stream, but cannot pause. */
-const MAX_PARSED_AT_ONCE = 2_000_000;
+/** `JSON.parse` cannot pause, and takes about 20 ms for each million characters. */
+const MAX_PARSED_AT_ONCE = 1_500_000;
 const RECORDS_PER_BATCH = 200;
 
 export const REMARK = /^(?:#|\/\/|```)/;
-
-/** Firmware prints a failed reading as a bare `nan`, and a comma after the last field. */
-const mended = (text: string) =>
-  text
-    .replace(
-      /([:,[]\s*)[+-]?(?:nan|inf(?:inity)?|ovf)(?=\s*(?:[,}\]]|$))/gi,
-      '$1null',
-    )
-    .replace(/,(?=\s*[}\]])/g, '');
-
-function parsed(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
-export function parseRecord(text: string): unknown {
-  const record = parsed(text);
-  const better = record === undefined ? mended(text) : text;
-  return better === text ? record : parsed(better);
-}
 
 /** JSON Lines: each line stands alone, so a torn one spoils no other. */
 export function* lineRecords(chunks: Iterable<TextChunk>): Generator<Batch> {
@@ -106,114 +65,6 @@ function* recordsIn(root: unknown): Generator<Batch> {
         }))
       : [{list: '', records: [root], progress: 1}];
   }
-}
-
-/** Takes the records of a document's outermost lists as they are parsed. */
-class RecordStream {
-  /** Characters since the last record. */
-  unfinished = 0;
-  private batches: Batch[] = [];
-  /** The keys that lead to the list last met, and the document around it. */
-  private path?: string[];
-  private root: unknown;
-  private depth = 0;
-  private parser = this.newParser();
-
-  /** A piece starts where a record may, so reading can go on there after damage. */
-  write(piece: string, mayRetry = true): void {
-    const before = (this.unfinished += piece.length);
-    try {
-      this.parser.write(piece);
-    } catch (error) {
-      if (error instanceof Unreadable) {
-        throw error;
-      }
-      // Damage between two lists would put one's records into the other.
-      if (!this.path || /\][^]*\[/.test(piece)) {
-        throw new Unreadable('notALog', strings.logs.damagedJson);
-      }
-      this.depth = 0;
-      this.parser = this.newParser();
-      const keys = this.path.map(key => `{${JSON.stringify(key)}:`);
-      this.parser.write(`${keys.join('')}[`);
-      const tookNothing = this.unfinished === before;
-      if (mayRetry) {
-        this.add(undefined);
-      }
-      if (mayRetry && tookNothing) {
-        this.write(piece, false);
-      }
-    }
-  }
-
-  /** Hands over the records so far. At the end, one that is still open was cut off. */
-  take(progress: number, isEnd = false): Batch[] {
-    if (isEnd && this.path && this.depth > this.path.length + 1) {
-      this.add(undefined);
-    }
-    return this.batches.splice(0).map(batch => ({...batch, progress}));
-  }
-
-  private add(record: unknown): void {
-    const list = this.path?.join('.') ?? '';
-    if (this.batches[this.batches.length - 1]?.list !== list) {
-      this.batches.push({list, root: this.root, records: [], progress: 0});
-    }
-    this.batches[this.batches.length - 1].records.push(record);
-    this.unfinished = 0;
-  }
-
-  private newParser(): JSONParser {
-    const parser = new JSONParser({separator: '', keepStack: true});
-    parser.onToken = ({token}) => {
-      if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) {
-        checkDepth(++this.depth);
-      } else if (
-        token === TokenType.RIGHT_BRACE ||
-        token === TokenType.RIGHT_BRACKET
-      ) {
-        this.depth--;
-      }
-    };
-    parser.onValue = ({value, parent, stack}) => {
-      if (
-        Array.isArray(parent) &&
-        isNested(value) &&
-        !stack.some(outer => Array.isArray(outer.value))
-      ) {
-        parent.pop();
-        this.path = stack.slice(1).map(({key}) => String(key));
-        this.root = stack[1]?.value;
-        this.add(value);
-      }
-    };
-    return parser;
-  }
-}
-
-/** For a document that is large, damaged, or still being written. */
-function* streamedRecords(chunks: Iterable<TextChunk>): Generator<Batch> {
-  const stream = new RecordStream();
-  const write = (text: string) =>
-    mended(text)
-      .split(/(?=\{)/)
-      .forEach(piece => stream.write(piece));
-  let rest = '';
-  for (const {text, progress} of chunks) {
-    // Cut before a comma, so that `mended` never meets half a word.
-    const end = text.lastIndexOf(',');
-    if (end >= 0) {
-      write(rest + text.slice(0, end));
-    }
-    rest = end >= 0 ? text.slice(end) : rest + text;
-    if (stream.unfinished + rest.length > MAX_LINE_LENGTH) {
-      throw new Unreadable('notALog', strings.logs.lineTooLong);
-    }
-    yield* stream.take(progress);
-    yield {list: '', records: [], progress};
-  }
-  write(rest);
-  yield* stream.take(1, true);
 }
 
 /** The records of a JSON document. A logger may never have closed its list. */

@@ -1,3 +1,4 @@
+import {DAY} from 'tools/time';
 import {addToCache} from '../cache';
 import type {Row} from '../rows';
 import {parseClock} from './clocks';
@@ -16,8 +17,16 @@ export interface DateChanges {
 }
 
 const IN_THE_CLOCK = certainDate(0);
-/** The engine reads these faster than we do. It would take 30 February for 2 March. */
-const SAFE_ISO_DATE = /^(?:19|2[01])\d\d-\d\d-(?:[01]\d|2[0-8])$/;
+/** For months of 28 to 31 days, the time from the month's start to each day, by its two figures. */
+const DAYS_OF_MONTH = [28, 29, 30, 31].map(
+  length =>
+    new Map(
+      Array.from({length}, (_, day) => [
+        String(day + 1).padStart(2, '0'),
+        day * DAY,
+      ]),
+    ),
+);
 
 /**
  * Reads the time of row after row. Most rows repeat the date before them and
@@ -49,7 +58,7 @@ export class TimeReader {
     const clocks = new Float64Array(rows.length);
     const rejected: number[] = [];
     let kept = 0;
-    let {prefix, suffix, scale, midnight, isIso, clocks: known} = this.form;
+    let {prefix, suffix, scale, midnight, clocks: known} = this.form;
     let cut = prefix?.length ?? 0;
     for (let row = 0, {length} = rows; row < length; row++) {
       const cell = (compose ? compose(rows[row]) : rows[row][column]) ?? '';
@@ -66,13 +75,11 @@ export class TimeReader {
         if (epoch >= FIRST_EPOCH && epoch < LAST_EPOCH) {
           time = epoch % 1 === 0 ? epoch : Math.round(epoch);
         }
-      } else if (isIso && SAFE_ISO_DATE.test(cell)) {
-        time = Date.parse(cell);
       }
       // Only NaN fails this test, which is far quicker than a call on Hermes.
       if (!(time > -Infinity)) {
         time = this.newTimestamp(cell, this.count + kept);
-        ({prefix, suffix, scale, midnight, isIso, clocks: known} = this.form);
+        ({prefix, suffix, scale, midnight, clocks: known} = this.form);
         cut = prefix?.length ?? 0;
       }
       if (time > -Infinity) {
@@ -88,10 +95,10 @@ export class TimeReader {
   private newClock(cell: string, text: string): number {
     const {isIso, midnight, statesOffset, clocks} = this.form;
     // Times with milliseconds seldom repeat, and the engine reads their ISO form faster.
-    if (isIso && statesOffset && text.length === 13 && text[12] === 'Z') {
+    if (isIso && text.length === 13 && text[12] === 'Z') {
       return Date.parse(cell) - midnight;
     }
-    const clock = parseClock(text);
+    const clock = DAYS_OF_MONTH.includes(clocks) ? null : parseClock(text);
     return clock?.statesOffset === statesOffset
       ? addToCache(clocks, text, clock.time)
       : NaN;
@@ -121,9 +128,18 @@ export class TimeReader {
       scale,
       midnight: isCertain ? ymd : 0,
       statesOffset,
-      isIso: /^\d{4}-\d\d-\d\d(?:$|T.*Z$)/.test(cell),
+      isIso: /^\d{4}-\d\d-\d\dT.*Z$/.test(cell),
       clocks: statesOffset ? this.offsetClocks : this.localClocks,
     };
-    return this.form.midnight + timestamp.time;
+    const time = this.form.midnight + timestamp.time;
+    // With a row a day, the month repeats as a date would, and the day as a clock.
+    if (/^\d{4}-\d\d-\d\d$/.test(cell)) {
+      const start = ymd - (Number(cell.slice(8)) - 1) * DAY;
+      const length = 32 - new Date(start + 31 * DAY).getUTCDate();
+      this.form.prefix = cell.slice(0, 8);
+      this.form.midnight = start;
+      this.form.clocks = DAYS_OF_MONTH[length - 28];
+    }
+    return time;
   }
 }

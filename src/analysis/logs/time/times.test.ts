@@ -77,6 +77,13 @@ test('dates alone are checked against the calendar', () => {
   ]);
 });
 
+test('a row a day is read through months of every length', () => {
+  const days = Array.from({length: 800}, (_, day) =>
+    new Date(Date.UTC(2023, 11, day)).toISOString().slice(0, 10),
+  );
+  expect(timesOf(days)).toEqual(days.map(day => `${day}T00:00:00Z`));
+});
+
 test('times that do not exist are skipped and counted', () => {
   const log = read(
     logOf([

@@ -52,3 +52,40 @@ test("a backup brings a device's history to an empty app", async ({
     page.getByRole('img', {name: /^Temperature:.*maximum 1\d\.\d °C/}),
   ).toBeVisible();
 });
+
+test("a restore keeps this phone's limit, and offers the backup's", async ({
+  page,
+  site,
+}) => {
+  const fridge = await site.add({kind: 'fridge', logDays: 1});
+  async function setLimit(high: string) {
+    await page.getByRole('button', {name: /^Temperature/}).click();
+    await page.getByRole('button', {name: /Alert limits/}).click();
+    await page.getByLabel('Alert above').fill(high);
+    await button(page, 'Save').click();
+    await page.getByRole('button', {name: /Export this period/}).click();
+    await expect(page.getByText(/^Saved to My Files/)).toBeVisible();
+    await backToDevices(page);
+    await openBackup(page);
+  }
+  await page.goto('/');
+  await addThroughDiscover(page, fridge);
+  await setLimit('12.125');
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Back up 1 device').click();
+  const backup = await (await downloading).path();
+
+  await backToDevices(page);
+  await openDetail(page, fridge);
+  await setLimit('20');
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Choose a backup').click();
+  await (await choosing).setFiles(backup);
+  await expect(
+    page.getByText(/^Restored 1 device and 1 file in My Files\. Some settings/),
+  ).toBeVisible();
+  await takeShots(page, 'restore-differs');
+  await expectAccessible(page);
+  await page.getByRole('button', {name: /^Use the backup's: Alert/}).click();
+  await expect(page.getByText('Taken from the backup')).toBeVisible();
+});

@@ -91,7 +91,7 @@ test('an update that outlives the app is told afterwards, and is done once the d
   await page.getByText(/closed while the device was installing/).click();
   device.fw = '1.3.0';
   device.heal();
-  await button(page, 'Firmware').click();
+  await page.getByRole('button', {name: /^Firmware Update done/}).click();
   await expect(page.getByText('Update done')).toBeVisible();
   expect(device.sent('POST', '/api/ota')).toHaveLength(1);
 });

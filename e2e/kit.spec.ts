@@ -1,5 +1,5 @@
 import {expect, expectAccessible, takeShots, test} from './rig';
-import {addThroughDiscover, button} from './steps/devices';
+import {addThroughDiscover, backToDevices, button} from './steps/devices';
 
 test('a double tap is one tap, whatever takes the place of the button', async ({
   page,
@@ -40,5 +40,22 @@ test('chips and switches are large enough, and a switch follows its row', async 
   await expect(dewPoint).toBeChecked();
   await dewPoint.click();
   await expect(dewPoint).not.toBeChecked();
+  await expectAccessible(page);
+});
+
+test('Help answers a question, and leads to the log', async ({page, site}) => {
+  const fridge = await site.add({kind: 'fridge', logDays: 1});
+  await page.goto('/');
+  await addThroughDiscover(page, fridge);
+  await expect(page.getByText(/^Synced/)).toBeVisible({timeout: 40_000});
+  await backToDevices(page);
+  await page.getByRole('tab', {name: 'Settings'}).click();
+  await page.getByRole('button', {name: /^Help/}).click();
+  await button(page, 'When will I get an alert?').click();
+  await takeShots(page, 'help');
+  await expectAccessible(page);
+  await page.getByRole('button', {name: /^App log/}).click();
+  await expect(page.getByText('Sync finished')).toBeVisible();
+  await takeShots(page, 'app-log');
   await expectAccessible(page);
 });

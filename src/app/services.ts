@@ -6,6 +6,7 @@ import {createFilesService} from 'files/service';
 import {createFirmwareService} from 'firmware/service';
 import {createHistoryService} from 'history/service';
 import type {AppContext} from 'runtime/context';
+import {keepLog} from 'settings/keepLog';
 import type {OpenedStorage} from 'storage/load';
 import {createStorageService} from 'storage/service';
 import {createTemporaryFilesService} from 'storage/temporaryFiles';
@@ -22,6 +23,7 @@ import {tables} from './store';
 export function startServices(app: AppContext, opened: OpenedStorage): void {
   const {services} = app;
   services.storage = createStorageService(app, tables, opened);
+  keepLog(app);
   services.poller = createPollerService(app);
   services.discovery = createDiscoveryService(app);
   services.setup = createSetupService(app);

@@ -8,6 +8,7 @@ import * as firmware from 'firmware/state';
 import * as history from 'history/state';
 import * as alerts from 'monitors/state';
 import * as coldChain from 'coldChain/state';
+import * as settings from 'settings/state';
 import * as tanks from 'tanks/state';
 import type {Table} from 'storage/table';
 import * as health from 'storage/health';
@@ -23,6 +24,7 @@ export const reducer = combineReducers({
   ...history.reducers,
   ...alerts.reducers,
   ...coldChain.reducers,
+  ...settings.reducers,
   ...tanks.reducers,
 });
 
@@ -37,5 +39,6 @@ export const tables: Table[] = [
   ...history.tables,
   ...alerts.tables,
   ...coldChain.tables,
+  ...settings.tables,
   ...tanks.tables,
 ];

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {Banner, Button} from 'components';
 import {useAppNavigation, useAppSelector} from 'hooks';
 import {strings} from 'strings';
@@ -23,6 +24,7 @@ export function RestoreBanner() {
   const running = useAppSelector(({restore}) => restore.progress !== undefined);
   const result = useAppSelector(({restore}) => restore.result);
   return (
+    useIsFocused() &&
     (running || !!result) && (
       <Banner
         {...(result

@@ -26,6 +26,8 @@ interface Props {
   /** Makes the row a choice, and draws its mark. */
   role?: 'radio' | 'checkbox' | 'switch';
   checked?: boolean;
+  /** For a row that shows and hides what follows it. */
+  expanded?: boolean;
   label?: string;
   disabled?: boolean;
   onPress?(): void;
@@ -76,6 +78,7 @@ export function Row(props: Props) {
             : {
                 role: role ?? 'button',
                 'aria-checked': role && !!checked,
+                'aria-expanded': props.expanded,
                 'aria-label': props.label,
               })}
           disabled={disabled}

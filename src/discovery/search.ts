@@ -1,6 +1,7 @@
 import {firstName} from 'devices/names';
 import {devices} from 'devices/state';
 import type {AppContext} from 'runtime/context';
+import {strings} from 'strings';
 import {addressText} from 'tools/address';
 import {SECOND} from 'tools/time';
 import type {Unsubscribe} from 'types';
@@ -103,6 +104,14 @@ export function startSearch(
   const timer = setTimeout(() => {
     stopBrowsing();
     running = false;
+    const states = bestOfEach(results.values()).map(({state}) => state);
+    app.log.add(
+      null,
+      strings.help.log.searched(
+        states.length,
+        states.filter(state => state === 'answered').length,
+      ),
+    );
     publish();
   }, SEARCH_MS);
   return () => {

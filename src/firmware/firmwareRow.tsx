@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {Row} from 'components';
 import {useAppNavigation, useAppSelector} from 'hooks';
 import {strings} from 'strings';
@@ -26,7 +27,8 @@ function stateOf(job: OtaJob) {
 /** Opens Firmware, and says how an update stands until its outcome has been seen there. */
 export function FirmwareRow({serial}: {serial: string}) {
   const navigation = useAppNavigation();
-  const job = useAppSelector(state => selectOtaJob(state, serial));
+  const isFocused = useIsFocused();
+  const job = useAppSelector(state => isFocused && selectOtaJob(state, serial));
   return (
     <Row
       opens

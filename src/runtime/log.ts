@@ -2,6 +2,9 @@ import {Cancelled} from 'tools/steps';
 import type {Unsubscribe} from 'types';
 
 const MAX_ENTRIES = 1000;
+const MAX_TEXT_LENGTH = 300;
+/** A firmware server's link can be signed, in its query or before its host. */
+const URL_SECRETS = /(https?:\/\/)(?:[^\s/@]*@)?([^\s?#]*)[^\s]*/gi;
 
 export interface LogEntry {
   id: number;
@@ -18,15 +21,25 @@ export function createLog() {
   let entries: LogEntry[] = [];
   let count = 0;
 
-  function add(serial: string | null, text: string): void {
-    const entry = {id: count++, at: Date.now(), serial, text};
-    entries = [...entries.slice(1 - MAX_ENTRIES), entry];
+  function change(all: LogEntry[]): void {
+    entries = all.slice(-MAX_ENTRIES);
     listeners.forEach(listener => listener());
+  }
+
+  function add(serial: string | null, whole: string): void {
+    const text = whole
+      .replace(URL_SECRETS, '$1$2')
+      .slice(0, MAX_TEXT_LENGTH)
+      .replace(/\s+/g, ' ');
+    change([...entries, {id: count++, at: Date.now(), serial, text}]);
   }
 
   return {
     add,
     entries: () => entries,
+    /** Puts an earlier run's entries first. */
+    addEarlier: (earlier: Omit<LogEntry, 'id'>[]) =>
+      change([...earlier.map(entry => ({...entry, id: count++})), ...entries]),
     subscribe(listener: () => void): Unsubscribe {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -45,6 +45,13 @@ export function SettingsScreen() {
       <SectionTitle>{words.sections.about}</SectionTitle>
       <Card flush>
         <Row
+          opens
+          icon="help-circle-outline"
+          title={strings.help.title}
+          detail={strings.help.detail}
+          onPress={() => navigation.navigate('Help')}
+        />
+        <Row
           icon="information-outline"
           title={words.version}
           detail={app.platform.build.version}

@@ -1,7 +1,7 @@
 import {Banner, Confirm, Row, useSnackbar} from 'components';
 import {clearAllFiles, explainFileFailure} from 'files/myFiles';
 import {files} from 'files/state';
-import {useApp, useAppSelector} from 'hooks';
+import {useApp, useAppSelector, useTask} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';
 import {formatBytes} from 'tools/format';
@@ -13,14 +13,13 @@ export function ClearFilesRow() {
   const say = useSnackbar();
   const all = Object.values(useAppSelector(files.all));
   const [asking, setAsking] = useState(false);
-  const [problem, setProblem] = useState<string>();
-  const clear = async () => {
+  const {value: cleared, start} = useTask('Clearing My Files', async () => {
     const result = await clearAllFiles(app);
-    setProblem(result.ok ? undefined : explainFileFailure(result.failure));
     if (result.ok) {
       say(words.done);
     }
-  };
+    return result;
+  });
   const size = formatBytes(all.reduce((sum, file) => sum + file.sizeBytes, 0));
   return (
     <>
@@ -30,14 +29,16 @@ export function ClearFilesRow() {
         detail={words.detail(all.length, size)}
         onPress={() => setAsking(true)}
       />
-      {problem && <Banner tone="alarm" text={problem} />}
+      {cleared?.ok === false && (
+        <Banner tone="alarm" text={explainFileFailure(cleared.failure)} />
+      )}
       {asking && (
         <Confirm
           danger
           title={words.question}
           body={words.body}
           confirm={words.confirm}
-          onConfirm={clear}
+          onConfirm={start}
           onClose={() => setAsking(false)}
         />
       )}

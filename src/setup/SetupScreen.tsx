@@ -35,7 +35,7 @@ function LogButton() {
     <IconButton
       icon="text-box-outline"
       label={titles.log}
-      onPress={() => navigation.navigate('SetupLog')}
+      onPress={() => navigation.navigate('Log')}
     />
   );
 }

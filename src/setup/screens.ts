@@ -1,12 +1,10 @@
 import type {Screens} from 'runtime/routes';
 import {strings} from 'strings';
-import {SetupLogScreen} from './SetupLogScreen';
 import {SetupScreen} from './SetupScreen';
 
 type SetupRoutes = {
   /** With a serial, only that device's label is taken, to reconfigure its Wi-Fi. */
   Scan: {serial: string} | undefined;
-  SetupLog: undefined;
 };
 
 declare module 'runtime/routes' {
@@ -17,5 +15,4 @@ const {titles} = strings.setup;
 
 export const setupScreens: Screens<SetupRoutes> = {
   Scan: {component: SetupScreen, options: {title: titles.scan}},
-  SetupLog: {component: SetupLogScreen, options: {title: titles.log}},
 };

@@ -97,7 +97,7 @@ test('no success or failure leaves the key or the password anywhere', async () =
     {depth: null, maxArrayLength: null, maxStringLength: null},
   );
   expect(`${tank.sent('POST', '/api/wifi').at(-1).body}`).toContain(PASSWORD);
-  for (const witness of ['devices/put', 'SetupLog', 'Result: timedOut']) {
+  for (const witness of ['devices/put', "name: 'Log'", 'Result: timedOut']) {
     expect(everything).toContain(witness);
   }
   expect(everything).not.toContain('MARKED');

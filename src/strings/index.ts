@@ -7,6 +7,7 @@ import {devices} from './devices';
 import {discovery} from './discovery';
 import {files} from './files';
 import {firmware} from './firmware';
+import {help} from './help';
 import {history} from './history';
 import {logs} from './logs';
 import {phone} from './phone';
@@ -27,6 +28,7 @@ export const strings = {
   discovery,
   files,
   firmware,
+  help,
   history,
   logs,
   phone,

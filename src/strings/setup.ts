@@ -249,16 +249,6 @@ export const setup = {
         .filter(Boolean)
         .join(', '),
   },
-  log: {
-    intro: 'What Mondev did since it was opened. It holds no password or key.',
-    emptyTitle: 'Nothing logged yet',
-    emptyText: 'Each step appears here once you scan a device.',
-    share: 'Share with support',
-    notShared:
-      'The log could not be shared. Check that the phone has free space, then try again.',
-    fileName: 'mondev-setup-log.txt',
-    head: (version: string) => `Mondev ${version} setup log`,
-  },
   events: {
     unsupported: 'Refused a code that is not supported',
     otherLabel: 'Refused the label: another device is being reconfigured',

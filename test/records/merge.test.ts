@@ -44,6 +44,8 @@ test("a backup carries every table, but for this phone's own and those that are 
     'historySummaries',
     'lastHealth',
     'lostRows',
+    'previousAddresses',
+    'savedLog',
     'settings',
     'tankFigures',
     'updatesUnderWay',

@@ -10,9 +10,10 @@ import {strings} from 'strings';
 import {SPACE} from 'theme';
 import {isoInZone, localZone} from 'tools/zone';
 
-const words = strings.setup.log;
+const words = strings.help.log;
 
-const clockOf = (at: number) => isoInZone(at, localZone()).slice(11, 19);
+const clockOf = (at: number) =>
+  isoInZone(at, localZone()).slice(0, 19).replace('T', ' ');
 
 const renderEntry = ({item: {at, serial, text}}: {item: LogEntry}) => (
   <View accessible style={styles.entry}>
@@ -39,7 +40,7 @@ function shareLog(app: AppContext) {
   });
 }
 
-export function SetupLogScreen() {
+export function LogScreen() {
   const app = useApp();
   const entries = useSyncExternalStore(app.log.subscribe, app.log.entries);
   const newestFirst = useMemo(() => [...entries].reverse(), [entries]);

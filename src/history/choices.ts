@@ -64,9 +64,9 @@ export function fitZone(
   const {zoneIsAssumed, zoneIsUnknown} = selectChoices(state, serial);
   const [column] = columnsOf(file);
   const {last} = spanOf(file);
-  const isNewest =
-    readingAt !== null ||
-    selectSummary(state, serial).columns.every(one => one.last <= last);
+  const isNewest = selectSummary(state, serial).columns.every(
+    one => one.last <= last,
+  );
   if (
     !zoneIsAssumed ||
     file.statesZone ||

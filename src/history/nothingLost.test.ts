@@ -3,15 +3,18 @@ import {restoreBackup} from 'backup/restoreBackup';
 import {selectVerdict} from 'monitors/readingState';
 import {DAY, MINUTE} from 'tools/time';
 import {startTestApp} from '../../test/app';
+import {startSimulatedApp} from '../../test/simulatedApp';
 import {addCalibration, ignoreFile, withdrawCalibration} from './choices';
 import {readSeries} from './read';
 import {selectReadings} from './readings';
 import {
   selectCalibrations,
+  selectRecordDoubts,
   selectUnread,
   selectWithdrawnCalibrations,
 } from './selectors';
 import {listSources} from './sources';
+import {syncNow} from './sync';
 import {startLogger} from './testing/logger';
 import {ALL_TIME, at, csv, gapsOf, SERIAL} from './testing/rig';
 
@@ -114,6 +117,16 @@ test('a log with no dates is kept, named, and fetched on a tap and once a day', 
   ignoreFile(logger.app, SERIAL, 'log.csv');
   await logger.pass(1);
   expect(logger.doubts()).toEqual([]);
+});
+
+test("a device's notes, manuals and oddly named files raise no doubt", async () => {
+  const rig = await startSimulatedApp();
+  const {serial} = await rig.addSaved({
+    extraFiles: true,
+    faults: {oddFileNames: true},
+  });
+  await rig.finish(syncNow(rig.app, serial));
+  expect(selectRecordDoubts(rig.app.getState(), serial)).toEqual([]);
 });
 
 describe('a last line with no line end', () => {

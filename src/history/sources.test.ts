@@ -204,6 +204,27 @@ test('the date order is asked once, and the zone rebuilds the history', async ()
   expect(selectDeviceZone(app.getState(), SERIAL).name).toBe('-02:00');
 });
 
+test('a file that grows until its dates show their order needs no answer', async () => {
+  const {take, read, app} = await startHistory();
+  choose(app, SERIAL, {zone: 'UTC'});
+  const start = 'Time,Temp (°C)\n03/02/2026 00:00,5\n03/02/2026 00:10,6\n';
+  await take('a.csv', start, 1);
+  await take('a.csv', `${start}03/13/2026 00:00,7\n`, 2);
+  expect(selectSync(app.getState(), SERIAL).question).toBeNull();
+  expect(written(await read())).toBe('0:5 10:6 15840:7');
+  expect(await listSources(app, SERIAL)).toHaveLength(1);
+});
+
+test('a ring buffer that turns over many times takes about the room of its rows', async () => {
+  const {take, read, disk} = await startHistory();
+  for (let sync = 0; sync < 100; sync++) {
+    await take('ring', csv(rowsBetween(sync * 10, sync * 10 + 200)), sync);
+  }
+  const all = rowsBetween(0, 1190);
+  expect(written(await read())).toBe(asText(all));
+  expect(disk.usedBytes()).toBeLessThan(1.5 * csv(all).length);
+});
+
 test('a temperature has no unit until it is confirmed, and is then in °C', async () => {
   const {take, read, app, poll} = await startHistory();
   poll(100, 5);

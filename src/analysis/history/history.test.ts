@@ -1,11 +1,19 @@
 import {holdEnd, toSeries} from 'analysis/series';
 import fc from 'fast-check';
 import {runAtOnce} from 'tools/steps';
+import {UTC} from 'tools/zone';
 import {z} from 'zod';
 import {decodeBlock, encodeBlocks} from './blocks';
+import {findZeros, wholeLines} from './fileBytes';
+import {addedRows, samplesOf} from './growth';
 import {findJoins} from './joins';
 import * as journal from './journal';
-import {decodePoints, encodePoints} from './livePoints';
+import {
+  decodePoints,
+  encodePoints,
+  packPoints,
+  unpackPoints,
+} from './livePoints';
 import {mergePieces} from './merge';
 import {overlayLive} from './overlay';
 import {concat, seriesOfColumn} from './pieces';
@@ -214,6 +222,73 @@ test('a live record with any bit changed is dropped', () => {
     );
     expect(decodePoints(flipped).points).toEqual([]);
   }
+});
+
+test('a packed day gives back every point', () =>
+  check(
+    fc.property(
+      fc.array(
+        fc.record({
+          time: fc.nat(864e5).map(ms => 1.7e12 + ms),
+          value: reading,
+          cadence: fc.constantFrom(0, 600_000),
+        }),
+        {minLength: 1},
+      ),
+      points => {
+        expect(unpackPoints(packPoints(points))).toEqual({
+          points: [...points].sort((a, b) => a.time - b.time),
+          damaged: false,
+        });
+      },
+    ),
+  ));
+
+test('a run of zeros is found wherever it lies, and a short one is not', () =>
+  check(
+    fc.property(fc.nat(60), fc.nat(40), (start, length) => {
+      const bytes = new Uint8Array(100).fill(65).fill(0, start, start + length);
+      expect(runAtOnce(findZeros(bytes))).toBe(length >= 16 ? start : -1);
+    }),
+  ));
+
+test.each([
+  ['a,1\nb,1', 'a,1\n'],
+  ['a,1\r\nb,12\r\n', 'a,1\r\nb,12\r\n'],
+  ['[\n{"a":1}]', '[\n{"a":1}]'],
+  ['{"a":1}\n{"a":1', '{"a":1}\n'],
+])('the whole lines of %j, in any encoding', (text, whole) => {
+  for (const encoding of ['utf8', 'utf16le']) {
+    expect(wholeLines(Buffer.from(text, encoding)).toString(encoding)).toBe(
+      whole,
+    );
+  }
+});
+
+test("a long file's new rows are read from short samples, if those agree with what is stored", () => {
+  const lines = Array.from(
+    {length: 20000},
+    (_, row) => `${1.7e9 + row * 60},${row % 9}\n`,
+  );
+  const old = `Time,Temp (°C)\n${lines.slice(0, -2).join('')}`;
+  const samples = samplesOf(
+    Buffer.from(old + lines.slice(-2).join('')),
+    Buffer.byteLength(old),
+  );
+  const added = last =>
+    runAtOnce(
+      addedRows(
+        samples,
+        {
+          statesZone: true,
+          columns: [{name: 'Temp (°C)', kind: 'temperature', unit: '°C', last}],
+        },
+        {zone: UTC},
+      ),
+    );
+  expect(samples[1].length).toBeLessThan(70_000);
+  expect([...added(1.7e12 + 19997 * 6e4).columns[0].values]).toEqual([0, 1]);
+  expect(added(1.7e12)).toBeUndefined();
 });
 
 describe('a column joins a live reading', () => {

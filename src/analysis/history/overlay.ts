@@ -9,6 +9,8 @@ import {inStretches} from 'analysis/seriesOrder';
 import type {Steps} from 'tools/steps';
 import type {Period} from 'types';
 
+const COPY_ROWS = 4;
+
 /**
  * Every logged row and every live point as one series. Time is covered if
  * either covers it. A live point within a logged row's hold is marked `extra`,
@@ -25,6 +27,7 @@ export function* overlayLive(log: Series, live: Series): Steps<Series> {
   const extra = new Uint8Array(most);
   const conflicts = [...log.conflicts, ...live.conflicts];
   let count = 0;
+  let extras = 0;
   let row = -1;
   let point = -1;
   let logEnd = -Infinity;
@@ -33,6 +36,16 @@ export function* overlayLive(log: Series, live: Series): Steps<Series> {
   let nextPoint = live.times[0];
   yield* inStretches(most, (_from, to) => {
     while (count < to && Math.min(nextRow, nextPoint) < Infinity) {
+      if (liveEnd <= nextRow && log.times[row + COPY_ROWS] < nextPoint) {
+        // Rows that no live point touches are copied, all but the last.
+        const last = indexFrom(log.times, nextPoint) - 1;
+        times.set(log.times.subarray(row + 1, last), count);
+        values.set(log.values.subarray(row + 1, last), count);
+        intervals.set(log.intervals.subarray(row + 1, last), count);
+        count += last - row - 1;
+        row = last - 1;
+        nextRow = log.times[last];
+      }
       const time = Math.min(nextRow, nextPoint);
       const isRow = nextRow === time;
       if (isRow) {
@@ -55,6 +68,7 @@ export function* overlayLive(log: Series, live: Series): Steps<Series> {
       times[count] = time;
       values[count] = isRow ? log.values[row] : live.values[point];
       extra[count] = isLogged && !isRow ? 1 : 0;
+      extras += extra[count];
       intervals[count++] = holdsOn
         ? Math.max(usual, Math.ceil((next - time) / HOLD_INTERVALS))
         : end - time;
@@ -65,7 +79,7 @@ export function* overlayLive(log: Series, live: Series): Steps<Series> {
     values: values.subarray(0, count),
     intervals: intervals.subarray(0, count),
     conflicts: conflicts.sort((a, b) => a.time - b.time),
-    ...(extra.includes(1) && {extra: extra.subarray(0, count)}),
+    ...(extras > 0 && {extra: extra.subarray(0, count)}),
   };
 }
 

@@ -10,6 +10,7 @@ import {
   originSchema,
   replaceFiles,
   spanOf,
+  waitsForDateOrder,
   type Catalog,
   type Fetched,
   type LogFile,
@@ -86,7 +87,10 @@ export async function importFile(
   }
   const bytes = await disk.read(path);
   const [latest] = [...files.values()]
-    .filter(({name, problem}) => name === origin.name && !problem)
+    .filter(
+      one =>
+        one.name === origin.name && (!one.problem || waitsForDateOrder(one)),
+    )
     .sort(byPrecedence)
     .reverse();
   const unparsed = {

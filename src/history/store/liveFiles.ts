@@ -56,7 +56,7 @@ export async function listDays(
 ) {
   const folder = channelFolder(source, channel);
   const files = (await app.platform.disk.list(folder))
-    .filter(({name, size}) => name !== ABOUT && size > 0)
+    .filter(({name}) => name !== ABOUT)
     .map(({name, size}) => ({
       day: parseInt(name, 10),
       path: `${folder}/${name}`,
@@ -162,7 +162,9 @@ export const findChannels = (app: AppContext, source: string) =>
         channels.find(one => safeName(channelId(one)) === name) ??
         (await readLines(app, about, channelSchema)).entries[0];
       const days = channel
-        ? [...(await listDays(app, source, channel)).values()]
+        ? [...(await listDays(app, source, channel)).values()].filter(files =>
+            files.some(({size}) => size >= RECORD_BYTES),
+          )
         : [];
       for (const files of new Set([...days.slice(0, 1), ...days.slice(-1)])) {
         const points = await readDay(app, source, files);

@@ -88,6 +88,11 @@ export async function compareVersions(
   grownFrom?: LogFile,
 ): Promise<{needless: LogFile[]; from: number}> {
   const before = versionsOf(catalog, file);
+  if (grownFrom && !before.includes(grownFrom) && !file.problem) {
+    // Its new rows have settled how its dates are read.
+    const from = Math.min(spanOf(file).first, spanOf(grownFrom).first);
+    return {needless: [grownFrom], from};
+  }
   if (before.length === 0) {
     return {needless: [], from: spanOf(file).first};
   }

@@ -2,7 +2,7 @@ import {expect, expectAccessible, takeShots, test} from './rig';
 import {expectFitsScreen, withLargeText} from './rig/largeText';
 import {addThroughDiscover, button} from './steps/devices';
 import {downloadFiles, fileRow, openMyFiles} from './steps/files';
-import {describeStandInTank, tankPicture} from './steps/tanks';
+import {describeStandInTank, field, tankPicture} from './steps/tanks';
 
 async function look(page, name) {
   await expectAccessible(page);
@@ -21,8 +21,9 @@ async function openTank(page, site, options) {
 test('the tank screens hold at 200% text', async ({page, site}) => {
   await openTank(page, site, {logDays: 8, leakLitresPerHour: 10});
   await button(page, 'Set up tank').click();
-  await look(page, 'tank-shapes');
+  await look(page, 'tank-label');
   await describeStandInTank(page);
+  await page.getByRole('button', {name: /^More/}).click();
   await look(page, 'tank-setup');
   await button(page, 'Save').click();
   await tankPicture(page).scrollIntoViewIfNeeded();
@@ -32,6 +33,13 @@ test('the tank screens hold at 200% text', async ({page, site}) => {
     timeout: 70_000,
   });
   await look(page, 'tank');
+  await page.getByRole('button', {name: /^\+1,\d{3} L/}).click();
+  await field(page, 'Billed amount').fill('2000');
+  await look(page, 'tank-refill');
+  await button(page, 'Save').click();
+  await button(page, 'Use by month').click();
+  await expect(page.getByText(/^Times are in /)).toBeVisible();
+  await look(page, 'tank-months');
 });
 
 test('the file screens hold at 200% text', async ({page, site}) => {

@@ -11,6 +11,7 @@ export const tankPicture = (page: Page) =>
 
 /** On Tank setup, describes the stand-in tank, which reports depth. */
 export async function describeStandInTank(page: Page): Promise<void> {
+  await button(page, 'Measure its shape').click();
   await page.getByRole('radio', {name: 'Upright cylinder'}).click();
   await field(page, 'Diameter').fill(`${TANK.diameterCm}`);
   await field(page, 'Height').fill(`${TANK.heightCm}`);

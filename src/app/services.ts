@@ -15,7 +15,7 @@ import {startDetectors} from 'monitors/alerts/detectors';
 import {alertLimits} from 'monitors/limits/limits';
 import {createRemindersService} from 'monitors/reminders';
 import {createMonitorsService} from 'monitors/service';
-import {followTankPolls} from 'tanks/polls';
+import {createTanksService} from 'tanks/service';
 import {tanks} from 'tanks/useCase';
 import {tables} from './store';
 
@@ -32,7 +32,7 @@ export function startServices(app: AppContext, opened: OpenedStorage): void {
   services.files = createFilesService(app);
   services.backup = createBackupService(app);
   services.firmware = createFirmwareService(app);
-  followTankPolls(app);
+  services.tanks = createTanksService(app);
   services.monitors = createMonitorsService(app, [
     coldChain,
     tanks,

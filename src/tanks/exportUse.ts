@@ -1,8 +1,10 @@
 import {csvBytes, csvLine} from 'analysis/csvExport';
+import {displayOf} from 'analysis/display';
 import type {AmountUnit, DayUse} from 'analysis/tanks';
 import {devices} from 'devices/state';
 import {saveToMyFiles} from 'files/myFiles';
 import type {AppContext} from 'runtime/context';
+import {selectSettings} from 'storage/preferences';
 import {strings} from 'strings';
 import {isoInZone} from 'tools/zone';
 import {selectDeviceZone} from 'history/selectors';
@@ -20,14 +22,21 @@ export function exportDailyUse(
   const state = app.getState();
   const zone = selectDeviceZone(state, serial);
   const dates = days.map(({start}) => isoInZone(start, zone).slice(0, 10));
-  const cell = (amount: number) => Number(amount.toFixed(unit === 'L' ? 1 : 2));
+  const shown = displayOf(unit, selectSettings(state));
+  const cell = (amount: number) =>
+    Number(shown.toShown(amount).toFixed(unit === 'L' ? 1 : 2));
   const range = strings.charts.range(dates[0], dates[dates.length - 1]);
   return saveToMyFiles(app, {
     serial,
     deviceName: devices.one(state, serial)?.name ?? serial,
     fileName: `${words.name} ${range}.csv`,
     bytes: csvBytes([
-      csvLine([words.date, words.used(unit), words.inflow(unit), words.note]),
+      csvLine([
+        words.date,
+        words.used(shown.unit),
+        words.inflow(shown.unit),
+        words.note,
+      ]),
       ...days.map((day, index) =>
         csvLine([
           dates[index],

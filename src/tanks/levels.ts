@@ -5,47 +5,55 @@ import {
   type Timeline,
   timelinesOf,
 } from 'analysis/episodes';
-import type {Levels} from './state';
+import {type AmountUnit, fullAmountOf} from 'analysis/tanks';
+import type {TankSettings} from './state';
 
-const MARGIN_PERCENT = 5;
+/** Of the tank. */
+const MARGIN = 0.05;
 /** Of the level itself, for a tank of unknown size. */
 const MARGIN_SHARE = {low: 0.25, high: 0.05};
 
 /** A level in the unit of the tank's amounts, where it is set and the tank's size allows. */
 export function amountAtLevel(
-  {unit, ...levels}: Levels,
+  {setup, levels}: Pick<TankSettings, 'setup' | 'levels'>,
   side: Side,
-  /** In the unit of the amounts: 100 for percent. */
-  full: number | null,
+  unit: AmountUnit,
 ): number | null {
   const limit = levels[side];
-  if (limit === null || unit === 'L') {
+  if (limit === null || levels.unit === unit) {
     return limit;
   }
-  return full === null ? null : (full * limit) / 100;
-}
-
-/** As a share of the level. It never reaches past full or empty, or an alert could not end. */
-function marginShare({unit, ...levels}: Levels, side: Side) {
-  const level = levels[side] ?? 0;
-  const room = side === 'low' ? 100 - level : level;
-  return unit === '%'
-    ? Math.min(MARGIN_PERCENT, room / 2) / level
-    : MARGIN_SHARE[side];
+  const full = fullAmountOf(setup, 'L');
+  if (full === null) {
+    return null;
+  }
+  return unit === 'L' ? (full * limit) / 100 : (limit * 100) / full;
 }
 
 /** The low and high levels as rules on the tank's amounts. */
-export const levelTimelines = (
-  levels: Levels,
-  full: number | null,
-): Timeline[] =>
-  timelinesOf([
+export function levelTimelines(
+  settings: TankSettings,
+  unit: AmountUnit,
+): Timeline[] {
+  const full = fullAmountOf(settings.setup, unit);
+  return timelinesOf([
     {
       start: -Infinity,
       rules: SIDES.flatMap(side => {
-        const limit = amountAtLevel(levels, side, full);
+        const limit = amountAtLevel(settings, side, unit);
         return limit ? beyond(side, limit) : [];
       }),
-      marginOf: ({side, limit}) => limit * marginShare(levels, side),
+      // A margin never reaches past full or empty, or an alert could not end.
+      marginOf: ({side, limit}) =>
+        full === null
+          ? limit * MARGIN_SHARE[side]
+          : Math.max(
+              0,
+              Math.min(
+                full * MARGIN,
+                (side === 'low' ? full - limit : limit) / 2,
+              ),
+            ),
     },
   ]);
+}

@@ -8,19 +8,28 @@ import {tankFigures} from './state';
 
 const REMIND_AT = 9 * HOUR;
 
-/** For the day that each tank should run low. */
-export function lowSoonReminders(state: RootState): Reminder[] {
-  const {title, body} = strings.tanks.lowSoon;
-  return Object.entries(tankFigures.all(state)).flatMap(([serial, {lowAt}]) => {
+const morningOf = (time: number | null) =>
+  time && startOfDay(time, localZone()) + REMIND_AT;
+
+/** For the day that each tank should run low, the day to order, and the end of a filling. */
+export const selectReminders = (state: RootState): Reminder[] =>
+  Object.entries(tankFigures.all(state)).flatMap(([serial, figures]) => {
     const device = devices.one(state, serial);
-    return device && lowAt !== null
-      ? {
-          id: `${serial}/tank/lowSoon`,
-          serial,
-          title: strings.alerts.noticeTitle(device.name, title),
-          body,
-          at: startOfDay(lowAt, localZone()) + REMIND_AT,
-        }
-      : [];
+    const times = [
+      ['lowSoon', morningOf(figures.lowAt)],
+      ['order', morningOf(figures.orderBy)],
+      ['nearlyFull', state.tankFillings[serial]?.warnAt],
+    ] as const;
+    return times.flatMap(([name, at]) => {
+      const {title, body} = strings.tanks.reminders[name];
+      return device && at
+        ? {
+            id: `${serial}/tank/${name}`,
+            serial,
+            title: strings.alerts.noticeTitle(device.name, title),
+            body,
+            at,
+          }
+        : [];
+    });
   });
-}

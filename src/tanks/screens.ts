@@ -1,10 +1,12 @@
 import type {Screens} from 'runtime/routes';
 import {strings} from 'strings';
+import {TankMonthsScreen} from './report/TankMonthsScreen';
 import {TankScreen} from './report/TankScreen';
 import {TankSetupScreen} from './setup/TankSetupScreen';
 
 type TanksRoutes = {
   Tank: {serial: string};
+  TankMonths: {serial: string};
   TankSetup: {serial: string};
 };
 
@@ -17,6 +19,10 @@ export const tanksScreens: Screens<TanksRoutes> = {
     component: TankScreen,
     // iOS's swipe back would take a pan of the chart for its own.
     options: {title: strings.tanks.title, gestureResponseDistance: 16},
+  },
+  TankMonths: {
+    component: TankMonthsScreen,
+    options: {title: strings.tanks.months.title},
   },
   TankSetup: {
     component: TankSetupScreen,

@@ -1,30 +1,42 @@
 /** What the store alone says about a tank. Nothing here reads history. */
-import {
-  contentsOf,
-  geometryOf,
-  type Contents,
-  type Figure,
-} from 'analysis/tanks';
+import {geometryOf, type TankOptions} from 'analysis/tanks';
 import {converter} from 'analysis/units';
 import {mainReading, selectFamily} from 'devices/families';
 import {tank} from 'devices/families/tank';
 import {isOldReading} from 'devices/health';
-import type {Reading} from 'protocol/replies';
-import type {RootState} from 'runtime/context';
-import {ok} from 'tools/result';
-import {DAY} from 'tools/time';
+import {devices} from 'devices/state';
+import {selectReadings} from 'history/readings';
+import {
+  selectCalibrations,
+  selectDeviceTime,
+  selectDeviceZone,
+  selectPlan,
+} from 'history/selectors';
 import {type AlertKind, describeAlert} from 'monitors/alerts/kinds';
 import {selectOpenAlerts} from 'monitors/alerts/selectors';
+import type {Reading} from 'protocol/replies';
+import type {RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
-import {selectDeviceTime, selectPlan} from 'history/selectors';
-import {selectReadings} from 'history/readings';
-import {DEFAULT_SETTINGS, tankFigures, tankSettings} from './state';
+import {fail} from 'tools/result';
+import {DAY, MINUTE} from 'tools/time';
+import {
+  DEFAULT_SETTINGS,
+  type LiveFilling,
+  type TankFigures,
+  tankFigures,
+  tankSettings,
+} from './state';
 
-/** The last week's use is good for today's level until it is this old. */
-const USE_HOLDS_FOR = DAY;
+/** A level that lags the polls by more than this is shown with its time. */
+const LIVE_WITHIN = 10 * MINUTE;
+const ESTIMATE_HOLDS_FOR = 2 * DAY;
 
 export const selectIsTank = (state: RootState, serial: string) =>
   selectFamily(state, serial).useCase === 'tank';
+
+/** The tanks whose use is added up. */
+export const selectTankSerials = (state: RootState) =>
+  Object.keys(devices.all(state)).filter(serial => selectIsTank(state, serial));
 
 export const selectTankSettings = (state: RootState, serial: string) =>
   tankSettings.one(state, serial) ?? DEFAULT_SETTINGS;
@@ -56,8 +68,30 @@ export function selectLevelReading(
 ): Reading | undefined {
   const all = selectCandidates(state, serial);
   const lengths = measured ? all.filter(({unit}) => isLength(unit)) : [];
-  return mainReading(tank.id, lengths.length > 0 ? lengths : all);
+  const reading = mainReading(tank.id, lengths.length > 0 ? lengths : all);
+  const {gallon} = selectTankSettings(state, serial);
+  return reading?.unit === 'gal' && gallon
+    ? {...reading, unit: gallon}
+    : reading;
 }
+
+/** How a reading of this tank is analysed. Figures are as of its last reading, however old. */
+export const selectTankOptions = (
+  state: RootState,
+  serial: string,
+  {key, unit}: Reading,
+): TankOptions => ({
+  setup: selectTankSettings(state, serial).setup,
+  unit,
+  offsets: selectCalibrations(state, serial, key),
+  zone: selectDeviceZone(state, serial),
+});
+
+/** The key of the reading that the tank's panel shows, which then needs no card of its own. */
+export const selectDrawnReading = (state: RootState, serial: string) =>
+  selectIsTank(state, serial) && tankFigures.one(state, serial)?.contents.ok
+    ? selectLevelReading(state, serial)?.key
+    : undefined;
 
 export const TANK_ALERTS: AlertKind[] = ['tankLevel', 'fastFall', 'leak'];
 
@@ -70,49 +104,31 @@ export const selectTankAlerts = (state: RootState, serial: string) =>
     }))
     .sort((a, b) => Number(b.tone === 'alarm') - Number(a.tone === 'alarm'));
 
-export interface TankNow {
-  contents: Figure<Contents>;
+export interface TankNow extends TankFigures {
   /** The time of the figures, where they are not live. */
   asOf: number | null;
-  /** Left out until the history has been analysed. */
-  perDay?: Figure<number>;
-  daysLeft?: Figure<number>;
-  lowAt?: number | null;
-  unsteady?: boolean;
+  filling?: LiveFilling;
 }
 
-/** The live level with last week's use or, with no live level, the last analysis and its time. */
 export function selectTankNow(
   state: RootState,
   serial: string,
 ): TankNow | undefined {
   const figures = tankFigures.one(state, serial);
-  const status = state.presence[serial] ? state.statuses[serial] : undefined;
-  const level = state.liveLevels[serial];
-  if (
-    !status ||
-    !level ||
-    isOldReading(status, selectDeviceTime(state, serial, Date.now()))
-  ) {
+  if (!figures || figures.asOf === null) {
     return figures;
   }
-  const {setup} = selectTankSettings(state, serial);
-  const contents = contentsOf(setup, level);
-  const lag = status.readingAt - (figures?.asOf ?? -Infinity);
-  if (!figures || lag > USE_HOLDS_FOR) {
-    return {contents, asOf: null};
+  const now = selectDeviceTime(state, serial, Date.now());
+  const status = state.presence[serial] ? state.statuses[serial] : undefined;
+  if (
+    status &&
+    !isOldReading(status, now) &&
+    typeof selectLevelReading(state, serial)?.value === 'number' &&
+    status.readingAt - figures.asOf <= LIVE_WITHIN
+  ) {
+    return {...figures, asOf: null, filling: state.tankFillings[serial]};
   }
-  if (level.lone && lag <= 0) {
-    return {...figures, asOf: null};
-  }
-  const {perDay, daysLeft} = figures;
-  return {
-    ...figures,
-    contents,
-    asOf: null,
-    daysLeft:
-      contents.ok && daysLeft.ok && perDay.ok
-        ? ok(contents.value.usable / perDay.value)
-        : daysLeft,
-  };
+  return now - figures.asOf > ESTIMATE_HOLDS_FOR
+    ? {...figures, daysLeft: fail('tooOld'), hoursLeft: null}
+    : figures;
 }

@@ -4,24 +4,32 @@ import {
   type StateFromReducersMapObject,
 } from '@reduxjs/toolkit';
 import {NO_SETUP, tankSetupSchema} from 'analysis/tanks/setup';
-import type {Missing} from 'analysis/tanks/types';
+import type {Filling, Missing} from 'analysis/tanks/types';
+import {GALLONS} from 'analysis/units';
 import {deviceRemoved} from 'devices/state';
+import deepEqual from 'fast-deep-equal';
 import {strings} from 'strings';
-import {defineTable} from 'storage/table';
+import {defineListTable, defineTable, migration} from 'storage/table';
 import {z} from 'zod';
 
-const amountUnit = z.enum(['L', '%']);
-
-const settingsSchema = z.object({
+const settingsV1 = z.object({
   setup: tankSetupSchema,
-  /** A spell beyond a level that was over by then raises nothing. */
+  /** When the setup or a level last changed. What was over by then raises nothing. */
   savedAt: z.number().optional(),
-  /** In percent of the volume, or in litres where the capacity is unknown. */
+  /** In percent of the volume, or in litres. */
   levels: z.object({
-    unit: amountUnit,
+    unit: z.enum(['L', '%']),
     low: z.number().nullable(),
     high: z.number().nullable(),
   }),
+});
+
+const settingsSchema = settingsV1.extend({
+  /** What the device means by a plain `gal`. */
+  gallon: z.enum(GALLONS).optional(),
+  truckLitres: z.number().optional(),
+  /** From an order to its delivery. */
+  leadDays: z.number().optional(),
 });
 export type TankSettings = z.output<typeof settingsSchema>;
 export type Levels = TankSettings['levels'];
@@ -34,12 +42,48 @@ export const DEFAULT_SETTINGS: TankSettings = {
 
 export const tankSettings = defineTable({
   name: 'tankSettings',
-  version: 1,
+  version: 2,
   schema: settingsSchema,
-  merge: (mine: TankSettings, theirs: TankSettings) =>
-    mine.setup.shape === 'none' && theirs.setup.shape !== 'none'
-      ? theirs
-      : mine,
+  migrations: [
+    migration(
+      {table: 'tankSettings', version: 1, schema: settingsV1},
+      (old): TankSettings => old,
+    ),
+  ],
+  /** A restore fills in what this phone was never told. */
+  merge: (mine: TankSettings, theirs: TankSettings): TankSettings => ({
+    ...theirs,
+    ...mine,
+    ...(mine.setup.shape === 'none' && {
+      setup: {
+        ...theirs.setup,
+        ...(mine.setup.quietHours && {quietHours: mine.setup.quietHours}),
+      },
+    }),
+  }),
+  take(mine: TankSettings, theirs: TankSettings, now: number): TankSettings {
+    const taken = {...mine, ...theirs, savedAt: mine.savedAt};
+    return deepEqual(taken, {savedAt: undefined, ...mine})
+      ? mine
+      : {...taken, savedAt: now};
+  },
+});
+
+const billSchema = z.object({
+  /** The refill's times when the bill was entered. A later sync may move them a little. */
+  start: z.number(),
+  end: z.number(),
+  /** Null takes an earlier entry back. */
+  litres: z.number().nullable(),
+  savedAt: z.number(),
+});
+
+/** What was billed for refills. The latest entry for a refill counts. */
+export const tankBills = defineListTable({
+  name: 'tankBills',
+  version: 1,
+  itemSchema: billSchema,
+  timeOf: ({savedAt}) => savedAt,
 });
 
 const figure = <Value>(value: z.ZodType<Value>) =>
@@ -51,7 +95,7 @@ const figure = <Value>(value: z.ZodType<Value>) =>
     }),
   ]);
 
-const figuresSchema = z.object({
+const figuresV1 = z.object({
   asOf: z.number().nullable(),
   contents: figure(
     z.object({
@@ -69,35 +113,53 @@ const figuresSchema = z.object({
   /** When the tank should be down to its low level. */
   lowAt: z.number().nullable(),
 });
+
+const figuresSchema = figuresV1.extend({
+  /** Given for a tank that is pumped daily, in place of `daysLeft`. */
+  hoursLeft: z.number().nullable(),
+  /** The last moment at which an order comes before the tank is low. */
+  orderBy: z.number().nullable(),
+  /** When there should be room for a truck's load. */
+  fitsAt: z.number().nullable(),
+});
 export type TankFigures = z.infer<typeof figuresSchema>;
 
-/** The last analysis of each tank, so that lists need no history. */
+/** Each tank's level and estimates as of its last reading, so that lists need no history. */
 export const tankFigures = defineTable({
   name: 'tankFigures',
-  version: 1,
+  version: 2,
   derived: true,
   schema: figuresSchema,
+  migrations: [
+    migration(
+      {table: 'tankFigures', version: 1, schema: figuresV1},
+      (old): TankFigures => ({
+        ...old,
+        hoursLeft: null,
+        orderBy: null,
+        fitsAt: null,
+      }),
+    ),
+  ],
 });
 
-/** The middle one of a tank's latest polls. */
-interface LiveLevel {
-  value: number;
-  unit: string;
-  /** Too few different readings to outvote a spike. */
-  lone: boolean;
+/** A filling that polls show. Its times are on the phone's clock. */
+export interface LiveFilling extends Filling {
+  /** When to warn that the tank is nearly full. */
+  warnAt: number | null;
 }
 
-export const liveLevelChanged = createAction<{
+export const fillingChanged = createAction<{
   serial: string;
-  level: LiveLevel | undefined;
-}>('tanks/liveLevelChanged');
+  filling: LiveFilling | undefined;
+}>('tanks/fillingChanged');
 
-const liveLevels = createReducer(
-  {} as Record<string, LiveLevel | undefined>,
+const tankFillings = createReducer(
+  {} as Record<string, LiveFilling | undefined>,
   builder =>
     builder
-      .addCase(liveLevelChanged, (state, {payload}) => {
-        state[payload.serial] = payload.level;
+      .addCase(fillingChanged, (state, {payload}) => {
+        state[payload.serial] = payload.filling;
       })
       .addCase(deviceRemoved, (state, {payload}) => {
         delete state[payload.serial];
@@ -106,10 +168,11 @@ const liveLevels = createReducer(
 
 export const reducers = {
   tankSettings: tankSettings.reducer,
+  tankBills: tankBills.reducer,
   tankFigures: tankFigures.reducer,
-  liveLevels,
+  tankFillings,
 };
-export const tables = [tankSettings, tankFigures];
+export const tables = [tankSettings, tankBills, tankFigures];
 
 declare module 'runtime/context' {
   interface RootState extends StateFromReducersMapObject<typeof reducers> {}

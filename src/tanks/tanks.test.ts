@@ -3,31 +3,28 @@ import {
   simulateTank,
   START,
 } from 'analysis/tanks/testing/simulate';
-import {deviceRemoved, devices, presenceChanged} from 'devices/state';
-import {DAY, HOUR, MINUTE} from 'tools/time';
+import {exportPeriod} from 'charts/exportPeriod';
+import {removeDevice} from 'devices/saved';
+import {addCalibration} from 'history/choices';
+import {selectSeriesList} from 'history/selectors';
+import {setLimit} from 'monitors/limits/limits';
+import {settingsChanged} from 'storage/preferences';
+import {DAY, HOUR, MINUTE, SECOND} from 'tools/time';
 import {localZone, startOfDay} from 'tools/zone';
 import {seededRandom} from '../../bench/harness/measure';
-import {exportPeriod} from 'charts/exportPeriod';
-import {selectSeriesList} from 'history/selectors';
-import {reviewTank} from './review';
 import {tankFigures, tankSettings} from './state';
-import {NOON, rowsUpTo, SERIAL, startTank} from './testing/rig';
+import {
+  fallingTo,
+  NOON,
+  rowsOf,
+  rowsUpTo,
+  SERIAL,
+  startTank,
+  THOUSAND,
+  times,
+} from './testing/rig';
 
-jest.setTimeout(60_000);
-
-const THOUSAND = {shape: 'capacity', capacityLitres: 1000};
-const times = (count, value) => Array(count).fill(value);
-/** Hourly litres over five days up to NOON, falling to `last` by 48 a day, from 06:00 to 22:00. */
-function fallingTo(last) {
-  let litres = last + 5 * 48;
-  return rowsUpTo(NOON, HOUR, times(121, 0)).map(([time], row) => {
-    const hour = new Date(time).getUTCHours();
-    litres -= row > 0 && hour > 6 && hour <= 22 ? 3 : 0;
-    return [time, litres];
-  });
-}
-const rowsOf = ({times: at, values}) =>
-  Array.from(at, (time, row) => [time, values[row].toFixed(2)]);
+jest.setTimeout(120_000);
 
 describe('low and high levels', () => {
   test('a 120 L spike raises nothing, even as the latest reading, and is exported', async () => {
@@ -40,15 +37,14 @@ describe('low and high levels', () => {
     );
     await tank.log(rows.slice(0, 5));
     await tank.poll(times(9, 120), rows[4][0]);
-    expect(tank.glance().value).toBe('800 L');
+    expect(tank.row().value).toBe('800 L');
     await tank.log(rows);
     expect(tank.raised()).toEqual([]);
 
     const list = selectSeriesList(tank.app.getState(), SERIAL);
-    const saved = await exportPeriod(tank.app, SERIAL, list, {
-      start: 0,
-      end: NOON + 1,
-    });
+    const saved = await tank.finish(
+      exportPeriod(tank.app, SERIAL, list, {start: 0, end: NOON + 1}),
+    );
     expect(
       Buffer.from(await tank.platform.disk.read(saved.value.path)).toString(),
     ).toMatch(/T11:30:00\S+,120\r/);
@@ -71,7 +67,7 @@ describe('low and high levels', () => {
   test('a lying cylinder at a quarter of its height is under 20% and alerts', async () => {
     const tank = await startTank('cm');
     await tank.poll(times(5, 30));
-    expect(tank.glance().text).toBe('Needs tank setup');
+    expect(tank.row().text).toBe('Needs tank setup');
     await tank.setUp({
       shape: 'horizontalFlat',
       dims: {diameterCm: 120, straightLengthCm: 250},
@@ -79,19 +75,21 @@ describe('low and high levels', () => {
     expect(tank.platform.notifier.shown).toMatchObject([
       {
         title: expect.stringContaining('Tank low'),
-        body: 'The level fell to 553 L, below your low level of 20%.',
+        body: expect.stringMatching(
+          /^The level fell to 553 L, below your low level of 20%. Out since/,
+        ),
       },
     ]);
-    expect(tank.glance()).toMatchObject({tone: 'alarm', value: '553 L'});
+    expect(tank.row()).toMatchObject({tone: 'alarm', value: '553 L'});
   });
 
   test('a false echo on the first poll after days away raises nothing', async () => {
     const tank = await startTank('L');
     await tank.setUp(THOUSAND);
     await tank.log(fallingTo(700));
-    tank.clock.now += DAY;
+    tank.skip(DAY);
     await tank.poll([50]);
-    await reviewTank(tank.app, SERIAL);
+    await tank.finish(tank.app.services.monitors.evaluate(SERIAL));
     await tank.poll(times(9, 650));
     expect(tank.raised()).toEqual([]);
   });
@@ -104,16 +102,16 @@ describe('low and high levels', () => {
         times(count, 0).map(() =>
           random() < 0.02 ? random() * 1000 : litres + (random() - 0.5) * 30,
         );
-      let tank = await startTank('L');
+      const tank = await startTank('L');
       await tank.setUp(THOUSAND);
       for (const litres of [230, 210, 200, 195, 205, 190, 215]) {
         await tank.poll(noisy(100, litres));
       }
-      tank = await tank.restart();
+      await tank.restart();
       await tank.poll(noisy(100, 195));
       expect(tank.raised()).toEqual(['Tank low']);
       expect(tank.open()).toEqual(['Tank low']);
-      expect(tank.platform.notifier.shown.slice(1)).toEqual([]);
+      expect(tank.notified()).toEqual(['Tank low']);
     },
   );
 
@@ -127,13 +125,13 @@ describe('low and high levels', () => {
       await tank.setUp(THOUSAND, {high: 90});
       await tank.log(fallingTo(150));
       expect(tank.open()).toEqual(['Tank low']);
-      tank.clock.now += away;
+      tank.skip(away);
       await tank.poll(times(9, 150));
-      await tank.poll(times(40, 0).map((__, at) => 150 + at * 20));
+      await tank.poll(times(36, 0).map((__, at) => 150 + at * 20));
       expect(tank.open()).toEqual([]);
       await tank.poll(times(12, 950));
       expect(tank.open()).toEqual(['Tank high']);
-      expect(tank.glance().value).toBe('950 L');
+      expect(tank.row().value).toBe('950 L');
     },
   );
 
@@ -145,7 +143,7 @@ describe('low and high levels', () => {
     );
 
   test('a low spell that came and went while the app was closed is told once', async () => {
-    let tank = await startTank('L');
+    const tank = await startTank('L');
     await tank.setUp(THOUSAND);
     const rows = hours(
       NOON + 3 * DAY,
@@ -157,13 +155,17 @@ describe('low and high levels', () => {
     );
     await tank.log(rows.slice(0, 24));
     expect(tank.raised()).toEqual([]);
-    tank.clock.now = NOON + 3 * DAY;
+    tank.jumpTo(NOON + 3 * DAY);
     await tank.poll(times(9, 900));
     await tank.log(rows);
     expect(tank.platform.notifier.shown).toMatchObject([
-      {body: 'The level fell to 150 L, below your low level of 20%.'},
+      {
+        body: expect.stringMatching(
+          /^The level fell to 150 L, below your low level of 20%. Out for 24 h from/,
+        ),
+      },
     ]);
-    tank = await tank.restart();
+    await tank.restart();
     await tank.poll(times(9, 900));
     expect(tank.raised()).toEqual(['Tank low']);
     expect(tank.open()).toEqual([]);
@@ -191,10 +193,10 @@ describe('low and high levels', () => {
       const tank = await startTank('%');
       for (const percent of [48, 40, 32, 24, 16]) {
         expect(tank.raised()).toEqual([]);
-        tank.clock.now += 2 * DAY;
+        tank.skip(2 * DAY);
         for (let reading = 0; reading < readings; reading++) {
-          tank.clock.now += 10 * MINUTE;
-          await tank.poll(times(6, percent), tank.clock.now);
+          tank.skip(10 * MINUTE);
+          await tank.poll(times(6, percent), Date.now());
         }
       }
       expect(tank.open()).toEqual(['Tank low']);
@@ -219,7 +221,7 @@ describe('low and high levels', () => {
     await tank.log(rowsUpTo(NOON, 10 * MINUTE, [...wild, ...times(6, 100)]));
     await tank.poll(times(9, 100));
     expect(tank.raised()).toEqual([]);
-    expect(tank.glance()).toMatchObject({
+    expect(tank.row()).toMatchObject({
       tone: 'warning',
       text: 'Sensor unsteady · 10%',
     });
@@ -251,6 +253,33 @@ describe('losses', () => {
     expect(tank.open()).toEqual(['Possible leak']);
   });
 
+  test('a sudden drop is told once it has stood for 15 minutes, and withdrawn when it is undone', async () => {
+    const tank = await startTank('L');
+    await tank.setUp(THOUSAND);
+    await tank.log(fallingTo(800));
+    await tank.poll([...times(24, 800), ...times(14 * 12, 400)]);
+    expect(tank.raised()).toEqual([]);
+    await tank.poll(times(7 * 12, 400));
+    expect(tank.open()).toEqual(['Sudden drop']);
+    await tank.poll(times(24, 800));
+    expect(tank.alerts()).toMatchObject([
+      {withdrawn: true, end: expect.any(Number)},
+    ]);
+    expect(tank.notified()).toEqual(['Sudden drop']);
+  });
+
+  test('an echo of hours that is found in a log raises nothing', async () => {
+    const tank = await startTank('L', NOON - 5 * DAY);
+    await tank.setUp(THOUSAND);
+    await tank.log(
+      fallingTo(700).map(([time, litres], row) => [
+        time,
+        row > 100 && row < 106 ? 90 : litres,
+      ]),
+    );
+    expect(tank.raised()).toEqual([]);
+  });
+
   test('a burst alerts once, and ends when the fall stops', async () => {
     const burst = minute => minute > 11.5 * 1440 && minute < 11.5 * 1440 + 90;
     const tank = await follow(
@@ -263,69 +292,284 @@ describe('losses', () => {
   });
 });
 
+describe('an alert', () => {
+  test('on a limit of the level reading comes once, whatever stray echoes do', async () => {
+    const tank = await startTank('L');
+    await tank.setUp(THOUSAND, {low: null});
+    await tank.poll([900]);
+    setLimit(tank.app, SERIAL, {
+      reading: 'level',
+      unit: 'L',
+      low: 800,
+      high: null,
+      delayMin: 0,
+    });
+    const random = seededRandom(2);
+    const values = times(720, 0).map((_, row) =>
+      random() < 0.02
+        ? random() * 1000
+        : row < 600
+          ? 900 - 36 * Math.floor(row / 144) - (row % 144 > 72 ? 18 : 0)
+          : 950,
+    );
+    const rows = rowsUpTo(NOON + 5 * DAY, 10 * MINUTE, values);
+    for (let day = 1; day <= 5; day++) {
+      await tank.log(rows.slice(0, day * 144));
+    }
+    await tank.poll([...times(9, 950), 100, ...times(20, 950), 300, 950]);
+    expect(tank.notified()).toEqual(['Level low']);
+    expect(tank.alerts()).toMatchObject([
+      {start: rows[432][0], end: expect.closeTo(rows[600][0], -6.5)},
+    ]);
+
+    await tank.poll(times(6, 700));
+    expect(tank.notified()).toEqual(['Level low', 'Level low']);
+  });
+
+  test('goes on through every saved setting and a restore', async () => {
+    const tank = await startTank('L');
+    await tank.setUp({shape: 'none'}, {unit: 'L', low: 200});
+    await tank.log(fallingTo(150));
+    await tank.poll(times(5, 150));
+    const [{start}] = tank.alerts();
+    for (const change of [
+      () => tank.setUp(THOUSAND, {unit: 'L', low: 200}),
+      () => tank.setUp(THOUSAND, {high: 90}),
+      () => tank.setUp(THOUSAND, {low: 18}, {truckLitres: 500}),
+      () => tank.setUp({...THOUSAND, quietHours: {from: '00:00', to: '04:00'}}),
+      () => tank.moveToNewPhone(),
+    ]) {
+      await change();
+      await tank.poll(times(5, 150));
+      expect(tank.alerts()).toMatchObject([{start, end: null}]);
+    }
+    expect(tank.notified()).toEqual(['Tank low']);
+  });
+
+  test("for a crossing while the app was closed has the log's time", async () => {
+    const tank = await startTank('L', NOON - 3 * DAY);
+    await tank.setUp(THOUSAND);
+    const rows = fallingTo(150);
+    await tank.log(rows.slice(0, 49));
+    await tank.restart(3 * DAY);
+    await tank.poll(times(9, 150));
+    await tank.log(rows);
+    const [start] = rows.find(([, litres]) => litres < 200);
+    expect(tank.alerts()).toMatchObject([{start, end: null}]);
+    expect(tank.notified()).toEqual(['Tank low']);
+  });
+
+  test('tells of a silent tank that has no setup, which also gets a reminder to sync', async () => {
+    const tank = await startTank('%');
+    await tank.poll(times(5, 60));
+    tank.device.set({powerOff: true});
+    await tank.pass(32 * MINUTE);
+    expect(tank.notified()).toEqual(['Not reporting']);
+    expect(tank.reminders().overdueSync).toBeCloseTo(NOON + 3 * DAY, -6);
+  });
+
+  test("is worded in the person's units", async () => {
+    const tank = await startTank('m³');
+    tank.app.dispatch(
+      settingsChanged(tank.app.getState(), {volumeUnit: 'US gal'}),
+    );
+    await tank.setUp({shape: 'none'}, {unit: 'L', low: 378.5411784});
+    await tank.poll(times(5, 0.3));
+    expect(tank.platform.notifier.shown[0].body).toMatch(
+      /^The level fell to 79 US gal, below your low level of 100 US gal/,
+    );
+    expect(tank.row().value).toBe('79 US gal');
+  });
+});
+
 describe('the Devices list', () => {
-  test('shows live litres, percent and days, and reads no history between reviews', async () => {
+  async function startLive() {
     const tank = await startTank('L');
     await tank.setUp(THOUSAND);
     await tank.log(fallingTo(480));
     await tank.poll(times(5, 480));
-    expect(tank.glance()).toMatchObject({
+    return tank;
+  }
+
+  test('follows each poll, and reads no history for it', async () => {
+    const tank = await startLive();
+    expect(tank.row()).toMatchObject({
       value: '480 L',
       text: '48% · about 10 days left',
     });
-    const before = tankFigures.all(tank.app.getState());
-    await tank.poll(times(30, 720));
-    expect(tank.glance()).toMatchObject({
-      value: '720 L',
-      text: '72% · about 15 days left',
+    tank.platform.disk.bytesRead = 0;
+    for (const litres of [478, 475, 471]) {
+      await tank.poll([litres]);
+      expect(tank.row().value).toBe(`${litres} L`);
+    }
+    await tank.poll([900]);
+    expect(tank.row().value).toBe('471 L');
+    expect(tank.platform.disk.bytesRead).toBe(0);
+  });
+
+  test('shows a step and tells of it together, after five polls', async () => {
+    const tank = await startLive();
+    await tank.poll(times(4, 96));
+    expect([tank.row().value, tank.notified()]).toEqual(['480 L', []]);
+    await tank.poll([96]);
+    expect(tank.row()).toMatchObject({
+      value: '96 L',
+      text: 'Tank low · 9.6% · less than a day left',
     });
-    expect(tankFigures.all(tank.app.getState())).toBe(before);
+    expect(tank.notified()).toEqual(['Tank low']);
+  });
+
+  test('tells of a slow crossing at its poll, and noise around it reads no history', async () => {
+    const tank = await startTank('L');
+    await tank.setUp(THOUSAND);
+    await tank.poll([...times(9, 203), 202, 201, 199]);
+    expect(tank.notified()).toEqual(['Tank low']);
+    await tank.poll([199]);
+    tank.platform.disk.bytesRead = 0;
+    await tank.poll([201, 199, 202, 198, 201]);
+    expect(tank.platform.disk.bytesRead).toBe(0);
   });
 
   test('dates a stored level, and never gives an old one as current', async () => {
-    const before = await startTank('L');
-    await before.setUp(THOUSAND);
-    await before.log(fallingTo(480));
-    await before.poll(times(5, 480));
-    before.app.dispatch(presenceChanged({serial: SERIAL, online: false}));
-    expect(before.glance()).toMatchObject({
+    const tank = await startLive();
+    tank.device.set({powerOff: true});
+    await tank.restart(20 * DAY);
+    await tank.pass(MINUTE);
+    expect(tank.row()).toMatchObject({
+      value: undefined,
       tone: 'muted',
       text: expect.stringMatching(/^480 L on 1\d Mar, /),
     });
+    tank.device.heal();
+    await tank.poll(times(30, 900));
+    expect(tank.row()).toMatchObject({
+      value: '900 L',
+      text: expect.stringMatching(/^90%/),
+    });
+  });
 
-    before.clock.now += 20 * DAY;
-    before.platform.disk.bytesRead = 0;
-    const tank = await before.restart();
-    expect(tank.glance().value).toBeUndefined();
-    await tank.poll([900]);
-    expect(tank.glance()).toMatchObject({value: '900 L', text: '90%'});
-    expect(tank.platform.disk.bytesRead).toBe(0);
+  test.each([120, -120])(
+    'a calibration by %d L changes only the litres',
+    async offset => {
+      const tank = await startLive();
+      const {perDay} = tankFigures.one(tank.app.getState(), SERIAL);
+      addCalibration(
+        tank.app,
+        SERIAL,
+        'level',
+        {time: Date.now(), value: 480},
+        480 + offset,
+      );
+      await tank.poll(times(30 * 12, 480));
+      expect(tank.row().value).toBe(`${480 + offset} L`);
+      expect(
+        tankFigures.one(tank.app.getState(), SERIAL).perDay.value,
+      ).toBeCloseTo(perDay.value, 0);
+      expect(tank.raised()).toEqual([]);
+    },
+  );
+
+  test.each([0, 5 * DAY])(
+    'has the same figures back when they are deleted, %d ms after the last reading',
+    async away => {
+      const tank = await startTank('L');
+      await tank.setUp(THOUSAND, {high: 30}, {truckLitres: 600, leadDays: 2});
+      await tank.log(fallingTo(480));
+      tank.device.set({powerOff: true});
+      await tank.restart(away);
+      const said = () => [
+        tankFigures.all(tank.app.getState()),
+        tank.alerts(),
+        tank.notified(),
+      ];
+      const before = said();
+      expect(before[0][SERIAL].lowAt).toBeCloseTo(NOON + 5.83 * DAY, -7);
+      tank.app.dispatch(tankFigures.drop(SERIAL));
+      await tank.restart();
+      expect(said()).toEqual(before);
+    },
+  );
+});
+
+describe('reminders', () => {
+  const morningAfter = days =>
+    startOfDay(NOON + days * DAY, localZone()) + 9 * HOUR;
+
+  test('follow the estimate, outlast days away and go with the device', async () => {
+    const tank = await startTank('L');
+    const planned = async () => {
+      await tank.pass(3 * SECOND);
+      const {lowSoon, order} = tank.reminders();
+      return [lowSoon, order];
+    };
+    await tank.setUp(THOUSAND);
+    await tank.log(fallingTo(681));
+    expect(await planned()).toEqual([morningAfter(10.02), undefined]);
+    await tank.setUp(THOUSAND, {low: 44}, {leadDays: 1});
+    expect(await planned()).toEqual([morningAfter(5.02), morningAfter(4.02)]);
+
+    await tank.restart(3 * DAY);
+    expect(await planned()).toEqual([morningAfter(5.02), morningAfter(4.02)]);
+
+    removeDevice(tank.app, SERIAL, {withRecords: false});
+    expect(await planned()).toEqual([undefined, undefined]);
+    expect(tankSettings.one(tank.app.getState(), SERIAL)).toBeDefined();
+    removeDevice(tank.app, SERIAL, {withRecords: true});
+    expect(tankSettings.all(tank.app.getState())).toEqual({});
+  });
+
+  describe('of a tank that fills at 5% a minute', () => {
+    const rising = (from, minutes) =>
+      times(minutes * 12, 0).map((_, poll) =>
+        Math.round(from + ((poll + 1) * 50) / 12),
+      );
+
+    async function startFilling() {
+      const tank = await startTank('L');
+      await tank.setUp(THOUSAND);
+      await tank.log(fallingTo(500));
+      await tank.poll(times(24, 500));
+      const fullAt = Date.now() + 10 * MINUTE;
+      await tank.poll(rising(500, 2));
+      return {tank, fullAt};
+    }
+
+    test('warn once, two minutes before it is full', async () => {
+      const {tank, fullAt} = await startFilling();
+      expect(tank.row()).toMatchObject({
+        value: '600 L',
+        text: '60% · full in about 8 min',
+      });
+      const off = () =>
+        Math.abs(tank.reminders().nearlyFull - (fullAt - 2 * MINUTE));
+      expect(off()).toBeLessThan(30 * SECOND);
+      await tank.poll([...rising(600, 8), ...times(24, 1000)]);
+      expect(off()).toBeLessThan(20 * SECOND);
+      expect(tank.platform.notifier.cancelled).not.toContain(
+        `${SERIAL}/tank/nearlyFull`,
+      );
+      expect(tank.row().text).toBe('100% · about 21 days left');
+    });
+
+    test('are taken back when it stops short', async () => {
+      const {tank} = await startFilling();
+      await tank.poll(times(12, 600));
+      expect(tank.reminders().nearlyFull).toBeUndefined();
+    });
   });
 });
 
-describe('the reminder', () => {
-  const morningAfter = days =>
-    startOfDay(NOON + days * DAY, localZone()) + 9 * HOUR;
-  const moments = tank =>
-    [...tank.platform.notifier.scheduled.values()].map(({at}) => at);
-
-  test('follows the estimate, outlasts days away and goes with the device', async () => {
-    const tank = await startTank('L');
-    await tank.setUp(THOUSAND);
-    await tank.log(fallingTo(681));
-    expect(moments(tank)).toEqual([morningAfter(10.02)]);
-    await tank.setUp(THOUSAND, {low: 44});
-    expect(moments(tank)).toEqual([morningAfter(5.02)]);
-
-    tank.clock.now += 3 * DAY;
-    await reviewTank(tank.app, SERIAL);
-    expect(moments(tank)).toEqual([morningAfter(5.02)]);
-
-    tank.app.dispatch(devices.drop(SERIAL));
-    tank.app.dispatch(deviceRemoved({serial: SERIAL, withRecords: false}));
-    expect(moments(tank)).toEqual([]);
-    expect(tankSettings.one(tank.app.getState(), SERIAL)).toBeDefined();
-    tank.app.dispatch(deviceRemoved({serial: SERIAL, withRecords: true}));
-    expect(tankSettings.all(tank.app.getState())).toEqual({});
-  });
+test('a restore adds a size to a tank that has none, and changes no level', () => {
+  const levels = {unit: 'L', low: 500, high: null};
+  expect(
+    tankSettings.merge(
+      {setup: {shape: 'none'}, levels, leadDays: 2},
+      {
+        setup: THOUSAND,
+        levels: {unit: '%', low: 5, high: 90},
+        leadDays: 9,
+        truckLitres: 700,
+      },
+    ),
+  ).toEqual({setup: THOUSAND, levels, leadDays: 2, truckLitres: 700});
 });

@@ -1,38 +1,59 @@
+import type {Display} from 'analysis/display';
 import type {
   AmountUnit,
   Contents,
   DayUse,
   Figure,
-  Inflow,
+  TankSetup,
 } from 'analysis/tanks';
 import {strings} from 'strings';
-import {formatNumber} from 'tools/format';
+import {formatDuration, formatNumber} from 'tools/format';
+import {MINUTE} from 'tools/time';
+import type {TankNow} from './selectors';
 
 const words = strings.tanks;
 
 export const unitOf = ({litres}: Contents): AmountUnit =>
   litres === null ? '%' : 'L';
 
-/** `2,480 L` or `62%` */
-export function amountText(amount: number, unit: AmountUnit, decimals = 0) {
-  const number = formatNumber(amount, decimals);
-  return unit === '%' ? `${number}%` : `${number} L`;
-}
+export const shapeName = (shape: TankSetup['shape']) =>
+  shape === 'capacity'
+    ? words.setup.tiles.capacity
+    : strings.tankFindings.shapes[shape];
 
-/** For use and rates, where a small amount needs its decimals. */
-export const flowText = (amount: number, unit: AmountUnit) =>
-  amountText(
-    amount,
-    unit,
-    amount >= 9.95 ? 0 : amount >= 0.095 || amount < 0.005 ? 1 : 2,
-  );
-
-export function daysLeftText(days: number): string {
+function daysLeftText(days: number): string {
   if (days < 1) {
     return days > 0 ? words.underADay : words.noneLeft;
   }
   return days > 365 ? words.overAYear : words.daysLeft(Math.round(days));
 }
+
+function fullInText(fullAt: number | null) {
+  if (fullAt === null) {
+    return words.filling.plain;
+  }
+  const minutes = Math.round((fullAt - Date.now()) / MINUTE);
+  return minutes < 1
+    ? words.filling.fullNow
+    : words.filling.fullIn(formatDuration(minutes * MINUTE));
+}
+
+/** When the tank will be full or, while it is not filling, how long its water lasts. */
+export function outlookText({filling, hoursLeft, daysLeft}: TankNow) {
+  if (filling) {
+    return fullInText(filling.fullAt);
+  }
+  if (hoursLeft !== null && hoursLeft > 0 && hoursLeft < 72) {
+    return words.hoursLeft(Math.round(hoursLeft));
+  }
+  return daysLeft.ok ? daysLeftText(daysLeft.value) : undefined;
+}
+
+/** More than the tank holds is not given in percent. */
+export const usedText = (amount: number, display: Display) =>
+  display.unit === '%' && amount >= 100
+    ? words.tankfuls(formatNumber(amount / 100, 1))
+    : display.rounded(amount);
 
 /** A figure in words, or the reason why there is none. */
 export const figureText = <Value>(
@@ -52,6 +73,3 @@ export function dayNote({used, partial, estimated}: DayUse) {
       ? words.use.estimated
       : undefined;
 }
-
-export const refillText = ({amount}: Inflow, unit: AmountUnit) =>
-  `+${amountText(amount, unit)}`;

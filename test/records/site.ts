@@ -13,7 +13,7 @@ import {readSeries} from 'history/read';
 import {saveLivePoints} from 'history/record';
 import {selectCalibrations, selectSeriesList} from 'history/selectors';
 import {takeDownloadedFile} from 'history/sources';
-import {tankSettings} from 'tanks/state';
+import {tankBills, tankSettings} from 'tanks/state';
 import {settingsChanged} from 'storage/preferences';
 import {MINUTE} from 'tools/time';
 
@@ -100,6 +100,11 @@ export async function makeRecords(app, setClock) {
     app.dispatch(devices.put(row.id, row));
     choose(app, row.id, {zone: '+02:00'});
   }
+  app.dispatch(
+    tankBills.put(TANK, [
+      {start: at(0), end: at(10), litres: 900, savedAt: at(20)},
+    ]),
+  );
   app.dispatch(
     tankSettings.put(TANK, {
       setup: {

@@ -1,7 +1,7 @@
 import {ColdChainPanel} from 'coldChain/coldChainPanel';
 import type {Family} from 'devices/families/family';
 import type {ComponentType} from 'react';
-import {TankPanel} from 'tanks/tankPanel';
+import {TankPanel} from 'tanks/panel/tankPanel';
 
 type Panel = ComponentType<{serial: string}>;
 

@@ -2,12 +2,13 @@ import {Text} from 'components';
 import {useAppNavigation, useAppSelector, useNow} from 'hooks';
 import {selectReadings} from 'history/readings';
 import {strings} from 'strings';
+import {selectDrawnReading} from 'tanks/selectors';
 import {SECOND} from 'tools/time';
 import deepEqual from 'fast-deep-equal';
 import {ReadingCard, ReadingGrid} from 'devices/readingCard';
 import {selectVerdict} from 'monitors/readingState';
 
-/** A card for every reading that the device last reported. */
+/** A card for every reading that the device last reported, except a tank's level while it is drawn. */
 export function ReadingCards({serial}: {serial: string}) {
   const navigation = useAppNavigation();
   const now = useNow(5 * SECOND);
@@ -20,9 +21,12 @@ export function ReadingCards({serial}: {serial: string}) {
       })),
     deepEqual,
   );
-  if (cards.length === 0) {
+  const drawn = useAppSelector(state => selectDrawnReading(state, serial));
+  const shown = cards.filter(({reading}) => reading.key !== drawn);
+  if (shown.length === 0) {
     return (
-      hasReported && (
+      hasReported &&
+      !drawn && (
         <Text tone="muted" centered>
           {strings.devices.reading.none}
         </Text>
@@ -31,7 +35,7 @@ export function ReadingCards({serial}: {serial: string}) {
   }
   return (
     <ReadingGrid>
-      {cards.map(card => {
+      {shown.map(card => {
         const seriesKey = card.reading.key;
         return (
           <ReadingCard

@@ -68,15 +68,15 @@ const KINDS = {
     }),
   ),
   fastFall: kind(
-    {...flow, durationMs: z.number()},
-    ({amount, unit, durationMs}, show) => ({
-      tone: 'alarm',
-      title: words.fastFall.title,
-      body: words.fastFall.body(
-        show(unit).rounded(amount),
-        formatDuration(durationMs),
-      ),
-    }),
+    {...flow, durationMs: z.number(), sudden: z.boolean().optional()},
+    ({amount, unit, durationMs, sudden}, show) => {
+      const {title, body} = sudden ? strings.tanks.suddenDrop : words.fastFall;
+      return {
+        tone: 'alarm',
+        title,
+        body: body(show(unit).rounded(amount), formatDuration(durationMs)),
+      };
+    },
   ),
   /** `amount` is an hour's. */
   leak: kind(flow, ({amount, unit}, show) => ({

@@ -1,9 +1,9 @@
 import type {Dimension, Shape} from 'analysis/tanks';
+import {useDisplay} from 'hooks';
 import {memo, useMemo} from 'react';
 import Svg, {G, Path, Text} from 'react-native-svg';
 import {strings} from 'strings';
 import {usePalette} from 'theme';
-import {typedText} from 'tools/typed';
 import {bodyOf, type Dims, type Measure} from './bodies';
 import {Canvas, SMALL, STRONG, useWidth} from './canvas';
 import {Vessel} from './vessel';
@@ -70,6 +70,7 @@ interface Props {
 export function MeasuredPicture({shape, dims, complete, focused}: Props) {
   const palette = usePalette();
   const size = useWidth();
+  const length = useDisplay('cm');
   const proportions = complete ? dims : undefined;
   const {body, view} = useMemo(() => {
     const solid = bodyOf(shape, proportions);
@@ -119,7 +120,7 @@ export function MeasuredPicture({shape, dims, complete, focused}: Props) {
               y={y + 16}
               textAnchor={textAnchor}
               fill={isFocused ? colour : palette.text}>
-              {`${cm === undefined ? '?' : typedText(cm)} cm`}
+              {cm === undefined ? '?' : length.exact(cm)}
             </Text>
           </G>
         );

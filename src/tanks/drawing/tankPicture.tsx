@@ -1,4 +1,5 @@
 import {contentsOf, geometryOf} from 'analysis/tanks';
+import {useDisplay} from 'hooks';
 import {useMemo} from 'react';
 import {Circle, G, Path, Rect, Text} from 'react-native-svg';
 import {strings} from 'strings';
@@ -6,7 +7,7 @@ import {usePalette} from 'theme';
 import type {Tone} from 'types';
 import {SIDES} from 'analysis/episodes';
 import type {TankSettings} from '../state';
-import {amountText} from '../wording';
+import {amountAtLevel} from '../levels';
 import {bodyOf} from './bodies';
 import {Canvas, SMALL, STRONG, useWidth} from './canvas';
 import {Vessel} from './vessel';
@@ -36,7 +37,7 @@ function heightShare({setup}: TankSettings, percent: number): number {
 export function TankPicture({settings, percent, tone}: Props) {
   const palette = usePalette();
   const size = useWidth();
-  const {setup, levels} = settings;
+  const {setup} = settings;
   const view = useMemo(() => {
     const {shape, dims} =
       'dims' in setup ? setup : {shape: 'verticalCylinder' as const, dims: {}};
@@ -55,12 +56,12 @@ export function TankPicture({settings, percent, tone}: Props) {
   const level = heightShare(settings, percent);
   const [edgeX, edgeY] = view.frontAt(level).slice(-1)[0];
   const tagX = view.box.right + TAG.gap;
-  const text = amountText(percent, '%');
+  const text = useDisplay('%').rounded(percent);
   return (
     <Canvas {...size} height={HEIGHT} label={words.drawing(text)}>
       <Vessel view={view} level={level} faded={tone === 'muted'} />
       {SIDES.map(side => {
-        const mark = levels.unit === '%' ? levels[side] : null;
+        const mark = amountAtLevel(settings, side, '%');
         if (mark === null) {
           return null;
         }

@@ -1,3 +1,4 @@
+import type {Display} from 'analysis/display';
 import {analyseTank, fullAmountOf, type TankReport} from 'analysis/tanks';
 import {
   Banner,
@@ -5,16 +6,25 @@ import {
   Card,
   EmptyState,
   Page,
+  Row,
   Text,
   Waiting,
 } from 'components';
-import {useApp, useAppSelector, useJob, useNow} from 'hooks';
+import {
+  useApp,
+  useAppNavigation,
+  useAppSelector,
+  useDisplay,
+  useJob,
+  useNow,
+} from 'hooks';
 import type {ScreenProps} from 'runtime/routes';
+import deepEqual from 'fast-deep-equal';
 import {useCallback, useMemo} from 'react';
 import {strings} from 'strings';
 import {runInSlices, type JobOptions} from 'tools/steps';
-import {MINUTE} from 'tools/time';
-import {startOfDay} from 'tools/zone';
+import {DAY, MINUTE} from 'tools/time';
+import {daysOf, startOfDay} from 'tools/zone';
 import type {Zone} from 'types';
 import {
   Chart,
@@ -36,30 +46,33 @@ import {useSeries} from 'history/useSeries';
 import {exportDailyUse} from '../exportUse';
 import {SIDES} from 'analysis/episodes';
 import {amountAtLevel} from '../levels';
-import {selectLevelReading, selectTankSettings} from '../selectors';
+import {
+  selectLevelReading,
+  selectTankOptions,
+  selectTankSettings,
+} from '../selectors';
 import type {TankSettings} from '../state';
-import {refillText} from '../wording';
 import {DailyUseCard} from './dailyUseCard';
 import {LeakCard} from './leakCard';
 import {RefillsCard} from './refillsCard';
 
 const words = strings.tanks;
-const FEWEST_BARS = 7;
 
 function marksOf(
   report: TankReport,
-  {setup, levels}: TankSettings,
+  settings: TankSettings,
+  display: Display,
 ): ChartMarks {
   const {unit, refills, unsteadyPeriods} = report;
-  const full = fullAmountOf(setup, unit);
+  const full = fullAmountOf(settings.setup, unit);
   return {
     extent: [0, full ?? 0],
-    limits: SIDES.flatMap(side => amountAtLevel(levels, side, full) ?? []).map(
-      value => ({value}),
-    ),
+    limits: SIDES.flatMap(
+      side => amountAtLevel(settings, side, unit) ?? [],
+    ).map(value => ({value})),
     events: refills.map(refill => ({
       time: refill.end,
-      label: refillText(refill, unit),
+      label: words.refills.added(display.rounded(refill.amount)),
     })),
     spans: unsteadyPeriods.map(during => ({during, tone: 'warning'})),
   };
@@ -78,15 +91,18 @@ function Findings({serial, info, report, settings, view, zone}: Props) {
   const app = useApp();
   const {amounts, unit} = report;
   const {period} = view;
+  const navigation = useAppNavigation();
+  const display = useDisplay(unit);
   const lines = useMemo(
     () => [{label: words.level, unit, series: amounts}],
     [unit, amounts],
   );
+  // Seven days that end now touch eight dates, of which the first is left out.
+  const count = view.span
+    ? (period.end - period.start) / DAY
+    : daysOf(period, zone).length;
   const wholeDays = {
-    start: Math.min(
-      startOfDay(period.start, zone),
-      startOfDay(period.end - 1, zone, 1 - FEWEST_BARS),
-    ),
+    start: startOfDay(period.end - 1, zone, 1 - count),
     end: startOfDay(period.end - 1, zone, 1),
   };
   const days = report.days.filter(day => overlaps(day, wholeDays));
@@ -104,7 +120,7 @@ function Findings({serial, info, report, settings, view, zone}: Props) {
           lines={lines}
           period={period}
           zone={zone}
-          marks={marksOf(report, settings)}
+          marks={marksOf(report, settings, display)}
           moves={view.moves}
         />
         {report.unsteadyPeriods.some(during => overlaps(during, period)) && (
@@ -115,17 +131,24 @@ function Findings({serial, info, report, settings, view, zone}: Props) {
       </Card>
       <DailyUseCard
         days={days}
-        use={report.usedIn(wholeDays)}
+        use={report.usedIn(count > 1 ? wholeDays : period)}
         unit={unit}
         zone={zone}
       />
       <RefillsCard
+        serial={serial}
         refills={report.refills.filter(refill => overlaps(refill, period))}
         unit={unit}
         zone={zone}
       />
       {!mayLeak && leakCard}
-      <Card flush>
+      <Card flush key={view.key}>
+        <Row
+          opens
+          icon="calendar-month-outline"
+          title={words.months.title}
+          onPress={() => navigation.navigate('TankMonths', {serial})}
+        />
         {days.length > 0 && (
           <ExportRow
             title={words.exportUse}
@@ -158,16 +181,19 @@ export function TankScreen({route, navigation}: ScreenProps<'Tank'>) {
   );
   const read = useSeries(serial, info?.key, useLoadedPeriod(view.period));
   const series = read.value;
-  const {setup} = settings;
-  const unit = info?.unit ?? '';
+  const options = useAppSelector(state => {
+    const reading = selectLevelReading(state, serial);
+    return reading && selectTankOptions(state, serial, reading);
+  }, deepEqual);
   const analysis = useJob(
     useCallback(
       async ({signal}: JobOptions) =>
         series &&
-        runInSlices(analyseTank(series, {setup, unit, zone, now: Date.now()}), {
+        options &&
+        runInSlices(analyseTank(series, {...options, now: Date.now()}), {
           signal,
         }),
-      [series, setup, unit, zone],
+      [series, options],
     ),
   );
   const report = analysis.value;

@@ -13,7 +13,7 @@ import {useChartGestures} from 'charts/useChartGestures';
 import {AXIS_WIDTH, ValueLabels} from 'charts/valueLabels';
 import {useDisplay} from 'hooks/useDisplay';
 import {Canvas, SMALL, useWidth} from '../drawing/canvas';
-import {dayNote, figureText, flowText} from '../wording';
+import {dayNote, figureText, usedText} from '../wording';
 
 const words = strings.tanks.use;
 const HEIGHT = 160;
@@ -110,7 +110,7 @@ function Bars({days, use, unit, zone}: Props) {
         {picked
           ? [
               formatDate(picked.start, zone),
-              picked.used.ok && flowText(picked.used.value, unit),
+              picked.used.ok && usedText(picked.used.value, display),
               dayNote(picked),
             ]
               .filter(Boolean)
@@ -123,6 +123,7 @@ function Bars({days, use, unit, zone}: Props) {
 
 export function DailyUseCard(props: Props) {
   const {days, use, unit, zone} = props;
+  const display = useDisplay(unit);
   const known = days.filter(({used}) => used.ok);
   const [most] = [...known].sort((a, b) => usedOn(b) - usedOn(a));
   return (
@@ -130,15 +131,15 @@ export function DailyUseCard(props: Props) {
       {use.ok && !use.value.withinNoise && most ? (
         <Stack gap="xs" accessible>
           <Text variant="value">
-            {strings.tanks.panel.perDay(flowText(use.value.perDay, unit))}
+            {strings.tanks.panel.perDay(usedText(use.value.perDay, display))}
           </Text>
           <Text variant="detail" tone="muted">
-            {words.summary(
-              flowText(use.value.amount, unit),
-              days.length,
-              flowText(usedOn(most), unit),
-              formatDay(most.start, zone),
-            )}
+            {words.summary(usedText(use.value.amount, display), days.length)}
+            {days.length > 1 &&
+              words.most(
+                usedText(usedOn(most), display),
+                formatDay(most.start, zone),
+              )}
           </Text>
         </Stack>
       ) : (

@@ -7,6 +7,7 @@ import {
   type TankSetup,
 } from 'analysis/tanks';
 import {Banner, Card, Line, Stack, Text} from 'components';
+import {useDisplay} from 'hooks';
 import Svg, {Path} from 'react-native-svg';
 import {strings} from 'strings';
 import {usePalette} from 'theme';
@@ -14,7 +15,6 @@ import {formatDay} from 'tools/format';
 import {HOUR} from 'tools/time';
 import type {Period, Zone} from 'types';
 import {lineThrough, type Pixel} from '../drawing/view';
-import {flowText} from '../wording';
 
 const words = strings.tanks.leak;
 const NIGHTS_SHOWN = 7;
@@ -78,6 +78,7 @@ function Finding({
   report: TankReport;
   zone: Zone;
 }) {
+  const {rounded} = useDisplay(unit);
   if (!leak.ok) {
     return (
       <Text tone="muted">{strings.tankFindings.missing[leak.failure]}</Text>
@@ -89,17 +90,17 @@ function Finding({
       {possible ? (
         <Banner
           tone="warning"
-          title={words.possible(flowText(possible.perHour, unit))}
+          title={words.possible(rounded(possible.perHour))}
           text={words.since(
             formatDay(possible.since, zone),
-            flowText(possible.perHour * 24, unit),
+            rounded(possible.perHour * 24),
           )}
         />
       ) : (
         <Text>{words.notSeen}</Text>
       )}
       <Text variant="detail" tone="muted">
-        {words.smallest(flowText(detectablePerHour, unit))}
+        {words.smallest(rounded(detectablePerHour))}
       </Text>
     </>
   );
@@ -112,9 +113,13 @@ interface Props {
 }
 
 export function LeakCard({report, setup, zone}: Props) {
-  const {amounts, unit} = report;
+  const {amounts, unit, leak} = report;
   const {from, to} = setup.quietHours ?? DEFAULT_QUIET_HOURS;
-  const nights = report.nights.slice(-NIGHTS_SHOWN).reverse();
+  const {rounded} = useDisplay(unit);
+  const nights =
+    leak.ok && leak.value.possible
+      ? report.nights.slice(-NIGHTS_SHOWN).reverse()
+      : [];
   const reach = Math.max(
     Number.EPSILON,
     ...nights.filter(isFitted).flatMap(night => [
@@ -140,7 +145,7 @@ export function LeakCard({report, setup, zone}: Props) {
               tone={night.verdict === 'falling' ? 'warning' : 'muted'}>
               {strings.tankFindings.nights[night.verdict]}
               {night.verdict === 'falling' &&
-                words.rate(flowText(night.perHour, unit))}
+                words.rate(rounded(night.perHour))}
             </Text>
           </Stack>
           {isFitted(night) && (

@@ -1,139 +1,142 @@
 import {StackActions} from '@react-navigation/native';
+import {SIDES} from 'analysis/episodes';
 import {
   Button,
   Card,
-  Field,
+  Chips,
+  Confirm,
   LeaveGuard,
-  NumberField,
   Page,
   Text,
   useSnackbar,
 } from 'components';
-import deepEqual from 'fast-deep-equal';
-import {useApp, useAppSelector} from 'hooks';
-import type {ScreenProps} from 'runtime/routes';
-import {Keyboard} from 'react-native';
-import {strings} from 'strings';
-import {askToNotify} from 'monitors/alerts/notify';
+import {useApp, useAppSelector, useDisplay, useTask} from 'hooks';
 import {NotificationsBanner} from 'monitors/notificationsBanner';
-import {SIDES} from 'analysis/episodes';
-import {selectLevelReading} from '../selectors';
-import {tankSettings} from '../state';
-import {amountText} from '../wording';
-import {
-  asksMeaning,
-  isMeasured,
-  capacityIn,
-  kindsFor,
-  levelUnitOf,
-} from './form';
+import {Keyboard} from 'react-native';
+import type {ScreenProps} from 'runtime/routes';
+import {strings} from 'strings';
+import {saveTankSettings} from '../save';
+import {type TankSettings, tankSettings} from '../state';
+import {findDoubts} from './doubts';
+import {FieldRow, TankField} from './fields';
+import {asksMeaning, LEVEL_FIELDS, levelUnitOf} from './form';
+import {MoreCard} from './moreCard';
 import {SensorCard} from './sensorCard';
 import {ShapeCard} from './shapeCard';
-import {FieldRow, SizeCard} from './sizeCard';
-import {useTankForm} from './useTankForm';
+import {SizeCard} from './sizeCard';
+import {type TankFormState, useTankForm} from './useTankForm';
 
 const words = strings.tanks.setup;
-const CLOCK_KEYS = {
-  keyboardType: 'numbers-and-punctuation',
-  autoCorrect: false,
-  maxLength: 5,
-} as const;
+
+function AlertsCard({state}: {state: TankFormState}) {
+  const {form, context, read} = state;
+  const unit = levelUnitOf(form, context);
+  return (
+    <Card title={words.alerts}>
+      {read.capacity !== null && (
+        <Chips
+          label={words.levelsIn}
+          choices={[
+            {value: '%' as const, title: words.percent},
+            {value: 'L' as const, title: strings.tanks.volume},
+          ]}
+          value={unit}
+          onChange={chosen => state.change('levelUnit', chosen)}
+        />
+      )}
+      <FieldRow key={unit}>
+        {SIDES.map(side => (
+          <TankField
+            key={side}
+            state={state}
+            name={`${LEVEL_FIELDS[unit]}.${side}`}
+            unit={unit}
+            label={words[side]}
+          />
+        ))}
+      </FieldRow>
+      <Text variant="detail" tone="muted">
+        {words.levelsHint}
+      </Text>
+    </Card>
+  );
+}
 
 export function TankSetupScreen({route, navigation}: ScreenProps<'TankSetup'>) {
   const {serial} = route.params;
   const app = useApp();
   const say = useSnackbar();
-  const saved = useAppSelector(state => tankSettings.one(state, serial));
-  const [unmeasured, measured] = useAppSelector(
-    state => [false, true].map(is => selectLevelReading(state, serial, is)),
-    deepEqual,
-  );
-  const units = {unmeasured: unmeasured?.unit, measured: measured?.unit};
-  const state = useTankForm(saved, units);
-  const {form, read, field} = state;
-  const levelUnit = levelUnitOf(form, units.unmeasured);
-  const capacity = capacityIn(form);
+  const {rounded} = useDisplay('L');
+  const wasSaved = useAppSelector(all => !!tankSettings.one(all, serial));
+  const state = useTankForm(serial);
+  const {form, context, read, errors} = state;
 
-  function save() {
-    if (!read.ok) {
-      Keyboard.dismiss();
-      return state.showProblems();
-    }
-    app.dispatch(
-      tankSettings.put(serial, {...read.value, savedAt: Date.now()}),
-    );
-    void askToNotify(app);
+  function save(settings: TankSettings) {
+    saveTankSettings(app, serial, settings);
     // A failed save has its own banner, and is tried again.
     void app.services.storage.save().then(worked => worked && say(words.saved));
     const [opener] = navigation.getState().routes.slice(-2);
     navigation.dispatch(StackActions.popTo(opener.name, opener.params));
   }
+  const checking = useTask(
+    'Checking a tank setup',
+    async (job, settings: TankSettings) => {
+      const doubts = await findDoubts(app, serial, settings, job);
+      if (doubts.length === 0 && !job.signal.aborted) {
+        save(settings);
+      }
+      return doubts;
+    },
+  );
+  const doubts = checking.failed ? [words.checkFailed] : checking.value;
+  const {settings} = read;
 
   return (
     <Page
       footer={
         <>
-          {state.refused && (
+          {Object.keys(errors).length > 0 && (
             <Text role="alert" variant="detail" tone="alarm" centered>
               {words.problems.notSaved}
             </Text>
           )}
-          {isMeasured(form.shape) && (
-            <Text
-              aria-live="polite"
-              centered
-              variant={capacity === null ? 'body' : 'title'}
-              tone={capacity === null ? 'muted' : undefined}>
-              {capacity === null
-                ? words.capacityToCome
-                : words.holds(amountText(capacity, 'L'))}
+          {read.capacity !== null && (
+            <Text aria-live="polite" centered variant="title">
+              {words.holds(rounded(read.capacity))}
             </Text>
           )}
-          <Button title={strings.common.save} onPress={save} />
+          <Button
+            title={strings.common.save}
+            busy={checking.running}
+            onPress={() => {
+              Keyboard.dismiss();
+              void state.handleSubmit(saved => checking.start(saved))();
+            }}
+          />
         </>
       }>
-      <LeaveGuard unsaved={state.unsaved} />
+      <LeaveGuard unsaved={state.isDirty} />
       <ShapeCard
-        isNew={!saved}
-        kinds={kindsFor(units.unmeasured)}
         value={form.shape}
-        onChange={shape => state.change({shape})}
+        onChange={shape => state.change('shape', shape)}
       />
       <SizeCard state={state} />
-      {asksMeaning(form, units.measured) && (
-        <SensorCard state={state} reading={measured} />
+      {asksMeaning(form, context) && (
+        <SensorCard serial={serial} state={state} />
       )}
-      <Card title={words.alerts}>
-        <FieldRow>
-          {SIDES.map(side => (
-            <NumberField
-              key={side}
-              label={words[side]}
-              suffix={levelUnit}
-              {...field(`${side}.${levelUnit}`)}
-            />
-          ))}
-        </FieldRow>
-        <Text variant="detail" tone="muted">
-          {words.levelsHint}
-        </Text>
-        <FieldRow>
-          <Field
-            label={words.quietFrom}
-            {...CLOCK_KEYS}
-            {...field('quietHours.from')}
-          />
-          <Field
-            label={words.quietTo}
-            {...CLOCK_KEYS}
-            {...field('quietHours.to')}
-          />
-        </FieldRow>
-        <Text variant="detail" tone="muted">
-          {words.quietHint}
-        </Text>
-      </Card>
-      {saved && <NotificationsBanner />}
+      <AlertsCard state={state} />
+      <MoreCard state={state} />
+      {wasSaved && <NotificationsBanner />}
+      {!!doubts?.length && settings && (
+        <Confirm
+          title={words.doubts.title}
+          body={doubts.join('\n\n')}
+          confirm={words.doubts.save}
+          cancel={words.doubts.edit}
+          onConfirm={() => save(settings)}
+          onClose={checking.cancel}
+        />
+      )}
     </Page>
   );
 }

@@ -1,187 +1,135 @@
-/** The setup form's text, and how it is read. The tank's own rules are `parseTankSetup`'s. */
+/** The setup form's fields, and which of them apply. */
+import {displayOf, type Units} from 'analysis/display';
+import type {Side} from 'analysis/episodes';
 import {
-  capacityOf,
+  type AmountUnit,
   DEFAULT_QUIET_HOURS,
-  parseTankSetup,
+  type Dimension,
+  geometryOf,
+  type Shape,
   SHAPE_DIMENSIONS,
   SHAPES,
-  type AmountUnit,
-  type Dimension,
-  type SetupErrors,
-  type Shape,
   type TankSetup,
 } from 'analysis/tanks';
-import {strings} from 'strings';
-import {fail, ok} from 'tools/result';
-import {parseTyped, typedText} from 'tools/typed';
-import type {Result} from 'types';
-import {SIDES, type Side} from 'analysis/episodes';
 import {isLength} from '../selectors';
-import {DEFAULT_SETTINGS, type Levels, type TankSettings} from '../state';
+import {DEFAULT_SETTINGS, type TankSettings} from '../state';
+import {fieldText} from '../typed';
 
-const words = strings.tanks.setup.problems;
-
-/** A capacity that is left empty makes a tank of unknown size. */
+/** A label whose capacity is left empty makes a tank of unknown size. */
 export type Kind = Exclude<TankSetup['shape'], 'none'>;
+export const KINDS: Kind[] = ['capacity', ...SHAPES, 'table'];
 
-/** Named as in `SetupErrors`. Levels have a field for each unit, so 20% never becomes 20 L. */
-export type FieldName =
-  | `dims.${Dimension}`
-  | `quietHours.${'from' | 'to'}`
-  | `${Side}.${AmountUnit}`
-  | 'capacityLitres'
-  | 'outletCm'
-  | 'sensorToBottomCm';
-
+/** Fields are named as in a stored setup, and hold text in the person's units. */
 export interface TankForm {
   shape: Kind;
   /** What a length reading means. Nothing is assumed, as a wrong guess turns full into empty. */
-  measures: 'depth' | 'distance' | undefined;
-  text: Partial<Record<FieldName, string>>;
+  measures: 'depth' | 'distance' | null;
+  gallon: TankSettings['gallon'] | null;
+  dims: Record<Dimension, string>;
   table: {levelCm: string; litres: string}[];
+  capacityLitres: string;
+  heightCm: string;
+  count: string;
+  outletCm: string;
+  sensorToBottomCm: string;
+  quietHours: {from: string; to: string};
+  levelUnit: AmountUnit | null;
+  /** Each unit has its own fields, so 20% never becomes 20 L. */
+  percent: Record<Side, string>;
+  volume: Record<Side, string>;
+  truckLitres: string;
+  leadDays: string;
+}
+
+export interface FormContext {
+  saved: TankSettings;
+  units: Units;
+  /** The unit of the reading that tells the level: with the tank's height known, and without. */
+  measuredUnit: string | undefined;
+  plainUnit: string | undefined;
 }
 
 export const EMPTY_ROW = {levelCm: '', litres: ''};
+export const LEVEL_FIELDS = {'%': 'percent', L: 'volume'} as const;
 
 export const isSolid = (kind: Kind): kind is Shape => kind in SHAPE_DIMENSIONS;
-export const isMeasured = (kind: Kind) => kind === 'table' || isSolid(kind);
+export const hasHeight = ({shape, heightCm}: TankForm) =>
+  shape !== 'capacity' || heightCm.trim() !== '';
 
-/** A length needs the tank's measurements; % and litres can do without. */
-export const kindsFor = (unit: string | undefined): Kind[] =>
-  unit && isLength(unit)
-    ? [...SHAPES, 'table']
-    : [...SHAPES, 'table', 'capacity'];
+/** The fields of every kind of setup. */
+export const fieldsOf = (
+  setup: TankSetup,
+): Partial<
+  Record<
+    'capacityLitres' | 'heightCm' | 'count' | 'outletCm' | 'sensorToBottomCm',
+    number
+  > & {
+    dims: Partial<Record<string, number>>;
+    table: {levelCm: number; litres: number}[];
+  }
+> & {shape: string} => setup;
 
-const textOf = (value: number | null | undefined) =>
-  typeof value === 'number' ? typedText(value) : '';
-
-export function formOf(
-  saved: TankSettings | undefined,
-  unit: string | undefined,
-): TankForm {
-  const {setup, levels} = saved ?? DEFAULT_SETTINGS;
-  const {from, to} = setup.quietHours ?? DEFAULT_QUIET_HOURS;
-  const measured = 'dims' in setup || 'table' in setup ? setup : undefined;
-  const dims = Object.entries('dims' in setup ? setup.dims : {});
-  const fallback = kindsFor(unit).includes('capacity') ? 'capacity' : SHAPES[0];
+export function formOf({saved, units}: FormContext): TankForm {
+  const {setup, levels} = saved;
+  const [length, volume, percent] = ['cm', 'L', '%'].map(
+    unit => (value?: number | null) => fieldText(value, displayOf(unit, units)),
+  );
+  const was = fieldsOf(setup);
+  const isSized = setup.shape !== 'none';
+  const inPercent = levels.unit === '%' ? levels : DEFAULT_SETTINGS.levels;
+  const inLitres = levels.unit === 'L' ? levels : undefined;
   return {
-    shape: kindsFor(unit).find(kind => kind === setup.shape) ?? fallback,
-    measures: measured && (measured.sensorToBottomCm ? 'distance' : 'depth'),
-    text: {
-      ...Object.fromEntries(
-        dims.map(([key, cm]) => [`dims.${key}`, textOf(Number(cm))]),
-      ),
-      capacityLitres:
-        setup.shape === 'capacity' ? textOf(setup.capacityLitres) : '',
-      outletCm: textOf(measured?.outletCm),
-      sensorToBottomCm: textOf(measured?.sensorToBottomCm),
-      'quietHours.from': from,
-      'quietHours.to': to,
-      [`low.${levels.unit}`]: textOf(levels.low),
-      [`high.${levels.unit}`]: textOf(levels.high),
-    },
+    shape: isSized ? setup.shape : 'capacity',
+    measures: geometryOf(setup)
+      ? was.sensorToBottomCm
+        ? 'distance'
+        : 'depth'
+      : null,
+    gallon: saved.gallon ?? null,
+    dims: Object.fromEntries(
+      Object.values(SHAPE_DIMENSIONS)
+        .flat()
+        .map(key => [key, length(was.dims?.[key])]),
+    ) as TankForm['dims'],
     table:
       setup.shape === 'table'
-        ? setup.table.map(({levelCm, litres}) => ({
-            levelCm: textOf(levelCm),
-            litres: textOf(litres),
+        ? setup.table.map(row => ({
+            levelCm: length(row.levelCm),
+            litres: volume(row.litres),
           }))
         : [EMPTY_ROW, EMPTY_ROW, EMPTY_ROW],
+    capacityLitres: volume(was.capacityLitres),
+    heightCm: length(was.heightCm),
+    count: String(was.count ?? 1),
+    outletCm: length(was.outletCm),
+    sensorToBottomCm: length(was.sensorToBottomCm),
+    quietHours: setup.quietHours ?? DEFAULT_QUIET_HOURS,
+    levelUnit: isSized ? levels.unit : null,
+    percent: {low: percent(inPercent.low), high: percent(inPercent.high)},
+    volume: {low: volume(inLitres?.low), high: volume(inLitres?.high)},
+    truckLitres: volume(saved.truckLitres),
+    leadDays: String(saved.leadDays ?? ''),
   };
 }
 
-/** Empty rows are passed over; `place` is where the row stands in the form. */
-const filledRows = ({table}: TankForm) =>
-  table
-    .map((row, place) => ({...row, place}))
-    .filter(({levelCm, litres}) => (levelCm + litres).trim() !== '');
+export const isUnsized = (form: TankForm, {plainUnit = ''}: FormContext) =>
+  form.shape === 'capacity' &&
+  !isLength(plainUnit) &&
+  (form.capacityLitres + form.heightCm).trim() === '';
 
-const isUnsized = ({shape, text}: TankForm) =>
-  shape === 'capacity' && !text.capacityLitres?.trim();
-
-const sizeOf = (form: TankForm) => ({
-  shape: isUnsized(form) ? 'none' : form.shape,
-  dims: Object.fromEntries(
-    (isSolid(form.shape) ? SHAPE_DIMENSIONS[form.shape] : []).map(key => [
-      key,
-      form.text[`dims.${key}`] ?? '',
-    ]),
-  ),
-  table: filledRows(form),
-  capacityLitres: form.text.capacityLitres ?? '',
-});
-
-/** The tank alone, as soon as its size is complete. */
-export function tankOf(form: TankForm): TankSetup | undefined {
-  const parsed = parseTankSetup(sizeOf(form));
-  return parsed.ok ? parsed.value : undefined;
+/** Only a tank of known size has the choice, and a level in litres stays so when the size comes. */
+export function levelUnitOf(form: TankForm, context: FormContext): AmountUnit {
+  if (isUnsized(form, context)) {
+    return (context.plainUnit ?? '%') === '%' ? '%' : 'L';
+  }
+  return (
+    form.levelUnit ?? ((form.volume.low + form.volume.high).trim() ? 'L' : '%')
+  );
 }
 
-export const capacityIn = (form: TankForm) => {
-  const tank = tankOf(form);
-  return tank ? capacityOf(tank) : null;
-};
-
-export const levelUnitOf = (form: TankForm, unit?: string): AmountUnit =>
-  isUnsized(form) && unit !== undefined && unit !== '%' ? 'L' : '%';
-
-export const asksMeaning = ({shape}: TankForm, unit?: string) =>
-  isMeasured(shape) && (unit === undefined || isLength(unit));
-
-export function readSetup(
+export const asksMeaning = (
   form: TankForm,
-  unit: string | undefined,
-): Result<TankSetup, SetupErrors> {
-  const {text} = form;
-  const measures = asksMeaning(form, unit) ? form.measures : 'depth';
-  const parsed = parseTankSetup({
-    ...sizeOf(form),
-    outletCm: text.outletCm,
-    sensorToBottomCm: measures === 'distance' ? text.sensorToBottomCm : '',
-    quietHours: {from: text['quietHours.from'], to: text['quietHours.to']},
-  });
-  const errors: SetupErrors = {};
-  const rows = filledRows(form);
-  for (const [path, error] of Object.entries(parsed.ok ? {} : parsed.failure)) {
-    errors[path.replace(/\d+/, row => `${rows[Number(row)].place}`)] = error;
-  }
-  if (!measures) {
-    errors.measures = words.needsMeaning;
-  } else if (measures === 'distance' && !text.sensorToBottomCm?.trim()) {
-    errors.sensorToBottomCm = strings.tankFindings.problems.needsNumber;
-  }
-  return Object.keys(errors).length > 0 ? fail(errors) : parsed;
-}
-
-function readLevels(
-  {text}: TankForm,
-  unit: AmountUnit,
-): Result<Levels, SetupErrors> {
-  const errors: SetupErrors = {};
-  const [low, high] = SIDES.map(side => {
-    const typed = text[`${side}.${unit}`]?.trim();
-    const value = typed ? (parseTyped(typed) ?? NaN) : null;
-    if (value !== null && !(value > 0 && (unit === 'L' || value < 100))) {
-      errors[`${side}.${unit}`] = words.level[unit];
-    }
-    return value;
-  });
-  if (low !== null && high !== null && high <= low) {
-    errors[`high.${unit}`] ??= words.highNotAbove;
-  }
-  return Object.keys(errors).length > 0 ? fail(errors) : ok({unit, low, high});
-}
-
-export function readForm(
-  form: TankForm,
-  unit: string | undefined,
-): Result<TankSettings, SetupErrors> {
-  const setup = readSetup(form, unit);
-  const levels = readLevels(form, levelUnitOf(form, unit));
-  return setup.ok && levels.ok
-    ? ok({setup: setup.value, levels: levels.value})
-    : fail({
-        ...(!setup.ok && setup.failure),
-        ...(!levels.ok && levels.failure),
-      });
-}
+  {measuredUnit, plainUnit = ''}: FormContext,
+) =>
+  (hasHeight(form) || isLength(plainUnit)) &&
+  (measuredUnit === undefined || isLength(measuredUnit));

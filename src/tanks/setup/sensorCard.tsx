@@ -1,12 +1,12 @@
 import {contentsOf} from 'analysis/tanks';
-import {Banner, Card, NumberField, RadioList, Text} from 'components';
-import type {Reading} from 'protocol/replies';
+import {Banner, Card, RadioList, Text} from 'components';
+import {useAppSelector, useDisplay} from 'hooks';
 import {View} from 'react-native';
 import {strings} from 'strings';
 import {CARD} from 'theme';
-import {useDisplay} from 'hooks/useDisplay';
-import {amountText, figureText} from '../wording';
-import {readSetup} from './form';
+import {selectLevelReading} from '../selectors';
+import {figureText} from '../wording';
+import {TankField} from './fields';
 import type {TankFormState} from './useTankForm';
 
 const words = strings.tanks.setup;
@@ -16,40 +16,45 @@ const CHOICES = (['depth', 'distance'] as const).map(value => ({
 }));
 const EDGE_TO_EDGE = {marginHorizontal: -CARD.padding};
 
-interface Props {
-  state: TankFormState;
-  reading: Reading | undefined;
-}
-
 /** Asks what a length means, and shows what the device's reading then comes to. */
-export function SensorCard({state, reading}: Props) {
-  const {form} = state;
-  const {value = null, unit = 'cm'} = reading ?? {};
+export function SensorCard({
+  serial,
+  state,
+}: {
+  serial: string;
+  state: TankFormState;
+}) {
+  const {form, read, errors, context} = state;
+  const unit = context.measuredUnit ?? 'cm';
+  const value = useAppSelector(
+    all => selectLevelReading(all, serial, true)?.value ?? null,
+  );
   const display = useDisplay(unit);
-  const setup = readSetup(form, unit);
+  const volume = useDisplay('L');
+  const share = useDisplay('%');
   const contents =
-    setup.ok && value !== null && contentsOf(setup.value, {value, unit});
-  const error = state.errorOf('measures');
+    read.setup && value !== null && contentsOf(read.setup, {value, unit});
   return (
     <Card title={words.sensor}>
       <View style={EDGE_TO_EDGE}>
         <RadioList
           label={words.sensor}
           choices={CHOICES}
-          value={form.measures}
-          onChange={measures => state.change({measures})}
+          value={form.measures ?? undefined}
+          onChange={measures => state.change('measures', measures)}
         />
       </View>
-      {!!error && (
+      {!!errors.measures && (
         <Text role="alert" variant="detail" tone="alarm">
-          {error}
+          {errors.measures}
         </Text>
       )}
       {form.measures === 'distance' && (
-        <NumberField
+        <TankField
+          state={state}
+          name="sensorToBottomCm"
+          unit="cm"
           label={words.sensorToBottom}
-          suffix="cm"
-          {...state.field('sensorToBottomCm')}
         />
       )}
       {contents && (
@@ -58,10 +63,7 @@ export function SensorCard({state, reading}: Props) {
           text={words.reads(
             display.text(value),
             figureText(contents, ({amount, percent}) =>
-              words.means(
-                amountText(amount, 'L'),
-                amountText(percent ?? 0, '%'),
-              ),
+              words.means(volume.rounded(amount), share.rounded(percent ?? 0)),
             ),
           )}
         />

@@ -4,17 +4,17 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {strings} from 'strings';
 import {SPACE, TYPE, usePalette} from 'theme';
 import {ShapeSketch} from '../drawing/shapePictures';
-import {isSolid, type Kind} from './form';
+import {shapeName} from '../wording';
+import {isSolid, type Kind, KINDS} from './form';
 
 const words = strings.tanks.setup;
 const SKETCH = 56;
 const ICONS = {
   table: 'table-large',
-  capacity: 'cup-water',
+  capacity: 'tag-text-outline',
 } as const;
 
 interface Props {
-  kinds: Kind[];
   value: Kind;
   onChange(kind: Kind): void;
 }
@@ -29,11 +29,11 @@ const Picture = ({kind}: {kind: Kind}) => (
   </View>
 );
 
-function Tiles({kinds, value, onChange}: Props) {
+function Tiles({value, onChange}: Props) {
   const palette = usePalette();
   return (
     <Cluster role="radiogroup" aria-label={words.shape} style={styles.grid}>
-      {kinds.map(kind => {
+      {KINDS.map(kind => {
         const checked = kind === value;
         return (
           <Pressable
@@ -67,8 +67,9 @@ function Tiles({kinds, value, onChange}: Props) {
 }
 
 /** The shapes to choose from. A choice folds them away, which brings the size into view. */
-export function ShapeCard({isNew, ...tiles}: Props & {isNew: boolean}) {
-  const [choosing, setChoosing] = useState(isNew);
+export function ShapeCard(tiles: Props) {
+  const [choosing, setChoosing] = useState(false);
+  const isLabel = tiles.value === 'capacity';
   const choose = (kind: Kind) => {
     tiles.onChange(kind);
     setChoosing(false);
@@ -81,12 +82,12 @@ export function ShapeCard({isNew, ...tiles}: Props & {isNew: boolean}) {
     <Card style={styles.folded}>
       <Cluster>
         <Text role="heading" variant="title" style={styles.name}>
-          {strings.tankFindings.shapes[tiles.value]}
+          {shapeName(tiles.value)}
         </Text>
         <Button
           kind="text"
-          title={words.change}
-          label={words.changeShape}
+          title={isLabel ? words.byShape : words.change}
+          label={isLabel ? words.byShape : words.changeShape}
           onPress={() => setChoosing(true)}
         />
       </Cluster>
@@ -96,7 +97,7 @@ export function ShapeCard({isNew, ...tiles}: Props & {isNew: boolean}) {
 
 const styles = StyleSheet.create({
   folded: {paddingVertical: SPACE.s, paddingRight: SPACE.s},
-  name: {flexGrow: 1, flexShrink: 1, flexBasis: '50%'},
+  name: {flexGrow: 1, flexShrink: 1, flexBasis: '35%'},
   grid: {alignItems: 'stretch'},
   tile: {
     flexGrow: 1,

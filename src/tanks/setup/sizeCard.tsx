@@ -1,41 +1,80 @@
-import {SHAPE_DIMENSIONS, type Dimension, type Shape} from 'analysis/tanks';
-import {
-  Button,
-  Card,
-  Cluster,
-  IconButton,
-  Line,
-  NumberField,
-  Stack,
-  Text,
-} from 'components';
-import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {LENGTH_UNITS, type Units, VOLUME_UNITS} from 'analysis/display';
+import {type Dimension, type Shape, SHAPE_DIMENSIONS} from 'analysis/tanks';
+import {Button, Card, Chips, IconButton, Line, Stack, Text} from 'components';
+import {useApp} from 'hooks';
+import {useState} from 'react';
+import {settingsChanged} from 'storage/preferences';
 import {strings} from 'strings';
-import {TYPE} from 'theme';
-import {parseTyped} from 'tools/typed';
 import {MeasuredPicture} from '../drawing/shapePictures';
-import {EMPTY_ROW, isMeasured, isSolid, tankOf} from './form';
+import {isLength} from '../selectors';
+import {FieldRow, styles, TankField} from './fields';
+import {EMPTY_ROW, isSolid} from './form';
 import type {TankFormState} from './useTankForm';
 
 const words = strings.tanks.setup;
 
-/** Fields side by side, which wrap when the text is large. */
-export const FieldRow = ({children}: {children: ReactNode[]}) => (
-  <Cluster gap="m" style={styles.top}>
-    {children.map((child, place) => (
-      <View key={place} style={styles.cell}>
-        {child}
-      </View>
-    ))}
-  </Cluster>
-);
+interface Props {
+  state: TankFormState;
+}
 
-function Dimensions({shape, state}: {shape: Shape; state: TankFormState}) {
-  const keys: readonly Dimension[] = SHAPE_DIMENSIONS[shape];
-  const dims = Object.fromEntries(
-    keys.map(key => [key, parseTyped(state.form.text[`dims.${key}`] ?? '')]),
+/** The same preferences as in Settings, where they are first needed. */
+function UnitChips({units}: {units: Units}) {
+  const app = useApp();
+  const choose = (change: Partial<Units>) =>
+    app.dispatch(settingsChanged(app.getState(), change));
+  return (
+    <Stack gap="none">
+      <Chips
+        label={strings.settings.volume.title}
+        choices={VOLUME_UNITS.map(value => ({
+          value,
+          title: words.units[value],
+        }))}
+        value={units.volumeUnit}
+        onChange={volumeUnit => choose({volumeUnit})}
+      />
+      <Chips
+        label={strings.settings.length.title}
+        choices={LENGTH_UNITS.map(value => ({
+          value,
+          title: words.units[value],
+        }))}
+        value={units.lengthUnit}
+        onChange={lengthUnit => choose({lengthUnit})}
+      />
+    </Stack>
   );
+}
+
+function Label({state}: Props) {
+  const needsHeight = isLength(state.context.plainUnit ?? 'cm');
+  return (
+    <>
+      <FieldRow>
+        <TankField
+          state={state}
+          name="capacityLitres"
+          unit="L"
+          label={words.capacity}
+        />
+        <TankField
+          state={state}
+          name="heightCm"
+          unit="cm"
+          label={words.height}
+        />
+      </FieldRow>
+      <Text variant="detail" tone="muted">
+        {needsHeight ? words.label : words.labelOptional}
+      </Text>
+    </>
+  );
+}
+
+function Dimensions({shape, state}: Props & {shape: Shape}) {
+  const keys: readonly Dimension[] = SHAPE_DIMENSIONS[shape];
+  const [focused, setFocused] = useState<Dimension>();
+  const {dims, tank} = state.read;
   return (
     <>
       <Text variant="detail" tone="muted">
@@ -43,17 +82,22 @@ function Dimensions({shape, state}: {shape: Shape; state: TankFormState}) {
       </Text>
       <MeasuredPicture
         shape={shape}
-        dims={dims}
-        complete={!!tankOf(state.form)}
-        focused={keys.find(key => state.focused === `dims.${key}`)}
+        dims={Object.fromEntries(
+          keys.map(key => [key, dims[key] || undefined]),
+        )}
+        complete={!!tank}
+        focused={focused}
       />
       <FieldRow>
         {keys.map(key => (
-          <NumberField
+          <TankField
             key={key}
+            state={state}
+            name={`dims.${key}`}
+            unit="cm"
             label={strings.tankFindings.dimensions[key]}
-            suffix="cm"
-            {...state.field(`dims.${key}`)}
+            onFocus={() => setFocused(key)}
+            onBlur={() => setFocused(now => (now === key ? undefined : now))}
           />
         ))}
       </FieldRow>
@@ -61,18 +105,9 @@ function Dimensions({shape, state}: {shape: Shape; state: TankFormState}) {
   );
 }
 
-function Table({state}: {state: TankFormState}) {
+function Table({state}: Props) {
   const {table} = state.form;
-  const error = state.errorOf('table');
-  const cell = (place: number, column: keyof typeof EMPTY_ROW) => ({
-    ...state.input(`table.${place}.${column}`, table[place][column]),
-    onChangeText: (text: string) =>
-      state.change({
-        table: table.map((row, at) =>
-          at === place ? {...row, [column]: text} : row,
-        ),
-      }),
-  });
+  const error = state.errors.table;
   return (
     <>
       <Text
@@ -84,28 +119,33 @@ function Table({state}: {state: TankFormState}) {
       {table.map((_, place) => (
         <Line key={place} gap="s" style={styles.top}>
           <Stack fill>
-            <NumberField
+            <TankField
               hideLabel
+              state={state}
+              name={`table.${place}.levelCm`}
+              unit="cm"
               label={words.table.level(place + 1)}
               placeholder={strings.tanks.level}
-              suffix="cm"
-              {...cell(place, 'levelCm')}
             />
           </Stack>
           <Stack fill>
-            <NumberField
+            <TankField
               hideLabel
+              state={state}
+              name={`table.${place}.litres`}
+              unit="L"
               label={words.table.litres(place + 1)}
               placeholder={strings.tanks.volume}
-              suffix="L"
-              {...cell(place, 'litres')}
             />
           </Stack>
           <IconButton
             icon="close"
             label={words.table.remove(place + 1)}
             onPress={() =>
-              state.change({table: table.filter((__, at) => at !== place)})
+              state.change(
+                'table',
+                table.filter((__, at) => at !== place),
+              )
             }
           />
         </Line>
@@ -114,38 +154,27 @@ function Table({state}: {state: TankFormState}) {
         kind="tonal"
         icon="plus"
         title={words.table.add}
-        onPress={() => state.change({table: [...table, EMPTY_ROW]})}
+        onPress={() => state.change('table', [...table, EMPTY_ROW])}
       />
     </>
   );
 }
 
-export function SizeCard({state}: {state: TankFormState}) {
+export function SizeCard({state}: Props) {
   const {shape} = state.form;
   return (
     <Card title={words.size}>
+      <UnitChips units={state.context.units} />
+      {shape === 'capacity' && <Label state={state} />}
       {isSolid(shape) && <Dimensions shape={shape} state={state} />}
       {shape === 'table' && <Table state={state} />}
-      {isMeasured(shape) ? (
-        <NumberField
-          label={words.outlet}
-          suffix="cm"
-          hint={words.outletHint}
-          {...state.field('outletCm')}
-        />
-      ) : (
-        <NumberField
-          label={words.capacity}
-          hint={words.capacityHint}
-          suffix="L"
-          {...state.field('capacityLitres')}
-        />
-      )}
+      <TankField
+        state={state}
+        name="count"
+        keyboardType="number-pad"
+        label={words.count}
+        hint={words.countHint}
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  top: {alignItems: 'flex-start'},
-  cell: {flexGrow: 1, flexShrink: 1, flexBasis: TYPE.body.fontSize * 8},
-});

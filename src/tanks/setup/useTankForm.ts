@@ -1,54 +1,54 @@
-import {useState} from 'react';
-import type {TankSettings} from '../state';
-import {
-  formOf,
-  isMeasured,
-  readForm,
-  type FieldName,
-  type TankForm,
-} from './form';
+import deepEqual from 'fast-deep-equal';
+import {useAppSelector, useZodForm} from 'hooks';
+import {useEffect, useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {selectSettings} from 'storage/preferences';
+import {selectLevelReading, selectTankSettings} from '../selectors';
+import {type FormContext, formOf, type TankForm} from './form';
+import {readForm, schemaOf} from './readForm';
 
 export type TankFormState = ReturnType<typeof useTankForm>;
 
-/** A field's problem shows once the person has left it filled in, or has tried to save. */
-export function useTankForm(
-  saved: TankSettings | undefined,
-  units: {measured?: string; unmeasured?: string},
-) {
-  const [initial] = useState(() => formOf(saved, units.unmeasured));
-  const [form, setForm] = useState(initial);
-  const [focused, setFocused] = useState<string>();
-  const [tried, setTried] = useState(false);
-  const read = readForm(
-    form,
-    units[isMeasured(form.shape) ? 'measured' : 'unmeasured'],
+export function useTankForm(serial: string) {
+  const context = useAppSelector(
+    (state): FormContext => ({
+      saved: selectTankSettings(state, serial),
+      units: selectSettings(state),
+      measuredUnit: selectLevelReading(state, serial, true)?.unit,
+      plainUnit: selectLevelReading(state, serial, false)?.unit,
+    }),
+    deepEqual,
   );
-  const change = (part: Partial<TankForm>) =>
-    setForm(before => ({...before, ...part}));
-  const errorOf = (name: string, text = '') =>
-    !read.ok && (tried || (text !== '' && name !== focused))
-      ? read.failure[name]
-      : undefined;
-  const input = (name: string, value: string) => ({
-    value,
-    error: errorOf(name, value),
-    onFocus: () => setFocused(name),
-    onBlur: () => setFocused(now => (now === name ? undefined : now)),
-  });
+  const [initial] = useState(() => formOf(context));
+  const api = useZodForm(schemaOf(context), initial);
+  const {control, setValue, reset, formState} = api;
+  const form = useWatch({control}) as TankForm;
+
+  // With other units, saved values are converted, and typed ones stay as typed.
+  const {isDirty, dirtyFields, isSubmitted} = formState;
+  const [shown, setShown] = useState(context.units);
+  useEffect(() => {
+    if (shown !== context.units) {
+      setShown(context.units);
+      reset(formOf(context), {keepDirtyValues: true});
+    }
+  }, [context, shown, reset, dirtyFields]);
+
+  const read = readForm(form, context);
   return {
+    control,
+    handleSubmit: api.handleSubmit,
+    context,
     form,
     read,
-    focused,
-    refused: tried && !read.ok,
-    unsaved: JSON.stringify(form) !== JSON.stringify(initial),
-    showProblems: () => setTried(true),
-    change,
-    errorOf,
-    input,
-    field: (name: FieldName) => ({
-      ...input(name, form.text[name] ?? ''),
-      onChangeText: (text: string) =>
-        setForm(before => ({...before, text: {...before.text, [name]: text}})),
-    }),
+    isDirty,
+    /** Problems show once the person has tried to save. */
+    errors: isSubmitted ? read.errors : {},
+    change: <
+      Name extends 'shape' | 'measures' | 'gallon' | 'levelUnit' | 'table',
+    >(
+      name: Name,
+      value: TankForm[Name],
+    ) => setValue(name, value as never, {shouldDirty: true}),
   };
 }

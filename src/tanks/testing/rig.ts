@@ -1,109 +1,138 @@
-import {devices, statusReceived} from 'devices/state';
-import {SECOND} from 'tools/time';
-import {afterTest, startTestApp} from '../../../test/app';
-import {alerts, isOpen} from 'monitors/state';
-import {takeDownloadedFile} from 'history/sources';
-import {historyChoices, NO_CHOICES} from 'history/state';
-import {tanksMonitor} from '../badges';
-import {reviews} from '../review';
-import {tankSettings} from '../state';
-import {tanksWatchers} from '../watchers';
+import {makeBackup, selectBackupDevices} from 'backup/makeBackup';
+import {restoreBackup} from 'backup/restoreBackup';
+import {selectRow} from 'app/devices/list';
+import {syncNow} from 'history/sync';
+import {isOpen} from 'monitors/alerts/alert';
+import {describeAlert} from 'monitors/alerts/kinds';
+import {alerts} from 'monitors/alerts/state';
+import {selectSettings} from 'storage/preferences';
+import {HOUR, SECOND} from 'tools/time';
+import {startSimulatedApp} from '../../../test/simulatedApp';
+import {saveTankSettings} from '../save';
 
 export const SERIAL = 'T-1';
 export const NOON = Date.UTC(2026, 2, 16, 12);
+export const THOUSAND = {shape: 'capacity', capacityLitres: 1000};
+const POLL_MS = 5 * SECOND;
+
+export const times = (count, value) => Array(count).fill(value);
 
 /** Rows of time and value, `step` apart, of which the last is at `end`. */
 export const rowsUpTo = (end, step, values) =>
   values.map((value, at) => [end - (values.length - 1 - at) * step, value]);
 
-function withHelpers(running, unit, clock) {
-  const {app, platform} = running;
-  const list = () => alerts.one(app.getState(), SERIAL) ?? [];
-  return {
-    ...running,
-    clock,
-    restart: async () => withHelpers(await running.restart(), unit, clock),
-    raised: () =>
-      list()
-        .map(({title}) => title)
-        .reverse(),
-    open: () =>
-      list()
-        .filter(isOpen)
-        .map(({title}) => title),
-    glance: () => tanksMonitor.glance(app.getState(), SERIAL),
-    async setUp(setup, levels = {}) {
-      app.dispatch(
-        tankSettings.put(SERIAL, {
-          setup,
-          levels: {unit: '%', low: 20, high: null, ...levels},
-        }),
-      );
-      await reviews(app).running;
-    },
-    /** Takes a log of these rows, as a sync does, at the time of the last. */
-    async log(rows) {
-      clock.now = Math.max(clock.now, rows.at(-1)[0]);
-      const lines = rows.map(
-        ([time, value]) => `${new Date(time).toISOString()},${value}\n`,
-      );
-      await platform.disk.write(
-        'download',
-        Buffer.from(`Time,Level (${unit})\n${lines.join('')}`),
-      );
-      await takeDownloadedFile(app, SERIAL, {
-        path: 'download',
-        name: 'level.csv',
-        modifiedAt: clock.now,
-      });
-      await reviews(app).running;
-    },
-    /** A poll for each value, 5 s apart. */
-    async poll(values, readingAt = undefined) {
-      for (const value of values) {
-        clock.now += 5 * SECOND;
-        const status = {
-          readings: [{key: 'level', label: 'Level', value, unit}],
-          readingAt: readingAt ?? clock.now,
-          receivedAt: clock.now,
-          clockIsWrong: false,
-          rssi: -50,
-          power: 'mains',
-          batteryPct: null,
-        };
-        app.dispatch(statusReceived({serial: SERIAL, status}));
-        await reviews(app).running;
-      }
-    },
-  };
+export const rowsOf = ({times: at, values}) =>
+  Array.from(at, (time, row) => [time, values[row].toFixed(2)]);
+
+/** Hourly litres over five days up to NOON, falling to `last` by 48 a day, from 06:00 to 22:00. */
+export function fallingTo(last) {
+  let litres = last + 5 * 48;
+  return rowsUpTo(NOON, HOUR, times(121, 0)).map(([time], row) => {
+    const hour = new Date(time).getUTCHours();
+    litres -= row > 0 && hour > 6 && hour <= 22 ? 3 : 0;
+    return [time, litres];
+  });
 }
 
-/** The app with one saved tank that reports in `unit`, on a clock that the test moves. */
+export const logOf = (unit, rows) =>
+  `Time,Level (${unit})\n` +
+  rows
+    .map(([time, value]) => `${new Date(time).toISOString()},${value}\n`)
+    .join('');
+
+/** The whole app with one simulated tank that reports in `unit`. It has no log and no reading until the test gives them. */
 export async function startTank(unit, now = NOON) {
-  const clock = {now};
-  const spy = jest.spyOn(Date, 'now').mockImplementation(() => clock.now);
-  afterTest(() => spy.mockRestore());
-  const running = await startTestApp({
-    watchers: [...tanksWatchers],
+  const rig = await startSimulatedApp({now});
+  const device = await rig.addSaved({
+    kind: 'tank',
+    serial: SERIAL,
+    name: 'Garden tank',
   });
-  running.app.dispatch(
-    devices.put(SERIAL, {
-      id: SERIAL,
-      name: 'Garden tank',
-      family: 'tank',
-      model: 'T100',
-      firmwareVersion: '1.2.0',
-      ip: null,
-      port: 80,
-      hostname: null,
-      lastSeenAt: null,
-      addedAt: now,
-      setupSsid: null,
-    }),
-  );
-  running.app.dispatch(
-    historyChoices.put(SERIAL, {...NO_CHOICES, zone: 'UTC'}),
-  );
-  await reviews(running.app).running;
-  return withHelpers(running, unit, clock);
+  const read = value =>
+    device.setReadings([{key: 'level', label: 'Level', value, unit}]);
+  const list = () =>
+    [...(alerts.one(rig.app.getState(), SERIAL) ?? [])].reverse();
+  const titleOf = alert =>
+    describeAlert(alert, selectSettings(rig.app.getState())).title;
+  const settle = () => rig.finish(rig.app.services.monitors.idle());
+  const notified = [];
+  const {restart} = rig;
+  device.setFiles({});
+  read(null);
+  await rig.pass(SECOND);
+
+  return Object.assign(rig, {
+    device,
+    alerts: list,
+    raised: () => list().map(titleOf),
+    open: () => list().filter(isOpen).map(titleOf),
+    /** Every notification, also of earlier runs. */
+    notified: () =>
+      [...notified, ...rig.platform.notifier.shown].map(({title}) =>
+        title.replace('Garden tank: ', ''),
+      ),
+    reminders: () =>
+      Object.fromEntries(
+        [...rig.platform.notifier.scheduled.values()].map(({id, at}) => [
+          id.split('/').pop(),
+          at,
+        ]),
+      ),
+    /** Its row on the Devices list. */
+    row() {
+      const {value, badges} = selectRow(rig.app, rig.app.getState(), SERIAL);
+      return {value, ...badges[0]};
+    },
+    async restart(downMs = 0) {
+      notified.push(...rig.platform.notifier.shown);
+      await restart(downMs);
+      await settle();
+    },
+    /** Time goes by with the phone asleep. */
+    skip: ms => rig.jumpTo(Date.now() + ms),
+    async setUp(setup, levels = {}, rest = {}) {
+      saveTankSettings(rig.app, SERIAL, {
+        setup,
+        levels: {unit: '%', low: 20, high: null, ...levels},
+        ...rest,
+      });
+      await settle();
+    },
+    /** Syncs a log of these rows, no earlier than the last. Polls read nothing until `poll`. */
+    async log(rows) {
+      read(null);
+      rig.jumpTo(Math.max(Date.now(), rows.at(-1)[0]));
+      device.putFile('level.csv', logOf(unit, rows));
+      expect(await rig.finish(syncNow(rig.app, SERIAL))).toMatchObject({
+        ok: true,
+      });
+      await settle();
+    },
+    /** A poll for each value. With `readingAt`, they all give that one reading's time. */
+    async poll(values, readingAt = undefined) {
+      device.set({frozenAt: readingAt});
+      for (const value of values) {
+        read(value);
+        await rig.pass(POLL_MS);
+      }
+    },
+    /** Backs up, and restores onto a phone that holds nothing. */
+    async moveToNewPhone() {
+      const made = await rig.finish(makeBackup(rig.app, [SERIAL]));
+      const bytes = await rig.platform.disk.read(made.value.path);
+      notified.push(...rig.platform.notifier.shown);
+      const {storage, disk} = rig.platform;
+      const killed = rig.kill(1);
+      storage.entries.clear();
+      disk.revive();
+      for (const path of disk.paths()) {
+        await disk.remove(path);
+      }
+      await killed;
+      expect(selectBackupDevices(rig.app.getState())).toEqual([]);
+      await rig.platform.disk.write('backup', bytes);
+      await rig.finish(restoreBackup(rig.app, 'backup'));
+      await settle();
+    },
+  });
 }

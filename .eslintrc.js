@@ -9,7 +9,9 @@ const NATIVE = [
   '@react-native-documents/*',
   '@sayem314/*',
   'axios',
+  'react-native-background-actions',
   'react-native-file-viewer',
+  'react-native-sound',
   'react-native-permissions',
   'react-native-share',
   'react-native-vision-camera*',
@@ -30,6 +32,7 @@ const onlyPlatform = [NATIVE, 'Only platform/ talks to the phone.'];
 const LAYERS = [
   'app',
   'simulator',
+  'watch',
   'setup',
   'firmware',
   'discovery',

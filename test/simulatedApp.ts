@@ -9,9 +9,9 @@ const REPLY_MS = 20;
 
 /**
  * No time goes by unless the test calls `pass(ms)` or `finish(promise)`. `now`
- * is the first moment; other options are the site's.
+ * is the first moment, and `adapters` replace parts of the platform; other options are the site's.
  */
-export async function startSimulatedApp({now = undefined, ...options} = {}) {
+export async function startSimulatedApp({now = undefined, adapters = undefined, ...options} = {}) {
   const clock = installFakeClock(now);
   afterTest(async () => {
     await clock.pass(1);
@@ -27,7 +27,7 @@ export async function startSimulatedApp({now = undefined, ...options} = {}) {
   afterTest(() => site.close());
 
   const rig = {
-    ...(await startTestApp({site})),
+    ...(await startTestApp({site, adapters})),
     ...clock,
 
     /** Adds a device to the site and saves it, as Discover would. By default it is a fridge with no past. */
@@ -50,7 +50,7 @@ export async function startSimulatedApp({now = undefined, ...options} = {}) {
       await clock.pass(downMs);
       storage.failing = false;
       disk.revive();
-      const next = await startTestApp({site, stored: {storage, disk}});
+      const next = await startTestApp({site, adapters, stored: {storage, disk}});
       const {app, store, stop, platform} = next;
       Object.assign(rig, {app, store, stop, platform});
     },

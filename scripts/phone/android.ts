@@ -21,6 +21,8 @@ const PERMISSIONS = [
   'CHANGE_NETWORK_STATE',
   'CHANGE_WIFI_MULTICAST_STATE',
   'CHANGE_WIFI_STATE',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_CONNECTED_DEVICE',
   'INTERNET',
   'POST_NOTIFICATIONS',
   'RECEIVE_BOOT_COMPLETED',
@@ -100,11 +102,33 @@ function checkPrivacy(manifest: Element): void {
   assert.match(kotlin('SendOnceClient'), /followRedirects\(false\)/);
 }
 
+/** Android ends the app if the service starts as a type that the manifest does not declare. */
+function checkWatchService(manifest: Element): void {
+  const library =
+    'node_modules/react-native-background-actions/android/src/main/AndroidManifest.xml';
+  const name =
+    /package="(.+?)"/.exec(read(library))?.[1] +
+    find(parse(library), 'manifest/application/service')[0].name;
+  const type = /foregroundServiceType: \['(\w+)'\]/.exec(
+    read('src/platform/background.android.ts'),
+  )?.[1];
+  assert.equal(type, 'connectedDevice');
+  assert.deepEqual(
+    find(manifest, 'manifest/application/service').filter(
+      one => one.name === name,
+    ),
+    [{name, foregroundServiceType: type, exported: 'false'}],
+  );
+}
+
 function checkResources(): void {
   const files = filesIn(MAIN).filter(file => file.endsWith('.xml'));
   const defined = new Set<string>();
   const used = [
-    ...read('src/platform/notifier.ts').matchAll(/'(ic_\w+)'/g),
+    ...(
+      read('src/platform/notifier.ts') +
+      read('src/platform/background.android.ts')
+    ).matchAll(/'(ic_\w+)'/g),
   ].map(([, name]) => `drawable/${name}`);
   for (const file of files) {
     parse(`${MAIN}/${file}`);
@@ -126,6 +150,7 @@ export function checkAndroidProject(): void {
   const manifest = parse(`${MAIN}/AndroidManifest.xml`);
   checkPermissions(manifest);
   checkPrivacy(manifest);
+  checkWatchService(manifest);
   checkResources();
   const gradle = read('android/app/build.gradle');
   assert.doesNotMatch(

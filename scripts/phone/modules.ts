@@ -15,7 +15,10 @@ import {
   type System,
 } from './project';
 
-const ANDROID_ONLY = 'react-native-vision-camera-barcode-scanner';
+const ANDROID_ONLY = [
+  'react-native-background-actions',
+  'react-native-vision-camera-barcode-scanner',
+];
 
 /** Found by their podspecs, so as not to take autolinking's word for it. */
 export const nativeModules = Object.keys(packageJson.dependencies).filter(
@@ -37,7 +40,7 @@ export async function checkAutolinking(): Promise<string> {
     assert.deepEqual(
       linked.sort(),
       nativeModules
-        .filter(name => system === 'android' || name !== ANDROID_ONLY)
+        .filter(name => system === 'android' || !ANDROID_ONLY.includes(name))
         .sort(),
     );
   }

@@ -17,6 +17,7 @@ import {createRemindersService} from 'monitors/reminders';
 import {createMonitorsService} from 'monitors/service';
 import {createTanksService} from 'tanks/service';
 import {tanks} from 'tanks/useCase';
+import {createWatchService} from 'watch/service';
 import {tables} from './store';
 
 /** Makes every service, each after those that it uses. */
@@ -44,6 +45,7 @@ export function startServices(app: AppContext, opened: OpenedStorage): void {
       .map(({reading}) => reading);
   services.reminders = createRemindersService(app);
   startDetectors(app);
+  services.watch = createWatchService(app);
 }
 
 export const watchers = [];

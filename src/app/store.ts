@@ -9,6 +9,7 @@ import * as history from 'history/state';
 import * as alerts from 'monitors/state';
 import * as coldChain from 'coldChain/state';
 import * as settings from 'settings/state';
+import * as watch from 'watch/state';
 import * as tanks from 'tanks/state';
 import type {Table} from 'storage/table';
 import * as health from 'storage/health';
@@ -26,6 +27,7 @@ export const reducer = combineReducers({
   ...coldChain.reducers,
   ...settings.reducers,
   ...tanks.reducers,
+  ...watch.reducers,
 });
 
 /** The parts of the state that are stored. */
@@ -41,4 +43,5 @@ export const tables: Table[] = [
   ...coldChain.tables,
   ...settings.tables,
   ...tanks.tables,
+  ...watch.tables,
 ];

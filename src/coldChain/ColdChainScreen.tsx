@@ -11,7 +11,6 @@ import {
 } from 'components';
 import {devices} from 'devices/state';
 import {useApp, useAppNavigation, useAppSelector} from 'hooks';
-import {WatchingNote} from 'monitors/watchingNote';
 import {syncNow} from 'history/sync';
 import type {ScreenProps} from 'runtime/routes';
 import {useEffect, useLayoutEffect, useState} from 'react';
@@ -173,7 +172,6 @@ function Watched({serial, name, headline, probes}: Props) {
       )}
       <ChecksCard serial={serial} probe={shown} />
       <SettingsCard serial={serial} probe={shown} />
-      <WatchingNote serial={serial} />
       {checking && (
         <CheckSheet serial={serial} onClose={() => setChecking(false)} />
       )}

@@ -10,6 +10,7 @@ import type {RootState} from 'runtime/context';
 import {DEVICE_PORT} from 'tools/address';
 import {defineTable} from 'storage/table';
 import {z} from 'zod';
+import {networkChanged, onWifi} from './network';
 
 export const MAX_NAME_LENGTH = 40;
 
@@ -53,7 +54,7 @@ export const lastHealth = defineTable({
   }),
 });
 
-/** A device's last good reply. Its readings are raw: see `monitoring/readings`. */
+/** A device's last good reply. Its readings are raw: see `history/readings`. */
 export interface LiveStatus extends Omit<
   DeviceStatus,
   'deviceId' | 'readingAt'
@@ -167,7 +168,33 @@ export const selectLastSeenAt = (state: RootState, serial: string) =>
 export const selectLastHealth = (state: RootState, serial: string) =>
   state.statuses[serial] ?? lastHealth.one(state, serial);
 
+/** The devices that have answered on the network that the phone is on. Only their silence means something. */
+const answeredHere = createReducer(
+  {} as Record<string, true | undefined>,
+  builder =>
+    builder
+      .addCase(statusReceived, (state, {payload}) => {
+        state[payload.serial] = true;
+      })
+      .addCase(deviceRemoved, (state, {payload}) => {
+        delete state[payload.serial];
+      })
+      .addCase(networkChanged, () => ({})),
+);
+
+export const backgroundPollingChanged = createAction<boolean>(
+  'status/backgroundPollingChanged',
+);
+
+/** The app is off screen, and goes on polling slowly. */
+const pollsInBackground = createReducer(false, builder =>
+  builder.addCase(backgroundPollingChanged, (_, {payload}) => payload),
+);
+
 export const reducers = {
+  onWifi,
+  answeredHere,
+  pollsInBackground,
   devices: devices.reducer,
   lastHealth: lastHealth.reducer,
   statuses,

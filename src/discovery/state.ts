@@ -1,17 +1,6 @@
-import {
-  createAction,
-  createReducer,
-  type StateFromReducersMapObject,
-} from '@reduxjs/toolkit';
+import type {StateFromReducersMapObject} from '@reduxjs/toolkit';
 import {defineTable} from 'storage/table';
 import {z} from 'zod';
-
-export const wifiChanged = createAction<boolean>('discovery/wifiChanged');
-
-/** Whether the phone is on Wi-Fi; null until that is known. */
-const onWifi = createReducer(null as boolean | null, builder =>
-  builder.addCase(wifiChanged, (_, {payload}) => payload),
-);
 
 /** The address that each saved device had before its present one. Another device may be there now. */
 export const previousAddresses = defineTable({
@@ -21,7 +10,7 @@ export const previousAddresses = defineTable({
   schema: z.object({host: z.string(), port: z.number()}),
 });
 
-export const reducers = {onWifi, previousAddresses: previousAddresses.reducer};
+export const reducers = {previousAddresses: previousAddresses.reducer};
 export const tables = [previousAddresses];
 
 declare module 'runtime/context' {

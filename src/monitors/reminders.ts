@@ -47,7 +47,15 @@ export function createRemindersService(app: AppContext) {
   let scheduled: Map<string, Reminder | undefined> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
+  const sources: ((now: number) => Reminder[])[] = [];
+  /** Android can start the process with no screen, and then what is scheduled must stay. */
+  let hasBeenActive = appState.isActive();
+
   async function update(afresh: boolean) {
+    hasBeenActive ||= appState.isActive();
+    if (!hasBeenActive) {
+      return;
+    }
     const held =
       (!afresh && scheduled) ||
       new Map((await notifier.scheduledIds()).map(id => [id, undefined]));
@@ -56,6 +64,7 @@ export function createRemindersService(app: AppContext) {
     const wanted = new Map(
       [
         ...overdueSync(app, now),
+        ...sources.flatMap(source => source(now)),
         ...app.services.monitors.useCases.flatMap(
           ({reminders}) => reminders?.(app.getState(), now) ?? [],
         ),
@@ -102,5 +111,9 @@ export function createRemindersService(app: AppContext) {
   );
   planSoon();
 
-  return {plan};
+  return {
+    plan,
+    /** For reminders that belong to no use case. */
+    addSource: (source: (typeof sources)[number]) => sources.push(source),
+  };
 }

@@ -128,7 +128,8 @@ export interface Network {
   withInternet<Value>(job: () => Promise<Value>): Promise<Value>;
 }
 
-export type SettingsPage = 'app' | 'wifi' | 'location';
+export type SettingsPage =
+  'app' | 'wifi' | 'location' | 'battery' | 'doNotDisturb' | 'sound';
 
 export interface Permissions {
   /** Whether the camera may be used. Never prompts. */
@@ -147,8 +148,10 @@ export interface Notice {
   id: string;
   title: string;
   body: string;
-  /** The device that a tap opens. */
+  /** The device that a tap opens. Empty for none. */
   serial: string;
+  /** The title of a button on the notice, where the system has those. */
+  action?: string;
 }
 
 /** Local alerts. Showing and scheduling do nothing while they are denied. */
@@ -163,6 +166,24 @@ export interface Notifier {
   cancel(id: string): Promise<void>;
   /** Also reports the tap that started the app. */
   onTap(listener: (serial: string) => void): Unsubscribe;
+  /** Reports the id of a notice whose button was pressed. */
+  onAction(listener: (id: string) => void): Unsubscribe;
+}
+
+/** Keeps the app running with its screen off, behind a notification that stays. */
+export interface BackgroundService {
+  /** Call only while the app is on screen, and not while it runs. The system may end it unannounced. */
+  start(status: Pick<Notice, 'title' | 'body'>): Promise<void>;
+  update(status: Pick<Notice, 'title' | 'body'>): Promise<void>;
+  stop(): Promise<void>;
+  /** Whether battery optimisation lets the system end it. */
+  isRestricted(): Promise<boolean>;
+}
+
+/** An alarm sound, which a phone plays also when its ringer is silent. */
+export interface Siren {
+  /** Resolves once it sounds, with what stops it. */
+  start(): Promise<Unsubscribe>;
 }
 
 /** Hands files in the app's folder to other apps, and takes files from them. */
@@ -229,6 +250,9 @@ export interface Platform {
   sharing: Sharing;
   appState: AppState;
   feedback: Feedback;
+  /** Only Android has one. */
+  background: BackgroundService | null;
+  siren: Siren;
   http: Http;
   build: Build;
   /** Tells of each failure that no call could reject with. */

@@ -1,4 +1,6 @@
 import {Platform as System} from 'react-native';
+import {background} from './background';
+import {siren} from './siren';
 import {build} from './build';
 import type {Platform} from './contracts';
 import {disk} from './disk';
@@ -19,6 +21,8 @@ export const platform: Platform = {
   build,
   disk,
   feedback,
+  background,
+  siren,
   // See React Native's ProgressRequestBody.kt.
   http: createHttp(System.OS === 'android' ? 2 : 1),
   appState,

@@ -19,6 +19,7 @@ import {reportFailure} from './failures';
 const LEAST_NOTICE_MS = 2 * SECOND;
 
 const listeners = new Set<(serial: string) => void>();
+const actionListeners = new Set<(id: string) => void>();
 let unheardTap: string | null = null;
 
 function reportTap(notification?: Notification): void {
@@ -32,6 +33,10 @@ function reportTap(notification?: Notification): void {
 async function onEvent({type, detail}: Event): Promise<void> {
   if (type === EventType.PRESS) {
     reportTap(detail.notification);
+  } else if (type === EventType.ACTION_PRESS) {
+    actionListeners.forEach(listener =>
+      listener(detail.notification?.id ?? ''),
+    );
   }
 }
 
@@ -52,7 +57,7 @@ const allows = ({authorizationStatus}: NotificationSettings) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
 async function compose(notice: Notice): Promise<Notification> {
-  const {id, title, body, serial} = notice;
+  const {id, title, body, serial, action} = notice;
   // Android reads a notification's text as HTML.
   const asText = (text: string) =>
     Platform.OS === 'android'
@@ -74,6 +79,9 @@ async function compose(notice: Notice): Promise<Notification> {
       smallIcon: 'ic_notification',
       showTimestamp: true,
       pressAction: {id: 'default'},
+      ...(action && {
+        actions: [{title: asText(action), pressAction: {id: 'action'}}],
+      }),
     },
     ios: {sound: 'default'},
   };
@@ -107,6 +115,10 @@ export const notifier: Notifier = {
     }),
   scheduledIds: () => notifee.getTriggerNotificationIds(),
   cancel: id => queue.add(() => notifee.cancelNotification(id)),
+  onAction(listener) {
+    actionListeners.add(listener);
+    return () => actionListeners.delete(listener);
+  },
   onTap(listener) {
     listeners.add(listener);
     if (unheardTap !== null) {

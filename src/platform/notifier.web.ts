@@ -48,6 +48,7 @@ export const notifier: Notifier = {
     showing.get(id)?.close();
     showing.delete(id);
   },
+  onAction: () => () => {},
   onTap(listener) {
     tapListeners.add(listener);
     return () => tapListeners.delete(listener);

@@ -15,6 +15,9 @@ const CAMERA = isAndroid ? PERMISSIONS.ANDROID.CAMERA : PERMISSIONS.IOS.CAMERA;
 const ANDROID_PAGES = {
   wifi: 'android.settings.WIFI_SETTINGS',
   location: 'android.settings.LOCATION_SOURCE_SETTINGS',
+  battery: 'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS',
+  doNotDisturb: 'android.settings.ZEN_MODE_PRIORITY_SETTINGS',
+  sound: 'android.settings.SOUND_SETTINGS',
 };
 
 export const permissions: Permissions = {

@@ -15,6 +15,15 @@ export function SettingsScreen() {
   const [open, setOpen] = useState<Preference>();
   return (
     <Page>
+      <Card flush>
+        <Row
+          opens
+          icon="shield-moon-outline"
+          title={strings.watch.title}
+          detail={strings.watch.row}
+          onPress={() => navigation.navigate('KeepWatch')}
+        />
+      </Card>
       <SectionTitle>{words.sections.display}</SectionTitle>
       <Card flush>
         {PREFERENCES.map(preference => (

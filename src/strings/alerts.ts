@@ -13,13 +13,6 @@ export const alerts = {
   deniedTitle: 'Notifications are off',
   denied: 'Alerts are still listed here, but the phone will not tell you.',
   allow: 'Turn on',
-  watching: {
-    yes: 'Watching while Mondev is open on this network. At other times it cannot alert you, and catches up from the log later.',
-    offline:
-      'Not watching: the device is offline. Mondev catches up from its log when it is back.',
-    general:
-      'Mondev watches only while it is open on the same network as your devices, and catches up from their logs afterwards. It is not a round-the-clock alarm.',
-  },
   withdrawn: 'No longer in the readings',
   named: (title: string, probe?: string) =>
     probe ? `${title} (${probe})` : title,
@@ -75,6 +68,16 @@ export const alerts = {
     title: 'Battery low',
     body: (percent: number) =>
       `${Math.round(percent)}% is left. Charge or replace it soon.`,
+  },
+  mains: {
+    lost: {
+      title: 'Mains power lost',
+      body: 'The device is running on its battery. Whatever shares its supply may be off.',
+    },
+    restored: {
+      title: 'Mains power is back',
+      body: 'The device is on mains power again.',
+    },
   },
   silent: {
     title: 'Not reporting',

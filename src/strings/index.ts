@@ -16,6 +16,7 @@ import {settings} from './settings';
 import {setup} from './setup';
 import {tankFindings} from './tankFindings';
 import {tanks} from './tanks';
+import {watch} from './watch';
 
 /** Every text that a person reads, nested by the part of the app that shows it. */
 export const strings = {
@@ -37,4 +38,5 @@ export const strings = {
   setup,
   tankFindings,
   tanks,
+  watch,
 };

@@ -8,13 +8,16 @@ import {NotifeeApiModule} from './notifications';
 import {RNDocumentPicker, RNFileViewer, RNShare} from './otherApps';
 import {RNCNetInfo} from './radio';
 import {RNPermissions, ReactNativeKCKeepAwake} from './system';
+import {RNBackgroundActions, RNSound} from './watch';
 import {WifiManager} from './wifiManager';
 import {RNZeroconf} from './zeroconf';
 
 // Only the native half of these libraries is faked. Their own JavaScript runs.
 Object.assign(NativeModules, {
   NotifeeApiModule,
+  RNBackgroundActions,
   RNCNetInfo,
+  RNSound,
   RNDocumentPicker,
   RNFileViewer,
   RNPermissions,
@@ -36,6 +39,7 @@ jest.mock(
   '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf',
   () => 1,
 );
+jest.mock('../../src/assets/siren.wav', () => 2);
 jest.mock('react-native-vision-camera', () => require('./camera').visionCamera);
 jest.mock(
   'react-native-vision-camera-barcode-scanner',

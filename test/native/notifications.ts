@@ -1,7 +1,7 @@
 /** The native side of notifee. The library's own validation runs above it. */
 import {emit, isAndroid, system} from './system';
 
-const PRESS = 1;
+const [PRESS, ACTION_PRESS] = [1, 2];
 const [ALL, DISPLAYED] = [0, 1];
 
 const defaults = () => ({
@@ -16,6 +16,14 @@ export const tray = {
   ...defaults(),
   reset: () => {
     Object.assign(tray, defaults());
+  },
+  pressAction(id: string) {
+    const notification = tray.shown.get(id);
+    const [{pressAction}] = notification.android.actions;
+    emit('app.notifee.notification-event', {
+      type: ACTION_PRESS,
+      detail: {notification, pressAction},
+    });
   },
   tap(id: string) {
     const notification = tray.shown.get(id);
@@ -55,6 +63,7 @@ export const NotifeeApiModule = {
     system.ask('notifications');
     return settings();
   },
+  isBatteryOptimizationEnabled: async () => true,
   getInitialNotification: async () =>
     tray.initial && {notification: tray.initial},
   createChannel: async ({id}) => {

@@ -9,7 +9,9 @@ import {createMemoryDisk} from './memoryDisk';
 import {createMemoryStorage} from './memoryStorage';
 import {
   createAppState,
+  createBackground,
   createFeedback,
+  createSiren,
   createNotifier,
   createPermissions,
   createSharing,
@@ -52,6 +54,8 @@ export function createNodePlatform(
     sharing: createSharing(disk),
     appState: createAppState(),
     feedback: createFeedback(),
+    background: createBackground(),
+    siren: createSiren(),
     http: link ?? http,
     build,
     onFailure,

@@ -1,7 +1,9 @@
 import type {
   Disk,
   AppState,
+  BackgroundService,
   Feedback,
+  Siren,
   Notice,
   Notifier,
   Permissions,
@@ -37,6 +39,7 @@ export function createPermissions() {
 
 export function createNotifier() {
   const taps = createListeners<string>();
+  const actions = createListeners<string>();
   const controls = {
     permission: 'granted' as Grant,
     /** Every notice that was shown, oldest first. */
@@ -44,6 +47,7 @@ export function createNotifier() {
     scheduled: new Map<string, Notice & {at: number}>(),
     cancelled: [] as string[],
     tap: taps.tell,
+    pressAction: actions.tell,
   };
   const allowed = () => controls.permission === 'granted';
   const calls: Notifier = {
@@ -71,6 +75,7 @@ export function createNotifier() {
       controls.cancelled.push(id);
     },
     onTap: taps.add,
+    onAction: actions.add,
   };
   return Object.assign(controls, calls);
 }
@@ -135,6 +140,40 @@ export function createFeedback() {
     vibrate: () => {
       controls.vibrations++;
     },
+  };
+  return Object.assign(controls, calls);
+}
+
+export function createSiren() {
+  const controls = {
+    /** How many are sounding. */
+    sounding: 0,
+  };
+  const calls: Siren = {
+    async start() {
+      controls.sounding++;
+      return () => {
+        controls.sounding--;
+      };
+    },
+  };
+  return Object.assign(controls, calls);
+}
+
+export function createBackground() {
+  const controls = {
+    /** What its notification says, while it runs. */
+    status: null as Parameters<BackgroundService['start']>[0] | null,
+    restricted: false,
+  };
+  const show = async (status: typeof controls.status) => {
+    controls.status = status;
+  };
+  const calls: BackgroundService = {
+    start: show,
+    update: show,
+    stop: () => show(null),
+    isRestricted: async () => controls.restricted,
   };
   return Object.assign(controls, calls);
 }

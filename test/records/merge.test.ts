@@ -49,6 +49,7 @@ test("a backup carries every table, but for this phone's own and those that are 
     'settings',
     'tankFigures',
     'updatesUnderWay',
+    'watch',
   ]);
   for (const {name} of tables.filter(({merge}) => merge)) {
     expect({[name]: fresh.app.getState()[name]}).toEqual({

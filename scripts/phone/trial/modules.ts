@@ -96,10 +96,13 @@ export function nativeModules(
       createChannel: gives(),
       displayNotification: gives(),
       createTriggerNotification: gives(),
+      getTriggerNotificationIds: gives([]),
       cancelAllNotificationsWithIds: gives(),
     },
     ReactNativeFs: fileSystem(folder, site),
     ReactNativeKCKeepAwake: {},
+    RNBackgroundActions: {},
+    RNSound: {},
     RNAsyncStorage: storage(),
     RNCNetInfo: {
       getCurrentState: gives({

@@ -1,7 +1,9 @@
 import {Button, Card, EmptyState, Page, Row} from 'components';
 import {LostRowsNotice} from 'backup/lostRowsNotice';
 import {useAppSelector} from 'hooks';
-import {AlertsPanel} from 'monitors/alerts/alertsPanel';
+import {AlertBanners} from 'monitors/alerts/alertBanners';
+import {PLAIN_KINDS} from 'monitors/alerts/selectors';
+import {WatchOffer} from 'watch/watchOffer';
 import {familyOf} from 'devices/families';
 import {FirmwareRow} from 'firmware/firmwareRow';
 import {HistoryPanel} from 'history/historyPanel';
@@ -58,10 +60,11 @@ export function DeviceDetailScreen({
     <Page>
       <StateCard device={device} />
       <LostRowsNotice source={serial} />
-      <AlertsPanel serial={serial} />
+      <AlertBanners serial={serial} kinds={PLAIN_KINDS} />
       {panelsOf(familyOf(device.family)).map((Panel, index) => (
         <Panel key={index} serial={serial} />
       ))}
+      <WatchOffer serial={serial} />
       <ReadingCards serial={serial} />
       <HistoryPanel serial={serial} />
       <Card flush>

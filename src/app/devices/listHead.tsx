@@ -1,6 +1,15 @@
-import {Banner, Chips, SearchField, Stack, Text, type Choice} from 'components';
+import {
+  Banner,
+  Card,
+  Chips,
+  SearchField,
+  Stack,
+  Text,
+  type Choice,
+} from 'components';
 import {useAppSelector} from 'hooks';
 import {ScrollView, StyleSheet} from 'react-native';
+import {WatchLine} from 'watch/watchLine';
 import {strings} from 'strings';
 import {SPACE} from 'theme';
 import {FAMILIES} from 'devices/families';
@@ -44,6 +53,9 @@ export function ListHead({entries, query, filter, onChange}: Props) {
   return (
     <Stack gap="xs" style={styles.head}>
       {offWifi && <Banner tone="warning" icon="wifi-off" text={words.noWifi} />}
+      <Card flush>
+        <WatchLine />
+      </Card>
       {canNarrow && (
         <>
           <SearchField

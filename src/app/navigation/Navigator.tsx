@@ -18,6 +18,7 @@ import {Header} from './header';
 import type {Routes} from 'runtime/routes';
 import {screens} from './screens';
 import {RestoreBanner} from 'backup/restoreBanner';
+import {AlarmBanner} from 'watch/alarmBanner';
 import {StorageBanner} from './storageBanner';
 import {Tabs} from './Tabs';
 
@@ -30,6 +31,7 @@ const header = ({options, navigation, route}: StackHeaderProps) => (
       onBack={navigation.goBack}
       actions={options.headerRight?.({canGoBack: true})}
     />
+    <AlarmBanner />
     <StorageBanner />
     {route.name !== 'Backup' && <RestoreBanner />}
   </>

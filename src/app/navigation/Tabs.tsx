@@ -18,6 +18,7 @@ import {guarded} from './guarded';
 import {Header} from './header';
 import type {TabRoutes} from 'runtime/routes';
 import {RestoreBanner} from 'backup/restoreBanner';
+import {AlarmBanner} from 'watch/alarmBanner';
 import {StorageBanner} from './storageBanner';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -29,6 +30,7 @@ const header = ({options}: BottomTabHeaderProps) => (
       title={options.title ?? ''}
       actions={options.headerRight?.({canGoBack: false})}
     />
+    <AlarmBanner />
     <StorageBanner />
     <RestoreBanner />
   </>

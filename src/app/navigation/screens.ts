@@ -9,6 +9,7 @@ import {historyScreens} from 'history/screens';
 import {chartScreens} from 'charts/screens';
 import {alertsScreens} from 'monitors/screens';
 import {coldChainScreens} from 'coldChain/screens';
+import {watchScreens} from 'watch/screens';
 import {tanksScreens} from 'tanks/screens';
 
 export const screens = {
@@ -24,4 +25,5 @@ export const screens = {
   ...alertsScreens,
   ...coldChainScreens,
   ...tanksScreens,
+  ...watchScreens,
 };

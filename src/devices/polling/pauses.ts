@@ -1,16 +1,25 @@
 import type {AppContext} from 'runtime/context';
 import type {Unsubscribe} from 'types';
+import {backgroundPollingChanged} from '../state';
 
-/** Decides whether polling runs: while the app is on screen, and nothing has paused it. */
+/** Decides whether polling runs: while the app is on screen or is asked to go on behind it, and nothing has paused it. */
 export function createPauses(app: AppContext) {
   const {appState} = app.platform;
   const holders = new Set<object>();
   const listeners = new Set<(polling: boolean) => void>();
+  /** Says which devices are polled while the app is off screen. */
+  let inBackground: ((serial: string) => boolean) | undefined;
   const isPolling = () =>
-    !app.signal.aborted && appState.isActive() && holders.size === 0;
+    !app.signal.aborted &&
+    (appState.isActive() || !!inBackground) &&
+    holders.size === 0;
   let wasPolling = isPolling();
 
   function tellIfChanged() {
+    const isBehind = !appState.isActive() && !!inBackground;
+    if (app.getState().pollsInBackground !== isBehind) {
+      app.dispatch(backgroundPollingChanged(isBehind));
+    }
     if (wasPolling !== isPolling()) {
       wasPolling = !wasPolling;
       listeners.forEach(listener => listener(wasPolling));
@@ -20,6 +29,14 @@ export function createPauses(app: AppContext) {
 
   return {
     isPolling,
+    isPolled: (serial: string) =>
+      isPolling() && (appState.isActive() || !!inBackground?.(serial)),
+
+    /** Goes on polling some devices, once a minute, when the app leaves the screen. Undefined ends that. */
+    pollInBackground(which: typeof inBackground): void {
+      inBackground = which;
+      tellIfChanged();
+    },
 
     onPollingChange(listener: (polling: boolean) => void): Unsubscribe {
       listeners.add(listener);

@@ -19,7 +19,9 @@ const INTERVALS_UNTIL_OFFLINE = 3;
 const STORE_LAST_SEEN_MS = 30 * MINUTE;
 
 export const intervalOf = (state: RootState) =>
-  selectSettings(state).refreshSeconds * SECOND;
+  state.pollsInBackground
+    ? MINUTE
+    : selectSettings(state).refreshSeconds * SECOND;
 
 /** The time for which a device has been expected to answer. */
 interface Silence {

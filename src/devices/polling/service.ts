@@ -3,6 +3,7 @@ import {pause} from 'tools/steps';
 import type {Address, Unsubscribe} from 'types';
 import {addressOf, isSameAddress} from '../reach';
 import {devices, selectLastSeenAt, type Device} from '../state';
+import {trackNetwork} from '../network';
 import {createPauses} from './pauses';
 import {startPollLoop, type PollLoop} from './pollLoop';
 import {createPresence, intervalOf} from './presence';
@@ -23,6 +24,7 @@ export function createPollerService(app: AppContext) {
   const loops = new Map<string, {loop: PollLoop; address?: Address}>();
   const steady = new Set<string>();
   const presence = createPresence(app);
+  trackNetwork(app);
   app.onStop(
     app.platform.appState.onChange(active => active && presence.forgetStale()),
   );
@@ -73,7 +75,7 @@ export function createPollerService(app: AppContext) {
       let ready = Promise.resolve();
       // The likeliest to answer ask first, as a phone opens only so many connections.
       Object.values(saved)
-        .filter(device => !hasLoop(device))
+        .filter(device => !hasLoop(device) && pauses.isPolled(device.id))
         .sort((a, b) => (b.lastSeenAt ?? 0) - (a.lastSeenAt ?? 0))
         .forEach((device, place) => {
           if (place > 0 && place % GROUP_SIZE === 0) {
@@ -112,6 +114,10 @@ export function createPollerService(app: AppContext) {
     predicate: (_, state, before) => intervalOf(state) !== intervalOf(before),
     effect() {
       stopLoops();
+      // Those that are not polled behind the screen do not go offline for it.
+      Object.keys(devices.all(app.getState()))
+        .filter(serial => !pauses.isPolled(serial))
+        .forEach(presence.drop);
       matchSaved();
     },
   });

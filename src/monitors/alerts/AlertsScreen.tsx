@@ -1,7 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {
   Badge,
-  Banner,
   Card,
   Cluster,
   EmptyState,
@@ -56,15 +55,6 @@ export function AlertsScreen({navigation}: ScreenProps<'Alerts'>) {
             title={words.empty}
             text={words.emptyHelp}
           />
-        }
-        ListFooterComponent={
-          <Stack style={styles.spaced}>
-            <Banner
-              tone="muted"
-              icon="eye-outline"
-              text={words.watching.general}
-            />
-          </Stack>
         }
         renderItem={({item}) => (
           <Card

@@ -1,8 +1,10 @@
 /** Conditions that show in a device's replies and not in its readings. */
-import {devices, statusReceived} from 'devices/state';
-import type {NetworkState} from 'platform/contracts';
+import {lastHealth, selectLastSeenAt, statusReceived} from 'devices/state';
+import {wifiChanged} from 'devices/network';
+import {strings} from 'strings';
 import {type AppContext, every} from 'runtime/context';
 import {MINUTE} from 'tools/time';
+import {show} from './notify';
 import {endAlert, raiseAlert} from './update';
 
 const BATTERY_LOW_PCT = 20;
@@ -26,52 +28,53 @@ function detectLowBattery(app: AppContext) {
   });
 }
 
-/**
- * Silence counts only while the app is on screen, and only for a device that has
- * answered since the phone last changed network, so leaving the site raises nothing.
- */
+/** A device that never had mains has lost none. */
+function detectMainsLoss(app: AppContext) {
+  app.listen({
+    actionCreator: statusReceived,
+    effect({payload: {serial, status}}) {
+      const {rssi, power, batteryPct} = status;
+      const before = lastHealth.one(app.getState(), serial)?.power;
+      if (power === null || power === before) {
+        return;
+      }
+      app.dispatch(lastHealth.put(serial, {rssi, power, batteryPct}));
+      if (power === 'mains' && endAlert(app, serial, 'mains')) {
+        show(app, serial, `${serial}/mains`, strings.alerts.mains.restored);
+      } else if (before === 'mains') {
+        raiseAlert(app, serial, {kind: 'mains', figures: {}});
+      }
+    },
+  });
+}
+
+/** Silence counts only while a device is polled on the network where it answered, so leaving the site raises nothing. */
 function detectSilence(app: AppContext) {
-  const {network, appState} = app.platform;
-  const heardAt = new Map<string, number>();
-  let activeSince = Date.now();
-  let place: string | undefined;
-
-  const notePlace = ({onWifi, ip}: NetworkState) => {
-    const next = `${onWifi} ${ip}`;
-    if (place !== undefined && next !== place) {
-      heardAt.clear();
-    }
-    place = next;
+  const {poller, monitors} = app.services;
+  let listeningSince = Date.now();
+  const startAfresh = () => {
+    listeningSince = Date.now();
   };
-  const findPlace = () =>
-    network.current().then(notePlace, app.log.failure('Reading the network'));
-
-  void findPlace();
-  app.onStop(
-    network.onChange(notePlace),
-    appState.onChange(() => {
-      activeSince = Date.now();
-      void findPlace();
-    }),
-  );
+  app.onStop(poller.onPollingChange(startAfresh));
+  app.listen({actionCreator: wifiChanged, effect: startAfresh});
   app.listen({
     actionCreator: statusReceived,
     effect({payload: {serial}}) {
-      heardAt.set(serial, Date.now());
       endAlert(app, serial, 'silent');
     },
   });
+
   every(app, MINUTE, () => {
     const state = app.getState();
-    for (const [serial, at] of heardAt) {
+    for (const serial of state.onWifi ? Object.keys(state.answeredHere) : []) {
+      const start = selectLastSeenAt(state, serial) ?? Date.now();
       if (
-        appState.isActive() &&
-        Date.now() - Math.max(at, activeSince) >= SILENT_MS &&
         !state.presence[serial] &&
-        devices.one(state, serial) &&
-        app.services.monitors.isMonitored(state, serial)
+        Date.now() - Math.max(start, listeningSince) >= SILENT_MS &&
+        poller.isPolled(serial) &&
+        monitors.isMonitored(state, serial)
       ) {
-        raiseAlert(app, serial, {kind: 'silent', figures: {}, start: at});
+        raiseAlert(app, serial, {kind: 'silent', figures: {}, start});
       }
     }
   });
@@ -79,5 +82,6 @@ function detectSilence(app: AppContext) {
 
 export function startDetectors(app: AppContext): void {
   detectLowBattery(app);
+  detectMainsLoss(app);
   detectSilence(app);
 }

@@ -89,6 +89,7 @@ const KINDS = {
     title: words.battery.title,
     body: words.battery.body(percent),
   })),
+  mains: kind({}, () => ({tone: 'alarm', ...words.mains.lost})),
   silent: kind({}, () => ({tone: 'warning', ...words.silent})),
   downloadCut: kind({names: z.array(z.string())}, ({names}) => ({
     tone: 'warning',

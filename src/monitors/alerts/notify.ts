@@ -1,3 +1,5 @@
+import {createAction} from '@reduxjs/toolkit';
+import type {Tone} from 'types';
 import {isMisdated} from 'analysis/coldChain';
 import {devices} from 'devices/state';
 import {selectDeviceZone} from 'history/selectors';
@@ -6,7 +8,7 @@ import {selectSettings} from 'storage/preferences';
 import {strings} from 'strings';
 import {formatDateTime, formatDuration} from 'tools/format';
 import {type Alert, overlaps, sharesSide} from './alert';
-import {describeAlert, sideOf} from './kinds';
+import {type AlertKind, describeAlert, sideOf} from './kinds';
 
 const words = strings.alerts;
 
@@ -29,6 +31,26 @@ function describeTime(state: RootState, serial: string, {start, end}: Alert) {
   return end === null
     ? words.since(from)
     : words.lasted(from, formatDuration(end - start));
+}
+
+export const alertNotified = createAction<{
+  serial: string;
+  kind: AlertKind;
+  tone: Tone;
+  title: string;
+}>('alerts/notified');
+
+/** A notification about a device. A later one with the same id replaces it. */
+export function show(
+  app: AppContext,
+  serial: string,
+  id: string,
+  {title, body}: {title: string; body: string},
+): void {
+  const name = devices.one(app.getState(), serial)?.name ?? serial;
+  app.platform.notifier
+    .show({id, serial, title: words.noticeTitle(name, title), body})
+    .catch(app.log.failure('Notifying', serial));
 }
 
 /** One notification for each side of each reading, however many episodes and rules it stands for. `news` is newest first. */
@@ -58,24 +80,14 @@ export function notify(
     }
   }
   for (const [id, [newest, ...others]] of groups) {
-    const {title, body} = describeAlert(newest, selectSettings(state));
+    const {tone, title, body} = describeAlert(newest, selectSettings(state));
     const earlier = others.filter(alert => !overlaps(alert, newest)).length;
-    app.platform.notifier
-      .show({
-        id,
-        serial,
-        title: words.noticeTitle(
-          devices.one(state, serial)?.name ?? serial,
-          title,
-        ),
-        body: [
-          body,
-          sideOf(newest) && describeTime(state, serial, newest),
-          earlier > 0 && words.earlier(earlier),
-        ]
-          .filter(Boolean)
-          .join(' '),
-      })
-      .catch(app.log.failure('Notifying', serial));
+    const parts = [
+      body,
+      sideOf(newest) && describeTime(state, serial, newest),
+      earlier > 0 && words.earlier(earlier),
+    ];
+    show(app, serial, id, {title, body: parts.filter(Boolean).join(' ')});
+    app.dispatch(alertNotified({serial, kind: newest.kind, tone, title}));
   }
 }

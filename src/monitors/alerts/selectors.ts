@@ -44,4 +44,4 @@ export const selectOpenAlerts = (
   );
 
 /** The kinds that have no panel of their own on Device Detail. */
-export const PLAIN_KINDS: AlertKind[] = ['limit', 'battery', 'silent'];
+export const PLAIN_KINDS: AlertKind[] = ['limit', 'battery', 'mains', 'silent'];

@@ -149,17 +149,19 @@ function changeAlerts(
   change: (alert: Alert) => Alert,
 ) {
   const list = alerts.one(app.getState(), serial);
-  if (list?.some(applies)) {
-    app.dispatch(
-      alerts.put(
-        serial,
-        list.map(alert => (applies(alert) ? change(alert) : alert)),
-      ),
-    );
+  if (!list?.some(applies)) {
+    return false;
   }
+  app.dispatch(
+    alerts.put(
+      serial,
+      list.map(alert => (applies(alert) ? change(alert) : alert)),
+    ),
+  );
+  return true;
 }
 
-/** For a condition that a detector sees clear. */
+/** For a condition that a detector sees clear. Says whether one was open. */
 export const endAlert = (app: AppContext, serial: string, kind: AlertKind) =>
   changeAlerts(
     app,

@@ -19,7 +19,6 @@ import {formOf, readForm, type LimitForm} from './limitForm';
 import {selectLimit, setLimit} from './limits';
 import deepEqual from 'fast-deep-equal';
 import {NotificationsBanner} from '../notificationsBanner';
-import {WatchingNote} from '../watchingNote';
 
 const words = strings.alerts.form;
 
@@ -95,7 +94,6 @@ export function LimitsScreen({route, navigation}: ScreenProps<'Limits'>) {
         />
       </Card>
       <NotificationsBanner />
-      <WatchingNote serial={serial} />
     </Page>
   );
 }

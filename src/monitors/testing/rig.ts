@@ -14,8 +14,8 @@ export const SERIAL = 'L-1';
 export const PROBE = 'temperature';
 
 /** The whole app with one fridge, synced. It logs every 5 minutes, and minutes count from the start. */
-export async function startFridge(options = {}) {
-  const rig = await startSimulatedApp();
+export async function startFridge({adapters = undefined, ...options} = {}) {
+  const rig = await startSimulatedApp({adapters});
   const start = Date.now();
   const device = await rig.addSaved({
     serial: SERIAL,
@@ -51,12 +51,12 @@ export async function startFridge(options = {}) {
     sync: () =>
       rig.finish(syncNow(rig.app, SERIAL).then(rig.app.services.monitors.idle)),
     kill(downMs) {
-      earlier.push(...rig.platform.notifier.shown);
+      earlier.push(...(rig.platform.notifier.shown ?? []));
       return kill(downMs);
     },
     /** Every notification since the start, across restarts. */
     shown: () =>
-      [...earlier, ...rig.platform.notifier.shown].map(
+      [...earlier, ...(rig.platform.notifier.shown ?? [])].map(
         ({title, body}) => `${title}. ${body}`,
       ),
     /** Oldest first, as title, start and end in minutes, and peak. */

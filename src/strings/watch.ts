@@ -1,0 +1,71 @@
+export const watch = {
+  title: 'Keep watch',
+  row: 'Alarms that wake you, from a phone or tablet on site',
+  line: {
+    on: 'Keeping watch, also with the screen off',
+    off: 'Alerts only while Mondev is open',
+  },
+  intro:
+    'Leave this phone or tablet on the devices’ Wi-Fi and on charge. An alarm then sounds until someone silences it.',
+  background: {
+    title: 'Keep watch with the screen off',
+    detail:
+      'Asks each monitored device once a minute, and rests away from the site',
+    none: 'This device cannot watch with its screen off. Leave the watch screen open instead.',
+  },
+  screen: {
+    title: 'Watch screen',
+    open: 'Open watch screen',
+    empty: 'Nothing to watch yet',
+    emptyHelp:
+      'Pick a cold chain profile, set alert limits or add a tank first.',
+  },
+  offer: {
+    title: 'Be woken by an alarm?',
+    text: 'Mondev alerts you only while it is open, unless you keep watch.',
+    later: 'Not now',
+  },
+  notification: 'Mondev is keeping watch',
+  status: {
+    tooWarm: (count: number) => `${count} too warm`,
+    tooCold: (count: number) => `${count} too cold`,
+    outOfRange: (count: number) => `${count} out of range`,
+    notAnswering: (count: number) => `${count} not answering`,
+    attention: (count: number) => `${count} to look at`,
+    checking: (count: number) => `${count} being checked`,
+    inRange: (count: number) => `${count} in range`,
+    nothing: 'No device has an alarm set',
+    away: 'Resting: no device answers on this network',
+  },
+  stopped: {
+    title: 'Mondev has stopped keeping watch',
+    body: 'No alarm will sound until you open it again.',
+  },
+  alarm: {
+    title: 'Alarm sounding',
+    silence: 'Silence',
+    noReview: 'Silencing does not review an alarm.',
+    noWifi: 'Wi-Fi is lost, so nothing is being watched',
+  },
+  test: {
+    section: 'Will it wake you?',
+    start: 'Test alarm',
+    stop: 'Stop the test',
+    failed: 'The sound could not be played. Try again.',
+    notifications: {
+      on: 'Notifications are on',
+      off: 'Notifications are off',
+      detail: 'Without them, nothing tells you if the watch stops',
+    },
+    battery: {
+      on: 'Battery optimisation is on',
+      off: 'Battery optimisation is off',
+      detail: 'Turn it off for Mondev, or the phone may end the watch',
+    },
+    doNotDisturb: {
+      title: 'Do Not Disturb',
+      detail: 'It must let alarms and Mondev through',
+    },
+    sound: {title: 'Volume', detail: 'Turn it up while the test plays'},
+  },
+};

@@ -24,7 +24,9 @@ export async function startTestSite(options = undefined) {
 /** The real app on a stand-in site. Give `watchers` to run only those, with no polling. */
 export async function startTestApp(options = {}) {
   const site = options.site ?? (await startTestSite());
-  const platform = options.platform ?? Object.assign(createNodePlatform(site, options.stored), options.adapters);
+  const platform =
+    options.platform ??
+    Object.assign(createNodePlatform(site, options.stored), options.adapters);
   const running = await startApp(platform, options.watchers);
   afterTest(running.stop);
   if (options.watchers) {

@@ -11,7 +11,11 @@ const REPLY_MS = 20;
  * No time goes by unless the test calls `pass(ms)` or `finish(promise)`. `now`
  * is the first moment, and `adapters` replace parts of the platform; other options are the site's.
  */
-export async function startSimulatedApp({now = undefined, adapters = undefined, ...options} = {}) {
+export async function startSimulatedApp({
+  now = undefined,
+  adapters = undefined,
+  ...options
+} = {}) {
   const clock = installFakeClock(now);
   afterTest(async () => {
     await clock.pass(1);
@@ -50,7 +54,11 @@ export async function startSimulatedApp({now = undefined, adapters = undefined, 
       await clock.pass(downMs);
       storage.failing = false;
       disk.revive();
-      const next = await startTestApp({site, adapters, stored: {storage, disk}});
+      const next = await startTestApp({
+        site,
+        adapters,
+        stored: {storage, disk},
+      });
       const {app, store, stop, platform} = next;
       Object.assign(rig, {app, store, stop, platform});
     },

@@ -98,10 +98,10 @@ export function startAlarm(app: AppContext): void {
   });
   // A siren that did not start is tried again, and meanwhile the notification repeats.
   every(app, MINUTE, () => {
- if (!stopSiren && selectSounding(app.getState())?.length) {
- queue.add(follow).catch(app.log.failure('Sounding the alarm'));
-}
-});
+    if (!stopSiren && selectSounding(app.getState())?.length) {
+      queue.add(follow).catch(app.log.failure('Sounding the alarm'));
+    }
+  });
   app.onStop(
     notifier.onAction(id => id === ALARM_NOTICE && silence(app)),
     () => clearTimeout(wifiTimer),

@@ -13,7 +13,8 @@ async function startWatching(options = {}) {
   return fridge;
 }
 const statusOf = ({platform}) => platform.background.status?.body;
-const warningOf = ({platform}) => platform.notifier.scheduled.get('watch/stopped');
+const warningOf = ({platform}) =>
+  platform.notifier.scheduled.get('watch/stopped');
 
 test('with the screen off, only monitored devices are asked, once a minute', async () => {
   const fridge = await startWatching();
@@ -23,7 +24,9 @@ test('with the screen off, only monitored devices are asked, once a minute', asy
   fridge.platform.appState.setActive(false);
   await fridge.pass(MINUTE);
 
-  const asked = [fridge.device, other].map(device => requestsFromNow(device, '/api/status'));
+  const asked = [fridge.device, other].map(device =>
+    requestsFromNow(device, '/api/status'),
+  );
   await fridge.pass(HOUR);
   expect(asked.map(times => times().length)).toEqual([60, 0]);
   expect(statusOf(fridge)).toBe('1 in range');
@@ -45,7 +48,9 @@ test('a breach sounds within a minute and a second, until a person silences it, 
   await fridge.until(120);
   expect(siren.sounding).toBe(0);
   expect(statusOf(fridge)).toBe('1 to look at');
-  expect(selectHeadline(fridge.app.getState(), SERIAL).brief).toBe('1 alarm not reviewed');
+  expect(selectHeadline(fridge.app.getState(), SERIAL).brief).toBe(
+    '1 alarm not reviewed',
+  );
 });
 
 test('an alarm that sounded when the app was killed sounds again once it is opened', async () => {
@@ -59,7 +64,9 @@ test('an alarm that sounded when the app was killed sounds again once it is open
 
 test('a siren that fails to start is tried again', async () => {
   const fridge = await startWatching();
-  jest.spyOn(fridge.platform.siren, 'start').mockRejectedValueOnce(new Error('Busy'));
+  jest
+    .spyOn(fridge.platform.siren, 'start')
+    .mockRejectedValueOnce(new Error('Busy'));
   fridge.hold(12, 1);
   await fridge.until(4);
   expect(fridge.platform.siren.sounding).toBe(1);
@@ -70,7 +77,11 @@ test('nothing sounds while no watch is kept', async () => {
   fridge.setProfile();
   fridge.hold(12, 1);
   await fridge.until(3);
-  expect([fridge.shown().length, fridge.platform.siren.sounding, warningOf(fridge)]).toEqual([1, 0, undefined]);
+  expect([
+    fridge.shown().length,
+    fridge.platform.siren.sounding,
+    warningOf(fridge),
+  ]).toEqual([1, 0, undefined]);
 });
 
 test('a device that falls silent sounds the alarm, also after Wi-Fi was away for a moment', async () => {
@@ -89,30 +100,40 @@ test('a device that falls silent sounds the alarm, also after Wi-Fi was away for
 test.each([
   ['with no Wi-Fi', {onWifi: false}, 0],
   ['on another network', {ip: '127.9.9.9'}, 30],
-])('away from the site, %s, it rests, and picks up again on return', async (_, elsewhere, mostRequests) => {
-  const fridge = await startWatching();
-  const {network, siren, http} = fridge.platform;
-  const {ip} = await network.current();
-  fridge.device.set({isolated: true});
-  network.set(elsewhere);
-  await fridge.pass(10 * MINUTE);
-  const request = jest.spyOn(http, 'request');
-  await fridge.pass(3 * HOUR);
-  expect(request.mock.calls.length).toBeLessThanOrEqual(mostRequests);
-  expect([statusOf(fridge), siren.sounding]).toEqual([expect.stringMatching(/^Resting/), 0]);
+])(
+  'away from the site, %s, it rests, and picks up again on return',
+  async (_, elsewhere, mostRequests) => {
+    const fridge = await startWatching();
+    const {network, siren, http} = fridge.platform;
+    const {ip} = await network.current();
+    fridge.device.set({isolated: true});
+    network.set(elsewhere);
+    await fridge.pass(10 * MINUTE);
+    const request = jest.spyOn(http, 'request');
+    await fridge.pass(3 * HOUR);
+    expect(request.mock.calls.length).toBeLessThanOrEqual(mostRequests);
+    expect([statusOf(fridge), siren.sounding]).toEqual([
+      expect.stringMatching(/^Resting/),
+      0,
+    ]);
 
-  fridge.device.heal();
-  network.set({onWifi: true, ip});
-  await fridge.pass(20 * MINUTE);
-  expect(statusOf(fridge)).toBe('1 in range');
-});
+    fridge.device.heal();
+    network.set({onWifi: true, ip});
+    await fridge.pass(20 * MINUTE);
+    expect(statusOf(fridge)).toBe('1 in range');
+  },
+);
 
 test('the warning is pushed back while the watch runs, and goes when a person ends it', async () => {
   const fridge = await startWatching();
   for (let look = 0; look < 30; look++) {
     await fridge.pass(70 * SECOND);
-    expect((warningOf(fridge).at - Date.now()) / MINUTE).toBeGreaterThanOrEqual(8);
-    expect((warningOf(fridge).at - Date.now()) / MINUTE).toBeLessThanOrEqual(10);
+    expect((warningOf(fridge).at - Date.now()) / MINUTE).toBeGreaterThanOrEqual(
+      8,
+    );
+    expect((warningOf(fridge).at - Date.now()) / MINUTE).toBeLessThanOrEqual(
+      10,
+    );
   }
   await fridge.finish(fridge.app.services.watch.setEnabled(false));
   await fridge.pass(5 * SECOND);
@@ -124,7 +145,10 @@ describe('on the watch screen', () => {
     const fridge = await startFridge();
     const {network, siren, feedback} = fridge.platform;
     const close = fridge.app.services.watch.watchOnScreen();
-    for (const [downMs, sounding] of [[30 * SECOND, 0], [61 * SECOND, 1]]) {
+    for (const [downMs, sounding] of [
+      [30 * SECOND, 0],
+      [61 * SECOND, 1],
+    ]) {
       network.set({onWifi: false});
       await fridge.pass(downMs);
       network.set({onWifi: true});
@@ -134,7 +158,11 @@ describe('on the watch screen', () => {
     silence(fridge.app);
     close();
     await fridge.pass(5 * SECOND);
-    expect([siren.sounding, feedback.awake, warningOf(fridge)]).toEqual([0, 0, undefined]);
+    expect([siren.sounding, feedback.awake, warningOf(fridge)]).toEqual([
+      0,
+      0,
+      undefined,
+    ]);
   });
 
   test('leaving the app lets the warning come', async () => {
@@ -156,7 +184,10 @@ test('mains power that is lost and comes back is told each time, also across a k
   await fridge.pass(MINUTE);
   fridge.device.batteryPct = undefined;
   await fridge.pass(MINUTE);
-  expect(fridge.shown().map(text => text.split('.')[0])).toEqual(['Ward: Mains power lost', 'Ward: Mains power is back']);
+  expect(fridge.shown().map(text => text.split('.')[0])).toEqual([
+    'Ward: Mains power lost',
+    'Ward: Mains power is back',
+  ]);
   expect(fridge.listed()).toEqual([['Mains power lost', 1, 2, undefined]]);
 });
 

@@ -73,7 +73,10 @@ export const RNSound = {
   },
   ...(isAndroid
     ? {setLooping: (key, loops) => change(key, {loops})}
-    : {setNumberOfLoops: (key, count) => change(key, {loops: count < 0})}),
+    : {
+        getDirectories: () => ({}),
+        setNumberOfLoops: (key, count) => change(key, {loops: count < 0}),
+      }),
   play: key => change(key, {playing: true}),
   stop(key, callback) {
     change(key, {playing: false});

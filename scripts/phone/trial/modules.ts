@@ -102,7 +102,7 @@ export function nativeModules(
     ReactNativeFs: fileSystem(folder, site),
     ReactNativeKCKeepAwake: {},
     RNBackgroundActions: {},
-    RNSound: {},
+    RNSound: {getDirectories: () => ({})},
     RNAsyncStorage: storage(),
     RNCNetInfo: {
       getCurrentState: gives({

@@ -11,7 +11,7 @@ export const watch = {
     title: 'Keep watch with the screen off',
     detail:
       'Asks each monitored device once a minute, and rests away from the site',
-    none: 'This device cannot watch with its screen off. Leave the watch screen open instead.',
+    none: 'Mondev cannot watch with its screen off here. Leave the watch screen open instead.',
   },
   screen: {
     title: 'Watch screen',

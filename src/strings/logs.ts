@@ -18,7 +18,8 @@ export const logs = {
   empty: 'The file is empty.',
   noTimes:
     'This is not a log: it has no rows with a date and a reading. Export it as CSV or JSON with full dates.',
-  noReadings: 'The rows have times, but no column holds any readings.',
+  noReadings:
+    'The rows have times, but no column holds any readings as plain numbers.',
   noRowsYet: 'The file has a header, but no rows yet.',
   timeIsACount: (cell: string) =>
     `The times, such as ${cell}, are counts and not dates. Set the logger's clock, and export the log with full dates.`,
@@ -55,6 +56,8 @@ export const logs = {
     `In "${column}", the comma of ${value} could mark decimals or thousands. Save the file without thousands separators, or with decimal points.`,
   commaSplitsNumbers:
     'The rows have more cells than the header, so commas seem to mark decimals as well as columns. Save the file with semicolons or decimal points.',
+  tablesSideBySide:
+    'The file has several tables side by side, each with times of its own. Save each as a file of its own.',
   headerChanges: (header: string) =>
-    `The columns change partway through the file, at the header "${header}". Save each part as a file of its own.`,
+    `The columns change partway through the file, at the line "${header}". Save each part as a file of its own.`,
 };

@@ -66,6 +66,10 @@ test.each([
     'D C T H',
     ['Air temp (°C)', 'Air humidity'],
   ],
+  ['Time,Temp, °C,RH, %', 'D C,T,H', ['Temp, °C', 'RH, %']],
+  ['Time,Fridge, top,Fridge, door', 'D C,T,H', ['Fridge, top', 'Fridge, door']],
+  ['Time,°C,%RH', 'D C,T,H', ['°C', '%RH']],
+  ['Date Time Temp C RH %', 'D C T H', ['Temp C', 'RH %']],
   ['Date Time Temp (°C) RH (%)', 'D C T H', ['Temp (°C)', 'RH (%)']],
 ])('%j gives the right names to rows of %j', (header, pattern, names) => {
   expect(read(lines(header, ...rows(pattern))).names).toEqual(names);
@@ -165,7 +169,39 @@ test.each([
   [Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0xa1), /old \.xls.*Save it as \.xlsx/],
   [Uint8Array.from({length: 900}, (_, at) => (at * 37) % 256), /binary/],
   ['{"log":{x', /JSON is damaged/],
+  [
+    'Date,2026-03-14\nTime,Temp\n08:00,5\n08:10,5\n08:20,5\n',
+    /08:00, have no date/,
+  ],
+  [
+    `Sensor: Fridge\n${table('Temp', [5])}Sensor: Freezer\n${table('Temp', [-20])}`,
+    /change.*"Sensor: Freezer"/,
+  ],
+  [
+    `Unit: C\n${table('Temp', [5])}Unit: F\n${stamp(1)},41\n`,
+    /change.*"Unit: F"/,
+  ],
+  [
+    lines(
+      'Time,Temp',
+      ',°C',
+      `${stamp(0)},5`,
+      'Time,Temp',
+      ',°F',
+      `${stamp(1)},41`,
+    ),
+    /change.*"°F"/,
+  ],
+  [table('Fridge,time,Freezer', [`5,${stamp(9)},-20`]), /side by side/],
   ['name,size\npump,2\n', /not a log/],
 ])('the refusal of %j names its cause', (file, cause) => {
   expect(failureOf(file)?.message).toMatch(cause);
+});
+
+test('a restart that repeats the lines above the table changes nothing', () => {
+  const head = 'Sensor: Fridge\nTime,Temp\n,°C\n';
+  const log = read(
+    `${head}${stamp(0)},5\nSensor error\n${head}${stamp(1)},6\n`,
+  );
+  expect([log.kinds, log.values]).toEqual([['temperature °C'], [[5, 6]]]);
 });

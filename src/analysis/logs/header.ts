@@ -2,13 +2,15 @@
 import {knownUnit} from 'analysis/units';
 import {strings} from 'strings';
 import type {Steps} from 'tools/steps';
-import {namesTime, opensTable, quantityOf} from './headings';
+import {MINUTE} from 'tools/time';
+import {namesTime, opensTable, quantityOf, wordsOf} from './headings';
 import {Unreadable} from './limits';
 import {isNumber} from './numbers';
 import type {Heading} from './plan';
 import {countsRows} from './roles';
 import {SPACES, textAt, tidy, type Row} from './rows';
 import {findTimeSource} from './time/timeColumns';
+import {parseTimestamp} from './time/timestamps';
 
 type Content = 'time' | 'rowNumbers' | 'numbers' | 'text' | 'nothing';
 
@@ -38,7 +40,10 @@ const namesReading = (name: string) =>
 function misfit(name: string, content: Content = 'nothing'): number {
   switch (content) {
     case 'time':
-      return name && !namesTime(name) && namesReading(name) ? 1 : 0;
+      // `mm` is also the month, or the minute.
+      return !namesTime(name) && !/^mm$/i.test(name) && namesReading(name)
+        ? 1
+        : 0;
     case 'numbers':
       return !name || opensTable(name) || NOTES.test(name) ? 1 : 0;
     case 'rowNumbers':
@@ -108,11 +113,46 @@ function commasSplitNumbers(header: Row, sample: Row[], contents: Content[]) {
   );
 }
 
+/** A name may hold the delimiter, as `Temp, °C` does. Its parts are joined where that gives the rows' width. */
+function withNamesJoined(header: Row, sample: Row[], delimiter = ''): Row {
+  const joined: Row = [];
+  for (const cell of header) {
+    const continues =
+      joined.length > 0 &&
+      (/^ \S/.test(cell) || (knownUnit(cell) && !/^rh/i.test(cell)));
+    joined.push(continues ? `${joined.pop()}${delimiter}${cell}` : cell);
+  }
+  return delimiter && sample.every(row => row.length === joined.length)
+    ? joined
+    : header;
+}
+
+/** Tables that stand side by side each have a time of their own, under the same name. */
+function hasSecondTime(names: string[], sample: Row[], time: number): boolean {
+  const words = (name = '') => wordsOf(name).replace(/ ?\d+/g, '');
+  const differ = (one: string, other: string) => {
+    const [a, b] = [one, other].map(cell => parseTimestamp(cell));
+    return (
+      a &&
+      b &&
+      (a.date.text !== b.date.text || Math.abs(a.time - b.time) > MINUTE)
+    );
+  };
+  return names.some(
+    (name, column) =>
+      Math.abs(column - time) > 1 &&
+      namesTime(name) &&
+      words(name) === words(names[time]) &&
+      sample.some(row => differ(textAt(row, time), textAt(row, column))),
+  );
+}
+
 /** The name and unit over each column. A wrong name is worse than none. */
 export function* headingsOf(
-  {header = [], units, sample, width}: TableHead,
+  {header: written = [], units, sample, width}: TableHead,
   delimiter?: string,
 ): Steps<Heading[]> {
+  const header = units ? written : withNamesJoined(written, sample, delimiter);
   const names = header.map(cell =>
     cell
       .trim()
@@ -120,6 +160,9 @@ export function* headingsOf(
       .replace(/\s*[\r\n]\s*/g, ' '),
   );
   const times = findTimeSource(sample, names)?.columns ?? [];
+  if (hasSecondTime(names, sample, times[0])) {
+    throw new Unreadable('ambiguous', strings.logs.tablesSideBySide);
+  }
   const contents: Content[] = [];
   for (let column = 0; column < width; column++) {
     yield 0;

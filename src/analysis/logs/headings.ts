@@ -19,9 +19,10 @@ const TIME =
 const BOOKKEEPING =
   /^(?:#|n[or°º]?|num|number|index|idx|id|seq|sequence|row|table|line|rec|record|sample|scan|ms|sn|s n|(?:entry|record|rec|row|sample|reading|serial|seq) (?:id|no|nr|num|number)|serial|.* id|.* name|notes?|comments?|remarks?|status|version)$/;
 const PLAIN_VALUE =
-  /^(?:value|val|v|state|reading|measurement|data|wert|messwert|valeur|valor)$/;
+  /^(?:value|val|v|state|reading|measurement|data|wert|messwert|valeur|valor|payload)$/;
 /** As a word in a name, these are more often something else than a unit. */
 const DOUBTFUL_WORDS = /^(?:k|m|l|v|c|f|oc|of)$/;
+const SCALE_FACTOR = /^ ?(?:0[.,]0*1|1\/10+) ?\D|[x×*/] ?10+ ?$/;
 const PLACE =
   /^(?:tank|probe|sensor|fridge|freezer|shelf|rack|room|zone|type|channel|ch)$/;
 
@@ -77,6 +78,11 @@ function unitInName(name: string, kind?: Kind): string | undefined {
   );
   const outside = name.replace(/[([][^()[\]]*[)\]]/g, ' ');
   const setApart = [...bracketed, ...outside.split(/,| \/ /).slice(1), outside];
+  // Readings in `0.1 °C` or `°C x10` are not in degrees.
+  const scaled = setApart.find(text => SCALE_FACTOR.test(text));
+  if (scaled && /[°%]|\b[cm]?m\b/.test(scaled)) {
+    return scaled.trim();
+  }
   const marked =
     /[°\ufffd] ?[CFK]\b|% ?r\.?[hf]\b/i.exec(name)?.[0] ??
     setApart.find(knownUnit);

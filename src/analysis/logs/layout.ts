@@ -69,7 +69,7 @@ function* timedRows(rows: Row[]): Steps<{column: number; places: number[]}> {
       }
     } else if (
       row.length <= MAX_COLUMNS &&
-      row.some(cell => /time|date|datum|year|jahr/i.test(cell))
+      row.some(cell => /time|date|datum|year|jahr|yy/i.test(cell))
     ) {
       names = row;
       partsColumn = timeInParts(row)?.columns[0];

@@ -1,8 +1,9 @@
+import {knownUnit} from 'analysis/units';
 import type {Steps} from 'tools/steps';
 import {checkSize} from './columns';
 import {explainNoTimes} from './explain';
 import {headingsOf} from './header';
-import {opensTable, quantityOf} from './headings';
+import {opensTable, quantityOf, withoutBrackets} from './headings';
 import type {Layout} from './layout';
 import {Unreadable} from './limits';
 import {LogBuilder, type Untimed} from './logBuilder';
@@ -16,6 +17,10 @@ const NOTES_KEPT = 100;
 
 const SUMMARY =
   /^(?:total|sum|min|max|av[ge]|mean|count|mkt|std|gesamt|mittel)/i;
+
+/** A line that says whose readings follow, or in what unit, such as `Sensor: Freezer`. */
+const SETTING =
+  /^[^:=,]*\b(?:sensor|probe|channel|device|serial|location|units?)\b[^:=,]*/i;
 
 /** Sorts out rows without a time. A header may repeat, as after a restart, but not change. */
 function classifier(plan: Plan, headerRows: Row[], header?: Row) {
@@ -36,6 +41,24 @@ function classifier(plan: Plan, headerRows: Row[], header?: Row) {
     const line = spell(row);
     if (repeats.has(line.toLowerCase())) {
       return 'nothing';
+    }
+    const setting = SETTING.exec(line)?.[0].toLowerCase();
+    const changesUnit = plan.values
+      .slice(0, 24)
+      .some(({index, subject, unit}) => {
+        const stated =
+          row[index] && knownUnit(withoutBrackets(tidy(row[index])));
+        return (
+          stated &&
+          quantityOf(subject, stated).unit !== quantityOf(subject, unit).unit
+        );
+      });
+    const changesSetting =
+      setting !== undefined &&
+      /[:=,]/.test(line) &&
+      [...repeats].some(above => SETTING.exec(above)?.[0] === setting);
+    if (changesSetting || (changesUnit && !row.some(isNumber))) {
+      return {header: line.slice(0, 80)};
     }
     if (SUMMARY.test(line)) {
       return 'text';
@@ -131,7 +154,10 @@ export function* startTable(
     },
     *finish(options) {
       const log = yield* builder.finish(options);
-      if (log.times.length === 0) {
+      if (
+        log.times.length === 0 ||
+        (log.columns.length === 0 && rows.length / 2 - start > log.times.length)
+      ) {
         throw new Unreadable('notALog', explainNoTimes(rows));
       }
       return log;

@@ -14,11 +14,11 @@ export interface TimeSource {
 const ROWS_SAMPLED = 16;
 const BARE_CLOCK = /^(?:\d{1,6}|\d+[.,h]\d+)$/;
 const PARTS = [
-  /^(?:year|yyyy|yr|jahr)$/,
-  /^(?:month|mon?|monat)$/,
+  /^#?(?:year|yy|yyyy|yr|jahr)$/,
+  /^(?:month|mon?|monat|mm)$/,
   /^(?:day|dd|tag)$/,
   /^(?:hours?|hh|hr|stunde)$/,
-  /^(?:minutes?|min)$/,
+  /^(?:minutes?|min|mm)$/,
   /^(?:seconds?|sec|ss)$/,
 ];
 
@@ -35,7 +35,13 @@ const cellsOf = (rows: Row[], column: number) =>
 /** Year, month, day and so on, each under its own header. */
 export function timeInParts(names: string[]): TimeSource | undefined {
   const words = names.map(wordsOf);
-  const places = PARTS.map(part => words.findIndex(word => part.test(word)));
+  // The first `mm` is the month, and one right after the hour is the minute.
+  const places: number[] = [];
+  for (const part of PARTS) {
+    const isFree = (at: number) =>
+      words[at] !== 'mm' || places.length === 1 || at === places[3] + 1;
+    places.push(words.findIndex((word, at) => part.test(word) && isFree(at)));
+  }
   if (places.slice(0, 3).includes(-1)) {
     return undefined;
   }

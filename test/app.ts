@@ -21,15 +21,15 @@ export async function startTestSite(options = undefined) {
   return site;
 }
 
-/** The real app on a stand-in site. Give `watchers` to run only those, with no polling. */
+/** The real app on a stand-in site. With `polling: false`, the test feeds it by hand. */
 export async function startTestApp(options = {}) {
   const site = options.site ?? (await startTestSite());
   const platform =
     options.platform ??
     Object.assign(createNodePlatform(site, options.stored), options.adapters);
-  const running = await startApp(platform, options.watchers);
+  const running = await startApp(platform);
   afterTest(running.stop);
-  if (options.watchers) {
+  if (options.polling === false) {
     running.app.services.poller.pause();
   }
   return {

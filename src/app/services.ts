@@ -47,5 +47,3 @@ export function startServices(app: AppContext, opened: OpenedStorage): void {
   startDetectors(app);
   services.watch = createWatchService(app);
 }
-
-export const watchers = [];

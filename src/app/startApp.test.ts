@@ -4,7 +4,7 @@ import {startTestApp} from '../../test/app';
 import {encodeRow} from 'storage/rows';
 import {startApp} from './startApp';
 
-const start = () => startTestApp({watchers: []});
+const start = () => startTestApp({polling: false});
 const choose = (app, change) =>
   app.dispatch(settingsChanged(app.getState(), change));
 
@@ -81,5 +81,5 @@ test('a row from a later release is neither overwritten nor removed', async () =
 test('unreadable storage never starts an empty app over it', async () => {
   const {platform} = await start();
   platform.storage.failing = 'all';
-  await expect(startApp(platform, [])).rejects.toThrow();
+  await expect(startApp(platform)).rejects.toThrow();
 });

@@ -6,25 +6,17 @@ import {
 } from '@reduxjs/toolkit';
 import type {Platform} from 'platform/contracts';
 import {createDeviceClient} from 'protocol/deviceClient';
-import {
-  type AppContext,
-  type RootState,
-  type Services,
-  type Watcher,
-} from 'runtime/context';
+import {type AppContext, type RootState, type Services} from 'runtime/context';
 import {createLog} from 'runtime/log';
 import {openStorage} from 'storage/load';
 import type {Unsubscribe} from 'types';
-import {startServices, watchers as allWatchers} from './services';
+import {startServices} from './services';
 import {reducer, tables} from './store';
 
 export type RunningApp = Awaited<ReturnType<typeof startApp>>;
 
 /** Opens what is stored and starts every service, with no screen. Rejects if storage cannot be read. */
-export async function startApp(
-  platform: Platform,
-  watchers: readonly Watcher[] = allWatchers,
-) {
+export async function startApp(platform: Platform) {
   const opened = await openStorage(platform.storage, tables);
   const lifetime = new AbortController();
   const stops: Unsubscribe[] = [];
@@ -56,7 +48,6 @@ export async function startApp(
   );
 
   startServices(app, opened);
-  app.onStop(...watchers.map(watch => watch(app)));
   return {
     app,
     store,

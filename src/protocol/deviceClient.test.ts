@@ -10,7 +10,7 @@ import {
 } from './replies';
 
 async function start(faults = {}) {
-  const {app, site, platform} = await startTestApp({watchers: []});
+  const {app, site, platform} = await startTestApp({polling: false});
   const device = await site.add({kind: 'fridge', logDays: 2, faults});
   device.setFiles({'log.csv': 'x'.repeat(200_000)});
   const download = (options = {}) =>

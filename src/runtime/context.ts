@@ -33,17 +33,3 @@ export function every(app: AppContext, ms: number, task: () => void): void {
   const timer = setInterval(task, ms);
   app.onStop(() => clearInterval(timer));
 }
-
-/** Something that each running app has one of, made on first use. */
-export function perApp<Service>(create: (app: AppContext) => Service) {
-  const made = new WeakMap<AppContext, Service>();
-  return (app: AppContext): Service => {
-    if (!made.has(app)) {
-      made.set(app, create(app));
-    }
-    return made.get(app) as Service;
-  };
-}
-
-/** Work that runs for as long as the app does. It gives back what ends it. */
-export type Watcher = (app: AppContext) => Unsubscribe;

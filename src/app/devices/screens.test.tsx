@@ -30,7 +30,7 @@ async function showDetail(options) {
 }
 
 test('one status reply redraws one row', async () => {
-  const started = await startTestApp({watchers: []});
+  const started = await startTestApp({polling: false});
   const {app} = started;
   const reply = (serial, value) => {
     const readings = [{key: 't', label: 'T', value, unit: '°C'}];

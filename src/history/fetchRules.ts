@@ -23,6 +23,8 @@ function isDue(file: RemoteFile, before: Fetched, byPerson: boolean) {
     byPerson || before.misses < FREE_MISSES || isOlder(before, DAY);
   return {
     read: hasChanged(file, before),
+    // Zeros that came twice are believed, but both copies may have been garbled.
+    hasZeros: hasChanged(file, before) || byPerson || isOlder(before, DAY),
     waits: hasChanged(file, before) || hasStopped(file, before),
     unread: mayRetry,
     noLog: mayRetry && hasChanged(file, before),

@@ -33,9 +33,11 @@ describe('live points', () => {
       '0:5 5:6 10:5 20:5 25:6 60:6 61:6 100:5 105:6 110:5 121:6',
     );
     expect(series.extra.join('')).toBe('01001000100');
+    // The row of minute 120 has not been read, so the last one does not reach the poll after it.
     expect(gapsOf(series)).toEqual([
       [30, 60],
       [62, 100],
+      [expect.closeTo(114.4), 121],
     ]);
   });
 

@@ -87,7 +87,7 @@ const fetchFile = (
           },
         },
       );
-      const isRead = outcome === 'read' || outcome === 'waits';
+      const isRead = outcome !== 'unread' && outcome !== 'noLog';
       const misses = isRead ? 0 : (before?.misses ?? 0) + 1;
       const at = Date.now();
       catalog.fetched.set(name, {

@@ -149,11 +149,16 @@ describe('live points over a log', () => {
         (logged, points, interval) => {
           const [log, live] = [at(logged, interval), at(points, 4)];
           const both = runAtOnce(overlayLive(log, live));
+          const lastRow = Math.max(...logged);
+          // So that a gap shows between the last row and a poll that it does not reach.
+          const isCutShort = time =>
+            time > lastRow && points.some(point => point > lastRow + interval);
           expect(new Set(both.times)).toEqual(new Set([...logged, ...points]));
           expect(
             moments.filter(
               time =>
-                (covers(log, time) || covers(live, time)) &&
+                ((covers(log, time) && !isCutShort(time)) ||
+                  covers(live, time)) &&
                 !covers(both, time),
             ),
           ).toEqual([]);

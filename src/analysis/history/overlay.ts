@@ -69,9 +69,13 @@ export function* overlayLive(log: Series, live: Series): Steps<Series> {
       values[count] = isRow ? log.values[row] : live.values[point];
       extra[count] = isLogged && !isRow ? 1 : 0;
       extras += extra[count];
-      intervals[count++] = holdsOn
-        ? Math.max(usual, Math.ceil((next - time) / HOLD_INTERVALS))
-        : end - time;
+      // The device has logged on since its last synced row, so that row must not reach a later poll.
+      const isUnread = isLogged && nextRow === Infinity && end < next;
+      intervals[count++] = isUnread
+        ? Math.min(end - time, (next - time) / HOLD_INTERVALS - 1e-3)
+        : holdsOn
+          ? Math.max(usual, Math.ceil((next - time) / HOLD_INTERVALS))
+          : end - time;
     }
   });
   return {

@@ -63,7 +63,7 @@ const fetchedSchema = z.object({
   sizeBytes: z.number(),
   modifiedAt: z.number().nullable(),
   at: z.number(),
-  outcome: z.enum(['read', 'waits', 'unread', 'noLog']),
+  outcome: z.enum(['read', 'hasZeros', 'waits', 'unread', 'noLog']),
   /** How many fetches in a row gave nothing that could be read. */
   misses: z.number(),
 });

@@ -26,12 +26,14 @@ export interface ImportOptions {
   fromDevice?: {readingAt: number | null};
 }
 
-const outcomeOf = ({problem, waits}: LogFile): Fetched['outcome'] =>
+const outcomeOf = ({problem, waits, hasZeros}: LogFile): Fetched['outcome'] =>
   problem && problem.reason !== 'dateOrderUnknown'
     ? 'unread'
     : waits
       ? 'waits'
-      : 'read';
+      : hasZeros
+        ? 'hasZeros'
+        : 'read';
 
 /** The same bytes again can bring a later date, and show that their end is as the device holds it. */
 async function importKnown(

@@ -1,0 +1,95 @@
+/** What one phone has been given by the logger and told by its person. None of it is read from the app. */
+import type {Logger, Row, Sample} from './logger';
+import type {Excursion, Reading, Terms} from './oracle';
+import {MINUTE, POLL_HOLDS_MS, type Side} from './standards';
+
+/**
+ * `sure`: the phone must hold it. `possible`: it may, as with what arrived just
+ * before a kill. `produced`: the sure ones and every row written so far.
+ * `settled`: the sure ones, less the polls of the last minute or two.
+ */
+export type Certainty = 'sure' | 'possible' | 'produced' | 'settled';
+
+/** A row this close to a poll adds nothing that the phone could have known. */
+const WATCHED_MS = 1.5 * MINUTE;
+const SETTLES_MS = 2.5 * MINUTE;
+
+const [UNKNOWN, POSSIBLE, SURE] = [0, 1, 2];
+
+export class Knowledge {
+  /** By each row's index. */
+  private readonly rows: Uint8Array;
+  private readonly polls = new Map<Sample, number>();
+  /** By probe; undefined until the person has said, and empty for one that is not in use. */
+  standards: (Terms['standards'] | undefined)[] = [];
+  /** The excursions that a review could have covered, as they then were. */
+  reviewed: (Excursion & {probe: number; kind: Side})[] = [];
+  /** By the logger's clock: the last daily check, or before any, when a profile was first picked. */
+  checkedAt = -Infinity;
+
+  constructor(protected readonly logger: Logger) {
+    this.rows = new Uint8Array(logger.rows.length);
+  }
+
+  /** Gives back what makes the new ones merely possible, for a kill. */
+  addRows(rows: Row[], {isSure}: {isSure: boolean}): () => void {
+    const news = rows.filter(({index}) => this.rows[index] !== SURE);
+    const mark = (level: number) =>
+      news.forEach(({index}) => (this.rows[index] = level));
+    mark(isSure ? SURE : POSSIBLE);
+    return () => mark(POSSIBLE);
+  }
+
+  addPoll(poll: Sample): () => void {
+    this.polls.set(poll, SURE);
+    return () => this.polls.set(poll, POSSIBLE);
+  }
+
+  /** A restore only adds. */
+  restore(other: Knowledge): void {
+    other.rows.forEach((level, index) => {
+      this.rows[index] = Math.max(this.rows[index], level);
+    });
+    other.polls.forEach((level, poll) =>
+      this.polls.set(poll, Math.max(this.polls.get(poll) ?? UNKNOWN, level)),
+    );
+    other.standards.forEach((list, probe) => {
+      this.standards[probe] ??= list && [...list];
+    });
+    this.reviewed = [...new Set([...this.reviewed, ...other.reviewed])];
+    this.checkedAt = Math.max(this.checkedAt, other.checkedAt);
+  }
+
+  /** In order of time, from `since` by the logger's clock. */
+  readings(probe: number, certainty: Certainty, since = -Infinity): Reading[] {
+    const now = Date.now();
+    const least = certainty === 'possible' ? POSSIBLE : SURE;
+    const until =
+      certainty === 'settled'
+        ? this.logger.clockAt(now) - SETTLES_MS
+        : Infinity;
+    const polls: Reading[] = [];
+    this.polls.forEach((level, {stamp: time, values}) => {
+      const value = values[probe];
+      if (level >= least && time >= since && time < until && value !== null) {
+        polls.push({time, value, intervalMs: POLL_HOLDS_MS, isPoll: true});
+      }
+    });
+    const readings: Reading[] = [];
+    for (const {index, stamp, writtenAt, logged} of this.logger.rows) {
+      if (writtenAt > now) {
+        break;
+      }
+      const reading = stamp >= since && logged[probe];
+      if (
+        reading &&
+        (this.rows[index] >= least ||
+          (certainty === 'produced' &&
+            !polls.some(({time}) => Math.abs(time - stamp) <= WATCHED_MS)))
+      ) {
+        readings.push(reading);
+      }
+    }
+    return readings.concat(polls).sort((a, b) => a.time - b.time);
+  }
+}

@@ -29,10 +29,14 @@ export interface LogInput {
 }
 
 /** Adds a command that takes a log file and the options that all such commands share. */
-export const addLogCommand = (program: Command, name: string): Command =>
+export const addLogCommand = (
+  program: Command,
+  name: string,
+  files = '<file>',
+): Command =>
   program
     .command(name)
-    .argument('<file>', 'a log: delimited text, JSON, JSON Lines or .xlsx')
+    .argument(files, 'a log: delimited text, JSON, JSON Lines or .xlsx')
     .option('--json', 'print JSON')
     .option('--series <text>', "a part of the column's header")
     .option(

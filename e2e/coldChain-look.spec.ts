@@ -1,6 +1,12 @@
 import {expect, expectAccessible, takeShots, test} from './rig';
 import {expectFitsScreen, withLargeText} from './rig/largeText';
-import {coldChainCard, shareReport} from './steps/coldChain';
+import {
+  coldChainCard,
+  openColdChain,
+  saveProfiles,
+  shareReport,
+  unfoldProfiles,
+} from './steps/coldChain';
 import {addThroughDiscover, button} from './steps/devices';
 import {downloadFiles, openMyFile} from './steps/files';
 
@@ -9,11 +15,6 @@ async function look(page, name) {
   await expectFitsScreen(page);
   await takeShots(page, `large-${name}`);
 }
-
-const vaccineFridge = page =>
-  page
-    .getByRole('radio')
-    .filter({has: page.getByText('Vaccine fridge', {exact: true})});
 
 async function openFridge(page, site) {
   test.slow();
@@ -28,9 +29,13 @@ test('the cold chain screens hold at 200% text', async ({page, site}) => {
   await openFridge(page, site);
   await coldChainCard(page).click();
   await look(page, 'profiles');
+  await unfoldProfiles(page);
+  await look(page, 'profile-list');
   await page.getByRole('radio', {name: 'Custom limits'}).click();
   await look(page, 'limits');
-  await button(page, 'Save').click();
+  await button(page, 'Use these limits').click();
+  await saveProfiles(page);
+  await openColdChain(page);
   await expect(button(page, 'Review alarm')).toBeVisible();
   await look(page, 'cold-chain');
   await button(page, 'Review alarm').click();
@@ -58,7 +63,8 @@ test("a log's report holds at 200% text", async ({page, site}) => {
   await downloadFiles(page, name);
   await openMyFile(page, name);
   await page.getByRole('button', {name: /Cold chain report/}).click();
-  await vaccineFridge(page).click();
+  await button(page, 'Choose a profile').click();
+  await button(page, 'Save').click();
   await expect(button(page, 'Save and share PDF')).toBeVisible();
   await look(page, 'log-report');
 });

@@ -1,4 +1,3 @@
-import {execFileSync} from 'node:child_process';
 import {expect, expectAccessible, takeShots, test} from './rig';
 import {
   coldChainCard,
@@ -6,7 +5,10 @@ import {
   openColdChain,
   pickProfile,
   reviewAlarm,
+  saveProfiles,
   shareReport,
+  textOf,
+  unfoldProfiles,
 } from './steps/coldChain';
 import {
   addThroughDiscover,
@@ -18,12 +20,6 @@ import {
 
 const NAME = 'Ψυγείο Łódź Холод';
 const NOTE = 'Power cut. Stock set aside, maker called.';
-
-const textOf = (pdf: string) =>
-  execFileSync('pdftotext', ['-layout', pdf, '-'], {encoding: 'utf8'}).replace(
-    /[ \t]+/g,
-    ' ',
-  );
 
 /** The excursion as plain arithmetic on the stand-in's own files finds it. */
 async function truthOf({address: {host, port}}) {
@@ -109,10 +105,13 @@ test('the forms can be used by everyone', async ({page, site}) => {
   await addThroughDiscover(page, fridge);
   await coldChainCard(page).click();
   await expectAccessible(page);
+  await unfoldProfiles(page);
   await page.getByRole('radio', {name: 'Custom limits'}).click();
   await page.getByLabel('Only after').last().fill('30');
   await expectAccessible(page);
-  await button(page, 'Save').click();
+  await button(page, 'Use these limits').click();
+  await saveProfiles(page);
+  await openColdChain(page);
   await button(page, 'Review alarm').click();
   await expect(
     page.getByText('Above 8 °C for 30 min at a stretch').last(),

@@ -120,20 +120,88 @@ test('a probe that never read gives no data, and null figures', async () => {
   });
 });
 
+describe('several files', () => {
+  const rowsAt = (name, minutes, value = 5, header = 'Temp °C') =>
+    save(
+      name,
+      [
+        `time,${header}`,
+        ...minutes.map(
+          minute =>
+            `${new Date(Date.UTC(2026, 2, 1, 0, minute)).toISOString()},${value}`,
+        ),
+      ].join('\n'),
+    );
+  const first = rowsAt('first.csv', [0, 5, 10, 15, 20, 25]);
+
+  test('are one record, in any order and either unit', async () => {
+    const second = rowsAt('second.csv', [25, 30, 35], 41, 'Temp °F');
+    for (const files of [
+      [first, second],
+      [second, first, first],
+    ]) {
+      expect(await json(...files, ...fridge)).toMatchObject({
+        verdict: 'noAlarm',
+        doubts: [],
+        maxC: 5,
+        period: {start: '2026-03-01T00:00:00Z', end: '2026-03-01T00:40:00Z'},
+      });
+    }
+  });
+
+  test('a short one takes the interval of the others, so its hole is a gap', async () =>
+    expect(
+      await json(first, rowsAt('short.csv', [30, 570]), ...fridge),
+    ).toMatchObject({
+      verdict: 'incomplete',
+      doubts: ['gap'],
+      gaps: [{start: '2026-03-01T00:35:00Z', end: '2026-03-01T09:30:00Z'}],
+    }));
+
+  test('a later one does not overwrite an alarm', async () =>
+    expect(
+      await json(rowsAt('hot.csv', [5, 10], 12), first, ...fridge),
+    ).toMatchObject({
+      verdict: 'alarm',
+      doubts: ['conflict'],
+      maxC: 12,
+    }));
+
+  test('two probes are not joined unasked', async () => {
+    const other = rowsAt('other.csv', [30, 35], 5, 'Freezer Temp °C');
+    await expect(run(first, other, ...fridge)).rejects.toThrow(
+      'may be two probes',
+    );
+    expect(
+      await json(first, other, '--series', 'temp', ...fridge),
+    ).toMatchObject({verdict: 'noAlarm'});
+  });
+
+  test.each([
+    ['stuck', 10, 300],
+    ['sparse', 120, 8],
+  ])('the doubt %s is given', async (doubt, step, length) => {
+    const minutes = Array.from({length}, (_, row) => row * step);
+    expect(
+      await json(rowsAt(`${doubt}.csv`, minutes), ...fridge),
+    ).toMatchObject({
+      verdict: 'incomplete',
+      doubts: [doubt],
+    });
+  });
+});
+
 test('the report names the file and its hash, and is never written over the log', async () => {
   const out = join(folder, 'report.pdf');
-  const input = await openLog(warm, {});
-  const {record, period, unit, probe} = inputOf([[0, 5]], 1);
-  const judged = {record, period, unit, probe};
-  await savePdf(out, warm, input, judged);
+  const logs = [{...(await openLog(warm, {})), file: warm}];
+  const judged = inputOf([[0, 5]], 1);
+  await savePdf(out, logs, judged);
   const hash = createHash('sha256').update(readFileSync(warm)).digest('hex');
   expect(linesOf(readFileSync(out))).toEqual(
     expect.arrayContaining(['warm.csv', `SHA-256 ${hash}`]),
   );
-  await expect(savePdf(warm, warm, input, judged)).rejects.toThrow(
-    'the log itself',
-  );
-  await expect(savePdf(folder, warm, input, judged)).rejects.toThrow(
+  await expect(savePdf(warm, logs, judged)).rejects.toThrow('the log itself');
+  await expect(savePdf(folder, logs, judged)).rejects.toThrow(
     'could not be written',
   );
 });

@@ -4,7 +4,7 @@ import {
   evaluateProbe,
   customProfile,
   judge,
-  logInCelsius,
+  joinLogs,
   MAX_RULES,
   PRESET_IDS,
   PRESETS,
@@ -12,6 +12,8 @@ import {
   type Profile,
 } from 'analysis/coldChain';
 import {rowsOf} from 'analysis/logs/columns';
+import type {Log, LogColumn} from 'analysis/logs/types';
+import {kindOfUnit} from 'analysis/units';
 import {runAtOnce} from 'tools/steps';
 import {DAY, MINUTE} from 'tools/time';
 import {
@@ -92,21 +94,52 @@ function chooseInterval({interval}: Flags): number | undefined {
   return ms;
 }
 
-async function run(file: string, flags: Flags): Promise<void> {
-  const profile = await chooseProfile(flags);
-  const interval = chooseInterval(flags);
-  const input = await openLog(file, flags);
-  const column = chooseColumn(input.log, 'temperature', flags);
-  const rows = {...rowsOf(input.log, column), skipped: input.log.skipped};
-  const read = logInCelsius(rows, column.unit, interval);
-  if (!read) {
+function temperatureOf(file: string, log: Log, flags: Flags) {
+  const column = chooseColumn(log, 'temperature', flags);
+  if (kindOfUnit(column.unit) !== 'temperature') {
     throw new Error(
       printable(
-        `The column "${column.name}" is in ${column.unit}, which is no temperature. Choose another with --series, or give --unit C or --unit F.`,
+        `${file}: The column "${column.name}" is in ${column.unit}, which is no temperature. Choose another with --series, or give --unit C or --unit F.`,
       ),
     );
   }
-  const {series, period, unreadable} = read;
+  return column;
+}
+
+/** A header without its unit, which a logger may change between files. */
+const probeOf = ({name}: LogColumn) =>
+  name.toLowerCase().replace(/°\s*[cf]\b|[^\p{L}\p{N}]/gu, '');
+
+async function run(files: string[], flags: Flags): Promise<void> {
+  const profile = await chooseProfile(flags);
+  const interval = chooseInterval(flags);
+  const inputs = [];
+  for (const file of files) {
+    const input = await openLog(file, flags);
+    inputs.push({
+      ...input,
+      file,
+      column: temperatureOf(file, input.log, flags),
+    });
+  }
+  const [{zone, column}] = inputs;
+  const other = inputs.find(input => probeOf(input.column) !== probeOf(column));
+  if (other && flags.series === undefined) {
+    throw new Error(
+      printable(
+        `${other.file} holds "${other.column.name}" and ${files[0]} holds "${column.name}", which may be two probes. If they are one, give --series a part that both headers share.`,
+      ),
+    );
+  }
+  const skipped = inputs.reduce((sum, {log}) => sum + log.skipped, 0);
+  const {series, period, unreadable} = joinLogs(
+    inputs.map(input => ({
+      ...rowsOf(input.log, input.column),
+      unit: input.column.unit,
+      skipped: input.log.skipped,
+    })),
+    interval,
+  );
   const record = runAtOnce(
     evaluateProbe(series, [{from: period.start, profile}]),
   );
@@ -114,37 +147,35 @@ async function run(file: string, flags: Flags): Promise<void> {
   const unit = column.unit === '°F' ? '°F' : '°C';
   if (flags.pdf !== undefined) {
     const {savePdf} = await import('./coldChainPdf');
-    await savePdf(flags.pdf, file, input, {
-      record,
+    await savePdf(flags.pdf, inputs, {
+      probes: [{name: probe, record, unreadable}],
       period,
+      zone,
       unit,
-      probe,
-      unreadable,
     });
   }
 
   const judgement = runAtOnce(judge(record, period));
-  const {zone, log} = input;
   if (flags.json) {
     printJson({
       ...toJson(judgement, series, profile, zone),
       series: column.name,
-      skipped: log.skipped,
+      skipped,
       unreadable,
     });
     return;
   }
   console.log(toText(judgement, series, profile, {probe, unit, zone}));
-  if (log.skipped + unreadable > 0) {
+  if (skipped + unreadable > 0) {
     console.log(
-      `\nRows with no valid time: ${log.skipped}. Rows with no reading: ${unreadable}.`,
+      `\nRows with no valid time: ${skipped}. Rows with no reading: ${unreadable}.`,
     );
   }
 }
 
 export function addColdChain(program: Command): void {
-  addLogCommand(program, 'cold-chain')
-    .description('judge a temperature log, and write its report')
+  addLogCommand(program, 'cold-chain', '<files...>')
+    .description('judge temperature logs as one record, and write the report')
     .option('--profile <name>', PROFILE_NAMES)
     .option('--rules <file>', 'a JSON list of your own alarm rules')
     .option(

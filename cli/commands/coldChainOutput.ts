@@ -1,5 +1,6 @@
 import {displayOf} from 'analysis/display';
 import {
+  adviseOn,
   describeLimit,
   describeOutcome,
   describeRange,
@@ -135,6 +136,7 @@ export function toText(
       );
   return [
     `${text.verdict[verdict]}: ${explainVerdict(judgement).join('; ')}`,
+    ...adviseOn(judgement),
     '',
     ...rows.flatMap(([label, value]) =>
       value ? label.padEnd(15) + value : [],

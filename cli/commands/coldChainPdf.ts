@@ -4,37 +4,35 @@ import {basename} from 'node:path';
 import {writeReport, type ReportInput} from 'analysis/reports';
 import bold from 'assets/fonts/Roboto-Bold.ttf';
 import regular from 'assets/fonts/Roboto-Regular.ttf';
+import {report} from 'strings/report';
 import {runAtOnce} from 'tools/steps';
 import {version} from '../../package.json';
 import {printable, type LogInput} from '../logInput';
 
-type Judged = Pick<
-  ReportInput,
-  'record' | 'period' | 'unit' | 'probe' | 'unreadable'
->;
-
 export async function savePdf(
   out: string,
-  file: string,
-  {log, zone, bytes}: LogInput,
-  judged: Judged,
+  logs: (LogInput & {file: string})[],
+  judged: Pick<ReportInput, 'probes' | 'period' | 'zone' | 'unit'>,
 ): Promise<void> {
-  const [source, target] = await Promise.all([
-    stat(file),
-    stat(out).catch(() => undefined),
-  ]);
-  if (source.ino === target?.ino && source.dev === target.dev) {
-    throw new Error(
-      printable(`${out} is the log itself. Give --pdf another name.`),
-    );
+  const target = await stat(out).catch(() => undefined);
+  for (const {file} of logs) {
+    const source = await stat(file);
+    if (source.ino === target?.ino && source.dev === target.dev) {
+      throw new Error(
+        printable(`${out} is the log itself. Give --pdf another name.`),
+      );
+    }
   }
-  const name = basename(file);
-  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  const sources = logs.map(({file, bytes, log}) => ({
+    name: basename(file),
+    sizeBytes: bytes.length,
+    sha256: createHash('sha256').update(bytes).digest('hex'),
+    skipped: log.skipped,
+  }));
   const input = {
     ...judged,
-    zone,
-    name,
-    sources: [{name, sizeBytes: bytes.length, sha256, skipped: log.skipped}],
+    name: report.sources.andMore(sources[0].name, sources.length - 1),
+    sources,
     appVersion: version,
     madeAt: Date.now(),
   };

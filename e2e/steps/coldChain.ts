@@ -1,3 +1,4 @@
+import {execFileSync} from 'node:child_process';
 import type {Page} from '@playwright/test';
 import {expect} from '../rig';
 import {button} from './devices';
@@ -6,13 +7,23 @@ import {button} from './devices';
 export const coldChainCard = (page: Page) =>
   page.getByRole('button', {name: /^Cold chain/});
 
-/** From Device Detail, in two taps. Ends there. */
-export async function pickProfile(page: Page, name = 'Vaccine fridge') {
+/** On the profile sheet, which it saves and closes. */
+export async function saveProfiles(page: Page, initials = 'AB') {
+  await page.getByLabel('Initials').fill(initials);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+/** On the profile sheet of a device with one probe. */
+export async function unfoldProfiles(page: Page) {
+  await page.getByRole('button', {name: /Change$/}).click();
+}
+
+/** From Device Detail, takes the profile that is suggested. Ends there. */
+export async function pickProfile(page: Page) {
   await coldChainCard(page).click();
-  await page
-    .getByRole('radio')
-    .filter({has: page.getByText(name, {exact: true})})
-    .click();
+  await expect(page.getByText('Suggested').first()).toBeVisible();
+  await saveProfiles(page);
   await expect(page.getByRole('button', {name: /^Cold chain\./})).toBeVisible();
 }
 
@@ -44,3 +55,9 @@ export async function shareReport(page: Page): Promise<string> {
   await button(page, 'Save and share PDF').click();
   return (await shared).path();
 }
+
+export const textOf = (pdf: string) =>
+  execFileSync('pdftotext', ['-layout', pdf, '-'], {encoding: 'utf8'}).replace(
+    /[ \t]+/g,
+    ' ',
+  );

@@ -6,12 +6,7 @@
  */
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
-import {
-  evaluateProbe,
-  judgeDays,
-  logInCelsius,
-  PRESETS,
-} from 'analysis/coldChain';
+import {evaluateProbe, judgeDays, joinLogs, PRESETS} from 'analysis/coldChain';
 import {rowsOf} from 'analysis/logs/columns';
 import {readLog} from 'analysis/logs/readLog';
 import {runAtOnce} from 'tools/steps';
@@ -32,7 +27,7 @@ if (!result.ok) {
   throw new Error(result.failure.message);
 }
 const [column] = result.value.columns;
-const read = logInCelsius(rowsOf(result.value, column), '°C');
+const read = joinLogs([{...rowsOf(result.value, column), unit: '°C'}]);
 if (!read) {
   throw new Error('The log has no temperatures.');
 }

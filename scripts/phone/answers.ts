@@ -3,7 +3,7 @@ import {
   evaluateProbe,
   judge,
   judgeDays,
-  logInCelsius,
+  joinLogs,
   PRESETS,
 } from 'analysis/coldChain';
 import {readLog} from 'analysis/logs/readLog';
@@ -96,7 +96,7 @@ function open(bytes: Uint8Array) {
 function judgeFridge(bytes: Uint8Array) {
   const log = open(bytes);
   const rows = {times: log.times, values: log.columns[0].values};
-  const {series, period} = logInCelsius(rows, '°C')!;
+  const {series, period} = joinLogs([{...rows, unit: '°C'}]);
   const changes = [{from: START, profile: PRESETS['who-fridge']}];
   const record = runAtOnce(evaluateProbe(series, changes));
   return {log, record, period};
@@ -104,14 +104,15 @@ function judgeFridge(bytes: Uint8Array) {
 
 /** Each line of text in the PDF, as glyph numbers. */
 function reportText(fonts: ReportFonts): string[] {
+  const {record, period} = judgeFridge(FRIDGE_LOGS.utf8);
   const pdf = runAtOnce(
     writeReport(
       {
-        ...judgeFridge(FRIDGE_LOGS.utf8),
+        period,
         zone,
         unit: '°C',
         name: 'Kühlschrank',
-        probe: 'Temperature',
+        probes: [{name: 'Temperature', record}],
         sources: [],
         appVersion: '1.0.0',
         madeAt: START + 20 * DAY,

@@ -10,6 +10,7 @@ import {keepLog} from 'settings/keepLog';
 import type {OpenedStorage} from 'storage/load';
 import {createStorageService} from 'storage/service';
 import {createTemporaryFilesService} from 'storage/temporaryFiles';
+import {forgetDeletedFiles} from 'coldChain/fileSource';
 import {coldChain} from 'coldChain/useCase';
 import {startDetectors} from 'monitors/alerts/detectors';
 import {alertLimits} from 'monitors/limits/limits';
@@ -46,4 +47,5 @@ export function startServices(app: AppContext, opened: OpenedStorage): void {
   services.reminders = createRemindersService(app);
   startDetectors(app);
   services.watch = createWatchService(app);
+  forgetDeletedFiles(app);
 }

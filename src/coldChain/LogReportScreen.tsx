@@ -1,4 +1,4 @@
-import type {Profile} from 'analysis/coldChain';
+import {useChartPeriod} from 'charts';
 import {
   Banner,
   Button,
@@ -8,180 +8,219 @@ import {
   Page,
   ProgressBar,
   Row,
-  SectionTitle,
-  Sheet,
   Text,
+  Waiting,
 } from 'components';
-import {useApp, useAppSelector, useJob} from 'hooks';
-import {LogGate, type OpenLog} from 'charts/logGate';
-import {selectCalibrations, selectChoices} from 'history/selectors';
+import {explainFileFailure} from 'files/myFiles';
+import {files, type LocalFile} from 'files/state';
+import {selectCalibrations, selectSync, selectUnread} from 'history/selectors';
+import {SyncNotice, UnreadNotice} from 'history/syncNotice';
+import {useApp, useAppNavigation, useAppSelector, useJob} from 'hooks';
+import {selectEvaluationState} from 'monitors/state';
+import {useCallback, useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';
-import {useCallback, useMemo, useState} from 'react';
 import {strings} from 'strings';
-import {
-  judgeLog,
-  saveLogReport,
-  selectKeyOfColumn,
-  temperaturesOf,
-  type Temperature,
-} from './loneLog';
-import {LogVerdict} from './parts/logVerdict';
-import {describeProfile, nameOf, ProfileList} from './parts/profileList';
+import type {Period} from 'types';
+import {openLogFile, readLogExtent} from './fileSource';
+import {Evidence} from './parts/evidence';
+import {ProfileRow} from './parts/profileRow';
+import {ProfileSheet} from './parts/profileSheet';
 import {ReportAction} from './parts/reportAction';
-import {RulesEditor} from './parts/rulesEditor';
-import {selectProbesInUse} from './selectors';
-import {useUnit} from './useColdChain';
+import {ReportVerdict} from './parts/reportVerdict';
+import {ToReview} from './parts/toReview';
+import {saveReport} from './reports';
+import {nameOfProbe, obstacleOf} from './selectors';
+import {alarmsToReview} from './summary';
+import {useProbe, useProbes, useZone} from './useColdChain';
+import {describeDays} from './wording';
 
 const words = strings.coldChain.log;
-const profileWords = strings.coldChain.profile;
-const UNITS = ['°C', '°F'].map(value => ({value, title: value}));
 
-function LogReport({open, columns}: {open: OpenLog; columns: Temperature[]}) {
-  const app = useApp();
-  const serial = open.file.deviceId;
-  const shownUnit = useUnit();
-  const [profile, setProfile] = useState<Profile | undefined>(
-    () => selectProbesInUse(app.getState(), serial)[0]?.profile,
+function Column({
+  source,
+  probe: key,
+  period,
+}: {
+  source: string;
+  probe: string;
+  period: Period;
+}) {
+  const {probe, record, circumstances} = useProbe(source, key);
+  const view = useChartPeriod(period.end, period);
+  const isCalibrated = useAppSelector(state =>
+    selectCalibrations(state, source, key).some(({from}) => from < period.end),
   );
-  const [place, setPlace] = useState(() => {
-    const state = app.getState();
-    const watched = selectProbesInUse(state, serial)[0]?.key;
-    return Math.max(
-      0,
-      columns.findIndex(
-        one => selectKeyOfColumn(state, serial, one) === watched,
-      ),
-    );
-  });
-  const [answer, setAnswer] = useState<string>();
-  const [editing, setEditing] = useState<'profile' | 'limits'>();
-  const column = columns[place];
-  const unit = column.unit ?? answer;
-  const calibrations = useAppSelector(state =>
-    selectCalibrations(state, serial, selectKeyOfColumn(state, serial, column)),
-  );
-  const {value, running, failed, progress, rerun} = useJob(
-    useCallback(
-      async job =>
-        unit && profile
-          ? judgeLog(open.log, column, {unit, profile, calibrations}, job)
-          : undefined,
-      [open.log, column, unit, profile, calibrations],
-    ),
-  );
-  const judged = running ? undefined : value;
-  const close = () => setEditing(undefined);
-  const pick = (picked: Profile) => {
-    setProfile(picked);
-    close();
-  };
-
-  if (editing === 'limits') {
-    return <RulesEditor profile={profile} onSave={pick} onCancel={close} />;
+  if (!record || !probe) {
+    return record === undefined && <Waiting />;
   }
-  const profiles = (
-    <ProfileList
-      current={profile}
-      onPick={pick}
-      onCustom={() => setEditing('limits')}
-    />
-  );
-  const choices = (
+  return (
     <>
-      {columns.length > 1 && (
-        <Card title={words.column}>
-          <Chips
-            label={words.column}
-            choices={columns.map(({name}, at) => ({value: at, title: name}))}
-            value={place}
-            onChange={next => {
-              setPlace(next);
-              setAnswer(undefined);
-            }}
-          />
-        </Card>
-      )}
-      {column.unit === null && (
-        <Card title={words.askUnit(column.name)}>
-          {!answer && <Text tone="muted">{words.whyUnit}</Text>}
-          <Chips
-            label={words.unit}
-            choices={UNITS}
-            value={answer}
-            onChange={setAnswer}
-          />
-        </Card>
-      )}
-      {!profile && <SectionTitle>{words.askProfile}</SectionTitle>}
-      <Card flush>
-        {profile ? (
-          <Row
-            opens
-            icon="snowflake"
-            title={nameOf(profile)}
-            detail={describeProfile(profile, shownUnit)}
-            onPress={() => setEditing('profile')}
-          />
-        ) : (
-          profiles
+      <ToReview
+        serial={source}
+        probe={key}
+        waiting={alarmsToReview(
+          record,
+          circumstances.reviews,
+          circumstances.now,
         )}
-      </Card>
+      />
+      <Evidence
+        serial={source}
+        {...{probe, record, circumstances}}
+        period={view.period}
+        moves={view.moves}
+      />
+      {isCalibrated && (
+        <Text variant="detail" tone="muted">
+          {words.calibrated}
+        </Text>
+      )}
     </>
   );
+}
+
+function LogReport({file, source}: {file: LocalFile; source: string}) {
+  const app = useApp();
+  const navigation = useAppNavigation();
+  const zone = useZone(source);
+  const probes = useProbes(source);
+  const judged = probes.filter(probe => !obstacleOf(probe));
+  const {revision} = useAppSelector(state =>
+    selectEvaluationState(state, source),
+  );
+  const isRead = useAppSelector(
+    state =>
+      !selectSync(state, source).question &&
+      selectUnread(state, source).length === 0,
+  );
+  const {value, failed, rerun} = useJob(
+    useCallback(
+      async job => (revision > 0 ? readLogExtent(app, source, job) : undefined),
+      [app, source, revision],
+    ),
+  );
+  const extent = judged.length > 0 ? value : undefined;
+  const [chosen, choose] = useState<string>();
+  const [picking, setPicking] = useState(false);
+  const key = (judged.find(probe => probe.key === chosen) ?? judged[0])?.key;
+  const owner = {serial: file.deviceId, deviceName: file.deviceName};
   return (
     <Page
       footer={
-        judged && (
-          <ReportAction make={job => saveLogReport(app, open, judged, job)} />
+        extent && (
+          <ReportAction
+            key={revision}
+            make={job => saveReport(app, source, owner, extent.period, job)}
+          />
         )
       }>
-      {running && <ProgressBar label={words.judging} fraction={progress} />}
+      <SyncNotice serial={source} />
+      <UnreadNotice serial={source} />
       {failed && (
         <Banner tone="warning" text={words.failed}>
           <Button kind="text" title={strings.common.retry} onPress={rerun} />
         </Banner>
       )}
-      {judged ? (
-        <LogVerdict open={open} judged={judged}>
-          {choices}
-        </LogVerdict>
-      ) : (
-        choices
+      {extent && (
+        <ReportVerdict
+          source={source}
+          period={extent.period}
+          subject={`${file.fileName} · ${describeDays(extent.period, zone)}`}
+        />
       )}
-      {editing === 'profile' && (
-        <Sheet flush title={profileWords.title} onClose={close}>
-          {profiles}
-        </Sheet>
+      {isRead && probes.length === 0 && (
+        <EmptyState
+          icon="thermometer-off"
+          tone="muted"
+          title={words.noTemperature}
+          text={words.noTemperatureHelp}
+        />
+      )}
+      {isRead && probes.length > 0 && judged.length === 0 && (
+        <EmptyState icon="snowflake" title={words.askProfile}>
+          <Button
+            title={strings.coldChain.profile.choose}
+            onPress={() => setPicking(true)}
+          />
+        </EmptyState>
+      )}
+      {judged.length > 1 && (
+        <Chips
+          label={strings.coldChain.profile.probe}
+          choices={judged.map(probe => ({
+            value: probe.key,
+            title: nameOfProbe(probe),
+          }))}
+          value={key}
+          onChange={choose}
+        />
+      )}
+      {extent && (
+        <Column
+          key={extent.period.start}
+          source={source}
+          probe={key}
+          period={extent.period}
+        />
+      )}
+      {extent && extent.skipped + extent.unreadable > 0 && (
+        <Text variant="detail" tone="muted">
+          {words.leftOut(extent.skipped, extent.unreadable)}
+        </Text>
+      )}
+      <Card flush>
+        {judged.length > 0 && (
+          <ProfileRow source={source} onPress={() => setPicking(true)} />
+        )}
+        <Row
+          opens
+          icon="table-column"
+          title={words.settings}
+          onPress={() =>
+            navigation.navigate('HistorySettings', {serial: source})
+          }
+        />
+      </Card>
+      {picking && (
+        <ProfileSheet source={source} onClose={() => setPicking(false)} />
       )}
     </Page>
   );
 }
 
-function Temperatures({open}: {open: OpenLog}) {
-  const {log, file} = open;
-  const corrections = useAppSelector(
-    state => selectChoices(state, file.deviceId).corrections,
+export function LogReportScreen({route}: ScreenProps<'LogReport'>) {
+  const app = useApp();
+  const file = useAppSelector(state => files.one(state, route.params.fileId));
+  const {
+    value: source,
+    running,
+    progress,
+    rerun,
+  } = useJob(
+    useCallback(async job => file && openLogFile(app, file, job), [app, file]),
+    'Opening a log',
   );
-  const columns = useMemo(
-    () => temperaturesOf(log, corrections),
-    [log, corrections],
-  );
-  return columns.length > 0 ? (
-    <LogReport key={columns.length} open={open} columns={columns} />
-  ) : (
+  if (file && source) {
+    return <LogReport file={file} source={source} />;
+  }
+  const {reading, missing} = strings.charts.log;
+  return (
     <Page>
-      <EmptyState
-        icon="thermometer-off"
-        tone="muted"
-        title={words.noTemperature}
-        text={words.noTemperatureHelp}
-      />
+      {running ? (
+        <EmptyState icon="file-search-outline" title={reading}>
+          <ProgressBar label={reading} fraction={progress} />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon="file-alert-outline"
+          tone="warning"
+          title={missing}
+          text={file ? words.failed : explainFileFailure('missing')}>
+          {file && (
+            <Button kind="tonal" title={strings.common.retry} onPress={rerun} />
+          )}
+        </EmptyState>
+      )}
     </Page>
   );
 }
-
-export const LogReportScreen = ({route}: ScreenProps<'LogReport'>) => (
-  <LogGate fileId={route.params.fileId}>
-    {open => <Temperatures open={open} />}
-  </LogGate>
-);

@@ -1,6 +1,7 @@
-import {audit} from 'analysis/coldChain';
 import {Card, Page, RadioList} from 'components';
-import {useApp} from 'hooks';
+import {devices} from 'devices/state';
+import {selectNow} from 'monitors/evaluateSource';
+import {useApp, useAppSelector} from 'hooks';
 import {DatesSheet} from 'charts';
 import type {ScreenProps} from 'runtime/routes';
 import {useState} from 'react';
@@ -8,10 +9,10 @@ import {strings} from 'strings';
 import {startOfDay} from 'tools/zone';
 import type {Period} from 'types';
 import {ReportAction} from './parts/reportAction';
-import {VerdictCard} from './parts/verdictCard';
-import {REPORT_PERIODS, reportPeriods, saveDeviceReport} from './reports';
-import {useProbe, useZone} from './useColdChain';
-import {describeDays, verdictWords} from './wording';
+import {ReportVerdict} from './parts/reportVerdict';
+import {REPORT_PERIODS, reportPeriods, saveReport} from './reports';
+import {useProbes, useZone} from './useColdChain';
+import {describeDays} from './wording';
 
 const words = strings.coldChain.report;
 
@@ -21,24 +22,26 @@ export function ReportScreen({route}: ScreenProps<'ColdChainReport'>) {
   const {serial} = route.params;
   const app = useApp();
   const zone = useZone(serial);
-  const {probe, record, circumstances} = useProbe(serial, route.params.probe);
-  const {now} = circumstances;
-  const first = probe?.series?.first;
+  const deviceName =
+    useAppSelector(state => devices.one(state, serial)?.name) ?? serial;
+  const now = selectNow(app.getState(), serial);
+  const first = Math.min(
+    ...useProbes(serial).map(({series}) => series?.first ?? now),
+  );
   const periods = reportPeriods(now, zone);
   const [choice, choose] = useState<Named | Period>(
-    (first ?? now) < periods.lastMonth.end ? 'lastMonth' : 'thisMonth',
+    first < periods.lastMonth.end ? 'lastMonth' : 'thisMonth',
   );
   const [picking, setPicking] = useState(false);
   const isNamed = typeof choice === 'string';
   const period = isNamed ? periods[choice] : choice;
-  const found = record && audit(record, period, circumstances);
   return (
     <Page
       footer={
         <ReportAction
           key={`${period.start} ${period.end}`}
           make={job =>
-            saveDeviceReport(app, serial, route.params.probe, period, job)
+            saveReport(app, serial, {serial, deviceName}, period, job)
           }
         />
       }>
@@ -63,13 +66,7 @@ export function ReportScreen({route}: ScreenProps<'ColdChainReport'>) {
           }
         />
       </Card>
-      {found && (
-        <VerdictCard
-          subject={words.preview}
-          {...verdictWords(found.finding)}
-          lines={found.reasons}
-        />
-      )}
+      <ReportVerdict source={serial} period={period} subject={words.preview} />
       {picking && (
         <DatesSheet
           zone={zone}

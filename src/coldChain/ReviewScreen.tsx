@@ -1,89 +1,129 @@
-import {isSuspectPeak, indexReviews, noteSchema} from 'analysis/coldChain';
+import {StackActions} from '@react-navigation/native';
 import {
+  describeReview,
+  type Excursion,
+  indexReviews,
+  isSuspectPeak,
+  noteSchema,
+  reviewsOfStandstill,
+} from 'analysis/coldChain';
+import type {Standstill} from 'analysis/episodes';
+import {
+  Banner,
   Button,
   Card,
-  Field,
+  FormField,
   LeaveGuard,
   Page,
   Text,
   useSnackbar,
 } from 'components';
-import {useApp} from 'hooks';
-import type {ScreenProps} from 'runtime/routes';
+import {InitialsField, SIGNED} from 'components/signature';
+import {useApp, useAppSelector, useTask, useZodForm} from 'hooks';
 import {useState} from 'react';
+import type {ScreenProps} from 'runtime/routes';
 import {strings} from 'strings';
 import {formatDateTime} from 'tools/format';
-import {saveReview} from './actions';
-import {ExcursionChart, ExcursionFacts} from './parts/excursionFacts';
-import {ExcursionRow, noteText} from './parts/excursionRow';
-import {useInitialsField} from './parts/initialsField';
+import {z} from 'zod';
+import {acceptStandstill, saveReview} from './actions';
+import {ExcursionFacts, StretchChart} from './parts/excursionFacts';
+import {ExcursionRow} from './parts/excursionRow';
 import {ListCard} from './parts/listCard';
+import {nameOfProbe, selectLastInitials, selectProbeName} from './selectors';
 import {useProbe, useUnit, useZone} from './useColdChain';
-import {describeExcursion} from './wording';
+import {describeExcursion, describeStandstill} from './wording';
 
 const words = strings.coldChain.review;
+const {stuck} = strings.coldChain;
+
+/** A note covers what the person was shown, and nothing that comes meanwhile. */
+export type ReviewSubject =
+  | {excursions: Excursion[]; standstill?: undefined}
+  | {standstill: Standstill; excursions?: undefined};
+
+const REVIEW = SIGNED.extend({
+  note: z.string().trim().min(1, words.noNote).pipe(noteSchema),
+});
 
 export function ReviewScreen({
   navigation,
   route,
 }: ScreenProps<'ColdChainReview'>) {
-  const {serial, probe: key, excursions} = route.params;
-  const [first] = excursions;
-  const isLone = excursions.length === 1;
+  const {serial, probe: key, excursions = [], standstill} = route.params;
+  const lone = excursions.length === 1 ? excursions[0] : undefined;
   const app = useApp();
   const say = useSnackbar();
   const unit = useUnit();
   const zone = useZone(serial);
+  const when = (time: number) => formatDateTime(time, zone);
+  const name = useAppSelector(state => selectProbeName(state, serial, key));
   const {probe, record, circumstances} = useProbe(serial, key);
-  const label = probe?.series?.label;
-  const [index] = useState(() => indexReviews(circumstances.reviews));
-  const earlier = isLone ? index.of(first) : [];
-  const initials = useInitialsField();
-  const [text, setText] = useState('');
-  const [stage, setStage] = useState<'typing' | 'tried' | 'saving'>('typing');
-  const {data: note} = noteSchema.safeParse(text);
+  const [reviews] = useState(circumstances.reviews);
+  const index = indexReviews(reviews);
+  const earlier = standstill
+    ? reviewsOfStandstill(reviews, standstill)
+    : lone
+      ? index.of(lone)
+      : [];
+  const {control, handleSubmit, formState} = useZodForm(REVIEW, {
+    note: '',
+    initials: selectLastInitials(app.getState()),
+  });
 
-  const save = async () => {
-    const signed = initials.read();
-    if (!note || !signed) {
-      return setStage('tried');
-    }
-    setStage('saving');
-    const saved = saveReview(app, serial, key, excursions, {
-      note,
-      initials: signed,
-    });
-    navigation.popTo('ColdChain', {serial});
-    if (await saved) {
-      say(words.saved);
-    }
-  };
-  const longest = excursions.reduce((a, b) =>
-    b.durationMs > a.durationMs ? b : a,
+  const saving = useTask(
+    'Saving a review',
+    async (_, signature: z.output<typeof REVIEW>) => {
+      const saved = await (standstill
+        ? acceptStandstill(app, serial, key, standstill, signature)
+        : saveReview(app, serial, key, excursions, signature));
+      const [before] = navigation.getState().routes.slice(-2);
+      navigation.dispatch(StackActions.popTo(before.name, before.params));
+      return saved && say(words.saved);
+    },
   );
-  const isReview = first.alarm && index.stateOf(first) !== 'reviewed';
+  const isReview = excursions.some(
+    one => one.alarm && index.stateOf(one) !== 'reviewed',
+  );
+  const stretch = standstill ?? lone;
+  const longest =
+    excursions.length > 1 &&
+    excursions.reduce((a, b) => (b.durationMs > a.durationMs ? b : a));
   return (
     <Page
       footer={
         <Button
-          title={isReview ? words.save : words.saveNote}
-          busy={stage === 'saving'}
-          onPress={save}
+          title={
+            standstill ? stuck.accept : isReview ? words.save : words.saveNote
+          }
+          busy={saving.running}
+          onPress={() => handleSubmit(signature => saving.start(signature))()}
         />
       }>
-      {isLone ? (
+      {name && (
+        <Text variant="title">{strings.coldChain.headline.probe(name)}</Text>
+      )}
+      {standstill && (
+        <Card title={describeStandstill(standstill, unit)}>
+          <Text>
+            {strings.report.span(when(standstill.start), when(standstill.end))}
+          </Text>
+          <Text tone="muted">{stuck.hint}</Text>
+        </Card>
+      )}
+      {lone && (
         <ExcursionFacts
-          excursion={first}
+          excursion={lone}
           reviews={earlier}
-          suspect={!!record && isSuspectPeak(record.series, first)}
+          suspect={!!record && isSuspectPeak(record.series, lone)}
           zone={zone}
         />
-      ) : (
+      )}
+      {longest && (
         <Card title={words.many(excursions.length)}>
           <Text>
             {words.longest(
               describeExcursion(longest, unit),
-              formatDateTime(longest.start, zone),
+              when(longest.start),
             )}
           </Text>
           <Text tone="muted">{words.manyHint}</Text>
@@ -93,29 +133,30 @@ export function ReviewScreen({
         <Card title={words.notes}>
           {earlier.map((review, place) => (
             <Text key={place} selectable>
-              {noteText(review, zone)}
+              {describeReview(review, when, lone)}
             </Text>
           ))}
         </Card>
       )}
       <Card>
-        <Field
+        <FormField
           multiline
+          control={control}
+          name="note"
           label={words.note}
           maxLength={noteSchema.maxLength ?? undefined}
-          value={text}
-          error={stage === 'tried' && !note ? words.noNote : undefined}
-          onChangeText={setText}
         />
-        {initials.field}
+        <InitialsField control={control} />
       </Card>
-      {isLone && record && label !== undefined && (
-        <ExcursionChart
-          excursion={first}
-          {...{zone, record, circumstances, label}}
+      {saving.failed && <Banner tone="warning" text={words.failed} />}
+      {stretch && record && probe && (
+        <StretchChart
+          around={stretch}
+          label={nameOfProbe(probe)}
+          {...{zone, record, circumstances}}
         />
       )}
-      {!isLone && (
+      {longest && (
         <ListCard
           title={words.toReview}
           items={excursions}
@@ -124,7 +165,7 @@ export function ReviewScreen({
           )}
         />
       )}
-      <LeaveGuard unsaved={note !== undefined} />
+      <LeaveGuard unsaved={!!formState.dirtyFields.note} />
     </Page>
   );
 }

@@ -11,22 +11,35 @@ import {
 import type {Standstill} from 'analysis/episodes';
 import deepEqual from 'fast-deep-equal';
 import {readSeries} from 'history/read';
+import {isFileSource} from 'history/record';
 import {selectDeviceTime, selectRecordDoubts} from 'history/selectors';
 import {syncNow} from 'history/sync';
 import {askToNotify} from 'monitors/alerts/notify';
-import {saveSetting} from 'monitors/settings';
+import {saveSetting, withdrawSetting} from 'monitors/settings';
 import type {AppContext} from 'runtime/context';
 import {type JobOptions, runInSlices} from 'tools/steps';
+import {DAY, MINUTE} from 'tools/time';
 import type {Period} from 'types';
 import {
   type Probe,
   selectCircumstances,
   selectProbes,
-  selectProbesInUse,
+  selectJudged,
   selectSince,
 } from './selectors';
-import {checks, type ProbeCheck, profiles, reviews, summaries} from './state';
+import {
+  checks,
+  type ProbeCheck,
+  profiles,
+  type ProfileSetting,
+  reviews,
+  summaries,
+} from './state';
 import {evaluatedProbe} from './useCase';
+
+const MEDIAN_OF = 2000;
+/** A check that is signed later than this after its sync reads the log again. */
+const SYNC_STANDS_MS = 2 * MINUTE;
 
 type Signature = Pick<Review, 'note' | 'initials'>;
 
@@ -48,9 +61,38 @@ export function setProfile(
       ...(initials && {initials}),
     });
   }
-  if (profile) {
+  if (profile && !isFileSource(serial)) {
     void askToNotify(app);
   }
+}
+
+/** Takes back a profile that was saved by mistake. The past is judged without it, and reports list it. */
+export const withdrawProfile = (
+  app: AppContext,
+  serial: string,
+  entry: ProfileSetting,
+  signed: {initials: string; reason: string},
+) => withdrawSetting(app, profiles, serial, entry, signed);
+
+/** By key, the median of each probe's last week, which a door or a power cut hardly moves. */
+export async function readUsualTemperatures(
+  app: AppContext,
+  source: string,
+  {signal}: JobOptions,
+) {
+  const usual = new Map<string, number>();
+  for (const {key, series} of selectProbes(app.getState(), source)) {
+    if (series?.unit === '°C') {
+      const week = {start: series.last - 7 * DAY, end: Infinity};
+      const {values} = await readSeries(app, source, key, week, {signal});
+      const step = Math.ceil(values.length / MEDIAN_OF);
+      const sample = values.filter((_, index) => index % step === 0).sort();
+      if (sample.length > 0) {
+        usual.set(key, sample[sample.length >> 1]);
+      }
+    }
+  }
+  return usual;
 }
 
 /** A gap from while the app was closed is likely in the device's log, so that is fetched at once. */
@@ -122,8 +164,8 @@ export async function readProbe(
 export type CheckDraft = Omit<ProbeCheck, 'at' | 'initials'>;
 
 /**
- * What a check made now would record for each probe in use; undefined if one
- * cannot be judged. `synced` is whether a sync has just run to its end.
+ * What a check made now would record for each probe that is judged; undefined
+ * if there is none, or one cannot be read. `synced` is whether a sync has just run to its end.
  */
 export async function draftCheck(
   app: AppContext,
@@ -138,7 +180,7 @@ export async function draftCheck(
     online: !!state.presence[serial],
   };
   const drafts: CheckDraft[] = [];
-  for (const probe of selectProbesInUse(state, serial)) {
+  for (const probe of selectJudged(state, serial)) {
     const since = selectSince(state, serial, probe, now);
     const record = await readProbe(app, serial, probe, {
       start: since,
@@ -155,19 +197,15 @@ export async function draftCheck(
       reading: probe.key,
     });
   }
-  return drafts;
+  return drafts.length > 0 ? drafts : undefined;
 }
 
-/** Records the figures of this moment. Resolves with whether they reached storage. */
-export async function signCheck(
+async function saveCheck(
   app: AppContext,
   serial: string,
-  {initials, synced}: {initials: string; synced: boolean},
-): Promise<boolean> {
-  const drafts = await draftCheck(app, serial, synced);
-  if (!drafts) {
-    return false;
-  }
+  drafts: CheckDraft[],
+  initials: string,
+) {
   const at = Date.now();
   app.dispatch(
     checks.add(
@@ -178,4 +216,55 @@ export async function signCheck(
   );
   await app.services.monitors.evaluate(serial);
   return app.services.storage.save();
+}
+
+/** Records the figures of this moment. Resolves with whether they reached storage. */
+export async function signCheck(
+  app: AppContext,
+  serial: string,
+  {initials, synced}: {initials: string; synced: boolean},
+): Promise<boolean> {
+  const drafts = await draftCheck(app, serial, synced);
+  return !!drafts && saveCheck(app, serial, drafts, initials);
+}
+
+/** A check as the person is shown it. */
+export interface PreparedCheck {
+  sync: Awaited<ReturnType<typeof syncNow>>;
+  syncedAt: number;
+  drafts: CheckDraft[] | undefined;
+}
+
+/** Syncs, unless `before` has just done so, and gives the figures of this moment. */
+export async function prepareCheck(
+  app: AppContext,
+  serial: string,
+  before?: PreparedCheck,
+): Promise<PreparedCheck> {
+  const {sync, syncedAt} =
+    before && Math.abs(Date.now() - before.syncedAt) < SYNC_STANDS_MS
+      ? before
+      : {sync: await syncNow(app, serial), syncedAt: Date.now()};
+  return {sync, syncedAt, drafts: await draftCheck(app, serial, sync.ok)};
+}
+
+const findingsOf = ({drafts}: PreparedCheck) =>
+  drafts?.map(({reading, verdict, doubts, synced}) => [
+    reading,
+    verdict,
+    doubts,
+    synced,
+  ]);
+
+/** Signs the figures of this moment, unless they say something else than those `shown`. Then it gives them to be looked at. */
+export async function confirmCheck(
+  app: AppContext,
+  serial: string,
+  shown: PreparedCheck,
+  initials: string,
+): Promise<{saved: boolean} | {changed: PreparedCheck}> {
+  const latest = await prepareCheck(app, serial, shown);
+  return latest.drafts && deepEqual(findingsOf(latest), findingsOf(shown))
+    ? {saved: await saveCheck(app, serial, latest.drafts, initials)}
+    : {changed: latest};
 }

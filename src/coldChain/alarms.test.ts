@@ -282,6 +282,14 @@ describe('notifications', () => {
     expect(fridge.notified()).toHaveLength(2);
   });
 
+  test('a later file that disagrees with every alarm of a backlog clears none', async () => {
+    const fridge = await startWatched(
+      steady(0, 20 * DAY, minute => (minute % 60 ? 5 : 9)),
+    );
+    await fridge.log(steady(0, 20 * DAY));
+    expect(fridge.badge().text).toBe('480 alarms not reviewed');
+  });
+
   test('alarms take the calibrated value', async () => {
     const fridge = await startFridge();
     await fridge.polls('0:5');

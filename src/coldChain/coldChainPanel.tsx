@@ -3,7 +3,7 @@ import {selectFamily} from 'devices/families';
 import {useAppNavigation, useAppSelector} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';
-import {DeviceProfileSheet} from './parts/deviceProfileSheet';
+import {ProfileSheet} from './parts/profileSheet';
 import {VerdictCard} from './parts/verdictCard';
 import {selectProbes} from './selectors';
 import {profiles} from './state';
@@ -16,11 +16,11 @@ export function ColdChainPanel({serial}: {serial: string}) {
   const [picking, setPicking] = useState(false);
   const navigation = useAppNavigation();
   const headline = useHeadline(serial);
+  const hasHistory = useAppSelector(state => !!profiles.one(state, serial));
   const offered = useAppSelector(
     state =>
       selectProbes(state, serial).length > 0 &&
-      (selectFamily(state, serial).useCase === 'coldChain' ||
-        !!profiles.one(state, serial)),
+      (selectFamily(state, serial).useCase === 'coldChain' || hasHistory),
   );
   if (headline) {
     return (
@@ -40,13 +40,14 @@ export function ColdChainPanel({serial}: {serial: string}) {
           tone="info"
           title={words.title}
           detail={words.start}
-          onPress={() => setPicking(true)}
+          onPress={() =>
+            hasHistory
+              ? navigation.navigate('ColdChain', {serial})
+              : setPicking(true)
+          }
         />
         {picking && (
-          <DeviceProfileSheet
-            serial={serial}
-            onClose={() => setPicking(false)}
-          />
+          <ProfileSheet source={serial} onClose={() => setPicking(false)} />
         )}
       </Card>
     )

@@ -1,5 +1,5 @@
 /** A device's cold chain in words: the worst of its probes. */
-import {isMisdated, VERDICT_TONES} from 'analysis/coldChain';
+import {adviseOn, isMisdated, VERDICT_TONES} from 'analysis/coldChain';
 import {selectFamily} from 'devices/families';
 import {selectDeviceTime, selectDeviceZone} from 'history/selectors';
 import {selectEvaluationState} from 'monitors/state';
@@ -41,11 +41,14 @@ const plain = (tone: Tone, title: string, ...lines: string[]): Headline => ({
   lines,
 });
 
-const blocked = (reason: keyof typeof words.blocked) =>
-  plain('warning', words.blocked[reason].title, words.blocked[reason].text);
+const UNREADABLE = plain(
+  'warning',
+  words.unreadable.title,
+  words.unreadable.text,
+);
 
 /** What is known of one probe: an episode now, alarms not yet reviewed, or else the verdict since the last check. */
-export function selectProbeHeadline(
+function selectProbeHeadline(
   state: RootState,
   serial: string,
   probe: Probe,
@@ -53,11 +56,16 @@ export function selectProbeHeadline(
   const {status} = selectEvaluationState(state, serial);
   const {evaluatedAt = 0, probes = []} = summaries.one(state, serial) ?? {};
   const summary = probes.find(({reading}) => reading === probe.key);
-  const obstacle = probe.profile ? obstacleOf(probe) : 'noProfile';
-  if (obstacle || !summary) {
-    return obstacle || status === 'failed'
-      ? blocked(obstacle ?? 'unreadable')
-      : plain('muted', words.checking);
+  const obstacle = obstacleOf(probe);
+  if (obstacle) {
+    return plain(
+      'warning',
+      report.unjudged[obstacle],
+      words.unjudged[obstacle],
+    );
+  }
+  if (!summary) {
+    return status === 'failed' ? UNREADABLE : plain('muted', words.checking);
   }
 
   const {
@@ -84,7 +92,7 @@ export function selectProbeHeadline(
   const asOf = lastReadingAt === null ? '' : when(lastReadingAt);
   const silence =
     status === 'failed'
-      ? words.blocked.unreadable.title
+      ? words.unreadable.title
       : lastReadingAt === null
         ? report.reason.noData
         : report.noDataSince(asOf);
@@ -131,10 +139,10 @@ export function selectProbeHeadline(
     };
   }
   if (status === 'failed') {
-    return blocked('unreadable');
+    return UNREADABLE;
   }
   if (lastReadingAt === null) {
-    return plain('warning', report.verdict.noData, silence);
+    return plain('warning', report.verdict.noData, silence, words.catchUp);
   }
   if (!fresh) {
     const title = ongoing?.alarm
@@ -159,10 +167,11 @@ export function selectProbeHeadline(
     return {
       tone: VERDICT_TONES[verdict],
       title,
-      brief: doubt ? `${title}: ${words.doubts[doubt].brief}` : title,
+      brief: doubt ? `${title}: ${report.doubts[doubt].brief}` : title,
       lines: [
         ...reasons,
-        ...doubts.map(one => words.doubts[one].advice),
+        ...adviseOn(summary),
+        ...(doubts.includes('gap') ? [words.startAfresh] : []),
         window,
       ],
     };
@@ -183,8 +192,15 @@ export function selectProbeHeadline(
 }
 
 const GRAVEST_FIRST: Tone[] = ['alarm', 'warning', 'muted', 'info', 'good'];
-const rank = ({tone, isNow}: Headline) =>
-  isNow ? -1 : GRAVEST_FIRST.indexOf(tone);
+/** A probe that is not judged comes before those that it makes Incomplete. */
+const rank = ({tone, isNow, probe}: Headline & {probe: Probe}) =>
+  isNow ? -1 : GRAVEST_FIRST.indexOf(tone) - (obstacleOf(probe) ? 0.5 : 0);
+
+/** One for each probe that is not marked as not in use, in the order of the probes. */
+export const selectProbeHeadlines = (state: RootState, serial: string) =>
+  selectProbes(state, serial)
+    .filter(({profile}) => profile !== null)
+    .map(probe => ({...selectProbeHeadline(state, serial, probe), probe}));
 
 /** The worst of a device's probes, by name where it has several. One that has no profile yet keeps it from being green. */
 export function selectHeadline(
@@ -194,10 +210,9 @@ export function selectHeadline(
   if (selectProbesInUse(state, serial).length === 0) {
     return undefined;
   }
-  const [worst] = selectProbes(state, serial)
-    .filter(({profile}) => profile !== null)
-    .map(probe => ({...selectProbeHeadline(state, serial, probe), probe}))
-    .sort((a, b) => rank(a) - rank(b));
+  const [worst] = selectProbeHeadlines(state, serial).sort(
+    (a, b) => rank(a) - rank(b),
+  );
   const name =
     worst.tone === 'good'
       ? undefined
@@ -205,7 +220,7 @@ export function selectHeadline(
   return name
     ? {
         ...worst,
-        brief: `${name}: ${worst.brief}`,
+        brief: report.named(name, worst.brief),
         lines: [words.probe(name), ...worst.lines],
       }
     : worst;
@@ -221,7 +236,15 @@ export function selectBadges(state: RootState, serial: string): Badge[] {
   }
   const isNew =
     selectFamily(state, serial).useCase === 'coldChain' &&
-    !profiles.one(state, serial) &&
-    selectProbes(state, serial).length > 0;
-  return isNew ? [{tone: 'info', icon: 'snowflake', text: words.invite}] : [];
+    selectProbes(state, serial).some(({profile}) => profile === undefined);
+  return isNew
+    ? [
+        {
+          tone: 'info',
+          icon: 'snowflake',
+          text: words.invite,
+          opens: 'ColdChain',
+        },
+      ]
+    : [];
 }

@@ -1,31 +1,17 @@
 /** Makes the PDF, saves it to My Files and shares it. */
-import type {ReportInput} from 'analysis/reports/types';
-import {devices} from 'devices/state';
+import {monthOf} from 'charts/calendar';
 import type {NewFile} from 'files/folder';
 import {saveToMyFiles} from 'files/myFiles';
-import {monthOf} from 'charts/calendar';
-import {
-  selectCalibrations,
-  selectDeviceTime,
-  selectDeviceZone,
-  selectSummary,
-} from 'history/selectors';
-import {listSources} from 'history/sources';
+import {selectSummary} from 'history/selectors';
 import {syncNow} from 'history/sync';
-import {selectSettings} from 'storage/preferences';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {fail} from 'tools/result';
 import {runInSlices, type JobOptions} from 'tools/steps';
 import {isoInZone, startOfDay} from 'tools/zone';
 import type {Period, Zone} from 'types';
+import {readReportInput} from './reportInput';
 import {loadReportWriter} from './reportWriter';
-import {readProbe} from './actions';
-import {
-  selectChecks,
-  selectCircumstances,
-  selectProbesInUse,
-} from './selectors';
 
 export const REPORT_PERIODS = ['lastMonth', 'thisMonth', 'lastWeek'] as const;
 
@@ -39,92 +25,46 @@ export const reportPeriods = (
   lastWeek: {start: startOfDay(now, zone, -6), end: startOfDay(now, zone, 1)},
 });
 
-export async function saveReport(
-  app: AppContext,
-  owner: Pick<NewFile, 'serial' | 'deviceName'>,
-  input: Omit<ReportInput, 'unit' | 'appVersion'>,
-  job: JobOptions,
-) {
-  const {build} = app.platform;
-  const [{writeReport}, regular, bold] = await Promise.all([
-    loadReportWriter(),
-    build.font('Roboto-Regular'),
-    build.font('Roboto-Bold'),
-  ]);
-  const unit = selectSettings(app.getState()).temperatureUnit;
-  const bytes = await runInSlices(
-    writeReport({...input, unit, appVersion: build.version}, {regular, bold}),
-    job,
-  );
-  const {period, zone, device, madeAt} = input;
-  const day = (time: number) => isoInZone(time, zone).slice(0, 10);
-  const fileName = strings.coldChain.report.fileName(
-    owner.deviceName,
-    day(period.start),
-    day(Math.min(period.end - 1, device ? madeAt : Infinity)),
-  );
-  return saveToMyFiles(app, {...owner, fileName, type: 'pdf', bytes});
+/** Whose folder in My Files a report goes to. */
+export type Owner = Pick<NewFile, 'serial' | 'deviceName'>;
+
+export async function loadFonts({platform: {build}}: AppContext) {
+  return {
+    regular: await build.font('Roboto-Regular'),
+    bold: await build.font('Roboto-Bold'),
+  };
 }
 
-/** Syncs first if the log may hold more of the period. What stays missing is printed as a gap. */
-export async function saveDeviceReport(
+/** Syncs first if a device's log may hold more of the period. What stays missing is printed as a gap. */
+export async function saveReport(
   app: AppContext,
-  serial: string,
-  key: string,
+  source: string,
+  owner: Owner,
   period: Period,
   job: JobOptions,
 ) {
-  const {lastSyncAt} = selectSummary(app.getState(), serial);
-  if (app.getState().presence[serial] && (lastSyncAt ?? 0) < period.end) {
-    await syncNow(app, serial);
+  const {lastSyncAt} = selectSummary(app.getState(), source);
+  if (app.getState().presence[source] && (lastSyncAt ?? 0) < period.end) {
+    await syncNow(app, source);
   }
-  await app.services.monitors.evaluate(serial);
-  const state = app.getState();
-  const madeAt = selectDeviceTime(state, serial, Date.now());
-  const device = devices.one(state, serial);
-  const probe = selectProbesInUse(state, serial).find(one => one.key === key);
-  const record =
-    probe &&
-    (await readProbe(
-      app,
-      serial,
-      probe,
-      {start: period.start, end: Infinity},
-      job,
-    ));
-  if (!record || !device) {
+  await app.services.monitors.evaluate(source);
+  const input = await readReportInput(app, source, period, {
+    ...job,
+    withReadings: true,
+  });
+  if (!input) {
     return fail('unreadable');
   }
-  const sources = await listSources(app, serial, period, key);
-  return saveReport(
-    app,
-    {serial, deviceName: device.name},
-    {
-      record,
-      period,
-      madeAt,
-      zone: selectDeviceZone(state, serial),
-      name: device.name,
-      probe: probe.series?.label ?? key,
-      unreadable: sources.reduce((sum, {noReading}) => sum + noReading, 0),
-      sources: sources
-        .filter(
-          ({span, problem}) =>
-            span || (problem && problem.reason !== 'notALog'),
-        )
-        .map(source => ({
-          ...source,
-          sizeBytes: source.length,
-          problem: source.problem?.message,
-        })),
-      device: {
-        serial,
-        model: device.model,
-        ...selectCircumstances(state, serial, key, madeAt),
-        checks: selectChecks(state, serial, key),
-      },
-      calibrations: selectCalibrations(state, serial, key),
-    },
+  const {writeReport} = await loadReportWriter();
+  const bytes = await runInSlices(
+    writeReport(input, await loadFonts(app)),
     job,
   );
+  const day = (time: number) => isoInZone(time, input.zone).slice(0, 10);
+  const fileName = strings.coldChain.report.fileName(
+    owner.deviceName,
+    day(period.start),
+    day(Math.min(period.end - 1, input.device ? input.madeAt : Infinity)),
+  );
+  return saveToMyFiles(app, {...owner, fileName, type: 'pdf', bytes});
 }

@@ -1,38 +1,105 @@
 /** The form for limits of one's own, as typed, and what it means. */
 import {
+  alarmRuleSchema,
   celsiusSchema,
   customProfile,
-  alarmRuleSchema,
   type Profile,
 } from 'analysis/coldChain';
-import type {Rule, Side} from 'analysis/episodes';
 import type {Display} from 'analysis/display';
+import {SIDES} from 'analysis/episodes';
+import {optionalNumberInput} from 'components/inputRules';
 import {strings} from 'strings';
-import {fail, ok} from 'tools/result';
 import {parseTyped, typedText} from 'tools/typed';
-import type {Result} from 'types';
+import {z} from 'zod';
 
 const words = strings.coldChain.rules;
-export const SIDES = ['low', 'high'] as const;
 
-export type RuleForm = Pick<Rule, 'side' | 'mode' | 'limitItselfIsOut'> & {
-  limit: string;
-  delay: string;
-};
+/** In °C, or null from an empty field. */
+const temperatureInput = (display: Display) =>
+  optionalNumberInput
+    .transform(shown => (shown === null ? null : display.fromShown(shown)))
+    .refine(
+      celsius => celsiusSchema.nullable().safeParse(celsius).success,
+      words.implausible,
+    );
 
-export interface RulesForm {
-  range: Record<Side, string>;
-  rules: RuleForm[];
-}
+/** One rule. It gives null while it follows an end of the range that is empty. */
+export const ruleInput = (display: Display) =>
+  alarmRuleSchema
+    .pick({side: true, mode: true, limitItselfIsOut: true})
+    .extend({
+      limit: temperatureInput(display),
+      delay: z
+        .string()
+        .transform(text => parseTyped(text.trim() || '0') ?? -1)
+        .refine(
+          minutes => alarmRuleSchema.shape.delayMin.safeParse(minutes).success,
+          words.badDelay,
+        ),
+      /** It moves with its end of the range, until its own limit or side is changed. */
+      followsRange: z.boolean(),
+    })
+    .refine(({limit, followsRange}) => limit !== null || followsRange, {
+      path: ['limit'],
+      error: strings.common.notANumber,
+    })
+    .transform(({side, limit, limitItselfIsOut, delay, mode}) =>
+      limit === null
+        ? null
+        : // With no delay there is nothing to add up.
+          {
+            side,
+            limit,
+            limitItselfIsOut,
+            delayMin: delay,
+            mode: delay ? mode : 'single',
+          },
+    );
 
-export type RuleErrors = Partial<Pick<RuleForm, 'limit' | 'delay'>>;
+export const rulesInput = (display: Display) =>
+  z
+    .object({
+      range: z.object({
+        low: temperatureInput(display),
+        high: temperatureInput(display),
+      }),
+      rules: ruleInput(display).array(),
+    })
+    .transform(({range, rules}, context) => {
+      const refuse = (message: string, ...path: (string | number)[]) =>
+        context.addIssue({code: 'custom', message, path});
+      const [low, high] = [range.low ?? -Infinity, range.high ?? Infinity];
+      if (range.low === null && range.high === null) {
+        refuse(words.noRange, 'range', 'high');
+      } else if (low >= high) {
+        refuse(words.order, 'range', 'low');
+      }
+      for (const side of SIDES) {
+        if (range[side] !== null && !rules.some(rule => rule?.side === side)) {
+          refuse(words.unwatched[side], 'range', side);
+        }
+      }
+      rules.forEach((rule, index) => {
+        if (
+          rule &&
+          (rule.side === 'high' ? rule.limit <= low : rule.limit >= high)
+        ) {
+          refuse(words.wrongSide, 'rules', index, 'limit');
+        }
+      });
+      return customProfile(
+        rules.filter(rule => rule !== null),
+        {minC: range.low, maxC: range.high},
+      );
+    });
 
-interface RulesErrors {
-  range: Partial<Record<Side, string>>;
-  rules: RuleErrors[];
-}
+export type RulesForm = z.input<ReturnType<typeof rulesInput>>;
+export type RuleForm = RulesForm['rules'][number];
 
-export function formOf({minC, maxC, rules}: Profile, display: Display) {
+export function formOf(
+  {minC, maxC, rules}: Profile,
+  display: Display,
+): RulesForm {
   const text = (celsius: number | null) =>
     celsius === null ? '' : typedText(display.toShown(celsius));
   return {
@@ -41,98 +108,23 @@ export function formOf({minC, maxC, rules}: Profile, display: Display) {
       ...rest,
       limit: text(limit),
       delay: typedText(delayMin),
+      followsRange: limit === (rest.side === 'low' ? minC : maxC),
     })),
-  } satisfies RulesForm;
+  };
 }
 
-/** A rule that sits on an end of the range moves with it. */
-export const withRange = (form: RulesForm, side: Side, text: string) => ({
-  range: {...form.range, [side]: text},
-  rules: form.rules.map(rule =>
-    rule.side === side && rule.limit === form.range[side]
-      ? {...rule, limit: text}
-      : rule,
-  ),
-});
+export const isUnused = ({followsRange, limit}: RuleForm) =>
+  followsRange && !limit.trim();
 
 /** A new rule watches a side that has none yet, if there is one. */
-export function withNewRule({range, rules}: RulesForm): RulesForm {
+export function newRule({range, rules}: RulesForm): RuleForm {
   const side = rules.some(rule => rule.side === 'high') ? 'low' : 'high';
-  const rule: RuleForm = {
+  return {
     side,
     limit: range[side],
     delay: '0',
     mode: 'single',
     limitItselfIsOut: false,
+    followsRange: !!range[side].trim(),
   };
-  return {range, rules: [...rules, rule]};
-}
-
-/** In °C, or else what is wrong with it. */
-function readTemperature(text: string, display: Display): number | string {
-  const typed = parseTyped(text);
-  if (typed === undefined) {
-    return strings.common.notANumber;
-  }
-  const celsius = celsiusSchema.safeParse(display.fromShown(typed));
-  return celsius.success ? celsius.data : words.implausible;
-}
-
-export function readRule(
-  {limit: typed, delay, ...rest}: RuleForm,
-  display: Display,
-): Result<Rule, RuleErrors> {
-  const limit = readTemperature(typed, display);
-  const {data: delayMin} = alarmRuleSchema.shape.delayMin.safeParse(
-    parseTyped(delay.trim() || '0'),
-  );
-  if (typeof limit === 'string' || delayMin === undefined) {
-    return fail({
-      limit: typeof limit === 'string' ? limit : undefined,
-      delay: delayMin === undefined ? words.badDelay : undefined,
-    });
-  }
-  // With no delay there is nothing to add up.
-  return ok({...rest, limit, delayMin, mode: delayMin ? rest.mode : 'single'});
-}
-
-export function readForm(
-  form: RulesForm,
-  display: Display,
-): Result<Profile, RulesErrors> {
-  const range: RulesErrors['range'] = {};
-  const [minC, maxC] = SIDES.map(side => {
-    const text = form.range[side].trim();
-    const celsius = text ? readTemperature(text, display) : null;
-    if (typeof celsius === 'string') {
-      range[side] = celsius;
-      return null;
-    }
-    if (text && !form.rules.some(rule => rule.side === side)) {
-      range[side] = words.unwatched[side];
-    }
-    return celsius;
-  });
-  if (!form.range.low.trim() && !form.range.high.trim()) {
-    range.high = words.noRange;
-  } else if ((minC ?? -Infinity) >= (maxC ?? Infinity)) {
-    range.low = words.order;
-  }
-
-  const read = form.rules.map(rule => readRule(rule, display));
-  const errors = read.map((rule): RuleErrors => {
-    if (!rule.ok) {
-      return rule.failure;
-    }
-    const {side, limit} = rule.value;
-    const takesInRange =
-      side === 'high'
-        ? limit <= (minC ?? -Infinity)
-        : limit >= (maxC ?? Infinity);
-    return takesInRange ? {limit: words.wrongSide} : {};
-  });
-  const rules = read.flatMap(rule => (rule.ok ? [rule.value] : []));
-  return [range, ...errors].some(one => Object.keys(one).length > 0)
-    ? fail({range, rules: errors})
-    : ok(customProfile(rules, {minC, maxC}));
 }

@@ -7,6 +7,7 @@ import type {
   ProfileChange,
 } from 'analysis/coldChain';
 import type {SeriesInfo} from 'history/plan';
+import {isFileSource} from 'history/record';
 import {
   selectPlan,
   selectRecordDoubts,
@@ -45,13 +46,16 @@ export function selectProbes(state: RootState, serial: string): Probe[] {
   return [
     ...new Set([...temperatures.map(({key}) => key), ...settings.keys()]),
   ].map(key => {
-    const entries = settings.get(key) ?? [];
+    // All of a file lies in the past, so its latest profile replaces the others.
+    const entries = (settings.get(key) ?? []).slice(
+      isFileSource(serial) ? -1 : 0,
+    );
     return {
       key,
       series: selectSeries(state, serial, key),
       profile: entries[entries.length - 1]?.profile,
-      changes: entries.flatMap(({from, profile}) =>
-        profile ? {from, profile} : [],
+      changes: entries.flatMap(({from, profile, initials}) =>
+        profile ? {from, profile, initials} : [],
       ),
     };
   });
@@ -65,12 +69,21 @@ export const selectProbesInUse = (state: RootState, serial: string) =>
     : [];
 
 /** Why a probe can have no verdict, if so. */
-export function obstacleOf({series}: Probe) {
+export function obstacleOf({profile, series}: Probe) {
+  if (!profile) {
+    return profile === null ? 'notInUse' : 'noProfile';
+  }
   if (series?.kind !== 'temperature') {
     return 'noProbe';
   }
   return series.unit === '°C' ? undefined : 'unit';
 }
+
+export const nameOfProbe = ({key, series}: Probe) => series?.label ?? key;
+
+/** Those that get a verdict. */
+export const selectJudged = (state: RootState, serial: string) =>
+  selectProbesInUse(state, serial).filter(probe => !obstacleOf(probe));
 
 /** Names a probe where its device has several. */
 export const selectProbeName = (
@@ -115,9 +128,13 @@ export function selectCircumstances(
   const isSettingLost = selectUnusableTables(state, serial).some(
     table => !SIGNATURES.includes(table),
   );
+  const isOtherUnjudged = selectProbes(state, serial).some(
+    probe => probe.key !== key && probe.profile !== null && obstacleOf(probe),
+  );
   const doubts: Doubt[] = [
     ...selectRecordDoubts(state, serial),
     ...(isSettingLost ? (['settingLost'] as const) : []),
+    ...(isOtherUnjudged ? (['otherProbe'] as const) : []),
   ];
   return {now, doubts, reviews: selectReviews(state, serial, key)};
 }
@@ -158,10 +175,15 @@ export function selectSince(
   );
 }
 
-/** Those of the newest review or check, on any device. */
+/** Those of the newest review, check or profile, on any device. */
 export const selectLastInitials = (state: RootState) =>
   [
     ...Object.values(reviews.all(state)).flatMap(list => list.slice(-1)),
+    ...Object.values(profiles.all(state)).flatMap(list =>
+      list.flatMap(({from, initials}) =>
+        initials ? {at: from, initials} : [],
+      ),
+    ),
     ...Object.values(summaries.all(state)).flatMap(
       ({lastCheck}) => lastCheck ?? [],
     ),

@@ -8,7 +8,9 @@ import {
 } from 'analysis/coldChain';
 import {stuckStretches} from 'analysis/episodes';
 import deepEqual from 'fast-deep-equal';
+import {readSeries} from 'history/read';
 import {selectReadings} from 'history/readings';
+import {isFileSource} from 'history/record';
 import type {FoundAlert} from 'monitors/alerts/alert';
 import type {AlertKind} from 'monitors/alerts/kinds';
 import {alertSpells} from 'monitors/alerts/update';
@@ -18,19 +20,19 @@ import {MINUTE} from 'tools/time';
 import {selectBadges} from './headline';
 import {checkReminders} from './reminders';
 import {
-  obstacleOf,
   type Probe,
+  selectJudged,
   selectProbeName,
+  selectProbes,
   selectProbesInUse,
   selectReviews,
 } from './selectors';
 import {checks, profiles, reminders, reviews, summaries} from './state';
 import {summarise} from './summary';
 
-const monitorId = (key: string) => `profile/${key}`;
+export const ALL_TIME = {start: -Infinity, end: Infinity};
 
-const selectJudged = (state: RootState, serial: string) =>
-  selectProbesInUse(state, serial).filter(probe => !obstacleOf(probe));
+const monitorId = (key: string) => `profile/${key}`;
 
 const monitorOf = (
   state: RootState,
@@ -111,17 +113,22 @@ export const coldChain: UseCase = {
     selectJudged(state, serial).map(probe => monitorOf(state, serial, probe)),
 
   async evaluate({app, serial, now, evaluate, isUnchanged}) {
+    const isFile = isFileSource(serial);
     await app.services.storage.load(checks, serial);
     const evaluated: [Probe, Evaluated][] = [];
     for (const probe of selectJudged(app.getState(), serial)) {
       const evaluation = await evaluate(
         monitorOf(app.getState(), serial, probe),
+        // A file never grows, so a checkpoint would save nothing.
+        isFile
+          ? await readSeries(app, serial, probe.key, ALL_TIME, app)
+          : undefined,
       );
       evaluated.push([probe, {...criteriaOf(probe.changes), ...evaluation}]);
     }
 
     const state = app.getState();
-    if (profiles.one(state, serial)) {
+    if (profiles.one(state, serial) && !isFile) {
       const [lastCheck] = checks
         .of(state, serial)
         .slice(-1)
@@ -137,7 +144,15 @@ export const coldChain: UseCase = {
         }),
       );
     }
-    const since = new Map(evaluated.map(([{key}]) => [key, -Infinity]));
+    // A probe that has no profile left has had it withdrawn, and its alarms with it.
+    const since = new Map(
+      [
+        ...evaluated.map(([probe]) => probe),
+        ...selectProbes(state, serial).filter(
+          ({changes}) => changes.length === 0,
+        ),
+      ].map(({key}) => [key, -Infinity]),
+    );
     const kinds: AlertKind[] = isUnchanged() ? ['stuck'] : coldChain.alertKinds;
     return kinds.map(kind => ({
       kind,

@@ -1,15 +1,20 @@
 import type {ProbeRecord} from 'analysis/coldChain';
 import deepEqual from 'fast-deep-equal';
-import {selectDeviceTime, selectDeviceZone} from 'history/selectors';
+import {selectDeviceZone} from 'history/selectors';
 import {useSeries} from 'history/useSeries';
 import {useApp, useAppSelector, useNow} from 'hooks';
+import {selectNow} from 'monitors/evaluateSource';
 import {selectEvaluationState} from 'monitors/state';
 import {useMemo} from 'react';
 import {selectSettings} from 'storage/preferences';
 import {MINUTE} from 'tools/time';
 import {selectHeadline} from './headline';
-import {selectCircumstances, selectProbesInUse} from './selectors';
-import {evaluatedProbe} from './useCase';
+import {
+  selectCircumstances,
+  selectProbes,
+  selectProbesInUse,
+} from './selectors';
+import {ALL_TIME, evaluatedProbe} from './useCase';
 
 export const useUnit = () =>
   useAppSelector(state => selectSettings(state).temperatureUnit);
@@ -20,7 +25,8 @@ export const useZone = (serial: string) =>
 export const useHeadline = (serial: string) =>
   useAppSelector(state => selectHeadline(state, serial), deepEqual);
 
-const ALL_TIME = {start: -Infinity, end: Infinity};
+export const useProbes = (source: string) =>
+  useAppSelector(state => selectProbes(state, source), deepEqual);
 
 /** A probe in use, with its record: undefined while that loads, and null if it cannot be read. */
 export function useProbe(serial: string, key: string) {
@@ -37,7 +43,7 @@ export function useProbe(serial: string, key: string) {
 
   return useMemo(() => {
     const state = app.getState();
-    const now = selectDeviceTime(state, serial, Date.now());
+    const now = selectNow(state, serial);
     const evaluated = probe && evaluatedProbe(app, serial, probe);
     const record: ProbeRecord | null | undefined =
       failed || status === 'failed'

@@ -1,14 +1,19 @@
 import {displayOf} from 'analysis/display';
 import {
+  adviseOn,
   describeLimit,
+  describeRange,
+  describeRule,
+  rangeRules,
   explainVerdict,
   VERDICT_TONES,
   type Finding,
   limitsOf,
-  type DailyCheck,
   type Excursion,
   type Profile,
 } from 'analysis/coldChain';
+import type {Standstill} from 'analysis/episodes';
+import deepEqual from 'fast-deep-equal';
 import {strings} from 'strings';
 import {
   formatClock,
@@ -41,6 +46,16 @@ export const describeExcursion = (
 ) =>
   words.excursion.lasted(describeLimit(rule, unit), formatDuration(durationMs));
 
+/** `Stood at 4.62 °C for 3 d` */
+export const describeStandstill = (
+  {value, start, end}: Standstill,
+  unit: TemperatureUnit,
+) =>
+  words.stuck.stood(
+    displayOf('°C', unit).exact(value),
+    formatDuration(end - start),
+  );
+
 export const describePeak = ({peak, rule}: Excursion, unit: TemperatureUnit) =>
   displayOf('°C', unit).text(peak.value, [rule.limit]);
 
@@ -60,13 +75,26 @@ export const degreesOrNone = (
     ? strings.report.none
     : displayOf('°C', unit).text(celsius, limitsOf(profile ? [profile] : []));
 
-export function describeCheckVerdict({verdict, synced}: DailyCheck) {
-  const text = strings.report.verdict[verdict];
-  return synced ? text : strings.report.checks.notSynced(text);
-}
-
-export const verdictWords = (judgement: Finding, ...more: string[]) => ({
+export const verdictWords = (judgement: Finding) => ({
   tone: VERDICT_TONES[judgement.verdict],
   title: strings.report.verdict[judgement.verdict],
-  lines: [...explainVerdict(judgement), ...more],
+  lines: [...explainVerdict(judgement), ...adviseOn(judgement)],
 });
+
+export const nameOfProfile = (profile: Pick<Profile, 'id'> | null) =>
+  profile
+    ? strings.report.profile[profile.id].name
+    : strings.report.unjudged.notInUse;
+
+/** `2 °C to 8 °C. Alarm on any reading outside.` */
+export function describeProfile(profile: Profile, unit: TemperatureUnit) {
+  const range = describeRange(profile, unit);
+  return deepEqual(profile.rules, rangeRules(profile))
+    ? words.profile.anyReading(range)
+    : words.profile.withRules(
+        range,
+        profile.rules.map(rule =>
+          (rule.delayMin ? describeRule : describeLimit)(rule, unit),
+        ),
+      );
+}

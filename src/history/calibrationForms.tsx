@@ -1,34 +1,20 @@
-import {initialsSchema} from 'analysis/coldChain';
 import type {Display} from 'analysis/display';
 import {isFarOff} from 'analysis/history/calibration';
 import type {Point} from 'analysis/series';
-import {Banner, Button, Fact, FormField, NumberField, Text} from 'components';
+import {Banner, Button, Fact, FormField, NumberField} from 'components';
 import {numberInput} from 'components/inputRules';
+import {InitialsField, SIGNED} from 'components/signature';
 import {useZodForm} from 'hooks';
 import {useEffect, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {strings} from 'strings';
 import {parseTyped} from 'tools/typed';
 import type {Kind} from 'types';
-import {z} from 'zod';
 import {offsetText} from './offsetText';
 
 const words = strings.history.calibration;
 
-const initialsInput = z
-  .string()
-  .trim()
-  .min(1, words.noInitials)
-  .pipe(initialsSchema);
-
-const INITIALS_FIELD = {
-  label: words.initials,
-  autoCapitalize: 'characters',
-  autoCorrect: false,
-  maxLength: initialsSchema.maxLength ?? undefined,
-} as const;
-
-const OFFSET = z.object({reference: numberInput, initials: initialsInput});
+const OFFSET = SIGNED.extend({reference: numberInput});
 
 interface OffsetProps {
   raw: Point;
@@ -85,12 +71,7 @@ export function OffsetForm({
         suffix={display.unit}
         hint={offset ? words.preview(offset) : words.hint}
       />
-      <FormField
-        {...INITIALS_FIELD}
-        control={control}
-        name="initials"
-        onSubmitEditing={() => save(false)}
-      />
+      <InitialsField control={control} onSubmitEditing={() => save(false)} />
       {isQueried && offset ? (
         <Banner tone="warning" title={words.farTitle} text={words.far(offset)}>
           <Button
@@ -103,47 +84,6 @@ export function OffsetForm({
         <Button title={words.save} onPress={() => save(false)} />
       )}
       {onStop && <Button kind="text" title={words.remove} onPress={stop} />}
-    </>
-  );
-}
-
-const WITHDRAWAL = z.object({
-  reason: z.string().trim().min(1, words.noReason),
-  initials: initialsInput,
-});
-
-interface WithdrawalProps {
-  offset: string;
-  lastInitials: string;
-  onSave(signed: z.output<typeof WITHDRAWAL>): void;
-  onCancel(): void;
-}
-
-export function WithdrawalForm(props: WithdrawalProps) {
-  const {control, handleSubmit} = useZodForm(WITHDRAWAL, {
-    reason: '',
-    initials: props.lastInitials,
-  });
-  return (
-    <>
-      <Text>{words.withdrawText(props.offset)}</Text>
-      <FormField
-        control={control}
-        name="reason"
-        label={words.reason}
-        maxLength={200}
-      />
-      <FormField {...INITIALS_FIELD} control={control} name="initials" />
-      <Button
-        danger
-        title={words.withdrawConfirm}
-        onPress={() => handleSubmit(signed => props.onSave(signed))()}
-      />
-      <Button
-        kind="text"
-        title={strings.common.cancel}
-        onPress={props.onCancel}
-      />
     </>
   );
 }

@@ -9,13 +9,14 @@ import {
   useSnackbar,
   Waiting,
 } from 'components';
+import {WithdrawalForm} from 'components/signature';
 import {useApp, useAppSelector, useDisplay, useJob, useNow} from 'hooks';
 import {useCallback, useState} from 'react';
 import {strings} from 'strings';
 import {formatClock, formatDateTime} from 'tools/format';
 import {HOUR, MINUTE} from 'tools/time';
 import {localZone} from 'tools/zone';
-import {OffsetForm, WithdrawalForm} from './calibrationForms';
+import {OffsetForm} from './calibrationForms';
 import {addCalibration, withdrawCalibration} from './choices';
 import {offsetText} from './offsetText';
 import {readSeries} from './read';
@@ -104,7 +105,8 @@ export function CalibrationSheet({serial, seriesKey, onClose}: Props) {
     return (
       <Sheet holdsInput title={title} onClose={onClose}>
         <WithdrawalForm
-          offset={offsetText(withdrawing.offset, display)}
+          text={words.withdrawText(offsetText(withdrawing.offset, display))}
+          confirm={words.withdrawConfirm}
           lastInitials={lastInitials}
           onCancel={() => setWithdrawing(undefined)}
           onSave={signed => {

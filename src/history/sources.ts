@@ -115,6 +115,8 @@ export interface SourceInfo extends Pick<
   recovered: boolean;
   /** Rows of the whole file that had a time but no reading of the series asked for. */
   noReading: number;
+  /** The times of the first and last row of that series, with a reading or without. */
+  rows: {first: number; last: number};
   /** The times of its first and last reading; null if it has none. */
   span: {first: number; last: number} | null;
 }
@@ -133,6 +135,13 @@ export async function listSources(
   return files
     .map(file => {
       const {name, modifiedAt, length, sha256, skipped, problem} = file;
+      const own = file.columns.filter(column =>
+        ownColumns.includes(columnId(column)),
+      );
+      const blocks = own.flatMap(column => [
+        ...column.blocks,
+        ...column.blanks,
+      ]);
       return {
         name,
         modifiedAt,
@@ -142,9 +151,11 @@ export async function listSources(
         problem,
         joined: !!file.joined,
         recovered: !!file.recovered,
-        noReading: file.columns
-          .filter(column => ownColumns.includes(columnId(column)))
-          .reduce((sum, {noReading}) => sum + noReading, 0),
+        noReading: own.reduce((sum, {noReading}) => sum + noReading, 0),
+        rows: {
+          first: Math.min(...blocks.map(([first]) => first)),
+          last: Math.max(...blocks.map(([, last]) => last)),
+        },
         span: columnsOf(file).length > 0 ? spanOf(file) : null,
       };
     })

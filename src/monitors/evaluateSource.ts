@@ -1,9 +1,9 @@
 /** One turn for one source: its use cases, then their alerts. */
 import {evaluate, type Evaluation, ongoingEpisode} from 'analysis/episodes';
 import deepEqual from 'fast-deep-equal';
-import {saveLivePoints} from 'history/record';
+import {isFileSource, saveLivePoints} from 'history/record';
 import {selectDeviceTime} from 'history/selectors';
-import type {AppContext} from 'runtime/context';
+import type {AppContext, RootState} from 'runtime/context';
 import {rowOf} from 'storage/table';
 import {runInSlices} from 'tools/steps';
 import {type AlertUpdate, updateAlerts} from './alerts/update';
@@ -35,6 +35,10 @@ export const ongoingOf = ({results}: SourceMemory) =>
         .map(({start, rule, alarmAt}) => ({start, rule, alarmAt})),
     }));
 
+/** The present on a source's clock. All of a file is past, whatever its dates. */
+export const selectNow = (state: RootState, source: string) =>
+  isFileSource(source) ? Infinity : selectDeviceTime(state, source, Date.now());
+
 /** Gives the use cases that failed. */
 export async function evaluateSource(
   app: AppContext,
@@ -43,7 +47,7 @@ export async function evaluateSource(
   all: readonly UseCase[],
   {evaluators, results}: SourceMemory,
 ): Promise<UseCase[]> {
-  const now = selectDeviceTime(app.getState(), serial, Date.now());
+  const now = selectNow(app.getState(), serial);
 
   function evaluatorOf(monitor: Monitor) {
     const known = evaluators.get(monitor.id);

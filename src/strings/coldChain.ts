@@ -13,43 +13,7 @@ export const coldChain = {
     lasted: (time: string) => `for ${time}`,
     probe: (name: string) => `Probe: ${name}`,
     invite: 'Pick a profile for alarms',
-    doubts: {
-      gap: {
-        brief: 'readings are missing',
-        advice:
-          'Sync to fill the gap. If it stays, do a daily check to start afresh.',
-      },
-      sparse: {
-        brief: 'too few readings',
-        advice: 'Set the logger to record more often.',
-      },
-      stuck: {
-        brief: 'probe may be stuck',
-        advice: 'Check the probe against another thermometer.',
-      },
-      clock: {
-        brief: 'wrong clock',
-        advice:
-          "Set the logger's clock, or correct its zone in History settings.",
-      },
-      conflict: {
-        brief: 'rows disagree',
-        advice: 'Look at the conflicting rows in the report.',
-      },
-      zoneUnknown: {
-        brief: 'time zone not confirmed',
-        advice: "Say which zone the logger's clock is in.",
-      },
-      logUnread: {
-        brief: 'a log is not read',
-        advice: 'Sync again, or look at the file in History settings.',
-      },
-      settingLost: {
-        brief: 'a setting was lost',
-        advice:
-          "Check this device's settings, then dismiss the notice on its screen.",
-      },
-    },
+    startAfresh: 'If the gap stays, a daily check starts afresh.',
     notYet: 'No alarm yet',
     inRange: (asOf: string) => `In range as of ${asOf}`,
     dated: (alarm: string, start: string) => `${alarm}, from ${start}`,
@@ -57,23 +21,16 @@ export const coldChain = {
     catchUp: 'Mondev catches up from the log when it reaches the device.',
     window: (since: string | false, asOf: string) =>
       since ? `Since ${since}, as of ${asOf}` : `As of ${asOf}`,
-    blocked: {
-      noProfile: {
-        title: 'No profile',
-        text: 'Pick a profile for this probe, or mark it as not in use.',
-      },
-      unit: {
-        title: 'Unit not confirmed',
-        text: 'Nothing is judged until you say whether the log is in °C or °F.',
-      },
-      noProbe: {
-        title: 'No temperature',
-        text: 'The chosen probe has no readings on this phone. Sync, or choose another under Profile.',
-      },
-      unreadable: {
-        title: "Can't read the history",
-        text: 'There is no verdict until it can be read. Check that the phone has free space.',
-      },
+    unjudged: {
+      noProfile: 'Pick a profile for this probe, or mark it as not in use.',
+      notInUse: 'This probe is not judged.',
+      unit: 'Nothing is judged until you say whether the log is in °C or °F.',
+      noProbe:
+        'This probe has no readings on this phone. Sync, or mark it as not in use under Profile.',
+    },
+    unreadable: {
+      title: "Can't read the history",
+      text: 'There is no verdict until it can be read. Check that the phone has free space.',
     },
   },
   liveOnly: {
@@ -90,25 +47,44 @@ export const coldChain = {
     anyReading: (range: string) => `${range}. Alarm on any reading outside.`,
     withRules: (range: string, rules: string[]) =>
       `${range}. Alarm: ${rules.map(rule => rule[0].toLowerCase() + rule.slice(1)).join(', or ')}.`,
-    summary: (
-      name: string,
-      limits: string,
-      probe: string | undefined,
-      basis: string,
-    ) => `${name}, ${limits} ${basis}.${probe ? ` Probe: ${probe}.` : ''}`,
+    summary: (name: string, limits: string, basis: string) =>
+      `${name}, ${limits} ${basis}.`,
+    heading: (probe: string, reading: string | false) =>
+      reading ? `${probe}, about ${reading}` : probe,
     custom: 'Your own range, limits and delays',
-    unlikely: {
-      title: (name: string) => `Use ${name}?`,
-      body: (reading: string, range: string) =>
-        `The probe reads ${reading}, and this range is ${range}. The first profile also judges earlier readings, and its alarms stay on record.`,
-      confirm: 'Use this profile',
+    notInUse: 'No alarms. If you use it again, the time between is judged too.',
+    choose: 'Choose a profile',
+    change: 'Change',
+    suggested: 'Suggested',
+    noChoice: 'Choose a profile, or Not in use',
+    reviewFirst: "Review this probe's alarms first",
+    far: {
+      title: 'These limits are far from the readings',
+      text: (probe: string, reading: string, limits: string) =>
+        `${probe} usually reads ${reading}, and you chose ${limits} Check the profile and the unit.`,
+      confirm: 'Save anyway',
     },
-    stop: {
-      title: 'Stop watching',
-      blocked: 'Review every alarm first',
-      ask: 'Stop watching?',
-      body: 'There will be no cold chain alarms or reminders for this device. Its history, notes and checks are kept. If you start again, the time between is judged too.',
-    },
+  },
+  profileHistory: {
+    title: 'Profile history',
+    hint: 'Withdraw one that was saved by mistake',
+    saved: (time: string, initials?: string) =>
+      `Saved ${time}${initials ? ` by ${initials}` : ''}.`,
+    withdraw: 'Withdraw',
+    confirm: 'Withdraw profile',
+    withdrawLabel: (profile: string, saved: string) =>
+      `Withdraw ${profile}. ${saved}`,
+    ask: (profile: string) =>
+      `Withdraw ${profile}? The past is judged as if it had never been saved. Reports of that time list the withdrawal, and any alarm that it takes away.`,
+    withdrawn: (time: string, initials: string, reason: string) =>
+      `Withdrawn ${time} by ${initials}: ${reason}`,
+  },
+  stuck: {
+    title: 'Probe may be stuck',
+    stood: (value: string, time: string) => `Stood at ${value} for ${time}`,
+    review: 'Review the stuck reading',
+    hint: 'A working probe seldom stands this still. Accept the stretch only if another thermometer or record shows that the temperature was right.',
+    accept: 'Accept these readings',
   },
   rules: {
     title: 'Custom limits',
@@ -127,6 +103,7 @@ export const coldChain = {
     modes: {single: 'At a stretch', cumulative: 'In total'},
     totalHint: 'Adds up every excursion since the first reading.',
     limitIsOut: 'Exactly on the limit counts too',
+    use: 'Use these limits',
     fix: 'Correct the marked fields',
     implausible: 'That is not a storage temperature',
     badDelay: 'Enter minutes, such as 30',
@@ -164,9 +141,8 @@ export const coldChain = {
     save: 'Save review',
     saveNote: 'Add note',
     saved: 'Review saved',
+    failed: 'The review could not be saved. Try again.',
   },
-  initials: 'Initials',
-  noInitials: 'Enter your initials',
   check: {
     title: 'Daily check',
     syncing: "Reading the device's log",
@@ -178,6 +154,9 @@ export const coldChain = {
       `${why} A check saved now is marked incomplete.`,
     save: 'Save check',
     saved: 'Check saved',
+    changed:
+      'The result has changed since it was shown. Look at it, and sign again.',
+    failed: 'The check could not be saved. Try again.',
     none: 'No check yet',
     last: (time: string, initials: string) =>
       `Last check ${time} by ${initials}`,
@@ -214,15 +193,11 @@ export const coldChain = {
     title: 'Cold chain report',
     noTemperature: 'No temperature in this log',
     noTemperatureHelp:
-      'A verdict needs a column of temperatures. If one was not recognised, correct it in the history settings of its device.',
-    column: 'Column',
-    askUnit: (column: string) => `Is ${column} in °C or °F?`,
-    whyUnit: 'The file does not say, and nothing is judged until you do.',
-    unit: 'Unit',
+      'A verdict needs a column of temperatures. If one was not recognised, correct it under Clock and columns.',
+    settings: 'Clock and columns',
     askProfile: 'Pick a profile to get a verdict',
-    failed: 'The log could not be judged.',
+    failed: 'The log could not be read.',
     calibrated: "The device's calibration is applied to these readings.",
-    judging: 'Judging the log',
     leftOut: (skipped: number, unreadable: number) =>
       `Rows with no valid time: ${skipped}. Rows with no reading: ${unreadable}.`,
   },

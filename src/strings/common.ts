@@ -35,6 +35,12 @@ export const common = {
   justNow: 'just now',
   ago: (span: string) => `${span} ago`,
   notANumber: 'Enter a number, such as 4.5',
+  signature: {
+    initials: 'Initials',
+    noInitials: 'Enter your initials',
+    reason: 'Reason',
+    noReason: 'Say why it is withdrawn',
+  },
   unsaved: {
     title: 'Discard your changes?',
     body: 'What you entered has not been saved.',

@@ -100,8 +100,6 @@ export const history = {
       `The offset will be ${offset} from this reading on. Earlier readings stay as they are.`,
     save: 'Save offset',
     saved: (offset: string) => `Offset set to ${offset}`,
-    initials: 'Initials',
-    noInitials: 'Enter your initials',
     farTitle: 'That is far from the sensor',
     far: (offset: string) =>
       `Every reading from now on would change by ${offset}. Check the number, its unit and its decimal point.`,
@@ -110,8 +108,6 @@ export const history = {
     withdrawLabel: (offset: string) => `Withdraw the offset of ${offset}`,
     withdrawText: (offset: string) =>
       `Was the offset of ${offset} a mistake? Past readings will be shown and judged without it, and reports will list the withdrawal.`,
-    reason: 'Reason',
-    noReason: 'Say why it is withdrawn',
     withdrawConfirm: 'Withdraw offset',
     withdrawn: 'Offset withdrawn',
     withdrawal: (

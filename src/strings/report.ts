@@ -20,12 +20,65 @@ export const report = {
     zoneUnknown: "The log's time zone is not confirmed",
     logUnread: 'A log file could not be read',
     settingLost: 'A saved setting was lost',
+    otherProbe: 'Another probe of this device is not judged',
     clockReset: "The logger's clock was reset, so some dates are wrong",
     clockAhead: "The log's clock is ahead: check the device's time and zone",
     outside: (time: string) => `${time} outside the range`,
     neverOutside: 'No recorded time outside the range',
     noData: 'No readings in this period',
   },
+  /** `brief` stands beside the verdict, and `advice` says what to do. */
+  doubts: {
+    gap: {
+      brief: 'readings are missing',
+      advice:
+        "Sync, or find the missing log. If there is none, check the logger's power.",
+    },
+    sparse: {
+      brief: 'too few readings',
+      advice: 'Set the logger to record more often.',
+    },
+    stuck: {
+      brief: 'probe may be stuck',
+      advice:
+        'Check the probe against another thermometer. If it is right, accept the stretch with a review.',
+    },
+    clock: {
+      brief: 'wrong clock',
+      advice:
+        "Set the logger's clock, or correct its zone in History settings.",
+    },
+    conflict: {
+      brief: 'rows disagree',
+      advice:
+        "Look at the conflicting rows in the report, and check the logger's clock.",
+    },
+    zoneUnknown: {
+      brief: 'time zone not confirmed',
+      advice: "Say which zone the logger's clock is in.",
+    },
+    logUnread: {
+      brief: 'a log is not read',
+      advice: 'Sync again, or look at the file in History settings.',
+    },
+    settingLost: {
+      brief: 'a setting was lost',
+      advice:
+        "Check this device's settings, then dismiss the notice on its screen.",
+    },
+    otherProbe: {
+      brief: 'another probe is not judged',
+      advice: 'Give every probe a profile, or mark it as not in use.',
+    },
+  },
+  /** Why a probe has no verdict. */
+  unjudged: {
+    noProfile: 'No profile',
+    notInUse: 'Not in use',
+    unit: 'Unit not confirmed',
+    noProbe: 'No temperature',
+  },
+  named: (probe: string, words: string) => `${probe}: ${words}`,
   asOf: (time: string) => `as of ${time}`,
   noDataSince: (time: string) => `No data since ${time}`,
   notReviewed: 'Not reviewed',
@@ -115,6 +168,12 @@ export const report = {
     limits: 'Storage range',
     rules: 'Alarm rules',
     profile: 'Profile',
+    clock: 'Clock',
+    drift: (time: string, isAhead: boolean) =>
+      `The device's clock is ${time} ${isAhead ? 'ahead of' : 'behind'} the phone's. Readings are dated by the device's.`,
+    retired: (probe: string, time: string) =>
+      `${probe}, marked as not in use on ${time}`,
+    advice: 'What to do',
     changed: 'Changes',
     changes: (amount: number) =>
       `The limits were changed ${amount === 1 ? 'once' : `${amount} times`} in this period. The latest are above; see "Changes of limits".`,
@@ -142,9 +201,49 @@ export const report = {
     excursion: 'Other excursion',
     gap: 'No readings',
   },
+  probes: {
+    title: 'Probes',
+    head: [
+      'Probe',
+      'Profile',
+      'Minimum',
+      'Maximum',
+      'Outside range',
+      'Verdict',
+    ],
+  },
+  withdrawals: {
+    title: 'Settings that were withdrawn',
+    head: ['Saved', 'Setting', 'Withdrawn'],
+    count: (amount: number) =>
+      `${counted(amount, 'setting')} withdrawn as a mistake`,
+    profile: (name: string, limits: string) => `Profile: ${name}. ${limits}`,
+    limit: (sides: string[]) => `Alert limit: ${sides.join('; ') || 'None'}`,
+    offset: (offset: string) => `Offset: ${offset}`,
+    reason: (initials: string, reason: string) => `${initials}: ${reason}`,
+  },
+  withdrawnAlerts: {
+    title: 'Alerts that a correction took away',
+    head: ['Start', 'End', 'Alert'],
+    count: (amount: number) =>
+      `${counted(amount, 'alert')} taken away by a correction`,
+  },
+  doubtful: {
+    title: 'Sparse or stuck readings',
+    head: ['From', 'To', 'Length', 'Doubt'],
+    sparse: (spacing: string) => `Too sparse: readings are ${spacing} apart`,
+    stuck: (value: string) => `Probe may be stuck at ${value}`,
+    accepted: (value: string) => `Stood at ${value}, accepted by a review`,
+  },
   changes: {
     title: 'Changes of limits',
-    head: ['In force from', 'Profile', 'Storage range', 'Alarm rules'],
+    head: [
+      'In force from',
+      'Profile',
+      'Storage range',
+      'Alarm rules',
+      'Initials',
+    ],
     before: 'Start of the period',
   },
   excursions: {
@@ -158,6 +257,8 @@ export const report = {
     crossesEdge: 'Runs beyond this period and is shown whole',
     review: (initials: string, time: string, note: string) =>
       `${initials}, ${time}: ${note}`,
+    outgrown: (review: string) =>
+      `Does not cover this alarm, which grew after it was written. ${review}`,
   },
   misdated: {
     title: 'Alarms with a wrong date',
@@ -205,23 +306,29 @@ export const report = {
       'Verdict',
     ],
     empty: 'No check was recorded in this period.',
-    notSynced: (verdict: string) => `${verdict} (log not read first)`,
+    notSynced: 'log not read first',
   },
   calibration: {
     title: 'Calibration',
-    head: ['Calibrated on', 'Offset added to readings from then on'],
+    head: [
+      'Calibrated on',
+      'Offset added to readings from then on',
+      'Initials',
+    ],
     empty: 'No offset was applied.',
   },
   sources: {
     title: 'Source files',
     head: ['File', 'Bytes', 'Skipped rows'],
+    andMore: (name: string, more: number) =>
+      more > 0 ? `${name} and ${counted(more, 'more file')}` : name,
     hash: (sha256: string) => `SHA-256 ${sha256}`,
     joined:
       'Joined from several downloads of a log that drops its oldest rows. The size and SHA-256 are those of the joined copy, not of a file on the device.',
     unread: (why: string) => `Not judged. ${why}`,
     empty: 'No log file: live readings only.',
-    unreadable: (amount: number) =>
-      `In these files, ${counted(amount, 'row')} held no reading from this probe.`,
+    unreadable: (amount: number, probe: string) =>
+      `In these files, ${counted(amount, 'row')} held no reading from ${probe}.`,
   },
   more: (amount: number) =>
     `${amount} more are not listed. They count in every figure. A report on a shorter period lists them.`,

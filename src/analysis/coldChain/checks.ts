@@ -2,7 +2,7 @@ import type {Steps} from 'tools/steps';
 import {z} from 'zod';
 import {judge, type ProbeRecord} from './judge';
 import {initialsSchema} from './reviews';
-import {type Circumstances, VERDICTS} from './verdict';
+import {type Circumstances, DOUBTS, VERDICTS} from './verdict';
 
 /** One probe's line of a daily check. */
 export const dailyCheckSchema = z.object({
@@ -14,6 +14,8 @@ export const dailyCheckSchema = z.object({
   /** False if any of the device's logs could not be read first: the check is incomplete. */
   synced: z.boolean(),
   verdict: z.enum(VERDICTS),
+  /** Format 1 kept none. */
+  doubts: z.enum(DOUBTS).array().optional(),
   currentC: z.number().nullable(),
   minC: z.number().nullable(),
   maxC: z.number().nullable(),
@@ -32,7 +34,7 @@ export function* checkFigures(
   }: Circumstances & {now: number; synced: boolean; online: boolean},
 ): Steps<Omit<DailyCheck, 'at' | 'initials'>> {
   const {now} = circumstances;
-  const {period, verdict, asOf, min, max} = yield* judge(
+  const {period, verdict, doubts, asOf, min, max} = yield* judge(
     probe,
     {start: since, end: now},
     circumstances,
@@ -46,6 +48,7 @@ export function* checkFigures(
     synced,
     verdict:
       verdict === 'noAlarm' && !(synced && online) ? 'incomplete' : verdict,
+    doubts,
     currentC: asOf !== null && online ? (probe.latest?.value ?? null) : null,
     minC: min?.value ?? null,
     maxC: max?.value ?? null,

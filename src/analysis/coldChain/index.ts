@@ -3,7 +3,7 @@ export * from './checks';
 export * from './excursions';
 export * from './figures';
 export * from './judge';
-export {logInCelsius, readyLog} from './loneLog';
+export {joinLogs, periodOfLog} from './logFiles';
 export * from './profiles';
 export * from './reviews';
 export * from './verdict';

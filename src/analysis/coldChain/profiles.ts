@@ -4,6 +4,8 @@ import {z} from 'zod';
 import {
   beyond,
   CLOSEST_SPACING,
+  excessOver,
+  isOut,
   type Rule,
   ruleSchema,
   type Side,
@@ -64,6 +66,7 @@ export type Profile = z.infer<typeof profileSchema>;
 export interface ProfileChange {
   from: number;
   profile: Profile;
+  initials?: string;
 }
 
 type Range = Pick<Profile, 'minC' | 'maxC'>;
@@ -114,17 +117,46 @@ export function customProfile(rules: Rule[], range?: Range): Profile {
   return {id: 'custom', minC, maxC, rules};
 }
 
+/** Those that a probe's readings alone can point to. Food is not among them: a vaccine fridge at 1 °C would pass for it. */
+const LIKELY: PresetId[] = [
+  'vaccine-fridge',
+  'vaccine-freezer',
+  'ultra-cold',
+  'room',
+];
+
+/** The profile whose alarm limits hold a probe's usual temperature, if any. */
+export const suggestProfile = (usualC: number) =>
+  LIKELY.map(id => PRESETS[id]).find(
+    ({rules}) => !rules.some(rule => isOut(usualC, rule)),
+  );
+
+/** A vaccine freezer at -15 °C is 35 °C above its low limit. */
+const FAR_C = {low: 40, high: 20};
+
+/** Whether limits look like a slip: the probe's usual temperature breaks them, or is nowhere near them. */
+export function isFarFrom(profile: Profile, usualC: number) {
+  const {rules} = profile;
+  return (
+    [...rules, ...rangeRules(profile)].some(rule => isOut(usualC, rule)) ||
+    rules.some(({side, limit}) => excessOver(limit, usualC, side) > FAR_C[side])
+  );
+}
+
+export const isForVaccines = ({id}: Profile) => /^(vaccine|who)-/.test(id);
+
 /** MKT models the slow decay of medicines. It says nothing of food or frozen goods. */
 export const mktApplies = ({id, maxC}: Profile) =>
   !id.startsWith('food') && (maxC === null || maxC > 0);
 
 /** Readings further apart than this are no evidence. For vaccines it is CDC's limit. */
-export const longestSpacing = ({id}: Profile) =>
-  /^(vaccine|who)-/.test(id) ? CLOSEST_SPACING : 2 * HOUR;
+export const longestSpacing = (profile: Profile) =>
+  isForVaccines(profile) ? CLOSEST_SPACING : 2 * HOUR;
 
 /** A profile and the time for which it is in force. */
 export interface ProfilePeriod extends Period {
   profile: Profile;
+  initials?: string;
 }
 
 /** What one probe is judged by. */
@@ -142,10 +174,10 @@ export function criteriaOf(changes: readonly ProfileChange[]): Criteria {
     throw new RangeError('Nothing can be judged without a profile.');
   }
   const profiles = changes
-    .map(({from, profile}, index) => ({
+    .map(({from, ...setting}, index) => ({
       start: index === 0 ? -Infinity : from,
       end: changes[index + 1]?.from ?? Infinity,
-      profile,
+      ...setting,
     }))
     .filter(({start, end}) => start < end);
   const follow = (rulesOf: (profile: Profile) => Rule[]) =>

@@ -72,17 +72,22 @@ export const subjectOfStandstill = ({start, end}: Standstill): Subject => ({
   seen: [{at: start, durationMs: end - start}],
 });
 
-/** A probe that stands still for another day is in doubt again. */
-export const acceptsStandstill = (
+export const reviewsOfStandstill = (
   reviews: readonly Review[],
   {start, end}: Standstill,
 ) =>
-  reviews.some(
+  reviews.filter(
     ({about, seen: [{at, durationMs = 0}]}) =>
-      about === 'standstill' &&
-      at < end &&
-      at + durationMs > start &&
-      end < at + durationMs + DAY,
+      about === 'standstill' && at < end && at + durationMs > start,
+  );
+
+/** A probe that stands still for another day is in doubt again. */
+export const acceptsStandstill = (
+  reviews: readonly Review[],
+  stretch: Standstill,
+) =>
+  reviewsOfStandstill(reviews, stretch).some(
+    ({seen: [{at, durationMs = 0}]}) => stretch.end < at + durationMs + DAY,
   );
 
 /** `outgrown` was reviewed, but has since proved longer or worse. */

@@ -12,7 +12,8 @@ import {longestSpacing, type ProfilePeriod, rangeRules} from './profiles';
 import {acceptsStandstill, type Review} from './reviews';
 import {spansClockReset} from './wrongClock';
 
-export const VERDICTS = ['alarm', 'incomplete', 'noAlarm', 'noData'] as const;
+/** Worst first. */
+export const VERDICTS = ['alarm', 'incomplete', 'noData', 'noAlarm'] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
 export const VERDICT_TONES: Record<Verdict, Tone> = {
@@ -21,6 +22,15 @@ export const VERDICT_TONES: Record<Verdict, Tone> = {
   noAlarm: 'good',
   noData: 'muted',
 };
+
+/** The verdict on a device, from those on its probes. */
+export function worstVerdict(verdicts: readonly Verdict[]): Verdict {
+  const [first = 'noData'] = verdicts;
+  if (verdicts.every(verdict => verdict === first)) {
+    return first;
+  }
+  return verdicts.includes('alarm') ? 'alarm' : 'incomplete';
+}
 
 /** Why a period cannot be vouched for. The readings themselves show the first five. */
 export const DOUBTS = [
@@ -32,6 +42,7 @@ export const DOUBTS = [
   'zoneUnknown',
   'logUnread',
   'settingLost',
+  'otherProbe',
 ] as const;
 export type Doubt = (typeof DOUBTS)[number];
 
@@ -61,8 +72,9 @@ export interface Finding {
   gaps: Period[];
   /** Time logged too seldom for its profile. */
   sparse: Evaluated['evidence']['sparse'];
-  /** Stretches of one value that no review has accepted. */
+  /** Stretches of one value that no review has accepted, and those that one has. */
   stuck: Standstill[];
+  accepted: Standstill[];
   /** Rows that share their time with a different reading, one of the two outside the limits. */
   conflicts: Evaluated['evidence']['conflicts'];
   coveredMs: number;
@@ -146,10 +158,11 @@ export function findExactly(
       ({spacingMs}) => spacingMs > longestSpacing(during.profile),
     ),
   );
-  const stuck = stuckStretches(evidence).filter(
+  const standstills = stuckStretches(evidence).filter(
+    ({start, end}) => start < period.end && end >= period.start,
+  );
+  const stuck = standstills.filter(
     stretch =>
-      stretch.start < period.end &&
-      stretch.end >= period.start &&
       !acceptsStandstill(reviews, {
         ...stretch,
         end: Math.min(stretch.end, period.end),
@@ -202,6 +215,7 @@ export function findExactly(
     gaps,
     sparse,
     stuck,
+    accepted: standstills.filter(stretch => !stuck.includes(stretch)),
     conflicts,
     coveredMs,
     coverage: coveredMs > 0 ? coveredMs / length : 0,

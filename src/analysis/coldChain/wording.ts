@@ -3,8 +3,10 @@ import {formatDuration, formatNumber} from 'tools/format';
 import type {TemperatureUnit} from 'types';
 import {displayOf} from '../display';
 import {delayOf, type Rule} from '../episodes';
+import type {DailyCheck} from './checks';
 import type {Excursion} from './excursions';
 import type {Profile} from './profiles';
+import {indexReviews, type Review} from './reviews';
 import type {Doubt, Finding} from './verdict';
 import {spansClockReset} from './wrongClock';
 
@@ -67,7 +69,43 @@ export function describeOutcome({alarm, possibleAlarm, endedBy}: Excursion) {
   return endedBy === 'endOfData' ? text.outcome.notYet : text.outcome.short;
 }
 
-/** Each reason for doubt, with what to do about it. */
+/** `AB, 5 Jan 2027, 09:40: Door left open`. A note that does not cover its alarm says so first. */
+export function describeReview(
+  review: Review,
+  when: (time: number) => string,
+  excursion?: Excursion,
+) {
+  const {initials, at, note} = review;
+  const signed = text.excursions.review(
+    initials,
+    when(at),
+    note.replace(/\s*\n\s*\n\s*/g, '\n\n'),
+  );
+  return excursion?.alarm &&
+    indexReviews([review]).stateOf(excursion) !== 'reviewed'
+    ? text.excursions.outgrown(signed)
+    : signed;
+}
+
+/** `Incomplete (log not read first)`, for a period or a daily check. */
+export function describeVerdict({
+  verdict,
+  synced = true,
+  doubts = [],
+}: Pick<DailyCheck, 'verdict' | 'doubts'> & {synced?: boolean}) {
+  const whys = [
+    ...(synced ? [] : [text.checks.notSynced]),
+    ...(verdict === 'incomplete' ? doubts : []).map(
+      doubt => text.doubts[doubt].brief,
+    ),
+  ];
+  return text.verdict[verdict] + (whys.length ? ` (${whys.join(', ')})` : '');
+}
+
+/** What to do about each doubt. */
+export const adviseOn = ({doubts}: {doubts: readonly Doubt[]}) =>
+  doubts.map(doubt => text.doubts[doubt].advice);
+
 function describeDoubt(
   doubt: Doubt,
   {period, coveredMs, gaps, sparse, stuck, conflicts}: Finding,

@@ -1,19 +1,22 @@
+/** What a report says, before any of it is drawn. */
 import {displayOf} from 'analysis/display';
-import {audit, figuresOf, limitsOf} from 'analysis/coldChain';
+import {
+  audit,
+  figuresOf,
+  limitsOf,
+  VERDICTS,
+  worstVerdict,
+} from 'analysis/coldChain';
 import {report as text} from 'strings/report';
 import {formatDateTime} from 'tools/format';
-import type {Steps} from 'tools/steps';
+import {asPart, type Steps} from 'tools/steps';
 import {DAY} from 'tools/time';
 import {isoInZone} from 'tools/zone';
-import type {ReportInput} from './types';
+import type {Zone} from 'types';
+import type {ReportInput, ReportProbe} from './types';
 
-/** The judgement that every page is drawn from, and one way to write its values. */
-export function* gatherFacts(input: ReportInput) {
-  const {record, zone, unit, device} = input;
-  const circumstances = device ? {...device, now: input.madeAt} : {};
-  const {finding, ...found} = audit(record, input.period, circumstances);
-  const judgement = {...finding, ...(yield* figuresOf(record.series, finding))};
-  const limits = limitsOf(judgement.profiles.map(({profile}) => profile));
+/** One way to write times. */
+export function clockOf(zone: Zone) {
   const offset = (time: number) =>
     `UTC${isoInZone(time, zone).match(/[+-]\d\d:\d\d$/)?.[0] ?? ''}`;
   /** Whether the clock shows this time twice, on the night that it goes back. */
@@ -24,20 +27,83 @@ export function* gatherFacts(input: ReportInput) {
     );
   };
   return {
-    ...input,
-    ...found,
-    judgement,
-    circumstances,
-    limits,
     offset,
     when: (time: number) =>
       formatDateTime(time, zone) + (isRepeated(time) ? ` ${offset(time)}` : ''),
+  };
+}
+
+function* gatherProbe(input: ReportInput, {name, ...probe}: ReportProbe) {
+  const {record, circumstances = {}, retiredAt = Infinity} = probe;
+  const {withdrawals = [], withdrawnAlerts = []} = probe;
+  const period = {...input.period, end: Math.min(input.period.end, retiredAt)};
+  const {finding, reasons, ...found} = audit(record, period, circumstances);
+  const judgement = {...finding, ...(yield* figuresOf(record.series, finding))};
+  const limits = limitsOf(judgement.profiles.map(({profile}) => profile));
+  const corrections = [
+    [withdrawals, text.withdrawals.count],
+    [withdrawnAlerts, text.withdrawnAlerts.count],
+  ] as const;
+  return {
+    ...input,
+    ...probe,
+    ...found,
+    ...clockOf(input.zone),
+    probe: name,
+    period,
+    judgement,
+    circumstances,
+    limits,
+    reasons: [
+      ...reasons,
+      ...corrections.flatMap(([{length}, say]) => (length ? say(length) : [])),
+    ],
     degrees: (celsius: number | null | undefined) =>
       typeof celsius === 'number'
-        ? displayOf('°C', unit).text(celsius, limits)
+        ? displayOf('°C', input.unit).text(celsius, limits)
         : text.none,
   };
 }
 
-export type Facts =
-  ReturnType<typeof gatherFacts> extends Steps<infer Value> ? Value : never;
+type ValueOf<Work> = Work extends Steps<infer Value> ? Value : never;
+
+/** The judgement that one probe's pages are drawn from. */
+export type Facts = ValueOf<ReturnType<typeof gatherProbe>>;
+
+/** Each probe's facts, worst first, and the verdict on them all. */
+export function* gatherReport(input: ReportInput) {
+  const {unjudged = []} = input;
+  const probes: Facts[] = [];
+  for (const probe of input.probes) {
+    probes.push(yield* asPart(gatherProbe(input, probe), 0, 0));
+  }
+  const rank = ({judgement}: Facts) => VERDICTS.indexOf(judgement.verdict);
+  probes.sort((a, b) => rank(a) - rank(b));
+  const hasSeveral =
+    probes.length + unjudged.filter(({why}) => why !== 'notInUse').length > 1;
+  const periods = probes.map(({judgement}) => judgement.period);
+  return {
+    ...input,
+    ...clockOf(input.zone),
+    probes,
+    hasSeveral,
+    period: {
+      start: Math.min(...periods.map(({start}) => start)),
+      end: Math.max(...periods.map(({end}) => end)),
+    },
+    verdict: worstVerdict(probes.map(({judgement}) => judgement.verdict)),
+    doubts: [...new Set(probes.flatMap(({judgement}) => judgement.doubts))],
+    reasons: hasSeveral
+      ? [
+          ...probes.map(({probe, judgement}) =>
+            text.named(probe, text.verdict[judgement.verdict]),
+          ),
+          ...unjudged.map(({name, why}) =>
+            text.named(name, text.unjudged[why]),
+          ),
+        ]
+      : probes[0].reasons,
+  };
+}
+
+export type Report = ValueOf<ReturnType<typeof gatherReport>>;

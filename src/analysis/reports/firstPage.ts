@@ -1,4 +1,7 @@
 import {
+  adviseOn,
+  MAX_RULES,
+  type Verdict,
   describeRange,
   describeRule,
   formatCoverage,
@@ -7,61 +10,82 @@ import {
 } from 'analysis/coldChain';
 import {report as text} from 'strings/report';
 import {formatDuration} from 'tools/format';
-import type {Facts} from './facts';
+import type {Steps} from 'tools/steps';
+import type {Period, Tone} from 'types';
+import type {Facts, Report} from './facts';
 import {INK, PAGE, TONES, type Sheet} from './sheet';
+import {drawTable, verdictCell} from './table';
 
 const LABEL_WIDTH = 84;
+const REASONS_AT = 175;
 
-export function drawVerdict(sheet: Sheet, facts: Facts) {
-  const {judgement, name, when} = facts;
-  const {verdict, asOf, noDataSince} = judgement;
-  const {ink, wash} = TONES[VERDICT_TONES[verdict]];
+/** The title, and under it a box with the answer and its reasons. */
+export function drawAnswer(
+  sheet: Sheet,
+  title: string,
+  answer: {tone: Tone; words: string; under?: string; reasons: string[]},
+) {
+  const {words, under, reasons} = answer;
+  const {ink, wash} = TONES[answer.tone];
   sheet.y +=
-    sheet.write(name, PAGE.left, sheet.y, {
+    sheet.write(title, PAGE.left, sheet.y, {
       size: 18,
       bold: true,
       width: PAGE.width,
       maxLines: 2,
     }) + 10;
 
-  const reasons = [
-    ...facts.reasons,
-    ...(noDataSince === null ? [] : [text.noDataSince(when(noDataSince))]),
-  ];
   const height = Math.max(58, 20 + reasons.length * 13);
   const middle = sheet.y + height / 2;
   sheet.fill(wash, PAGE.left, sheet.y, PAGE.width, height);
   sheet.fill(ink, PAGE.left, sheet.y, 5, height);
-  const top = middle - (asOf === null ? 15 : 21);
-  sheet.write(text.verdict[verdict], PAGE.left + 20, top, {
-    size: 24,
-    bold: true,
-    color: ink,
-  });
-  if (asOf !== null) {
-    sheet.write(text.asOf(when(asOf)), PAGE.left + 20, top + 29, {size: 8.5});
+  const top = middle - (under ? 21 : 15);
+  sheet.write(words, PAGE.left + 20, top, {size: 24, bold: true, color: ink});
+  if (under) {
+    sheet.write(under, PAGE.left + 20, top + 29, {size: 8.5});
   }
   reasons.forEach((reason, line) =>
     sheet.write(
       reason,
-      PAGE.left + 185,
+      PAGE.left + REASONS_AT,
       middle + (line - reasons.length / 2) * 13,
-      {size: 10},
+      {size: 10, width: PAGE.width - REASONS_AT, maxLines: 1},
     ),
   );
   sheet.y += height + 10;
 }
 
-export function drawParticulars(sheet: Sheet, facts: Facts) {
-  const {judgement, device, name, probe, zone, unit, when, offset} = facts;
-  const {period, profiles} = judgement;
-  const {profile} = profiles[profiles.length - 1];
-  const {name: profileName, basis} = text.profile[profile.id];
-  const offsets = [...new Set([period.start, period.end].map(offset))].join(
-    ', ',
-  );
+const answerOf = (verdict: Verdict) => ({
+  tone: VERDICT_TONES[verdict],
+  words: text.verdict[verdict],
+});
+
+/** A label and its value on each row. A row with no value is left out. */
+export function drawRows(sheet: Sheet, rows: (string | false | undefined)[][]) {
+  for (const [label, value] of rows) {
+    if (label && value) {
+      sheet.write(label, PAGE.left, sheet.y + 4, {color: INK.quiet});
+      sheet.y +=
+        8 +
+        sheet.write(value, PAGE.left + LABEL_WIDTH, sheet.y + 4, {
+          width: PAGE.width - LABEL_WIDTH,
+          maxLines: MAX_RULES,
+        });
+      sheet.rule(sheet.y);
+    }
+  }
+  sheet.y += 14;
+}
+
+/** Whose readings they are, and by which clock. */
+function sourceRows(
+  {device, name, zone, when, offset}: Facts | Report,
+  {start, end}: Period,
+) {
   const labels = text.facts;
-  const rows = [
+  const offsets = [...new Set([start, end].map(offset))].join(', ');
+  const drift = device?.driftMs ?? 0;
+  return [
     device
       ? [
           labels.device,
@@ -70,33 +94,85 @@ export function drawParticulars(sheet: Sheet, facts: Facts) {
             .join(' · '),
         ]
       : [labels.file, name],
-    [labels.probe, probe],
-    [labels.period, text.span(when(period.start), when(period.end))],
+    [labels.period, text.span(when(start), when(end))],
     [
       labels.zone,
       offsets.endsWith(zone.name) ? offsets : `${zone.name} (${offsets})`,
     ],
+    [
+      labels.clock,
+      drift !== 0 && labels.drift(formatDuration(Math.abs(drift)), drift > 0),
+    ],
+  ];
+}
+
+/** The first page of a report on several probes. */
+export function* drawSummary(sheet: Sheet, report: Report): Steps<void> {
+  const {name, verdict, reasons, period, probes} = report;
+  drawAnswer(sheet, name, {...answerOf(verdict), reasons});
+  drawRows(sheet, [
+    ...sourceRows(report, period),
+    [text.facts.advice, adviseOn(report).join('\n')],
+  ]);
+  yield* drawTable(sheet, {
+    ...text.probes,
+    widths: [120, 120, 60, 60, 76],
+    items: probes,
+    cells: ({probe, judgement, degrees}) => [
+      probe,
+      text.profile[judgement.profiles.slice(-1)[0].profile.id].name,
+      degrees(judgement.min?.value),
+      degrees(judgement.max?.value),
+      judgement.min ? formatDuration(judgement.outsideMs) : text.none,
+      verdictCell(judgement.verdict),
+    ],
+    notes: facts => facts.reasons,
+  });
+}
+
+export function drawVerdict(sheet: Sheet, facts: Facts, title: string) {
+  const {verdict, asOf, noDataSince} = facts.judgement;
+  drawAnswer(sheet, title, {
+    ...answerOf(verdict),
+    under: asOf === null ? undefined : text.asOf(facts.when(asOf)),
+    reasons: [
+      ...facts.reasons,
+      ...(noDataSince === null
+        ? []
+        : [text.noDataSince(facts.when(noDataSince))]),
+    ],
+  });
+}
+
+export function drawParticulars(sheet: Sheet, facts: Facts) {
+  const {judgement, probe, retiredAt, unjudged = [], unit, when} = facts;
+  const {period, profiles} = judgement;
+  const {profile} = profiles[profiles.length - 1];
+  const {name: profileName, basis} = text.profile[profile.id];
+  const labels = text.facts;
+  const [source, ...times] = sourceRows(facts, period);
+  drawRows(sheet, [
+    source,
+    [labels.probe, retiredAt ? labels.retired(probe, when(retiredAt)) : probe],
+    [
+      text.unjudged.notInUse,
+      unjudged
+        .flatMap(({name, why}) => (why === 'notInUse' ? name : []))
+        .join(', '),
+    ],
+    ...times,
     [labels.profile, `${profileName}. ${basis}.`],
     [labels.limits, describeRange(profile, unit)],
     [
       labels.rules,
       profile.rules.map(rule => describeRule(rule, unit)).join('\n'),
     ],
-    ...(profiles.length > 1
-      ? [[labels.changed, labels.changes(profiles.length - 1)]]
-      : []),
-  ];
-  for (const [label, value] of rows) {
-    sheet.write(label, PAGE.left, sheet.y + 4, {color: INK.quiet});
-    sheet.y +=
-      8 +
-      sheet.write(value, PAGE.left + LABEL_WIDTH, sheet.y + 4, {
-        width: PAGE.width - LABEL_WIDTH,
-        maxLines: label === labels.rules ? undefined : 4,
-      });
-    sheet.rule(sheet.y);
-  }
-  sheet.y += 14;
+    [
+      labels.changed,
+      profiles.length > 1 && labels.changes(profiles.length - 1),
+    ],
+    [labels.advice, adviseOn(judgement).join('\n')],
+  ]);
 }
 
 export function drawFigures(sheet: Sheet, {judgement, when, degrees}: Facts) {
@@ -125,6 +201,7 @@ export function drawFigures(sheet: Sheet, {judgement, when, degrees}: Facts) {
         ]
       : []),
   ];
+  sheet.need(2 * 54);
   tiles.forEach(([label, value, detail], index) => {
     const x = PAGE.left + (index % 3) * (PAGE.width / 3);
     const y = sheet.y + Math.floor(index / 3) * 54;

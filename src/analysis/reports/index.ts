@@ -3,9 +3,14 @@ import {within} from 'analysis/series';
 import {report as text} from 'strings/report';
 import {asPart, type Steps} from 'tools/steps';
 import {drawChart} from './chart';
-import {gatherFacts, type Facts} from './facts';
-import {drawFigures, drawParticulars, drawVerdict} from './firstPage';
-import {SECTIONS} from './sections';
+import {gatherReport, type Facts, type Report} from './facts';
+import {
+  drawFigures,
+  drawParticulars,
+  drawSummary,
+  drawVerdict,
+} from './firstPage';
+import {drawSources, SECTIONS} from './sections';
 import {INK, PAGE, Sheet} from './sheet';
 import type {ReportFonts, ReportInput} from './types';
 
@@ -22,7 +27,7 @@ function chartSeries({record: {series}, judgement}: Facts) {
   });
 }
 
-function drawSignOff(sheet: Sheet, {device}: Facts) {
+function drawSignOff(sheet: Sheet, {device}: Report) {
   sheet.heading(text.signing.title, 122);
   sheet.remark(device ? `${text.liveReadings} ${text.method}` : text.method);
   if (sheet.lackedGlyphs) {
@@ -38,15 +43,12 @@ function drawSignOff(sheet: Sheet, {device}: Facts) {
 }
 
 /** A loose page still says whose it is, and whether others are missing. */
-function* drawMargins(sheet: Sheet, facts: Facts): Steps<void> {
-  const {name, device, judgement, appVersion, madeAt, when} = facts;
+function* drawMargins(sheet: Sheet, report: Report): Steps<void> {
+  const {name, device, period, appVersion, madeAt, when} = report;
   const pages = sheet.doc.getNumberOfPages();
   const small = {size: 8, color: INK.quiet};
   const right = {...small, align: 'right'} as const;
-  const span = text.span(
-    when(judgement.period.start),
-    when(judgement.period.end),
-  );
+  const span = text.span(when(period.start), when(period.end));
   for (let page = 1; page <= pages; page++) {
     sheet.doc.setPage(page);
     const subject = page > 1 ? ` · ${device?.serial ?? name}` : '';
@@ -70,6 +72,24 @@ function* drawMargins(sheet: Sheet, facts: Facts): Steps<void> {
   }
 }
 
+function* drawProbe(sheet: Sheet, facts: Facts, title: string): Steps<void> {
+  const summary = yield* asPart(summarise(chartSeries(facts)), 0, 0.15);
+  for (const part of [drawVerdict, drawParticulars, drawFigures]) {
+    part(sheet, facts, title);
+    yield 0.15;
+  }
+  sheet.need(CHART_HEIGHT.least);
+  const height = Math.min(CHART_HEIGHT.most, PAGE.bottom - sheet.y);
+  yield* asPart(drawChart(sheet, facts, summary, height), 0.15, 0.3);
+
+  sheet.need(Infinity);
+  const share = 0.7 / SECTIONS.length;
+  for (const [index, section] of SECTIONS.entries()) {
+    const done = 0.3 + index * share;
+    yield* asPart(section(sheet, facts), done, done + share);
+  }
+}
+
 /** The cold chain report as a PDF. This module brings in jspdf: load it when needed. */
 export function* writeReport(
   input: ReportInput,
@@ -77,24 +97,21 @@ export function* writeReport(
 ): Steps<Uint8Array> {
   const sheet = new Sheet();
   yield* sheet.loadFonts(fonts);
-  const facts = yield* asPart(gatherFacts(input), 0.1, 0.1);
-  const summary = yield* asPart(summarise(chartSeries(facts)), 0.1, 0.2);
-  for (const part of [drawVerdict, drawParticulars, drawFigures]) {
-    part(sheet, facts);
-    yield 0.2;
+  const report = yield* asPart(gatherReport(input), 0.1, 0.1);
+  const {name, probes, hasSeveral} = report;
+  if (hasSeveral) {
+    yield* asPart(drawSummary(sheet, report), 0.1, 0.1);
   }
-  sheet.need(CHART_HEIGHT.least);
-  const height = Math.min(CHART_HEIGHT.most, PAGE.bottom - sheet.y);
-  yield* asPart(drawChart(sheet, facts, summary, height), 0.2, 0.3);
-
-  sheet.need(Infinity);
-  const share = 0.55 / SECTIONS.length;
-  for (const [index, section] of SECTIONS.entries()) {
-    const done = 0.3 + index * share;
-    yield* asPart(section(sheet, facts), done, done + share);
+  const share = 0.7 / probes.length;
+  for (const [index, facts] of probes.entries()) {
+    sheet.need(hasSeveral ? Infinity : 0);
+    const title = hasSeveral ? text.named(name, facts.probe) : name;
+    const done = 0.1 + index * share;
+    yield* asPart(drawProbe(sheet, facts, title), done, done + share);
   }
-  drawSignOff(sheet, facts);
-  yield* asPart(drawMargins(sheet, facts), 0.85, 0.9);
+  yield* asPart(drawSources(sheet, report), 0.8, 0.85);
+  drawSignOff(sheet, report);
+  yield* asPart(drawMargins(sheet, report), 0.85, 0.9);
   sheet.doc.setProperties({
     title: text.title,
     creator: `Mondev ${input.appVersion}`,

@@ -3,11 +3,30 @@ import {above, steady, type Row} from 'analysis/coldChain/testing/build';
 import {runAtOnce} from 'tools/steps';
 import {DAY, HOUR, MINUTE} from 'tools/time';
 import {findZone} from 'tools/zone';
-import {writeReport, type ReportInput} from '.';
+import {writeReport} from '.';
 import {fonts, inputOf, linesOf, START} from './testing/sample';
 
-const read = (input: ReportInput) =>
-  linesOf(runAtOnce(writeReport(input, fonts)));
+/** What is given of the device and of its one probe is put where it belongs. */
+function read({
+  device: {reviews, checks, ...about} = {} as any,
+  calibrations = undefined,
+  probe = undefined,
+  ...input
+}: any) {
+  const [first] = input.probes;
+  const own = {
+    ...first,
+    name: probe ?? first.name,
+    calibrations,
+    checks,
+    circumstances: reviews && {reviews, now: input.madeAt},
+  };
+  return linesOf(
+    runAtOnce(
+      writeReport({...input, device: reviews && about, probes: [own]}, fonts),
+    ),
+  );
+}
 const holds = (...lines: string[]) => expect.arrayContaining(lines);
 
 const rows = [
@@ -19,7 +38,7 @@ const rows = [
   ...steady(2120, 2880, 10, 5),
 ];
 const file = inputOf(rows, 2);
-const [warm] = alarmsOf(file.record);
+const [warm] = alarmsOf(file.probes[0].record);
 const review = {
   ...subjectsOf([warm])[0],
   at: START + 9 * HOUR,
@@ -32,7 +51,7 @@ const device = {
   checks: [
     {
       ...runAtOnce(
-        checkFigures(file.record, START, {
+        checkFigures(file.probes[0].record, START, {
           now: START + 9 * HOUR,
           synced: false,
           online: true,
@@ -178,7 +197,7 @@ describe('alarms that the period does not hold', () => {
     expect(lines).toEqual(holds('Incomplete', said, '16.0 °C'));
     expect(lines).not.toContain('No reading was beyond an alarm limit.');
 
-    const [subject] = subjectsOf(alarmsOf(input.record));
+    const [subject] = subjectsOf(alarmsOf(input.probes[0].record));
     const reviewedAt = (at: number) =>
       read({
         ...input,
@@ -207,3 +226,19 @@ test("the hash of a joined log is not passed off as that of the device's file", 
   );
   expect(read(file).join(' ')).not.toMatch(/joined/i);
 });
+
+test('a note keeps its line breaks', () =>
+  expect(
+    read({
+      ...file,
+      device: {
+        ...device,
+        reviews: [{...review, note: 'Lot 1\r\nLot 2\n\n\n\nLot 3'}],
+      },
+    }),
+  ).toEqual(holds('QA, 1 Oct 2026, 09:00: Lot 1', 'Lot 2', 'Lot 3')));
+
+test("a device's clock drift is named", () =>
+  expect(
+    read({...file, device: {...device, driftMs: -15 * MINUTE}}).join(' '),
+  ).toContain("The device's clock is 15 min behind the phone's."));

@@ -1,49 +1,27 @@
-import {displayOf} from 'analysis/display';
 import {
   describeLimit,
   describeOutcome,
-  describeRange,
-  describeRule,
+  describeVerdict,
+  describeReview,
+  reviewsOfStandstill,
   formatCoverage,
   judgeDays,
   isMisdated,
   isSuspectPeak,
-  VERDICT_TONES,
   type Excursion,
-  type Review,
   type Verdict,
 } from 'analysis/coldChain';
+import {clip} from 'analysis/spans';
 import {report as text} from 'strings/report';
 import {formatDate, formatDuration, formatNumber} from 'tools/format';
 import type {Steps} from 'tools/steps';
-import type {Facts} from './facts';
+import type {Facts, Report} from './facts';
 import type {Sheet} from './sheet';
-import {drawTable, type Cell} from './table';
+import {calibration, changes, withdrawals, withdrawnAlerts} from './settings';
+import {drawTable, TIME, verdictCell, type Cell, type Section} from './table';
 
-type Section = (sheet: Sheet, facts: Facts) => Steps<void>;
-
-const TIME = 88;
 const MOST_EMPTY_DAYS = 62;
 const EXCURSION_WIDTHS = [TIME, TIME, 98, 64, 60];
-
-const verdictCell = (verdict: Verdict, words = text.verdict[verdict]): Cell =>
-  verdict === 'noAlarm' ? words : {text: words, tone: VERDICT_TONES[verdict]};
-
-const reviewLine = ({when}: Facts, {initials, at, note}: Review) =>
-  text.excursions.review(initials, when(at), note.replace(/\s+/g, ' '));
-
-const changes: Section = (sheet, {judgement: {profiles}, unit, when}) =>
-  drawTable(sheet, {
-    ...text.changes,
-    widths: [TIME + 10, 120, 100],
-    items: profiles.length > 1 ? profiles : [],
-    cells: term => [
-      term === profiles[0] ? text.changes.before : when(term.start),
-      text.profile[term.profile.id].name,
-      describeRange(term.profile, unit),
-      term.profile.rules.map(rule => describeRule(rule, unit)).join('\n'),
-    ],
-  });
 
 const excursionCells = ({when, unit, degrees}: Facts, each: Excursion) => [
   when(each.start),
@@ -101,7 +79,7 @@ function drawExcursions(
     notes: each =>
       [
         remarks(each),
-        ...reviewsOf(each).map(review => reviewLine(facts, review)),
+        ...reviewsOf(each).map(review => describeReview(review, when, each)),
       ].filter(Boolean),
   });
 }
@@ -127,7 +105,10 @@ const otherNotes: Section = (sheet, facts) =>
     ...text.otherNotes,
     widths: [TIME + 10],
     items: facts.otherNotes,
-    cells: review => [facts.when(review.seen[0].at), reviewLine(facts, review)],
+    cells: review => [
+      facts.when(review.seen[0].at),
+      describeReview(review, facts.when),
+    ],
   });
 
 const gaps: Section = (sheet, {judgement, when}) =>
@@ -142,6 +123,42 @@ const gaps: Section = (sheet, {judgement, when}) =>
       formatDuration(end - start),
     ],
   });
+
+const doubtful: Section = (
+  sheet,
+  {judgement, circumstances, when, degrees},
+) => {
+  const {sparse, stuck, accepted, period} = judgement;
+  const words = text.doubtful;
+  const items = [
+    ...sparse.map(stretch => ({
+      ...clip(stretch, period),
+      doubt: words.sparse(formatDuration(stretch.spacingMs)),
+      notes: [],
+    })),
+    ...[...stuck, ...accepted].map(stretch => ({
+      ...stretch,
+      doubt: (stuck.includes(stretch) ? words.stuck : words.accepted)(
+        degrees(stretch.value),
+      ),
+      notes: reviewsOfStandstill(circumstances.reviews ?? [], stretch).map(
+        review => describeReview(review, when),
+      ),
+    })),
+  ];
+  return drawTable(sheet, {
+    ...words,
+    widths: [TIME + 10, TIME + 10, 80],
+    items: items.sort((a, b) => a.start - b.start),
+    cells: ({start, end, doubt}) => [
+      when(start),
+      when(end),
+      formatDuration(end - start),
+      doubt,
+    ],
+    notes: ({notes}) => notes,
+  });
+};
 
 const conflicts: Section = (sheet, {judgement, when, degrees}) =>
   drawTable(sheet, {
@@ -181,55 +198,31 @@ function* days(sheet: Sheet, facts: Facts): Steps<void> {
   });
 }
 
-const checks: Section = (sheet, {device, period, when, degrees}) =>
+const checks: Section = (
+  sheet,
+  {device, checks: all = [], period, when, degrees},
+) =>
   drawTable(sheet, {
     ...text.checks,
     empty: device && text.checks.empty,
     widths: [TIME, 56, 52, 52, 52, TIME],
-    items: (device?.checks ?? [])
+    items: all
       .filter(({at}) => at >= period.start && at <= period.end)
       .sort((a, b) => a.at - b.at),
-    cells: ({at, since, initials, currentC, minC, maxC, verdict, synced}) => [
-      when(at),
-      initials,
-      ...[currentC, minC, maxC].map(degrees),
-      when(since),
-      verdictCell(
-        verdict,
-        synced ? undefined : text.checks.notSynced(text.verdict[verdict]),
-      ),
+    cells: check => [
+      when(check.at),
+      check.initials,
+      ...[check.currentC, check.minC, check.maxC].map(degrees),
+      when(check.since),
+      verdictCell(check.verdict, describeVerdict(check)),
     ],
   });
 
-const calibration: Section = (
-  sheet,
-  {calibrations = [], judgement, unit, when},
-) => {
-  const {start, end} = judgement.period;
-  const made = calibrations
-    .filter(({from}) => from < end)
-    .sort((a, b) => a.from - b.from);
-  return drawTable(sheet, {
-    ...text.calibration,
-    widths: [2 * TIME],
-    items: made.filter((_, index) => (made[index + 1]?.from ?? end) > start),
-    cells: ({from, offset: offsetC}) => {
-      const offset =
-        displayOf('°C', unit).toShown(offsetC) -
-        displayOf('°C', unit).toShown(0);
-      return [
-        when(from),
-        `${offset > 0 ? '+' : ''}${formatNumber(offset, 2)} ${unit}`,
-      ];
-    },
-  });
-};
-
-function* sources(sheet: Sheet, facts: Facts): Steps<void> {
+export function* drawSources(sheet: Sheet, report: Report): Steps<void> {
   yield* drawTable(sheet, {
     ...text.sources,
     widths: [4 * TIME, 90],
-    items: facts.sources,
+    items: report.sources,
     cells: ({name, sizeBytes, skipped}) => [
       name,
       formatNumber(sizeBytes),
@@ -241,22 +234,26 @@ function* sources(sheet: Sheet, facts: Facts): Steps<void> {
       ...(problem ? [text.sources.unread(problem)] : []),
     ],
   });
-  if (facts.unreadable) {
-    sheet.y += 4;
-    sheet.remark(text.sources.unreadable(facts.unreadable));
+  for (const {unreadable, probe} of report.probes) {
+    if (unreadable) {
+      sheet.y += 4;
+      sheet.remark(text.sources.unreadable(unreadable, probe));
+    }
   }
 }
 
-/** What follows the first page, in order. */
+/** What follows a probe's first page, in order. */
 export const SECTIONS: Section[] = [
   changes,
   excursions,
   misdated,
+  withdrawals,
+  withdrawnAlerts,
   otherNotes,
   gaps,
+  doubtful,
   conflicts,
   days,
   checks,
   calibration,
-  sources,
 ];

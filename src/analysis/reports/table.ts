@@ -1,10 +1,24 @@
+import {type Verdict, VERDICT_TONES} from 'analysis/coldChain';
 import {autoTable, type CellDef} from 'jspdf-autotable';
 import {report as text} from 'strings/report';
 import type {Steps} from 'tools/steps';
 import type {Tone} from 'types';
+import type {Facts} from './facts';
 import {FONT, INK, PAGE, TONES, type Sheet} from './sheet';
 
+/** One part of a probe's pages. */
+export type Section = (sheet: Sheet, facts: Facts) => Steps<void>;
+
 export type Cell = string | {text: string; tone: Tone};
+
+export const verdictCell = (
+  verdict: Verdict,
+  words = text.verdict[verdict],
+): Cell =>
+  verdict === 'noAlarm' ? words : {text: words, tone: VERDICT_TONES[verdict]};
+
+/** The width of a column of dates with times. */
+export const TIME = 88;
 
 export interface Table<Item> {
   title: string;

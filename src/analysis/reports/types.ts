@@ -1,4 +1,5 @@
 import type {DailyCheck, Circumstances, ProbeRecord} from 'analysis/coldChain';
+import type {report} from 'strings/report';
 import type {Period, TemperatureUnit, Zone} from 'types';
 
 export interface ReportSource {
@@ -13,29 +14,51 @@ export interface ReportSource {
   problem?: string;
 }
 
-export interface ReportInput {
+/** A setting that was saved by mistake, in words. Readings are judged without it. */
+export interface Withdrawal {
+  setting: string;
+  savedAt: number;
+  at: number;
+  initials: string;
+  reason: string;
+}
+
+/** One probe that is judged. The report picks the checks and offsets of its period. */
+export interface ReportProbe {
+  name: string;
   record: ProbeRecord;
+  /** Left out by the command, which knows of no reviews. */
+  circumstances?: Circumstances;
+  /** When it was marked as not in use, if it still is. Its period ends there. */
+  retiredAt?: number;
+  checks?: readonly DailyCheck[];
+  /** The offsets, in °C, that the record's readings have had added. */
+  calibrations?: readonly {from: number; offset: number; initials?: string}[];
+  /** Those that bear on the period. */
+  withdrawals?: readonly Withdrawal[];
+  withdrawnAlerts?: readonly (Period & {text: string})[];
+  /** Rows with a time but no reading from this probe. */
+  unreadable?: number;
+}
+
+export interface ReportInput {
+  /** The device's name, or the file's. */
+  name: string;
+  /** Left out for log files. */
+  device?: {
+    serial: string;
+    model?: string;
+    /** How far its clock is ahead of the phone's, where that is worth saying. */
+    driftMs?: number | null;
+  };
+  /** One or more. */
+  probes: readonly ReportProbe[];
+  unjudged?: readonly {name: string; why: keyof typeof report.unjudged}[];
   period: Period;
   zone: Zone;
   unit: TemperatureUnit;
-  /** The device's name, or the file's. */
-  name: string;
-  /** The reading or column that was judged. */
-  probe: string;
   sources: readonly ReportSource[];
-  /** Rows with a time but no reading from this probe. */
-  unreadable?: number;
-  /** Left out for a lone log file, which has no reviews or checks. */
-  device?: Circumstances & {
-    serial: string;
-    model?: string;
-    /** All of them: the report picks those of its period. */
-    checks: readonly DailyCheck[];
-  };
-  /** The offsets, in °C, that the record's readings have had added. */
-  calibrations?: readonly {from: number; offset: number}[];
   appVersion: string;
-  /** For a device this is also "now", where a period that reaches it ends. */
   madeAt: number;
 }
 

@@ -1,7 +1,7 @@
-import {Badge, Card, Cluster, Line, Stack, Text} from 'components';
+import {Badge, Button, Card, Cluster, Line, Stack, Text} from 'components';
 import {useApp, useAppNavigation, useAppSelector, useNow} from 'hooks';
 import {memo, useCallback} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {CARD, SPACE} from 'theme';
 import {SECOND} from 'tools/time';
 import {DeviceName} from 'devices/deviceName';
@@ -41,54 +41,70 @@ export const DeviceRow = memo(({serial, hasNamesake}: Props) => {
     return null;
   }
   const presence = presenceInWords(row.online);
+  const badges = row.badges.filter(({opens}) => !opens);
   return (
-    <Card
-      style={styles.card}
-      onPress={() => navigation.navigate('DeviceDetail', {serial})}>
-      <Line style={styles.top}>
-        <FamilyMark family={row.family} tone={MARK_TONES[row.concern]} />
-        <Stack fill gap="s">
-          <Cluster style={styles.spread}>
-            <Stack style={[styles.words, {flexBasis}]}>
-              <DeviceName>{row.name}</DeviceName>
-              {hasNamesake && (
-                <Text variant="detail" tone="muted">
-                  {serial}
+    <View style={styles.spaced}>
+      <Card
+        style={styles.card}
+        onPress={() => navigation.navigate('DeviceDetail', {serial})}>
+        <Line style={styles.top}>
+          <FamilyMark family={row.family} tone={MARK_TONES[row.concern]} />
+          <Stack fill gap="s">
+            <Cluster style={styles.spread}>
+              <Stack style={[styles.words, {flexBasis}]}>
+                <DeviceName>{row.name}</DeviceName>
+                {hasNamesake && (
+                  <Text variant="detail" tone="muted">
+                    {serial}
+                  </Text>
+                )}
+                <Cluster style={styles.state}>
+                  <Text variant="label" tone={presence.tone}>
+                    {presence.text}
+                  </Text>
+                  <Text variant="detail" tone="muted" style={styles.shrink}>
+                    <LastSeen serial={serial} />
+                  </Text>
+                </Cluster>
+              </Stack>
+              {!!row.value && (
+                <Text
+                  variant="heading"
+                  tone={row.isOld ? 'muted' : undefined}
+                  style={styles.shrink}>
+                  {row.value}
                 </Text>
               )}
-              <Cluster style={styles.state}>
-                <Text variant="label" tone={presence.tone}>
-                  {presence.text}
-                </Text>
-                <Text variant="detail" tone="muted" style={styles.shrink}>
-                  <LastSeen serial={serial} />
-                </Text>
-              </Cluster>
-            </Stack>
-            {!!row.value && (
-              <Text
-                variant="heading"
-                tone={row.isOld ? 'muted' : undefined}
-                style={styles.shrink}>
-                {row.value}
-              </Text>
-            )}
-          </Cluster>
-          {row.badges.length > 0 && (
-            <Cluster gap="xs">
-              {row.badges.map(badge => (
-                <Badge key={badge.text} {...badge} />
-              ))}
             </Cluster>
-          )}
-        </Stack>
-      </Line>
-    </Card>
+            {badges.length > 0 && (
+              <Cluster gap="xs">
+                {badges.map(badge => (
+                  <Badge key={badge.text} {...badge} />
+                ))}
+              </Cluster>
+            )}
+          </Stack>
+        </Line>
+      </Card>
+      {row.badges.map(
+        ({text, icon, opens}) =>
+          opens && (
+            <Button
+              key={text}
+              kind="text"
+              icon={icon}
+              title={text}
+              onPress={() => navigation.navigate(opens, {serial})}
+            />
+          ),
+      )}
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  card: {padding: SPACE.l, marginBottom: CARD.gap},
+  spaced: {marginBottom: CARD.gap},
+  card: {padding: SPACE.l},
   top: {alignItems: 'flex-start'},
   spread: {rowGap: 0},
   words: {flexGrow: 1, flexShrink: 1, rowGap: 2},

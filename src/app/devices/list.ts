@@ -136,7 +136,12 @@ export function selectRow(app: AppContext, state: RootState, serial: string) {
     family: device.family,
     online,
     concern: concernOf(badges, online),
-    badges: badges.map(({tone, text, icon}) => ({tone, text, icon})),
+    badges: badges.map(({tone, text, icon, opens}) => ({
+      tone,
+      text,
+      icon,
+      opens,
+    })),
     value,
     isOld,
   };

@@ -1,11 +1,11 @@
-import {VERDICT_TONES} from 'analysis/coldChain';
+import {describeVerdict, VERDICT_TONES} from 'analysis/coldChain';
 import {Row, TONE_ICON} from 'components';
 import {useAppSelector} from 'hooks';
 import {strings} from 'strings';
 import {formatDateTime} from 'tools/format';
 import {type ProbeInUse, selectChecks} from '../selectors';
 import {useUnit, useZone} from '../useColdChain';
-import {degreesOrNone, describeCheckVerdict} from '../wording';
+import {degreesOrNone} from '../wording';
 import {ListCard} from './listCard';
 
 export function ChecksCard({
@@ -30,7 +30,7 @@ export function ChecksCard({
           tone={VERDICT_TONES[check.verdict]}
           title={`${formatDateTime(check.at, zone)} · ${check.initials}`}
           detail={strings.coldChain.check.figures(
-            describeCheckVerdict(check),
+            describeVerdict(check),
             degrees(check.currentC),
             degrees(check.minC),
             degrees(check.maxC),

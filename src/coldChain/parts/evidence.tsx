@@ -1,5 +1,8 @@
 import {
   type Circumstances,
+  describeReview,
+  describeVerdict,
+  reviewsOfStandstill,
   figuresOf,
   findVerdict,
   indexReviews,
@@ -10,61 +13,46 @@ import {
   type ProbeRecord,
 } from 'analysis/coldChain';
 import {Badge, Card, Row} from 'components';
-import {useAppNavigation, useAppSelector, useJob} from 'hooks';
-import {PeriodChips, useChartPeriod} from 'charts';
+import {useAppNavigation, useJob} from 'hooks';
+import type {useChartPeriod} from 'charts';
 import {useCallback, useMemo} from 'react';
-import type {RootState} from 'runtime/context';
 import {strings} from 'strings';
 import {formatDateTime} from 'tools/format';
-import {DAY, HOUR} from 'tools/time';
 import type {Period} from 'types';
-import type {Probe} from '../selectors';
-import {summaries} from '../state';
+import {nameOfProbe, type Probe} from '../selectors';
 import {runInSlices} from 'tools/steps';
-import {useZone} from '../useColdChain';
-import {describeDays, verdictWords} from '../wording';
-import {ExcursionRow, noteText} from './excursionRow';
+import {useUnit, useZone} from '../useColdChain';
+import {describeStandstill} from '../wording';
+import {ExcursionRow} from './excursionRow';
 import {Figures, JudgedChart} from './judgedChart';
 import {ListCard} from './listCard';
-import {VerdictCard} from './verdictCard';
 
-const {report} = strings;
+const {report, coldChain: words} = strings;
 
 interface Props {
   serial: string;
   record: ProbeRecord;
   probe: Probe;
   circumstances: Required<Circumstances>;
-  /** Without it, a choice of period. */
-  day?: Period;
+  period: Period;
+  /** With them the chart can be moved, and the verdict on what it shows stands under it. */
+  moves?: ReturnType<typeof useChartPeriod>['moves'];
 }
 
-/** After a weekend, the chart opens on all of it. A check may be a little late. */
-function selectOpeningSpan(
-  state: RootState,
-  serial: string,
-  {key}: Probe,
-  now: number,
-) {
-  const {newestUnreviewed, since = now} =
-    summaries.one(state, serial)?.probes.find(({reading}) => reading === key) ??
-    {};
-  return (newestUnreviewed?.start ?? now) < now - DAY ||
-    since < now - DAY - 6 * HOUR
-    ? 'week'
-    : 'day';
-}
-
-/** The chart, verdict, figures and excursions of the period in view. */
-export function Evidence({serial, probe, record, circumstances, day}: Props) {
+/** The chart, figures and excursions of a period. */
+export function Evidence({
+  serial,
+  probe,
+  record,
+  circumstances,
+  period,
+  moves,
+}: Props) {
   const navigation = useAppNavigation();
+  const unit = useUnit();
   const zone = useZone(serial);
-  const {now, reviews} = circumstances;
-  const span = useAppSelector(state =>
-    selectOpeningSpan(state, serial, probe, now),
-  );
-  const view = useChartPeriod(now, day ?? span);
-  const {period} = view;
+  const {reviews} = circumstances;
+  const when = (time: number) => formatDateTime(time, zone);
   const judgement = useMemo(
     () => findVerdict(record, period, circumstances),
     [record, period, circumstances],
@@ -78,7 +66,7 @@ export function Evidence({serial, probe, record, circumstances, day}: Props) {
       [record, judgement],
     ),
   );
-  const {verdict, excursions} = judgement;
+  const {verdict, excursions, stuck, accepted} = judgement;
   const open = (excursion: Excursion) =>
     navigation.navigate('ColdChainReview', {
       serial,
@@ -87,34 +75,27 @@ export function Evidence({serial, probe, record, circumstances, day}: Props) {
     });
   return (
     <>
-      {day ? (
-        <VerdictCard
-          subject={describeDays(period, zone, now)}
-          {...verdictWords(judgement)}
-        />
-      ) : (
-        <PeriodChips view={view} zone={zone} />
-      )}
       <Card>
         <JudgedChart
           record={record}
           judgement={judgement}
-          label={probe.series?.label ?? ''}
+          label={nameOfProbe(probe)}
           period={period}
           zone={zone}
-          moves={day ? undefined : view.moves}
+          moves={moves}
         />
-        {!day && (
-          <Badge tone={VERDICT_TONES[verdict]} text={report.verdict[verdict]} />
+        {moves && (
+          <Badge
+            tone={VERDICT_TONES[verdict]}
+            text={describeVerdict(judgement)}
+          />
         )}
         {figures && <Figures judgement={{...judgement, ...figures}} />}
       </Card>
       <ListCard
         title={report.excursions.title}
         items={excursions}
-        empty={
-          verdict === 'noData' ? undefined : strings.coldChain.excursion.none
-        }
+        empty={verdict === 'noData' ? undefined : words.excursion.none}
         renderRow={(excursion, key) => (
           <ExcursionRow
             key={key}
@@ -127,13 +108,37 @@ export function Evidence({serial, probe, record, circumstances, day}: Props) {
         )}
       />
       <ListCard
+        title={words.stuck.title}
+        items={[...accepted, ...stuck]}
+        renderRow={(standstill, key) => (
+          <Row
+            key={key}
+            opens
+            title={describeStandstill(standstill, unit)}
+            detail={[
+              when(standstill.start),
+              ...reviewsOfStandstill(reviews, standstill).map(review =>
+                describeReview(review, when),
+              ),
+            ].join('\n')}
+            onPress={() =>
+              navigation.navigate('ColdChainReview', {
+                serial,
+                probe: probe.key,
+                standstill,
+              })
+            }
+          />
+        )}
+      />
+      <ListCard
         title={report.otherNotes.title}
         items={strayReviews(judgement, reviews)}
         renderRow={(review, key) => (
           <Row
             key={key}
             title={formatDateTime(review.seen[0].at, zone)}
-            detail={noteText(review, zone)}
+            detail={describeReview(review, when)}
           />
         )}
       />

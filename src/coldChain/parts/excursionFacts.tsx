@@ -12,7 +12,7 @@ import {useMemo} from 'react';
 import {strings} from 'strings';
 import {formatDateTime, formatDuration} from 'tools/format';
 import {HOUR} from 'tools/time';
-import type {Zone} from 'types';
+import type {Period, Zone} from 'types';
 import {useUnit} from '../useColdChain';
 import {describeExcursion, describePeak, formatMoment} from '../wording';
 import {ExcursionBadges} from './excursionRow';
@@ -70,14 +70,16 @@ export function ExcursionFacts({
   );
 }
 
-/** The excursion with some time on both sides. */
-export function ExcursionChart({
-  excursion: {start, end},
+/** A stretch with some time on both sides. */
+export function StretchChart({
+  around: {start, end},
   zone,
   record,
   circumstances,
   label,
-}: Props & {
+}: {
+  around: Period;
+  zone: Zone;
   record: ProbeRecord;
   circumstances: Required<Circumstances>;
   label: string;
@@ -85,13 +87,13 @@ export function ExcursionChart({
   const {period, judgement} = useMemo(() => {
     const {now} = circumstances;
     const margin = Math.max(HOUR, (end - start) / 2);
-    const around = {
+    const wider = {
       start: start - margin,
       end: Math.min(Math.max(now, end), end + margin),
     };
     return {
-      period: around,
-      judgement: findVerdict(record, around, circumstances),
+      period: wider,
+      judgement: findVerdict(record, wider, circumstances),
     };
   }, [record, start, end, circumstances]);
   return (

@@ -1,6 +1,7 @@
 import {
   indexReviews,
   describeOutcome,
+  describeReview,
   type Excursion,
   type Review,
 } from 'analysis/coldChain';
@@ -18,7 +19,7 @@ const {report} = strings;
 
 interface Props {
   excursion: Excursion;
-  /** Undefined for a lone log, whose alarms nobody reviews here. */
+  /** Left out where only the alarm itself is of interest. */
   reviews?: Review[];
   /** Its peak looks like a fault of the probe. */
   suspect?: boolean;
@@ -51,9 +52,6 @@ export function ExcursionBadges({excursion, reviews, suspect}: Props) {
   );
 }
 
-export const noteText = ({initials, at, note}: Review, zone: Zone) =>
-  report.excursions.review(initials, formatDateTime(at, zone), note);
-
 export function ExcursionRow({
   zone,
   onPress,
@@ -73,8 +71,12 @@ export function ExcursionRow({
       onPress={onPress}>
       <ExcursionBadges {...shown} />
       {latest && (
-        <Text variant="detail" numberOfLines={3} style={styles.below}>
-          {noteText(latest, zone)}
+        <Text variant="detail" numberOfLines={4} style={styles.below}>
+          {describeReview(
+            latest,
+            time => formatDateTime(time, zone),
+            excursion,
+          )}
         </Text>
       )}
     </Row>

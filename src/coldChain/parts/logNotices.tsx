@@ -1,7 +1,7 @@
 import {Banner, Button, ProgressBar} from 'components';
 import {useAppNavigation, useAppSelector} from 'hooks';
 import {selectSummary, selectSync} from 'history/selectors';
-import {SyncNotice} from 'history/syncNotice';
+import {SyncNotice, UnreadNotice} from 'history/syncNotice';
 import {strings} from 'strings';
 import {type Probe, selectHasLog} from '../selectors';
 
@@ -26,6 +26,7 @@ export function LogNotices({serial, probe}: {serial: string; probe: Probe}) {
         <ProgressBar label={history.syncing} fraction={progress || undefined} />
       )}
       <SyncNotice serial={serial} />
+      <UnreadNotice serial={serial} />
       {!question && unmatched !== undefined && (
         <Banner tone="warning" text={words.text(unmatched)}>
           <Button

@@ -1,24 +1,17 @@
 import {Banner, Button, ProgressBar} from 'components';
 import {
   explainFileFailure,
+  type FileFailure,
   openInViewer,
   shareFile,
-  type FileFailure,
 } from 'files/myFiles';
 import type {LocalFile} from 'files/state';
-import {useApp} from 'hooks';
-import {useEffect, useRef, useState} from 'react';
+import {useApp, useTask} from 'hooks';
 import {strings} from 'strings';
 import type {JobOptions} from 'tools/steps';
 import type {Result} from 'types';
 
 const words = strings.coldChain.report;
-
-interface Outcome {
-  progress?: number;
-  file?: LocalFile;
-  problem?: string;
-}
 
 /** One tap saves and shares. Give it a new `key` when it would make another report. */
 export function ReportAction({
@@ -27,32 +20,23 @@ export function ReportAction({
   make(job: JobOptions): Promise<Result<LocalFile, FileFailure>>;
 }) {
   const app = useApp();
-  const [{progress, file, problem}, setOutcome] = useState<Outcome>({});
-  const running = useRef<AbortController>(undefined);
-  useEffect(() => () => running.current?.abort(), []);
-
-  async function hand(saved: LocalFile, to: typeof shareFile) {
-    setOutcome({file: saved});
-    const handed = await to(app, saved);
-    if (!handed.ok) {
-      setOutcome({file: saved, problem: explainFileFailure(handed.failure)});
+  const handing = useTask(
+    'Sharing a report',
+    (_, file: LocalFile, to: typeof shareFile) => to(app, file),
+  );
+  const making = useTask('Making a report', async job => {
+    const made = await make(job);
+    if (made.ok && !job.signal.aborted) {
+      void handing.start(made.value, shareFile);
     }
-  }
-  async function start() {
-    const {signal} = (running.current = new AbortController());
-    setOutcome({progress: 0});
-    const made = await make({
-      signal,
-      onProgress: (done, total) => setOutcome({progress: done / total}),
-    }).catch(() => undefined);
-    if (made?.ok && !signal.aborted) {
-      return hand(made.value, shareFile);
-    }
-    const failure = made?.ok === false && made.failure;
-    setOutcome({problem: failure ? explainFileFailure(failure) : words.failed});
-  }
-
-  const busy = progress !== undefined;
+    return made;
+  });
+  const file = making.value?.ok ? making.value.value : undefined;
+  const outcome = file ? handing.value : making.value;
+  const problem = making.failed
+    ? words.failed
+    : outcome?.ok === false && explainFileFailure(outcome.failure);
+  const busy = making.running;
   return (
     <>
       {!!problem && <Banner tone="warning" text={problem} />}
@@ -61,18 +45,21 @@ export function ReportAction({
           <Button
             kind="text"
             title={strings.common.open}
-            onPress={() => hand(file, openInViewer)}
+            onPress={() => handing.start(file, openInViewer)}
           />
         </Banner>
       )}
       {busy && (
-        <ProgressBar label={words.making} fraction={progress || undefined} />
+        <ProgressBar
+          label={words.making}
+          fraction={making.progress || undefined}
+        />
       )}
       <Button
         icon="share-variant"
         title={file ? strings.common.share : busy ? words.making : words.make}
         busy={busy}
-        onPress={() => (file ? hand(file, shareFile) : start())}
+        onPress={() => (file ? handing.start(file, shareFile) : making.start())}
       />
     </>
   );

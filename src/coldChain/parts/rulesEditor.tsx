@@ -1,125 +1,120 @@
-import {MAX_RULES, PRESETS, type Profile} from 'analysis/coldChain';
+import {MAX_RULES, type Profile} from 'analysis/coldChain';
+import {type Side, SIDES} from 'analysis/episodes';
 import {
   Button,
-  Card,
-  Cluster,
-  LeaveGuard,
+  Confirm,
+  FormField,
   Line,
   NumberField,
-  Page,
+  Sheet,
   Stack,
   Text,
 } from 'components';
+import {useZodForm} from 'hooks';
 import {useDisplay} from 'hooks/useDisplay';
 import {useState} from 'react';
+import {useFieldArray, useWatch} from 'react-hook-form';
 import {strings} from 'strings';
-import {
-  formOf,
-  readForm,
-  SIDES,
-  withNewRule,
-  withRange,
-  type RuleForm,
-  type RulesForm,
-} from '../rulesForm';
-import {RuleCard} from './ruleCard';
+import {formOf, isUnused, newRule, rulesInput} from '../rulesForm';
+import {RuleFields} from './ruleFields';
 
 const words = strings.coldChain.rules;
 const TOP = {alignItems: 'flex-start'} as const;
 
 interface Props {
   /** What the form starts from. */
-  profile: Profile | undefined;
-  hint?: string;
-  onSave(profile: Profile): void;
-  onCancel?(): void;
+  profile: Profile;
+  onDone(profile: Profile): void;
+  onClose(): void;
 }
 
-export function RulesEditor({
-  profile = PRESETS['vaccine-fridge'],
-  hint,
-  onSave,
-  onCancel,
-}: Props) {
+/** A sheet for a range and alarm rules of one's own. */
+export function RulesEditor({profile, onDone, onClose}: Props) {
   const display = useDisplay('°C');
-  const [first] = useState<RulesForm>(() => formOf(profile, display));
-  const [form, setForm] = useState(first);
-  const [tried, setTried] = useState(false);
-  const read = readForm(form, display);
-  const errors = tried && !read.ok ? read.failure : undefined;
-  const setRules = (rules: RuleForm[]) => setForm({...form, rules});
+  const form = useZodForm(rulesInput(display), formOf(profile, display));
+  const {control, getValues, setValue, handleSubmit} = form;
+  const {isDirty, errors} = form.formState;
+  const {fields, append, remove} = useFieldArray({control, name: 'rules'});
+  const rules = useWatch({control, name: 'rules'});
+  const [leaving, setLeaving] = useState(false);
+
+  const moveRules = (side: Side, text: string) =>
+    getValues('rules').forEach((rule, index) => {
+      if (rule.followsRange && rule.side === side) {
+        setValue(`rules.${index}.limit`, text);
+      }
+    });
+  const shown = fields
+    .map(({id}, index) => ({id, index}))
+    .filter(({index}) => rules[index] && !isUnused(rules[index]));
+
+  if (leaving) {
+    const {title, body, discard, keep} = strings.common.unsaved;
+    return (
+      <Confirm
+        danger
+        {...{title, body}}
+        confirm={discard}
+        cancel={keep}
+        onConfirm={onClose}
+        onClose={() => setLeaving(false)}
+      />
+    );
+  }
   return (
-    <Page
-      footer={
-        <>
-          {errors && (
-            <Text variant="detail" tone="alarm" centered>
-              {words.fix}
-            </Text>
-          )}
-          <Cluster>
-            {onCancel && (
-              <Button
-                grow
-                kind="tonal"
-                title={strings.common.cancel}
-                onPress={onCancel}
-              />
-            )}
-            <Button
-              grow
-              title={strings.common.save}
-              onPress={() => (read.ok ? onSave(read.value) : setTried(true))}
-            />
-          </Cluster>
-        </>
-      }>
-      <Card title={words.range}>
+    <Sheet
+      title={words.title}
+      holdsInput={isDirty}
+      onClose={isDirty ? () => setLeaving(true) : onClose}>
+      <Stack>
+        <Text role="heading" variant="title">
+          {words.range}
+        </Text>
         <Line style={TOP}>
           {SIDES.map(side => (
             <Stack key={side} fill>
-              <NumberField
+              <FormField
                 signed
+                as={NumberField}
+                control={control}
+                name={`range.${side}`}
                 label={words.ends[side]}
                 suffix={display.unit}
-                value={form.range[side]}
-                error={errors?.range[side]}
-                onChangeText={text => setForm(withRange(form, side, text))}
+                onChangeText={text => moveRules(side, text)}
               />
             </Stack>
           ))}
         </Line>
         <Text variant="detail" tone="muted">
-          {[words.rangeHint, hint].join(' ').trim()}
+          {words.rangeHint}
         </Text>
-      </Card>
-      {form.rules.map((rule, index) => (
-        <RuleCard
-          key={index}
-          number={index + 1}
-          rule={rule}
-          errors={errors?.rules[index]}
-          onChange={change =>
-            setRules(
-              form.rules.map(one => (one === rule ? {...one, ...change} : one)),
-            )
-          }
-          onRemove={
-            form.rules.length > 1
-              ? () => setRules(form.rules.filter(one => one !== rule))
-              : undefined
-          }
+      </Stack>
+      {shown.map(({id, index}, place) => (
+        <RuleFields
+          key={id}
+          form={form}
+          index={index}
+          number={place + 1}
+          onRemove={shown.length > 1 ? () => remove(index) : undefined}
         />
       ))}
-      {form.rules.length < MAX_RULES && (
+      {fields.length < MAX_RULES && (
         <Button
           kind="text"
           icon="plus"
           title={words.add}
-          onPress={() => setForm(withNewRule(form))}
+          onPress={() => append(newRule(getValues()), {shouldFocus: false})}
         />
       )}
-      <LeaveGuard unsaved={form !== first} />
-    </Page>
+      {Object.keys(errors).length > 0 && (
+        <Text variant="detail" tone="alarm" centered>
+          {words.fix}
+        </Text>
+      )}
+      <Button
+        title={words.use}
+        onPress={() => handleSubmit(made => onDone(made))()}
+      />
+    </Sheet>
   );
 }

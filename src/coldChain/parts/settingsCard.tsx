@@ -1,21 +1,17 @@
-import {Card, Chips, Confirm, Row, SectionTitle, Sheet, Text} from 'components';
-import {useApp, useAppNavigation, useAppSelector} from 'hooks';
+import {Card, Chips, Row, SectionTitle, Sheet, Text} from 'components';
+import {useApp, useAppSelector} from 'hooks';
 import {NotificationsBanner} from 'monitors/notificationsBanner';
 import {useState} from 'react';
 import {strings} from 'strings';
 import {formatClock} from 'tools/format';
 import {HOUR} from 'tools/time';
 import {UTC} from 'tools/zone';
-import {setProfile} from '../actions';
 import {setReminder} from '../reminders';
-import type {ProbeInUse} from '../selectors';
-import {reminders, summaries} from '../state';
-import {useUnit} from '../useColdChain';
-import {DeviceProfileSheet} from './deviceProfileSheet';
-import {describeProfile, nameOf} from './profileList';
+import {reminders} from '../state';
+import {ProfileHistorySheet} from './profileHistorySheet';
+import {ProfileRow} from './profileRow';
 
 const words = strings.coldChain;
-const {stop} = words.profile;
 
 const clockOf = (hour: number) => formatClock(hour * HOUR, UTC);
 const HOURS = [
@@ -28,41 +24,27 @@ const HOURS = [
 
 export function SettingsCard({
   serial,
-  probe: {key, profile, series},
+  onProfiles,
 }: {
   serial: string;
-  probe: ProbeInUse;
+  onProfiles(): void;
 }) {
   const app = useApp();
-  const navigation = useAppNavigation();
-  const unit = useUnit();
   const hour = useAppSelector(state => reminders.one(state, serial)) ?? null;
-  const awaitsReview = useAppSelector(
-    state =>
-      !!summaries
-        .one(state, serial)
-        ?.probes.some(
-          ({reading, unreviewed}) => reading === key && unreviewed > 0,
-        ),
-  );
-  const [open, setOpen] = useState<'profile' | 'reminder' | 'stop'>();
+  const [open, setOpen] = useState<'history' | 'reminder'>();
   const close = () => setOpen(undefined);
   return (
     <>
       <SectionTitle>{strings.common.tabs.settings}</SectionTitle>
       <NotificationsBanner key={hour} />
       <Card flush>
+        <ProfileRow source={serial} onPress={onProfiles} />
         <Row
           opens
-          icon="snowflake"
-          title={words.profile.title}
-          detail={words.profile.summary(
-            nameOf(profile),
-            describeProfile(profile, unit),
-            series?.label,
-            strings.report.profile[profile.id].basis,
-          )}
-          onPress={() => setOpen('profile')}
+          icon="history"
+          title={words.profileHistory.title}
+          detail={words.profileHistory.hint}
+          onPress={() => setOpen('history')}
         />
         <Row
           opens
@@ -75,17 +57,9 @@ export function SettingsCard({
           }
           onPress={() => setOpen('reminder')}
         />
-        <Row
-          danger
-          icon="eye-off-outline"
-          title={stop.title}
-          detail={awaitsReview ? stop.blocked : undefined}
-          disabled={awaitsReview}
-          onPress={() => setOpen('stop')}
-        />
       </Card>
-      {open === 'profile' && (
-        <DeviceProfileSheet serial={serial} probe={key} onClose={close} />
+      {open === 'history' && (
+        <ProfileHistorySheet serial={serial} onClose={close} />
       )}
       {open === 'reminder' && (
         <Sheet title={words.reminder.row} onClose={close}>
@@ -100,19 +74,6 @@ export function SettingsCard({
             }}
           />
         </Sheet>
-      )}
-      {open === 'stop' && (
-        <Confirm
-          danger
-          title={stop.ask}
-          body={stop.body}
-          confirm={stop.title}
-          onConfirm={() => {
-            setProfile(app, serial, key, null);
-            navigation.goBack();
-          }}
-          onClose={close}
-        />
       )}
     </>
   );

@@ -1,5 +1,6 @@
 /** The screens of an app on a fake clock, where time passes only after each thing that the person does. */
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {afterTest} from '../../../test/app';
 import {renderApp} from '../../../test/screens';
 
 let shown;
@@ -8,6 +9,8 @@ export const wait = (ms = 600) => act(() => shown.pass(ms));
 
 export async function showApp(rig) {
   shown = await renderApp(rig);
+  // A snackbar takes a while to go.
+  afterTest(() => wait(10_000));
   await wait();
 }
 

@@ -17,7 +17,7 @@ const limitSchema = settingSchema.extend(rangeSchema.shape);
 /** A reading's alert limits from a time on. With neither side, it has none from then. */
 export type Limit = z.infer<typeof limitSchema>;
 
-export const limits = defineListTable({
+export const limits = defineListTable<'alertLimits', Limit>({
   name: 'alertLimits',
   version: 1,
   itemSchema: limitSchema,

@@ -6,7 +6,7 @@ import {
   evaluateProbe,
   customProfile,
   judge as judgeInSteps,
-  logInCelsius,
+  joinLogs,
   type Profile,
   type ProfileChange,
 } from '..';
@@ -63,10 +63,9 @@ export function judgeRows(
 ) {
   const times = Float64Array.from(rows, ([minute]) => minute * MINUTE);
   const values = Float64Array.from(rows, ([, celsius]) => celsius ?? NaN);
-  const {series, period} = logInCelsius(
-    {times, values},
-    '°C',
+  const {series, period} = joinLogs(
+    [{times, values, unit: '°C'}],
     intervalMin && intervalMin * MINUTE,
-  )!;
+  );
   return judge(recordOf(series, profile), period);
 }

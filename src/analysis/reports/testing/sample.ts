@@ -19,18 +19,22 @@ export const inputOf = (
   profile = PRESETS['vaccine-fridge'],
   ...changes
 ): ReportInput => ({
-  record: recordOf(
-    seriesOf(
-      rows.map(([minute, celsius]) => [START / MINUTE + minute, celsius]),
-    ),
-    profile,
-    ...changes,
-  ),
+  probes: [
+    {
+      name: 'Temperature',
+      record: recordOf(
+        seriesOf(
+          rows.map(([minute, celsius]) => [START / MINUTE + minute, celsius]),
+        ),
+        profile,
+        ...changes,
+      ),
+    },
+  ],
   period: {start: START, end: START + days * DAY},
   zone: UTC,
   unit: '°C',
   name: 'fridge.csv',
-  probe: 'Temperature',
   sources: [
     {
       name: 'fridge.csv',

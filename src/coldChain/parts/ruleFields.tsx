@@ -1,7 +1,8 @@
-import {describeRule} from 'analysis/coldChain';
+import {describeRule, type Profile} from 'analysis/coldChain';
+import {SIDES} from 'analysis/episodes';
 import {
-  Card,
   Chips,
+  FormField,
   IconButton,
   Line,
   NumberField,
@@ -10,37 +11,46 @@ import {
   Text,
 } from 'components';
 import {useDisplay} from 'hooks/useDisplay';
+import {type UseFormReturn, useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {strings} from 'strings';
 import {CARD, SPACE} from 'theme';
-import {readRule, SIDES, type RuleErrors, type RuleForm} from '../rulesForm';
+import {ruleInput, type RuleForm, type RulesForm} from '../rulesForm';
 import {useUnit} from '../useColdChain';
 
 const words = strings.coldChain.rules;
 const MODES = ['single', 'cumulative'] as const;
 
 interface Props {
+  form: UseFormReturn<RulesForm, unknown, Profile>;
+  index: number;
   number: number;
-  rule: RuleForm;
-  errors: RuleErrors | undefined;
-  onChange(change: Partial<RuleForm>): void;
   onRemove?(): void;
 }
 
 /** One alarm rule, read back as a sentence while it is typed. */
-export function RuleCard({number, rule, errors, onChange, onRemove}: Props) {
+export function RuleFields({
+  form: {control, setValue},
+  index,
+  number,
+  onRemove,
+}: Props) {
   const unit = useUnit();
-  const read = readRule(rule, useDisplay('°C'));
+  const name = `rules.${index}` as const;
+  const rule = useWatch({control, name});
+  const {data: read} = ruleInput(useDisplay('°C')).safeParse(rule);
+  const onChange = (change: Partial<RuleForm>) =>
+    setValue(name, {...rule, ...change}, {shouldDirty: true});
   return (
-    <Card>
+    <Stack>
       <Line>
         <Stack fill gap="xs">
           <Text role="heading" variant="title">
             {words.rule(number)}
           </Text>
-          {read.ok && (
+          {read && (
             <Text variant="detail" tone="muted">
-              {describeRule(read.value, unit)}
+              {describeRule(read, unit)}
             </Text>
           )}
         </Stack>
@@ -56,26 +66,29 @@ export function RuleCard({number, rule, errors, onChange, onRemove}: Props) {
         label={words.side}
         choices={SIDES.map(value => ({value, title: words.sides[value]}))}
         value={rule.side}
-        onChange={side => onChange({side})}
+        onChange={side =>
+          side !== rule.side && onChange({side, followsRange: false})
+        }
       />
       <Line style={styles.pair}>
         <Stack fill>
-          <NumberField
+          <FormField
             signed
+            as={NumberField}
+            control={control}
+            name={`${name}.limit`}
             label={words.limit}
             suffix={unit}
-            value={rule.limit}
-            error={errors?.limit}
-            onChangeText={limit => onChange({limit})}
+            onChangeText={() => setValue(`${name}.followsRange`, false)}
           />
         </Stack>
         <Stack fill>
-          <NumberField
+          <FormField
+            as={NumberField}
+            control={control}
+            name={`${name}.delay`}
             label={words.delay}
             suffix={words.minutes}
-            value={rule.delay}
-            error={errors?.delay}
-            onChangeText={delay => onChange({delay})}
           />
         </Stack>
       </Line>
@@ -87,7 +100,7 @@ export function RuleCard({number, rule, errors, onChange, onRemove}: Props) {
           onChange={mode => onChange({mode})}
         />
       )}
-      {read.ok && read.value.mode === 'cumulative' && (
+      {read?.mode === 'cumulative' && (
         <Text variant="detail" tone="muted">
           {words.totalHint}
         </Text>
@@ -100,7 +113,7 @@ export function RuleCard({number, rule, errors, onChange, onRemove}: Props) {
           onPress={() => onChange({limitItselfIsOut: !rule.limitItselfIsOut})}
         />
       </View>
-    </Card>
+    </Stack>
   );
 }
 

@@ -1,13 +1,12 @@
 import {runAtOnce} from 'tools/steps';
 import {MINUTE} from 'tools/time';
-import {evaluateProbe, findVerdict, logInCelsius, PRESETS} from '.';
+import {evaluateProbe, findVerdict, joinLogs, PRESETS} from '.';
 
 function verdictOf(minutes: number[], skipped: number) {
   const times = Float64Array.from(minutes, minute => minute * MINUTE);
-  const {series, period} = logInCelsius(
-    {times, values: times.map(() => 5), skipped},
-    '°C',
-  )!;
+  const {series, period} = joinLogs([
+    {times, values: times.map(() => 5), unit: '°C', skipped},
+  ]);
   const changes = [{from: 0, profile: PRESETS['vaccine-fridge']}];
   return findVerdict(runAtOnce(evaluateProbe(series, changes)), period).verdict;
 }

@@ -1,0 +1,57 @@
+import {adviseOn, VERDICT_TONES} from 'analysis/coldChain';
+import {gatherReport} from 'analysis/reports/facts';
+import {Banner} from 'components';
+import {useApp, useAppSelector, useJob} from 'hooks';
+import {selectEvaluationState} from 'monitors/state';
+import {useCallback} from 'react';
+import {strings} from 'strings';
+import {runInSlices} from 'tools/steps';
+import type {Period} from 'types';
+import {readReportInput} from '../reportInput';
+import {VerdictCard} from './verdictCard';
+
+interface Props {
+  source: string;
+  period: Period;
+  subject: string;
+}
+
+/** What the report on a period will say of all a source's probes. */
+export function ReportVerdict({source, period: {start, end}, subject}: Props) {
+  const app = useApp();
+  const {revision, status} = useAppSelector(state =>
+    selectEvaluationState(state, source),
+  );
+  const {value, failed} = useJob(
+    useCallback(
+      async ({signal}) => {
+        const input =
+          revision > 0 &&
+          (await readReportInput(app, source, {start, end}, {signal}));
+        return (
+          input && {
+            start,
+            end,
+            report: await runInSlices(gatherReport(input), {signal}),
+          }
+        );
+      },
+      [app, source, start, end, revision],
+    ),
+  );
+  if (failed || status === 'failed') {
+    return <Banner tone="warning" {...strings.coldChain.headline.unreadable} />;
+  }
+  if (!value || value.start !== start || value.end !== end) {
+    return null;
+  }
+  const {verdict, reasons} = value.report;
+  return (
+    <VerdictCard
+      subject={subject}
+      tone={VERDICT_TONES[verdict]}
+      title={strings.report.verdict[verdict]}
+      lines={[...reasons, ...adviseOn(value.report)]}
+    />
+  );
+}

@@ -1,0 +1,130 @@
+/** Gathers what a report on a source says. A device and a file go the same way. */
+import {evaluateProbe} from 'analysis/coldChain';
+import type {ReportInput, ReportProbe} from 'analysis/reports/types';
+import {NO_READINGS} from 'analysis/series';
+import {devices} from 'devices/state';
+import {readSeries} from 'history/read';
+import {
+  selectCalibrations,
+  selectDeviceTime,
+  selectDeviceZone,
+  selectDrift,
+} from 'history/selectors';
+import {listSources} from 'history/sources';
+import {selectNow} from 'monitors/evaluateSource';
+import {selectSettingsByReading} from 'monitors/settings';
+import type {AppContext, RootState} from 'runtime/context';
+import {selectSettings} from 'storage/preferences';
+import {type JobOptions, runInSlices} from 'tools/steps';
+import type {Period} from 'types';
+import {selectCorrections} from './corrections';
+import {
+  nameOfProbe,
+  obstacleOf,
+  type Probe,
+  selectChecks,
+  selectCircumstances,
+  selectProbes,
+} from './selectors';
+import {profiles} from './state';
+import {ALL_TIME, evaluatedProbe} from './useCase';
+
+interface Options extends JobOptions {
+  /** The verdict needs none, and is quick without. */
+  withReadings?: boolean;
+}
+
+/** When a probe that once had a profile was marked as not in use, if it still is. */
+const selectRetiredAt = (state: RootState, source: string, probe: Probe) =>
+  probe.profile === null && probe.changes.length > 0
+    ? selectSettingsByReading(state, profiles, source)
+        .get(probe.key)
+        ?.slice(-1)[0].from
+    : undefined;
+
+async function readReportProbe(
+  app: AppContext,
+  source: string,
+  probe: Probe,
+  period: Period,
+  {withReadings, signal}: Options,
+): Promise<ReportProbe> {
+  const state = app.getState();
+  const {key, changes} = probe;
+  const now = selectNow(state, source);
+  const read = (wanted: Period) =>
+    readSeries(app, source, key, wanted, {signal});
+  // The scheduler keeps no evaluation of a probe that is no longer in use.
+  const evaluated = evaluatedProbe(app, source, probe);
+  const record = evaluated
+    ? {
+        ...evaluated,
+        series: withReadings
+          ? await read({start: period.start, end: Infinity})
+          : NO_READINGS,
+      }
+    : await runInSlices(evaluateProbe(await read(ALL_TIME), changes, now), {
+        signal,
+      });
+  const files = await listSources(app, source, period, key);
+  return {
+    name: nameOfProbe(probe),
+    record,
+    circumstances: selectCircumstances(state, source, key, now),
+    retiredAt: selectRetiredAt(state, source, probe),
+    checks: selectChecks(state, source, key),
+    calibrations: selectCalibrations(state, source, key),
+    unreadable: files.reduce((sum, {noReading}) => sum + noReading, 0),
+    ...selectCorrections(state, source, probe, period),
+  };
+}
+
+/** It takes in every probe that was in use in the period, so retiring one hides no alarm. Undefined if there is none. */
+export async function readReportInput(
+  app: AppContext,
+  source: string,
+  period: Period,
+  options: Options,
+): Promise<ReportInput | undefined> {
+  const state = app.getState();
+  const probes: ReportProbe[] = [];
+  const unjudged: NonNullable<ReportInput['unjudged']>[number][] = [];
+  for (const probe of selectProbes(state, source)) {
+    const wasInUse =
+      probe.series?.unit === '°C' &&
+      (selectRetiredAt(state, source, probe) ?? -Infinity) > period.start;
+    const why = wasInUse ? undefined : obstacleOf(probe);
+    if (why) {
+      unjudged.push({name: nameOfProbe(probe), why});
+    } else {
+      probes.push(await readReportProbe(app, source, probe, period, options));
+    }
+  }
+  if (probes.length === 0) {
+    return undefined;
+  }
+  const device = devices.one(state, source);
+  const files = await listSources(app, source, period);
+  return {
+    name: device?.name ?? files.map(({name}) => name).join(', '),
+    device: device && {
+      serial: source,
+      model: device.model,
+      driftMs: selectDrift(state, source),
+    },
+    probes,
+    unjudged,
+    period,
+    zone: selectDeviceZone(state, source),
+    unit: selectSettings(state).temperatureUnit,
+    sources: files
+      .filter(({span, problem}) => span || problem)
+      .map(file => ({
+        ...file,
+        sizeBytes: file.length,
+        problem: file.problem?.message,
+      })),
+    appVersion: app.platform.build.version,
+    madeAt: selectDeviceTime(state, source, Date.now()),
+  };
+}

@@ -1,6 +1,6 @@
+import {whenAborted, withTimeout} from 'tools/abort';
 import {DEVICE_PORT} from 'tools/address';
 import {fail, ok} from 'tools/result';
-import {pause} from 'tools/steps';
 import {MINUTE} from 'tools/time';
 import settings from '../../build-settings.json';
 import {bindForSetup, holdForSetup} from './binding';
@@ -12,19 +12,19 @@ import {readWifiLink} from './wifiLink';
 const JOIN_PATIENCE_MS = 2 * MINUTE;
 
 /** The time from a join or an adoption until the network is left. */
-interface Visit {
+interface SetupLink {
   ssid: string;
   /** The OS names a network that the app joined, so no name then means another network. */
   isNamed: boolean;
   ending: AbortController;
 }
 
-let visit: Visit | null = null;
+let current: SetupLink | null = null;
 
-function beginVisit(ssid: string): Visit {
-  visit?.ending.abort();
-  visit = {ssid, isNamed: false, ending: new AbortController()};
-  return visit;
+function beginLink(ssid: string): SetupLink {
+  current?.ending.abort();
+  current = {ssid, isNamed: false, ending: new AbortController()};
+  return current;
 }
 
 /** The first address of the phone's subnet, where an access point puts itself. */
@@ -40,7 +40,7 @@ const unquoted = (ssid: string) => ssid.replaceAll('"', '');
 
 export const wifi: Wifi = {
   async join(ssid, key) {
-    const mine = beginVisit(ssid);
+    const mine = beginLink(ssid);
     const {signal} = mine.ending;
     await holdForSetup(true);
     if (signal.aborted) {
@@ -48,14 +48,13 @@ export const wifi: Wifi = {
     }
     const joining = joinNetwork(ssid, key, signal);
     // iOS keeps its prompt up after a leave, and joins if the person then agrees.
-    void joining.then(() => (visit ? undefined : forgetNetwork(ssid)));
-    const waiting = new AbortController();
-    signal.addEventListener('abort', () => waiting.abort());
-    const outcome = await Promise.race([
-      joining,
-      pause(JOIN_PATIENCE_MS, waiting.signal).then(() => 'refused' as const),
-    ]);
-    waiting.abort();
+    void joining.then(() => (current ? undefined : forgetNetwork(ssid)));
+    const outcome = await withTimeout(JOIN_PATIENCE_MS, signal, limit =>
+      Promise.race([
+        joining,
+        whenAborted(limit).then(() => 'refused' as const),
+      ]),
+    );
     if (signal.aborted) {
       return fail('refused');
     }
@@ -69,7 +68,7 @@ export const wifi: Wifi = {
   },
 
   async adopt(ssid) {
-    beginVisit(ssid);
+    beginLink(ssid);
     await holdForSetup(true);
     if ((await readWifiLink()).ip !== null) {
       await bindForSetup();
@@ -80,7 +79,7 @@ export const wifi: Wifi = {
     const link = await readWifiLink();
     const isElsewhere =
       link.ssid === null
-        ? visit?.isNamed
+        ? current?.isNamed
         : unquoted(link.ssid) !== unquoted(ssid);
     // A link that dropped and came back is a new network to Android, so bind each time.
     if (link.ip === null || isElsewhere || !(await bindForSetup())) {
@@ -97,13 +96,13 @@ export const wifi: Wifi = {
 
   async leave(ssid) {
     // Android forgets whichever network it joined last, whatever name it is given.
-    if (visit !== null && visit.ssid !== ssid) {
+    if (current !== null && current.ssid !== ssid) {
       return;
     }
-    visit?.ending.abort();
-    visit = null;
+    current?.ending.abort();
+    current = null;
     await forgetNetwork(ssid);
-    await holdForSetup(visit !== null);
+    await holdForSetup(current !== null);
   },
 
   currentSsid: async () => (await readWifiLink()).ssid,

@@ -18,7 +18,7 @@ export const safeName = (text: string) =>
 
 export const folderOf = (serial: string) => `${ROOT}/${safeName(serial)}`;
 
-/** A file at `path` is whole, or not there at all. */
+/** Replaces a file. After a kill it is the old one, the new one or missing, but never a part. */
 export const writeWhole = (app: AppContext, path: string, bytes: Uint8Array) =>
   withTemporaryFile(app, async temporary => {
     await app.platform.disk.write(temporary, bytes);

@@ -32,7 +32,7 @@ export const logs = {
   onlySummaries:
     'The file holds only daily summaries, and no single readings. Export the readings themselves, if the logger keeps them.',
   damagedJson:
-    'The JSON is damaged or cut off outside its records. Fetch or export the file again.',
+    'The JSON is damaged in too many places, or outside its records. Fetch or export the file again.',
   notText:
     "The file is in a binary format. Export it from the logger's own program as CSV or .xlsx.",
   markup:

@@ -35,6 +35,14 @@ test('a long list with no time at all is refused', () => {
   );
 });
 
+test('a list that is broken over and over is refused', () => {
+  const list = `[${RECORDS.replaceAll('\n', ',')}`;
+  expect(read(list + '{x},'.repeat(50)).times).toHaveLength(ROWS);
+  expect(failureOf(list + '{x},'.repeat(6000))?.message).toBe(
+    strings.logs.damagedJson,
+  );
+});
+
 test('a date that changes on a million rows is refused', () => {
   const rows = '1.2.26,1\n2.2.26,1\n'.repeat(MAX_DATE_CHANGES / 2 + 1);
   expect(failureOf(`date,temp\n${rows}`)?.message).toBe(

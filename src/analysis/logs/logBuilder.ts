@@ -16,6 +16,8 @@ import type {Log, LogColumn, LogOptions} from './types';
 /** What a row without a valid time is: lost data, text, nothing, or another table's header. */
 export type Untimed = 'data' | 'text' | 'nothing' | {header: string};
 
+const MANY_COLUMNS = 20;
+
 /** Gathers rows of cells into a log, by a plan. */
 export class LogBuilder {
   private skipped = 0;
@@ -65,8 +67,12 @@ export class LogBuilder {
       labels.add(rows, firstRow);
       checkSize(0, this.plan.labels[at].isNamed ? labels.texts.length - 1 : 0);
     });
-    let found = 0;
-    for (const column of this.columns) {
+    // The rows of a wide table may end long before its last column.
+    const width =
+      this.columns.length > MANY_COLUMNS
+        ? Math.max(...rows.map(row => row.length))
+        : Infinity;
+    for (const column of this.columns.filter(({index}) => index < width)) {
       const values = column.reader.read(rows, column.index);
       if (column.reader.hasSuffixes) {
         column.units ??= new LabelReader(column.index, suffixOf);
@@ -74,10 +80,10 @@ export class LogBuilder {
       if (column.reader.found) {
         column.list.add(firstRow, values);
         column.units?.add(rows, firstRow);
-        found++;
       }
     }
-    checkSize(this.timeReader.count, found);
+    const found = this.columns.filter(({reader}) => reader.found);
+    checkSize(this.timeReader.count, found.length);
   }
 
   /** Counts rows that give nothing. The `damaged` among them are reported as skipped. */

@@ -17,6 +17,7 @@ export interface Batch {
   progress: number;
 }
 
+const MAX_RESTARTS = 10_000;
 /** Where a record may start: an object, or a list that follows a list. */
 const RECORD_START = /\{|\],\s*(?=\[)/g;
 
@@ -29,6 +30,7 @@ class RecordStream {
   private path?: string[];
   private root: unknown;
   private depth = 0;
+  private restarts = 0;
   /** 1 where a record and its comma have just been read. */
   private tokensSinceRecord = Infinity;
   private parser = this.newParser();
@@ -77,7 +79,11 @@ class RecordStream {
         throw error;
       }
       // Damage between two lists would put one's records into the other.
-      if (!this.path || /\][^]*\[/.test(piece)) {
+      if (
+        !this.path ||
+        ++this.restarts > MAX_RESTARTS ||
+        /\][^]*\[/.test(piece)
+      ) {
         throw new Unreadable('notALog', strings.logs.damagedJson);
       }
       this.depth = 0;

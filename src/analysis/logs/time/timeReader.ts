@@ -43,7 +43,7 @@ export class TimeReader {
     scale: undefined as number | undefined,
     midnight: 0,
     statesOffset: false,
-    isIso: false,
+    isIsoWithMs: false,
     clocks: new Map<string, number>(),
   };
   private readonly localClocks = new Map<string, number>();
@@ -58,17 +58,27 @@ export class TimeReader {
     const clocks = new Float64Array(rows.length);
     const rejected: number[] = [];
     let kept = 0;
-    let {prefix, suffix, scale, midnight, clocks: known} = this.form;
+    let {
+      prefix,
+      suffix,
+      scale,
+      midnight,
+      isIsoWithMs,
+      clocks: known,
+    } = this.form;
     let cut = prefix?.length ?? 0;
     for (let row = 0, {length} = rows; row < length; row++) {
       const cell = (compose ? compose(rows[row]) : rows[row][column]) ?? '';
       let time = NaN;
-      if (prefix !== undefined) {
+      if (isIsoWithMs && cell[23] === 'Z' && cell.startsWith(prefix ?? '')) {
+        // Times with milliseconds seldom repeat, and the engine reads their ISO form faster.
+        time = Date.parse(cell);
+      } else if (prefix !== undefined) {
         if (cell.startsWith(prefix) && (!suffix || cell.endsWith(suffix))) {
           const clock = suffix
             ? cell.slice(cut, -suffix.length)
             : cell.slice(cut);
-          time = midnight + (known.get(clock) ?? this.newClock(cell, clock));
+          time = midnight + (known.get(clock) ?? this.newClock(clock));
         }
       } else if (scale !== undefined) {
         const epoch = +cell * scale;
@@ -79,7 +89,14 @@ export class TimeReader {
       // Only NaN fails this test, which is far quicker than a call on Hermes.
       if (!(time > -Infinity)) {
         time = this.newTimestamp(cell, this.count + kept);
-        ({prefix, suffix, scale, midnight, clocks: known} = this.form);
+        ({
+          prefix,
+          suffix,
+          scale,
+          midnight,
+          isIsoWithMs,
+          clocks: known,
+        } = this.form);
         cut = prefix?.length ?? 0;
       }
       if (time > -Infinity) {
@@ -92,12 +109,8 @@ export class TimeReader {
     return {clocks: clocks.subarray(0, kept), rejected};
   }
 
-  private newClock(cell: string, text: string): number {
-    const {isIso, midnight, statesOffset, clocks} = this.form;
-    // Times with milliseconds seldom repeat, and the engine reads their ISO form faster.
-    if (isIso && text.length === 13 && text[12] === 'Z') {
-      return Date.parse(cell) - midnight;
-    }
+  private newClock(text: string): number {
+    const {statesOffset, clocks} = this.form;
     const clock = DAYS_OF_MONTH.includes(clocks) ? null : parseClock(text);
     return clock?.statesOffset === statesOffset
       ? addToCache(clocks, text, clock.time)
@@ -128,7 +141,7 @@ export class TimeReader {
       scale,
       midnight: isCertain ? ymd : 0,
       statesOffset,
-      isIso: /^\d{4}-\d\d-\d\dT.*Z$/.test(cell),
+      isIsoWithMs: /^\d{4}-\d\d-\d\dT.{12}Z$/.test(cell),
       clocks: statesOffset ? this.offsetClocks : this.localClocks,
     };
     const time = this.form.midnight + timestamp.time;

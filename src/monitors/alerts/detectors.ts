@@ -1,5 +1,10 @@
 /** Conditions that show in a device's replies and not in its readings. */
-import {lastHealth, selectLastSeenAt, statusReceived} from 'devices/state';
+import {
+  lastHealth,
+  type LiveStatus,
+  selectLastSeenAt,
+  statusReceived,
+} from 'devices/state';
 import {wifiChanged} from 'devices/network';
 import {strings} from 'strings';
 import {type AppContext, every} from 'runtime/context';
@@ -11,41 +16,34 @@ const BATTERY_LOW_PCT = 20;
 const BATTERY_FINE_PCT = 30;
 const SILENT_MS = 30 * MINUTE;
 
-function detectLowBattery(app: AppContext) {
-  app.listen({
-    actionCreator: statusReceived,
-    effect({payload: {serial, status}}) {
-      const {power, batteryPct} = status;
-      if (power === 'mains' || (batteryPct ?? 0) >= BATTERY_FINE_PCT) {
-        endAlert(app, serial, 'battery');
-      } else if (batteryPct !== null && batteryPct <= BATTERY_LOW_PCT) {
-        raiseAlert(app, serial, {
-          kind: 'battery',
-          figures: {percent: batteryPct},
-        });
-      }
-    },
-  });
+function detectLowBattery(
+  app: AppContext,
+  serial: string,
+  {power, batteryPct}: LiveStatus,
+) {
+  if (power === 'mains' || (batteryPct ?? 0) >= BATTERY_FINE_PCT) {
+    endAlert(app, serial, 'battery');
+  } else if (batteryPct !== null && batteryPct <= BATTERY_LOW_PCT) {
+    raiseAlert(app, serial, {kind: 'battery', figures: {percent: batteryPct}});
+  }
 }
 
 /** A device that never had mains has lost none. */
-function detectMainsLoss(app: AppContext) {
-  app.listen({
-    actionCreator: statusReceived,
-    effect({payload: {serial, status}}) {
-      const {rssi, power, batteryPct} = status;
-      const before = lastHealth.one(app.getState(), serial)?.power;
-      if (power === null || power === before) {
-        return;
-      }
-      app.dispatch(lastHealth.put(serial, {rssi, power, batteryPct}));
-      if (power === 'mains' && endAlert(app, serial, 'mains')) {
-        show(app, serial, `${serial}/mains`, strings.alerts.mains.restored);
-      } else if (before === 'mains') {
-        raiseAlert(app, serial, {kind: 'mains', figures: {}});
-      }
-    },
-  });
+function detectMainsLoss(
+  app: AppContext,
+  serial: string,
+  {rssi, power, batteryPct}: LiveStatus,
+) {
+  const before = lastHealth.one(app.getState(), serial)?.power;
+  if (power === null || power === before) {
+    return;
+  }
+  app.dispatch(lastHealth.put(serial, {rssi, power, batteryPct}));
+  if (power === 'mains' && endAlert(app, serial, 'mains')) {
+    show(app, serial, `${serial}/mains`, strings.alerts.mains.restored);
+  } else if (before === 'mains') {
+    raiseAlert(app, serial, {kind: 'mains', figures: {}});
+  }
 }
 
 /** Silence counts only while a device is polled on the network where it answered, so leaving the site raises nothing. */
@@ -57,12 +55,6 @@ function detectSilence(app: AppContext) {
   };
   app.onStop(poller.onPollingChange(startAfresh));
   app.listen({actionCreator: wifiChanged, effect: startAfresh});
-  app.listen({
-    actionCreator: statusReceived,
-    effect({payload: {serial}}) {
-      endAlert(app, serial, 'silent');
-    },
-  });
 
   every(app, MINUTE, () => {
     const state = app.getState();
@@ -81,7 +73,31 @@ function detectSilence(app: AppContext) {
 }
 
 export function startDetectors(app: AppContext): void {
-  detectLowBattery(app);
-  detectMainsLoss(app);
+  app.listen({
+    // Most replies say nothing new of the power, and follow another.
+    predicate: (
+      action,
+      _,
+      before,
+    ): action is ReturnType<typeof statusReceived> => {
+      if (!statusReceived.match(action)) {
+        return false;
+      }
+      const {serial, status} = action.payload;
+      const last = before.presence[serial]
+        ? before.statuses[serial]
+        : undefined;
+      return (
+        last?.power !== status.power ||
+        last.batteryPct !== status.batteryPct ||
+        status.receivedAt - last.receivedAt > MINUTE
+      );
+    },
+    effect({payload: {serial, status}}) {
+      endAlert(app, serial, 'silent');
+      detectLowBattery(app, serial, status);
+      detectMainsLoss(app, serial, status);
+    },
+  });
   detectSilence(app);
 }

@@ -2,6 +2,7 @@ import {act, render, screen} from '@testing-library/react-native';
 import App from './App';
 import {launch} from './launch';
 import {RunningAppContext} from 'hooks';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {reportFailure} from 'platform/failures';
 import {CrashGuard, Text} from 'components';
 import {settingsChanged} from 'storage/preferences';
@@ -37,6 +38,17 @@ test('the app runs before its screens are made, and goes on when they are made a
   }
   expect((await getApp()).app).toBe(app);
   expect(app.signal.aborted).toBe(false);
+});
+
+test('a turned phone keeps every screen clear of its notch', async () => {
+  const insets = {top: 0, bottom: 21, left: 47, right: 47};
+  const original = useSafeAreaInsets.getMockImplementation();
+  useSafeAreaInsets.mockImplementation(() => insets);
+  afterTest(() => useSafeAreaInsets.mockImplementation(original));
+  await renderApp();
+  const screens = screen.getByTestId('screens');
+  expect(screens).toHaveStyle({marginLeft: 47, marginRight: 47});
+  expect(screens).toContainElement(screen.getByLabelText('My Files'));
 });
 
 test('a failed save is shown until it goes through', async () => {

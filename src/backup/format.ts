@@ -3,6 +3,7 @@ import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex} from '@noble/hashes/utils.js';
 import {MAX_LOG_BYTES} from 'analysis/logs/limits';
 import {primaryAboutSchema} from 'history/primaryFiles';
+import {isFileSource} from 'history/state';
 import {serialSchema} from 'protocol/replies';
 import type {AppContext} from 'runtime/context';
 import {z} from 'zod';
@@ -26,7 +27,7 @@ export const loadRows = (app: AppContext, serial: string) =>
 const entrySchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('rows'),
-    serial: serialSchema,
+    serial: serialSchema.or(z.string().refine(isFileSource)),
     rows: z.record(z.string(), z.unknown()),
     /** Of each table. Format 1 states none, since all were at 1. */
     versions: z.record(z.string(), z.number()).optional(),

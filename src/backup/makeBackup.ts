@@ -18,7 +18,7 @@ import {
   TITLE,
 } from './format';
 import {gzipWriter} from './gzipFile';
-import {entryOf} from './myFiles';
+import {entryOf, sourcesOf} from './myFiles';
 
 /** Holds the latest backup only, until it is shared. */
 const FOLDER = 'Backup';
@@ -37,6 +37,21 @@ export const selectBackupDevices = (state: RootState) =>
       name: devices.one(state, id)?.name ?? strings.backup.save.removed,
     }));
 
+async function encodeRows(app: AppContext, serial: string) {
+  await loadRows(app, serial);
+  const each = <Value>(valueOf: (table: Table) => Value) =>
+    Object.fromEntries(
+      deviceTables(app).map(table => [table.name, valueOf(table)]),
+    );
+  const rows = each(table => rowOf(app.getState(), table, serial));
+  return encodeEntry({
+    kind: 'rows',
+    serial,
+    rows,
+    versions: each(table => table.version),
+  });
+}
+
 /** Writes the chosen devices and files to one file. A failure or a cancel leaves none. */
 export async function makeBackup(
   app: AppContext,
@@ -53,14 +68,7 @@ export async function makeBackup(
     await out.write(lineOf(TITLE + FORMAT));
     for (const [done, serial] of serials.entries()) {
       await withPrimaryFiles(app, serial, async files => {
-        await loadRows(app, serial);
-        const each = <Value>(valueOf: (table: Table) => Value) =>
-          Object.fromEntries(
-            deviceTables(app).map(table => [table.name, valueOf(table)]),
-          );
-        const rows = each(table => rowOf(app.getState(), table, serial));
-        const versions = each(table => table.version);
-        await out.write(encodeEntry({kind: 'rows', serial, rows, versions}));
+        await out.write(await encodeRows(app, serial));
         const total = files.reduce((sum, {size}) => sum + size, 1);
         let copied = 0;
         for (const {path: source, size, about} of files) {
@@ -91,6 +99,9 @@ export async function makeBackup(
           ),
         );
       }
+    }
+    for (const source of sourcesOf(app, myFiles)) {
+      await out.write(await encodeRows(app, source));
     }
     await out.write(encodeEntry({kind: 'end'}));
     await out.end();

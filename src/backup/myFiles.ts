@@ -1,8 +1,10 @@
 /** My Files in a backup. */
 import {addFile} from 'files/folder';
 import {files, type LocalFile} from 'files/state';
+import {fileSourceId, sharesFile} from 'history/state';
 import type {AppContext} from 'runtime/context';
-import type {Entry} from './format';
+import {rowsOf} from 'storage/table';
+import {deviceTables, type Entry} from './format';
 
 type MyFileEntry = Extract<Entry, {kind: 'myFile'}>;
 
@@ -21,6 +23,15 @@ export async function entryOf(
         size,
         sha256: await disk.sha256(path),
       };
+}
+
+/** The sources that these files make and that a person has said something of, such as a log's clock. */
+export function sourcesOf(app: AppContext, myFiles: LocalFile[]): string[] {
+  const whole = fileSourceId(...myFiles.map(({id}) => id));
+  const ids = deviceTables(app).flatMap(table =>
+    Object.keys(rowsOf(app.getState(), table)),
+  );
+  return [...new Set(ids)].filter(id => sharesFile(whole, id));
 }
 
 /** Moves a backup's file into My Files, under a name that is free, unless it is there already. */

@@ -1,6 +1,6 @@
 import {devices} from 'devices/state';
 import {mergePrimaryFile} from 'history/primaryFiles';
-import {historyChanged} from 'history/state';
+import {historyChanged, isFileSource} from 'history/state';
 import type {AppContext} from 'runtime/context';
 import {upgradeRow} from 'storage/rows';
 import {rowOf} from 'storage/table';
@@ -92,12 +92,14 @@ export async function restoreBackup(
           : fail('notSaved');
       }
       if (entry.kind === 'rows') {
-        serials.add(entry.serial);
         const found = await mergeRows(app, entry);
         if (!found) {
           return fail('tooNew');
         }
-        differences.push(...found);
+        if (!isFileSource(entry.serial)) {
+          serials.add(entry.serial);
+          differences.push(...found);
+        }
         continue;
       }
       await withTemporaryFile(app, async copy => {

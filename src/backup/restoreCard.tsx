@@ -2,7 +2,9 @@ import {Badge, Banner, Button, Card, ProgressBar, Row, Text} from 'components';
 import {devices} from 'devices/state';
 import {useApp, useAppSelector} from 'hooks';
 import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {strings} from 'strings';
+import {SPACE} from 'theme';
 import {takeDifference, type Difference} from './differences';
 import {describeRestore} from './restoreBanner';
 
@@ -18,19 +20,22 @@ function DifferenceRow({difference}: {difference: Difference}) {
   const setting = strings.common.storage.nameOf(table);
   return (
     <Row title={setting} detail={name}>
-      {isTaken ? (
-        <Badge tone="good" text={words.taken} />
-      ) : (
-        <Button
-          kind="tonal"
-          title={words.take}
-          label={`${words.take}: ${setting}, ${name}`}
-          onPress={() => {
-            takeDifference(app, difference);
-            setTaken(true);
-          }}
-        />
-      )}
+      <View style={styles.action}>
+        {' '}
+        {isTaken ? (
+          <Badge tone="good" text={words.taken} />
+        ) : (
+          <Button
+            kind="tonal"
+            title={words.take}
+            label={`${words.take}: ${setting}, ${name}`}
+            onPress={() => {
+              takeDifference(app, difference);
+              setTaken(true);
+            }}
+          />
+        )}
+      </View>
     </Row>
   );
 }
@@ -78,3 +83,7 @@ export function RestoreCard({disabled}: {disabled: boolean}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  action: {marginTop: SPACE.s, alignItems: 'flex-start'},
+});

@@ -3,6 +3,7 @@ import {tables} from 'app/store';
 import {removeDevice, renameDevice} from 'devices/saved';
 import {devices} from 'devices/state';
 import {myFiles, save} from 'files/testing/saved';
+import {fileSourceId, historyChoices, NO_CHOICES} from 'history/state';
 import {syncNow} from 'history/sync';
 import {selectLimit, setLimit} from 'monitors/limits/limits';
 import {limits} from 'monitors/limits/state';
@@ -78,6 +79,10 @@ test('a restore goes on when its screen is left, and counts what it brought', as
   await syncNow(theirs.app, gone.serial);
   await removeDevice(theirs.app, gone.serial, {withRecords: false});
   const report = await save(theirs.app, 'Report.pdf', '%PDF');
+  const source = fileSourceId(report.id);
+  theirs.app.dispatch(
+    historyChoices.put(source, {...NO_CHOICES, dateOrder: 'dmy'}),
+  );
   const shown = await renderApp(theirs);
   await shown.open('Backup');
   await press('Back up 2 devices');
@@ -101,6 +106,9 @@ test('a restore goes on when its screen is left, and counts what it brought', as
   );
   await act(() => fresh.app.services.backup.restore());
   expect(myFiles(fresh.app)).toEqual([report]);
+  expect(historyChoices.one(fresh.app.getState(), source).dateOrder).toBe(
+    'dmy',
+  );
   expect(disk.text(report.path)).toBe('%PDF');
   expect(fresh.platform.feedback.awake).toBe(0);
 });

@@ -6,14 +6,14 @@ import {startTestApp} from '../../test/app';
 import {press, renderApp, type} from '../../test/screens';
 import {selectLimit} from 'monitors/limits/limits';
 import {selectChoices} from 'history/selectors';
-import {historyChoices, NO_CHOICES} from 'history/state';
+import {calibrations} from 'history/state';
 import {syncNow} from 'history/sync';
 
 const seriesKey = 'log:Temp (°C)';
 const expectChart = name => screen.findByRole('img', {name});
 
 /** 48 hours at 5 °C, with one reading of 15 °C 30 hours ago. */
-async function openChart(calibrations = []) {
+async function openChart(offsets = []) {
   const running = await startTestApp();
   const device = await running.addSaved({kind: 'fridge'});
   const {serial} = device;
@@ -24,9 +24,7 @@ async function openChart(calibrations = []) {
       `${new Date(Date.now() - 48 * HOUR + row * 10 * MINUTE).toISOString()},${row === 108 ? 15 : 5}\n`,
   );
   device.setFiles({'log.csv': `Time,Temp (°C)\n${rows.join('')}`});
-  running.app.dispatch(
-    historyChoices.put(serial, {...NO_CHOICES, calibrations}),
-  );
+  running.app.dispatch(calibrations.put(serial, offsets));
   await syncNow(running.app, serial);
   const shown = await renderApp(running);
   await shown.open('ReadingChart', {serial, seriesKey});
@@ -77,7 +75,7 @@ test('only an export of the period shown can be shared', async () => {
 
 test('the export has the calibrated values with the raw ones beside them', async () => {
   const {platform} = await openChart([
-    {key: seriesKey, from: 0, offset: -1, madeAt: 0},
+    {key: seriesKey, from: 0, offset: -1, madeAt: 0, initials: 'AB'},
   ]);
   await expectChart(/maximum 4\.0 °C.* Calibrated\./);
   expect(screen.getByText('Calibrated')).toBeOnTheScreen();

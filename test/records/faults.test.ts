@@ -229,7 +229,7 @@ test('a kill at any point of a restore is mended by restoring again', async () =
     async phone => {
       expect(await restore(phone, backup)).toEqual({
         ok: true,
-        value: {devices: 2},
+        value: {devices: 2, removed: 0, files: 0, differences: []},
       });
       await expectWhole(phone, entered);
     },

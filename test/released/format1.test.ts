@@ -47,7 +47,7 @@ async function openBackup() {
   const phone = await startOn(await startTestSite());
   expect(await restore(phone, read('backup.mondev'))).toEqual({
     ok: true,
-    value: {devices: 2},
+    value: {devices: 2, removed: 0, files: 0, differences: []},
   });
   return phone;
 }

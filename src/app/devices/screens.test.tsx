@@ -50,7 +50,7 @@ test('one status reply redraws one row', async () => {
 
   FamilyMark.mockClear();
   await act(async () => reply('B', 6));
-  expect(screen.getByText('6.0 °C')).toBeTruthy();
+  expect(await screen.findByText('6.0 °C')).toBeTruthy();
   expect(FamilyMark.mock.calls.map(([{family}]) => family)).toEqual(['tank']);
 });
 

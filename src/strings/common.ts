@@ -8,7 +8,7 @@ const TABLE_NAMES: Record<string, string> = {
   checks: 'Daily checks',
   coldChainReminders: 'Daily check reminder',
   tankSettings: 'Tank setup and levels',
-  tankBills: 'Water bills',
+  tankBills: 'Billed refills',
   historyChoices: 'Clock and log columns',
   calibrations: 'Calibration',
   calibrationWithdrawals: 'Withdrawn calibrations',

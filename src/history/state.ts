@@ -92,8 +92,11 @@ export const historyChoices = defineTable({
   schema: choicesSchema,
   migrations: [migration(CHOICES_1, (row): Choices => row)],
   merge(mine: Choices, theirs: Choices) {
+    // UTC is assumed only once the phone's own zone has failed to fit, so it rests on more evidence.
+    const theirsIsSurer =
+      !theirs.zoneIsAssumed || (theirs.zone === 'UTC' && !theirs.zoneIsUnknown);
     const {zone, zoneIsAssumed, zoneIsUnknown} =
-      mine.zone === null || (mine.zoneIsAssumed && !theirs.zoneIsAssumed)
+      mine.zone === null || (mine.zoneIsAssumed && theirsIsSurer)
         ? theirs
         : mine;
     return {

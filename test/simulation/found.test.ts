@@ -1,7 +1,12 @@
 /** Faults that the simulation found, each in its smallest form. */
-import {startLogger} from 'history/testing/logger';
-import {at, csv} from 'history/testing/rig';
+import {makeBackup} from 'backup/makeBackup';
+import {restoreBackup} from 'backup/restoreBackup';
+import {choose} from 'history/choices';
+import {putPhoneIn, startLogger} from 'history/testing/logger';
+import {at, csv, SERIAL} from 'history/testing/rig';
+import {alerts} from 'monitors/alerts/state';
 import {HOUR, SECOND} from 'tools/time';
+import {startTestApp} from '../app';
 
 test('a row that the phone has not read yet is not passed over in green', async () => {
   const logger = await startLogger({minute: 600, warm: [[605, 608]]});
@@ -33,4 +38,24 @@ test('a finished log that arrives half zeros twice is fetched again the next day
   await logger.restart(25 * HOUR);
   await logger.pass(10 * SECOND);
   expect(logger.alarms()).toEqual([500]);
+});
+
+test('a restore brings the zone that another phone has since worked out', async () => {
+  const logger = await startLogger({
+    warm: [[500, 520]],
+    stamp: time => new Date(time).toISOString().slice(0, 19),
+  });
+  putPhoneIn('Europe/Berlin');
+  await logger.watch();
+  const made = await logger.finish(makeBackup(logger.app, [SERIAL]));
+  const backup = await logger.platform.disk.read(made.value.path);
+
+  const {app, platform} = await startTestApp({site: logger.site});
+  platform.appState.setActive(false);
+  choose(app, SERIAL, {zone: 'Europe/Berlin', zoneIsAssumed: true});
+  await platform.disk.write('picked', backup);
+  await logger.finish(restoreBackup(app, 'picked'));
+  await logger.finish(app.services.monitors.evaluate(SERIAL));
+  expect(alerts.one(app.getState(), SERIAL)).toMatchObject([{start: at(500)}]);
+  expect(platform.notifier.shown).toEqual([]);
 });

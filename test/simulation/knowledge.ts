@@ -5,14 +5,23 @@ import {MINUTE, POLL_HOLDS_MS, type Side} from './standards';
 
 /**
  * `sure`: the phone must hold it. `possible`: it may, as with what arrived just
- * before a kill. `produced`: the sure ones and every row written so far.
- * `settled`: the sure ones, less the polls of the last minute or two.
+ * before a kill. `settled`: the sure ones, less the last minute or two of polls.
  */
-export type Certainty = 'sure' | 'possible' | 'produced' | 'settled';
+export type Certainty = 'sure' | 'possible' | 'settled';
+
+export interface Scope {
+  /** By the logger's clock. */
+  since?: number;
+  /** Adds every row that the logger has written so far. */
+  withUnfetched?: boolean;
+}
 
 /** A row this close to a poll adds nothing that the phone could have known. */
 const WATCHED_MS = 1.5 * MINUTE;
 const SETTLES_MS = 2.5 * MINUTE;
+
+// In Jest, each look at a global is slow.
+const {abs, max} = Math;
 
 const [UNKNOWN, POSSIBLE, SURE] = [0, 1, 2];
 
@@ -24,8 +33,8 @@ export class Knowledge {
   standards: (Terms['standards'] | undefined)[] = [];
   /** The excursions that a review could have covered, as they then were. */
   reviewed: (Excursion & {probe: number; kind: Side})[] = [];
-  /** By the logger's clock: the last daily check, or before any, when a profile was first picked. */
-  checkedAt = -Infinity;
+  /** By probe, on the logger's clock: the last daily check, or before any, when its profile was picked. */
+  checkedAt: number[] = [];
 
   constructor(protected readonly logger: Logger) {
     this.rows = new Uint8Array(logger.rows.length);
@@ -48,20 +57,26 @@ export class Knowledge {
   /** A restore only adds. */
   restore(other: Knowledge): void {
     other.rows.forEach((level, index) => {
-      this.rows[index] = Math.max(this.rows[index], level);
+      this.rows[index] = max(this.rows[index], level);
     });
     other.polls.forEach((level, poll) =>
-      this.polls.set(poll, Math.max(this.polls.get(poll) ?? UNKNOWN, level)),
+      this.polls.set(poll, max(this.polls.get(poll) ?? UNKNOWN, level)),
     );
     other.standards.forEach((list, probe) => {
       this.standards[probe] ??= list && [...list];
     });
     this.reviewed = [...new Set([...this.reviewed, ...other.reviewed])];
-    this.checkedAt = Math.max(this.checkedAt, other.checkedAt);
+    other.checkedAt.forEach((time, probe) => {
+      this.checkedAt[probe] = max(this.checkedAt[probe] ?? time, time);
+    });
   }
 
-  /** In order of time, from `since` by the logger's clock. */
-  readings(probe: number, certainty: Certainty, since = -Infinity): Reading[] {
+  /** In order of time. */
+  readings(
+    probe: number,
+    certainty: Certainty,
+    {since = -Infinity, withUnfetched = false}: Scope = {},
+  ): Reading[] {
     const now = Date.now();
     const least = certainty === 'possible' ? POSSIBLE : SURE;
     const until =
@@ -84,8 +99,8 @@ export class Knowledge {
       if (
         reading &&
         (this.rows[index] >= least ||
-          (certainty === 'produced' &&
-            !polls.some(({time}) => Math.abs(time - stamp) <= WATCHED_MS)))
+          (withUnfetched &&
+            !polls.some(({time}) => abs(time - stamp) <= WATCHED_MS)))
       ) {
         readings.push(reading);
       }

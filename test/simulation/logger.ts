@@ -23,6 +23,9 @@ export interface Row {
   line: string;
 }
 
+// In Jest, each look at a global is slow.
+const {PI, abs, ceil, floor, max, min, round, sin} = Math;
+
 const CYCLE_MS = 47 * MINUTE;
 const WARMING_MS = 40 * MINUTE;
 
@@ -30,9 +33,8 @@ function effectOf({start, end, by, recoveryMs}: Upset, time: number) {
   if (time <= start || time >= end + recoveryMs) {
     return 0;
   }
-  const reached =
-    (Math.min(time, end) - start) / Math.min(end - start, WARMING_MS);
-  return by * Math.min(1, reached) * (1 - Math.max(0, time - end) / recoveryMs);
+  const reached = (min(time, end) - start) / min(end - start, WARMING_MS);
+  return by * min(1, reached) * (1 - max(0, time - end) / recoveryMs);
 }
 
 function valueAt(probe: Probe, now: number): number | null {
@@ -43,16 +45,14 @@ function valueAt(probe: Probe, now: number): number | null {
   let [warmest, coldest] = [0, 0];
   for (const upset of probe.upsets) {
     const effect = effectOf(upset, time);
-    warmest = Math.max(warmest, effect);
-    coldest = Math.min(coldest, effect);
+    warmest = max(warmest, effect);
+    coldest = min(coldest, effect);
   }
-  const cycle = 0.7 * Math.sin((2 * Math.PI * time) / CYCLE_MS);
-  const noise = 0.08 * Math.sin(Math.floor(time / 1000) ** 2 % 9973);
+  const cycle = 0.7 * sin((2 * PI * time) / CYCLE_MS);
+  const noise = 0.08 * sin(floor(time / 1000) ** 2 % 9973);
   const scale = 10 ** probe.decimals;
   return (
-    Math.round((probe.usual + cycle + noise + warmest + coldest) * scale) /
-      scale +
-    0
+    round((probe.usual + cycle + noise + warmest + coldest) * scale) / scale + 0
   );
 }
 
@@ -66,7 +66,7 @@ function stampText(stamp: number, style: Scenario['stamps']) {
   if (!style.endsWith('Stated')) {
     return wall.replace('T', ' ');
   }
-  const size = new Date(Math.abs(offset)).toISOString().slice(11, 16);
+  const size = new Date(abs(offset)).toISOString().slice(11, 16);
   return wall + (isUtc ? 'Z' : (offset < 0 ? '-' : '+') + size);
 }
 
@@ -78,7 +78,7 @@ export function createLogger(scenario: Scenario) {
   const stampOf = (boot: Boot, time: number) =>
     month.start + boot.aheadMs + (time - month.start) * rate;
   const timeOf = (boot: Boot, stamp: number) =>
-    Math.round(month.start + (stamp - month.start - boot.aheadMs) / rate);
+    round(month.start + (stamp - month.start - boot.aheadMs) / rate);
   const valuesAt = (time: number) => probes.map(probe => valueAt(probe, time));
   const lastBoot = (time: number) =>
     boots.filter(({start}) => start <= time).at(-1)!;
@@ -86,7 +86,7 @@ export function createLogger(scenario: Scenario) {
   function fileFor(stamp: number, date: string, boot: number) {
     const part = {
       daily: `-${date.slice(0, 10)}`,
-      weekly: `-w${Math.floor(stamp / DAY / 7)}`,
+      weekly: `-w${floor(stamp / DAY / 7)}`,
       monthly: `-${date.slice(0, 7)}`,
       never: '',
       ring: '',
@@ -98,8 +98,8 @@ export function createLogger(scenario: Scenario) {
   const rows: Row[] = [];
   boots.forEach((boot, count) => {
     const {intervalMs, phaseMs} = boot;
-    const end = stampOf(boot, Math.min(boot.end, visits.at(-1)!.end));
-    const first = Math.ceil((stampOf(boot, boot.start) - phaseMs) / intervalMs);
+    const end = stampOf(boot, min(boot.end, visits.at(-1)!.end));
+    const first = ceil((stampOf(boot, boot.start) - phaseMs) / intervalMs);
     for (
       let stamp = first * intervalMs + phaseMs;
       stamp < end;
@@ -132,7 +132,7 @@ export function createLogger(scenario: Scenario) {
     const {stamp = NaN, intervalMs = NaN} = rows[index + 1] ?? {};
     if (
       intervalMs > row.intervalMs &&
-      Math.abs((stamp - row.stamp) / intervalMs - 1) <= 0.1
+      abs((stamp - row.stamp) / intervalMs - 1) <= 0.1
     ) {
       row.logged = row.logged.map(
         reading => reading && {...reading, intervalMs},
@@ -174,7 +174,7 @@ export function createLogger(scenario: Scenario) {
       Array.from({length: 121}, (_, minute) =>
         valueAt(probes[probe], time + (minute - 60) * MINUTE),
       ).every(
-        value => value !== null && Math.abs(value - probes[probe].usual) < 2.4,
+        value => value !== null && abs(value - probes[probe].usual) < 2.4,
       ),
     clockAt: (time: number) => stampOf(lastBoot(time), time),
 
@@ -182,7 +182,7 @@ export function createLogger(scenario: Scenario) {
     sampleAt(time: number): Sample {
       const boot = lastBoot(time);
       const {sampleMs} = scenario;
-      const stamp = Math.floor(stampOf(boot, time) / sampleMs) * sampleMs;
+      const stamp = floor(stampOf(boot, time) / sampleMs) * sampleMs;
       return {stamp, values: valuesAt(timeOf(boot, stamp))};
     },
 
@@ -191,7 +191,7 @@ export function createLogger(scenario: Scenario) {
       return cardAt(time).map((file, index, all) => {
         const last = file.at(-1)!;
         const share = index === all.length - 1 ? lastRowWritten : 1;
-        const missing = Math.ceil(last.line.length * (1 - share));
+        const missing = ceil(last.line.length * (1 - share));
         const bytes = bytesFor(file);
         return {
           name: last.file,

@@ -38,6 +38,9 @@ export interface Terms {
   bound: 'least' | 'most';
 }
 
+// In Jest, each look at a global is slow.
+const {max, min} = Math;
+
 const DOUBT_MS = 3 * MINUTE;
 
 function standardAt({standards}: Terms, time: number): Standard {
@@ -68,7 +71,7 @@ function holdsOf(readings: Reading[], {bound}: Terms) {
       if (later.time > time && later.isPoll === isPoll) {
         return later.time;
       }
-      until = bound === 'most' ? Math.max(until, later.time) : until;
+      until = bound === 'most' ? max(until, later.time) : until;
     }
     return until;
   });
@@ -94,10 +97,10 @@ function alarmsOnSide(
     for (; readings[index]?.time === time; index++) {
       const one = readings[index];
       value = beyond(side, one.value, value) > 0 ? one.value : value;
-      coveredUntil = Math.max(coveredUntil, holds[index]);
+      coveredUntil = max(coveredUntil, holds[index]);
       if (!one.isPoll) {
         isRow = true;
-        loggedUntil = Math.max(loggedUntil, holds[index]);
+        loggedUntil = max(loggedUntil, holds[index]);
       }
     }
     const limit = standardAt(terms, time)[side];
@@ -117,9 +120,9 @@ function alarmsOnSide(
     }
 
     excursion ??= {start: time, end: time, peak: value, knownMs: 0};
-    excursion.end = Math.min(
+    excursion.end = min(
       coveredUntil,
-      readings[index]?.time ?? Math.max(terms.now, time + 1),
+      readings[index]?.time ?? max(terms.now, time + 1),
     );
     excursion.knownMs += excursion.end - time;
     excursion.peak =
@@ -173,18 +176,28 @@ export function findAlarms(readings: Reading[], terms: Terms): Alarm[] {
   ];
 }
 
-/** The time that no reading holds for, or only rows that are too far apart to be evidence. */
+/** The time that no reading holds for, or in which the readings are too far apart to be evidence. */
 export function findUnobserved(readings: Reading[], terms: Terms): Span[] {
   const holds = holdsOf(readings, terms);
   const spans: Span[] = [];
-  let coveredUntil = -Infinity;
+  let [heldUntil, observedUntil] = [-Infinity, -Infinity];
   readings.forEach(({time, intervalMs}, index) => {
-    if (intervalMs <= standardAt(terms, time).longestSpacingMs) {
-      if (time > coveredUntil) {
-        spans.push({start: coveredUntil, end: time});
+    const {longestSpacingMs} = standardAt(terms, time);
+    const next = readings[index + 1]?.time;
+    heldUntil = max(heldUntil, holds[index]);
+    const isFrequent = intervalMs <= longestSpacingMs;
+    // Polls are readings too, so they can fill in between the rows of a slow log.
+    const isFilledIn = next <= heldUntil && next - time <= longestSpacingMs;
+    if (isFrequent || isFilledIn) {
+      if (time > observedUntil) {
+        spans.push({start: observedUntil, end: time});
       }
-      coveredUntil = Math.max(coveredUntil, holds[index]);
+      observedUntil = max(
+        observedUntil,
+        isFrequent ? holds[index] : time,
+        isFilledIn ? next : time,
+      );
     }
   });
-  return [...spans, {start: coveredUntil, end: Infinity}];
+  return [...spans, {start: observedUntil, end: Infinity}];
 }

@@ -1,5 +1,5 @@
 /** Holds what one phone says against the oracle. */
-import {Knowledge, type Certainty} from './knowledge';
+import {Knowledge, type Certainty, type Scope} from './knowledge';
 import type {Logger} from './logger';
 import {
   beyond,
@@ -11,6 +11,7 @@ import {
 import {
   DAY,
   HOLD_INTERVALS,
+  isWithin,
   MINUTE,
   OUTGROWS,
   overlapMs,
@@ -76,10 +77,10 @@ export class Referee extends Knowledge {
     return [...this.listed.values()].reduce((sum, count) => sum + count, 0);
   }
 
-  alarms(probe: number, certainty: Certainty, since?: number): Alarm[] {
+  alarms(probe: number, certainty: Certainty, scope?: Scope): Alarm[] {
     const bound = certainty === 'possible' ? 'most' : 'least';
     return findAlarms(
-      this.readings(probe, certainty, since),
+      this.readings(probe, certainty, scope),
       this.terms(probe, bound),
     );
   }
@@ -99,28 +100,33 @@ export class Referee extends Knowledge {
 
   /** Gives a function that says why a period may not be "No alarm", if so. */
   objections(probe: number, since: number) {
-    const from = since - LEAD_MS;
-    const spans = [
-      ...this.alarms(probe, 'produced', from).filter(
+    const scope = {since: since - LEAD_MS};
+    const written = {...scope, withUnfetched: true};
+    const spansOf = (alarms: Alarm[]) =>
+      alarms.flatMap(({kind, excursions}) =>
+        excursions.map(span => ({...span, kind})),
+      );
+    const spans = spansOf([
+      ...this.alarms(probe, 'sure', written).filter(
         ({kind}) => kind !== 'stuck',
       ),
-      ...this.alarms(probe, 'sure', from).filter(({kind}) => kind === 'stuck'),
-    ].flatMap(({kind, excursions}) =>
-      excursions.map(span => ({...span, kind})),
-    );
+      ...this.alarms(probe, 'sure', scope).filter(({kind}) => kind === 'stuck'),
+    ]);
     const unobserved = findUnobserved(
-      this.readings(probe, 'possible', from),
+      this.readings(probe, 'possible', scope),
       this.terms(probe, 'most'),
     );
     return (period: Span) => {
-      const alarm = spans.find(
-        span =>
-          overlapMs(span, period) >
-            (span.kind === 'stuck' ? this.intervalAround(span) : BLUR_MS) ||
-          (span.kind !== 'stuck' &&
-            span.start >= period.start &&
-            span.start < period.end),
-      );
+      const touches = (span: (typeof spans)[number]) =>
+        span.kind === 'stuck'
+          ? overlapMs(span, period) > 0 &&
+            overlapMs(span, period) > this.intervalAround(span)
+          : overlapMs(span, period) > BLUR_MS || isWithin(span.start, period);
+      // A poll that outlived a kill may have ended it before the period.
+      const alarm =
+        spans.some(touches) &&
+        spansOf(this.alarms(probe, 'possible', written)).some(touches) &&
+        spans.find(touches);
       const gap = unobserved.find(span => overlapMs(span, period) > BLUR_MS);
       return alarm
         ? `${alarm.kind} ${spanText(alarm)}`

@@ -179,7 +179,10 @@ export class User {
     world.scenario.probes.forEach((_, probe) => {
       const claim = claims.find(one => one.probe === probe);
       if (claim) {
-        const start = Math.min(claim.start, referee.checkedAt + CLOCK_ERROR_MS);
+        const start = Math.min(
+          claim.start,
+          referee.checkedAt[probe] + CLOCK_ERROR_MS,
+        );
         referee.judgeGreen('row', probe, {
           start: isNews ? start : Math.max(start, claim.end - 6 * HOUR),
           end: claim.end,
@@ -208,7 +211,7 @@ export class User {
         referee.standards[probe] = id
           ? [{from, id, standard: STANDARDS[id]}]
           : [];
-        referee.checkedAt = probe === 0 ? from : referee.checkedAt;
+        referee.checkedAt[probe] = from;
       }
     });
   }
@@ -255,7 +258,7 @@ export class User {
       if (verdict === 'noAlarm') {
         this.referee.judgeGreen('check', probe, {start: since, end: upTo + 1});
       }
-      this.referee.checkedAt = this.world.logger.clockAt(Date.now());
+      this.referee.checkedAt[probe] = this.world.logger.clockAt(Date.now());
     }
   }
 

@@ -6,7 +6,7 @@ import {MAX_LOG_BYTES, readLog} from 'analysis/logs/readLog';
 import type {DateOrder, Log, LogColumn} from 'analysis/logs/types';
 import {blankNoReadings} from 'analysis/noReading';
 import {toSeries, type Series} from 'analysis/series';
-import {knownUnit} from 'analysis/units';
+import {GALLONS, knownUnit} from 'analysis/units';
 import {strings} from 'strings';
 import {runAtOnce} from 'tools/steps';
 import {findZone, isoInZone, localZone} from 'tools/zone';
@@ -117,24 +117,24 @@ export function matchingColumns(
   return matching;
 }
 
-/** Gives a column that states no unit the one from `--unit`, and with it a kind. */
+/** Gives a column that states no unit, or just gallons, the one from `--unit`, and with it a kind. */
 export function withUnit(column: LogColumn, flags: LogFlags): LogColumn {
   if (flags.unit === undefined) {
     return column;
   }
   if (!knownUnit(flags.unit)) {
     throw new Error(
-      `"${flags.unit}" is not a known unit. Give --unit one of C, F, K, %RH, %, mm, cm, m, in, ft, L or m3.`,
+      `"${flags.unit}" is not a known unit. Give --unit one of C, F, K, %RH, %, mm, cm, m, in, ft, L, kL, m3, "US gal" or "imp gal".`,
     );
   }
   const {kind, unit} = quantityOf(
     column.kind === 'other' ? '' : column.kind,
     flags.unit,
   );
-  if (
-    column.unit !== null ||
-    (column.kind !== 'other' && kind !== column.kind)
-  ) {
+  const isOpen =
+    column.unit === null ||
+    (column.unit === 'gal' && GALLONS.some(each => each === unit));
+  if (!isOpen || (column.kind !== 'other' && kind !== column.kind)) {
     return column;
   }
   const values = column.values.slice();
@@ -173,6 +173,11 @@ export function chooseColumn(
     );
   }
   const column = withUnit(choices[0], flags);
+  if (column.unit === null && !column.values.some(Number.isFinite)) {
+    throw new Error(
+      `The column ${listed([column])} has no readings. Choose a file or --series with some.`,
+    );
+  }
   if (column.unit === null) {
     const example =
       kind === 'temperature' ? 'C or --unit F' : 'cm, --unit L or --unit %';

@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import type {Command} from 'commander';
+import {mergePieces} from 'analysis/history/merge';
 import {
   analyseTank,
   type FastFall,
@@ -9,6 +10,7 @@ import {
   type TankReport,
   type TankSetup,
 } from 'analysis/tanks';
+import {gaugeFor} from 'analysis/tanks/gauge';
 import {converter} from 'analysis/units';
 import {runAtOnce} from 'tools/steps';
 import {DAY} from 'tools/time';
@@ -24,6 +26,15 @@ import {
   seriesOf,
 } from '../logInput';
 import {describeTank} from './tankText';
+
+const WAYS_OUT = {
+  needsShape:
+    "is a length. Give --tank a file with the tank's capacityLitres and heightCm, its shape and dims, or a table.",
+  notALevel:
+    'is not a length, a volume or a percentage. Choose another column with --series.',
+  whichGallon:
+    'may be in US or imperial gallons. Add --unit "US gal" or --unit "imp gal".',
+};
 
 async function readSetup(file: string): Promise<TankSetup> {
   const refuse = (cause: string) => new Error(printable(`${file}: ${cause}`));
@@ -44,11 +55,11 @@ async function readSetup(file: string): Promise<TankSetup> {
   }
   // Passing over a misspelt `sensorToBottomCm` would turn the tank upside down.
   const stray = Object.keys(input).find(
-    key => /sensor|outlet|quiet/i.test(key) && !(key in setup.value),
+    key => /sensor|outlet|quiet|count/i.test(key) && !(key in setup.value),
   );
   if (stray) {
     throw refuse(
-      `"${stray}" is not a setting of this tank. Use quietHours or, with a shape or table, sensorToBottomCm and outletCm.`,
+      `"${stray}" is not a setting of this tank. Use quietHours, count or, with a height, sensorToBottomCm and outletCm.`,
     );
   }
   return setup.value;
@@ -138,46 +149,61 @@ function toJson(report: TankReport, zone: Zone) {
   };
 }
 
+/** A file's level column, and its readings. */
+async function openLevels(file: string, setup: TankSetup, flags: LogFlags) {
+  const {log, zone} = await openLog(file, flags);
+  const column = chooseColumn(log, 'level', flags);
+  const {unit} = column;
+  const refuse = (cause: string) =>
+    new Error(printable(`${file}: "${column.name}" (${unit}) ${cause}`));
+  const gauge = gaugeFor(setup, unit);
+  if (!gauge.ok) {
+    throw refuse(WAYS_OUT[gauge.failure]);
+  }
+  if (
+    /distance/i.test(column.name) &&
+    converter(unit, 'cm') &&
+    !('sensorToBottomCm' in setup && setup.sensorToBottomCm)
+  ) {
+    throw refuse(
+      "is a distance, not a depth. Add sensorToBottomCm to the tank's file.",
+    );
+  }
+  return {series: seriesOf(log, column), unit, zone, refuse};
+}
+
+async function run(files: string[], flags: LogFlags & {tank?: string}) {
+  const setup =
+    flags.tank === undefined ? NO_SETUP : await readSetup(flags.tank);
+  const inputs = [];
+  for (const file of files) {
+    inputs.push(await openLevels(file, setup, flags));
+  }
+  const [{unit, zone}] = inputs;
+  const pieces = inputs.map(({series, unit: own, refuse}) => {
+    const convert = converter(own, unit);
+    if (!convert) {
+      throw refuse(
+        `cannot be joined with the first file's ${unit}. Choose like columns with --series, or give the files one at a time.`,
+      );
+    }
+    return {...series, values: series.values.map(convert)};
+  });
+  const series = runAtOnce(mergePieces(pieces));
+  const report = runAtOnce(analyseTank(series, {setup, unit, zone}));
+  if (flags.json) {
+    printJson(toJson(report, zone));
+  } else {
+    console.log(describeTank(report, zone));
+  }
+}
+
 export function addTank(program: Command): void {
-  addLogCommand(program, 'tank')
-    .description('work out volume, use, refills and leaks from a log of levels')
+  addLogCommand(program, 'tank', '<files...>')
+    .description("work out volume, use, refills and leaks from one tank's logs")
     .option(
       '--tank <file>',
-      "the tank's shape and size, as JSON; not needed for % or litres",
+      "the tank's shape and size, as JSON; not needed for % or a volume",
     )
-    .action(async (file: string, flags: LogFlags & {tank?: string}) => {
-      const setup =
-        flags.tank === undefined ? NO_SETUP : await readSetup(flags.tank);
-      const {log, zone} = await openLog(file, flags);
-      const column = chooseColumn(log, 'level', flags);
-      const report = runAtOnce(
-        analyseTank(seriesOf(log, column), {setup, unit: column.unit, zone}),
-      );
-      const name = printable(`"${column.name}" (${column.unit})`);
-      const failure = report.contents.ok ? undefined : report.contents.failure;
-      if (failure === 'needsShape') {
-        throw new Error(
-          `${name} is a length. Give --tank a file with the tank's shape and dims, or a table.`,
-        );
-      }
-      if (failure === 'notALevel') {
-        throw new Error(
-          `${name} is not a length, a volume or a percentage. Choose another column with --series.`,
-        );
-      }
-      if (
-        /distance/i.test(column.name) &&
-        converter(column.unit, 'cm') &&
-        !('sensorToBottomCm' in setup && setup.sensorToBottomCm)
-      ) {
-        throw new Error(
-          `${name} is a distance, not a depth. Add sensorToBottomCm to the tank's file.`,
-        );
-      }
-      if (flags.json) {
-        printJson(toJson(report, zone));
-      } else {
-        console.log(describeTank(report, zone));
-      }
-    });
+    .action(run);
 }

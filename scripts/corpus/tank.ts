@@ -5,6 +5,7 @@ import {runAtOnce} from 'tools/steps';
 import {DAY} from 'tools/time';
 import {isoInZone} from 'tools/zone';
 import {chooseColumn, openLog, seriesOf} from '../../cli/logInput';
+import {check} from './check';
 
 const FILE = 'thingspeak-tank-offsets.csv';
 const FLAGS = {series: 'field2', unit: 'L', zone: 'Europe/Brussels'};
@@ -17,13 +18,6 @@ const between = (from: string, to: string) => ({
   start: Date.parse(`${from}T00:00+02:00`),
   end: Date.parse(`${to}T00:00+02:00`) + DAY,
 });
-
-function check(claim: string, holds: boolean): void {
-  console.log(`${holds ? 'ok  ' : 'FAIL'} ${claim}`);
-  if (!holds) {
-    process.exitCode = 1;
-  }
-}
 
 async function main(folder?: string): Promise<void> {
   if (!folder) {

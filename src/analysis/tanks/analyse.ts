@@ -17,9 +17,9 @@ import {studyNights} from './nights';
 import {WEEK} from './noise';
 import {clamp} from './numbers';
 import {smooth} from './points';
-import {measureInflows, pumpedADay} from './refills';
+import {measureInflows, pumpedADay, refillsAmong} from './refills';
 import {quietSpan} from './setup';
-import {REFILL_SHARE, STANDS_FOR} from './trace';
+import {STANDS_FOR} from './trace';
 import type {Contents, Figure, Missing, TankReport, Use} from './types';
 import {findUnsteady, isUnsteadyWeek} from './unsteady';
 
@@ -110,18 +110,31 @@ export function* analyseTank(
 
   const smoothed = yield* smooth(trace);
   const unsteady = findUnsteady(trace, smoothed.points);
-  const rises = yield* findRises(smoothed);
+  const {rises, swings} = yield* findRises(smoothed);
   const balance = yield* balanceOf(smoothed, rises, unsteady, gauge, trace);
   const demand = yield* learnDemandClock(balance, zone);
   const totals = yield* totalsOf(balance, demand);
   const inflows = measureInflows(balance, totals, gauge, trace);
   const {usedIn, days} = yield* measureUse(
-    {balance, demand, totals, inflows, limits: smoothed.limits, unsteady},
+    {
+      balance,
+      demand,
+      totals,
+      inflows,
+      limits: smoothed.limits,
+      unsteady,
+      doubtSince: trace.doubtSince,
+    },
     gauge,
     zone,
   );
   const quiet = quietSpan(setup.quietHours);
-  const nights = studyNights(smoothed, balance, unsteady, gauge, quiet, zone);
+  const nights = studyNights(
+    {smoothed, balance, swings, unsteady},
+    gauge,
+    quiet,
+    zone,
+  );
   const fastFalls = yield* findFastFalls(balance, trace, unsteady, gauge);
   const {scale, offset, amountAt} = gauge;
   const amounts = yield* believedOf(series, trace, value =>
@@ -131,10 +144,7 @@ export function* analyseTank(
   const first = believed.times[0];
   const last = believed.times[count - 1];
   const lastInRange = inRange.times[inRange.times.length - 1];
-  const leastRefill = amountAt(trace.size) * REFILL_SHARE * 0.999;
-  const refills = inflows.filter(
-    ({start, amount}) => amount >= leastRefill && last - start > STANDS_FOR,
-  );
+  const refills = refillsAmong(inflows, trace, gauge);
   const lastValue = series.values[believed.rows[count - 1]];
   const contents = contentsAt(gauge, lastValue * scale + offset);
   const isUnsteady = isUnsteadyWeek(trace, lastInRange);

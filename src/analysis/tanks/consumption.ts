@@ -4,7 +4,7 @@ import type {Steps} from 'tools/steps';
 import {DAY} from 'tools/time';
 import {daysOf} from 'tools/zone';
 import type {Period, Zone} from 'types';
-import {type Balance, DRAWING, EMPTY, FILLING, FULL} from './balance';
+import {type Balance, DRAWING, EMPTY, FULL} from './balance';
 import type {DemandClock} from './dailyPattern';
 import type {Gauge} from './gauge';
 import {WEEK} from './noise';
@@ -33,7 +33,7 @@ export interface Totals {
 
 /** An inflow hides the use of its hours, which is taken to be that of the week around it. */
 export function* totalsOf(
-  {times, states, used}: Balance,
+  {times, states, used, rises}: Balance,
   {clock}: DemandClock,
 ): Steps<Totals> {
   const count = times.length;
@@ -49,20 +49,18 @@ export function* totalsOf(
       yield 0.87;
     }
   }
-  for (let at = 1, total = 0, rate = 0; at < count; at++) {
-    if (states[at] === FILLING) {
-      if (states[at - 1] !== FILLING) {
-        const from = Math.min(at - 1, indexFrom(times, times[at] - WEEK / 2));
-        const to = indexFrom(times, times[at] + WEEK / 2) - 1;
-        const days = seen[to] - seen[from];
-        rate = (used[to] - used[from]) / Math.max(days, SHORTEST_HISTORY / DAY);
-      }
-      total += rate * (clock[at] - clock[at - 1]);
+  for (const {from, to} of rises) {
+    const first = indexFrom(times, times[from.at] - WEEK / 2);
+    const last = indexFrom(times, times[from.at] + WEEK / 2) - 1;
+    const days = Math.max(seen[last] - seen[first], SHORTEST_HISTORY / DAY);
+    const rate = (used[last] - used[first]) / days;
+    for (let at = from.at + 1; at <= to.at; at++) {
+      hidden[at] = rate * (clock[at] - clock[at - 1]);
     }
-    hidden[at] = total;
-    if (at % BATCH === 0) {
-      yield 0.88;
-    }
+  }
+  yield 0.88;
+  for (let at = 1; at < count; at++) {
+    hidden[at] += hidden[at - 1];
   }
   return {seen, empty, hidden};
 }
@@ -74,24 +72,26 @@ interface History {
   inflows: Inflow[];
   limits: Float64Array;
   unsteady: Period[];
+  doubtSince: number;
 }
 
 /** Use is what the level was seen to fall, and what inflows are thought to have hidden. */
 export function* measureUse(
-  {balance, demand, totals, inflows, limits, unsteady}: History,
+  {balance, demand, totals, inflows, limits, unsteady, doubtSince}: History,
   {amountAt}: Gauge,
   zone: Zone,
 ): Steps<{usedIn(period: Period): Figure<Use>; days: DayUse[]}> {
   const {times, levels, used} = balance;
   const first = times[0];
   const last = times[times.length - 1];
+  const sureUntil = times[Math.max(0, indexFrom(times, doubtSince + 1) - 1)];
   const inflowEnds = inflows.map(inflow => inflow.end);
   const inflowsIn = ({start, end}: Period) =>
     inflows.slice(indexFrom(inflowEnds, start), indexFrom(inflowEnds, end));
 
   function measure(period: Period): Figure<Use> {
     const start = Math.max(period.start, first);
-    const end = Math.min(period.end, last);
+    const end = Math.min(period.end, last, Math.max(start, sureUntil));
     if (end <= start) {
       return fail(end < start ? 'noReadings' : 'tooShort');
     }

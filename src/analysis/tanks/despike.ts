@@ -10,7 +10,6 @@ const SPIKE_SIGMAS = 4;
 /** As shares of the tank. */
 const LEAST_SPIKE = 0.005;
 const LEAST_END_SPIKE = 0.02;
-const LARGEST_DRAW = 0.08;
 
 function medianOfFive(levels: Float64Array, first: number): number {
   const a = levels[first];
@@ -82,16 +81,34 @@ function cornerAt(
   {fallRate}: Noise,
   size: number,
 ): number {
-  if (at < 3 || at + 3 >= levels.length) {
+  if (at < 3 || at + 4 >= levels.length) {
     return 0;
   }
   const middleOfThree = (first: number) => {
     const [a, b] = [levels[first], levels[first + 1]];
     return clamp(levels[first + 2], Math.min(a, b), Math.max(a, b));
   };
-  const move = middleOfThree(at + 1) - middleOfThree(at - 3);
+  const before = middleOfThree(at - 3);
+  const move = Math.max(
+    Math.abs(middleOfThree(at + 1) - before),
+    middleOfThree(at + 2) - before,
+  );
   const busy = (fallRate * BUSY * (times[at + 2] - times[at - 2])) / 2;
-  return Math.min(Math.abs(move), size * LARGEST_DRAW + busy);
+  return Math.min(move, size * WILD + busy);
+}
+
+/** Among sparse readings: how far one lies outside its two neighbours, if they fall as usual. */
+function offNeighbours(
+  {times, levels}: Readings,
+  at: number,
+  {fallRate, sigma}: Noise,
+): number {
+  const [before, after] = [levels[at - 1], levels[at + 1]];
+  const usual = fallRate * (times[at + 1] - times[at - 1]);
+  const fall = before - after;
+  return fall >= usual / 2 - sigma && fall <= usual * 2 + sigma
+    ? Math.max(0, levels[at] - before, after - levels[at])
+    : 0;
 }
 
 /** Adds the spikes of a batch to `spikes` by index, and the worst of them to `wildTimes`. */
@@ -118,7 +135,9 @@ export function findSpikes(
     if (!wasNear || !isNear) {
       const first = neighboursOf(times, at);
       const off = first < 0 ? 0 : offMedian(readings, at, first);
-      if (off > near && off > cornerAt(readings, at, noise, size)) {
+      if (first < 0 && offNeighbours(readings, at, noise) > endLimit) {
+        spikes.push(at);
+      } else if (off > near && off > cornerAt(readings, at, noise, size)) {
         if (off > (first === at - 2 ? limit : endLimit)) {
           spikes.push(at);
         }

@@ -20,7 +20,7 @@ const HOURLY_FALL_WITH_NO_HISTORY = 0.15;
 const LEAST_SUDDEN_DROP = 0.15;
 const SUDDEN_DROP_STANDS = 15 * MINUTE;
 /** An open tap may take little more than a busy evening does, but it never pauses. */
-const STEADY = {hours: 5, leastFall: 0.1, timesUsual: 1.5};
+const STEADY = {hours: 5, leastFall: 0.1, timesUsual: 1.5, evenness: 0.45};
 
 const dayOf = (time: number) => Math.floor(time / DAY);
 
@@ -97,6 +97,7 @@ function fallRules({times, used}: Balance, capacity: number) {
     const day = dayOf(end - steadyWindow);
     return (
       fall * STEADY.hours >= capacity * STEADY.leastFall &&
+      fall * STEADY.hours >= wholeFall(end) * STEADY.evenness &&
       fall >= usualHour(day) * TIMES_USUAL &&
       wholeFall(end) >= usualWhole(day) * STEADY.timesUsual
     );
@@ -141,19 +142,28 @@ export function* findFastFalls(
   const drops: FastFall[] = [];
   for (let at = Math.max(1, indexFrom(times, since)); at < times.length; at++) {
     const end = times[at];
-    const window = windowOfFall(end);
-    const open = lasting[lasting.length - 1];
-    if (window && open && end - window <= open.end) {
-      open.end = end;
-    } else if (window) {
-      lasting.push({start: Math.max(times[0], end - window), end});
-    }
     const fall = used[at] - used[at - 1];
     if (isSudden(fall, {start: times[at - 1], end})) {
-      const step = largestStep(believed, times[at - 1], end);
-      if (last - step.end >= SUDDEN_DROP_STANDS) {
-        const ongoing = last - step.end < STANDS_FOR;
-        drops.push({...fallOf(step, fall), sudden: true, ongoing});
+      drops.push({
+        ...fallOf(largestStep(believed, times[at - 1], end), fall),
+        sudden: true,
+      });
+    }
+    const window = windowOfFall(end);
+    const drop = drops[drops.length - 1];
+    const open = lasting[lasting.length - 1];
+    // Between readings far apart, one drop looks like a fall that lasts.
+    if (
+      window &&
+      !(
+        drop?.end > end - window &&
+        drop.amount >= fallIn(end - window, end) * 0.8
+      )
+    ) {
+      if (open && end - window <= open.end) {
+        open.end = end;
+      } else {
+        lasting.push({start: Math.max(times[0], end - window), end});
       }
     }
     if (at % 128 === 0) {
@@ -165,22 +175,13 @@ export function* findFastFalls(
     ...fallOf(period, fallIn(period.start, period.end)),
     ongoing: last - period.end < WINDOWS[0],
   }));
-  // A burst may begin with a sudden drop, and is one fall all the same.
   for (const drop of drops) {
-    const same = falls.find(
-      ({start, end}) => start <= drop.end && drop.start <= end,
-    );
-    if (!same) {
-      falls.push(drop);
-    } else if (same.sudden) {
-      Object.assign(
-        same,
-        fallOf({...same, end: drop.end}, same.amount + drop.amount),
-        {
-          sudden: true,
-          ongoing: drop.ongoing,
-        },
-      );
+    // A burst may begin with a sudden drop, and is one fall all the same.
+    if (
+      last - drop.end >= SUDDEN_DROP_STANDS &&
+      !falls.some(({start, end}) => start <= drop.end && drop.start <= end)
+    ) {
+      falls.push({...drop, ongoing: last - drop.end < STANDS_FOR});
     }
   }
   for (const {start, first, end, before, level} of echoes) {

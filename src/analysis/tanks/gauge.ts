@@ -1,5 +1,6 @@
 import {converter} from 'analysis/units';
 import {fail, ok} from 'tools/result';
+import type {Result} from 'types';
 import {clamp} from './numbers';
 import {countOf, geometryOf, type TankSetup} from './setup';
 import {levelHolding} from './shapes';
@@ -39,7 +40,10 @@ export const fullAmountOf = (setup: TankSetup, unit: AmountUnit) =>
   unit === '%' ? 100 : capacityOf(setup);
 
 /** For readings in a length, a volume or `%`, spelled as in `analysis/units`. */
-export function gaugeFor(setup: TankSetup, unit: string): Figure<Gauge> {
+export function gaugeFor(
+  setup: TankSetup,
+  unit: string,
+): Result<Gauge, 'needsShape' | 'notALevel' | 'whichGallon'> {
   const geometry = geometryOf(setup);
   const outletCm = ('outletCm' in setup && setup.outletCm) || 0;
   const toCm = converter(unit, 'cm');

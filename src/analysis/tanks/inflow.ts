@@ -7,12 +7,12 @@ import {BATCH, REFILL_SHARE, STANDS_FOR} from './trace';
 /** Rain that pauses for longer than this is two inflows. */
 const RAIN_PAUSE = 12 * HOUR;
 /** The same for a truck or a pump, which adds at least this share of the tank in an hour. */
-const POURING_PAUSE = 2 * HOUR;
+const POURING_PAUSE = HOUR;
 const POURED_AN_HOUR = 0.045;
 /** A level is averaged over at most this long beside a rise. */
 const LONGEST_REST = 1.5 * HOUR;
 /** A swing recurs within these hours of its time, on enough of the days around it. */
-const SWING = {within: 4 * HOUR, days: 3, fewest: 2};
+const SWING = {within: 4 * HOUR, days: 3, fewest: 3};
 /** As shares of the tank: a swing is small, or at least slow. */
 const SMALL_SWING = 0.025;
 const SWING_AN_HOUR = 0.015;
@@ -20,6 +20,8 @@ const SWING_AN_HOUR = 0.015;
 /** A point beside a rise, the level there, and that level's standard error. */
 export interface Edge {
   at: number;
+  /** That of its reading nearest to the rise. */
+  time: number;
   level: number;
   error: number;
 }
@@ -71,7 +73,7 @@ function peakAfter(
 
 /** The level at a point, with those beyond it in which the water stood still. */
 function restingAt({points}: Smoothed, at: number, outward: 1 | -1): Edge {
-  const {time, noise} = points[at];
+  const {time, first, last, noise} = points[at];
   let {level, weight} = points[at];
   for (let next = at + outward; points[next]; next += outward) {
     const point = points[next];
@@ -87,7 +89,7 @@ function restingAt({points}: Smoothed, at: number, outward: 1 | -1): Edge {
   }
   // Rounding does not average out.
   const error = Math.max(noise.sigma / Math.sqrt(weight), noise.step * 0.3);
-  return {at, level, error};
+  return {at, time: outward > 0 ? first : last, level, error};
 }
 
 /**
@@ -101,8 +103,19 @@ function edgeOf(
   bound: number,
   outward: 1 | -1,
 ): Edge {
-  const {points, means, limits} = smoothed;
-  const close = Math.min(limits[extreme] / 2, points[extreme].noise.sigma * 2);
+  const {points, means, limits, size} = smoothed;
+  // A slow rise passes through the noise slowly, so it is followed further out.
+  const isSteep =
+    points[inside].level * outward - points[inside - outward].level * outward >
+    limits[inside];
+  const isLarge =
+    Math.abs(means[extreme] - means[inside]) > (size * SMALL_SWING) / 2;
+  const close = isSteep
+    ? limits[extreme] * 0.75
+    : Math.min(
+        limits[extreme] / 2,
+        isLarge ? points[extreme].noise.sigma : Infinity,
+      );
   const heightAt = (at: number) => points[at].level * outward;
   // On a busy tank the hourly means cut the corner; the points themselves show it.
   let top = means[extreme] * outward;
@@ -126,9 +139,22 @@ function edgeOf(
 
 /**
  * Warmth changes what a sensor reads, so the level seems to rise a little at
- * about the same time each day. Rain keeps no such hours.
+ * about the same time each day. Rain keeps no such hours. A small rise that
+ * leaves the level where it was the day before is a swing too.
  */
-function withoutSwings(rises: Rise[], {points, size}: Smoothed): Rise[] {
+function findSwings(rises: Rise[], {points, means, size}: Smoothed): Set<Rise> {
+  /** The change over the day around a rise. */
+  function lasting({from, to}: Rise): number {
+    let [first, last] = [from.at, to.at];
+    while (points[first - 1]?.time >= points[from.at].time - DAY / 2) {
+      first--;
+    }
+    while (points[last + 1]?.time <= points[to.at].time + DAY / 2) {
+      last++;
+    }
+    return means[last] - means[first];
+  }
+
   const small = rises.flatMap(rise => {
     const [start, end] = [points[rise.from.at].time, points[rise.to.at].time];
     const share = (rise.to.level - rise.from.level) / size;
@@ -147,15 +173,21 @@ function withoutSwings(rises: Rise[], {points, size}: Smoothed): Rise[] {
       others += Number(risesAround(time - days * DAY));
       others += Number(risesAround(time + days * DAY));
     }
-    if (others >= SWING.fewest) {
+    const gain = rise.to.level - rise.from.level;
+    if (
+      others >= SWING.fewest ||
+      (gain < size * SMALL_SWING && Math.abs(lasting(rise)) < gain / 2)
+    ) {
       swings.add(rise);
     }
   }
-  return rises.filter(rise => !swings.has(rise));
+  return swings;
 }
 
-/** Every rise above the noise that lasts, however slow. */
-export function* findRises(smoothed: Smoothed): Steps<Rise[]> {
+/** Every rise above the noise that lasts, however slow, with the daily swings set apart. */
+export function* findRises(
+  smoothed: Smoothed,
+): Steps<{rises: Rise[]; swings: Rise[]}> {
   const {means, limits} = smoothed;
   const last = means.length - 1;
   const rises: Rise[] = [];
@@ -183,5 +215,6 @@ export function* findRises(smoothed: Smoothed): Steps<Rise[]> {
       yield 0.7;
     }
   }
-  return withoutSwings(rises, smoothed);
+  const swings = findSwings(rises, smoothed);
+  return {rises: rises.filter(rise => !swings.has(rise)), swings: [...swings]};
 }

@@ -169,13 +169,14 @@ export function* traceLevel(
     inRange,
     spikes.map(at => ({from: at, to: at + 1})),
   );
-  const echoes = yield* findEchoes(sound, batchesOf(sound), size);
+  const {echoes, doubtSince} = yield* findEchoes(sound, batchesOf(sound), size);
   return {
     inRange,
     believed: yield* without(sound, echoes),
     size,
     wildTimes: withoutBias(wildTimes, series),
     echoes,
+    doubtSince,
     spikeCount: spikes.length,
     batchesOf,
     shiftAt,

@@ -5,8 +5,10 @@ import type {Period, Zone} from 'types';
 import type {TracePoint} from './trace';
 import type {Gauge} from './gauge';
 import {DRAWING, type Balance} from './balance';
+import type {Rise} from './inflow';
+import {WEEK} from './noise';
 import type {Smoothed} from './points';
-import {mean, overlap} from './numbers';
+import {mean, overlap, quantile} from './numbers';
 import type {Night, NightFit} from './types';
 
 const NIGHTS = 21;
@@ -40,6 +42,8 @@ function fitNight(
   {start, end}: Period,
   {amountAt, depthAt}: Gauge,
   size: number,
+  /** How far the reading rises with each day's warmth, and so falls as it cools. */
+  swing: number,
 ): NightFit {
   const shares = points.map(({time}) => (time - start) / (end - start));
   const middle = mean(shares);
@@ -59,9 +63,9 @@ function fitNight(
   const nudge = size / 1000;
   const slope = (curve: (of: number) => number) =>
     (curve(level + nudge) - curve(level - nudge)) / (2 * nudge);
-  const leastFall = depthAt
-    ? LEAST_FALL_CM / slope(depthAt)
-    : size * LEAST_FALL_SHARE;
+  const leastFall =
+    (depthAt ? LEAST_FALL_CM / slope(depthAt) : size * LEAST_FALL_SHARE) +
+    swing / 2;
   const hourly = (slope(amountAt) * HOUR) / (end - start);
 
   const isFalling = fall >= leastFall * 0.999 && fall >= 2 * error;
@@ -77,11 +81,21 @@ function fitNight(
   };
 }
 
+interface History {
+  smoothed: Smoothed;
+  balance: Balance;
+  swings: Rise[];
+  unsteady: Period[];
+}
+
 /** What each of the last nights showed in its quiet hours, oldest first. */
 export function studyNights(
-  {points, size}: Smoothed,
-  {times, states}: Balance,
-  unsteady: Period[],
+  {
+    smoothed: {points, size},
+    balance: {times, states},
+    swings,
+    unsteady,
+  }: History,
   gauge: Gauge,
   quiet: {start: number; length: number},
   zone: Zone,
@@ -98,8 +112,17 @@ export function studyNights(
     ) {
       return {...night, verdict: 'uncovered'};
     }
+    const swing = quantile(
+      swings
+        .filter(each => Math.abs(times[each.to.at] - night.start) < WEEK)
+        .map(each => each.to.level - each.from.level),
+      0.5,
+    );
     return states.subarray(from + 1, to).every(state => state === DRAWING)
-      ? {...night, ...fitNight(points.slice(from, to), night, gauge, size)}
+      ? {
+          ...night,
+          ...fitNight(points.slice(from, to), night, gauge, size, swing),
+        }
       : {...night, verdict: 'notDrawing'};
   }
 

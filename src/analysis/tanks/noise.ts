@@ -35,12 +35,20 @@ export interface Noise {
   fallRate: number;
 }
 
-/** The median fall over some hours, which refills and echoes hardly move. */
-function usualFallRate({times, levels}: Readings, first: number, last: number) {
+/** The median fall over some hours without inflow, which echoes hardly move. */
+function usualFallRate(
+  {times, levels}: Readings,
+  first: number,
+  last: number,
+  size: number,
+) {
   const rates: number[] = [];
   for (let at = first - 1, next; at < last; at = next) {
     next = Math.min(last, indexFrom(times, times[at] + FALL_SPAN));
-    rates.push((levels[at] - levels[next]) / (times[next] - times[at]));
+    const fall = levels[at] - levels[next];
+    if (fall > -size * FINE_STEP) {
+      rates.push(fall / (times[next] - times[at]));
+    }
   }
   return rates.length < 3 ? 0 : Math.max(0, quantile(rates, 0.5));
 }
@@ -100,6 +108,6 @@ export function noiseOfWeek(
   return {
     sigma: Math.max(sigma, step * 0.4),
     step,
-    fallRate: usualFallRate(readings, first, last),
+    fallRate: usualFallRate(readings, first, last, size),
   };
 }

@@ -1,7 +1,7 @@
 import type {Steps} from 'tools/steps';
 import {MINUTE} from 'tools/time';
-import {leastJump} from './echoes';
 import type {Readings} from './noise';
+import {leastJump} from './stretches';
 import {
   type Batch,
   BATCH,
@@ -51,7 +51,14 @@ function addPoints(
       levelSum += level;
     }
     const time = timeSum ? start + Math.round(timeSum / weight) : start;
-    points.push({time, level: levelSum / weight, weight, noise});
+    points.push({
+      time,
+      first: start,
+      last: times[at - 1],
+      level: levelSum / weight,
+      weight,
+      noise,
+    });
   }
 }
 
@@ -90,7 +97,7 @@ function smoothFrom(from: number, {points, means, limits, size}: Smoothed) {
       limitWeight = weight;
       limitNoise = noise;
       // Real noise drifts, so averaging is trusted to remove only part of it.
-      const spread = noise.sigma * (2 + 2.5 / Math.sqrt(weight));
+      const spread = noise.sigma * (1 + 2.5 / Math.sqrt(weight));
       limit = Math.max(spread, noise.step * 1.25, size * LEAST_RISE);
     }
     means[at] = sum / weight;

@@ -63,6 +63,14 @@ describe.each(SENSORS)('readings %s', (_, sensor) => {
 });
 
 describe.each(SEEDS)('seed %d', seed => {
+  test('echoes for hours leave the use and the refills true', () => {
+    const {truth, report} = run(seed, {echoes: 3});
+    const {perDay} = valueOf(report.usedIn({start: 0, end: Infinity}));
+    expect(Math.abs(perDay / truth.usedPerDay - 1)).toBeLessThan(0.05);
+    expect(report.refills).toHaveLength(truth.inflows.length);
+    expect(report.unsteadyPeriods).toEqual([]);
+  });
+
   test('a leak shows with its rate and its nights', () => {
     const {report} = run(seed, {leak: () => 5});
     const {possible, detectablePerHour} = valueOf(report.leak);

@@ -29,6 +29,9 @@ export interface Batch {
 /** The mean of the believable readings in a few minutes. */
 export interface TracePoint {
   time: number;
+  /** The times of its first and last readings. */
+  first: number;
+  last: number;
   level: number;
   /** How many readings it stands for. */
   weight: number;
@@ -54,6 +57,8 @@ export interface Trace {
   /** The times of readings that lie far from their neighbours' median. */
   wildTimes: number[];
   echoes: Echo[];
+  /** The level after this time stands, but may yet prove an echo, so it gives no use or refill. */
+  doubtSince: number;
   spikeCount: number;
   /** The noise of each week, for some of these readings. */
   batchesOf(readings: Readings): Batch[];

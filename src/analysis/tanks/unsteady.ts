@@ -2,13 +2,13 @@ import {indexFrom} from 'analysis/series';
 import {DAY} from 'tools/time';
 import type {Period} from 'types';
 import {overlap} from './numbers';
-import {type Trace, type TracePoint, WILD} from './trace';
+import {STANDS_FOR, type Trace, type TracePoint, WILD} from './trace';
 import {WEEK} from './noise';
 
 const WILD_SHARE = 0.05;
 /** A few spikes among a few readings do not make a faulty sensor. */
 const FEWEST_WILD = 4;
-const ECHO_SHARE = 0.4;
+const ECHO_SHARE = 0.3;
 const MARGIN = DAY;
 
 /** The indexes, from and up to, of the times in the week that ends at `end`. */
@@ -23,7 +23,10 @@ function hasManySpikes({inRange, wildTimes}: Trace, end: number): boolean {
   return wild >= FEWEST_WILD && wild > readings * WILD_SHARE;
 }
 
-/** The echoes of a week in which the sensor rested on them so long that they may be the true level. */
+/**
+ * The echoes of a week in which they cannot be told from the level: they took
+ * much of its time, or the same readings were taken now for one and now for the other.
+ */
 function doubtfulEchoes({echoes, size}: Trace, end: number): Period[] {
   const week = {start: end - WEEK, end};
   const far = echoes.filter(
@@ -32,7 +35,17 @@ function doubtfulEchoes({echoes, size}: Trace, end: number): Period[] {
       echo.start < end &&
       Math.abs(echo.level - echo.before) > size * WILD,
   );
-  return far.length >= FEWEST_WILD && overlap(week, far) > WEEK * ECHO_SHARE
+  const isNear = (a: number, b: number) => Math.abs(a - b) < size * WILD;
+  const mirrored = far.filter(
+    one =>
+      one.end - one.first >= STANDS_FOR &&
+      far.some(
+        other =>
+          isNear(one.level, other.before) && isNear(one.before, other.level),
+      ),
+  );
+  return mirrored.length >= FEWEST_WILD ||
+    (far.length >= FEWEST_WILD && overlap(week, far) > WEEK * ECHO_SHARE)
     ? far
     : [];
 }
@@ -66,16 +79,22 @@ function faultIn(
   {drops, all}: ReturnType<typeof findJumps>,
   end: number,
 ): Period {
-  const {
-    inRange: {times},
-    wildTimes,
-  } = trace;
-  const wild = hasManySpikes(trace, end)
-    ? wildTimes.slice(...inWeek(wildTimes, end))
-    : doubtfulEchoes(trace, end).flatMap(echo => [echo.start, echo.end]);
-  const start = drops.slice(...inWeek(drops, wild[0]))[0] ?? wild[0];
-  const lastJump = all.slice(...inWeek(all, end)).pop() ?? start;
-  const until = Math.max(wild[wild.length - 1], lastJump);
+  const {times} = trace.inRange;
+  const echoes = doubtfulEchoes(trace, end);
+  let start = echoes[0]?.start ?? Infinity;
+  let until = echoes[echoes.length - 1]?.end ?? -Infinity;
+  if (hasManySpikes(trace, end)) {
+    const wild = trace.wildTimes.slice(...inWeek(trace.wildTimes, end));
+    start = Math.min(
+      start,
+      drops.slice(...inWeek(drops, wild[0]))[0] ?? wild[0],
+    );
+    until = Math.max(
+      until,
+      wild[wild.length - 1],
+      all.slice(...inWeek(all, end)).pop() ?? start,
+    );
+  }
   // Out to a reading on either side, so that a gap beside the fault is in it.
   const before = indexFrom(times, start - MARGIN + 1) - 1;
   const after = indexFrom(times, until + MARGIN);

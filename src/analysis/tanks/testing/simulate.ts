@@ -1,5 +1,6 @@
 import {type Series, toSeries} from 'analysis/series';
 import {DAY, HOUR, MINUTE} from 'tools/time';
+import type {Period} from 'types';
 import {seededRandom} from '../../../../bench/harness/measure';
 import type {Inflow, TankSetup} from '..';
 
@@ -56,6 +57,8 @@ interface Simulated {
   inflows: Pouring[];
   litresAtEnd: number;
   offsets: {from: number; offset: number}[];
+  /** When the readings did not show the water: gaps and echoes. */
+  blind: Period[];
 }
 
 const DAY_MINUTES = DAY / MINUTE;
@@ -79,6 +82,10 @@ function sensorFaults(seed: number, given: typeof USUAL) {
   const weather = Array.from({length: given.days + 2}, () => between(0.4, 1));
   const calibratedAt = Math.round(between(0.5, 0.95) * minutes);
   return {
+    echoes: echoes.map(({first, last}) => ({
+      start: START + first * MINUTE,
+      end: START + last * MINUTE,
+    })),
     offsets: given.offsetCm
       ? [{from: START + calibratedAt * MINUTE, offset: given.offsetCm}]
       : [],
@@ -208,5 +215,12 @@ export function simulateTank(seed: number, scenario: Scenario = {}): Simulated {
     inflows,
     litresAtEnd: litres,
     offsets: sensor.offsets,
+    blind: [
+      ...sensor.echoes,
+      ...gaps.map(([first, last]) => ({
+        start: START + first * MINUTE,
+        end: START + last * MINUTE,
+      })),
+    ],
   };
 }

@@ -81,6 +81,8 @@ export interface Catalog {
   source: string;
   folder: string;
   files: Map<string, LogFile>;
+  /** The hashes that have had each name, and each time of a first reading. */
+  index: Map<string | number, Set<string>>;
   fetched: Map<string, Fetched>;
   /** The number of changes since it was saved. */
   unsaved: number;
@@ -145,6 +147,19 @@ export const byPrecedence = (a: LogFile, b: LogFile) =>
 export const filesInOrder = ({files}: Catalog) =>
   [...files.values()].sort(byPrecedence);
 
+function addFile({files, index}: Catalog, file: LogFile) {
+  files.set(file.sha256, file);
+  for (const key of [file.name, spanOf(file).first]) {
+    index.set(key, (index.get(key) ?? new Set<string>()).add(file.sha256));
+  }
+}
+
+/** The files with a name, or with a time of their first reading. */
+export const filesWith = ({files, index}: Catalog, key: string | number) =>
+  [...(index.get(key) ?? [])]
+    .flatMap(sha256 => files.get(sha256) ?? [])
+    .filter(file => file.name === key || spanOf(file).first === key);
+
 /** Changes the list in memory. Whatever `added` names must be on disk. */
 export function replaceFiles(
   catalog: Catalog,
@@ -153,7 +168,7 @@ export function replaceFiles(
   changedFrom = -Infinity,
 ) {
   dropped.forEach(({sha256}) => catalog.files.delete(sha256));
-  added.forEach(file => catalog.files.set(file.sha256, file));
+  added.forEach(file => addFile(catalog, file));
   catalog.dropped.push(...dropped);
   catalog.changedFrom = Math.min(catalog.changedFrom, changedFrom);
   catalog.cache = {recent: new Map()};
@@ -191,6 +206,7 @@ export async function loadCatalog(app: AppContext, source: string) {
     source,
     folder: folderOf(source),
     files: new Map(),
+    index: new Map(),
     fetched: new Map(),
     unsaved: 0,
     dropped: [],
@@ -206,7 +222,7 @@ export async function loadCatalog(app: AppContext, source: string) {
   }
   for (const {source: file, drops, fetched} of damaged ? [] : entries) {
     drops?.forEach(sha256 => catalog.files.delete(sha256));
-    file && catalog.files.set(file.sha256, file);
+    file && addFile(catalog, file);
     fetched && catalog.fetched.set(fetched.name, fetched);
   }
   return catalog;

@@ -9,6 +9,7 @@ import {
   byPrecedence,
   originSchema,
   replaceFiles,
+  filesWith,
   spanOf,
   waitsForDateOrder,
   type Catalog,
@@ -88,11 +89,8 @@ export async function importFile(
     await repair(catalog, known);
   }
   const bytes = await disk.read(path);
-  const [latest] = [...files.values()]
-    .filter(
-      one =>
-        one.name === origin.name && (!one.problem || waitsForDateOrder(one)),
-    )
+  const [latest] = filesWith(catalog, origin.name)
+    .filter(one => !one.problem || waitsForDateOrder(one))
     .sort(byPrecedence)
     .reverse();
   const unparsed = {

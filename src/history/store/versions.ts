@@ -8,6 +8,7 @@ import {columnId} from '../state';
 import {
   byPrecedence,
   bytesPath,
+  filesWith,
   spanOf,
   waitsForDateOrder,
   type Catalog,
@@ -24,24 +25,21 @@ export const beginsWith = async (bytes: Uint8Array, file: LogFile) =>
     (await runInSlices(checksumOfBytes(bytes.subarray(0, file.length))));
 
 /** The files that may be other versions of this one: they overlap it under its name, or begin with it under any. */
-function versionsOf({files}: Catalog, file: LogFile) {
+function versionsOf(catalog: Catalog, file: LogFile) {
   const {first, last} = spanOf(file);
-  const isVersion = (other: LogFile) =>
-    other.name === file.name
-      ? spanOf(other).first <= last && spanOf(other).last >= first
-      : first <= last && other.columns[0]?.first === file.columns[0].first;
-  return [...files.values()]
-    .filter(other => other.sha256 !== file.sha256 && isVersion(other))
+  const related = [file.name, first].flatMap(key => filesWith(catalog, key));
+  return [...new Set(related)]
+    .filter(other => other.sha256 !== file.sha256)
+    .filter(other => spanOf(other).first <= last && spanOf(other).last >= first)
     .filter(other => waitsForDateOrder(other) === waitsForDateOrder(file))
     .sort(byPrecedence)
     .slice(-MOST_COMPARED);
 }
 
 /** A copy with no readings gives way to a new fetch of the same file, or to a later one that is no better. */
-export const failedCopies = ({files}: Catalog, file: LogFile) =>
-  [...files.values()].filter(
+export const failedCopies = (catalog: Catalog, file: LogFile) =>
+  filesWith(catalog, file.name).filter(
     old =>
-      old.name === file.name &&
       old.sha256 !== file.sha256 &&
       old.columns.length === 0 &&
       (old.modifiedAt ?? 0) <= (file.modifiedAt ?? 0) &&

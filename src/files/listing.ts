@@ -1,3 +1,4 @@
+import {plain} from 'tools/search';
 import {splitName} from './names';
 import type {LocalFile} from './state';
 
@@ -12,13 +13,6 @@ interface Group {
 export type ListItem =
   | {kind: 'device'; key: string; group: Group}
   | {kind: 'file'; key: string; file: LocalFile; first: boolean; last: boolean};
-
-/** Without case or accents, as people compare words. */
-const plain = (text: string) =>
-  (/[^ -~]/.test(text)
-    ? text.normalize('NFD').replace(/[\u0300-\u036f]/g, '')
-    : text
-  ).toLowerCase();
 
 /** Puts `log.csv` before `log (2).csv`, and that before `log (10).csv`. */
 function nameKey(name: string) {

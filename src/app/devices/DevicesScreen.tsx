@@ -9,7 +9,13 @@ import {
 } from 'components';
 import {useApp, useAppNavigation} from 'hooks';
 import {AlertsButton} from 'monitors/alerts/alertsButton';
-import {useCallback, useLayoutEffect, useMemo, useState} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
 import {strings} from 'strings';
 import {DeviceRow} from './deviceRow';
 import {ListHead, type Narrowing} from './listHead';
@@ -73,6 +79,9 @@ export function DevicesScreen() {
     [entries, narrowing],
   );
   const isEmpty = entries.length === 0;
+
+  // A search that outlived an Add or a Remove would hide what changed.
+  useEffect(() => setNarrowing(EVERYTHING), [entries.length]);
 
   useLayoutEffect(() => {
     navigation.setOptions({

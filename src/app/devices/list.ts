@@ -6,6 +6,7 @@ import {selectSettings} from 'storage/preferences';
 import type {AppContext, RootState} from 'runtime/context';
 import {strings} from 'strings';
 import {formatDuration} from 'tools/format';
+import {plain} from 'tools/search';
 import type {Tone} from 'types';
 import {familyOf, mainReading} from 'devices/families';
 import {isOldReading} from 'devices/health';
@@ -24,7 +25,8 @@ export interface ListEntry {
   concern: Concern;
   /** Another device has the same name. */
   hasNamesake: boolean;
-  /** Lower case. */
+  /** Without case or accents: its name, and that with all else that it can be found by. */
+  searchName: string;
   searchText: string;
 }
 
@@ -75,9 +77,9 @@ export function selectListEntries(
         selectBadges(app, state, device).badges,
         online,
       );
-      const searchText = [name, id, model, ip, familyOf(family).label]
-        .join(' ')
-        .toLowerCase();
+      const searchText = plain(
+        [name, id, model, ip, familyOf(family).label].join(' '),
+      );
       const hasNamesake = bearers.get(name) !== 1;
       return {
         key: CONCERNS.indexOf(concern) + sortKey(device),
@@ -87,6 +89,7 @@ export function selectListEntries(
           online,
           concern,
           hasNamesake,
+          searchName: plain(name),
           searchText,
         },
       };
@@ -109,12 +112,14 @@ function passes({family, online, concern}: ListEntry, filter: Filter) {
   }
 }
 
+/** A query that fits any name finds names only, since a short number is in most serials and addresses too. */
 export function narrow(entries: ListEntry[], filter: Filter, query = '') {
-  const words = query.toLowerCase().split(/\s+/);
-  return entries.filter(
-    entry =>
-      passes(entry, filter) &&
-      words.every(word => entry.searchText.includes(word)),
+  const words = plain(query).split(/\s+/);
+  const foundBy = (field: 'searchName' | 'searchText') =>
+    entries.filter(entry => words.every(word => entry[field].includes(word)));
+  const named = foundBy('searchName');
+  return (named.length > 0 ? named : foundBy('searchText')).filter(entry =>
+    passes(entry, filter),
   );
 }
 

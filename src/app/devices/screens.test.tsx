@@ -2,6 +2,7 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {HOUR} from 'tools/time';
 import {startTestApp} from '../../../test/app';
 import {press, renderApp, type} from '../../../test/screens';
+import {removeDevice} from 'devices/saved';
 import {FamilyMark} from 'devices/familyMark';
 import {
   deviceRemoved,
@@ -161,3 +162,37 @@ test.each([false, true])(
     expect(removals).toEqual([{serial: 'A', withRecords}]);
   },
 );
+
+test('a search finds a name before an address, ignores accents, and ends with a removal', async () => {
+  const started = await startTestApp({polling: false});
+  const {app, addSaved} = started;
+  for (let number = 8; number <= 14; number++) {
+    await addSaved({
+      kind: 'fridge',
+      serial: `S12-${number}`,
+      name: `Fridge ${number}`,
+      logDays: 0,
+    });
+  }
+  await addSaved({
+    kind: 'fridge',
+    serial: 'K',
+    name: 'Kühlschrank',
+    logDays: 0,
+  });
+  await renderApp(started);
+  const listed = () =>
+    screen
+      .UNSAFE_getByProps({refreshing: false})
+      .props.data.map(({serial}) => serial);
+  for (const [query, serial] of [
+    ['Fridge 12', 'S12-12'],
+    ['s12-9', 'S12-9'],
+    ['kuhl', 'K'],
+  ]) {
+    await type('Search devices', query);
+    expect(listed()).toEqual([serial]);
+  }
+  await act(async () => removeDevice(app, 'K', {withRecords: false}));
+  await waitFor(() => expect(listed()).toHaveLength(7));
+});

@@ -34,6 +34,7 @@ const LAYERS = [
   'simulator',
   'watch',
   'setup',
+  'sites',
   'firmware',
   'discovery',
   'backup',

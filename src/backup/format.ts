@@ -2,6 +2,7 @@
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex} from '@noble/hashes/utils.js';
 import {MAX_LOG_BYTES} from 'analysis/logs/limits';
+import {siteSchema} from 'devices/state';
 import {primaryAboutSchema} from 'history/primaryFiles';
 import {isFileSource} from 'history/state';
 import {serialSchema} from 'protocol/replies';
@@ -51,6 +52,11 @@ const entrySchema = z.discriminatedUnion('kind', [
     }),
     size: z.number().int().min(0),
     sha256: z.string(),
+  }),
+  z.object({
+    kind: z.literal('site'),
+    id: z.string().regex(/^[\w-]{1,64}$/),
+    details: siteSchema,
   }),
   z.object({kind: z.literal('end')}),
 ]);

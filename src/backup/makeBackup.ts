@@ -1,4 +1,5 @@
-import {devices} from 'devices/state';
+import {selectSiteOf} from 'devices/sites';
+import {devices, sites} from 'devices/state';
 import type {LocalFile} from 'files/state';
 import {withPrimaryFiles} from 'history/primaryFiles';
 import {historySummaries, isFileSource} from 'history/state';
@@ -66,6 +67,13 @@ export async function makeBackup(
     await disk.remove(FOLDER);
     const out = gzipWriter(disk, path, signal);
     await out.write(lineOf(TITLE + FORMAT));
+    const state = app.getState();
+    for (const id of new Set(serials.map(one => selectSiteOf(state, one)))) {
+      const details = sites.one(state, id);
+      if (details) {
+        await out.write(encodeEntry({kind: 'site', id, details}));
+      }
+    }
     for (const [done, serial] of serials.entries()) {
       await withPrimaryFiles(app, serial, async files => {
         await out.write(await encodeRows(app, serial));

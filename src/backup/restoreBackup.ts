@@ -1,4 +1,4 @@
-import {devices} from 'devices/state';
+import {devices, sites} from 'devices/state';
 import {mergePrimaryFile} from 'history/primaryFiles';
 import {historyChanged, isFileSource} from 'history/state';
 import type {AppContext} from 'runtime/context';
@@ -90,6 +90,12 @@ export async function restoreBackup(
               differences,
             })
           : fail('notSaved');
+      }
+      if (entry.kind === 'site') {
+        if (!sites.one(app.getState(), entry.id)) {
+          app.dispatch(sites.put(entry.id, entry.details));
+        }
+        continue;
       }
       if (entry.kind === 'rows') {
         const found = await mergeRows(app, entry);

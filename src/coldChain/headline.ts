@@ -1,6 +1,7 @@
 /** A device's cold chain in words: the worst of its probes. */
 import {adviseOn, isMisdated, VERDICT_TONES} from 'analysis/coldChain';
 import {selectFamily} from 'devices/families';
+import {selectIsAway} from 'devices/sites';
 import {selectDeviceTime, selectDeviceZone} from 'history/selectors';
 import {selectEvaluationState} from 'monitors/state';
 import type {Badge} from 'monitors/useCase';
@@ -143,6 +144,15 @@ function selectProbeHeadline(
   }
   if (lastReadingAt === null) {
     return plain('warning', report.verdict.noData, silence, words.catchUp);
+  }
+  if (!online && !ongoing && selectIsAway(state, serial)) {
+    const brief = `${report.verdict[summary.lastVerdict ?? verdict]} ${report.asOf(asOf)}`;
+    return {
+      tone: 'muted',
+      title: strings.sites.notHere,
+      brief,
+      lines: [brief, words.catchUp],
+    };
   }
   if (!fresh) {
     const title = ongoing?.alarm

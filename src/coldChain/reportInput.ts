@@ -2,7 +2,8 @@
 import {evaluateProbe} from 'analysis/coldChain';
 import type {ReportInput, ReportProbe} from 'analysis/reports/types';
 import {NO_READINGS} from 'analysis/series';
-import {devices} from 'devices/state';
+import {selectSiteOf} from 'devices/sites';
+import {devices, sites} from 'devices/state';
 import {readSeries} from 'history/read';
 import {
   selectCalibrations,
@@ -112,6 +113,7 @@ export async function readReportInput(
       model: device.model,
       driftMs: selectDrift(state, source),
     },
+    site: device && sites.one(state, selectSiteOf(state, source)),
     probes,
     unjudged,
     period,

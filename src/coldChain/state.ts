@@ -67,6 +67,8 @@ const probeSummarySchema = z.object({
   reading: z.string(),
   /** Since the last check. */
   verdict: z.enum(VERDICTS),
+  /** The same up to the last reading, once that is no longer fresh. */
+  lastVerdict: z.enum(VERDICTS).optional(),
   doubts: z.enum(DOUBTS).array(),
   reasons: z.string().array(),
   since: z.number(),

@@ -86,6 +86,20 @@ export function summarise(
   return {
     reading: probe.key,
     verdict,
+    ...(latest &&
+      now > freshUntil(evaluated) && {
+        lastVerdict: findVerdict(
+          evaluated,
+          {
+            start: Math.min(
+              selectSince(state, serial, probe, latest.time),
+              latest.time,
+            ),
+            end: latest.time,
+          },
+          {...circumstances, now: latest.time},
+        ).verdict,
+      }),
     doubts,
     reasons: explainVerdict(finding),
     since: period.start,

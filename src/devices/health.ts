@@ -63,8 +63,14 @@ export function powerInWords({
     : {tone: 'good', text: words.good(percent), icon: 'battery-80'};
 }
 
-export function presenceInWords(online: boolean | undefined): InWords {
+export function presenceInWords(
+  online: boolean | undefined,
+  isAway = false,
+): InWords {
   const words = strings.devices.presence;
+  if (isAway) {
+    return {tone: 'muted', text: words.away, icon: 'map-marker-off-outline'};
+  }
   if (online === undefined) {
     return {tone: 'muted', text: words.checking, icon: 'progress-clock'};
   }

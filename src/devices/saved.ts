@@ -4,6 +4,7 @@ import {DEVICE_PORT} from 'tools/address';
 import {fail, ok} from 'tools/result';
 import type {Address, Result} from 'types';
 import {firstName, nameRule} from './names';
+import {placeNewDevice} from './placing';
 import {deviceRemoved, devices, lastHealth, type Device} from './state';
 import {updateDevice} from './update';
 
@@ -36,6 +37,9 @@ export function saveDevice(
     addedAt: before?.addedAt ?? now,
     setupSsid: setupSsid ?? before?.setupSsid ?? null,
   };
+  if (!before) {
+    placeNewDevice(app, device.id);
+  }
   app.dispatch(devices.put(device.id, device));
   void app.services.poller.pollNow(device.id);
   return device;

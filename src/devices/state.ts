@@ -43,6 +43,50 @@ export const devices = defineTable({
     renamed ? {...mine, name, renamed} : mine,
 });
 
+export const siteSchema = z.object({
+  name: z.string(),
+  address: z.string(),
+  /** The number under which a vaccine programme knows the site. */
+  programme: z.string(),
+});
+export type SiteDetails = z.infer<typeof siteSchema>;
+
+/** By the site's id. */
+export const sites = defineTable({
+  name: 'sites',
+  version: 1,
+  schema: siteSchema,
+});
+
+const placementSchema = z.object({
+  /** Left out for a device of the first site, until that is named. */
+  site: z.string().optional(),
+  /** It was added while its site did not answer, so it may be somewhere else. */
+  unsure: z.literal(true).optional(),
+  /** Its place, or any note. */
+  note: z.string().optional(),
+});
+export type Placement = z.infer<typeof placementSchema>;
+
+/** Where each device is. */
+export const placements = defineTable({
+  name: 'placements',
+  version: 1,
+  schema: placementSchema,
+  merge: (mine: Placement, {site, note}: Placement): Placement => ({
+    ...(site && {site}),
+    ...(note && {note}),
+    ...mine,
+  }),
+});
+
+export const siteOpened = createAction<string>('sites/opened');
+
+/** The site that the phone last came to, or that the person chose since. */
+const openedSite = createReducer(null as string | null, builder =>
+  builder.addCase(siteOpened, (_, {payload}) => payload),
+);
+
 /** A device's signal and power when its answers or our polling last stopped. */
 export const lastHealth = defineTable({
   name: 'lastHealth',
@@ -168,7 +212,7 @@ export const selectLastSeenAt = (state: RootState, serial: string) =>
 export const selectLastHealth = (state: RootState, serial: string) =>
   state.statuses[serial] ?? lastHealth.one(state, serial);
 
-/** The devices that have answered on the network that the phone is on. Only their silence means something. */
+/** The devices that have answered on the network that the phone is on. They tell which site is here. */
 const answeredHere = createReducer(
   {} as Record<string, true | undefined>,
   builder =>
@@ -197,12 +241,15 @@ export const reducers = {
   pollsInBackground,
   devices: devices.reducer,
   lastHealth: lastHealth.reducer,
+  sites: sites.reducer,
+  placements: placements.reducer,
+  openedSite,
   statuses,
   heardAt,
   presence,
   misses,
 };
-export const tables = [devices, lastHealth];
+export const tables = [devices, lastHealth, sites, placements];
 
 declare module 'runtime/context' {
   interface RootState extends StateFromReducersMapObject<typeof reducers> {}

@@ -45,6 +45,13 @@ export function SettingsScreen() {
       <Card flush>
         <Row
           opens
+          icon="map-marker-outline"
+          title={strings.sites.details.title}
+          detail={strings.sites.details.row}
+          onPress={() => navigation.navigate('Site')}
+        />
+        <Row
+          opens
           icon="archive-outline"
           {...words.backup}
           onPress={() => navigation.navigate('Backup')}

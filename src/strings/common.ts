@@ -1,6 +1,7 @@
 /** What each stored table holds for a device. */
 const TABLE_NAMES: Record<string, string> = {
   devices: 'Device name and details',
+  placements: 'Site and place',
   alerts: 'Past alerts',
   alertLimits: 'Alert limits',
   profiles: 'Cold chain profile',

@@ -9,7 +9,12 @@ export const devices = {
     tooLong: (most: number) => `Use ${most} characters or fewer`,
     unnamed: 'Device',
   },
-  presence: {online: 'Online', offline: 'Offline', checking: 'Checking'},
+  presence: {
+    online: 'Online',
+    offline: 'Offline',
+    checking: 'Checking',
+    away: 'Not here',
+  },
   seenNow: 'Seen just now',
   lastSeen: (when: string) => `Last seen ${when}`,
   neverSeen: 'Not found yet',
@@ -48,6 +53,7 @@ export const devices = {
     all: 'All',
     attention: 'Attention',
     onlineCount: (online: number, all: number) => `${online} of ${all} online`,
+    awayCount: (count: number) => `${count} not here`,
     attentionCount: (count: number) =>
       `${count} ${count === 1 ? 'needs' : 'need'} attention`,
     noMatchTitle: 'No devices match',

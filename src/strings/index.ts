@@ -14,6 +14,7 @@ import {phone} from './phone';
 import {report} from './report';
 import {settings} from './settings';
 import {setup} from './setup';
+import {sites} from './sites';
 import {tankFindings} from './tankFindings';
 import {tanks} from './tanks';
 import {watch} from './watch';
@@ -36,6 +37,7 @@ export const strings = {
   report,
   settings,
   setup,
+  sites,
   tankFindings,
   tanks,
   watch,

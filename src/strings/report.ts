@@ -159,6 +159,8 @@ export const report = {
   span: (start: string, end: string) => `${start} to ${end}`,
   none: '–',
   facts: {
+    site: 'Site',
+    programme: (number: string) => `Programme number ${number}`,
     device: 'Device',
     file: 'Log file',
     serial: (serial: string) => `Serial ${serial}`,

@@ -34,6 +34,7 @@ export const watch = {
     attention: (count: number) => `${count} to look at`,
     checking: (count: number) => `${count} being checked`,
     inRange: (count: number) => `${count} in range`,
+    notHere: (count: number) => `${count} not here`,
     nothing: 'No device has an alarm set',
     away: 'Resting: no device answers on this network',
   },

@@ -4,7 +4,7 @@ import {converter} from 'analysis/units';
 import {mainReading, selectFamily} from 'devices/families';
 import {tank} from 'devices/families/tank';
 import {isOldReading} from 'devices/health';
-import {devices} from 'devices/state';
+import {selectSiteMates} from 'devices/sites';
 import {selectReadings} from 'history/readings';
 import {
   selectCalibrations,
@@ -34,9 +34,11 @@ const ESTIMATE_HOLDS_FOR = 2 * DAY;
 export const selectIsTank = (state: RootState, serial: string) =>
   selectFamily(state, serial).useCase === 'tank';
 
-/** The tanks whose use is added up. */
-export const selectTankSerials = (state: RootState) =>
-  Object.keys(devices.all(state)).filter(serial => selectIsTank(state, serial));
+/** The tanks whose use is added up with this one's: those of its site. */
+export const selectTankSerials = (state: RootState, serial: string) =>
+  selectSiteMates(state, serial)
+    .filter(one => selectIsTank(state, one))
+    .sort();
 
 export const selectTankSettings = (state: RootState, serial: string) =>
   tankSettings.one(state, serial) ?? DEFAULT_SETTINGS;

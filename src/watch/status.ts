@@ -1,5 +1,6 @@
 /** The whole site at a glance. */
 import {isOldReading} from 'devices/health';
+import {selectIsAway} from 'devices/sites';
 import {devices} from 'devices/state';
 import {selectDeviceTime, selectSeries} from 'history/selectors';
 import {selectEvaluationState} from 'monitors/state';
@@ -17,6 +18,7 @@ const CONDITIONS = [
   'attention',
   'checking',
   'inRange',
+  'notHere',
 ] as const;
 
 export const selectMonitored = (app: AppContext, state: RootState) =>
@@ -35,6 +37,9 @@ function conditionOf(
   serial: string,
 ): (typeof CONDITIONS)[number] {
   const status = state.statuses[serial];
+  if (selectIsAway(state, serial)) {
+    return 'notHere';
+  }
   if (!state.presence[serial] || !status) {
     return state.presence[serial] === false ? 'notAnswering' : 'checking';
   }

@@ -79,13 +79,24 @@ export function drawRows(sheet: Sheet, rows: (string | false | undefined)[][]) {
 
 /** Whose readings they are, and by which clock. */
 function sourceRows(
-  {device, name, zone, when, offset}: Facts | Report,
+  {device, site, name, zone, when, offset}: Facts | Report,
   {start, end}: Period,
 ) {
   const labels = text.facts;
   const offsets = [...new Set([start, end].map(offset))].join(', ');
   const drift = device?.driftMs ?? 0;
   return [
+    [
+      labels.site,
+      site &&
+        [
+          site.name,
+          site.address,
+          site.programme && labels.programme(site.programme),
+        ]
+          .filter(Boolean)
+          .join(' · '),
+    ],
     device
       ? [
           labels.device,

@@ -51,6 +51,7 @@ export interface ReportInput {
     /** How far its clock is ahead of the phone's, where that is worth saying. */
     driftMs?: number | null;
   };
+  site?: {name: string; address: string; programme: string};
   /** One or more. */
   probes: readonly ReportProbe[];
   unjudged?: readonly {name: string; why: keyof typeof report.unjudged}[];

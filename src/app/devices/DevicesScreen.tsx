@@ -7,7 +7,8 @@ import {
   Page,
   PAGE_PADDING,
 } from 'components';
-import {useApp, useAppNavigation} from 'hooks';
+import {selectCurrentSite} from 'devices/sites';
+import {useApp, useAppNavigation, useAppSelector} from 'hooks';
 import {AlertsButton} from 'monitors/alerts/alertsButton';
 import {
   useCallback,
@@ -16,6 +17,7 @@ import {
   useMemo,
   useState,
 } from 'react';
+import {SitePicker} from 'sites/sitePicker';
 import {strings} from 'strings';
 import {DeviceRow} from './deviceRow';
 import {ListHead, type Narrowing} from './listHead';
@@ -74,14 +76,19 @@ export function DevicesScreen() {
   );
   const {refreshing, onRefresh} = useRefresh();
   const [narrowing, setNarrowing] = useState(EVERYTHING);
+  const site = useAppSelector(selectCurrentSite);
+  const atSite = useMemo(
+    () => entries.filter(entry => entry.site === site),
+    [entries, site],
+  );
   const shown = useMemo(
-    () => narrow(entries, narrowing.filter, narrowing.query),
-    [entries, narrowing],
+    () => narrow(atSite, narrowing.filter, narrowing.query),
+    [atSite, narrowing],
   );
   const isEmpty = entries.length === 0;
 
   // A search that outlived an Add or a Remove would hide what changed.
-  useEffect(() => setNarrowing(EVERYTHING), [entries.length]);
+  useEffect(() => setNarrowing(EVERYTHING), [entries.length, site]);
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -108,11 +115,9 @@ export function DevicesScreen() {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={PAGE_PADDING}
           ListHeaderComponent={
-            <ListHead
-              {...narrowing}
-              entries={entries}
-              onChange={setNarrowing}
-            />
+            <ListHead {...narrowing} entries={atSite} onChange={setNarrowing}>
+              <SitePicker entries={entries} />
+            </ListHead>
           }
           ListEmptyComponent={
             <EmptyState

@@ -54,7 +54,7 @@ function Tile({serial}: {serial: string}) {
           variant="value"
           tone={row.isOld || !row.value ? 'muted' : undefined}
           style={!!row.value && styles.value}>
-          {row.value ?? presenceInWords(row.online).text}
+          {row.value ?? presenceInWords(row.online, row.isAway).text}
         </Text>
         {row.badges.map(badge => (
           <Badge key={badge.text} {...badge} />
@@ -71,10 +71,12 @@ export function WatchScreen({navigation}: ScreenProps<'Watch'>) {
     useCallback(
       state => {
         const monitored = new Set(selectMonitored(app, state));
+        const all = selectListEntries(app, state).filter(({serial}) =>
+          monitored.has(serial),
+        );
+        const here = all.filter(({isAway}) => !isAway);
         return {
-          serials: selectListEntries(app, state)
-            .map(({serial}) => serial)
-            .filter(serial => monitored.has(serial)),
+          serials: (here.length > 0 ? here : all).map(({serial}) => serial),
           status: selectStatusText(app, state),
         };
       },

@@ -40,7 +40,7 @@ export const DeviceRow = memo(({serial, hasNamesake}: Props) => {
   if (!row) {
     return null;
   }
-  const presence = presenceInWords(row.online);
+  const presence = presenceInWords(row.online, row.isAway);
   const badges = row.badges.filter(({opens}) => !opens);
   return (
     <View style={styles.spaced}>
@@ -48,7 +48,10 @@ export const DeviceRow = memo(({serial, hasNamesake}: Props) => {
         style={styles.card}
         onPress={() => navigation.navigate('DeviceDetail', {serial})}>
         <Line style={styles.top}>
-          <FamilyMark family={row.family} tone={MARK_TONES[row.concern]} />
+          <FamilyMark
+            family={row.family}
+            tone={row.isAway ? 'muted' : MARK_TONES[row.concern]}
+          />
           <Stack fill gap="s">
             <Cluster style={styles.spread}>
               <Stack style={[styles.words, {flexBasis}]}>

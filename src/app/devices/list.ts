@@ -11,6 +11,7 @@ import type {Tone} from 'types';
 import {familyOf, mainReading} from 'devices/families';
 import {isOldReading} from 'devices/health';
 import {readingText} from 'devices/readingWords';
+import {selectIsAway, selectSiteOf} from 'devices/sites';
 import {devices, type Device} from 'devices/state';
 
 /** Why a device comes where it does in the list, most pressing first. */
@@ -22,6 +23,11 @@ export interface ListEntry {
   serial: string;
   family: string;
   online: boolean | undefined;
+  site: string;
+  /** It is at another site than the phone, and needs no attention. */
+  isAway: boolean;
+  /** Also while it is away. */
+  hasAlarm: boolean;
   concern: Concern;
   /** Another device has the same name. */
   hasNamesake: boolean;
@@ -73,10 +79,9 @@ export function selectListEntries(
     .map(device => {
       const {id, name, family, model, ip} = device;
       const online = state.presence[id];
-      const concern = concernOf(
-        selectBadges(app, state, device).badges,
-        online,
-      );
+      const isAway = selectIsAway(state, id);
+      const {badges} = selectBadges(app, state, device);
+      const concern = isAway ? 'none' : concernOf(badges, online);
       const searchText = plain(
         [name, id, model, ip, familyOf(family).label].join(' '),
       );
@@ -87,6 +92,9 @@ export function selectListEntries(
           serial: id,
           family,
           online,
+          site: selectSiteOf(state, id),
+          isAway,
+          hasAlarm: badges.some(({tone}) => tone === 'alarm'),
           concern,
           hasNamesake,
           searchName: plain(name),
@@ -130,6 +138,7 @@ export function selectRow(app: AppContext, state: RootState, serial: string) {
     return undefined;
   }
   const online = state.presence[serial];
+  const isAway = selectIsAway(state, serial);
   const {badges, main, isOld} = selectBadges(app, state, device);
   const value =
     main && main.value !== null
@@ -140,9 +149,10 @@ export function selectRow(app: AppContext, state: RootState, serial: string) {
     name: device.name,
     family: device.family,
     online,
-    concern: concernOf(badges, online),
+    isAway,
+    concern: isAway ? 'none' : concernOf(badges, online),
     badges: badges.map(({tone, text, icon, opens}) => ({
-      tone,
+      tone: isAway && tone !== 'alarm' ? 'muted' : tone,
       text,
       icon,
       opens,

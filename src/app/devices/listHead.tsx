@@ -8,6 +8,8 @@ import {
   type Choice,
 } from 'components';
 import {useAppSelector} from 'hooks';
+import type {ReactNode} from 'react';
+import {NewSiteOffer} from 'sites/newSiteOffer';
 import {ScrollView, StyleSheet} from 'react-native';
 import {WatchLine} from 'watch/watchLine';
 import {strings} from 'strings';
@@ -38,14 +40,18 @@ export interface Narrowing {
 
 interface Props extends Narrowing {
   entries: ListEntry[];
+  /** Says which site they are at. */
+  children: ReactNode;
   onChange(narrowing: Narrowing): void;
 }
 
-export function ListHead({entries, query, filter, onChange}: Props) {
+export function ListHead({entries, query, filter, onChange, children}: Props) {
   const offWifi = useAppSelector(state => state.onWifi === false);
   const count = (one: Filter) => narrow(entries, one).length;
   const summary = [
-    words.onlineCount(count('online'), entries.length),
+    entries.every(({isAway}) => isAway)
+      ? words.awayCount(entries.length)
+      : words.onlineCount(count('online'), entries.length),
     count('attention') > 0 && words.attentionCount(count('attention')),
   ];
   const canNarrow =
@@ -53,7 +59,9 @@ export function ListHead({entries, query, filter, onChange}: Props) {
   return (
     <Stack gap="xs" style={styles.head}>
       {offWifi && <Banner tone="warning" icon="wifi-off" text={words.noWifi} />}
+      <NewSiteOffer />
       <Card flush>
+        {children}
         <WatchLine />
       </Card>
       {canNarrow && (

@@ -18,6 +18,7 @@ import {
 } from 'devices/health';
 import {selectDeviceTime} from 'history/selectors';
 import {SignalInWords, Vital} from 'devices/signal';
+import {selectIsAway} from 'devices/sites';
 import {selectLastSeenAt, type Device, type LiveStatus} from 'devices/state';
 
 const {detail: words, reading} = strings.devices;
@@ -41,7 +42,8 @@ export function StateCard({device}: {device: Device}) {
     selectDeviceTime(state, device.id, now),
   );
   const [askingWhy, setAskingWhy] = useState(false);
-  const {tone, text} = presenceInWords(online);
+  const isAway = useAppSelector(state => selectIsAway(state, device.id));
+  const {tone, text} = presenceInWords(online, isAway);
   const live = online ? status : undefined;
   const power = live && powerInWords(live);
   const lastSeenAt = useAppSelector(state =>

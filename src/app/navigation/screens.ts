@@ -2,6 +2,7 @@ import {settingsScreens} from 'settings/screens';
 import {devicesScreens} from '../devices/screens';
 import {discoveryScreens} from 'discovery/screens';
 import {setupScreens} from 'setup/screens';
+import {sitesScreens} from 'sites/screens';
 import {filesScreens} from 'files/screens';
 import {firmwareScreens} from 'firmware/screens';
 import {backupScreens} from 'backup/screens';
@@ -17,6 +18,7 @@ export const screens = {
   ...devicesScreens,
   ...discoveryScreens,
   ...setupScreens,
+  ...sitesScreens,
   ...filesScreens,
   ...firmwareScreens,
   ...backupScreens,

@@ -3,6 +3,7 @@ import {pause} from 'tools/steps';
 import {SECOND} from 'tools/time';
 import {pollMissed} from '../state';
 import {askStatus} from './askStatus';
+import {selectAwayIntervals, selectWaitsForSite} from './away';
 import {toLiveStatus} from './liveStatus';
 import type {Presence} from './presence';
 
@@ -51,11 +52,17 @@ export function startPollLoop(
     presence.missed(serial);
     app.dispatch(pollMissed({serial, reason: reply.failure.reason}));
     if (app.getState().presence[serial] === false && maySlow()) {
-      waitMs = Math.min(2 * waitMs, Math.max(2 * intervalMs, SLOWEST_POLL_MS));
+      const away = selectAwayIntervals(app.getState(), serial);
+      waitMs = away
+        ? away * intervalMs * (0.5 + firstShare)
+        : Math.min(2 * waitMs, Math.max(2 * intervalMs, SLOWEST_POLL_MS));
     }
   }
 
   async function run() {
+    if (askers.length === 0 && selectWaitsForSite(app.getState(), serial)) {
+      await pause(SLOWEST_POLL_MS * firstShare, nap.signal);
+    }
     for (let share = firstShare; !signal.aborted; share = 1) {
       const startedAt = Date.now();
       const answered = askers.splice(0);

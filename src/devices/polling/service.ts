@@ -2,8 +2,11 @@ import type {AppContext} from 'runtime/context';
 import {pause} from 'tools/steps';
 import type {Address, Unsubscribe} from 'types';
 import {addressOf, isSameAddress} from '../reach';
-import {devices, selectLastSeenAt, type Device} from '../state';
+import {devices, placements, selectLastSeenAt, type Device} from '../state';
 import {trackNetwork} from '../network';
+import {followSites} from '../placing';
+import {selectIsAway} from '../sites';
+import {selectWaitsForSite} from './away';
 import {createPauses} from './pauses';
 import {startPollLoop, type PollLoop} from './pollLoop';
 import {createPresence, intervalOf} from './presence';
@@ -30,9 +33,13 @@ export function createPollerService(app: AppContext) {
   );
   const pauses = createPauses(app);
 
-  /** Polls one device, or all, and resolves when each has answered or missed. It asks nobody while polling is paused. */
+  /** Polls one device, or all that may be here, and resolves when each has answered or missed. It asks nobody while polling is paused. */
   async function pollNow(serial?: string): Promise<void> {
-    const serials = serial === undefined ? [...loops.keys()] : [serial];
+    const state = app.getState();
+    const serials =
+      serial === undefined
+        ? [...loops.keys()].filter(one => !selectWaitsForSite(state, one))
+        : [serial];
     await Promise.all(serials.map(one => loops.get(one)?.loop.now()));
   }
 
@@ -131,6 +138,14 @@ export function createPollerService(app: AppContext) {
     pauses.onPollingChange(polling => (polling ? matchSaved() : stopPolling())),
     stopPolling,
   );
+  followSites(app, pollNow);
+  app.listen({
+    actionCreator: placements.put,
+    effect: ({payload: {id}}, {getOriginalState}) =>
+      selectIsAway(getOriginalState(), id) && !selectIsAway(app.getState(), id)
+        ? pollNow(id)
+        : undefined,
+  });
   matchSaved();
 
   return {...pauses, pollNow, pollSteadily};

@@ -1,11 +1,13 @@
 /** Conditions that show in a device's replies and not in its readings. */
 import {
+  devices,
   lastHealth,
   type LiveStatus,
   selectLastSeenAt,
   statusReceived,
 } from 'devices/state';
 import {wifiChanged} from 'devices/network';
+import {selectIsHere} from 'devices/sites';
 import {strings} from 'strings';
 import {type AppContext, every} from 'runtime/context';
 import {MINUTE} from 'tools/time';
@@ -46,10 +48,12 @@ function detectMainsLoss(
   }
 }
 
-/** Silence counts only while a device is polled on the network where it answered, so leaving the site raises nothing. */
+/** Silence counts only while a device is polled and its site is here, so leaving the site raises nothing. */
 function detectSilence(app: AppContext) {
   const {poller, monitors} = app.services;
   let listeningSince = Date.now();
+  /** When each device that is here, and has not answered, was first missed. */
+  let missedSince = new Map<string, number>();
   const startAfresh = () => {
     listeningSince = Date.now();
   };
@@ -58,11 +62,27 @@ function detectSilence(app: AppContext) {
 
   every(app, MINUTE, () => {
     const state = app.getState();
-    for (const serial of state.onWifi ? Object.keys(state.answeredHere) : []) {
-      const start = selectLastSeenAt(state, serial) ?? Date.now();
+    const here = Object.keys(devices.all(state)).filter(
+      serial => state.onWifi && selectIsHere(state, serial),
+    );
+    missedSince = new Map(
+      here
+        .filter(serial => !state.answeredHere[serial])
+        .map(serial => [serial, missedSince.get(serial) ?? Date.now()]),
+    );
+    for (const serial of here) {
+      const start =
+        selectLastSeenAt(state, serial) ??
+        missedSince.get(serial) ??
+        Date.now();
+      const since = Math.max(
+        start,
+        listeningSince,
+        missedSince.get(serial) ?? 0,
+      );
       if (
         !state.presence[serial] &&
-        Date.now() - Math.max(start, listeningSince) >= SILENT_MS &&
+        Date.now() - since >= SILENT_MS &&
         poller.isPolled(serial) &&
         monitors.isMonitored(state, serial)
       ) {

@@ -92,7 +92,7 @@ export async function readMonths(
     partial: false,
     leftOut: [] as string[],
   }));
-  const serials = selectTankSerials(state);
+  const serials = selectTankSerials(state, serial);
   for (const other of serials) {
     const report =
       other === serial ? own : await reportOver(app, other, totals, job);

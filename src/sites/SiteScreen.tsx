@@ -1,0 +1,66 @@
+import {
+  Button,
+  Card,
+  EmptyState,
+  FormField,
+  LeaveGuard,
+  Page,
+  Text,
+  useSnackbar,
+} from 'components';
+import {selectCurrentSite, selectSerialsAt} from 'devices/sites';
+import {sites} from 'devices/state';
+import {useApp, useZodForm} from 'hooks';
+import {useState} from 'react';
+import {strings} from 'strings';
+import {detailsRule, saveDetails} from './details';
+
+const words = strings.sites.details;
+const FIELDS = ['name', 'address', 'programme'] as const;
+const BLANK = {name: '', address: '', programme: ''};
+
+/** The details of the site that the list showed. It stays on that site, wherever the phone goes meanwhile. */
+export function SiteScreen() {
+  const app = useApp();
+  const say = useSnackbar();
+  const state = app.getState();
+  const [site, setSite] = useState(selectCurrentSite(state));
+  const {control, handleSubmit, formState, reset} = useZodForm(
+    detailsRule(state, site),
+    sites.one(state, site) ?? BLANK,
+  );
+  const save = () =>
+    handleSubmit(details => {
+      setSite(saveDetails(app, site, details));
+      reset(details);
+      say(words.saved);
+    })();
+
+  if (selectSerialsAt(state, site).length === 0) {
+    return (
+      <Page>
+        <EmptyState
+          icon="map-marker-outline"
+          title={words.none}
+          text={words.row}
+        />
+      </Page>
+    );
+  }
+  return (
+    <Page footer={<Button title={strings.common.save} onPress={save} />}>
+      <LeaveGuard unsaved={formState.isDirty} />
+      <Card>
+        <Text tone="muted">{words.hint}</Text>
+        {FIELDS.map(name => (
+          <FormField
+            key={name}
+            control={control}
+            name={name}
+            label={words[name]}
+          />
+        ))}
+      </Card>
+    </Page>
+  );
+}

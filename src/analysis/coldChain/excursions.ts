@@ -1,5 +1,6 @@
 import type {Period} from 'types';
 import {countedMs, delayOf, type Episode, type Evaluation} from '../episodes';
+import {isSuspect} from '../noReading';
 import {indexFrom, type Series} from '../series';
 import {countWhile, touching} from '../spans';
 import type {Criteria} from './profiles';
@@ -81,17 +82,18 @@ export const alarmsOf = (probe: Evaluated) =>
 
 const IMPOSSIBLE_JUMP_C = 40;
 
-/** Whether the peak is one wild reading, such as the 85 °C that a common probe reports as it powers up. It is still judged. */
+/** Whether the peak is one wild reading, or a value that faulty probes are known to give. It is still judged. */
 export function isSuspectPeak({times, values}: Series, {peak, rule}: Episode) {
   const index = indexFrom(times, peak.time);
   const neighbours = [values[index - 1], values[index + 1]].filter(
     value => value !== undefined,
   );
-  return (
-    times[index] === peak.time &&
+  const isJump =
     neighbours.length > 0 &&
     [rule.limit, ...neighbours].every(
       other => Math.abs(peak.value - other) > IMPOSSIBLE_JUMP_C,
-    )
+    );
+  return (
+    times[index] === peak.time && (isJump || isSuspect(values, index, '°C'))
   );
 }

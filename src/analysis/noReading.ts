@@ -101,11 +101,12 @@ export function blankNoReadings(
 }
 
 /** A frozen reading with its sign lost, unless the readings rose to it step by step. */
-function isWrapped(
+export function isWrapped(
   values: ArrayLike<number>,
   index: number,
-  toCelsius: (value: number) => number,
-) {
+  unit: string | null,
+): boolean {
+  const toCelsius = celsiusFrom(unit);
   const celsiusAt = (row: number) => toCelsius(values[row]);
   const celsius = celsiusAt(index);
   const wrap = WRAPS.find(
@@ -137,7 +138,7 @@ export function isSuspect(
 ): boolean {
   const toCelsius = celsiusFrom(unit);
   if (toCelsius(values[index]) !== POWER_ON_C) {
-    return isWrapped(values, index, toCelsius);
+    return isWrapped(values, index, unit);
   }
   const around = [-3, -2, -1, 1, 2, 3]
     .map(step => toCelsius(values[index + step]))

@@ -1,6 +1,6 @@
 import type {Period} from 'types';
 import {countedMs, delayOf, type Episode, type Evaluation} from '../episodes';
-import {isSuspect} from '../noReading';
+import {isWrapped} from '../noReading';
 import {indexFrom, type Series} from '../series';
 import {countWhile, touching} from '../spans';
 import type {Criteria} from './profiles';
@@ -82,7 +82,7 @@ export const alarmsOf = (probe: Evaluated) =>
 
 const IMPOSSIBLE_JUMP_C = 40;
 
-/** Whether the peak is one wild reading, or a value that faulty probes are known to give. It is still judged. */
+/** Whether the peak is one wild reading, such as a probe's 85 °C at power-on, or a frozen one that has lost its sign. It is still judged. */
 export function isSuspectPeak({times, values}: Series, {peak, rule}: Episode) {
   const index = indexFrom(times, peak.time);
   const neighbours = [values[index - 1], values[index + 1]].filter(
@@ -94,6 +94,6 @@ export function isSuspectPeak({times, values}: Series, {peak, rule}: Episode) {
       other => Math.abs(peak.value - other) > IMPOSSIBLE_JUMP_C,
     );
   return (
-    times[index] === peak.time && (isJump || isSuspect(values, index, '°C'))
+    times[index] === peak.time && (isJump || isWrapped(values, index, '°C'))
   );
 }

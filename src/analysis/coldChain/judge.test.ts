@@ -145,6 +145,7 @@ describe('logs from the field', () => {
       ]);
     expect(marks(rows)).toEqual([[true, true]]);
     expect(marks(rowsOf('0:5 10:60 20:85 30:5'))).toEqual([[true, false]]);
+    expect(marks(rowsOf('0:5 10:637 20:638 30:637'))).toEqual([[true, true]]);
   });
 
   test.each([

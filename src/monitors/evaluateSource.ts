@@ -1,7 +1,7 @@
 /** One turn for one source: its use cases, then their alerts. */
 import {evaluate, type Evaluation, ongoingEpisode} from 'analysis/episodes';
 import deepEqual from 'fast-deep-equal';
-import {isFileSource, saveLivePoints} from 'history/record';
+import {isFileSource} from 'history/record';
 import {selectDeviceTime} from 'history/selectors';
 import type {AppContext, RootState} from 'runtime/context';
 import {rowOf} from 'storage/table';
@@ -119,11 +119,6 @@ export async function evaluateSource(
     fresh.forEach((result, id) => results.set(id, result));
   }
 
-  if (!app.signal.aborted && updateAlerts(app, serial, updates, now)) {
-    // What was told must not be lost with the points that are still in memory.
-    await saveLivePoints(app, serial).catch(
-      app.log.failure('Saving live readings', serial),
-    );
-  }
+  await updateAlerts(app, serial, updates, now);
   return failed;
 }

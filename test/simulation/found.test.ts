@@ -1,11 +1,12 @@
 /** Faults that the simulation found, each in its smallest form. */
+import {PRESETS} from 'analysis/coldChain';
 import {makeBackup} from 'backup/makeBackup';
 import {restoreBackup} from 'backup/restoreBackup';
 import {choose} from 'history/choices';
 import {putPhoneIn, startLogger} from 'history/testing/logger';
 import {at, csv, SERIAL} from 'history/testing/rig';
 import {alerts} from 'monitors/alerts/state';
-import {HOUR, SECOND} from 'tools/time';
+import {HOUR, MINUTE, SECOND} from 'tools/time';
 import {startTestApp} from '../app';
 
 test('a row that the phone has not read yet is not passed over in green', async () => {
@@ -58,4 +59,40 @@ test('a restore brings the zone that another phone has since worked out', async 
   await logger.finish(app.services.monitors.evaluate(SERIAL));
   expect(alerts.one(app.getState(), SERIAL)).toMatchObject([{start: at(500)}]);
   expect(platform.notifier.shown).toEqual([]);
+});
+
+test('the poll that raised an alarm is on disk before anyone is told', async () => {
+  const logger = await startLogger({warm: [[601, 603]]});
+  await logger.watch();
+  const {disk, notifier} = logger.platform;
+  notifier.show = async () => disk.dieAfter({calls: 0});
+  await logger.until(601.2);
+  await logger.kill(HOUR);
+  await logger.pass(MINUTE);
+  expect(alerts.one(logger.app.getState(), SERIAL)).toEqual([
+    expect.not.objectContaining({withdrawn: true}),
+  ]);
+});
+
+test("an alarm is told although another phone's alert for its start was withdrawn here", async () => {
+  const logger = await startLogger({warm: [[500, 1200]]});
+  await logger.watch(PRESETS['who-fridge']);
+  const {app, platform} = logger;
+  const figures = {side: 'high', limit: 8, peak: 12};
+  const restored = {
+    kind: 'excursion',
+    reading: 'temp',
+    figures,
+    start: at(500),
+    end: null,
+    seen: true,
+  };
+  app.dispatch(alerts.put(SERIAL, [restored]));
+  await logger.restart();
+  await logger.pass(MINUTE);
+  expect(platform.notifier.shown).toEqual([]);
+
+  await logger.restart(12 * HOUR);
+  await logger.pass(MINUTE);
+  expect(logger.platform.notifier.shown).toHaveLength(1);
 });

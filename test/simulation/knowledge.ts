@@ -1,7 +1,7 @@
 /** What one phone has been given by the logger and told by its person. None of it is read from the app. */
 import type {Logger, Row, Sample} from './logger';
 import type {Excursion, Reading, Terms} from './oracle';
-import {MINUTE, POLL_HOLDS_MS, type Side} from './standards';
+import {MINUTE, POLL_HOLDS_MS, type Side, type StandardId} from './standards';
 
 /**
  * `sure`: the phone must hold it. `possible`: it may, as with what arrived just
@@ -31,6 +31,8 @@ export class Knowledge {
   private readonly polls = new Map<Sample, number>();
   /** By probe; undefined until the person has said, and empty for one that is not in use. */
   standards: (Terms['standards'] | undefined)[] = [];
+  /** The standards whose limits were also set as alert limits on the first probe. */
+  alertLimits: StandardId[] = [];
   /** The excursions that a review could have covered, as they then were. */
   reviewed: (Excursion & {probe: number; kind: Side})[] = [];
   /** By probe, on the logger's clock: the last daily check, or before any, when its profile was picked. */
@@ -65,6 +67,9 @@ export class Knowledge {
     other.standards.forEach((list, probe) => {
       this.standards[probe] ??= list && [...list];
     });
+    this.alertLimits = [
+      ...new Set([...this.alertLimits, ...other.alertLimits]),
+    ];
     this.reviewed = [...new Set([...this.reviewed, ...other.reviewed])];
     other.checkedAt.forEach((time, probe) => {
       this.checkedAt[probe] = max(this.checkedAt[probe] ?? time, time);

@@ -59,6 +59,7 @@ export async function openPhone(
     platform,
     stop,
     idle: app.services.monitors.idle,
+    evaluate: () => app.services.monitors.evaluate(serial),
     takeErrors: () =>
       app.log.entries().flatMap(({id, text}) => {
         const isNew =

@@ -228,6 +228,7 @@ export class User {
       case 'saveSettings':
         return phone.saveSettings();
       case 'setAlertLimit':
+        referee.alertLimits.push(id);
         return phone.setAlertLimit(0, STANDARDS[id]);
       case 'changeProfile':
         if (OTHER_STANDARD[id] && world.logger.isCalm(0, Date.now())) {
@@ -288,7 +289,8 @@ export class User {
     const backups = [];
     for (const user of both) {
       const phone = await user.open();
-      await phone.idle();
+      // The other phone has only just been woken.
+      await (user === this ? phone.idle() : phone.evaluate());
       user.judgeAlerts();
       backups.push(
         user.referee.standards.length > 0 ? await phone.backUp() : undefined,
@@ -316,9 +318,11 @@ export class User {
       notified.filter(({cause}) => cause !== 'limit'),
       options,
     );
-    const isSameLimit = referee.standards[0]?.every(
-      ({id}, _, [first]) => id === first.id && id !== 'who-fridge',
-    );
+    const inForce = new Set([
+      ...referee.alertLimits,
+      ...(referee.standards[0] ?? []).map(({id}) => id),
+    ]);
+    const isSameLimit = inForce.size === 1 && !inForce.has('who-fridge');
     if (isSameLimit && notified.some(({cause}) => cause === 'limit')) {
       referee.fault('notifiedWrongly', 'An alert limit repeated its profile');
     }

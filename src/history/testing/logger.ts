@@ -48,10 +48,10 @@ export async function startLogger({
         ),
       ),
     /** Saves the device, syncs it and gives it a profile. */
-    async watch() {
+    async watch(profile = PRESETS['vaccine-fridge']) {
       saveDevice(rig.app, {info: device.info, address: device.address});
       await rig.pass(20 * SECOND);
-      setProfile(rig.app, SERIAL, 'temp', PRESETS['vaccine-fridge']);
+      setProfile(rig.app, SERIAL, 'temp', profile);
       await logger.sync();
     },
     /** The minutes at which alarms began, oldest first. */

@@ -2,7 +2,8 @@
 import {type Evaluation, type Spell, spellsOf} from 'analysis/episodes';
 import {devices} from 'devices/state';
 import deepEqual from 'fast-deep-equal';
-import type {AppContext} from 'runtime/context';
+import {saveLivePoints} from 'history/record';
+import type {AppContext, RootState} from 'runtime/context';
 import {selectSeriesKey} from '../settings';
 import {
   type Alert,
@@ -57,6 +58,11 @@ function applyUpdate(
         ? sameRule
         : candidates.filter(alert => !isOwnRule(alert));
     told.forEach(alert => unmatched.delete(alert));
+    // An alert that was withdrawn does not stand for an episode that went on past it.
+    const isNews = told.every(
+      ({withdrawn, end}) =>
+        withdrawn && (episode.end ?? Infinity) > (end ?? Infinity),
+    );
 
     const {openAt = -Infinity, start = episode.start} = told[0] ?? {};
     const alert = {
@@ -66,12 +72,12 @@ function applyUpdate(
         episode.start <= (since?.get(episode.reading ?? '') ?? -Infinity)
           ? Math.min(start, episode.start)
           : episode.start,
-      seen: told.length > 0 ? told.some(({seen}) => seen) : reviewed,
+      seen: isNews ? reviewed : told.some(({seen}) => seen),
       ...(isOpen(episode) && {
         openAt: Math.abs(now - openAt) < OPEN_AT_STEP ? openAt : now,
       }),
     };
-    if (told.length === 0 && !reviewed) {
+    if (isNews && !reviewed) {
       news.add(alert);
     }
     return alert;
@@ -89,19 +95,18 @@ function applyUpdate(
   return [...list.filter(alert => alert.kind !== kind), ...current, ...left];
 }
 
-/** Says whether any alert was new. */
-export function updateAlerts(
-  app: AppContext,
+/** A device's alert list as the updates would leave it, and the alerts that are new in it. */
+function planAlerts(
+  state: RootState,
   serial: string,
   updates: AlertUpdate[],
   now: number,
-): boolean {
-  const state = app.getState();
+) {
   const before = alerts.one(state, serial) ?? [];
   const matters = ({kind, found}: AlertUpdate) =>
     found.length > 0 || before.some(alert => alert.kind === kind);
   if (!devices.one(state, serial) || !updates.some(matters)) {
-    return false;
+    return undefined;
   }
   const news = new Set<Alert>();
   const after = trimAlerts(
@@ -114,13 +119,30 @@ export function updateAlerts(
       ),
     ),
   );
-  const listed = after.filter(alert => news.has(alert));
-  // A kill between these two repeats a notification. The other way round it would lose one.
-  notify(app, serial, listed, after);
-  if (!deepEqual(after, before)) {
-    app.dispatch(alerts.put(serial, after));
+  return {before, after, news: after.filter(alert => news.has(alert))};
+}
+
+export async function updateAlerts(
+  app: AppContext,
+  serial: string,
+  updates: AlertUpdate[],
+  now: number,
+): Promise<void> {
+  let plan = planAlerts(app.getState(), serial, updates, now);
+  if (plan?.news.length) {
+    // The polls go first, or a kill would leave an alert with no readings behind it.
+    await saveLivePoints(app, serial).catch(
+      app.log.failure('Saving live readings', serial),
+    );
+    plan = planAlerts(app.getState(), serial, updates, now);
   }
-  return listed.length > 0;
+  if (plan && !app.signal.aborted) {
+    // A kill between these two repeats a notification. The other way round it would lose one.
+    notify(app, serial, plan.news, plan.after);
+    if (!deepEqual(plan.after, plan.before)) {
+      app.dispatch(alerts.put(serial, plan.after));
+    }
+  }
 }
 
 /** For a condition that a detector sees begin, or an event with an `end`. While one of its kind is open, nothing changes. */

@@ -60,6 +60,8 @@ test("a restore keeps this phone's limit, and offers the backup's", async ({
   const fridge = await site.add({kind: 'fridge', logDays: 1});
   async function setLimit(high: string) {
     await page.getByRole('button', {name: /^Temperature/}).click();
+    // The rows below move down as the charts arrive.
+    await expect(page.getByRole('img', {name: /^Humidity/})).toBeVisible();
     await page.getByRole('button', {name: /Alert limits/}).click();
     await page.getByLabel('Alert above').fill(high);
     await button(page, 'Save').click();

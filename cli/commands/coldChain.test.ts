@@ -105,6 +105,14 @@ test('°F on the limits of 2 to 8 °C is inside them', async () => {
   });
 });
 
+test.each([
+  [[36, 46, 41], 'noAlarm'],
+  [[41, 46.1, 41], 'alarm'],
+  [[41, 35.9, 41], 'alarm'],
+])('%j °F against 36 to 46 °F is %s', async (values, verdict) =>
+  expect(await json(logOf('f.csv', 'Temp °F', values), '--profile', 'vaccine-fridge-f')).toMatchObject({verdict}),
+);
+
 test('a given interval wins over the spacing of the rows', async () => {
   expect(await json(warm, ...fridge, '--interval', '2')).toMatchObject({
     coveragePct: expect.closeTo((100 * 12) / 52),

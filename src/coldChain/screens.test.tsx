@@ -15,6 +15,7 @@ import {
   DAY,
   TWO_PROBES,
 } from './testing/rig';
+import {reportOn} from './testing/pdf';
 import {open, press, showApp, type} from './testing/screens';
 
 // Jest has no dynamic import, and cannot read jspdf's ES build.
@@ -156,7 +157,7 @@ describe('the profile sheet', () => {
     await act(async () =>
       app.dispatch(settingsChanged(state(), {temperatureUnit: '°F'})),
     );
-    await openCustom();
+    await openCustom(/^Vaccine fridge \(°F\)/);
     await type('Lowest', '35.6');
     await type('Highest', '30');
     await press('Use these limits');
@@ -199,6 +200,15 @@ describe('the profile sheet', () => {
       rules: [{side: 'low', limit: 1}],
     });
   });
+});
+
+test('a vaccine screen leaves out MKT, and coverage while it is whole', async () => {
+  const fridge = await show('ColdChain', steady(0, 2 * DAY));
+  expect(screen.getByText('Mean')).toBeTruthy();
+  expect(screen.queryByText(/^Mean kinetic|^Coverage/)).toBeNull();
+  await press('7 days', 'radio');
+  expect(screen.getByText('Coverage')).toBeTruthy();
+  expect(await act(() => reportOn(fridge, 0, DAY))).toContain('Mean kinetic temperature (MKT)');
 });
 
 test('a stuck stretch is accepted from the verdict', async () => {

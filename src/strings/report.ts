@@ -101,6 +101,10 @@ export const report = {
       name: 'Vaccine fridge',
       basis: 'Limits based on CDC vaccine storage guidance',
     },
+    'vaccine-fridge-f': {
+      name: 'Vaccine fridge (°F)',
+      basis: 'Limits based on CDC vaccine storage guidance, as °F forms print it',
+    },
     'who-fridge': {
       name: 'Vaccine fridge (WHO)',
       basis: 'Limits based on the WHO 30-day recorder',

@@ -1,6 +1,7 @@
 import {HOUR} from 'tools/time';
-import type {Period} from 'types';
+import type {Period, TemperatureUnit} from 'types';
 import {z} from 'zod';
+import {displayOf} from '../display';
 import {
   beyond,
   CLOSEST_SPACING,
@@ -38,6 +39,7 @@ export const rulesFileSchema = listOfRules(
 
 export const PRESET_IDS = [
   'vaccine-fridge',
+  'vaccine-fridge-f',
   'who-fridge',
   'vaccine-freezer',
   'ultra-cold',
@@ -88,8 +90,12 @@ const atOrBeyond = (side: Side, limit: number, delayMin: number): Rule => ({
   limitItselfIsOut: true,
 });
 
+/** As readings are converted, so that one of exactly 46 °F is on the limit. */
+const {fromShown: fromF} = displayOf('°C', '°F');
+
 export const PRESETS: Record<PresetId, Profile> = {
   'vaccine-fridge': preset('vaccine-fridge', 2, 8),
+  'vaccine-fridge-f': preset('vaccine-fridge-f', fromF(36), fromF(46)),
   'who-fridge': preset('who-fridge', 2, 8, [
     atOrBeyond('low', -0.5, 60),
     atOrBeyond('high', 8, 600),
@@ -126,8 +132,8 @@ const LIKELY: PresetId[] = [
 ];
 
 /** The profile whose alarm limits hold a probe's usual temperature, if any. */
-export const suggestProfile = (usualC: number) =>
-  LIKELY.map(id => PRESETS[id]).find(
+export const suggestProfile = (usualC: number, unit: TemperatureUnit) =>
+  [...(unit === '°F' ? (['vaccine-fridge-f'] as const) : []), ...LIKELY].map(id => PRESETS[id]).find(
     ({rules}) => !rules.some(rule => isOut(usualC, rule)),
   );
 
@@ -143,7 +149,7 @@ export function isFarFrom(profile: Profile, usualC: number) {
   );
 }
 
-export const isForVaccines = ({id}: Profile) => /^(vaccine|who)-/.test(id);
+export const isForVaccines = ({id}: Profile) => /^(vaccine|who|ultra)-/.test(id);
 
 /** MKT models the slow decay of medicines. It says nothing of food or frozen goods. */
 export const mktApplies = ({id, maxC}: Profile) =>
@@ -151,7 +157,7 @@ export const mktApplies = ({id, maxC}: Profile) =>
 
 /** Readings further apart than this are no evidence. For vaccines it is CDC's limit. */
 export const longestSpacing = (profile: Profile) =>
-  isForVaccines(profile) ? CLOSEST_SPACING : 2 * HOUR;
+  isForVaccines(profile) && profile.id !== 'ultra-cold' ? CLOSEST_SPACING : 2 * HOUR;
 
 /** A profile and the time for which it is in force. */
 export interface ProfilePeriod extends Period {

@@ -1,6 +1,7 @@
 import {displayOf} from 'analysis/display';
 import {
   formatCoverage,
+  isForVaccines,
   limitsOf,
   type Finding,
   type Judgement,
@@ -60,7 +61,7 @@ export function Figures({judgement}: {judgement: Judgement}) {
       <Fact name={figures.min} value={degrees(min.value)} />
       <Fact name={figures.max} value={degrees(max.value)} />
       <Fact name={figures.mean} value={degrees(meanC)} />
-      {mktC !== null && (
+      {mktC !== null && !profiles.some(({profile}) => isForVaccines(profile)) && (
         <Fact
           name={strings.coldChain.mkt(formatDuration(coveredMs))}
           value={degrees(mktC)}
@@ -70,7 +71,7 @@ export function Figures({judgement}: {judgement: Judgement}) {
         name={figures.outside}
         value={formatDuration(judgement.outsideMs)}
       />
-      <Fact name={figures.coverage} value={formatCoverage(coverage)} />
+      {coverage < 1 && <Fact name={figures.coverage} value={formatCoverage(coverage)} />}
     </Stack>
   );
 }

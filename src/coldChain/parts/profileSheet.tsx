@@ -72,7 +72,7 @@ export function ProfileSheet({
     const chosen = picks.has(key) ? picks.get(key) : profile;
     const value =
       chosen === undefined && usualC !== undefined
-        ? suggestProfile(usualC)
+        ? suggestProfile(usualC, unit)
         : chosen;
     const isChanged = !deepEqual(value, profile);
     const hidesAlarm =

@@ -2,7 +2,6 @@ import {copyFileSync} from 'node:fs';
 import {expect, expectAccessible, takeShots, test} from './rig';
 import {
   doDailyCheck,
-  reviewAlarm,
   saveProfiles,
   shareReport,
   textOf,
@@ -92,7 +91,26 @@ test('a unit with two probes is set up, reviewed, checked and reported on as one
   await look('accept');
   await button(page, 'Accept these readings').click();
   await page.getByRole('radio', {name: /^Freezer/}).click();
-  await reviewAlarm(page, 'Door ajar.\nLot 12 set aside.', 'AB');
+  await button(page, 'Review alarm').click();
+  await look('record');
+  await page
+    .getByLabel('What happened, and what was done')
+    .fill('Door ajar.\nLot 12 set aside.');
+  await page.getByLabel('Case number').fill('C-17');
+  await page.getByRole('radio', {name: 'Waiting for advice'}).click();
+  await look('record-form');
+  await button(page, 'Save review').click();
+  await expect(button(page, 'Record the advice')).toBeVisible();
+  await look('waiting');
+  await button(page, 'Record the advice').click();
+  const shared = page.waitForEvent('download');
+  await button(page, 'Share as one page').click();
+  const record = await (await shared).path();
+  copyFileSync(record, info.outputPath('record.pdf'));
+  expect(textOf(record)).toMatch(
+    /-6.0 °C \/ 21.2 °F[^]*Case number: C-17[^]*Page 1 of 1/,
+  );
+  await button(page, 'Back').click();
   await button(page, 'Daily check').click();
   await expect(page.getByRole('dialog').getByText('Maximum')).toHaveCount(2);
   await look('check');

@@ -110,7 +110,13 @@ test.each([
   [[41, 46.1, 41], 'alarm'],
   [[41, 35.9, 41], 'alarm'],
 ])('%j °F against 36 to 46 °F is %s', async (values, verdict) =>
-  expect(await json(logOf('f.csv', 'Temp °F', values), '--profile', 'vaccine-fridge-f')).toMatchObject({verdict}),
+  expect(
+    await json(
+      logOf('f.csv', 'Temp °F', values),
+      '--profile',
+      'vaccine-fridge-f',
+    ),
+  ).toMatchObject({verdict}),
 );
 
 test('a given interval wins over the spacing of the rows', async () => {

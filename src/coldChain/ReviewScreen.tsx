@@ -4,7 +4,8 @@ import {
   type Excursion,
   indexReviews,
   isSuspectPeak,
-  noteSchema,
+  isForVaccines,
+  type Signature,
   reviewsOfStandstill,
 } from 'analysis/coldChain';
 import type {Standstill} from 'analysis/episodes';
@@ -12,26 +13,29 @@ import {
   Banner,
   Button,
   Card,
-  FormField,
+  Row,
+  SectionTitle,
   LeaveGuard,
   Page,
   Text,
   useSnackbar,
 } from 'components';
-import {InitialsField, SIGNED} from 'components/signature';
+import {isFileSource} from 'history/record';
 import {useApp, useAppSelector, useTask, useZodForm} from 'hooks';
 import {useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';
 import {strings} from 'strings';
 import {formatDateTime} from 'tools/format';
-import {z} from 'zod';
 import {acceptStandstill, saveReview} from './actions';
+import {CallCard, WhatToDo} from './parts/callCard';
 import {ExcursionFacts, StretchChart} from './parts/excursionFacts';
 import {ExcursionRow} from './parts/excursionRow';
 import {ListCard} from './parts/listCard';
+import {blankReview, REVIEW, ReviewForm} from './parts/reviewForm';
 import {nameOfProbe, selectLastInitials, selectProbeName} from './selectors';
+import {findUnitsOutWith, type UnitOut} from './together';
 import {useProbe, useUnit, useZone} from './useColdChain';
-import {describeExcursion, describeStandstill} from './wording';
+import {describeAlarms, describeExcursion, describeStandstill} from './wording';
 
 const words = strings.coldChain.review;
 const {stuck} = strings.coldChain;
@@ -40,10 +44,6 @@ const {stuck} = strings.coldChain;
 export type ReviewSubject =
   | {excursions: Excursion[]; standstill?: undefined}
   | {standstill: Standstill; excursions?: undefined};
-
-const REVIEW = SIGNED.extend({
-  note: z.string().trim().min(1, words.noNote).pipe(noteSchema),
-});
 
 export function ReviewScreen({
   navigation,
@@ -65,22 +65,34 @@ export function ReviewScreen({
     : lone
       ? index.of(lone)
       : [];
-  const {control, handleSubmit, formState} = useZodForm(REVIEW, {
-    note: '',
-    initials: selectLastInitials(app.getState()),
-  });
-
-  const saving = useTask(
-    'Saving a review',
-    async (_, signature: z.output<typeof REVIEW>) => {
-      const saved = await (standstill
-        ? acceptStandstill(app, serial, key, standstill, signature)
-        : saveReview(app, serial, key, excursions, signature));
-      const [before] = navigation.getState().routes.slice(-2);
-      navigation.dispatch(StackActions.popTo(before.name, before.params));
-      return saved && say(words.saved);
-    },
+  const {control, handleSubmit, formState} = useZodForm(
+    REVIEW,
+    blankReview(
+      selectLastInitials(app.getState()),
+      excursions.flatMap(index.of).slice(-1)[0],
+    ),
   );
+  const [others] = useState(() =>
+    findUnitsOutWith(app, {serial, probe: key, excursions}),
+  );
+  const [covered, setCovered] = useState<UnitOut[]>([]);
+  const uncovered = others.filter(({open}) => open.length > 0);
+  const isVaccineAlarm =
+    !!probe &&
+    isForVaccines(probe.profile) &&
+    excursions.some(({alarm}) => alarm);
+
+  const saving = useTask('Saving a review', async (_, signature: Signature) => {
+    for (const other of covered) {
+      await saveReview(app, other.serial, other.probe, other.open, signature);
+    }
+    const saved = await (standstill
+      ? acceptStandstill(app, serial, key, standstill, signature)
+      : saveReview(app, serial, key, excursions, signature));
+    const [before] = navigation.getState().routes.slice(-2);
+    navigation.dispatch(StackActions.popTo(before.name, before.params));
+    return saved && say(words.saved);
+  });
   const isReview = excursions.some(
     one => one.alarm && index.stateOf(one) !== 'reviewed',
   );
@@ -99,6 +111,7 @@ export function ReviewScreen({
           onPress={() => handleSubmit(signature => saving.start(signature))()}
         />
       }>
+      {isVaccineAlarm && isReview && <WhatToDo />}
       {name && (
         <Text variant="title">{strings.coldChain.headline.probe(name)}</Text>
       )}
@@ -129,6 +142,9 @@ export function ReviewScreen({
           <Text tone="muted">{words.manyHint}</Text>
         </Card>
       )}
+      {isVaccineAlarm && record && !isFileSource(serial) && (
+        <CallCard {...{serial, probe, record, excursions, others}} />
+      )}
       {earlier.length > 0 && (
         <Card title={words.notes}>
           {earlier.map((review, place) => (
@@ -138,16 +154,30 @@ export function ReviewScreen({
           ))}
         </Card>
       )}
-      <Card>
-        <FormField
-          multiline
-          control={control}
-          name="note"
-          label={words.note}
-          maxLength={noteSchema.maxLength ?? undefined}
-        />
-        <InitialsField control={control} />
-      </Card>
+      <ReviewForm control={control} asksForStock={isVaccineAlarm} />
+      {uncovered.length > 0 && (
+        <>
+          <SectionTitle>{strings.report.record.together}</SectionTitle>
+          <Card flush>
+            {uncovered.map(other => (
+              <Row
+                key={`${other.serial} ${other.probe}`}
+                role="checkbox"
+                checked={covered.includes(other)}
+                title={strings.coldChain.record.covers(other.name)}
+                detail={describeAlarms(other.open, unit)}
+                onPress={() =>
+                  setCovered(
+                    covered.includes(other)
+                      ? covered.filter(one => one !== other)
+                      : [...covered, other],
+                  )
+                }
+              />
+            ))}
+          </Card>
+        </>
+      )}
       {saving.failed && <Banner tone="warning" text={words.failed} />}
       {stretch && record && probe && (
         <StretchChart
@@ -165,7 +195,7 @@ export function ReviewScreen({
           )}
         />
       )}
-      <LeaveGuard unsaved={!!formState.dirtyFields.note} />
+      <LeaveGuard unsaved={formState.isDirty} />
     </Page>
   );
 }

@@ -5,6 +5,7 @@ import {
   type Profile,
   type ProbeRecord,
   type Review,
+  type Signature,
   subjectOfStandstill,
   subjectsOf,
 } from 'analysis/coldChain';
@@ -40,8 +41,6 @@ import {evaluatedProbe} from './useCase';
 const MEDIAN_OF = 2000;
 /** A check that is signed later than this after its sync reads the log again. */
 const SYNC_STANDS_MS = 2 * MINUTE;
-
-type Signature = Pick<Review, 'note' | 'initials'>;
 
 /** A probe's first profile covers the past too, and a later one counts from now. Null marks it as not in use. */
 export function setProfile(

@@ -1,8 +1,9 @@
-import {Card, Row} from 'components';
+import {Badge, Card, Row} from 'components';
 import {selectFamily} from 'devices/families';
 import {useAppNavigation, useAppSelector} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';
+import {selectAwaitsAdvice} from './headline';
 import {ProfileSheet} from './parts/profileSheet';
 import {VerdictCard} from './parts/verdictCard';
 import {selectProbes} from './selectors';
@@ -17,6 +18,9 @@ export function ColdChainPanel({serial}: {serial: string}) {
   const navigation = useAppNavigation();
   const headline = useHeadline(serial);
   const hasHistory = useAppSelector(state => !!profiles.one(state, serial));
+  const awaitsAdvice = useAppSelector(state =>
+    selectAwaitsAdvice(state, serial),
+  );
   const offered = useAppSelector(
     state =>
       selectProbes(state, serial).length > 0 &&
@@ -27,8 +31,11 @@ export function ColdChainPanel({serial}: {serial: string}) {
       <VerdictCard
         {...headline}
         subject={words.title}
-        onPress={() => navigation.navigate('ColdChain', {serial})}
-      />
+        onPress={() => navigation.navigate('ColdChain', {serial})}>
+        {awaitsAdvice && (
+          <Badge tone="warning" text={strings.report.record.outcomes.waiting} />
+        )}
+      </VerdictCard>
     );
   }
   return (

@@ -236,10 +236,18 @@ export function selectHeadline(
     : worst;
 }
 
+export const selectAwaitsAdvice = (state: RootState, serial: string) =>
+  !!summaries.one(state, serial)?.probes.some(({awaitsAdvice}) => awaitsAdvice);
+
 export function selectBadges(state: RootState, serial: string): Badge[] {
   const headline = selectHeadline(state, serial);
   if (headline) {
-    return [{tone: headline.tone, text: headline.brief, isNow: headline.isNow}];
+    return [
+      {tone: headline.tone, text: headline.brief, isNow: headline.isNow},
+      ...(selectAwaitsAdvice(state, serial)
+        ? [{tone: 'warning', text: report.record.outcomes.waiting} as const]
+        : []),
+    ];
   }
   if (selectUnusableTables(state, serial).includes(profiles.name)) {
     return [{tone: 'warning', text: report.reason.settingLost}];

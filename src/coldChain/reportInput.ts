@@ -33,6 +33,8 @@ import {ALL_TIME, evaluatedProbe} from './useCase';
 interface Options extends JobOptions {
   /** The verdict needs none, and is quick without. */
   withReadings?: boolean;
+  /** The key of the one probe to take. */
+  only?: string;
 }
 
 /** When a probe that once had a profile was marked as not in use, if it still is. */
@@ -90,7 +92,10 @@ export async function readReportInput(
   const state = app.getState();
   const probes: ReportProbe[] = [];
   const unjudged: NonNullable<ReportInput['unjudged']>[number][] = [];
-  for (const probe of selectProbes(state, source)) {
+  const wanted = selectProbes(state, source).filter(
+    ({key}) => key === (options.only ?? key),
+  );
+  for (const probe of wanted) {
     const wasInUse =
       probe.series?.unit === '°C' &&
       (selectRetiredAt(state, source, probe) ?? -Infinity) > period.start;

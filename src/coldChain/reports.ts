@@ -28,7 +28,9 @@ export const reportPeriods = (
 /** Whose folder in My Files a report goes to. */
 export type Owner = Pick<NewFile, 'serial' | 'deviceName'>;
 
-export async function loadFonts({platform: {build}}: AppContext) {
+const dayOf = (time: number, zone: Zone) => isoInZone(time, zone).slice(0, 10);
+
+async function loadFonts({platform: {build}}: AppContext) {
   return {
     regular: await build.font('Roboto-Regular'),
     bold: await build.font('Roboto-Bold'),
@@ -60,11 +62,50 @@ export async function saveReport(
     writeReport(input, await loadFonts(app)),
     job,
   );
-  const day = (time: number) => isoInZone(time, input.zone).slice(0, 10);
   const fileName = strings.coldChain.report.fileName(
     owner.deviceName,
-    day(period.start),
-    day(Math.min(period.end - 1, input.device ? input.madeAt : Infinity)),
+    dayOf(period.start, input.zone),
+    dayOf(
+      Math.min(period.end - 1, input.device ? input.madeAt : Infinity),
+      input.zone,
+    ),
   );
   return saveToMyFiles(app, {...owner, fileName, type: 'pdf', bytes});
+}
+
+/** One page on a probe's excursion: `rows` of labels and values, and the chart of `period`. */
+export async function saveExcursionRecord(
+  app: AppContext,
+  {
+    source,
+    probe,
+    period,
+    rows,
+  }: {source: string; probe: string; period: Period; rows: string[][]},
+  job: JobOptions,
+) {
+  const input = await readReportInput(app, source, period, {
+    ...job,
+    withReadings: true,
+    only: probe,
+  });
+  if (!input) {
+    return fail('unreadable');
+  }
+  const {writeExcursionRecord} = await loadReportWriter();
+  const bytes = await runInSlices(
+    writeExcursionRecord(input, rows, await loadFonts(app)),
+    job,
+  );
+  const fileName = strings.coldChain.record.fileName(
+    input.name,
+    dayOf(period.start, input.zone),
+  );
+  return saveToMyFiles(app, {
+    serial: source,
+    deviceName: input.name,
+    fileName,
+    type: 'pdf',
+    bytes,
+  });
 }

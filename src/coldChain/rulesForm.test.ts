@@ -16,15 +16,20 @@ function read(form, display = celsius) {
   return {ok: success, value: data, errors: Object.fromEntries(errors ?? [])};
 }
 
-test.each(PRESET_IDS)('%s reads back the same in the units that it is written in', id => {
-  // 36 °F has no short form in °C.
-  for (const display of id === 'vaccine-fridge-f' ? [fahrenheit] : [celsius, fahrenheit]) {
-    expect(read(formOf(PRESETS[id], display), display).value).toEqual({
-      ...PRESETS[id],
-      id: 'custom',
-    });
-  }
-});
+test.each(PRESET_IDS)(
+  '%s reads back the same in the units that it is written in',
+  id => {
+    // 36 °F has no short form in °C.
+    for (const display of id === 'vaccine-fridge-f'
+      ? [fahrenheit]
+      : [celsius, fahrenheit]) {
+      expect(read(formOf(PRESETS[id], display), display).value).toEqual({
+        ...PRESETS[id],
+        id: 'custom',
+      });
+    }
+  },
+);
 
 test('a new alarm takes the side that has none', () =>
   expect(newRule({...fridge, rules: [cold]})).toEqual(warm));

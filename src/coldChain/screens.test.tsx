@@ -1,9 +1,13 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {PRESETS} from 'analysis/coldChain';
+import {syncNow} from 'history/sync';
 import {linesOf} from 'analysis/reports/testing/sample';
 import {deleteFile, saveToMyFiles} from 'files/myFiles';
 import {files} from 'files/state';
 import {addCalibration} from 'history/choices';
 import {settingsChanged} from 'storage/preferences';
+import {setProfile} from './actions';
+import {selectBadges} from './headline';
 import {checks, profiles, reviews} from './state';
 import {
   at,
@@ -208,7 +212,101 @@ test('a vaccine screen leaves out MKT, and coverage while it is whole', async ()
   expect(screen.queryByText(/^Mean kinetic|^Coverage/)).toBeNull();
   await press('7 days', 'radio');
   expect(screen.getByText('Coverage')).toBeTruthy();
-  expect(await act(() => reportOn(fridge, 0, DAY))).toContain('Mean kinetic temperature (MKT)');
+  expect(await act(() => reportOn(fridge, 0, DAY))).toContain(
+    'Mean kinetic temperature (MKT)',
+  );
+});
+
+describe('an excursion record', () => {
+  const powerCut = steady(0, 400, minute =>
+    minute === 20 ? 1 : minute >= 200 && minute < 330 ? 12.5 : 5,
+  );
+
+  async function openLatest() {
+    const fridge = await startFridge();
+    await fridge.log(powerCut);
+    await fridge.pick();
+    const other = await fridge.addSaved({name: 'Back fridge'});
+    other.setFiles({'log.csv': csv(powerCut)});
+    other.setReadings([]);
+    await fridge.finish(syncNow(fridge.app, other.serial));
+    setProfile(
+      fridge.app,
+      other.serial,
+      'log:Temp (°C)',
+      PRESETS['vaccine-fridge'],
+      'AB',
+    );
+    await showApp(fridge);
+    await open('ColdChain', {serial: SERIAL});
+    await press('Review the latest alarm');
+    return {fridge, other};
+  }
+
+  test('opens with what to do and what the call asks for, and shares as one page', async () => {
+    const {fridge} = await openLatest();
+    expect(screen.getByText(/^1. Mark the stock "Do not use"/)).toBeTruthy();
+    await press('Share as one page');
+    const page = linesOf(fridge.platform.sharing.shared[0].bytes).join(' ');
+    for (const fact of [
+      /Ward fridge · Temp[^·]* · L200 · Serial L-1/,
+      /5.0 °C \/ 41.0 °F on \d+ Mar 2026, \d\d:[14]0/,
+      /12.5 °C \/ 54.5 °F on /,
+      /1, for 10 min in total, since /,
+    ]) {
+      expect(screen.getByText(fact)).toBeTruthy();
+      expect(page).toMatch(fact);
+    }
+    expect(page).toContain('Duration 2 h 10 min');
+    expect(page).toContain('Back fridge: Above 8 °C for 2 h 10 min');
+    expect(page).toContain('Page 1 of 1');
+  });
+
+  test('covers the units that are ticked, and waits for advice until an outcome closes it', async () => {
+    const {fridge, other} = await openLatest();
+    const badgesOf = serial =>
+      selectBadges(fridge.state(), serial).map(({text}) => text);
+    const flagged = ['1 alarm not reviewed', 'Waiting for advice'];
+    await type(NOTE, 'Power cut');
+    await type('Case number', 'C-17');
+    await press('Waiting for advice', 'radio');
+    await press(/^Also cover Back fridge/, 'checkbox');
+    await press('Save review');
+    expect([badgesOf(SERIAL), badgesOf(other.serial)]).toEqual([
+      flagged,
+      flagged,
+    ]);
+    expect(await act(() => reportOn(fridge, 0, DAY))).toMatch(
+      /1 alarm waiting for advice .*Power cut Case number: C-17 Outcome: Waiting for advice/,
+    );
+
+    await press('Record the advice');
+    await type(NOTE, 'Called again');
+    await press('Add note');
+    expect(badgesOf(SERIAL)).toEqual(flagged);
+    await press('Record the advice');
+    await type(NOTE, 'Maker called back');
+    await press('Told to discard the stock', 'radio');
+    await press('Add note');
+    expect([badgesOf(SERIAL), badgesOf(other.serial)]).toEqual([
+      [flagged[0]],
+      flagged,
+    ]);
+    expect(reviews.of(fridge.state(), SERIAL).at(-1)).toMatchObject({
+      caseNumber: 'C-17',
+      outcome: 'discard',
+    });
+  });
+
+  test('is not asked of food', async () => {
+    const fridge = await startFridge();
+    await fridge.log(steady(0, 100, minute => (minute === 30 ? 9 : 3)));
+    await fridge.pick('food-chilled');
+    await showApp(fridge);
+    await open('ColdChain', {serial: SERIAL});
+    await press('Review alarm');
+    expect(screen.queryByText(/Do not use|Case number/)).toBeNull();
+  });
 });
 
 test('a stuck stretch is accepted from the verdict', async () => {

@@ -6,6 +6,7 @@ import type {
   Profile,
   ProfileChange,
 } from 'analysis/coldChain';
+import {devices} from 'devices/state';
 import type {SeriesInfo} from 'history/plan';
 import {isFileSource} from 'history/record';
 import {
@@ -84,6 +85,12 @@ export const nameOfProbe = ({key, series}: Probe) => series?.label ?? key;
 /** Those that get a verdict. */
 export const selectJudged = (state: RootState, serial: string) =>
   selectProbesInUse(state, serial).filter(probe => !obstacleOf(probe));
+
+/** The site's units that are watched: those of the daily round. */
+export const selectCheckedSerials = (state: RootState) =>
+  Object.keys(devices.all(state)).filter(
+    serial => selectProbesInUse(state, serial).length > 0,
+  );
 
 /** Names a probe where its device has several. */
 export const selectProbeName = (

@@ -80,6 +80,7 @@ const probeSummarySchema = z.object({
   ongoing: z
     .object({side: sideSchema, start: z.number(), alarm: z.boolean()})
     .nullable(),
+  awaitsAdvice: z.boolean().default(false),
   /** How many alarms wait for a review, and the newest of them. */
   unreviewed: z.number(),
   newestUnreviewed: z

@@ -1,5 +1,6 @@
 import {
   alarmsOf,
+  awaitingAdvice,
   type Evaluated,
   type Excursion,
   explainVerdict,
@@ -109,6 +110,7 @@ export function summarise(
     freshUntil:
       latest && freshUntil(evaluated) - Math.max(0, latest.time - now),
     ongoing: ongoing ?? null,
+    awaitsAdvice: awaitingAdvice(evaluated, circumstances.reviews).length > 0,
     unreviewed: waiting.length,
     newestUnreviewed: newest ?? null,
   };

@@ -46,6 +46,17 @@ export const describeExcursion = (
 ) =>
   words.excursion.lasted(describeLimit(rule, unit), formatDuration(durationMs));
 
+/** `Above 8 °C for 2 h, peak 11.0 °C`, for each alarm. */
+export const describeAlarms = (alarms: Excursion[], unit: TemperatureUnit) =>
+  alarms
+    .map(one =>
+      words.excursion.brief(
+        describeExcursion(one, unit),
+        describePeak(one, unit),
+      ),
+    )
+    .join('; ');
+
 /** `Stood at 4.62 °C for 3 d` */
 export const describeStandstill = (
   {value, start, end}: Standstill,

@@ -79,6 +79,14 @@ export const coldChain = {
     withdrawn: (time: string, initials: string, reason: string) =>
       `Withdrawn ${time} by ${initials}: ${reason}`,
   },
+  record: {
+    call: 'What the call asks for',
+    optional: 'Stock, case number and outcome are optional.',
+    covers: (unit: string) => `Also cover ${unit}`,
+    close: 'Record the advice',
+    share: 'Share as one page',
+    fileName: (name: string, day: string) => `${name} excursion ${day}.pdf`,
+  },
   stuck: {
     title: 'Probe may be stuck',
     stood: (value: string, time: string) => `Stood at ${value} for ${time}`,

@@ -103,7 +103,8 @@ export const report = {
     },
     'vaccine-fridge-f': {
       name: 'Vaccine fridge (°F)',
-      basis: 'Limits based on CDC vaccine storage guidance, as °F forms print it',
+      basis:
+        'Limits based on CDC vaccine storage guidance, as °F forms print it',
     },
     'who-fridge': {
       name: 'Vaccine fridge (WHO)',
@@ -206,6 +207,43 @@ export const report = {
     alarm: 'Alarm',
     excursion: 'Other excursion',
     gap: 'No readings',
+  },
+  record: {
+    title: 'Excursion record',
+    steps: [
+      'Mark the stock "Do not use".',
+      'Keep it cold, in a unit that works. Do not throw it away.',
+      'Call the maker or the immunisation programme.',
+    ],
+    unit: 'Unit',
+    lastGood: 'Last good reading',
+    noGood: 'None on record',
+    reading: (value: string, time: string) => `${value} on ${time}`,
+    out: 'Out of range',
+    stillOut: 'the last reading, and still out',
+    peak: {high: 'Warmest', low: 'Coldest'},
+    duration: 'Duration',
+    lasted: (time: string, unknown: string | false) =>
+      unknown ? `${time}, plus ${unknown} with no readings` : time,
+    earlier: 'Earlier excursions',
+    earlierCount: (amount: number, total: string, since: string) =>
+      `${amount > 0 ? `${amount}, for ${total} in total,` : 'None'} since ${since}`,
+    together: 'Out at the same time',
+    note: 'Latest note',
+    noNote: 'Not reviewed yet',
+    stock: 'Stock',
+    caseNumber: 'Case number',
+    outcome: 'Outcome',
+    outcomes: {
+      waiting: 'Waiting for advice',
+      keep: 'Told to keep the stock',
+      discard: 'Told to discard the stock',
+      noStock: 'No stock was affected',
+    },
+    awaiting: (amount: number) =>
+      `${counted(amount, 'alarm')} waiting for advice`,
+    noRuling:
+      'This page records temperatures. Only the maker or the programme can say whether the stock may be used.',
   },
   probes: {
     title: 'Probes',

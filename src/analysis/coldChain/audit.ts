@@ -1,5 +1,6 @@
 import {report as text} from 'strings/report';
 import type {Period} from 'types';
+import {awaitingAdvice} from './excursionRecord';
 import {alarmsOf, type Evaluated, type Excursion} from './excursions';
 import {indexReviews, type Review} from './reviews';
 import {type Circumstances, type Finding, findVerdict} from './verdict';
@@ -47,6 +48,12 @@ export function audit(
   const otherNotes = strayReviews(finding, reviews ?? []);
   const counted = [
     [finding.excursions.filter(awaitsReview), text.facts.unreviewed],
+    [
+      awaitingAdvice(probe, reviews ?? []).filter(
+        ({start, end}) => start < period.end && end > period.start,
+      ),
+      text.record.awaiting,
+    ],
     [misdated, text.misdated.count],
     [
       otherNotes.filter(({about}) => about !== 'standstill' && about.alarm),

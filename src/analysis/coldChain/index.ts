@@ -1,5 +1,6 @@
 export * from './audit';
 export * from './checks';
+export * from './excursionRecord';
 export * from './excursions';
 export * from './figures';
 export * from './judge';

@@ -133,9 +133,9 @@ const LIKELY: PresetId[] = [
 
 /** The profile whose alarm limits hold a probe's usual temperature, if any. */
 export const suggestProfile = (usualC: number, unit: TemperatureUnit) =>
-  [...(unit === '°F' ? (['vaccine-fridge-f'] as const) : []), ...LIKELY].map(id => PRESETS[id]).find(
-    ({rules}) => !rules.some(rule => isOut(usualC, rule)),
-  );
+  [...(unit === '°F' ? (['vaccine-fridge-f'] as const) : []), ...LIKELY]
+    .map(id => PRESETS[id])
+    .find(({rules}) => !rules.some(rule => isOut(usualC, rule)));
 
 /** A vaccine freezer at -15 °C is 35 °C above its low limit. */
 const FAR_C = {low: 40, high: 20};
@@ -149,7 +149,8 @@ export function isFarFrom(profile: Profile, usualC: number) {
   );
 }
 
-export const isForVaccines = ({id}: Profile) => /^(vaccine|who|ultra)-/.test(id);
+export const isForVaccines = ({id}: Profile) =>
+  /^(vaccine|who|ultra)-/.test(id);
 
 /** MKT models the slow decay of medicines. It says nothing of food or frozen goods. */
 export const mktApplies = ({id, maxC}: Profile) =>
@@ -157,7 +158,9 @@ export const mktApplies = ({id, maxC}: Profile) =>
 
 /** Readings further apart than this are no evidence. For vaccines it is CDC's limit. */
 export const longestSpacing = (profile: Profile) =>
-  isForVaccines(profile) && profile.id !== 'ultra-cold' ? CLOSEST_SPACING : 2 * HOUR;
+  isForVaccines(profile) && profile.id !== 'ultra-cold'
+    ? CLOSEST_SPACING
+    : 2 * HOUR;
 
 /** A profile and the time for which it is in force. */
 export interface ProfilePeriod extends Period {

@@ -23,10 +23,16 @@ const seenSchema = z.object({
 export const initialsSchema = z.string().trim().min(1).max(12);
 export const noteSchema = z.string().trim().min(1).max(2000);
 
+/** What the maker or the programme said. The app itself never rules on stock. */
+export const OUTCOMES = ['waiting', 'keep', 'discard', 'noStock'] as const;
+
 export const reviewSchema = z.object({
   at: z.number(),
   note: noteSchema,
   initials: initialsSchema,
+  stock: noteSchema.optional(),
+  caseNumber: z.string().trim().min(1).max(60).optional(),
+  outcome: z.enum(OUTCOMES).optional(),
   /** Excursions of one rule, or a stretch in which the probe stood still. */
   about: z.union([
     z.object({ruleIndex: z.number(), side: sideSchema, alarm: z.boolean()}),
@@ -36,6 +42,8 @@ export const reviewSchema = z.object({
 });
 
 export type Review = z.infer<typeof reviewSchema>;
+/** What the signer writes. */
+export type Signature = Omit<Review, 'at' | 'about' | 'seen'>;
 type Subject = Pick<Review, 'about' | 'seen'>;
 
 /** What a note on these excursions covers: one review for each rule. */

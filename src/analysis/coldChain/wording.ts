@@ -75,11 +75,19 @@ export function describeReview(
   when: (time: number) => string,
   excursion?: Excursion,
 ) {
-  const {initials, at, note} = review;
+  const {initials, at, note, stock, caseNumber, outcome} = review;
   const signed = text.excursions.review(
     initials,
     when(at),
-    note.replace(/\s*\n\s*\n\s*/g, '\n\n'),
+    [
+      note,
+      stock && text.named(text.record.stock, stock),
+      caseNumber && text.named(text.record.caseNumber, caseNumber),
+      outcome && text.named(text.record.outcome, text.record.outcomes[outcome]),
+    ]
+      .filter(Boolean)
+      .join('\n')
+      .replace(/\s*\n\s*\n\s*/g, '\n\n'),
   );
   return excursion?.alarm &&
     indexReviews([review]).stateOf(excursion) !== 'reviewed'

@@ -16,17 +16,10 @@ import type {Facts, Report} from './facts';
 import {INK, PAGE, TONES, type Sheet} from './sheet';
 import {drawTable, verdictCell} from './table';
 
-const LABEL_WIDTH = 84;
+const LABEL_WIDTH = 96;
 const REASONS_AT = 175;
 
-/** The title, and under it a box with the answer and its reasons. */
-export function drawAnswer(
-  sheet: Sheet,
-  title: string,
-  answer: {tone: Tone; words: string; under?: string; reasons: string[]},
-) {
-  const {words, under, reasons} = answer;
-  const {ink, wash} = TONES[answer.tone];
+export function drawTitle(sheet: Sheet, title: string) {
   sheet.y +=
     sheet.write(title, PAGE.left, sheet.y, {
       size: 18,
@@ -34,7 +27,17 @@ export function drawAnswer(
       width: PAGE.width,
       maxLines: 2,
     }) + 10;
+}
 
+/** The title, and under it a box with the answer and its reasons. */
+function drawAnswer(
+  sheet: Sheet,
+  title: string,
+  answer: {tone: Tone; words: string; under?: string; reasons: string[]},
+) {
+  const {words, under, reasons} = answer;
+  const {ink, wash} = TONES[answer.tone];
+  drawTitle(sheet, title);
   const height = Math.max(58, 20 + reasons.length * 13);
   const middle = sheet.y + height / 2;
   sheet.fill(wash, PAGE.left, sheet.y, PAGE.width, height);
@@ -77,13 +80,18 @@ export function drawRows(sheet: Sheet, rows: (string | false | undefined)[][]) {
   sheet.y += 14;
 }
 
-/** Whose readings they are, and by which clock. */
-function sourceRows(
-  {device, site, name, zone, when, offset}: Facts | Report,
-  {start, end}: Period,
-) {
-  const labels = text.facts;
+export function zoneRow({zone, offset}: Facts | Report, {start, end}: Period) {
   const offsets = [...new Set([start, end].map(offset))].join(', ');
+  return [
+    text.facts.zone,
+    offsets.endsWith(zone.name) ? offsets : `${zone.name} (${offsets})`,
+  ];
+}
+
+/** Whose readings they are, and by which clock. */
+function sourceRows(facts: Facts | Report, {start, end}: Period) {
+  const {device, site, name, when} = facts;
+  const labels = text.facts;
   const drift = device?.driftMs ?? 0;
   return [
     [
@@ -106,10 +114,7 @@ function sourceRows(
         ]
       : [labels.file, name],
     [labels.period, text.span(when(start), when(end))],
-    [
-      labels.zone,
-      offsets.endsWith(zone.name) ? offsets : `${zone.name} (${offsets})`,
-    ],
+    zoneRow(facts, {start, end}),
     [
       labels.clock,
       drift !== 0 && labels.drift(formatDuration(Math.abs(drift)), drift > 0),

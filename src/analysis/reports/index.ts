@@ -6,6 +6,9 @@ import {drawChart} from './chart';
 import {gatherReport, type Facts, type Report} from './facts';
 import {
   drawFigures,
+  drawRows,
+  drawTitle,
+  zoneRow,
   drawParticulars,
   drawSummary,
   drawVerdict,
@@ -43,7 +46,11 @@ function drawSignOff(sheet: Sheet, {device}: Report) {
 }
 
 /** A loose page still says whose it is, and whether others are missing. */
-function* drawMargins(sheet: Sheet, report: Report): Steps<void> {
+function* drawMargins(
+  sheet: Sheet,
+  report: Report,
+  title = text.title,
+): Steps<void> {
   const {name, device, period, appVersion, madeAt, when} = report;
   const pages = sheet.doc.getNumberOfPages();
   const small = {size: 8, color: INK.quiet};
@@ -52,7 +59,7 @@ function* drawMargins(sheet: Sheet, report: Report): Steps<void> {
   for (let page = 1; page <= pages; page++) {
     sheet.doc.setPage(page);
     const subject = page > 1 ? ` · ${device?.serial ?? name}` : '';
-    sheet.write(text.title + subject, PAGE.left, 36, {
+    sheet.write(title + subject, PAGE.left, 36, {
       ...small,
       bold: true,
       width: 280,
@@ -112,9 +119,28 @@ export function* writeReport(
   yield* asPart(drawSources(sheet, report), 0.8, 0.85);
   drawSignOff(sheet, report);
   yield* asPart(drawMargins(sheet, report), 0.85, 0.9);
-  sheet.doc.setProperties({
-    title: text.title,
-    creator: `Mondev ${input.appVersion}`,
-  });
-  return new Uint8Array(sheet.doc.output('arraybuffer'));
+  return sheet.finish(text.title, input.appVersion);
+}
+
+/** One page for a call about an excursion: `rows` of labels and values, then the chart of the input's one probe. */
+export function* writeExcursionRecord(
+  input: ReportInput,
+  rows: string[][],
+  fonts: ReportFonts,
+): Steps<Uint8Array> {
+  const sheet = new Sheet();
+  yield* sheet.loadFonts(fonts);
+  const report = yield* asPart(gatherReport(input), 0.3, 0.3);
+  const [facts] = report.probes;
+  drawTitle(sheet, text.named(text.record.title, input.name));
+  drawRows(sheet, [...rows, zoneRow(report, report.period)]);
+  sheet.remark(text.record.noRuling);
+  sheet.y += 14;
+  const height = Math.min(CHART_HEIGHT.most, PAGE.bottom - sheet.y);
+  if (height >= CHART_HEIGHT.least) {
+    const summary = yield* asPart(summarise(chartSeries(facts)), 0.3, 0.5);
+    yield* asPart(drawChart(sheet, facts, summary, height), 0.5, 0.8);
+  }
+  yield* asPart(drawMargins(sheet, report, text.record.title), 0.8, 0.9);
+  return sheet.finish(text.record.title, input.appVersion);
 }

@@ -124,6 +124,11 @@ export class Sheet {
     this.y += this.write(title, PAGE.left, this.y, {size: 12, bold: true}) + 5;
   }
 
+  finish(title: string, appVersion: string) {
+    this.doc.setProperties({title, creator: `Mondev ${appVersion}`});
+    return new Uint8Array(this.doc.output('arraybuffer'));
+  }
+
   /** A few lines of small print. */
   remark(text: string) {
     this.need(12 * Math.ceil(text.length / 110));

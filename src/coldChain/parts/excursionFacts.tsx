@@ -6,12 +6,12 @@ import {
   type Excursion,
   type ProbeRecord,
   type Review,
+  surroundings,
 } from 'analysis/coldChain';
 import {Card, Fact, Stack, Text} from 'components';
 import {useMemo} from 'react';
 import {strings} from 'strings';
 import {formatDateTime, formatDuration} from 'tools/format';
-import {HOUR} from 'tools/time';
 import type {Period, Zone} from 'types';
 import {useUnit} from '../useColdChain';
 import {describeExcursion, describePeak, formatMoment} from '../wording';
@@ -85,12 +85,7 @@ export function StretchChart({
   label: string;
 }) {
   const {period, judgement} = useMemo(() => {
-    const {now} = circumstances;
-    const margin = Math.max(HOUR, (end - start) / 2);
-    const wider = {
-      start: start - margin,
-      end: Math.min(Math.max(now, end), end + margin),
-    };
+    const wider = surroundings({start, end}, circumstances.now);
     return {
       period: wider,
       judgement: findVerdict(record, wider, circumstances),

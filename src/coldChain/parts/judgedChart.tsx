@@ -61,17 +61,20 @@ export function Figures({judgement}: {judgement: Judgement}) {
       <Fact name={figures.min} value={degrees(min.value)} />
       <Fact name={figures.max} value={degrees(max.value)} />
       <Fact name={figures.mean} value={degrees(meanC)} />
-      {mktC !== null && !profiles.some(({profile}) => isForVaccines(profile)) && (
-        <Fact
-          name={strings.coldChain.mkt(formatDuration(coveredMs))}
-          value={degrees(mktC)}
-        />
-      )}
+      {mktC !== null &&
+        !profiles.some(({profile}) => isForVaccines(profile)) && (
+          <Fact
+            name={strings.coldChain.mkt(formatDuration(coveredMs))}
+            value={degrees(mktC)}
+          />
+        )}
       <Fact
         name={figures.outside}
         value={formatDuration(judgement.outsideMs)}
       />
-      {coverage < 1 && <Fact name={figures.coverage} value={formatCoverage(coverage)} />}
+      {coverage < 1 && (
+        <Fact name={figures.coverage} value={formatCoverage(coverage)} />
+      )}
     </Stack>
   );
 }

@@ -1,6 +1,6 @@
-import {describeRange, findVerdict} from 'analysis/coldChain';
+import {awaitingAdvice, describeRange, findVerdict} from 'analysis/coldChain';
 import {PeriodChips, useChartPeriod} from 'charts';
-import {Button, SectionTitle, Waiting} from 'components';
+import {Banner, Button, SectionTitle, Waiting} from 'components';
 import {useApp, useAppNavigation, useAppSelector} from 'hooks';
 import {strings} from 'strings';
 import {DAY, HOUR} from 'tools/time';
@@ -49,6 +49,7 @@ export function ProbeView({serial, name, headline, onProfiles}: Props) {
       : 'day',
   );
   const waiting = record ? alarmsToReview(record, reviews, now) : [];
+  const pending = record ? awaitingAdvice(record, reviews) : [];
   const [standstill] = record
     ? findVerdict(record, {start: since, end: now}, circumstances).stuck
     : [];
@@ -95,6 +96,17 @@ export function ProbeView({serial, name, headline, onProfiles}: Props) {
           />
         )}
       </VerdictCard>
+      {pending.length > 0 && (
+        <Banner
+          tone="warning"
+          text={strings.report.record.awaiting(pending.length)}>
+          <Button
+            kind="text"
+            title={words.record.close}
+            onPress={() => review({excursions: pending})}
+          />
+        </Banner>
+      )}
       <LogNotices serial={serial} probe={headline.probe} />
       <ToReview serial={serial} probe={key} waiting={waiting} />
       {record === undefined && !obstacleOf(headline.probe) && (

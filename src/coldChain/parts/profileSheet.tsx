@@ -78,7 +78,9 @@ export function ProfileSheet({
     const hidesAlarm =
       value === null &&
       isChanged &&
-      summary?.probes.some(one => one.reading === key && one.unreviewed > 0);
+      summary?.probes.some(
+        one => one.reading === key && (one.unreviewed > 0 || one.awaitsAdvice),
+      );
     return {
       probe,
       value,

@@ -16,7 +16,11 @@ const words = strings.coldChain.report;
 /** One tap saves and shares. Give it a new `key` when it would make another report. */
 export function ReportAction({
   make,
+  title = words.make,
+  kind,
 }: {
+  title?: string;
+  kind?: 'tonal';
   make(job: JobOptions): Promise<Result<LocalFile, FileFailure>>;
 }) {
   const app = useApp();
@@ -56,8 +60,9 @@ export function ReportAction({
         />
       )}
       <Button
+        kind={kind}
         icon="share-variant"
-        title={file ? strings.common.share : busy ? words.making : words.make}
+        title={file ? strings.common.share : busy ? words.making : title}
         busy={busy}
         onPress={() => (file ? handing.start(file, shareFile) : making.start())}
       />

@@ -2,9 +2,10 @@ import {PRESETS} from 'analysis/coldChain';
 import {removeDevice, renameDevice} from 'devices/saved';
 import {HOUR as HOUR_MS, MINUTE} from 'tools/time';
 import {localZone, startOfDay} from 'tools/zone';
-import {setReminder} from './reminders';
+import {setProfile} from './actions';
+import {setSiteReminder} from './reminders';
 import {selectLastInitials} from './selectors';
-import {checks, reviews} from './state';
+import {checks, EVERY_DAY, reviews} from './state';
 import {
   at,
   DAY,
@@ -175,7 +176,9 @@ test('the reminder skips a day that is done, and follows its device', async () =
       .sort((a, b) => a.at - b.at)[0];
   }
   fridge.platform.notifier.permission = 'unasked';
-  await fridge.finish(setReminder(fridge.app, SERIAL, 9));
+  await fridge.finish(
+    setSiteReminder(fridge.app, {hours: [9], days: EVERY_DAY}),
+  );
   expect(await next()).toMatchObject({
     at: midnight + 9 * HOUR_MS,
     serial: SERIAL,
@@ -190,4 +193,36 @@ test('the reminder skips a day that is done, and follows its device', async () =
   });
   removeDevice(fridge.app, SERIAL, {withRecords: false});
   expect(await next()).toBeUndefined();
+});
+
+test('one reminder serves the site on its days, and a morning check leaves the second round due', async () => {
+  const monday = startOfDay(at(7 * DAY + 12 * HOUR), localZone());
+  const fridge = await startFridge((monday + 7 * HOUR_MS - at(0)) / MINUTE);
+  await fridge.log(ROWS);
+  await fridge.pick();
+  await fridge.finish(
+    setSiteReminder(fridge.app, {hours: [9, 17], days: [0, 2]}),
+  );
+  const later = await fridge.addSaved({name: 'Added later'});
+  await fridge.settle();
+  setProfile(
+    fridge.app,
+    later.serial,
+    'temperature',
+    PRESETS['vaccine-fridge'],
+  );
+  await fridge.check();
+  await fridge.finish(fridge.app.services.reminders.plan());
+  expect(
+    [...fridge.platform.notifier.scheduled.values()]
+      .filter(({id}) => id.startsWith('check/'))
+      .sort((a, b) => a.at - b.at)
+      .slice(0, 4)
+      .map(reminder => [(reminder.at - monday) / HOUR_MS, reminder.body]),
+  ).toEqual([
+    [9, 'Time to check Added later.'],
+    [17, 'Time to check 2 units.'],
+    [48 + 9, 'Time to check 2 units.'],
+    [48 + 17, 'Time to check 2 units.'],
+  ]);
 });

@@ -1,60 +1,108 @@
+/** The rounds of the daily check, and their reminders. */
+import {weekdayOf} from 'charts/calendar';
 import {devices} from 'devices/state';
 import {askToNotify} from 'monitors/alerts/notify';
 import type {Reminder} from 'monitors/useCase';
 import type {AppContext, RootState} from 'runtime/context';
 import {strings} from 'strings';
 import {DAY, HOUR} from 'tools/time';
-import {fromWall, localZone, startOfDay, toWall} from 'tools/zone';
-import {selectProbesInUse} from './selectors';
-import {reminders, summaries} from './state';
+import {fromWall, localZone, toWall} from 'tools/zone';
+import {selectCheckedSerials} from './selectors';
+import {reminders, type Schedule, summaries} from './state';
 
 const words = strings.coldChain.reminder;
 
 /** iOS cannot skip a day of a repeating notification, so each day has its own. */
 const DAYS_AHEAD = 28;
 
-/** One for all the devices that are due at an hour. Today's leaves out those whose check is done. */
+/** A unit that was added later follows the others. */
+export const selectSchedule = (state: RootState, serial = '') =>
+  [serial, ...Object.keys(devices.all(state))]
+    .map(one => reminders.one(state, one))
+    .find(Boolean);
+
+/** An hour of the day that holds `time`, or of one `days` later. */
+function hourOn(time: number, hour: number, days = 0) {
+  const zone = localZone();
+  const day = Math.floor(toWall(time, zone) / DAY) + days;
+  return fromWall(day * DAY + hour * HOUR, zone);
+}
+
+/** The check that counts for the round at `time`, if one is signed. A second round begins half way between the two hours. */
+export function selectRoundCheck(
+  state: RootState,
+  serial: string,
+  time: number,
+) {
+  const [first, second] = selectSchedule(state, serial)?.hours ?? [];
+  const halfWay =
+    second === undefined ? Infinity : hourOn(time, (first + second) / 2);
+  const check = summaries.one(state, serial)?.lastCheck;
+  return check && check.at >= (time >= halfWay ? halfWay : hourOn(time, 0))
+    ? check
+    : undefined;
+}
+
+/** One for all the units that are due at a time, without those whose round is done. */
 export function checkReminders(state: RootState, now: number): Reminder[] {
   const zone = localZone();
-  const midnight = Math.floor(toWall(now, zone) / DAY) * DAY;
-  const wanted = Object.entries(reminders.all(state)).flatMap(
-    ([serial, hour]) => {
-      const name = devices.one(state, serial)?.name;
-      const isDone =
-        (summaries.one(state, serial)?.lastCheck?.at ?? -Infinity) >=
-        startOfDay(now, zone);
-      return name && selectProbesInUse(state, serial).length > 0
-        ? {serial, name, hour, isDone}
-        : [];
-    },
-  );
-  return [...new Set(wanted.map(({hour}) => hour))].flatMap(hour =>
-    Array.from({length: DAYS_AHEAD}).flatMap((_, day) => {
-      const due = wanted.filter(
-        one => one.hour === hour && !(day === 0 && one.isDone),
-      );
-      const at = fromWall(midnight + day * DAY + hour * HOUR, zone);
-      return due.length > 0
-        ? {
-            id: `check/${at}`,
-            at,
-            serial: due[0].serial,
-            title: words.title,
-            body: words.body(due.map(({name}) => name)),
-          }
-        : [];
-    }),
-  );
+  const due = new Map<number, string[]>();
+  const times = new Map<number, {at: number; weekday: number}[]>();
+  const timesAt = (hour: number) =>
+    times.get(hour) ??
+    Array.from({length: DAYS_AHEAD}, (_, day) => hourOn(now, hour, day)).map(
+      at => ({
+        at,
+        weekday: weekdayOf(at, zone),
+      }),
+    );
+  for (const serial of selectCheckedSerials(state)) {
+    const {hours = [], days = []} = selectSchedule(state, serial) ?? {};
+    for (const hour of hours) {
+      const list = timesAt(hour);
+      times.set(hour, list);
+      list.forEach(({at, weekday}, day) => {
+        if (
+          days.includes(weekday) &&
+          !(day === 0 && selectRoundCheck(state, serial, at))
+        ) {
+          due.set(at, [...(due.get(at) ?? []), serial]);
+        }
+      });
+    }
+  }
+  return [...due].map(([at, serials]) => ({
+    id: `check/${at}`,
+    at,
+    // With several, the tap opens Devices, where Today's check is.
+    serial: serials.length > 1 ? '' : serials[0],
+    title: words.title,
+    body: words.body(
+      serials.map(serial => devices.one(state, serial)?.name ?? serial),
+    ),
+  }));
 }
 
 /** Null turns it off. */
 export async function setReminder(
   app: AppContext,
-  serial: string,
-  hour: number | null,
+  serials: string[],
+  schedule: Schedule | null,
 ): Promise<void> {
-  app.dispatch(
-    hour === null ? reminders.drop(serial) : reminders.put(serial, hour),
-  );
-  await (hour === null ? app.services.reminders.plan() : askToNotify(app));
+  for (const serial of serials) {
+    app.dispatch(
+      schedule ? reminders.put(serial, schedule) : reminders.drop(serial),
+    );
+  }
+  await (schedule ? askToNotify(app) : app.services.reminders.plan());
+}
+
+/** For every watched unit, and every other that has a schedule. */
+export function setSiteReminder(app: AppContext, schedule: Schedule | null) {
+  const state = app.getState();
+  const serials = new Set([
+    ...selectCheckedSerials(state),
+    ...Object.keys(reminders.all(state)),
+  ]);
+  return setReminder(app, [...serials], schedule);
 }

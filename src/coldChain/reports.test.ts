@@ -5,6 +5,7 @@ import {selectCalibrations} from 'history/selectors';
 import {setLimit} from 'monitors/limits/limits';
 import {limits} from 'monitors/limits/state';
 import {withdrawSetting} from 'monitors/settings';
+import {localZone, startOfDay} from 'tools/zone';
 import {acceptStandstill, withdrawProfile} from './actions';
 import {profiles} from './state';
 import {reportOn} from './testing/pdf';
@@ -191,4 +192,15 @@ test('sparse and stuck time is listed, and a review accepts a stuck stretch unti
   );
   await fridge.log(rows(4 * DAY + HOUR));
   expect(fridge.badge().text).toBe('Incomplete: probe may be stuck');
+});
+
+test("each day has its check's initials, and a blank where it was missed", async () => {
+  const noon = (startOfDay(at(DAY), localZone()) - at(0)) / 60_000 + 12 * HOUR;
+  const fridge = await startWatched(steady(-DAY, noon));
+  await fridge.check('AB');
+  await fridge.log(steady(-DAY, noon + 2 * DAY));
+  await fridge.check('CD');
+  expect(await reportOn(fridge, noon - 12 * HOUR, noon + 3 * DAY)).toMatch(
+    /Checked by .* 100% AB \d+ Mar [^%]* 100% +\d+ Mar [^%]* 100% CD /,
+  );
 });

@@ -6,6 +6,7 @@ import {DayScreen} from './DayScreen';
 import {LogReportScreen} from './LogReportScreen';
 import {ReportScreen} from './ReportScreen';
 import {ReviewScreen, type ReviewSubject} from './ReviewScreen';
+import {TodaysCheckScreen} from './TodaysCheckScreen';
 
 type ColdChainRoutes = {
   ColdChain: {serial: string};
@@ -13,6 +14,7 @@ type ColdChainRoutes = {
   ColdChainReview: {serial: string; probe: string} & ReviewSubject;
   ColdChainReport: {serial: string};
   LogReport: {fileId: string};
+  TodaysCheck: undefined;
 };
 
 declare module 'runtime/routes' {
@@ -31,6 +33,10 @@ export const coldChainScreens: Screens<ColdChainRoutes> = {
   ColdChainReport: {
     component: ReportScreen,
     options: {title: words.report.title},
+  },
+  TodaysCheck: {
+    component: TodaysCheckScreen,
+    options: {title: words.today.title},
   },
   LogReport: {component: LogReportScreen, options: {title: words.log.title}},
 };

@@ -18,8 +18,9 @@ import {
 import {selectSettingsByReading, seriesKeyIn} from 'monitors/settings';
 import type {RootState} from 'runtime/context';
 import {selectUnusableTables} from 'storage/health';
+import type {Rows} from 'storage/table';
 import {DAY} from 'tools/time';
-import {checks, profiles, reviews, summaries} from './state';
+import {checks, profiles, reviews} from './state';
 
 /** A temperature of a device, and what the person has said of it. */
 export interface Probe {
@@ -182,16 +183,27 @@ export function selectSince(
   );
 }
 
-/** Those of the newest review, check or profile, on any device. */
+const MOST_COLLEAGUES = 8;
+/** How many of a device's newest entries are looked at. */
+const RECENT = 60;
+
+/** Of those who have lately signed a check, a review or a profile on any device, the latest first. */
+export function selectRecentInitials(state: RootState): string[] {
+  const newest = <Item>(lists: Rows<Item[]>) =>
+    Object.values(lists).flatMap(list => list.slice(-RECENT));
+  const signed = [
+    ...newest(checks.all(state)),
+    ...newest(reviews.all(state)),
+    ...newest(profiles.all(state)).map(({from, initials}) => ({
+      at: from,
+      initials,
+    })),
+  ].sort((a, b) => b.at - a.at);
+  return [...new Set(signed.flatMap(({initials}) => initials ?? []))].slice(
+    0,
+    MOST_COLLEAGUES,
+  );
+}
+
 export const selectLastInitials = (state: RootState) =>
-  [
-    ...Object.values(reviews.all(state)).flatMap(list => list.slice(-1)),
-    ...Object.values(profiles.all(state)).flatMap(list =>
-      list.flatMap(({from, initials}) =>
-        initials ? {at: from, initials} : [],
-      ),
-    ),
-    ...Object.values(summaries.all(state)).flatMap(
-      ({lastCheck}) => lastCheck ?? [],
-    ),
-  ].sort((a, b) => b.at - a.at)[0]?.initials ?? '';
+  selectRecentInitials(state)[0] ?? '';

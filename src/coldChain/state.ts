@@ -55,12 +55,32 @@ export const checks = defineListTable<'checks', ProbeCheck>({
   migrations: [CHECKS_V1],
 });
 
-/** The hour of the daily check's reminder, on the phone's clock. */
+const hourSchema = z.number().int().min(0).max(23);
+
+/** When the daily check is due, on the phone's clock: one round or two, on days counted from 0 for Monday. */
+const scheduleSchema = z.object({
+  hours: hourSchema.array().min(1).max(2),
+  days: z.number().int().min(0).max(6).array().min(1),
+});
+export type Schedule = z.infer<typeof scheduleSchema>;
+
+export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+
+/** A site's schedule is stored with each of its devices, so that it goes wherever their backup goes. */
 export const reminders = defineTable({
   name: 'coldChainReminders',
-  version: 1,
-  schema: z.number().int().min(0).max(23),
-  merge: (mine: number) => mine,
+  version: 2,
+  schema: scheduleSchema,
+  merge: (mine: Schedule) => mine,
+  migrations: [
+    migration(
+      {table: 'coldChainReminders', version: 1, schema: hourSchema},
+      hour => ({
+        hours: [hour],
+        days: EVERY_DAY,
+      }),
+    ),
+  ],
 });
 
 const probeSummarySchema = z.object({

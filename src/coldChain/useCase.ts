@@ -131,6 +131,8 @@ export const coldChain: UseCase = {
     if (profiles.one(state, serial) && !isFile) {
       const [lastCheck] = checks
         .of(state, serial)
+        // One signed while the phone's clock was ahead must not pass for today's.
+        .filter(({at}) => at <= Date.now())
         .slice(-1)
         .map(({at, initials}) => ({at, initials}));
       const probes = evaluated.map(([probe, result]) =>

@@ -1,3 +1,5 @@
+import {counted} from 'tools/format';
+
 /** The cold chain screens. The words of the rules themselves are in `report`. */
 export const coldChain = {
   title: 'Cold chain',
@@ -164,17 +166,46 @@ export const coldChain = {
     saved: 'Check saved',
     changed:
       'The result has changed since it was shown. Look at it, and sign again.',
-    failed: 'The check could not be saved. Try again.',
+    failed:
+      'The check could not be stored. Make sure that the phone has free space.',
     none: 'No check yet',
     last: (time: string, initials: string) =>
       `Last check ${time} by ${initials}`,
     figures: (verdict: string, current: string, min: string, max: string) =>
       `${verdict}. Read ${current}, range ${min} to ${max}`,
   },
+  today: {
+    title: "Today's check",
+    count: (done: number, all: number) => `${done} of ${all}`,
+    signed: (time: string, initials: string) =>
+      `Signed at ${time} by ${initials}`,
+    colleagues: 'Sign as',
+    sign: 'Sign all',
+    saved: (amount: number) => `Check signed for ${counted(amount, 'unit')}`,
+    open: (name: string) => `Open ${name}`,
+    emptyTitle: 'Nothing to check',
+    emptyText:
+      'Pick a profile for a fridge or freezer, and it joins the round.',
+  },
   reminder: {
     row: 'Daily reminder',
-    at: (time: string) => `Every day at ${time}`,
-    hint: 'You are not reminded on a day when the check is already done.',
+    at: (days: string, times: string[]) => `${days} at ${times.join(' and ')}`,
+    everyDay: 'Every day',
+    weekdays: [
+      'Monday',
+      'Tuesday',
+      'Wednesday',
+      'Thursday',
+      'Friday',
+      'Saturday',
+      'Sunday',
+    ],
+    hint: 'One reminder serves all your units. It skips a round that is already done.',
+    first: 'Time',
+    second: 'Second round',
+    none: 'None',
+    days: 'Days',
+    noDays: 'Choose at least one day',
     title: 'Daily temperature check',
     body: (names: string[]) =>
       `Time to check ${names.length > 1 ? `${names.length} units` : names[0]}.`,

@@ -326,6 +326,7 @@ export const report = {
   },
   days: {
     title: 'Day by day',
+    checkedBy: 'Checked by',
     sparseTitle: 'Day by day, without the days that have no readings',
     head: [
       'Day',

@@ -129,7 +129,7 @@ export async function makeRecords(app, setClock) {
   setProfile(app, FRIDGE, 'temp', PRESETS['vaccine-fridge']);
   await reviewAlarms(app, 'Door left ajar, stock checked', 'AB');
   await signCheck(app, 'AB');
-  await setReminder(app, FRIDGE, 9);
+  await setReminder(app, [FRIDGE], {hours: [9, 16], days: [0, 1, 2, 3, 4]});
   poll(61, 5.5);
   addCalibration(app, FRIDGE, 'temp', {time: at(61), value: 5.5}, 5);
   poll(62, 4.5);

@@ -115,7 +115,7 @@ describe.each([
         ],
       },
       coldChainSummaries: {[FRIDGE]: {probes: [{unreviewed: 0}]}},
-      coldChainReminders: {[FRIDGE]: 9},
+      coldChainReminders: {[FRIDGE]: {hours: [9], days: [0, 1, 2, 3, 4, 5, 6]}},
       tankSettings: {
         [TANK]: {
           setup: {

@@ -15,6 +15,7 @@ import {clip} from 'analysis/spans';
 import {report as text} from 'strings/report';
 import {formatDate, formatDuration, formatNumber} from 'tools/format';
 import type {Steps} from 'tools/steps';
+import type {Period} from 'types';
 import type {Facts, Report} from './facts';
 import type {Sheet} from './sheet';
 import {calibration, changes, withdrawals, withdrawnAlerts} from './settings';
@@ -173,7 +174,12 @@ const conflicts: Section = (sheet, {judgement, when, degrees}) =>
   });
 
 function* days(sheet: Sheet, facts: Facts): Steps<void> {
-  const {record, period, zone, circumstances, degrees} = facts;
+  const {record, period, zone, circumstances, degrees, device} = facts;
+  const signersOn = ({start, end}: Period) =>
+    (facts.checks ?? [])
+      .filter(({at}) => at >= start && at < end)
+      .map(({initials}) => initials)
+      .join(', ');
   const time = (ms: number, verdict: Verdict) =>
     verdict === 'noData' ? text.none : formatDuration(ms);
   const all = yield* judgeDays(record, period, zone, circumstances);
@@ -182,7 +188,10 @@ function* days(sheet: Sheet, facts: Facts): Steps<void> {
   yield* drawTable(sheet, {
     ...text.days,
     title: isSparse ? text.days.sparseTitle : text.days.title,
-    widths: [70, 66, 60, 60, 60, 68, 68],
+    head: [...text.days.head, ...(device ? [text.days.checkedBy] : [])],
+    widths: device
+      ? [58, 56, 50, 52, 48, 62, 62, 50]
+      : [70, 66, 60, 60, 60, 68, 68],
     items: isSparse ? known : all,
     matters: ({verdict}) => verdict === 'alarm' || verdict === 'incomplete',
     cells: row => [
@@ -194,6 +203,7 @@ function* days(sheet: Sheet, facts: Facts): Steps<void> {
       time(row.belowMs, row.verdict),
       time(row.aboveMs, row.verdict),
       formatCoverage(row.coverage),
+      ...(device ? [signersOn(row.day)] : []),
     ],
   });
 }

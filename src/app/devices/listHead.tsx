@@ -7,6 +7,7 @@ import {
   Text,
   type Choice,
 } from 'components';
+import {TodayCard} from 'coldChain/todayCard';
 import {useAppSelector} from 'hooks';
 import type {ReactNode} from 'react';
 import {NewSiteOffer} from 'sites/newSiteOffer';
@@ -64,6 +65,7 @@ export function ListHead({entries, query, filter, onChange, children}: Props) {
         {children}
         <WatchLine />
       </Card>
+      <TodayCard />
       {canNarrow && (
         <>
           <SearchField

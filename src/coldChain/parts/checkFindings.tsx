@@ -1,5 +1,14 @@
 import {describeVerdict, VERDICT_TONES} from 'analysis/coldChain';
-import {Badge, Banner, Button, Cluster, Stack, Text} from 'components';
+import {
+  Badge,
+  Banner,
+  Button,
+  Cluster,
+  ProgressBar,
+  Stack,
+  Text,
+} from 'components';
+import {selectSync} from 'history/selectors';
 import {useAppSelector} from 'hooks';
 import {explain} from 'protocol/failure';
 import {strings} from 'strings';
@@ -64,8 +73,8 @@ function CheckFigures({serial, check}: {serial: string; check: CheckDraft}) {
 
 interface Props {
   serial: string;
-  /** Undefined if it could not be prepared. */
-  check: PreparedCheck | undefined;
+  /** Undefined while it is being prepared, and null if that failed. */
+  check: PreparedCheck | null | undefined;
   onRetry(): void;
 }
 
@@ -83,6 +92,15 @@ export function CheckFindings({serial, check, onRetry}: Props) {
       ? ({name: nameOfProbe(probe), why} as const)
       : [];
   });
+  const progress = useAppSelector(state => selectSync(state, serial).progress);
+  if (check === undefined) {
+    return (
+      <>
+        <Text tone="muted">{words.syncing}</Text>
+        <ProgressBar label={words.syncing} fraction={progress || undefined} />
+      </>
+    );
+  }
   const retry = (
     <Button kind="text" title={strings.common.retry} onPress={onRetry} />
   );
@@ -104,6 +122,13 @@ export function CheckFindings({serial, check, onRetry}: Props) {
           tone="alarm"
           title={report.facts.unreviewed(unreviewed)}
           text={words.unreviewed}
+        />
+      )}
+      {check?.sync.ok && check.drafts?.some(({synced}) => !synced) && (
+        <Banner
+          tone="warning"
+          title={words.notSynced}
+          text={words.incomplete(report.doubts.logUnread.advice)}
         />
       )}
       {check?.drafts && !check.sync.ok && (

@@ -1,26 +1,14 @@
-import {Card, Chips, Row, SectionTitle, Sheet, Text} from 'components';
-import {useApp, useAppSelector} from 'hooks';
+import {Card, Row, SectionTitle} from 'components';
+import {useAppSelector} from 'hooks';
 import {NotificationsBanner} from 'monitors/notificationsBanner';
 import {useState} from 'react';
 import {strings} from 'strings';
-import {formatClock} from 'tools/format';
-import {HOUR} from 'tools/time';
-import {UTC} from 'tools/zone';
-import {setReminder} from '../reminders';
-import {reminders} from '../state';
+import {selectSchedule} from '../reminders';
 import {ProfileHistorySheet} from './profileHistorySheet';
 import {ProfileRow} from './profileRow';
+import {ReminderRow} from './reminderRow';
 
-const words = strings.coldChain;
-
-const clockOf = (hour: number) => formatClock(hour * HOUR, UTC);
-const HOURS = [
-  {value: null, title: strings.common.off},
-  ...Array.from({length: 18}, (_, index) => ({
-    value: index + 5,
-    title: clockOf(index + 5),
-  })),
-];
+const words = strings.coldChain.profileHistory;
 
 export function SettingsCard({
   serial,
@@ -29,10 +17,8 @@ export function SettingsCard({
   serial: string;
   onProfiles(): void;
 }) {
-  const app = useApp();
-  const hour = useAppSelector(state => reminders.one(state, serial)) ?? null;
-  const [open, setOpen] = useState<'history' | 'reminder'>();
-  const close = () => setOpen(undefined);
+  const hour = useAppSelector(state => selectSchedule(state, serial)?.hours[0]);
+  const [isOpen, setOpen] = useState(false);
   return (
     <>
       <SectionTitle>{strings.common.tabs.settings}</SectionTitle>
@@ -42,38 +28,14 @@ export function SettingsCard({
         <Row
           opens
           icon="history"
-          title={words.profileHistory.title}
-          detail={words.profileHistory.hint}
-          onPress={() => setOpen('history')}
+          title={words.title}
+          detail={words.hint}
+          onPress={() => setOpen(true)}
         />
-        <Row
-          opens
-          icon="bell-outline"
-          title={words.reminder.row}
-          detail={
-            hour === null
-              ? strings.common.off
-              : words.reminder.at(clockOf(hour))
-          }
-          onPress={() => setOpen('reminder')}
-        />
+        <ReminderRow serial={serial} />
       </Card>
-      {open === 'history' && (
-        <ProfileHistorySheet serial={serial} onClose={close} />
-      )}
-      {open === 'reminder' && (
-        <Sheet title={words.reminder.row} onClose={close}>
-          <Text tone="muted">{words.reminder.hint}</Text>
-          <Chips<number | null>
-            label={words.reminder.row}
-            choices={HOURS}
-            value={hour}
-            onChange={next => {
-              close();
-              void setReminder(app, serial, next);
-            }}
-          />
-        </Sheet>
+      {isOpen && (
+        <ProfileHistorySheet serial={serial} onClose={() => setOpen(false)} />
       )}
     </>
   );

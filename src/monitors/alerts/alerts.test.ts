@@ -1,6 +1,7 @@
 import {PRESETS} from 'analysis/coldChain';
 import {setProfile} from 'coldChain/actions';
 import {setReminder} from 'coldChain/reminders';
+import {EVERY_DAY} from 'coldChain/state';
 import {tables} from 'app/store';
 import {selectHeadline} from 'coldChain/headline';
 import {removeDevice, saveDevice} from 'devices/saved';
@@ -423,7 +424,9 @@ describe('scheduled reminders', () => {
       const {serial} = await fridge.addSaved();
       await fridge.pass(10 * SECOND);
       setProfile(fridge.app, serial, PROBE, PRESETS['vaccine-fridge']);
-      await fridge.finish(setReminder(fridge.app, serial, hour));
+      await fridge.finish(
+        setReminder(fridge.app, [serial], {hours: [hour], days: EVERY_DAY}),
+      );
     }
     expect([
       scheduled.size,

@@ -62,6 +62,7 @@ describe('two probes', () => {
     expect(text).toMatch(
       /Ward fridge: Freezer.* Above -15 °C 3 h -6.0 °C .*Ward fridge: Fridge/,
     );
+    expect(text.match(/Temperature report · L-1 · Freezer/g)).toHaveLength(2);
     expect(text.match(/SHA-256 [\da-f]{64}/g)).toHaveLength(1);
   });
 

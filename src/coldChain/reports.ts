@@ -55,7 +55,7 @@ export async function saveReport(
     withReadings: true,
   });
   if (!input) {
-    return fail('unreadable');
+    return fail('noProbe');
   }
   const {writeReport} = await loadReportWriter();
   const bytes = await runInSlices(
@@ -90,7 +90,7 @@ export async function saveExcursionRecord(
     only: probe,
   });
   if (!input) {
-    return fail('unreadable');
+    return fail('noProbe');
   }
   const {writeExcursionRecord} = await loadReportWriter();
   const bytes = await runInSlices(

@@ -220,6 +220,8 @@ export const coldChain = {
       dates: 'Other dates',
     },
     useDates: 'Use these dates',
+    noProbe:
+      'No probe is judged in this period, so there is nothing to report. Choose another period, or a profile.',
     preview: 'The report will say',
     make: 'Save and share PDF',
     making: 'Making the report',

@@ -2,6 +2,7 @@
 import {displayOf} from 'analysis/display';
 import {
   audit,
+  describeVerdict,
   figuresOf,
   limitsOf,
   VERDICTS,
@@ -96,7 +97,7 @@ export function* gatherReport(input: ReportInput) {
     reasons: hasSeveral
       ? [
           ...probes.map(({probe, judgement}) =>
-            text.named(probe, text.verdict[judgement.verdict]),
+            text.named(probe, describeVerdict(judgement)),
           ),
           ...unjudged.map(({name, why}) =>
             text.named(name, text.unjudged[why]),

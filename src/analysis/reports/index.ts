@@ -49,7 +49,8 @@ function drawSignOff(sheet: Sheet, {device}: Report) {
 function* drawMargins(
   sheet: Sheet,
   report: Report,
-  title = text.title,
+  title: string,
+  probeOfPage: string[] = [],
 ): Steps<void> {
   const {name, device, period, appVersion, madeAt, when} = report;
   const pages = sheet.doc.getNumberOfPages();
@@ -58,13 +59,18 @@ function* drawMargins(
   const span = text.span(when(period.start), when(period.end));
   for (let page = 1; page <= pages; page++) {
     sheet.doc.setPage(page);
-    const subject = page > 1 ? ` · ${device?.serial ?? name}` : '';
-    sheet.write(title + subject, PAGE.left, 36, {
-      ...small,
-      bold: true,
-      width: 280,
-      maxLines: 1,
-    });
+    const subject = [page > 1 && (device?.serial ?? name), probeOfPage[page]];
+    sheet.write(
+      [title, ...subject].filter(Boolean).join(' · '),
+      PAGE.left,
+      36,
+      {
+        ...small,
+        bold: true,
+        width: 280,
+        maxLines: 1,
+      },
+    );
     sheet.write(span, PAGE.right, 36, right);
     sheet.rule(51);
     sheet.rule(PAGE.bottom + 12);
@@ -109,16 +115,25 @@ export function* writeReport(
   if (hasSeveral) {
     yield* asPart(drawSummary(sheet, report), 0.1, 0.1);
   }
+  const probeOfPage: string[] = [];
   const share = 0.7 / probes.length;
   for (const [index, facts] of probes.entries()) {
     sheet.need(hasSeveral ? Infinity : 0);
     const title = hasSeveral ? text.named(name, facts.probe) : name;
     const done = 0.1 + index * share;
+    const first = sheet.doc.getNumberOfPages();
     yield* asPart(drawProbe(sheet, facts, title), done, done + share);
+    for (
+      let page = first;
+      hasSeveral && page <= sheet.doc.getNumberOfPages();
+      page++
+    ) {
+      probeOfPage[page] = facts.probe;
+    }
   }
   yield* asPart(drawSources(sheet, report), 0.8, 0.85);
   drawSignOff(sheet, report);
-  yield* asPart(drawMargins(sheet, report), 0.85, 0.9);
+  yield* asPart(drawMargins(sheet, report, text.title, probeOfPage), 0.85, 0.9);
   return sheet.finish(text.title, input.appVersion);
 }
 

@@ -1,5 +1,5 @@
 import {PRESET_IDS, PRESETS, type Profile} from 'analysis/coldChain';
-import {Badge, RadioList, Row, Text} from 'components';
+import {Badge, Cluster, RadioList, Row, Text} from 'components';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {strings} from 'strings';
@@ -68,19 +68,15 @@ export function ProfilePicker({
           icon={value === null ? 'snowflake-off' : 'snowflake'}
           title={value === undefined ? words.choose : nameOfProfile(value)}
           detail={value === undefined ? undefined : detailOf(value)}
-          trailing={
-            value !== undefined && (
+          opens={value === undefined}
+          onPress={() => setOpen(true)}>
+          {value !== undefined && (
+            <Cluster style={styles.below}>
+              {isSuggested && <Badge tone="info" text={words.suggested} />}
               <Text variant="label" tone="info">
                 {words.change}
               </Text>
-            )
-          }
-          opens={value === undefined}
-          onPress={() => setOpen(true)}>
-          {isSuggested && (
-            <View style={styles.below}>
-              <Badge tone="info" text={words.suggested} />
-            </View>
+            </Cluster>
           )}
         </Row>
       )}
@@ -96,5 +92,5 @@ export function ProfilePicker({
 const styles = StyleSheet.create({
   edgeToEdge: {marginHorizontal: -CARD.padding},
   padded: {paddingHorizontal: CARD.padding},
-  below: {marginTop: SPACE.xs},
+  below: {marginTop: SPACE.xs, justifyContent: 'space-between'},
 });

@@ -13,6 +13,11 @@ import type {Result} from 'types';
 
 const words = strings.coldChain.report;
 
+type Failure = FileFailure | 'noProbe';
+
+const explain = (failure: Failure) =>
+  failure === 'noProbe' ? words.noProbe : explainFileFailure(failure);
+
 /** One tap saves and shares. Give it a new `key` when it would make another report. */
 export function ReportAction({
   make,
@@ -21,7 +26,7 @@ export function ReportAction({
 }: {
   title?: string;
   kind?: 'tonal';
-  make(job: JobOptions): Promise<Result<LocalFile, FileFailure>>;
+  make(job: JobOptions): Promise<Result<LocalFile, Failure>>;
 }) {
   const app = useApp();
   const handing = useTask(
@@ -39,7 +44,7 @@ export function ReportAction({
   const outcome = file ? handing.value : making.value;
   const problem = making.failed
     ? words.failed
-    : outcome?.ok === false && explainFileFailure(outcome.failure);
+    : outcome?.ok === false && explain(outcome.failure);
   const busy = making.running;
   return (
     <>

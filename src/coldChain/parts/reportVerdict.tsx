@@ -25,16 +25,20 @@ export function ReportVerdict({source, period: {start, end}, subject}: Props) {
   const {value, failed} = useJob(
     useCallback(
       async ({signal}) => {
-        const input =
-          revision > 0 &&
-          (await readReportInput(app, source, {start, end}, {signal}));
-        return (
-          input && {
-            start,
-            end,
-            report: await runInSlices(gatherReport(input), {signal}),
-          }
+        if (revision === 0) {
+          return undefined;
+        }
+        const input = await readReportInput(
+          app,
+          source,
+          {start, end},
+          {signal},
         );
+        return {
+          start,
+          end,
+          report: input && (await runInSlices(gatherReport(input), {signal})),
+        };
       },
       [app, source, start, end, revision],
     ),
@@ -44,6 +48,9 @@ export function ReportVerdict({source, period: {start, end}, subject}: Props) {
   }
   if (!value || value.start !== start || value.end !== end) {
     return null;
+  }
+  if (!value.report) {
+    return <Banner tone="warning" text={strings.coldChain.report.noProbe} />;
   }
   const {verdict, reasons} = value.report;
   return (

@@ -21,7 +21,7 @@ import {strings} from 'strings';
 import {formatClock} from 'tools/format';
 import {localZone} from 'tools/zone';
 import type {Tone} from 'types';
-import type {PreparedCheck} from './actions';
+import type {PreparedCheck} from './round';
 import {CheckFindings} from './parts/checkFindings';
 import {ReminderRow} from './parts/reminderRow';
 import {selectRoundCheck} from './reminders';

@@ -19,7 +19,7 @@ import {askToNotify} from 'monitors/alerts/notify';
 import {saveSetting, withdrawSetting} from 'monitors/settings';
 import type {AppContext} from 'runtime/context';
 import {type JobOptions, runInSlices} from 'tools/steps';
-import {DAY, MINUTE} from 'tools/time';
+import {DAY} from 'tools/time';
 import type {Period} from 'types';
 import {
   type Probe,
@@ -39,8 +39,6 @@ import {
 import {evaluatedProbe} from './useCase';
 
 const MEDIAN_OF = 2000;
-/** A check that is signed later than this after its sync reads the log again. */
-const SYNC_STANDS_MS = 2 * MINUTE;
 
 /** A probe's first profile covers the past too, and a later one counts from now. Null marks it as not in use. */
 export function setProfile(
@@ -199,7 +197,7 @@ export async function draftCheck(
   return drafts.length > 0 ? drafts : undefined;
 }
 
-async function saveCheck(
+export async function saveCheck(
   app: AppContext,
   serial: string,
   drafts: CheckDraft[],
@@ -225,45 +223,4 @@ export async function signCheck(
 ): Promise<boolean> {
   const drafts = await draftCheck(app, serial, synced);
   return !!drafts && saveCheck(app, serial, drafts, initials);
-}
-
-/** A check as the person is shown it. */
-export interface PreparedCheck {
-  sync: Awaited<ReturnType<typeof syncNow>>;
-  syncedAt: number;
-  drafts: CheckDraft[] | undefined;
-}
-
-/** Syncs, unless `before` has just done so, and gives the figures of this moment. */
-export async function prepareCheck(
-  app: AppContext,
-  serial: string,
-  before?: PreparedCheck,
-): Promise<PreparedCheck> {
-  const {sync, syncedAt} =
-    before && Math.abs(Date.now() - before.syncedAt) < SYNC_STANDS_MS
-      ? before
-      : {sync: await syncNow(app, serial), syncedAt: Date.now()};
-  return {sync, syncedAt, drafts: await draftCheck(app, serial, sync.ok)};
-}
-
-const findingsOf = ({drafts}: PreparedCheck) =>
-  drafts?.map(({reading, verdict, doubts, synced}) => [
-    reading,
-    verdict,
-    doubts,
-    synced,
-  ]);
-
-/** Signs the figures of this moment, unless they say something else than those `shown`. Then it gives them to be looked at. */
-export async function confirmCheck(
-  app: AppContext,
-  serial: string,
-  shown: PreparedCheck,
-  initials: string,
-): Promise<{saved: boolean} | {changed: PreparedCheck}> {
-  const latest = await prepareCheck(app, serial, shown);
-  return latest.drafts && deepEqual(findingsOf(latest), findingsOf(shown))
-    ? {saved: await saveCheck(app, serial, latest.drafts, initials)}
-    : {changed: latest};
 }

@@ -1,7 +1,7 @@
 import {useApp, useJob, useTask} from 'hooks';
 import PQueue from 'p-queue';
 import {useCallback, useState} from 'react';
-import {confirmCheck, prepareCheck, type PreparedCheck} from './actions';
+import {confirmCheck, prepareCheck, type PreparedCheck} from './round';
 
 /** An offline unit holds its place until it times out, so there are enough for the others. */
 const UNITS_AT_ONCE = 6;

@@ -12,7 +12,8 @@ import {selectSync} from 'history/selectors';
 import {useAppSelector} from 'hooks';
 import {explain} from 'protocol/failure';
 import {strings} from 'strings';
-import type {CheckDraft, PreparedCheck} from '../actions';
+import type {CheckDraft} from '../actions';
+import type {PreparedCheck} from '../round';
 import {
   nameOfProbe,
   obstacleOf,

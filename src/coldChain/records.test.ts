@@ -1,5 +1,6 @@
 import {PRESETS} from 'analysis/coldChain';
 import {removeDevice, renameDevice} from 'devices/saved';
+import {FIRST_SITE} from 'devices/sites';
 import {HOUR as HOUR_MS, MINUTE} from 'tools/time';
 import {localZone, startOfDay} from 'tools/zone';
 import {setProfile} from './actions';
@@ -177,7 +178,7 @@ test('the reminder skips a day that is done, and follows its device', async () =
   }
   fridge.platform.notifier.permission = 'unasked';
   await fridge.finish(
-    setSiteReminder(fridge.app, {hours: [9], days: EVERY_DAY}),
+    setSiteReminder(fridge.app, FIRST_SITE, {hours: [9], days: EVERY_DAY}),
   );
   expect(await next()).toMatchObject({
     at: midnight + 9 * HOUR_MS,
@@ -201,7 +202,7 @@ test('one reminder serves the site on its days, and a morning check leaves the s
   await fridge.log(ROWS);
   await fridge.pick();
   await fridge.finish(
-    setSiteReminder(fridge.app, {hours: [9, 17], days: [0, 2]}),
+    setSiteReminder(fridge.app, FIRST_SITE, {hours: [9, 17], days: [0, 2]}),
   );
   const later = await fridge.addSaved({name: 'Added later'});
   await fridge.settle();

@@ -1,5 +1,10 @@
 /** The rounds of the daily check, and their reminders. */
 import {weekdayOf} from 'charts/calendar';
+import {
+  selectSerialsAt,
+  selectSerialsBySite,
+  selectSiteOf,
+} from 'devices/sites';
 import {devices} from 'devices/state';
 import {askToNotify} from 'monitors/alerts/notify';
 import type {Reminder} from 'monitors/useCase';
@@ -15,11 +20,16 @@ const words = strings.coldChain.reminder;
 /** iOS cannot skip a day of a repeating notification, so each day has its own. */
 const DAYS_AHEAD = 28;
 
-/** A unit that was added later follows the others. */
-export const selectSchedule = (state: RootState, serial = '') =>
-  [serial, ...Object.keys(devices.all(state))]
-    .map(one => reminders.one(state, one))
+export const selectSiteSchedule = (state: RootState, site: string) =>
+  [...selectSerialsAt(state, site)]
+    .sort()
+    .map(serial => reminders.one(state, serial))
     .find(Boolean);
+
+/** A unit that was added later follows the others of its site. */
+export const selectSchedule = (state: RootState, serial: string) =>
+  reminders.one(state, serial) ??
+  selectSiteSchedule(state, selectSiteOf(state, serial));
 
 /** An hour of the day that holds `time`, or of one `days` later. */
 function hourOn(time: number, hour: number, days = 0) {
@@ -56,7 +66,10 @@ export function checkReminders(state: RootState, now: number): Reminder[] {
         weekday: weekdayOf(at, zone),
       }),
     );
-  for (const serial of selectCheckedSerials(state)) {
+  const units = [...selectSerialsBySite(state).keys()].flatMap(site =>
+    selectCheckedSerials(state, site),
+  );
+  for (const serial of units) {
     const {hours = [], days = []} = selectSchedule(state, serial) ?? {};
     for (const hour of hours) {
       const list = timesAt(hour);
@@ -97,12 +110,13 @@ export async function setReminder(
   await (schedule ? askToNotify(app) : app.services.reminders.plan());
 }
 
-/** For every watched unit, and every other that has a schedule. */
-export function setSiteReminder(app: AppContext, schedule: Schedule | null) {
-  const state = app.getState();
-  const serials = new Set([
-    ...selectCheckedSerials(state),
-    ...Object.keys(reminders.all(state)),
-  ]);
-  return setReminder(app, [...serials], schedule);
-}
+export const setSiteReminder = (
+  app: AppContext,
+  site: string,
+  schedule: Schedule | null,
+) =>
+  setReminder(
+    app,
+    (schedule ? selectCheckedSerials : selectSerialsAt)(app.getState(), site),
+    schedule,
+  );

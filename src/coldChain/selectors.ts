@@ -6,7 +6,7 @@ import type {
   Profile,
   ProfileChange,
 } from 'analysis/coldChain';
-import {devices} from 'devices/state';
+import {selectCurrentSite, selectSerialsAt} from 'devices/sites';
 import type {SeriesInfo} from 'history/plan';
 import {isFileSource} from 'history/record';
 import {
@@ -87,9 +87,12 @@ export const nameOfProbe = ({key, series}: Probe) => series?.label ?? key;
 export const selectJudged = (state: RootState, serial: string) =>
   selectProbesInUse(state, serial).filter(probe => !obstacleOf(probe));
 
-/** The site's units that are watched: those of the daily round. */
-export const selectCheckedSerials = (state: RootState) =>
-  Object.keys(devices.all(state)).filter(
+/** A site's units that are watched: those of its daily round. */
+export const selectCheckedSerials = (
+  state: RootState,
+  site = selectCurrentSite(state),
+) =>
+  selectSerialsAt(state, site).filter(
     serial => selectProbesInUse(state, serial).length > 0,
   );
 

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {PRESETS} from 'analysis/coldChain';
+import {placements} from 'devices/state';
 import {syncNow} from 'history/sync';
 import {startSimulatedApp} from '../../test/simulatedApp';
 import {setProfile} from './actions';
@@ -102,4 +103,20 @@ test('the reminder is set for every unit, on chosen days and with a second round
   expect(
     screen.getByText('Mon, Tue, Wed, Thu, Fri, Sat at 08:00 and 16:00'),
   ).toBeTruthy();
+});
+
+test("the round leaves out another site's units", async () => {
+  const {rig, fridges, signed} = await startSite({}, {}, {});
+  fridges[2].set({isolated: true});
+  await act(async () => {
+    rig.app.dispatch(
+      placements.put(fridges[2].serial, {site: 'clinic'} as any),
+    );
+  });
+  await wait(30_000);
+  expect(screen.getByText('0 of 2')).toBeTruthy();
+  await press(/^Today's check/);
+  await press('AB', 'radio');
+  await press('Sign all');
+  expect(signed().map(({length}) => length)).toEqual([1, 1, 0]);
 });

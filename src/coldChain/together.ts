@@ -5,6 +5,7 @@ import {
   indexReviews,
   awaitingAdvice,
 } from 'analysis/coldChain';
+import {selectSiteOf} from 'devices/sites';
 import {devices} from 'devices/state';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
@@ -34,7 +35,10 @@ export function findUnitsOutWith(
   own: {serial: string; probe: string; excursions: Excursion[]},
 ): UnitOut[] {
   const state = app.getState();
-  const serials = selectCheckedSerials(state);
+  const serials = selectCheckedSerials(
+    state,
+    selectSiteOf(state, own.serial),
+  ).sort();
   return (serials.includes(own.serial) ? serials : []).flatMap(serial =>
     selectJudged(state, serial).flatMap(probe => {
       const evaluated = evaluatedProbe(app, serial, probe);

@@ -200,7 +200,7 @@ export const coldChain = {
       'Saturday',
       'Sunday',
     ],
-    hint: 'One reminder serves all your units. It skips a round that is already done.',
+    hint: 'One reminder serves all the units here. It skips a round that is already done.',
     first: 'Time',
     second: 'Second round',
     none: 'None',

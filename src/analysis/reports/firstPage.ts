@@ -166,8 +166,9 @@ export function drawParticulars(sheet: Sheet, facts: Facts) {
   const {profile} = profiles[profiles.length - 1];
   const {name: profileName, basis} = text.profile[profile.id];
   const labels = text.facts;
-  const [source, ...times] = sourceRows(facts, period);
+  const [site, source, ...times] = sourceRows(facts, period);
   drawRows(sheet, [
+    site,
     source,
     [labels.probe, retiredAt ? labels.retired(probe, when(retiredAt)) : probe],
     [

@@ -1,4 +1,5 @@
 import {Button, Chips, Row, Sheet, Stack, Text} from 'components';
+import {selectCurrentSite, selectSiteOf} from 'devices/sites';
 import {useApp, useAppSelector, useZodForm} from 'hooks';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
@@ -9,7 +10,11 @@ import {formatClock} from 'tools/format';
 import {HOUR} from 'tools/time';
 import {UTC} from 'tools/zone';
 import {z} from 'zod';
-import {selectSchedule, setSiteReminder} from '../reminders';
+import {
+  selectSchedule,
+  selectSiteSchedule,
+  setSiteReminder,
+} from '../reminders';
 import {EVERY_DAY, type Schedule} from '../state';
 
 const words = strings.coldChain.reminder;
@@ -42,9 +47,11 @@ const SCHEDULE = z
   );
 
 function ReminderSheet({
+  site,
   schedule,
   onClose,
 }: {
+  site: string;
   schedule?: Schedule;
   onClose(): void;
 }) {
@@ -66,7 +73,7 @@ function ReminderSheet({
     );
   const save = handleSubmit(async chosen => {
     onClose();
-    await setSiteReminder(app, chosen);
+    await setSiteReminder(app, site, chosen);
   });
   return (
     <Sheet title={words.row} onClose={onClose}>
@@ -125,9 +132,14 @@ const describe = ({hours, days}: Schedule) =>
     hours.map(clockOf),
   );
 
-/** The site's reminder of the daily check, and the way to change it. */
+/** The reminder of a device's site, or else of the one in view, and the way to change it. */
 export function ReminderRow({serial}: {serial?: string}) {
-  const schedule = useAppSelector(state => selectSchedule(state, serial));
+  const site = useAppSelector(state =>
+    serial ? selectSiteOf(state, serial) : selectCurrentSite(state),
+  );
+  const schedule = useAppSelector(state =>
+    serial ? selectSchedule(state, serial) : selectSiteSchedule(state, site),
+  );
   const [isOpen, setOpen] = useState(false);
   return (
     <>
@@ -139,7 +151,11 @@ export function ReminderRow({serial}: {serial?: string}) {
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <ReminderSheet schedule={schedule} onClose={() => setOpen(false)} />
+        <ReminderSheet
+          site={site}
+          schedule={schedule}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

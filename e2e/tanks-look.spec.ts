@@ -38,7 +38,9 @@ test('the tank screens hold at 200% text', async ({page, site}) => {
   await look(page, 'tank-refill');
   await button(page, 'Save').click();
   await button(page, 'Use by month').click();
-  await expect(page.getByText(/^Times are in /)).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: /^\w{3} \d{4} /}),
+  ).toBeVisible();
   await look(page, 'tank-months');
 });
 

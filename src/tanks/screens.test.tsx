@@ -251,7 +251,7 @@ describe('Device Detail', () => {
     await tank.log(fallingTo(680));
     await show(tank);
     sees('around 26 Mar 2026');
-    sees('23 Mar 2026');
+    sees('by 23 Mar 2026');
     sees('A load of 560 L fits');
     sees('from about 21 Mar 2026');
   });

@@ -4,8 +4,7 @@
  * moves. A jump needs the whole record, which alone can tell a known echo.
  */
 import {concat, slice} from 'analysis/history/pieces';
-import {LIVE_INTERVAL} from 'analysis/history/livePoints';
-import {indexFrom, type Point, type Series, toSeries} from 'analysis/series';
+import type {Point, Series} from 'analysis/series';
 import {
   analyseTank,
   type Contents,
@@ -22,14 +21,14 @@ import type {Reading} from 'protocol/replies';
 import type {AppContext} from 'runtime/context';
 import {ok} from 'tools/result';
 import {runAtOnce, runInSlices} from 'tools/steps';
-import {DAY, HOUR, MINUTE} from 'tools/time';
+import {DAY, MINUTE} from 'tools/time';
 import {followFilling} from './filling';
+import {countDoubtful, recentOf, withPolls} from './recent';
 import {selectIsTank, selectLevelReading, selectTankOptions} from './selectors';
 import {tankFigures} from './state';
 
 /** As far back as any current figure looks. */
-export const LOOKS_BACK = 22 * DAY;
-const RECENT = {span: 2 * HOUR, fewest: 12};
+const LOOKS_BACK = 22 * DAY;
 /** The record keeps two polls of each minute, too few to confirm a jump soon. So the latest are all kept, for longer than two evaluations lie apart. */
 const POLLS_KEPT_FOR = 6 * MINUTE;
 /** As a share of the tank. */
@@ -52,35 +51,6 @@ interface Tank {
   jump?: {to: Figure<Contents>; polls: number};
   /** When the last filling's warning was set for. */
   warnAt?: number;
-}
-
-function recentOf(series: Series): Series {
-  const {times} = series;
-  const from = Math.min(
-    indexFrom(times, times[times.length - 1] - RECENT.span),
-    Math.max(0, times.length - RECENT.fewest),
-  );
-  return slice(series, from, times.length);
-}
-
-/** The polls in place of the record's end, unless the record has gone on without them. */
-function withPolls(series: Series, polls: Point[]): Series[] {
-  const {times, intervals} = series;
-  const last = times.length - 1;
-  if (
-    polls.length === 0 ||
-    times[last] > polls[polls.length - 1].time + MINUTE
-  ) {
-    return [series];
-  }
-  return [
-    slice(series, 0, indexFrom(times, polls[0].time)),
-    toSeries(
-      polls.map(({time}) => time),
-      polls.map(({value}) => value),
-      Math.max(LIVE_INTERVAL, intervals[last] ?? 0),
-    ),
-  ];
 }
 
 function isNear(
@@ -199,7 +169,7 @@ export function createTanksService(app: AppContext) {
   });
 
   return {
-    /** A reading's last 22 days, without a last value that may yet prove a spike. */
+    /** A reading's last 22 days, without last values that may yet prove spikes. */
     async readLevel(serial: string, reading: Reading): Promise<Series> {
       const state = app.getState();
       const end =
@@ -227,10 +197,12 @@ export function createTanksService(app: AppContext) {
       if (tank) {
         tank.recent = recent;
       }
-      const options = selectTankOptions(state, serial, reading);
-      return runAtOnce(analyseTank(recent, options)).unconfirmed
-        ? slice(series, 0, series.times.length - 1)
-        : series;
+      const doubtful = countDoubtful(
+        recent,
+        tank?.polls ?? [],
+        selectTankOptions(state, serial, reading),
+      );
+      return slice(series, 0, series.times.length - doubtful);
     },
   };
 }

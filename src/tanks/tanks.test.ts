@@ -83,16 +83,20 @@ describe('low and high levels', () => {
     expect(tank.row()).toMatchObject({tone: 'alarm', value: '553 L'});
   });
 
-  test('a false echo on the first poll after days away raises nothing', async () => {
-    const tank = await startTank('L');
-    await tank.setUp(THOUSAND);
-    await tank.log(fallingTo(700));
-    tank.skip(DAY);
-    await tank.poll([50]);
-    await tank.finish(tank.app.services.monitors.evaluate(SERIAL));
-    await tank.poll(times(9, 650));
-    expect(tank.raised()).toEqual([]);
-  });
+  test.each([0, 1, 2, 3, 4])(
+    'a false echo on poll %d after days away raises nothing',
+    async echo => {
+      const tank = await startTank('L');
+      await tank.setUp(THOUSAND);
+      await tank.log(fallingTo(700));
+      tank.skip(DAY);
+      for (let poll = 0; poll < 9; poll++) {
+        await tank.poll([poll === echo ? 50 : 650]);
+        await tank.finish(tank.app.services.monitors.evaluate(SERIAL));
+      }
+      expect([tank.raised(), tank.row().value]).toEqual([[], '650 L']);
+    },
+  );
 
   test.each([1, 2, 3])(
     'noise and spikes around the level alert once (seed %d)',

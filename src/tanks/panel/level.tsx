@@ -67,8 +67,8 @@ function Estimates({tank, contents, settings}: Props) {
       )}
       {isWithinAYear(orderBy) && (
         <Fact
-          name={words.orderBy}
-          value={orderBy > Date.now() ? dateOf(orderBy) : words.orderNow}
+          name={words.order}
+          value={orderBy > Date.now() ? words.by(dateOf(orderBy)) : words.now}
         />
       )}
       {truckLitres !== undefined && roomLitres !== null && (

@@ -204,7 +204,11 @@ export function* findRises(
         }
         const from = edgeOf(smoothed, middle - 1, low, first, -1);
         const to = edgeOf(smoothed, middle, peak, last, 1);
-        if (to.level > from.level) {
+        const open = rises[rises.length - 1];
+        // Heavy draws just before a rise can make the means dip in the middle of it.
+        if (open?.to.at === from.at && to.level > from.level) {
+          open.to = to;
+        } else if (to.level > from.level) {
           rises.push({from, to});
         }
         first = to.at;

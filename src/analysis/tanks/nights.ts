@@ -13,6 +13,7 @@ import type {Night, NightFit} from './types';
 
 const NIGHTS = 21;
 const FEWEST_POINTS = 4;
+const FEWEST_SWINGS = 4;
 /** The share of the quiet hours that readings must span. */
 const LEAST_COVER = 0.6;
 const LEAST_FALL_CM = 1;
@@ -112,12 +113,10 @@ export function studyNights(
     ) {
       return {...night, verdict: 'uncovered'};
     }
-    const swing = quantile(
-      swings
-        .filter(each => Math.abs(times[each.to.at] - night.start) < WEEK)
-        .map(each => each.to.level - each.from.level),
-      0.5,
-    );
+    const gains = swings
+      .filter(each => Math.abs(times[each.to.at] - night.start) < WEEK)
+      .map(each => each.to.level - each.from.level);
+    const swing = gains.length < FEWEST_SWINGS ? 0 : quantile(gains, 0.5);
     return states.subarray(from + 1, to).every(state => state === DRAWING)
       ? {
           ...night,

@@ -70,8 +70,9 @@ test('limits, alerts and backup fit a small phone with large text', async ({
   await openChart(page, site);
   await row(page, /^Alert limits/).click();
   await page.getByLabel('Alert above').fill('-5');
-  await look(page, 'limits');
   await button(page, 'Save').click();
+  await look(page, 'limits');
+  await button(page, 'Save anyway').click();
   await backToDevices(page);
   await button(page, 'Alerts, 1 new').click();
   await page.getByText('Ongoing').scrollIntoViewIfNeeded();

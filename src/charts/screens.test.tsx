@@ -1,4 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
+import {PRESETS} from 'analysis/coldChain';
+import {setProfile} from 'coldChain/actions';
 import {saveToMyFiles} from 'files/myFiles';
 import {settingsChanged} from 'storage/preferences';
 import {HOUR, MINUTE} from 'tools/time';
@@ -106,6 +108,44 @@ test('limits are checked beside their field, then shown on the chart screen', as
     low: -2,
     high: 8.5,
   });
+});
+
+test.each([
+  ['4', /last read 5\.0 °C, which is already beyond them/],
+  ['80', /so far from a limit that it may never alert/],
+])(
+  'a high limit of %s is queried, and can be withdrawn',
+  async (high, query) => {
+    const {app, serial} = await openChart();
+    const saved = () => selectLimit(app.getState(), serial, seriesKey);
+    await press(/Alert limits/);
+    await type('Alert above', high);
+    await press('Save');
+    await screen.findByText(query);
+    expect(saved()).toBeUndefined();
+    await press('Save anyway');
+    await screen.findByText(`Over ${high}.0 °C`);
+
+    await press(/Alert limits/);
+    await press(/Earlier limits/);
+    await press(/^Withdraw Over/);
+    await type('Reason', 'Typed wrongly');
+    await type('Initials', 'AB');
+    await press('Withdraw limits');
+    await screen.findByText(/by AB: Typed wrongly/);
+    expect(saved()).toBeUndefined();
+  },
+);
+
+test("a reading's profile is shown beside its alert limits", async () => {
+  const {app, serial} = await openChart();
+  act(() => {
+    setProfile(app, serial, seriesKey, PRESETS['vaccine-fridge'], 'AB');
+  });
+  await press(/Alert limits/);
+  expect(
+    await screen.findByRole('button', {name: /^Vaccine fridge.*8 °C/}),
+  ).toBeOnTheScreen();
 });
 
 test.each([

@@ -16,7 +16,7 @@ import {isFileSource} from 'history/record';
 import {selectDeviceTime, selectRecordDoubts} from 'history/selectors';
 import {syncNow} from 'history/sync';
 import {askToNotify} from 'monitors/alerts/notify';
-import {saveSetting, withdrawSetting} from 'monitors/settings';
+import {saveSetting} from 'monitors/settings';
 import type {AppContext} from 'runtime/context';
 import {type JobOptions, runInSlices} from 'tools/steps';
 import {DAY} from 'tools/time';
@@ -28,14 +28,7 @@ import {
   selectJudged,
   selectSince,
 } from './selectors';
-import {
-  checks,
-  type ProbeCheck,
-  profiles,
-  type ProfileSetting,
-  reviews,
-  summaries,
-} from './state';
+import {checks, type ProbeCheck, profiles, reviews, summaries} from './state';
 import {evaluatedProbe} from './useCase';
 
 const MEDIAN_OF = 2000;
@@ -64,13 +57,6 @@ export function setProfile(
 }
 
 /** Takes back a profile that was saved by mistake. The past is judged without it, and reports list it. */
-export const withdrawProfile = (
-  app: AppContext,
-  serial: string,
-  entry: ProfileSetting,
-  signed: {initials: string; reason: string},
-) => withdrawSetting(app, profiles, serial, entry, signed);
-
 /** By key, the median of each probe's last week, which a door or a power cut hardly moves. */
 export async function readUsualTemperatures(
   app: AppContext,

@@ -6,7 +6,7 @@ import {setLimit} from 'monitors/limits/limits';
 import {limits} from 'monitors/limits/state';
 import {withdrawSetting} from 'monitors/settings';
 import {localZone, startOfDay} from 'tools/zone';
-import {acceptStandstill, withdrawProfile} from './actions';
+import {acceptStandstill} from './actions';
 import {profiles} from './state';
 import {reportOn} from './testing/pdf';
 import {
@@ -82,8 +82,9 @@ describe('withdrawals', () => {
       steady(0, 2 * DAY),
       customProfile([beyond('low', 36), beyond('high', 46)]),
     );
-    withdrawProfile(
+    withdrawSetting(
       fridge.app,
+      profiles,
       SERIAL,
       profiles.of(fridge.state(), SERIAL)[0],
       SLIP,
@@ -115,8 +116,9 @@ describe('withdrawals', () => {
     const fridge = await startWatched(steady(0, 2 * DAY));
     await fridge.pick('vaccine-freezer');
     await fridge.log(steady(0, 3 * DAY));
-    withdrawProfile(
+    withdrawSetting(
       fridge.app,
+      profiles,
       SERIAL,
       profiles.of(fridge.state(), SERIAL)[1],
       SLIP,

@@ -16,6 +16,7 @@ import type {AlertKind} from 'monitors/alerts/kinds';
 import {alertSpells} from 'monitors/alerts/update';
 import type {Monitor, UseCase} from 'monitors/useCase';
 import type {AppContext, RootState} from 'runtime/context';
+import {selectSettings} from 'storage/preferences';
 import {MINUTE} from 'tools/time';
 import {selectBadges} from './headline';
 import {checkReminders} from './reminders';
@@ -29,6 +30,7 @@ import {
 } from './selectors';
 import {checks, profiles, reminders, reviews, summaries} from './state';
 import {summarise} from './summary';
+import {describeProfile, nameOfProfile} from './wording';
 
 export const ALL_TIME = {start: -Infinity, end: Infinity};
 
@@ -111,6 +113,21 @@ export const coldChain: UseCase = {
   isOn: (state, serial) => selectProbesInUse(state, serial).length > 0,
   monitors: (state, serial) =>
     selectJudged(state, serial).map(probe => monitorOf(state, serial, probe)),
+  limitsOn(state, serial, reading) {
+    const {profile} =
+      selectProbesInUse(state, serial).find(({key}) => key === reading) ?? {};
+    return profile
+      ? {
+          icon: 'snowflake',
+          title: nameOfProfile(profile),
+          detail: describeProfile(
+            profile,
+            selectSettings(state).temperatureUnit,
+          ),
+          screen: 'ColdChain',
+        }
+      : undefined;
+  },
 
   async evaluate({app, serial, now, evaluate, isUnchanged}) {
     const isFile = isFileSource(serial);

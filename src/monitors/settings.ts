@@ -18,7 +18,7 @@ export const settingSchema = z.object({
     .optional(),
 });
 
-type Setting = z.infer<typeof settingSchema>;
+export type Setting = z.infer<typeof settingSchema>;
 
 /** A log's column keeps being the same reading when it joins a live one. */
 export const seriesKeyIn = (columns: PlannedColumn[], reading: string) =>
@@ -41,17 +41,17 @@ export function mergeSettings<Entry extends Setting>(
   ].sort((a, b) => a.from - b.from);
 }
 
-const isWithdrawn = (all: Setting[], entry: Setting) =>
-  all.some(
+export const withdrawalOf = (all: Setting[], entry: Setting) =>
+  all.find(
     ({withdrawn, reading, from}) =>
       withdrawn && reading === entry.reading && from === entry.from,
-  );
+  )?.withdrawn;
 
 /** Each reading's latest setting, without when it was made and by whom. */
 const latestOf = <Entry extends Setting>(all: Entry[]) =>
   new Map(
     all
-      .filter(entry => !isWithdrawn(all, entry))
+      .filter(entry => !withdrawalOf(all, entry))
       .map(entry => [entry.reading, {...entry, from: 0, initials: undefined}]),
   );
 
@@ -71,7 +71,7 @@ export function takeSettings<Entry extends Setting>(
   ];
 }
 
-interface SettingsTable<Entry> {
+export interface SettingsTable<Entry> {
   of(state: RootState, serial: string): Entry[];
   add(
     state: RootState,
@@ -89,7 +89,7 @@ export function selectSettingsByReading<Entry extends Setting>(
   const all = table.of(state, serial);
   const byReading = new Map<string, Entry[]>();
   for (const entry of all) {
-    if (!isWithdrawn(all, entry)) {
+    if (!withdrawalOf(all, entry)) {
       const key = selectSeriesKey(state, serial, entry.reading);
       byReading.set(key, [...(byReading.get(key) ?? []), entry]);
     }

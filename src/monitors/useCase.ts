@@ -63,6 +63,19 @@ export interface UseCase {
   evaluate(job: EvaluationJob): Promise<AlertUpdate[]>;
   /** Reads only the store, and is quick. */
   badges(state: RootState, serial: string): Badge[];
+  /** Its limits on a reading, for the screen that shows them all, with the screen that edits them. */
+  limitsOn?(
+    state: RootState,
+    serial: string,
+    reading: string,
+  ):
+    | {
+        icon: IconName;
+        title: string;
+        detail: string;
+        screen: 'ColdChain' | 'TankSetup';
+      }
+    | undefined;
   reminders?(state: RootState, now: number): Reminder[];
   /** The recent readings without a sensor's artefacts, for a reading that it knows better than the record does. */
   clean?(job: EvaluationJob, reading: string): Promise<Series> | undefined;

@@ -88,6 +88,18 @@ export const alerts = {
     body: (device: string) =>
       `${device} has not been synced for 3 days. Open Mondev on its network to catch up.`,
   },
+  settings: {
+    hint: 'Withdraw one that was saved by mistake',
+    saved: (time: string, initials?: string) =>
+      `Saved ${time}${initials ? ` by ${initials}` : ''}.`,
+    withdraw: 'Withdraw',
+    withdrawLabel: (setting: string, saved: string) =>
+      `Withdraw ${setting}. ${saved}`,
+    ask: (setting: string) =>
+      `Withdraw ${setting}? The past is judged as if it had never been saved. Reports of that time list the withdrawal, and any alarm that it takes away.`,
+    withdrawn: (time: string, initials: string, reason: string) =>
+      `Withdrawn ${time} by ${initials}: ${reason}`,
+  },
   form: {
     title: 'Alert limits',
     intro: (label: string) =>
@@ -101,6 +113,14 @@ export const alerts = {
     badDelay: 'Enter 0 to 1440 minutes',
     unknownUnit:
       "Confirm this reading's unit on the device's screen before you set limits.",
+    queryTitle: 'Are these limits right?',
+    beyond: (label: string, value: string) =>
+      `${label} last read ${value}, which is already beyond them.`,
+    far: (label: string, value: string) =>
+      `${label} last read ${value}, so far from a limit that it may never alert.`,
+    saveAnyway: 'Save anyway',
+    history: 'Earlier limits',
+    withdraw: 'Withdraw limits',
     saved: 'Limits saved',
     none: 'None set',
     summary: (sides: string[], delay: string | undefined) =>

@@ -69,17 +69,7 @@ export const coldChain = {
   },
   profileHistory: {
     title: 'Profile history',
-    hint: 'Withdraw one that was saved by mistake',
-    saved: (time: string, initials?: string) =>
-      `Saved ${time}${initials ? ` by ${initials}` : ''}.`,
-    withdraw: 'Withdraw',
     confirm: 'Withdraw profile',
-    withdrawLabel: (profile: string, saved: string) =>
-      `Withdraw ${profile}. ${saved}`,
-    ask: (profile: string) =>
-      `Withdraw ${profile}? The past is judged as if it had never been saved. Reports of that time list the withdrawal, and any alarm that it takes away.`,
-    withdrawn: (time: string, initials: string, reason: string) =>
-      `Withdrawn ${time} by ${initials}: ${reason}`,
   },
   record: {
     call: 'What the call asks for',

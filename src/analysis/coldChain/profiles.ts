@@ -140,12 +140,15 @@ export const suggestProfile = (usualC: number, unit: TemperatureUnit) =>
 /** A vaccine freezer at -15 °C is 35 °C above its low limit. */
 const FAR_C = {low: 40, high: 20};
 
+export const isNowhereNear = (usualC: number, {side, limit}: Rule) =>
+  excessOver(limit, usualC, side) > FAR_C[side];
+
 /** Whether limits look like a slip: the probe's usual temperature breaks them, or is nowhere near them. */
 export function isFarFrom(profile: Profile, usualC: number) {
   const {rules} = profile;
   return (
     [...rules, ...rangeRules(profile)].some(rule => isOut(usualC, rule)) ||
-    rules.some(({side, limit}) => excessOver(limit, usualC, side) > FAR_C[side])
+    rules.some(rule => isNowhereNear(usualC, rule))
   );
 }
 

@@ -29,7 +29,7 @@ export function SettingsCard({
           opens
           icon="history"
           title={words.title}
-          detail={words.hint}
+          detail={strings.alerts.settings.hint}
           onPress={() => setOpen(true)}
         />
         <ReminderRow serial={serial} />

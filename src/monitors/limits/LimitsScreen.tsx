@@ -1,99 +1,182 @@
+import {displayOf} from 'analysis/display';
 import {
   Banner,
   Button,
   Card,
+  FormField,
   LeaveGuard,
   NumberField,
   Page,
+  Row,
   Text,
   useSnackbar,
 } from 'components';
-import {useApp, useAppSelector} from 'hooks';
-import type {ScreenProps} from 'runtime/routes';
-import {useState} from 'react';
-import {shallowEqual} from 'react-redux';
-import {strings} from 'strings';
-import {selectSeries} from 'history/selectors';
-import {useDisplay} from 'hooks/useDisplay';
-import {formOf, readForm, type LimitForm} from './limitForm';
-import {selectLimit, setLimit} from './limits';
 import deepEqual from 'fast-deep-equal';
+import {selectSeries, type SeriesInfo} from 'history/selectors';
+import {useSeries} from 'history/useSeries';
+import {useApp, useAppSelector, useZodForm} from 'hooks';
+import {useEffect, useMemo, useState} from 'react';
+import type {ScreenProps} from 'runtime/routes';
+import {selectSettings} from 'storage/preferences';
+import {strings} from 'strings';
+import {DAY} from 'tools/time';
 import {NotificationsBanner} from '../notificationsBanner';
+import {SettingHistorySheet} from '../settingHistorySheet';
+import {selectSeriesKey} from '../settings';
+import {describeLimit, formOf, limitSchema, queryOf} from './limitForm';
+import {selectLimit, setLimit} from './limits';
+import {limits} from './state';
 
 const words = strings.alerts.form;
 
-export function LimitsScreen({route, navigation}: ScreenProps<'Limits'>) {
+type Props = ScreenProps<'Limits'>;
+
+function Limits({route, navigation, series}: Props & {series: SeriesInfo}) {
   const {serial, seriesKey} = route.params;
+  const {label, unit, last} = series;
   const app = useApp();
   const say = useSnackbar();
-  const series = useAppSelector(state =>
-    selectSeries(state, serial, seriesKey),
+  const units = useAppSelector(selectSettings);
+  const display = displayOf(unit, units);
+  const saved = useAppSelector(
+    state => formOf(selectLimit(state, serial, seriesKey), display),
+    deepEqual,
   );
-  const display = useDisplay(series?.unit ?? null);
-  const saved = formOf(
-    useAppSelector(state => selectLimit(state, serial, seriesKey), deepEqual),
-    display,
+  const hasHistory = useAppSelector(state =>
+    limits
+      .of(state, serial)
+      .some(one => selectSeriesKey(state, serial, one.reading) === seriesKey),
   );
-  const [form, setForm] = useState(saved);
-  const [errors, setErrors] = useState<Partial<LimitForm>>({});
+  const others = useAppSelector(
+    state =>
+      app.services.monitors.useCases.flatMap(
+        useCase => useCase.limitsOn?.(state, serial, seriesKey) ?? [],
+      ),
+    deepEqual,
+  );
+  const lastDay = useMemo(() => ({start: last - DAY, end: last + 1}), [last]);
+  const recent = useSeries(serial, seriesKey, lastDay);
+  const {control, handleSubmit, reset, formState} = useZodForm(
+    limitSchema(display),
+    saved,
+  );
+  const [query, setQuery] = useState<string>();
+  const [showsHistory, setShowsHistory] = useState(false);
+  // A withdrawal brings back the limits from before.
+  useEffect(() => reset(saved), [reset, saved]);
 
-  if (!series || (series.kind === 'temperature' && series.unit === null)) {
-    return (
-      <Page>
-        <Banner tone="info" text={words.unknownUnit} />
-      </Page>
-    );
-  }
-  const unsaved = !shallowEqual(form, saved);
-  const save = () => {
-    const read = readForm(form, display);
-    if (!read.ok) {
-      return setErrors(read.failure);
-    }
-    if (unsaved) {
-      setLimit(app, serial, {
-        reading: seriesKey,
-        unit: series.unit ?? '',
-        ...read.value,
-      });
-      say(words.saved);
-    }
-    navigation.popTo('ReadingChart', {serial, seriesKey});
+  const {isDirty} = formState;
+  const save = (isConfirmed: boolean) =>
+    handleSubmit(range => {
+      if (isDirty) {
+        const limit = {...range, reading: seriesKey, unit: unit ?? ''};
+        const doubt = queryOf(limit, recent.value, label, display);
+        if (doubt && !isConfirmed) {
+          return setQuery(doubt);
+        }
+        setLimit(app, serial, limit);
+        say(words.saved);
+      }
+      navigation.popTo('ReadingChart', {serial, seriesKey});
+    })();
+  const field = {
+    control,
+    as: NumberField,
+    onChangeText: () => setQuery(undefined),
   };
-  const field = (name: keyof LimitForm) => ({
-    value: form[name],
-    error: errors[name],
-    onChangeText(text: string) {
-      setForm({...form, [name]: text});
-      setErrors({...errors, [name]: undefined});
-    },
-  });
 
   return (
-    <Page footer={<Button title={strings.common.save} onPress={save} />}>
-      <LeaveGuard unsaved={unsaved} />
+    <Page
+      footer={
+        query ? (
+          <Banner tone="warning" title={words.queryTitle} text={query}>
+            <Button
+              kind="text"
+              title={words.saveAnyway}
+              onPress={() => save(true)}
+            />
+          </Banner>
+        ) : (
+          <Button
+            title={strings.common.save}
+            disabled={recent.running && !recent.value}
+            onPress={() => save(false)}
+          />
+        )
+      }>
+      <LeaveGuard unsaved={isDirty} />
       <Card>
-        <Text>{words.intro(series.label)}</Text>
-        <NumberField
-          signed
-          label={words.high}
-          suffix={display.unit}
-          {...field('high')}
-        />
-        <NumberField
-          signed
-          label={words.low}
-          suffix={display.unit}
-          {...field('low')}
-        />
-        <NumberField
+        <Text>{words.intro(label)}</Text>
+        {(['high', 'low'] as const).map(side => (
+          <FormField
+            {...field}
+            signed
+            key={side}
+            name={side}
+            label={words[side]}
+            suffix={display.unit}
+          />
+        ))}
+        <FormField
+          {...field}
+          name="delayMin"
           label={words.delay}
           suffix={words.minutes}
           hint={words.delayHint}
-          {...field('delayMin')}
         />
       </Card>
+      {(hasHistory || others.length > 0) && (
+        <Card flush>
+          {others.map(({screen, ...row}) => (
+            <Row
+              {...row}
+              opens
+              key={screen}
+              onPress={() => navigation.navigate(screen, {serial})}
+            />
+          ))}
+          {hasHistory && (
+            <Row
+              opens
+              icon="history"
+              title={words.history}
+              detail={strings.alerts.settings.hint}
+              onPress={() => setShowsHistory(true)}
+            />
+          )}
+        </Card>
+      )}
       <NotificationsBanner />
+      {showsHistory && (
+        <SettingHistorySheet
+          serial={serial}
+          table={limits}
+          title={words.history}
+          confirm={words.withdraw}
+          lastInitials=""
+          describe={entry =>
+            selectSeriesKey(app.getState(), serial, entry.reading) === seriesKey
+              ? {name: describeLimit(entry, displayOf(entry.unit, units))}
+              : undefined
+          }
+          onClose={() => setShowsHistory(false)}
+        />
+      )}
     </Page>
+  );
+}
+
+/** Every limit on one reading: its alert limits, and those that other use cases set. */
+export function LimitsScreen(props: Props) {
+  const {serial, seriesKey} = props.route.params;
+  const series = useAppSelector(state =>
+    selectSeries(state, serial, seriesKey),
+  );
+  return !series || (series.kind === 'temperature' && series.unit === null) ? (
+    <Page>
+      <Banner tone="info" text={words.unknownUnit} />
+    </Page>
+  ) : (
+    <Limits {...props} series={series} />
   );
 }

@@ -1,17 +1,18 @@
+import {isNowhereNear} from 'analysis/coldChain';
+import type {Display} from 'analysis/display';
+import {isOut} from 'analysis/episodes';
+import type {Series} from 'analysis/series';
 import {strings} from 'strings';
 import {formatDuration} from 'tools/format';
-import {fail, ok} from 'tools/result';
 import {MINUTE} from 'tools/time';
 import {parseTyped, typedText} from 'tools/typed';
-import type {Result} from 'types';
-import type {Display} from 'analysis/display';
-import {MAX_DELAY_MIN, type Limit} from './state';
+import {z} from 'zod';
+import {rulesOf} from './limits';
+import {type Limit, MAX_DELAY_MIN} from './state';
 
 const words = strings.alerts.form;
 
-export type LimitForm = Record<'low' | 'high' | 'delayMin', string>;
-
-export function formOf(limit: Limit | undefined, display: Display): LimitForm {
+export function formOf(limit: Limit | undefined, display: Display) {
   const side = (value: number | null = null) =>
     value === null ? '' : typedText(display.toShown(value));
   return {
@@ -21,42 +22,63 @@ export function formOf(limit: Limit | undefined, display: Display): LimitForm {
   };
 }
 
-export function readForm(
-  form: LimitForm,
+export function limitSchema(display: Display) {
+  const side = z
+    .string()
+    .transform(text => (text.trim() ? display.parse(text) : null))
+    .pipe(z.number(strings.common.notANumber).nullable());
+  return z
+    .object({
+      low: side,
+      high: side,
+      delayMin: z
+        .string()
+        .transform(text => parseTyped(text.trim() || '0'))
+        .pipe(
+          z
+            .number(words.badDelay)
+            .min(0, words.badDelay)
+            .max(MAX_DELAY_MIN, words.badDelay),
+        ),
+    })
+    .refine(({low, high}) => low === null || high === null || low < high, {
+      path: ['low'],
+      error: words.order,
+    });
+}
+
+/** Why limits look like a slip: the last reading breaks them, or is a temperature nowhere near them. */
+export function queryOf(
+  limit: Omit<Limit, 'from'>,
+  recent: Series | undefined,
+  label: string,
   display: Display,
-): Result<Pick<Limit, keyof LimitForm>, Partial<LimitForm>> {
-  const errors: Partial<LimitForm> = {};
-  const [low, high] = (['low', 'high'] as const).map(side => {
-    const value = display.parse(form[side]);
-    if (value === undefined && form[side].trim()) {
-      errors[side] = strings.common.notANumber;
-    }
-    return value ?? null;
-  });
-  if (low !== null && high !== null && low >= high) {
-    errors.low = words.order;
+): string | undefined {
+  const value = recent?.values.filter(Number.isFinite).slice(-1)[0];
+  if (value === undefined) {
+    return undefined;
   }
-  const delayMin = parseTyped(form.delayMin.trim() || '0') ?? -1;
-  if (delayMin < 0 || delayMin > MAX_DELAY_MIN) {
-    errors.delayMin = words.badDelay;
-  }
-  return Object.keys(errors).length ? fail(errors) : ok({low, high, delayMin});
+  const rules = rulesOf(limit);
+  return rules.some(rule => isOut(value, rule))
+    ? words.beyond(label, display.text(value))
+    : limit.unit === '°C' && rules.some(rule => isNowhereNear(value, rule))
+      ? words.far(label, display.text(value))
+      : undefined;
 }
 
 export function describeLimit(
   limit: Limit | undefined,
   display: Display,
 ): string {
-  if (!limit) {
-    return words.none;
-  }
-  const {low, high, delayMin} = limit;
+  const {low = null, high = null, delayMin} = limit ?? {};
   const sides = [
     high === null ? [] : words.over(display.text(high)),
     low === null ? [] : words.under(display.text(low), high === null),
-  ];
-  return words.summary(
-    sides.flat(),
-    delayMin ? formatDuration(delayMin * MINUTE) : undefined,
-  );
+  ].flat();
+  return sides.length === 0
+    ? words.none
+    : words.summary(
+        sides,
+        delayMin ? formatDuration(delayMin * MINUTE) : undefined,
+      );
 }

@@ -38,6 +38,11 @@ const ID = 'limit/';
 const isSet = ({low, high}: Pick<Limit, 'low' | 'high'>) =>
   low !== null || high !== null;
 
+export const rulesOf = (limit: Pick<Limit, 'low' | 'high' | 'delayMin'>) =>
+  SIDES.flatMap(side =>
+    limit[side] === null ? [] : beyond(side, limit[side], limit.delayMin),
+  );
+
 function marginOf({unit, low, high}: Limit, {limit}: Rule) {
   const isOnOff = unit === '' && limit >= 0 && limit <= 1;
   const usual = MARGINS.get(unit) ?? Math.abs(limit) * MARGIN_SHARE;
@@ -94,9 +99,7 @@ const monitors = (state: RootState, serial: string): Monitor[] =>
     timelines: timelinesOf(
       entries.map(entry => ({
         start: entry.from,
-        rules: SIDES.flatMap(side =>
-          entry[side] === null ? [] : beyond(side, entry[side], entry.delayMin),
-        ),
+        rules: rulesOf(entry),
         marginOf: rule => marginOf(entry, rule),
       })),
     ),

@@ -82,7 +82,7 @@ test('acceptance 7: a 2 MB CSV appears in My Files under its device, and preview
   await expect(cell(rows[1])).toBeInViewport();
 
   await button(page, 'Chart').click();
-  await expect(page.getByText(/64,801 rows read/)).toBeVisible();
+  await expect(page.getByText(/Readings: 64,801/)).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Cold chain report').click();
   await expect(heading(page, 'Cold chain report')).toBeVisible();

@@ -1,65 +1,68 @@
-import {summarizeLog} from 'analysis/logs/summary';
-import type {Log, LogColumn} from 'analysis/logs/types';
 import {Card, Page, RadioList, Row, Sheet, Text, Waiting} from 'components';
-import {useJob} from 'hooks';
+import {openFileSource} from 'history/record';
+import {
+  selectDeviceZone,
+  selectSeriesList,
+  type SeriesInfo,
+} from 'history/selectors';
+import {listSources} from 'history/sources';
+import {SyncNotice, UnreadNotice} from 'history/syncNotice';
+import {useApp, useAppSelector, useJob} from 'hooks';
+import {useCallback, useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';
-import {useCallback, useMemo, useState} from 'react';
 import {strings} from 'strings';
 import {formatNumber} from 'tools/format';
-import {runInSlices} from 'tools/steps';
 import {MINUTE} from 'tools/time';
+import type {Period} from 'types';
 import {Chart} from './chart';
-import {LogGate, type OpenLog} from './logGate';
-import {lineOfColumn} from './logLines';
+import {LogGate, LogSettingsRow, type OpenLog} from './logGate';
 import {PeriodChips} from './periodChips';
 import {useChartPeriod} from './useChartPeriod';
 import {partnerOf, useClimateLines} from './useClimateLines';
+import {useLine} from './useLine';
 
 const words = strings.charts;
 
-const useColumnLine = (log: Log, column: LogColumn | undefined) =>
-  useJob(
-    useCallback(
-      async ({signal}) =>
-        column && runInSlices(lineOfColumn(log, column), {signal}),
-      [log, column],
-    ),
-  ).value;
-
-function LogChart({file, log, zone}: OpenLog) {
-  const {columns} = log;
-  const [name, setName] = useState(
-    (columns.find(({kind}) => kind !== 'other') ?? columns[0]).name,
-  );
+function Columns({
+  file,
+  source,
+  list,
+  whole,
+}: OpenLog & {list: SeriesInfo[]; whole: Period}) {
+  const app = useApp();
+  const zone = useAppSelector(state => selectDeviceZone(state, source));
+  const [key, setKey] = useState<string>();
   const [choosing, setChoosing] = useState(false);
-  const column = columns.find(one => one.name === name);
-  const whole = useMemo(() => {
-    const {first, last} = summarizeLog({...log, columns: []});
-    return {start: Math.min(first, last - MINUTE), end: last + 1};
-  }, [log]);
+  const column =
+    list.find(one => one.key === key) ??
+    list.find(({kind}) => kind !== 'other') ??
+    list[0];
   const view = useChartPeriod(whole.end, whole);
-  const main = useColumnLine(log, column);
+  const {line} = useLine(source, column, whole);
   const {lines, switches} = useClimateLines(
-    main,
-    useColumnLine(log, partnerOf(column, columns)),
+    line,
+    useLine(source, partnerOf(column, list), whole).line,
+  );
+  const {value: [read] = []} = useJob(
+    useCallback(() => listSources(app, source), [app, source]),
   );
 
   return (
-    <Page>
-      {columns.length > 1 && (
+    <>
+      {list.length > 1 && (
         <Card flush>
           <Row
             opens
             icon="table-column"
             title={words.column}
-            detail={name}
+            detail={column.label}
             onPress={() => setChoosing(true)}
           />
         </Card>
       )}
       <PeriodChips view={view} zone={zone} />
       <Card>
-        {main ? (
+        {line ? (
           <Chart
             lines={lines}
             period={view.period}
@@ -71,33 +74,59 @@ function LogChart({file, log, zone}: OpenLog) {
         )}
       </Card>
       {switches}
-      <Text variant="caption" tone="muted" centered>
-        {file.fileName}:{' '}
-        {words.log.rows(
-          formatNumber(log.times.length),
-          formatNumber(log.skipped),
-        )}{' '}
-        {words.zone(zone.name)}
-      </Text>
+      {line && read && (
+        <Text variant="caption" tone="muted" centered>
+          {file.fileName}:{' '}
+          {words.log.rows(
+            formatNumber(line.series.times.length),
+            formatNumber(read.skipped),
+          )}{' '}
+          {words.zone(zone.name)}
+        </Text>
+      )}
       {choosing && (
         <Sheet flush title={words.column} onClose={() => setChoosing(false)}>
           <RadioList
             label={words.column}
-            choices={columns.map(one => ({value: one.name, title: one.name}))}
-            value={name}
+            choices={list.map(one => ({value: one.key, title: one.label}))}
+            value={column.key}
             onChange={chosen => {
-              setName(chosen);
+              setKey(chosen);
               setChoosing(false);
             }}
           />
         </Sheet>
       )}
+    </>
+  );
+}
+
+function LogChart(log: OpenLog) {
+  const {source} = log;
+  const list = useAppSelector(state => selectSeriesList(state, source));
+  const last = Math.max(...list.map(one => one.last));
+  const start = Math.min(...list.map(one => one.first), last - MINUTE);
+  return (
+    <Page>
+      <SyncNotice serial={source} />
+      <UnreadNotice serial={source} />
+      {list.length > 0 && (
+        <Columns
+          {...log}
+          key={start}
+          list={list}
+          whole={{start, end: last + 1}}
+        />
+      )}
+      <Card flush>
+        <LogSettingsRow source={source} />
+      </Card>
     </Page>
   );
 }
 
 export const LogChartScreen = ({route}: ScreenProps<'LogChart'>) => (
-  <LogGate fileId={route.params.fileId}>
-    {open => <LogChart {...open} />}
+  <LogGate fileId={route.params.fileId} open={openFileSource}>
+    {log => <LogChart {...log} />}
   </LogGate>
 );

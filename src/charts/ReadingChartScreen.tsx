@@ -11,21 +11,18 @@ import {
 import deepEqual from 'fast-deep-equal';
 import {useApp, useAppSelector, useNow} from 'hooks';
 import type {ScreenProps} from 'runtime/routes';
-import {useLayoutEffect, useMemo, useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import {strings} from 'strings';
 import {DAY, SECOND} from 'tools/time';
-import type {Period} from 'types';
 import {describeLimit} from 'monitors/limits/limitForm';
 import {selectLimit} from 'monitors/limits/limits';
 import {CalibrationSheet} from 'history/calibrationSheet';
 import {
-  selectCalibrations,
   selectDeviceZone,
   selectSeriesList,
   type SeriesInfo,
 } from 'history/selectors';
 import {SyncNotice} from 'history/syncNotice';
-import {useSeries} from 'history/useSeries';
 import {limitLinesOf} from 'monitors/limitLines';
 import {useDisplay} from 'hooks/useDisplay';
 import {Chart} from './chart';
@@ -34,25 +31,10 @@ import {ExportRow} from './exportRow';
 import {PeriodChips} from './periodChips';
 import {useChartPeriod, useLoadedPeriod} from './useChartPeriod';
 import {partnerOf, useClimateLines} from './useClimateLines';
+import {useLine} from './useLine';
 
 const words = strings.charts;
 const MOVES_EVERY = 20 * SECOND;
-
-function useLine(serial: string, info: SeriesInfo | undefined, period: Period) {
-  const job = useSeries(serial, info?.key, period);
-  const series = job.value;
-  const {label = '', unit = null} = info ?? {};
-  const calibrated = useAppSelector(
-    state => !!info && selectCalibrations(state, serial, info.key).length > 0,
-  );
-  return {
-    ...job,
-    line: useMemo(
-      () => series && {label, unit, series, calibrated},
-      [label, unit, series, calibrated],
-    ),
-  };
-}
 
 function ReadingChart({
   serial,

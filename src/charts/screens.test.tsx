@@ -8,7 +8,7 @@ import {startTestApp} from '../../test/app';
 import {press, renderApp, type} from '../../test/screens';
 import {selectLimit} from 'monitors/limits/limits';
 import {selectChoices} from 'history/selectors';
-import {calibrations} from 'history/state';
+import {calibrations, fileSourceId} from 'history/state';
 import {syncNow} from 'history/sync';
 
 const seriesKey = 'log:Temp (°C)';
@@ -149,11 +149,11 @@ test("a reading's profile is shown beside its alert limits", async () => {
 });
 
 test.each([
-  ['a saved device, which remembers the answer', true, 'dmy'],
-  ['a removed device', false, null],
+  ['a saved device', true],
+  ['a removed device', false],
 ])(
   'a log whose dates fit either order asks first, for %s',
-  async (_, isSaved, remembered) => {
+  async (_, isSaved) => {
     const running = await startTestApp();
     if (isSaved) {
       await running.addSaved({kind: 'fridge', serial: 'L'});
@@ -172,6 +172,8 @@ test.each([
     expect(
       await expectChart(/maximum 10\.0 °C on 1 Feb 2026/),
     ).toBeOnTheScreen();
-    expect(selectChoices(app.getState(), 'L').dateOrder).toBe(remembered);
+    expect(selectChoices(app.getState(), fileSourceId(file.id)).dateOrder).toBe(
+      'dmy',
+    );
   },
 );

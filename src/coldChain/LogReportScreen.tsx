@@ -1,4 +1,4 @@
-import {useChartPeriod} from 'charts';
+import {LogGate, LogSettingsRow, type OpenLog, useChartPeriod} from 'charts';
 import {
   Banner,
   Button,
@@ -6,16 +6,12 @@ import {
   Chips,
   EmptyState,
   Page,
-  ProgressBar,
-  Row,
   Text,
   Waiting,
 } from 'components';
-import {explainFileFailure} from 'files/myFiles';
-import {files, type LocalFile} from 'files/state';
 import {selectCalibrations, selectSync, selectUnread} from 'history/selectors';
 import {SyncNotice, UnreadNotice} from 'history/syncNotice';
-import {useApp, useAppNavigation, useAppSelector, useJob} from 'hooks';
+import {useApp, useAppSelector, useJob} from 'hooks';
 import {selectEvaluationState} from 'monitors/state';
 import {useCallback, useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';
@@ -79,9 +75,8 @@ function Column({
   );
 }
 
-function LogReport({file, source}: {file: LocalFile; source: string}) {
+function LogReport({file, source}: OpenLog) {
   const app = useApp();
-  const navigation = useAppNavigation();
   const zone = useZone(source);
   const probes = useProbes(source);
   const judged = probes.filter(probe => !obstacleOf(probe));
@@ -117,7 +112,7 @@ function LogReport({file, source}: {file: LocalFile; source: string}) {
       <SyncNotice serial={source} />
       <UnreadNotice serial={source} />
       {failed && (
-        <Banner tone="warning" text={words.failed}>
+        <Banner tone="warning" text={strings.charts.log.failed}>
           <Button kind="text" title={strings.common.retry} onPress={rerun} />
         </Banner>
       )}
@@ -172,14 +167,7 @@ function LogReport({file, source}: {file: LocalFile; source: string}) {
         {judged.length > 0 && (
           <ProfileRow source={source} onPress={() => setPicking(true)} />
         )}
-        <Row
-          opens
-          icon="table-column"
-          title={words.settings}
-          onPress={() =>
-            navigation.navigate('HistorySettings', {serial: source})
-          }
-        />
+        <LogSettingsRow source={source} />
       </Card>
       {picking && (
         <ProfileSheet source={source} onClose={() => setPicking(false)} />
@@ -188,39 +176,8 @@ function LogReport({file, source}: {file: LocalFile; source: string}) {
   );
 }
 
-export function LogReportScreen({route}: ScreenProps<'LogReport'>) {
-  const app = useApp();
-  const file = useAppSelector(state => files.one(state, route.params.fileId));
-  const {
-    value: source,
-    running,
-    progress,
-    rerun,
-  } = useJob(
-    useCallback(async job => file && openLogFile(app, file, job), [app, file]),
-    'Opening a log',
-  );
-  if (file && source) {
-    return <LogReport file={file} source={source} />;
-  }
-  const {reading, missing} = strings.charts.log;
-  return (
-    <Page>
-      {running ? (
-        <EmptyState icon="file-search-outline" title={reading}>
-          <ProgressBar label={reading} fraction={progress} />
-        </EmptyState>
-      ) : (
-        <EmptyState
-          icon="file-alert-outline"
-          tone="warning"
-          title={missing}
-          text={file ? words.failed : explainFileFailure('missing')}>
-          {file && (
-            <Button kind="tonal" title={strings.common.retry} onPress={rerun} />
-          )}
-        </EmptyState>
-      )}
-    </Page>
-  );
-}
+export const LogReportScreen = ({route}: ScreenProps<'LogReport'>) => (
+  <LogGate fileId={route.params.fileId} open={openLogFile}>
+    {log => <LogReport {...log} />}
+  </LogGate>
+);

@@ -18,7 +18,7 @@ export async function openLogFile(
   file: LocalFile,
   job: JobOptions,
 ) {
-  const source = await openFileSource(app, {...file, name: file.fileName}, job);
+  const source = await openFileSource(app, file, job);
   const state = app.getState();
   if (!profiles.one(state, source)) {
     const ofDevice = selectProbes(state, file.deviceId);

@@ -51,7 +51,7 @@ describe('a file in My Files', () => {
       open: (ids, more = {}) =>
         openFileSource(
           app,
-          [...ids].map(id => ({id, path: id, name: `${id}.csv`, ...more})),
+          [...ids].map(id => ({id, path: id, fileName: `${id}.csv`, ...more})),
         ),
       text: async source =>
         written(await readSeries(app, source, LOGGED, ALL_TIME)),

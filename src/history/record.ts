@@ -64,7 +64,7 @@ export async function recordVersion(
 export interface SourceFile {
   id: string;
   path: string;
-  name: string;
+  fileName: string;
   /** The device that it was downloaded from. */
   deviceId?: string | null;
 }
@@ -86,7 +86,7 @@ export async function openFileSource(
   startFromDevice(app, source, wanted.find(one => one.deviceId)?.deviceId);
   const hashes = await Promise.all(wanted.map(({path}) => disk.sha256(path)));
   await withCatalog(app, source, async catalog => {
-    for (const [index, {path, name}] of wanted.entries()) {
+    for (const [index, {path, fileName: name}] of wanted.entries()) {
       const sha256 = hashes[index];
       const known = catalog.files.get(sha256);
       if (!known) {

@@ -53,12 +53,9 @@ export const charts = {
   log: {
     reading: 'Reading the file',
     missing: "Can't open this file",
-    notALog: "This file can't be read as a log",
-    whichOrder: 'Which comes first in its dates?',
-    dmy: 'Day first (31/01)',
-    mdy: 'Month first (01/31)',
-    ymd: 'Year first (26-01-31)',
-    rows: (rows: string, skipped: string) =>
-      `${rows} rows read, ${skipped} skipped.`,
+    failed: 'The log could not be read.',
+    settings: 'Clock and columns',
+    rows: (readings: string, skipped: string) =>
+      `Readings: ${readings}. Rows skipped: ${skipped}.`,
   },
 };

@@ -225,9 +225,7 @@ export const coldChain = {
     noTemperature: 'No temperature in this log',
     noTemperatureHelp:
       'A verdict needs a column of temperatures. If one was not recognised, correct it under Clock and columns.',
-    settings: 'Clock and columns',
     askProfile: 'Pick a profile to get a verdict',
-    failed: 'The log could not be read.',
     calibrated: "The device's calibration is applied to these readings.",
     leftOut: (skipped: number, unreadable: number) =>
       `Rows with no valid time: ${skipped}. Rows with no reading: ${unreadable}.`,

@@ -10,10 +10,11 @@ import {
   selectDeviceTime,
   selectDeviceZone,
   selectDrift,
+  selectPlan,
 } from 'history/selectors';
 import {listSources} from 'history/sources';
 import {selectNow} from 'monitors/evaluateSource';
-import {selectSettingsByReading} from 'monitors/settings';
+import {settingsByReading} from 'monitors/settings';
 import type {AppContext, RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {type JobOptions, runInSlices} from 'tools/steps';
@@ -40,7 +41,10 @@ interface Options extends JobOptions {
 /** When a probe that once had a profile was marked as not in use, if it still is. */
 const selectRetiredAt = (state: RootState, source: string, probe: Probe) =>
   probe.profile === null && probe.changes.length > 0
-    ? selectSettingsByReading(state, profiles, source)
+    ? settingsByReading(
+        profiles.of(state, source),
+        selectPlan(state, source).columns,
+      )
         .get(probe.key)
         ?.slice(-1)[0].from
     : undefined;

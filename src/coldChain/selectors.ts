@@ -15,7 +15,7 @@ import {
   selectSeries,
   selectSync,
 } from 'history/selectors';
-import {selectSettingsByReading, seriesKeyIn} from 'monitors/settings';
+import {settingsByReading, seriesKeyIn} from 'monitors/settings';
 import type {RootState} from 'runtime/context';
 import {selectUnusableTables} from 'storage/health';
 import type {Rows} from 'storage/table';
@@ -37,31 +37,33 @@ export interface Probe {
 export type ProbeInUse = Probe & {profile: Profile};
 
 /** Those that can be judged at once, from a log, come first. */
-export function selectProbes(state: RootState, serial: string): Probe[] {
-  const {list, columns} = selectPlan(state, serial);
-  const settings = selectSettingsByReading(state, profiles, serial);
-  const rank = ({key, unit}: SeriesInfo) =>
-    unit === null ? 2 : Number(!columns.some(one => one.seriesKey === key));
-  const temperatures = list
-    .filter(({kind}) => kind === 'temperature')
-    .sort((a, b) => rank(a) - rank(b));
-  return [
-    ...new Set([...temperatures.map(({key}) => key), ...settings.keys()]),
-  ].map(key => {
-    // All of a file lies in the past, so its latest profile replaces the others.
-    const entries = (settings.get(key) ?? []).slice(
-      isFileSource(serial) ? -1 : 0,
-    );
-    return {
-      key,
-      series: selectSeries(state, serial, key),
-      profile: entries[entries.length - 1]?.profile,
-      changes: entries.flatMap(({from, profile, initials}) =>
-        profile ? {from, profile, initials} : [],
-      ),
-    };
-  });
-}
+export const selectProbes = createSelector(
+  [selectPlan, profiles.of, (_: RootState, serial: string) => serial],
+  ({list, columns}, all, serial): Probe[] => {
+    const settings = settingsByReading(all, columns);
+    const rank = ({key, unit}: SeriesInfo) =>
+      unit === null ? 2 : Number(!columns.some(one => one.seriesKey === key));
+    const temperatures = list
+      .filter(({kind}) => kind === 'temperature')
+      .sort((a, b) => rank(a) - rank(b));
+    return [
+      ...new Set([...temperatures.map(({key}) => key), ...settings.keys()]),
+    ].map(key => {
+      // All of a file lies in the past, so its latest profile replaces the others.
+      const entries = (settings.get(key) ?? []).slice(
+        isFileSource(serial) ? -1 : 0,
+      );
+      return {
+        key,
+        series: list.find(one => one.key === key),
+        profile: entries[entries.length - 1]?.profile,
+        changes: entries.flatMap(({from, profile, initials}) =>
+          profile ? {from, profile, initials} : [],
+        ),
+      };
+    });
+  },
+);
 
 export const selectProbesInUse = (state: RootState, serial: string) =>
   profiles.one(state, serial)

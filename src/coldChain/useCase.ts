@@ -1,4 +1,5 @@
 /** Cold chain: each probe's profile as a monitor, and what its episodes mean. */
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {
   acceptsStandstill,
   criteriaOf,
@@ -36,6 +37,8 @@ export const ALL_TIME = {start: -Infinity, end: Infinity};
 
 const monitorId = (key: string) => `profile/${key}`;
 
+const criteriaFor = weakMapMemoize(criteriaOf);
+
 const monitorOf = (
   state: RootState,
   serial: string,
@@ -43,7 +46,7 @@ const monitorOf = (
 ): Monitor => ({
   id: monitorId(key),
   reading: key,
-  timelines: criteriaOf(changes).timelines,
+  timelines: criteriaFor(changes).timelines,
   polled:
     selectReadings(state, serial).find(reading => reading.key === key)?.value ??
     null,

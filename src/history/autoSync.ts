@@ -1,7 +1,7 @@
 import {isOldReading} from 'devices/health';
 import {addressOf, isSameAddress} from 'devices/reach';
 import {devices, statusReceived} from 'devices/state';
-import type {AppContext} from 'runtime/context';
+import {type AppContext, when} from 'runtime/context';
 import {HOUR, MINUTE, SECOND} from 'tools/time';
 import type {Address} from 'types';
 import {selectDeviceTime, selectSummary} from './selectors';
@@ -84,11 +84,9 @@ export function startAutoSync(app: AppContext): void {
   }
 
   app.listen({
-    actionCreator: statusReceived,
-    effect({payload}) {
-      if (!timer && isDue(payload.serial)) {
-        timer = setTimeout(startDue, SETTLE_MS);
-      }
+    predicate: when(statusReceived, ({serial}) => !timer && isDue(serial)),
+    effect() {
+      timer = setTimeout(startDue, SETTLE_MS);
     },
   });
   app.listen({

@@ -5,7 +5,7 @@ import {deviceRemoved, devices, statusReceived} from 'devices/state';
 import {selectSync} from 'history/selectors';
 import {historyChanged, syncEnded} from 'history/state';
 import PQueue from 'p-queue';
-import {type AppContext, every, type RootState} from 'runtime/context';
+import {type AppContext, every, type RootState, when} from 'runtime/context';
 import {lostRows} from 'storage/health';
 import {SECOND} from 'tools/time';
 import {checkpointFolder} from './checkpoints';
@@ -187,20 +187,21 @@ export function createMonitorsService(
     effect: ({payload}) => evaluate(payload.serial, 'routine'),
   });
 
+  const polledOf = (serial: string) =>
+    monitorsOf(app.getState(), serial).map(positionsOf).join();
+  const hasMoved = when(
+    statusReceived,
+    ({serial}) => polledOf(serial) !== sourceOf(serial).polled,
+  );
   app.listen({
-    actionCreator: statusReceived,
+    predicate: hasMoved,
     async effect({payload: {serial}}) {
       const source = sourceOf(serial);
       const before = source.polled;
-      source.polled = monitorsOf(app.getState(), serial)
-        .map(positionsOf)
-        .join();
+      source.polled = polledOf(serial);
       const isOutOfRange = (before + source.polled).includes('out');
       // Readings that wander in and out of the margin matter only to an alert that has not cleared.
-      if (
-        source.polled !== before &&
-        (isOutOfRange || before === '' || hasUnclearedEpisode(source))
-      ) {
+      if (isOutOfRange || before === '' || hasUnclearedEpisode(source)) {
         await evaluate(serial, isOutOfRange ? 'urgent' : 'routine');
       }
     },

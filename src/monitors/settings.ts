@@ -81,16 +81,14 @@ export interface SettingsTable<Entry> {
 }
 
 /** The settings that have not been withdrawn, oldest first, by the present key of their series. */
-export function selectSettingsByReading<Entry extends Setting>(
-  state: RootState,
-  table: SettingsTable<Entry>,
-  serial: string,
+export function settingsByReading<Entry extends Setting>(
+  all: Entry[],
+  columns: PlannedColumn[],
 ) {
-  const all = table.of(state, serial);
   const byReading = new Map<string, Entry[]>();
   for (const entry of all) {
     if (!withdrawalOf(all, entry)) {
-      const key = selectSeriesKey(state, serial, entry.reading);
+      const key = seriesKeyIn(columns, entry.reading);
       byReading.set(key, [...(byReading.get(key) ?? []), entry]);
     }
   }

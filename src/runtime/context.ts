@@ -1,4 +1,10 @@
-import type {Dispatch, TypedStartListening} from '@reduxjs/toolkit';
+import type {
+  ActionCreatorWithPayload,
+  PayloadAction,
+  UnknownAction,
+  Dispatch,
+  TypedStartListening,
+} from '@reduxjs/toolkit';
 import type {Platform} from 'platform/contracts';
 import type {DeviceClient} from 'protocol/deviceClient';
 import type {Unsubscribe} from 'types';
@@ -33,3 +39,12 @@ export function every(app: AppContext, ms: number, task: () => void): void {
   const timer = setInterval(task, ms);
   app.onStop(() => clearInterval(timer));
 }
+
+/** A listener's predicate for some actions of one kind. Starting an effect costs far more than this, which counts for what each poll dispatches. */
+export const when =
+  <Payload>(
+    creator: ActionCreatorWithPayload<Payload>,
+    test: (payload: Payload) => boolean,
+  ) =>
+  (action: UnknownAction): action is PayloadAction<Payload> =>
+    creator.match(action) && test(action.payload);

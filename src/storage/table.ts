@@ -65,7 +65,12 @@ export function defineTable<Name extends string, Row>(
   }));
   const drop = createAction<string>(`${name}/drop`);
 
+  const types = new Set<string>([put.type, drop.type, rowsLoaded.type]);
   const reducer: Reducer<Rows<Row>> = (rows = {}, action) => {
+    // Every poll passes every table, and `match` is slower than this.
+    if (!types.has(action.type)) {
+      return rows;
+    }
     if (put.match(action)) {
       return {...rows, [action.payload.id]: action.payload.row};
     }

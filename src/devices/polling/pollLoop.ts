@@ -66,8 +66,8 @@ export function startPollLoop(
     for (let share = firstShare; !signal.aborted; share = 1) {
       const startedAt = Date.now();
       const answered = askers.splice(0);
-      nap = new AbortController();
       if (answered.length > 0) {
+        nap = new AbortController();
         isConfirmed = false;
         waitMs = intervalMs;
         share = firstShare;

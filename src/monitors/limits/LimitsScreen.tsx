@@ -15,7 +15,7 @@ import deepEqual from 'fast-deep-equal';
 import {selectSeries, type SeriesInfo} from 'history/selectors';
 import {useSeries} from 'history/useSeries';
 import {useApp, useAppSelector, useZodForm} from 'hooks';
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';
 import {selectSettings} from 'storage/preferences';
 import {strings} from 'strings';
@@ -54,8 +54,10 @@ function Limits({route, navigation, series}: Props & {series: SeriesInfo}) {
       ),
     deepEqual,
   );
-  const lastDay = useMemo(() => ({start: last - DAY, end: last + 1}), [last]);
-  const recent = useSeries(serial, seriesKey, lastDay);
+  const recent = useSeries(serial, seriesKey, {
+    start: last - DAY,
+    end: last + 1,
+  });
   const {control, handleSubmit, reset, formState} = useZodForm(
     limitSchema(display),
     saved,

@@ -8,7 +8,7 @@ import {
 } from 'analysis/episodes';
 import {converter} from 'analysis/units';
 import {selectReadings} from 'history/readings';
-import {selectSeries} from 'history/selectors';
+import {selectPlan, selectSeries} from 'history/selectors';
 import type {AppContext, RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {strings} from 'strings';
@@ -18,11 +18,7 @@ import {describeAlert} from '../alerts/kinds';
 import {askToNotify} from '../alerts/notify';
 import {PLAIN_KINDS, selectOpenAlerts} from '../alerts/selectors';
 import {alertSpells} from '../alerts/update';
-import {
-  saveSetting,
-  selectSeriesKey,
-  selectSettingsByReading,
-} from '../settings';
+import {saveSetting, selectSeriesKey, settingsByReading} from '../settings';
 import {selectEvaluationState} from '../state';
 import type {Monitor, UseCase} from '../useCase';
 import {type Limit, limits} from './state';
@@ -53,7 +49,8 @@ function marginOf({unit, low, high}: Limit, {limit}: Rule) {
 
 /** Each reading's limits over time, in the unit that its series has now. Those in a unit of another kind set nothing. */
 function selectLimits(state: RootState, serial: string) {
-  return [...selectSettingsByReading(state, limits, serial)].map(
+  const {columns} = selectPlan(state, serial);
+  return [...settingsByReading(limits.of(state, serial), columns)].map(
     ([reading, entries]) => ({
       reading,
       entries: entries.map((entry): Limit => {
@@ -110,6 +107,7 @@ export const alertLimits: UseCase = {
   everyMs: MINUTE,
   alertKinds: ['limit'],
   isOn: (state, serial) =>
+    !!limits.one(state, serial) &&
     selectLimits(state, serial).some(({entries}) =>
       isSet(entries[entries.length - 1]),
     ),

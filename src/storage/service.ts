@@ -7,7 +7,7 @@ import {createSaver} from './saver';
 import {rowOf, rowsLoaded, rowsOf, type Table} from './table';
 
 const SAVE_AGAIN_MS = 10 * SECOND;
-const SAVE_DERIVED_MS = 15 * MINUTE;
+const SAVE_DERIVED_MS = 30 * MINUTE;
 
 declare module 'runtime/context' {
   interface Services {

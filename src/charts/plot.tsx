@@ -20,6 +20,9 @@ import {gapsBetween, overlaps, pathOf, type valueAxis} from './plotGeometry';
 import type {ChartMarks} from './types';
 import {LABEL, ValueLabels} from './valueLabels';
 
+/** So that a limit that was saved a moment ago shows. */
+const SHORTEST_RULE = 24;
+
 const TOP = 16;
 const TIME_LABELS = 22;
 const TICK_SPACING = 64;
@@ -76,10 +79,12 @@ export function Plot({
       ? `M${left} ${from}H${right}V${to}H${left}Z`
       : '';
   };
-  const rule = (value: number, during?: Period) =>
-    overlaps(during, period)
-      ? `M${across(during)[0]} ${y(value)}H${across(during)[1]}`
+  const rule = (value: number, during?: Period) => {
+    const [left, right] = across(during);
+    return overlaps(during, period)
+      ? `M${Math.min(left, right - SHORTEST_RULE)} ${y(value)}H${right}`
       : '';
+  };
   const {spans = [], bands = [], limits = [], events = []} = marks;
   const inView = events.filter(
     ({time}) => time >= period.start && time < period.end,

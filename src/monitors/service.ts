@@ -2,8 +2,8 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {type Evaluation, excessOver, isOut} from 'analysis/episodes';
 import {deviceRemoved, devices, statusReceived} from 'devices/state';
-import {selectSync} from 'history/selectors';
-import {historyChanged, syncEnded} from 'history/state';
+import {selectDeviceTime, selectSync} from 'history/selectors';
+import {historyChanged, syncEnded, historySummaries} from 'history/state';
 import PQueue from 'p-queue';
 import {type AppContext, every, type RootState, when} from 'runtime/context';
 import {lostRows} from 'storage/health';
@@ -179,6 +179,18 @@ export function createMonitorsService(
       } else {
         // A sync's files are evaluated together at its end, so that they make one notification.
         markDue(serial);
+      }
+    },
+  });
+  // A verdict is tied to the device's clock, so it goes stale when that is found to be further behind.
+  app.listen({
+    actionCreator: historySummaries.put,
+    async effect({payload: {id}}, {getOriginalState}) {
+      const [before, after] = [getOriginalState(), app.getState()].map(state =>
+        selectDeviceTime(state, id, 0),
+      );
+      if (after < before) {
+        await evaluate(id, 'routine');
       }
     },
   });

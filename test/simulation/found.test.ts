@@ -96,3 +96,12 @@ test("an alarm is told although another phone's alert for its start was withdraw
   await logger.pass(MINUTE);
   expect(logger.platform.notifier.shown).toHaveLength(1);
 });
+
+test('a row stays green when its clock is found to be further behind', async () => {
+  const logger = await startLogger();
+  await logger.watch();
+  await logger.restart();
+  logger.setAhead(-2);
+  await logger.pass(12 * SECOND);
+  expect(logger.tones()).toEqual(['good']);
+});

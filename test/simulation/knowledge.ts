@@ -12,6 +12,7 @@ export type Certainty = 'sure' | 'possible' | 'settled';
 export interface Scope {
   /** By the logger's clock. */
   since?: number;
+  before?: number;
   /** Adds every row that the logger has written so far. */
   withUnfetched?: boolean;
 }
@@ -80,14 +81,12 @@ export class Knowledge {
   readings(
     probe: number,
     certainty: Certainty,
-    {since = -Infinity, withUnfetched = false}: Scope = {},
+    {since = -Infinity, before = Infinity, withUnfetched = false}: Scope = {},
   ): Reading[] {
     const now = Date.now();
     const least = certainty === 'possible' ? POSSIBLE : SURE;
     const until =
-      certainty === 'settled'
-        ? this.logger.clockAt(now) - SETTLES_MS
-        : Infinity;
+      certainty === 'settled' ? this.logger.clockAt(now) - SETTLES_MS : before;
     const polls: Reading[] = [];
     this.polls.forEach((level, {stamp: time, values}) => {
       const value = values[probe];
@@ -100,7 +99,7 @@ export class Knowledge {
       if (writtenAt > now) {
         break;
       }
-      const reading = stamp >= since && logged[probe];
+      const reading = stamp >= since && stamp < before && logged[probe];
       if (
         reading &&
         (this.rows[index] >= least ||

@@ -198,6 +198,11 @@ export function createLogger(scenario: Scenario) {
           modifiedAt: last.stamp,
           bytes: bytes.subarray(0, bytes.length - missing),
           rows: missing > 0 ? file.slice(0, -1) : file,
+          /** The rows whose cells lie within its first bytes. */
+          rowsWithin(length: number) {
+            let end = bytesOf(header).length;
+            return file.filter(({line}) => (end += line.length) - 2 <= length);
+          },
           /** Only its line end is missing, so a reader may take it. */
           unended: missing > 0 && missing <= 2 ? [last] : [],
         };

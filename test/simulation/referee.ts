@@ -6,6 +6,7 @@ import {
   findAlarms,
   findUnobserved,
   type Alarm,
+  type Excursion,
   type Terms,
 } from './oracle';
 import {
@@ -167,18 +168,26 @@ export class Referee extends Knowledge {
   /** A green row also says that every alarm has been reviewed as it turned out. */
   judgeAllReviewed() {
     for (const probe of this.probesInUse) {
+      const isReviewed = (kind: Side, one: Excursion) =>
+        this.reviewed.some(
+          seen =>
+            seen.probe === probe &&
+            seen.kind === kind &&
+            overlapMs(one, seen) >= 0 &&
+            one.end - seen.end <= OUTGROWS.ms + this.intervalAround(one) &&
+            beyond(kind, one.peak, seen.peak) <= OUTGROWS.degrees + 1e-9,
+        );
+      // Polls that outlived a kill may join it to one that was reviewed.
+      const mayBeReviewed = (kind: Side, one: Excursion) =>
+        this.alarms(probe, 'possible')
+          .flatMap(({excursions}) => excursions)
+          .some(wider => overlapMs(wider, one) > 0 && isReviewed(kind, wider));
       for (const {kind, excursions} of this.alarms(probe, 'sure')) {
         const open = excursions.find(
           one =>
             kind !== 'stuck' &&
-            !this.reviewed.some(
-              seen =>
-                seen.probe === probe &&
-                seen.kind === kind &&
-                overlapMs(one, seen) >= 0 &&
-                one.end - seen.end <= OUTGROWS.ms + this.intervalAround(one) &&
-                beyond(kind, one.peak, seen.peak) <= OUTGROWS.degrees + 1e-9,
-            ),
+            !isReviewed(kind, one) &&
+            !mayBeReviewed(kind, one),
         );
         if (open) {
           this.fault(
@@ -296,6 +305,20 @@ export class Referee extends Knowledge {
           if (truths.length === 0) {
             this.fault('invented', alarmText(probe, alert));
           } else {
+            // A reading that the phone only may hold can have cleared it, after the last that it must.
+            const cleared = possible.filter(
+              alarm =>
+                !alarm.isOpen &&
+                meets(alert, alarm) &&
+                truths.some(({end}) => end > alarm.end),
+            );
+            for (const {end: before} of cleared) {
+              truths.push(
+                ...this.alarms(probe, 'sure', {before})
+                  .filter(alarm => meets(alert, alarm))
+                  .map(alarm => ({...alarm, isOpen: false})),
+              );
+            }
             this.judgeFigures(
               alert,
               truths,

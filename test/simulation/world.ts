@@ -85,7 +85,7 @@ export async function openWorld(scenario: Scenario) {
         }
         knowledge.addRows(file.unended, {isSure: false});
         const rows = visit.download
-          ? file.rows.slice(0, Math.ceil(0.55 * file.rows.length))
+          ? file.rowsWithin(file.bytes.length / 2)
           : file.rows;
         return {
           at,

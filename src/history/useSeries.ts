@@ -83,7 +83,7 @@ export function useSeries(
         memory.held,
         from,
         signal,
-      ).catch(() => undefined);
+      ).catch(app.log.failure('Reading history', serial));
       if (signal.aborted) {
         return;
       }

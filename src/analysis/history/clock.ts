@@ -17,14 +17,14 @@ interface Poll {
 
 /**
  * How far the device's clock is ahead of the phone's, after one more poll. No
- * reading is from the future, so any poll can raise it. Only a reading that is
- * new since the poll before can lower it, since one that stands still is stale.
+ * reading is from the future, so any poll can raise it. Only a reading that has
+ * advanced since the poll before can lower it: any other may be a stale one.
  */
 export function nextDrift(drift: number, before: Poll | undefined, poll: Poll) {
   const least = poll.readingAt - poll.receivedAt;
   const wait = poll.receivedAt - (before?.receivedAt ?? -Infinity);
   const isNew =
-    poll.readingAt !== before?.readingAt && wait >= 0 && wait <= POLL_GAP_MS;
+    poll.readingAt > (before?.readingAt ?? Infinity) && wait >= 0 && wait <= POLL_GAP_MS;
   return least > drift || (isNew && drift > least + wait + LAG_MS)
     ? least
     : drift;

@@ -19,8 +19,8 @@ import {
 
 const words = strings.charts.csv;
 
-/** Saves a period of some series to My Files. A calibrated series has its uncalibrated values beside it. */
-export async function exportPeriod(
+/** A period of some series as CSV; undefined if it has no readings. A calibrated series has its uncalibrated values beside it. */
+export async function periodCsv(
   app: AppContext,
   serial: string,
   list: SeriesInfo[],
@@ -47,9 +47,25 @@ export async function exportPeriod(
       });
     }
   }
-  if (columns.every(({series}) => series.times.length === 0)) {
+  return columns.some(({series}) => series.times.length > 0)
+    ? runInSlices(seriesCsv(words.time, columns, zone), job)
+    : undefined;
+}
+
+/** Saves that to My Files. */
+export async function exportPeriod(
+  app: AppContext,
+  serial: string,
+  list: SeriesInfo[],
+  period: Period,
+  job: JobOptions = {},
+) {
+  const bytes = await periodCsv(app, serial, list, period, job);
+  if (!bytes) {
     return fail('noReadings');
   }
+  const state = app.getState();
+  const zone = selectDeviceZone(state, serial);
   const [first, last] = [period.start, period.end - 1].map(time =>
     isoInZone(time, zone).slice(0, 10),
   );
@@ -57,6 +73,6 @@ export async function exportPeriod(
     serial,
     deviceName: devices.one(state, serial)?.name ?? serial,
     fileName: `${list[0].label} ${strings.charts.range(first, last)}.csv`,
-    bytes: await runInSlices(seriesCsv(words.time, columns, zone), job),
+    bytes,
   });
 }

@@ -19,6 +19,7 @@ import type {Monitor, UseCase} from 'monitors/useCase';
 import type {AppContext, RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {MINUTE} from 'tools/time';
+import {profileSettings} from './copySettings';
 import {selectBadges} from './headline';
 import {checkReminders} from './reminders';
 import {
@@ -186,5 +187,6 @@ export const coldChain: UseCase = {
   },
 
   badges: selectBadges,
+  settings: profileSettings,
   reminders: checkReminders,
 };

@@ -20,6 +20,9 @@ interface Props {
   flush?: boolean;
   /** Makes the whole card one button, so it must hold no others. */
   onPress?(): void;
+  onLongPress?(): void;
+  /** Makes that button a checkbox. The card draws its own mark. */
+  checked?: boolean;
   label?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -30,6 +33,8 @@ export function Card({
   tone,
   flush,
   onPress,
+  onLongPress,
+  checked,
   label,
   style,
 }: Props) {
@@ -56,9 +61,11 @@ export function Card({
   );
   return onPress ? (
     <Pressable
-      role="button"
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
       aria-label={label}
       onPress={singleTap(onPress)}
+      onLongPress={onLongPress}
       style={({pressed}) => [
         look,
         pressed && {backgroundColor: palette.tint.muted},

@@ -1,7 +1,7 @@
 import type {DeviceInfo} from 'protocol/replies';
 import {strings} from 'strings';
 import {z} from 'zod';
-import {MAX_NAME_LENGTH} from './state';
+import {MAX_NAME_LENGTH, type Device} from './state';
 
 // eslint-disable-next-line no-control-regex
 const BLANKS = /[\s\x00-\x1f\x7f]+/g;
@@ -37,3 +37,7 @@ export const firstName = ({
     .slice(0, MAX_NAME_LENGTH)
     .join('')
     .trim();
+
+/** Puts Fridge 2 before Fridge 10, without `Intl`, which is slow on phones. */
+export const sortKey = ({name, id}: Device) =>
+  `${name.toLowerCase().replace(/\d+/g, digits => digits.padStart(12, '0'))} ${id}`;

@@ -2,6 +2,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {RootState} from 'runtime/context';
 import {strings} from 'strings';
+import {sortKey} from './names';
 import {devices, placements, sites} from './state';
 
 /** The site of a device that was never put in one. It has no details. */
@@ -31,6 +32,12 @@ export const selectSerialsBySite = createSelector(
 
 export const selectSerialsAt = (state: RootState, site: string) =>
   selectSerialsBySite(state).get(site) ?? [];
+
+export const selectSerialsByName = (state: RootState, site: string) =>
+  Object.values(devices.all(state))
+    .filter(({id}) => selectSiteOf(state, id) === site)
+    .sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1))
+    .map(({id}) => id);
 
 /** The devices of this device's site, itself included. */
 export const selectSiteMates = (state: RootState, serial: string) =>

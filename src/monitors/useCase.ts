@@ -49,6 +49,16 @@ export interface EvaluationJob {
   isUnchanged(): boolean;
 }
 
+/** What copying one setting to a device would do. */
+export interface CopiedSetting {
+  /** The setting, and why it is skipped if it is. */
+  text: string;
+  /** Given where the change is signed: the initials to suggest, perhaps none. */
+  initials?: string;
+  /** Left out for a setting that does not fit the device. */
+  apply?(app: AppContext, initials: string): void;
+}
+
 /** Turns a person's settings into monitors, and their episodes into alerts and badges. */
 export interface UseCase {
   /** A change to a source's row in any of these has it evaluated again. */
@@ -76,6 +86,12 @@ export interface UseCase {
         screen: 'ColdChain' | 'TankSetup';
       }
     | undefined;
+  settings: {
+    /** A line for each setting that the device has. */
+    describe(state: RootState, serial: string): string[];
+    /** The settings of `from` that `to` lacks. A calibration is never one of them. */
+    copy(state: RootState, from: string, to: string): CopiedSetting[];
+  };
   reminders?(state: RootState, now: number): Reminder[];
   /** The recent readings without a sensor's artefacts, for a reading that it knows better than the record does. */
   clean?(job: EvaluationJob, reading: string): Promise<Series> | undefined;

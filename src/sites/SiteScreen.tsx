@@ -5,23 +5,29 @@ import {
   FormField,
   LeaveGuard,
   Page,
+  Row,
   Text,
   useSnackbar,
 } from 'components';
-import {selectCurrentSite, selectSerialsAt} from 'devices/sites';
+import {
+  selectCurrentSite,
+  selectSerialsAt,
+  selectSerialsByName,
+} from 'devices/sites';
 import {sites} from 'devices/state';
-import {useApp, useZodForm} from 'hooks';
+import {useApp, useAppNavigation, useZodForm} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';
 import {detailsRule, saveDetails} from './details';
 
-const words = strings.sites.details;
+const {details: words, handover} = strings.sites;
 const FIELDS = ['name', 'address', 'programme'] as const;
 const BLANK = {name: '', address: '', programme: ''};
 
 /** The details of the site that the list showed. It stays on that site, wherever the phone goes meanwhile. */
 export function SiteScreen() {
   const app = useApp();
+  const navigation = useAppNavigation();
   const say = useSnackbar();
   const state = app.getState();
   const [site, setSite] = useState(selectCurrentSite(state));
@@ -60,6 +66,21 @@ export function SiteScreen() {
             label={words[name]}
           />
         ))}
+      </Card>
+      <Card flush>
+        <Row
+          opens
+          icon="file-sign"
+          title={handover.title}
+          detail={formState.isDirty ? handover.saveFirst : handover.row}
+          disabled={formState.isDirty}
+          onPress={() =>
+            navigation.navigate('Batch', {
+              action: 'handover',
+              serials: selectSerialsByName(app.getState(), site),
+            })
+          }
+        />
       </Card>
     </Page>
   );

@@ -9,11 +9,7 @@ import {createSite} from './details';
 const {offer: words, details} = strings.sites;
 
 /** Asks for a name, and moves the devices there. */
-export function NewSitePrompt(props: {
-  serials: string[];
-  onSaved?(): void;
-  onClose(): void;
-}) {
+export function NewSitePrompt(props: {serials: string[]; onClose(): void}) {
   const app = useApp();
   return (
     <Prompt
@@ -21,13 +17,7 @@ export function NewSitePrompt(props: {
       label={details.name}
       initial=""
       onClose={props.onClose}
-      onSave={name => {
-        const problem = createSite(app, name, props.serials);
-        if (!problem) {
-          props.onSaved?.();
-        }
-        return problem;
-      }}
+      onSave={name => createSite(app, name, props.serials)}
     />
   );
 }

@@ -92,5 +92,11 @@ export const devices = {
       'The device keeps running, and its downloaded files stay in My Files. Its history and alarm records are deleted for good.',
     withRecords: 'Also delete its history and alarm records',
     confirm: 'Remove',
+    several: {
+      body: 'They keep running, and their downloaded files stay in My Files. Their history and alarm records come back if you add them again.',
+      bodyWithRecords:
+        'They keep running, and their downloaded files stay in My Files. Their history and alarm records are deleted for good.',
+      withRecords: 'Also delete their history and alarm records',
+    },
   },
 };

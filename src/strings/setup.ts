@@ -211,6 +211,9 @@ export const setup = {
       text: 'Free some space on this phone before you close Mondev, which keeps trying.',
     },
     nameIt: (name: string) => `Name it ${name}`,
+    takeSettings: (last: string) => `Use the settings of ${last}`,
+    takeBoth: (name: string, last: string) =>
+      `Name it ${name}, set like ${last}`,
     nameHint: 'Name it after its place, so that it is easy to find.',
     awaitingReading: 'Waiting for the first reading',
     quietTitle: 'It is not reporting',

@@ -9,6 +9,7 @@ import {runInSlices} from 'tools/steps';
 import {MINUTE} from 'tools/time';
 import {fallAlerts, leakAlerts, levelAlerts} from './alerts';
 import {selectBadges} from './badges';
+import {tankSettingsCopy} from './copySettings';
 import {figuresOf} from './figures';
 import {levelTimelines} from './levels';
 import {selectReminders} from './reminders';
@@ -116,5 +117,6 @@ export const tanks: UseCase = {
   },
 
   badges: selectBadges,
+  settings: tankSettingsCopy,
   reminders: selectReminders,
 };

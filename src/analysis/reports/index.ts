@@ -33,16 +33,7 @@ function chartSeries({record: {series}, judgement}: Facts) {
 function drawSignOff(sheet: Sheet, {device}: Report) {
   sheet.heading(text.signing.title, 122);
   sheet.remark(device ? `${text.liveReadings} ${text.method}` : text.method);
-  if (sheet.lackedGlyphs) {
-    sheet.remark(text.missingGlyphs);
-  }
-  const y = sheet.y + 38;
-  const width = (PAGE.width + 18) / text.signing.lines.length;
-  text.signing.lines.forEach((label, index) => {
-    const x = PAGE.left + index * width;
-    sheet.rule(y, x, x + width - 18, INK.text);
-    sheet.write(label, x, y + 3, {size: 8, color: INK.quiet});
-  });
+  sheet.signatures(text.signing.lines);
 }
 
 /** A loose page still says whose it is, and whether others are missing. */

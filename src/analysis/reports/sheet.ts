@@ -1,5 +1,6 @@
 import {latin1toString} from '@exodus/bytes/single-byte.js';
 import {jsPDF} from 'jspdf';
+import {report} from 'strings/report';
 import type {Steps} from 'tools/steps';
 import type {Tone} from 'types';
 import type {ReportFonts} from './types';
@@ -127,6 +128,20 @@ export class Sheet {
   finish(title: string, appVersion: string) {
     this.doc.setProperties({title, creator: `Mondev ${appVersion}`});
     return new Uint8Array(this.doc.output('arraybuffer'));
+  }
+
+  /** Lines to sign on, side by side. They end the text, so any lack of glyphs is said here. */
+  signatures(labels: readonly string[]) {
+    if (this.lackedGlyphs) {
+      this.remark(report.missingGlyphs);
+    }
+    const y = this.y + 38;
+    const width = (PAGE.width + 18) / labels.length;
+    labels.forEach((label, index) => {
+      const x = PAGE.left + index * width;
+      this.rule(y, x, x + width - 18, INK.text);
+      this.write(label, x, y + 3, {size: 8, color: INK.quiet});
+    });
   }
 
   /** A few lines of small print. */

@@ -10,6 +10,7 @@ import {HistoryPanel} from 'history/historyPanel';
 import {panelsOf} from './panels';
 import type {ScreenProps} from 'runtime/routes';
 import {useLayoutEffect} from 'react';
+import {NoteRow} from 'sites/noteRow';
 import {strings} from 'strings';
 import {FactsCard} from './factsCard';
 import {ReadingCards} from './readingCards';
@@ -74,6 +75,7 @@ export function DeviceDetailScreen({
           title={words.files}
           onPress={() => navigation.navigate('DeviceFiles', {serial})}
         />
+        <NoteRow serial={serial} />
         <FirmwareRow serial={serial} />
         <Row
           opens

@@ -23,29 +23,36 @@ import {DeviceRow} from './deviceRow';
 import {ListHead, type Narrowing} from './listHead';
 import {narrow, selectListEntries, type ListEntry} from './list';
 import {useThrottledSelector} from 'hooks/useThrottledSelector';
+import {SelectionBar} from './selectionBar';
+import {useSelection} from './useSelection';
 import {useRefresh} from './useRefresh';
 
 const words = strings.devices.list;
 const EVERYTHING: Narrowing = {query: '', filter: 'all'};
 
 const keyOf = ({serial}: ListEntry) => serial;
-const renderRow = ({item}: {item: ListEntry}) => (
-  <DeviceRow serial={item.serial} hasNamesake={item.hasNamesake} />
-);
 
-const headerActions = (refresh?: ReturnType<typeof useRefresh>) => () => (
-  <>
-    {refresh && (
-      <IconButton
-        icon="refresh"
-        label={words.refresh}
-        disabled={refresh.refreshing}
-        onPress={refresh.onRefresh}
-      />
-    )}
-    <AlertsButton />
-  </>
-);
+const headerActions =
+  (refresh?: ReturnType<typeof useRefresh>, select?: () => void) => () => (
+    <>
+      {select && (
+        <IconButton
+          icon="checkbox-multiple-marked-outline"
+          label={strings.sites.selection.start}
+          onPress={select}
+        />
+      )}
+      {refresh && (
+        <IconButton
+          icon="refresh"
+          label={words.refresh}
+          disabled={refresh.refreshing}
+          onPress={refresh.onRefresh}
+        />
+      )}
+      <AlertsButton />
+    </>
+  );
 
 function AddButtons() {
   const navigation = useAppNavigation();
@@ -87,17 +94,51 @@ export function DevicesScreen() {
   );
   const isEmpty = entries.length === 0;
 
+  const hasSeveral = atSite.length > 1;
+  const {chosen, setChosen, toggle} = useSelection();
+  const renderRow = useCallback(
+    ({item: {serial, hasNamesake}}: {item: ListEntry}) => (
+      <DeviceRow
+        serial={serial}
+        hasNamesake={hasNamesake}
+        selected={chosen?.includes(serial)}
+        onToggle={toggle}
+      />
+    ),
+    [chosen, toggle],
+  );
+
   // A search that outlived an Add or a Remove would hide what changed.
-  useEffect(() => setNarrowing(EVERYTHING), [entries.length, site]);
+  useEffect(() => {
+    setNarrowing(EVERYTHING);
+    setChosen(undefined);
+  }, [atSite.length, site, setChosen]);
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      headerRight: headerActions(isEmpty ? undefined : {refreshing, onRefresh}),
+      headerRight: headerActions(
+        isEmpty ? undefined : {refreshing, onRefresh},
+        hasSeveral ? () => setChosen(before => before ?? []) : undefined,
+      ),
     });
-  }, [navigation, isEmpty, refreshing, onRefresh]);
+  }, [navigation, isEmpty, hasSeveral, refreshing, onRefresh, setChosen]);
 
   return (
-    <Page list={!isEmpty} footer={<AddButtons />}>
+    <Page
+      list={!isEmpty}
+      footer={
+        chosen ? (
+          <SelectionBar
+            serials={atSite
+              .map(keyOf)
+              .filter(serial => chosen.includes(serial))}
+            shown={shown.map(keyOf)}
+            onChange={setChosen}
+          />
+        ) : (
+          <AddButtons />
+        )
+      }>
       {isEmpty ? (
         <EmptyState
           icon="access-point"

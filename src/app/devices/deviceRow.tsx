@@ -1,4 +1,13 @@
-import {Badge, Button, Card, Cluster, Line, Stack, Text} from 'components';
+import {
+  Badge,
+  Button,
+  Card,
+  Cluster,
+  Icon,
+  Line,
+  Stack,
+  Text,
+} from 'components';
 import {useApp, useAppNavigation, useAppSelector, useNow} from 'hooks';
 import {memo, useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -28,82 +37,101 @@ function LastSeen({serial}: {serial: string}) {
   );
 }
 
-type Props = Pick<ListEntry, 'serial' | 'hasNamesake'>;
+interface Props extends Pick<ListEntry, 'serial' | 'hasNamesake'> {
+  /** Undefined while nothing is being selected. */
+  selected: boolean | undefined;
+  onToggle(serial: string): void;
+}
 
-export const DeviceRow = memo(({serial, hasNamesake}: Props) => {
-  const app = useApp();
-  const navigation = useAppNavigation();
-  const row = useThrottledSelector(
-    useCallback(state => selectRow(app, state, serial), [app, serial]),
-  );
-  const flexBasis = useTextWidth(NARROWEST_NAME);
-  if (!row) {
-    return null;
-  }
-  const presence = presenceInWords(row.online, row.isAway);
-  const badges = row.badges.filter(({opens}) => !opens);
-  return (
-    <View style={styles.spaced}>
-      <Card
-        style={styles.card}
-        onPress={() => navigation.navigate('DeviceDetail', {serial})}>
-        <Line style={styles.top}>
-          <FamilyMark
-            family={row.family}
-            tone={row.isAway ? 'muted' : MARK_TONES[row.concern]}
-          />
-          <Stack fill gap="s">
-            <Cluster style={styles.spread}>
-              <Stack style={[styles.words, {flexBasis}]}>
-                <DeviceName>{row.name}</DeviceName>
-                {hasNamesake && (
-                  <Text variant="detail" tone="muted">
-                    {serial}
+export const DeviceRow = memo(
+  ({serial, hasNamesake, selected, onToggle}: Props) => {
+    const app = useApp();
+    const navigation = useAppNavigation();
+    const row = useThrottledSelector(
+      useCallback(state => selectRow(app, state, serial), [app, serial]),
+    );
+    const flexBasis = useTextWidth(NARROWEST_NAME);
+    if (!row) {
+      return null;
+    }
+    const presence = presenceInWords(row.online, row.isAway);
+    const badges = row.badges.filter(({opens}) => !opens);
+    return (
+      <View style={styles.spaced}>
+        <Card
+          style={styles.card}
+          checked={selected}
+          onLongPress={() => onToggle(serial)}
+          onPress={() =>
+            selected === undefined
+              ? navigation.navigate('DeviceDetail', {serial})
+              : onToggle(serial)
+          }>
+          <Line style={styles.top}>
+            <FamilyMark
+              family={row.family}
+              tone={row.isAway ? 'muted' : MARK_TONES[row.concern]}
+            />
+            <Stack fill gap="s">
+              <Cluster style={styles.spread}>
+                <Stack style={[styles.words, {flexBasis}]}>
+                  <DeviceName>{row.name}</DeviceName>
+                  {hasNamesake && (
+                    <Text variant="detail" tone="muted">
+                      {serial}
+                    </Text>
+                  )}
+                  <Cluster style={styles.state}>
+                    <Text variant="label" tone={presence.tone}>
+                      {presence.text}
+                    </Text>
+                    <Text variant="detail" tone="muted" style={styles.shrink}>
+                      <LastSeen serial={serial} />
+                    </Text>
+                  </Cluster>
+                </Stack>
+                {!!row.value && (
+                  <Text
+                    variant="heading"
+                    tone={row.isOld ? 'muted' : undefined}
+                    style={styles.shrink}>
+                    {row.value}
                   </Text>
                 )}
-                <Cluster style={styles.state}>
-                  <Text variant="label" tone={presence.tone}>
-                    {presence.text}
-                  </Text>
-                  <Text variant="detail" tone="muted" style={styles.shrink}>
-                    <LastSeen serial={serial} />
-                  </Text>
-                </Cluster>
-              </Stack>
-              {!!row.value && (
-                <Text
-                  variant="heading"
-                  tone={row.isOld ? 'muted' : undefined}
-                  style={styles.shrink}>
-                  {row.value}
-                </Text>
-              )}
-            </Cluster>
-            {badges.length > 0 && (
-              <Cluster gap="xs">
-                {badges.map(badge => (
-                  <Badge key={badge.text} {...badge} />
-                ))}
               </Cluster>
+              {badges.length > 0 && (
+                <Cluster gap="xs">
+                  {badges.map(badge => (
+                    <Badge key={badge.text} {...badge} />
+                  ))}
+                </Cluster>
+              )}
+            </Stack>
+            {selected !== undefined && (
+              <Icon
+                name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                tone={selected ? 'info' : 'muted'}
+              />
             )}
-          </Stack>
-        </Line>
-      </Card>
-      {row.badges.map(
-        ({text, icon, opens}) =>
-          opens && (
-            <Button
-              key={text}
-              kind="text"
-              icon={icon}
-              title={text}
-              onPress={() => navigation.navigate(opens, {serial})}
-            />
-          ),
-      )}
-    </View>
-  );
-});
+          </Line>
+        </Card>
+        {row.badges.map(
+          ({text, icon, opens}) =>
+            opens &&
+            selected === undefined && (
+              <Button
+                key={text}
+                kind="text"
+                icon={icon}
+                title={text}
+                onPress={() => navigation.navigate(opens, {serial})}
+              />
+            ),
+        )}
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   spaced: {marginBottom: CARD.gap},

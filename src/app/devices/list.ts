@@ -10,6 +10,7 @@ import {plain} from 'tools/search';
 import type {Tone} from 'types';
 import {familyOf, mainReading} from 'devices/families';
 import {isOldReading} from 'devices/health';
+import {sortKey} from 'devices/names';
 import {readingText} from 'devices/readingWords';
 import {selectIsAway, selectSiteOf} from 'devices/sites';
 import {devices, type Device} from 'devices/state';
@@ -62,10 +63,6 @@ function concernOf(badges: Badge[], online: boolean | undefined): Concern {
   }
   return online === false ? 'offline' : has('warning') ? 'warning' : 'none';
 }
-
-/** Puts Fridge 2 before Fridge 10, without `Intl`, which is slow on phones. */
-const sortKey = ({name, id}: Device) =>
-  `${name.toLowerCase().replace(/\d+/g, digits => digits.padStart(12, '0'))} ${id}`;
 
 /** Every saved device: what needs attention first, then by name. */
 export function selectListEntries(

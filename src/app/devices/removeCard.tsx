@@ -9,26 +9,36 @@ import type {Device} from 'devices/state';
 
 const words = strings.devices.remove;
 
-function RemoveSheet({device, onClose}: {device: Device; onClose(): void}) {
+export function RemoveSheet({
+  chosen,
+  onClose,
+}: {
+  chosen: Device[];
+  onClose(): void;
+}) {
   const app = useApp();
   const navigation = useAppNavigation();
-
+  const said = chosen.length === 1 ? words : words.several;
   const [withRecords, setWithRecords] = useState(false);
   return (
     <Confirm
       danger
-      title={words.title(device.name)}
-      body={withRecords ? words.bodyWithRecords : words.body}
+      title={words.title(
+        chosen.length === 1
+          ? chosen[0].name
+          : strings.sites.count(chosen.length),
+      )}
+      body={withRecords ? said.bodyWithRecords : said.body}
       confirm={words.confirm}
       onClose={onClose}
       onConfirm={() => {
         navigation.popTo('Tabs', {screen: 'Devices'});
-        removeDevice(app, device.id, {withRecords});
+        chosen.forEach(({id}) => removeDevice(app, id, {withRecords}));
       }}>
       <View style={styles.edgeToEdge}>
         <Row
           role="checkbox"
-          title={words.withRecords}
+          title={said.withRecords}
           checked={withRecords}
           onPress={() => setWithRecords(!withRecords)}
         />
@@ -48,7 +58,7 @@ export function RemoveCard({device}: {device: Device}) {
         onPress={() => setAsking(true)}
       />
       {asking && (
-        <RemoveSheet device={device} onClose={() => setAsking(false)} />
+        <RemoveSheet chosen={[device]} onClose={() => setAsking(false)} />
       )}
     </Card>
   );

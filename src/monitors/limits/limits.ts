@@ -6,6 +6,7 @@ import {
   SIDES,
   timelinesOf,
 } from 'analysis/episodes';
+import {displayOf} from 'analysis/display';
 import {converter} from 'analysis/units';
 import {selectReadings} from 'history/readings';
 import {selectPlan, selectSeries} from 'history/selectors';
@@ -20,7 +21,8 @@ import {PLAIN_KINDS, selectOpenAlerts} from '../alerts/selectors';
 import {alertSpells} from '../alerts/update';
 import {saveSetting, selectSeriesKey, settingsByReading} from '../settings';
 import {selectEvaluationState} from '../state';
-import type {Monitor, UseCase} from '../useCase';
+import type {CopiedSetting, Monitor, UseCase} from '../useCase';
+import {describeLimit} from './limitForm';
 import {type Limit, limits} from './state';
 
 const MARGINS = new Map([
@@ -102,6 +104,63 @@ const monitors = (state: RootState, serial: string): Monitor[] =>
     ),
   }));
 
+const selectPresent = (state: RootState, serial: string) =>
+  selectLimits(state, serial).flatMap(({reading}) => {
+    const limit = selectLimit(state, serial, reading);
+    const label = selectSeries(state, serial, reading)?.label ?? reading;
+    return limit ? {reading, label, limit} : [];
+  });
+
+const wordsOf = (state: RootState, limit: Limit) =>
+  describeLimit(limit, displayOf(limit.unit, selectSettings(state)));
+
+/** Limits go to the reading with the same key, if its unit is of the same kind. */
+const settings: UseCase['settings'] = {
+  describe: (state, serial) =>
+    selectPresent(state, serial).map(({label, limit}) =>
+      strings.sites.named(label, wordsOf(state, limit)),
+    ),
+
+  copy: (state, from, to) =>
+    selectPresent(state, from).flatMap(
+      ({reading, label, limit}): CopiedSetting[] => {
+        const words = strings.sites.copy;
+        const series = selectSeries(state, to, reading);
+        const unit = series?.unit ?? '';
+        const convert = series && converter(limit.unit, unit);
+        if (!convert) {
+          return [
+            {
+              text: words.skipped(
+                label,
+                series ? words.otherUnit : words.noReading,
+              ),
+            },
+          ];
+        }
+        const [low, high] = SIDES.map(side =>
+          limit[side] === null ? null : convert(limit[side]),
+        );
+        const {delayMin} = limit;
+        const own = selectLimit(state, to, reading);
+        return own?.low === low &&
+          own.high === high &&
+          own.delayMin === delayMin
+          ? []
+          : [
+              {
+                text: words.change(
+                  strings.sites.named(label, wordsOf(state, limit)),
+                  own && wordsOf(state, own),
+                ),
+                apply: app =>
+                  setLimit(app, to, {reading, unit, low, high, delayMin}),
+              },
+            ];
+      },
+    ),
+};
+
 export const alertLimits: UseCase = {
   tables: [limits],
   everyMs: MINUTE,
@@ -112,6 +171,7 @@ export const alertLimits: UseCase = {
       isSet(entries[entries.length - 1]),
     ),
   monitors,
+  settings,
 
   async evaluate({app, serial, evaluate, isUnchanged}) {
     const evaluations = new Map<string, Evaluation>();

@@ -2,7 +2,15 @@ import {Button, Card, Text} from 'components';
 import {RenameButton} from 'devices/renameButton';
 import {renameDevice} from 'devices/saved';
 import {devices} from 'devices/state';
+import deepEqual from 'fast-deep-equal';
 import {useApp, useAppSelector} from 'hooks';
+import type {AppContext, RootState} from 'runtime/context';
+import {
+  applyCopy,
+  changesAnything,
+  initialsOf,
+  planCopy,
+} from 'sites/copySettings';
 import {strings} from 'strings';
 import {selectNextName} from '../nextName';
 import {DeviceHead} from './deviceHead';
@@ -10,7 +18,34 @@ import type {DeviceViewProps} from './props';
 
 const words = strings.setup.result;
 
-/** The new device's name, with the next one in the last device's pattern on offer. */
+/** The last device of its family in this run, if that has settings which this one lacks. */
+function selectOffer(
+  app: AppContext,
+  state: RootState,
+  serial: string,
+  finished: readonly {serial: string}[],
+) {
+  const family = devices.one(state, serial)?.family;
+  const last = finished
+    .map(one => devices.one(state, one.serial))
+    .filter(device => device?.family === family && device?.id !== serial)
+    .at(-1);
+  const plan = last ? planCopy(app, state, last.id, serial) : [];
+  const initials = initialsOf(plan);
+  return last && changesAnything(plan)
+    ? {
+        from: last.id,
+        name: last.name,
+        initials,
+        lines: [
+          ...plan.map(({text}) => text),
+          ...(initials ? [strings.sites.copy.signed(initials)] : []),
+        ],
+      }
+    : undefined;
+}
+
+/** The new device's name, with the next one in the last device's pattern, and that device's settings, on offer. */
 export function NameCard({state, label}: DeviceViewProps) {
   const app = useApp();
   const {serial} = label;
@@ -18,6 +53,16 @@ export function NameCard({state, label}: DeviceViewProps) {
   const next = useAppSelector(root =>
     selectNextName(root, serial, state.finished),
   );
+  const offer = useAppSelector(
+    root => selectOffer(app, root, serial, state.finished),
+    deepEqual,
+  );
+  function takeOver({from, initials}: NonNullable<typeof offer>) {
+    applyCopy(app, planCopy(app, app.getState(), from, serial), initials);
+    if (next !== undefined) {
+      renameDevice(app, serial, next);
+    }
+  }
   return (
     device && (
       <Card>
@@ -36,6 +81,22 @@ export function NameCard({state, label}: DeviceViewProps) {
               {words.nameHint}
             </Text>
           )
+        )}
+        {offer && (
+          <>
+            <Button
+              kind="tonal"
+              title={
+                next === undefined
+                  ? words.takeSettings(offer.name)
+                  : words.takeBoth(next, offer.name)
+              }
+              onPress={() => takeOver(offer)}
+            />
+            <Text variant="detail" tone="muted">
+              {offer.lines.join('\n')}
+            </Text>
+          </>
         )}
       </Card>
     )

@@ -1,0 +1,31 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import {BackHandler, Platform} from 'react-native';
+
+/** The chosen serials, or undefined while nothing is being selected. Android's Back ends it. */
+export function useSelection() {
+  const [chosen, setChosen] = useState<string[]>();
+  const isSelecting = chosen !== undefined;
+  useFocusEffect(
+    useCallback(() => {
+      const handler =
+        isSelecting && Platform.OS === 'android'
+          ? BackHandler.addEventListener('hardwareBackPress', () => {
+              setChosen(undefined);
+              return true;
+            })
+          : undefined;
+      return () => handler?.remove();
+    }, [isSelecting]),
+  );
+  const toggle = useCallback(
+    (serial: string) =>
+      setChosen((before = []) =>
+        before.includes(serial)
+          ? before.filter(one => one !== serial)
+          : [...before, serial],
+      ),
+    [],
+  );
+  return {chosen, setChosen, toggle};
+}

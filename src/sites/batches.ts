@@ -1,0 +1,134 @@
+/** Long work on many devices. Each gets its own result, and one that fails stops no other. */
+import {makeBackup} from 'backup/makeBackup';
+import {periodCsv} from 'charts/exportPeriod';
+import {devices} from 'devices/state';
+import {selectPlan} from 'history/selectors';
+import {cancelSync, syncNow} from 'history/sync';
+import PQueue from 'p-queue';
+import {explain} from 'protocol/failure';
+import type {AppContext} from 'runtime/context';
+import {strings} from 'strings';
+import type {JobOptions} from 'tools/steps';
+import {isoInZone, localZone} from 'tools/zone';
+import {writeHandover} from './handover';
+import {startZip} from './zipFile';
+
+const words = strings.sites.batch;
+const SYNCS_AT_ONCE = 3;
+const ALL_TIME = {start: -Infinity, end: Infinity};
+
+export interface Outcome {
+  ok: boolean;
+  text: string;
+}
+
+export interface BatchJob extends Required<JobOptions> {
+  onResult(serial: string, outcome: Outcome): void;
+}
+
+/** Gives the file to share, if it made one. It rejects where that cannot be written. */
+type Batch = (
+  app: AppContext,
+  serials: string[],
+  job: BatchJob,
+) => Promise<{path: string; mimeType: string} | undefined>;
+
+const today = () => isoInZone(Date.now(), localZone()).slice(0, 10);
+
+const sync: Batch = async (app, serials, {signal, onResult, onProgress}) => {
+  let done = 0;
+  async function syncOne(serial: string) {
+    if (signal.aborted) {
+      return;
+    }
+    const cancel = () => cancelSync(app, serial);
+    signal.addEventListener('abort', cancel);
+    const reply = await syncNow(app, serial);
+    signal.removeEventListener('abort', cancel);
+    onResult(serial, {
+      ok: reply.ok,
+      text: reply.ok ? words.synced : explain(reply.failure),
+    });
+    onProgress(++done, serials.length);
+  }
+  await new PQueue({concurrency: SYNCS_AT_ONCE}).addAll(
+    serials.map(serial => () => syncOne(serial)),
+  );
+  return undefined;
+};
+
+/** Nothing counts as done until the file is whole. */
+const exportAll: Batch = async (app, serials, job) => {
+  const {signal, onResult} = job;
+  const zip = await startZip(
+    app.platform.disk,
+    words.exportName(today()),
+    signal,
+  );
+  const added: string[] = [];
+  for (const [index, serial] of serials.entries()) {
+    job.onProgress(index, serials.length);
+    const state = app.getState();
+    const {list} = selectPlan(state, serial);
+    const csv = await periodCsv(app, serial, list, ALL_TIME, {signal}).catch(
+      error => app.log.failure('Exporting', serial)(error) ?? null,
+    );
+    if (signal.aborted) {
+      return undefined;
+    }
+    if (csv) {
+      await zip.addBytes(
+        `${devices.one(state, serial)?.name ?? ''} ${serial}.csv`,
+        csv,
+      );
+      added.push(serial);
+    } else {
+      onResult(serial, {
+        ok: false,
+        text: csv === null ? words.failed : words.noReadings,
+      });
+    }
+  }
+  const file = await zip.end();
+  added.forEach(serial => onResult(serial, {ok: true, text: words.exported}));
+  return added.length > 0 ? file : undefined;
+};
+
+async function backupOf(app: AppContext, serials: string[], job: BatchJob) {
+  const made = await makeBackup(app, serials, job);
+  if (!made.ok && !job.signal.aborted) {
+    throw new Error('The backup was not saved.');
+  }
+  return made.ok ? made.value : undefined;
+}
+
+const backup: Batch = async (app, serials, job) => {
+  const file = await backupOf(app, serials, job);
+  if (file) {
+    serials.forEach(serial =>
+      job.onResult(serial, {ok: true, text: words.backedUp}),
+    );
+  }
+  return file && {path: file.path, mimeType: 'application/octet-stream'};
+};
+
+/** `serials` are those of one site. */
+const handover: Batch = async (app, serials, job) => {
+  const {signal} = job;
+  const {site, bytes} = await writeHandover(app, serials, {signal});
+  const file = await backupOf(app, serials, job);
+  if (!file) {
+    return undefined;
+  }
+  const name = strings.sites.handover.fileName(site, today());
+  const zip = await startZip(app.platform.disk, `${name}.zip`, signal);
+  await zip.addBytes(`${name}.pdf`, bytes);
+  await zip.addFile(strings.backup.fileName(today()), file);
+  const made = await zip.end();
+  serials.forEach(serial =>
+    job.onResult(serial, {ok: true, text: words.handedOver}),
+  );
+  return made;
+};
+
+export const BATCHES = {sync, export: exportAll, backup, handover};

@@ -1,0 +1,56 @@
+import {loadFonts} from 'coldChain/reports';
+import {signalInWords} from 'devices/health';
+import {selectSiteOf} from 'devices/sites';
+import {devices, placements, selectLastHealth, sites} from 'devices/state';
+import type {AppContext} from 'runtime/context';
+import {strings} from 'strings';
+import {formatDate} from 'tools/format';
+import {runInSlices, type JobOptions} from 'tools/steps';
+import {localZone} from 'tools/zone';
+import {describeSettings} from './copySettings';
+import {loadHandoverWriter} from './handoverWriter';
+
+const words = strings.sites.handover;
+
+/** The PDF for the devices of one site, and that site's name. */
+export async function writeHandover(
+  app: AppContext,
+  serials: string[],
+  job: JobOptions,
+) {
+  const state = app.getState();
+  const site = sites.one(state, selectSiteOf(state, serials[0]));
+  const rows = serials.flatMap(serial => {
+    const device = devices.one(state, serial);
+    const rssi = selectLastHealth(state, serial)?.rssi ?? null;
+    const signal =
+      rssi === null
+        ? strings.devices.detail.unknown
+        : `${signalInWords(rssi).text}, ${strings.devices.signal.dbm(rssi)}`;
+    return device
+      ? {
+          name: device.name,
+          place: placements.one(state, serial)?.note ?? '',
+          serial,
+          model: device.model,
+          firmware: device.firmwareVersion,
+          signal:
+            rssi === null || state.presence[serial]
+              ? signal
+              : words.lastKnown(signal),
+          limits: describeSettings(app, state, serial),
+        }
+      : [];
+  });
+  const {writeHandoverPdf} = await loadHandoverWriter();
+  const input = {
+    site,
+    date: formatDate(Date.now(), localZone()),
+    devices: rows,
+  };
+  const bytes = await runInSlices(
+    writeHandoverPdf(input, await loadFonts(app)),
+    job,
+  );
+  return {site: site?.name ?? strings.common.appName, bytes};
+}

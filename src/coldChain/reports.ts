@@ -30,7 +30,7 @@ export type Owner = Pick<NewFile, 'serial' | 'deviceName'>;
 
 const dayOf = (time: number, zone: Zone) => isoInZone(time, zone).slice(0, 10);
 
-async function loadFonts({platform: {build}}: AppContext) {
+export async function loadFonts({platform: {build}}: AppContext) {
   return {
     regular: await build.font('Roboto-Regular'),
     bold: await build.font('Roboto-Bold'),

@@ -1,7 +1,10 @@
 import {nameRule} from 'devices/names';
+import {selectSiteMates} from 'devices/sites';
 import {devices} from 'devices/state';
 import type {RootState} from 'runtime/context';
+import {HOUR} from 'tools/time';
 
+const SAME_VISIT_MS = 8 * HOUR;
 const LAST_NUMBER = /\d{1,9}(?=\D*$)/;
 const LAST_LETTER = /(?<=\s)[A-Y]$/;
 
@@ -28,16 +31,35 @@ export function nextName(name: string, taken: readonly string[]) {
   return nameRule.safeParse(next).data;
 }
 
-/** For a device that the person has not named: the name after the last one that they gave its family in this run. */
+/** The devices of its family that were set up before it, in order. Opening the first one ends a run, so those lately added at its site count too. */
+export function selectEarlierDevices(
+  state: RootState,
+  serial: string,
+  finished: readonly {serial: string}[],
+) {
+  const own = devices.one(state, serial);
+  const saved = (serials: string[]) =>
+    serials.flatMap(one => devices.one(state, one) ?? []);
+  const lately = saved(selectSiteMates(state, serial))
+    .filter(
+      ({addedAt}) =>
+        addedAt > Date.now() - SAME_VISIT_MS && addedAt < (own?.addedAt ?? 0),
+    )
+    .sort((a, b) => a.addedAt - b.addedAt);
+  return [...lately, ...saved(finished.map(one => one.serial))].filter(
+    ({id, family}) => id !== serial && family === own?.family,
+  );
+}
+
+/** For a device that the person has not named: the name after the last one that they gave its family. */
 export function selectNextName(
   state: RootState,
   serial: string,
   finished: readonly {serial: string}[],
 ): string | undefined {
   const own = devices.one(state, serial);
-  const last = finished
-    .map(one => devices.one(state, one.serial))
-    .filter(device => device?.renamed && device.family === own?.family)
+  const last = selectEarlierDevices(state, serial, finished)
+    .filter(({renamed}) => renamed)
     .at(-1);
   const taken = Object.values(devices.all(state)).map(({name}) => name);
   return last && !own?.renamed ? nextName(last.name, taken) : undefined;

@@ -46,6 +46,7 @@ export async function writeHandover(
   const input = {
     site,
     date: formatDate(Date.now(), localZone()),
+    appVersion: app.platform.build.version,
     devices: rows,
   };
   const bytes = await runInSlices(

@@ -1,6 +1,6 @@
 import {Banner, Button, Prompt} from 'components';
 import {moveToSite} from 'devices/placing';
-import {selectSiteName, selectSiteOf, selectUnsure} from 'devices/sites';
+import {selectSiteOf, selectUnsure} from 'devices/sites';
 import {useApp, useAppSelector} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';
@@ -25,7 +25,6 @@ export function NewSitePrompt(props: {serials: string[]; onClose(): void}) {
 function Offer({serials}: {serials: string[]}) {
   const app = useApp();
   const site = useAppSelector(state => selectSiteOf(state, serials[0]));
-  const name = useAppSelector(state => selectSiteName(state, site));
   const [naming, setNaming] = useState(false);
   return (
     <>
@@ -33,7 +32,7 @@ function Offer({serials}: {serials: string[]}) {
         tone="info"
         icon="map-marker-plus-outline"
         title={words.title}
-        text={words.text(serials.length, name)}>
+        text={words.text(serials.length)}>
         <Button
           kind="text"
           title={words.keep}

@@ -9,6 +9,7 @@ import {removeDevice} from 'devices/saved';
 import {
   FIRST_SITE,
   selectCurrentSite,
+  selectSiteMates,
   selectSiteName,
   selectSiteOf,
   selectUnsure,
@@ -110,6 +111,20 @@ test('another site costs under a tenth of the requests, and is all asked on arri
   await rig.restart();
   await rig.pass(2 * SECOND);
   expect([currentName(), clinic.every(rig.isOnline)]).toEqual(['Clinic', true]);
+});
+
+test('a site is found within half a minute though only its last device lives', async () => {
+  const {clinic, farm} = await twoSites(5, 1);
+  rig.platform.mdns.blocked = true;
+  await rig.pass(2 * MINUTE);
+  const last = selectSiteMates(state(), clinic[0].serial).at(-1);
+  await walk(
+    farm,
+    clinic.filter(({serial}) => serial === last),
+    '127.9.0.1',
+  );
+  await rig.pass(11 * SECOND);
+  expect(currentName()).toBe('Clinic');
 });
 
 test('a fridge elsewhere keeps its last verdict with its time, and its report names the site', async () => {

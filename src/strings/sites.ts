@@ -98,8 +98,8 @@ export const sites = {
   },
   offer: {
     title: 'Are you at a new site?',
-    text: (count: number, site: string) =>
-      `${counted(count, 'new device')} ${count === 1 ? 'answers' : 'answer'} here, and nothing else of ${site} does.`,
+    text: (count: number) =>
+      `${counted(count, 'new device')} ${count === 1 ? 'answers' : 'answer'} here, but none of your others does.`,
     create: 'New site',
     keep: 'Same site',
   },

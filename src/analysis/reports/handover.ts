@@ -19,12 +19,13 @@ const COLUMNS = [
 export interface HandoverInput {
   site: ReportInput['site'];
   date: string;
+  appVersion: string;
   devices: (Record<(typeof COLUMNS)[number], string> & {limits: string[]})[];
 }
 
 /** A site's devices as a PDF to sign. This module brings in jspdf: load it when needed. */
 export function* writeHandoverPdf(
-  {site, date, devices}: HandoverInput,
+  {site, date, appVersion, devices}: HandoverInput,
   fonts: ReportFonts,
 ): Steps<Uint8Array> {
   const sheet = new Sheet();
@@ -57,6 +58,5 @@ export function* writeHandoverPdf(
       align: 'right',
     });
   }
-  sheet.doc.setProperties({title: text.title});
-  return new Uint8Array(sheet.doc.output('arraybuffer'));
+  return sheet.finish(text.title, appVersion);
 }

@@ -1,9 +1,10 @@
+import {isAnyOf} from '@reduxjs/toolkit';
 import type {AppContext} from 'runtime/context';
 import {pause} from 'tools/steps';
 import type {Address, Unsubscribe} from 'types';
 import {addressOf, isSameAddress} from '../reach';
 import {devices, placements, selectLastSeenAt, type Device} from '../state';
-import {trackNetwork} from '../network';
+import {networkChanged, trackNetwork, wifiChanged} from '../network';
 import {followSites} from '../placing';
 import {selectIsAway} from '../sites';
 import {selectWaitsForSite} from './away';
@@ -57,13 +58,13 @@ export function createPollerService(app: AppContext) {
     return running && isSameAddress(running.address, addressOf(device));
   }
 
-  function startLoop(device: Device, ready: Promise<void>) {
+  function startLoop(device: Device, ready: Promise<void>, place = loops.size) {
     loops.get(device.id)?.loop.stop();
     presence.expect(device.id);
     const loop = startPollLoop(app, device.id, presence, {
       intervalMs: intervalOf(app.getState()),
       ready,
-      firstShare: 1 - 0.8 * ((loops.size * GOLDEN_RATIO) % 1),
+      firstShare: 1 - 0.8 * ((place * GOLDEN_RATIO) % 1),
       maySlow: () => !steady.has(device.id),
     });
     loops.set(device.id, {loop, address: addressOf(device)});
@@ -139,6 +140,18 @@ export function createPollerService(app: AppContext) {
     stopPolling,
   );
   followSites(app, pollNow);
+  // No long rest outlasts a move, since a site's first few devices may be the dead ones.
+  app.listen({
+    matcher: isAnyOf(networkChanged, wifiChanged),
+    effect() {
+      const state = app.getState();
+      Object.values(devices.all(state))
+        .filter(({id}) => loops.has(id) && selectWaitsForSite(state, id))
+        .forEach((device, place) =>
+          startLoop(device, Promise.resolve(), place),
+        );
+    },
+  });
   app.listen({
     actionCreator: placements.put,
     effect: ({payload: {id}}, {getOriginalState}) =>

@@ -12,24 +12,20 @@ import {
   planCopy,
 } from 'sites/copySettings';
 import {strings} from 'strings';
-import {selectNextName} from '../nextName';
+import {selectEarlierDevices, selectNextName} from '../nextName';
 import {DeviceHead} from './deviceHead';
 import type {DeviceViewProps} from './props';
 
 const words = strings.setup.result;
 
-/** The last device of its family in this run, if that has settings which this one lacks. */
+/** The last device of its family, if that has settings which this one lacks. */
 function selectOffer(
   app: AppContext,
   state: RootState,
   serial: string,
   finished: readonly {serial: string}[],
 ) {
-  const family = devices.one(state, serial)?.family;
-  const last = finished
-    .map(one => devices.one(state, one.serial))
-    .filter(device => device?.family === family && device?.id !== serial)
-    .at(-1);
+  const last = selectEarlierDevices(state, serial, finished).at(-1);
   const plan = last ? planCopy(app, state, last.id, serial) : [];
   const initials = initialsOf(plan);
   return last && changesAnything(plan)

@@ -105,3 +105,13 @@ test('a row stays green when its clock is found to be further behind', async () 
   await logger.pass(12 * SECOND);
   expect(logger.tones()).toEqual(['good']);
 });
+
+test('a probe that logs one value every three hours for a day is stuck', async () => {
+  const logger = await startLogger({minute: 1441});
+  const rows = Array.from({length: 9}, (_, row) => [180 * row, 4.36]);
+  logger.device.putFile('log.csv', csv(rows), at(1440));
+  await logger.watch();
+  expect(alerts.one(logger.app.getState(), SERIAL)).toMatchObject([
+    {kind: 'stuck', start: at(0)},
+  ]);
+});

@@ -15,7 +15,8 @@ import type {Range} from './findEpisodes';
 /** No profile asks for readings closer than this. */
 export const CLOSEST_SPACING = 30 * MINUTE;
 const STUCK_AFTER = DAY;
-const STUCK_READINGS = 12;
+/** A day of rows three hours apart. Fewer can be equal by chance. */
+const STUCK_READINGS = 9;
 /** A probe that reads in steps this large may rightly stand still for days. Larger ones are events. */
 const COARSE_STEP = {least: 0.4 - 1e-6, most: 1.2};
 

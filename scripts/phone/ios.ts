@@ -38,6 +38,11 @@ function checkInfo(info: Info): void {
     'Info.plist gives no reason for',
     REASONS.filter(topic => !info[`NS${topic}UsageDescription`]),
   );
+  assert.equal(
+    info.LSSupportsOpeningDocumentsInPlace,
+    false,
+    "Open with moves its file, which must be a copy and not the person's own.",
+  );
   assert.equal(info.NSAppTransportSecurity.NSAllowsLocalNetworking, true);
   assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
   assert.equal(

@@ -2,7 +2,8 @@ import {Banner, Button, Card, Page, ProgressBar, Row, Text} from 'components';
 import deepEqual from 'fast-deep-equal';
 import {files} from 'files/state';
 import {useApp, useAppSelector, useTask} from 'hooks';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
+import type {ScreenProps} from 'runtime/routes';
 import {strings} from 'strings';
 import {formatBytes} from 'tools/format';
 import {makeBackup, selectBackupDevices, type BackupFile} from './makeBackup';
@@ -10,8 +11,15 @@ import {RestoreCard} from './restoreCard';
 
 const words = strings.backup.save;
 
-export function BackupScreen() {
+export function BackupScreen({route}: ScreenProps<'Backup'>) {
   const app = useApp();
+  const asked = route.params?.restore;
+  useEffect(() => {
+    const file = asked && files.one(app.getState(), asked.fileId);
+    if (file) {
+      void app.services.backup.restore(file.path);
+    }
+  }, [app, asked]);
   const saved = useAppSelector(selectBackupDevices, deepEqual);
   const isRestoring = useAppSelector(
     ({restore}) => restore.progress !== undefined,

@@ -57,7 +57,7 @@ export function RestoreCard({disabled}: {disabled: boolean}) {
             icon="archive-arrow-down-outline"
             title={words.button}
             disabled={disabled}
-            onPress={backup.restore}
+            onPress={() => backup.restore()}
           />
         ) : (
           <>

@@ -2,7 +2,10 @@ import type {Screens} from 'runtime/routes';
 import {strings} from 'strings';
 import {BackupScreen} from './BackupScreen';
 
-type BackupRoutes = {Backup: undefined};
+type BackupRoutes = {
+  /** With `restore`, that file of My Files is restored at once. */
+  Backup: {restore: {fileId: string}} | undefined;
+};
 
 export const backupScreens: Screens<BackupRoutes> = {
   Backup: {component: BackupScreen, options: {title: strings.backup.title}},

@@ -28,14 +28,16 @@ export function createBackupService(app: AppContext) {
   }
 
   return {
-    /** Restores the file that the person picks. */
-    async restore() {
+    /** Restores a file in the app's folder, or else one that the person picks. */
+    async restore(kept?: string) {
       if (running) {
         return;
       }
       const {signal} = (running = new AbortController());
       const result = await withTemporaryFile(app, async path =>
-        (await sharing.pick(path)) ? restoreFrom(path, signal) : undefined,
+        kept || (await sharing.pick(path)) !== null
+          ? restoreFrom(kept ?? path, signal)
+          : undefined,
       ).catch(
         error => app.log.failure('Opening a backup')(error) ?? fail('notSaved'),
       );

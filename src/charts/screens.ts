@@ -1,11 +1,13 @@
 import type {Screens} from 'runtime/routes';
 import {strings} from 'strings';
 import {LogChartScreen} from './LogChartScreen';
+import {LogSummaryScreen} from './LogSummaryScreen';
 import {ReadingChartScreen} from './ReadingChartScreen';
 
 type ChartRoutes = {
   ReadingChart: {serial: string; seriesKey: string};
   LogChart: {fileId: string};
+  LogSummary: {fileId: string};
 };
 
 declare module 'runtime/routes' {
@@ -18,4 +20,8 @@ const options = {title: strings.charts.title, gestureResponseDistance: 16};
 export const chartScreens: Screens<ChartRoutes> = {
   ReadingChart: {component: ReadingChartScreen, options},
   LogChart: {component: LogChartScreen, options},
+  LogSummary: {
+    component: LogSummaryScreen,
+    options: {title: strings.files.summary.title},
+  },
 };

@@ -1,7 +1,9 @@
 /** Makes the PDF, saves it to My Files and shares it. */
 import {monthOf} from 'charts/calendar';
 import type {NewFile} from 'files/folder';
+import {IMPORTED} from 'files/importFile';
 import {saveToMyFiles} from 'files/myFiles';
+import {splitName} from 'files/names';
 import {selectSummary} from 'history/selectors';
 import {syncNow} from 'history/sync';
 import type {AppContext} from 'runtime/context';
@@ -63,7 +65,7 @@ export async function saveReport(
     job,
   );
   const fileName = strings.coldChain.report.fileName(
-    owner.deviceName,
+    owner.serial === IMPORTED ? splitName(input.name).stem : owner.deviceName,
     dayOf(period.start, input.zone),
     dayOf(
       Math.min(period.end - 1, input.device ? input.madeAt : Infinity),

@@ -18,6 +18,7 @@ import {strings} from 'strings';
 import {formatBytes} from 'tools/format';
 import {FILE_ICONS} from './fileRow';
 import {isMissing} from './myFiles';
+import {isBackup} from './names';
 import {FileContent} from './preview/fileContent';
 import {hasPreview} from './preview/load';
 import type {Edge} from './preview/pages';
@@ -98,6 +99,22 @@ export function FilePreviewScreen({
           <Button
             title={strings.files.actions.removeMissing}
             onPress={() => actions.remove(file)}
+          />
+        </EmptyState>
+      </Page>
+    );
+  }
+  if (isBackup(file.fileName)) {
+    return (
+      <Page>
+        {actions.banner}
+        <EmptyState
+          icon="archive-outline"
+          title={words.backup}
+          text={strings.backup.restore.text}>
+          <Button
+            title={words.restore}
+            onPress={() => navigation.navigate('Backup', {restore: {fileId}})}
           />
         </EmptyState>
       </Page>

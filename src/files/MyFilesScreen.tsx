@@ -1,5 +1,6 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {
+  Button,
   Chips,
   Cluster,
   EmptyState,
@@ -9,18 +10,21 @@ import {
   SearchField,
   Stack,
   Text,
+  Waiting,
 } from 'components';
 import {devices} from 'devices/state';
-import {useAppSelector} from 'hooks';
+import {useApp, useAppNavigation, useAppSelector, useTask} from 'hooks';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import type {RootState} from 'runtime/context';
+import {selectSettings, settingsChanged} from 'storage/preferences';
 import {strings} from 'strings';
 import {CARD, SPACE} from 'theme';
 import {localZone} from 'tools/zone';
 import {FILE_ICONS, fileFacts, FileRow} from './fileRow';
-import {groupFiles, listItems, type ListItem, type Order} from './listing';
+import {groupFiles, listItems, type ListItem} from './listing';
+import {importAndShow} from './showImport';
 import {files} from './state';
 import {useFileActions} from './useFileActions';
 
@@ -38,9 +42,14 @@ const namesBySerial = (state: RootState) =>
   );
 
 export function MyFilesScreen() {
+  const app = useApp();
+  const navigation = useAppNavigation();
+  const importing = useTask('Importing a file', () =>
+    importAndShow(app, navigation, app.platform.sharing.pick),
+  );
   const rows = useAppSelector(files.all);
   const names = useAppSelector(namesBySerial, shallowEqual);
-  const [order, setOrder] = useState<Order>('date');
+  const order = useAppSelector(state => selectSettings(state).fileOrder);
   const [query, setQuery] = useState('');
   const [zone] = useState(localZone);
   const actions = useFileActions();
@@ -55,14 +64,26 @@ export function MyFilesScreen() {
     list.current?.scrollToOffset({offset: 0, animated: false});
   }, [order, query]);
 
+  const importButton = importing.running ? (
+    <Waiting text={strings.files.import.working} />
+  ) : (
+    <Button
+      kind={groups.length > 0 ? 'tonal' : undefined}
+      icon="file-import-outline"
+      title={strings.files.import.button}
+      onPress={() => importing.start()}
+    />
+  );
+
   if (groups.length === 0) {
     return (
       <Page>
         <EmptyState
           icon="folder-open-outline"
           title={words.empty}
-          text={words.emptyHint}
-        />
+          text={words.emptyHint}>
+          {importButton}
+        </EmptyState>
       </Page>
     );
   }
@@ -104,7 +125,7 @@ export function MyFilesScreen() {
   };
 
   return (
-    <Page list>
+    <Page list footer={importButton}>
       <Stack gap="xs" style={styles.top}>
         <SearchField
           label={words.search}
@@ -119,7 +140,9 @@ export function MyFilesScreen() {
             label={words.sortBy}
             choices={ORDERS}
             value={order}
-            onChange={setOrder}
+            onChange={fileOrder =>
+              app.dispatch(settingsChanged(app.getState(), {fileOrder}))
+            }
           />
         </Cluster>
         {actions.banner}

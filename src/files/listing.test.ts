@@ -57,3 +57,21 @@ test("search takes words of the file's and the device's name, as plain text", ()
   expect(shown('name', 'cellar')).toEqual(['# Cellar', 'a.csv', 'b.csv']);
   expect(shown('name', '.*')).toEqual([]);
 });
+
+test("a digit in a serial or a device's name does not find all its files", () => {
+  const found = query =>
+    listItems(
+      groupFiles(
+        [
+          file('LG-0021', 'Fridge 12', 'week 2.csv', 2),
+          file('LG-0021', 'Fridge 12', 'may.csv', 1),
+        ],
+        new Map(),
+        'date',
+      ),
+      query,
+    ).flatMap(item => item.file?.fileName ?? []);
+  expect(found('2')).toEqual(['week 2.csv']);
+  expect(found('fridge 12')).toEqual(['week 2.csv', 'may.csv']);
+  expect(found('lg-0021 may')).toEqual(['may.csv']);
+});

@@ -1,8 +1,9 @@
+import type {Preferences} from 'storage/preferences';
 import {plain} from 'tools/search';
 import {splitName} from './names';
 import type {LocalFile} from './state';
 
-export type Order = 'date' | 'name';
+type Order = Preferences['fileOrder'];
 
 interface Group {
   serial: string;
@@ -51,12 +52,17 @@ export function groupFiles(
       }));
 }
 
-/** The rows to show. Each word of the query must be in a file's name, or its device's name or serial. */
+/** A word names a device by the start of a word in its name or serial, and a number only in full. */
+const namesDevice = (word: string, {name, serial}: Group) =>
+  plain(`${name} ${serial}`)
+    .split(/\s+/)
+    .some(own => (/^\d+$/.test(word) ? own === word : own.startsWith(word)));
+
+/** The rows to show. Each word of the query must be in a file's name, or name its device. */
 export function listItems(groups: readonly Group[], query: string): ListItem[] {
   const words = plain(query).split(/\s+/).filter(Boolean);
   return groups.flatMap((group): ListItem[] => {
-    const device = plain(`${group.name} ${group.serial}`);
-    const wanted = words.filter(word => !device.includes(word));
+    const wanted = words.filter(word => !namesDevice(word, group));
     const found = group.files.filter(file =>
       wanted.every(word => plain(file.fileName).includes(word)),
     );

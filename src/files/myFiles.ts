@@ -28,8 +28,9 @@ export const isMissing = async (app: AppContext, file: LocalFile) =>
   (await app.platform.disk.size(file.path)) === null;
 
 /** A handler for `catch`: the screen gets the failure, and the log its cause. */
-const failAs = (app: AppContext, failure: FileFailure) => (error: unknown) =>
-  app.log.failure('My Files')(error) ?? fail(failure);
+export const failAs =
+  (app: AppContext, failure: FileFailure) => (error: unknown) =>
+    app.log.failure('My Files')(error) ?? fail(failure);
 
 async function withFile<Value>(
   app: AppContext,

@@ -1,3 +1,4 @@
+import {mayBeLog} from 'history/sources';
 import type {LocalFile} from './state';
 
 /** Both systems allow 255 bytes. The rest is room for a number such as " (12)". */
@@ -69,11 +70,29 @@ const MIME_TYPES: Record<LocalFile['type'], string> = {
 
 export const mimeTypeOf = (file: LocalFile) => MIME_TYPES[file.type];
 
-const knownType = (word = '') =>
-  (['csv', 'json', 'txt', 'pdf'] as const).find(type => type === word);
+const LISTED_TYPES = ['csv', 'json', 'txt', 'pdf'] as const;
+const TYPES_BY_ENDING: Record<string, LocalFile['type'] | undefined> = {
+  '.csv': 'csv',
+  '.tsv': 'csv',
+  '.json': 'json',
+  '.txt': 'txt',
+  '.log': 'txt',
+  '.jsonl': 'txt',
+  '.ndjson': 'txt',
+  '.pdf': 'pdf',
+};
+
+const endingOf = (name: string) => splitName(name).extension.toLowerCase();
 
 /** The type that the device listed, else the one that the name's ending tells. */
 export const typeOf = (name: string, listed?: string): LocalFile['type'] =>
-  knownType(listed) ??
-  knownType(splitName(name).extension.slice(1).toLowerCase()) ??
+  LISTED_TYPES.find(type => type === listed) ??
+  TYPES_BY_ENDING[endingOf(name)] ??
   'other';
+
+export const isBackup = (name: string) => endingOf(name) === '.mondev';
+
+/** Loggers also export PDF and .xls, for which the reader says what to export instead. */
+export const mayHoldReadings = (name: string) =>
+  ['.pdf', '.xls'].includes(endingOf(name)) ||
+  (mayBeLog(name) && !isBackup(name));

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {removeDevice, renameDevice} from 'devices/saved';
 import {startTestApp} from '../../test/app';
 import {press, renderApp, type} from '../../test/screens';
 import {myPaths, save} from './testing/saved';
@@ -86,6 +87,29 @@ describe('My Files', () => {
     await screen.findByText('No files match');
   });
 
+  test('its order is kept across a restart', async () => {
+    const first = await openMyFiles({'a.csv': '1', 'b.csv': '2'});
+    await press('Name', 'radio');
+    screen.unmount();
+    const {open} = await renderApp(await first.restart());
+    await open('Tabs', {screen: 'MyFiles'});
+    expect(await screen.findByRole('radio', {name: 'Name'})).toBeChecked();
+    await waitFor(() => expect(shownNames()).toEqual(['a.csv', 'b.csv']));
+  });
+
+  test("a removed device's files stay under its last name", async () => {
+    const started = await start();
+    const {app} = started;
+    const {serial} = await started.addSaved({kind: 'fridge', name: 'Fridge'});
+    await save(app, 'a.csv', '1', {serial});
+    renameDevice(app, serial, 'Pharmacy');
+    removeDevice(app, serial, {withRecords: true});
+    const {open} = await renderApp(await started.restart());
+    await open('Tabs', {screen: 'MyFiles'});
+    await screen.findByRole('heading', {name: 'Pharmacy'});
+    expect(screen.queryByText('Fridge')).toBeNull();
+  });
+
   test('a long press shares, renames without overwriting, and deletes', async () => {
     const {app, platform} = await openMyFiles({'a.csv': '1', 'b.csv': '2'});
     fireEvent(await screen.findByText('a.csv'), 'longPress');
@@ -142,6 +166,7 @@ describe('a preview', () => {
     ['log.csv', 'Time;Level\n10:00;4,5\n', '4,5'],
     ['log.json', '{"level":4.50}', '"level": 4.50'],
     ['log.txt', 'Probe: passed\n', 'Probe: passed'],
+    ['DATA.LOG', 'Probe: passed\n', 'Probe: passed'],
     ['log.csv', '', 'This file is empty'],
     ['dump.bin', 'x', 'No preview for this kind of file'],
   ])('of %s holding %j shows %j', async (name, content, shown) => {

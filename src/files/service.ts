@@ -1,14 +1,25 @@
-import {deviceRemoved} from 'devices/state';
+import {deviceRemoved, devices} from 'devices/state';
 import PQueue from 'p-queue';
 import type {AppContext} from 'runtime/context';
 import {tellOfCutDownloads} from './cutShort';
 import {createDownloads} from './downloads';
 import {recoverFiles} from './recover';
-import {downloadsUnderWay} from './state';
+import {downloadsUnderWay, files, filesReplaced} from './state';
 
 declare module 'runtime/context' {
   interface Services {
     files: ReturnType<typeof createFilesService>;
+  }
+}
+
+/** A removed device's files stay under the name that it last had. */
+function keepName(app: AppContext, serial: string, deviceName: string) {
+  const rows = files.all(app.getState());
+  const renamed = Object.values(rows)
+    .filter(file => file.deviceId === serial && file.deviceName !== deviceName)
+    .map(file => [file.id, {...file, deviceName}]);
+  if (renamed.length > 0) {
+    app.dispatch(filesReplaced({...rows, ...Object.fromEntries(renamed)}));
   }
 }
 
@@ -20,6 +31,15 @@ export function createFilesService(app: AppContext) {
   app.listen({
     actionCreator: deviceRemoved,
     effect: ({payload}) => downloads.cancelAll(payload.serial),
+  });
+  app.listen({
+    actionCreator: devices.drop,
+    effect({payload: serial}, {getOriginalState}) {
+      const device = devices.one(getOriginalState(), serial);
+      if (device) {
+        keepName(app, serial, device.name);
+      }
+    },
   });
 
   const left = downloadsUnderWay.all(app.getState());

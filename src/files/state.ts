@@ -6,14 +6,15 @@ import {
 } from '@reduxjs/toolkit';
 import type {CallFailure} from 'protocol/failure';
 import type {RemoteFile} from 'protocol/replies';
-import {defineTable, type Rows} from 'storage/table';
+import {defineTable, migration, type Rows} from 'storage/table';
 import {z} from 'zod';
+import {typeOf} from './names';
 
 const localFileSchema = z.object({
   id: z.string(),
-  /** The device's serial. */
+  /** The device's serial, or `IMPORTED`. */
   deviceId: z.string(),
-  /** What the device was called then, for when it is no longer saved. */
+  /** The device's last name, for when it is no longer saved. */
   deviceName: z.string(),
   fileName: z.string(),
   type: z.enum(['csv', 'json', 'txt', 'pdf', 'other']),
@@ -27,8 +28,15 @@ export type LocalFile = z.infer<typeof localFileSchema>;
 /** My Files, by file id. */
 export const files = defineTable({
   name: 'files',
-  version: 1,
+  version: 2,
   schema: localFileSchema,
+  migrations: [
+    // More endings are known as text.
+    migration({table: 'files', version: 1, schema: localFileSchema}, file => ({
+      ...file,
+      type: typeOf(file.fileName, file.type),
+    })),
+  ],
 });
 
 /** Rows whose file is about to move into place. After a kill, the next start settles them. */

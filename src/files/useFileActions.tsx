@@ -19,6 +19,8 @@ import {
   shareFile,
   type FileFailure,
 } from './myFiles';
+import {IMPORTED} from './importFile';
+import {mayHoldReadings} from './names';
 import type {LocalFile} from './state';
 
 const words = strings.files.actions;
@@ -27,6 +29,15 @@ interface Asking {
   step: 'menu' | 'rename' | 'delete';
   file: LocalFile;
 }
+
+const mayBeRead = (file: LocalFile) =>
+  file.type !== 'pdf' && mayHoldReadings(file.fileName);
+
+/** A workbook has no preview, and an imported file may have any ending. */
+const opensAsLog = (file: LocalFile) =>
+  file.type === 'other' &&
+  mayBeRead(file) &&
+  (file.deviceId === IMPORTED || /\.xlsx$/i.test(file.fileName));
 
 /** Open, Share, Rename and Delete. The screen renders `sheets`, and `banner` where it stays in view. */
 export function useFileActions() {
@@ -66,6 +77,16 @@ export function useFileActions() {
       case 'menu':
         return (
           <Sheet flush title={file.fileName} onClose={close}>
+            {mayBeRead(file) && (
+              <Row
+                icon="file-search-outline"
+                title={strings.files.summary.title}
+                onPress={() => {
+                  close();
+                  navigation.navigate('LogSummary', {fileId: file.id});
+                }}
+              />
+            )}
             <Row
               icon="share-variant"
               title={strings.common.share}
@@ -120,7 +141,9 @@ export function useFileActions() {
     open: (file: LocalFile) =>
       file.type === 'pdf'
         ? attempt(file, openInViewer(app, file))
-        : navigation.navigate('FilePreview', {fileId: file.id}),
+        : navigation.navigate(opensAsLog(file) ? 'LogSummary' : 'FilePreview', {
+            fileId: file.id,
+          }),
     showMenu: (file: LocalFile) => setAsking({step: 'menu', file}),
     sheets: asking && sheetFor(asking),
     banner: problem && (

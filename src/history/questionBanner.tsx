@@ -16,10 +16,8 @@ export const dateOrderText = (order: (typeof DATE_ORDERS)[number]) =>
 function DateOrderQuestion({
   serial,
   fileName,
-}: {
-  serial: string;
-  fileName: string;
-}) {
+  orders = [...DATE_ORDERS],
+}: {serial: string} & Extract<Question, {about: 'dateOrder'}>) {
   const app = useApp();
   const {title, text} = words.dateQuestion;
   return (
@@ -28,7 +26,7 @@ function DateOrderQuestion({
       icon="help-circle-outline"
       title={title}
       text={text(fileName)}>
-      {DATE_ORDERS.map(dateOrder => (
+      {orders.map(dateOrder => (
         <Button
           key={dateOrder}
           kind="text"
@@ -97,7 +95,7 @@ export const QuestionBanner = ({
   question: Question;
 }) =>
   question.about === 'dateOrder' ? (
-    <DateOrderQuestion serial={serial} fileName={question.fileName} />
+    <DateOrderQuestion serial={serial} {...question} />
   ) : question.about === 'zone' ? (
     <ZoneQuestion serial={serial} />
   ) : (

@@ -1,6 +1,7 @@
 /** What the store alone says about history. Nothing here reads the disk. */
 import {createSelector} from '@reduxjs/toolkit';
 import {inOrder, type Calibration} from 'analysis/history/calibration';
+import type {DateOrder} from 'analysis/logs/types';
 import type {RootState} from 'runtime/context';
 import {MINUTE} from 'tools/time';
 import {findZone, localZone} from 'tools/zone';
@@ -92,7 +93,7 @@ export const selectWithdrawnCalibrations = createSelector(
 
 /** Something that only the person knows, and without which readings are missing or unjudged. */
 export type Question =
-  | {about: 'dateOrder'; fileName: string}
+  | {about: 'dateOrder'; fileName: string; orders?: DateOrder[]}
   | {about: 'zone'}
   | {about: 'unit'; column: PlannedColumn};
 
@@ -119,7 +120,7 @@ export const selectSync = createSelector(
       failure: run?.failure ?? null,
       lastSyncAt,
       question: file
-        ? {about: 'dateOrder', fileName: file.name}
+        ? {about: 'dateOrder', fileName: file.name, orders: file.orders}
         : zoneIsUnknown
           ? {about: 'zone'}
           : column

@@ -192,6 +192,7 @@ test('the date order is asked once, and the zone rebuilds the history', async ()
   expect(selectSync(app.getState(), SERIAL).question).toEqual({
     about: 'dateOrder',
     fileName: 'a.csv',
+    orders: ['dmy', 'mdy'],
   });
   expect(selectSeriesList(app.getState(), SERIAL)).toEqual([]);
 

@@ -190,6 +190,8 @@ export const problemSchema = z.object({
     'garbled',
   ]),
   message: z.string(),
+  /** With `dateOrderUnknown`, the orders that fit the file. */
+  orders: z.array(z.enum(['dmy', 'mdy', 'ymd'])).optional(),
 });
 
 const summarySchema = z.object({

@@ -186,14 +186,19 @@ export interface Siren {
   start(): Promise<Unsubscribe>;
 }
 
+/** Copies a file from another app to `path`, and gives its name. Null if the person chose none. */
+export type IncomingFile = (path: string) => Promise<string | null>;
+
 /** Hands files in the app's folder to other apps, and takes files from them. */
 export interface Sharing {
   /** Resolves also when the person dismisses the sheet. */
   share(path: string, mimeType: string): Promise<void>;
   /** Opens the system's viewer. Rejects when there is none for the file. */
   view(path: string, mimeType: string): Promise<void>;
-  /** Copies a file that the person picks to `path`; false if they pick none. */
-  pick(path: string): Promise<boolean>;
+  /** Asks the person for a file. */
+  pick: IncomingFile;
+  /** Tells of each file sent by "Open with", also the one that opened the app. */
+  onFileOpened(listener: (file: IncomingFile) => void): Unsubscribe;
 }
 
 export interface AppState {

@@ -10,12 +10,12 @@ import {
   keepLocalCopy,
   pick,
 } from '@react-native-documents/picker';
-import {Platform} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import FileViewer from 'react-native-file-viewer';
 import Share from 'react-native-share';
 import {HOUR} from 'tools/time';
-import {discard, locate, takeIn} from './appFolder';
-import type {Sharing} from './contracts';
+import {discard, locate, makeRoomFor, takeIn} from './appFolder';
+import type {IncomingFile, Sharing} from './contracts';
 
 /** Android's share sheet can read only the cache folder, so other apps get a copy there. */
 const OUTGOING = `${CachesDirectoryPath}/Outgoing`;
@@ -39,6 +39,32 @@ async function copyOut(path: string, name: string): Promise<string> {
   return `${folder}/${name}`;
 }
 
+const pathOfUrl = (url: string) =>
+  decodeURIComponent(url.replace(/^file:\/*/, '/'));
+
+/** Android lends a file, and `MainActivity` puts its name after a `#`. */
+const lentFile =
+  (url: string): IncomingFile =>
+  async path => {
+    const [uri, name = nameOf(uri)] = url.split('#');
+    await copyFile(uri, await makeRoomFor(path));
+    return decodeURIComponent(name);
+  };
+
+/** iOS leaves a copy in the app's inbox. */
+const inboxFile =
+  (url: string): IncomingFile =>
+  async path => {
+    await takeIn(pathOfUrl(url), path);
+    return nameOf(pathOfUrl(url));
+  };
+
+/** On Android a `file:` URL could name one of the app's own files, so it is not taken. */
+const OPENED =
+  Platform.OS === 'android'
+    ? {scheme: 'content:', fileAt: lentFile}
+    : {scheme: 'file:', fileAt: inboxFile};
+
 export const sharing: Sharing = {
   async share(path, mimeType) {
     const copy = await copyOut(path, nameOf(path));
@@ -61,14 +87,15 @@ export const sharing: Sharing = {
 
   async pick(path) {
     let uri: string;
+    let name: string | null;
     try {
-      [{uri}] = await pick();
+      [{uri, name}] = await pick();
     } catch (error) {
       if (
         isErrorWithCode(error) &&
         error.code === errorCodes.OPERATION_CANCELED
       ) {
-        return false;
+        return null;
       }
       throw error;
     }
@@ -79,8 +106,18 @@ export const sharing: Sharing = {
     if (copy.status !== 'success') {
       throw new Error(copy.copyError);
     }
-    const file = decodeURIComponent(copy.localUri.replace(/^file:\/*/, '/'));
-    await takeIn(file, path);
-    return true;
+    await takeIn(pathOfUrl(copy.localUri), path);
+    return name ?? '';
+  },
+
+  onFileOpened(listener) {
+    const hear = (url?: string | null) =>
+      url?.startsWith(OPENED.scheme) && listener(OPENED.fileAt(url));
+    // A failure is told as that of a file which cannot be copied.
+    Linking.getInitialURL().then(hear, error =>
+      listener(() => Promise.reject(error)),
+    );
+    const subscription = Linking.addEventListener('url', ({url}) => hear(url));
+    return () => subscription.remove();
   },
 };

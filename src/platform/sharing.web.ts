@@ -39,6 +39,9 @@ export const sharing: Sharing = {
     if (file) {
       await disk.write(path, new Uint8Array(await file.arrayBuffer()));
     }
-    return file !== undefined;
+    return file?.name ?? null;
   },
+
+  /** A browser has no "Open with". */
+  onFileOpened: () => () => {},
 };

@@ -146,3 +146,17 @@ test('any reply is read or refused, and never throws', () => {
     {seed: 1, numRuns: 200},
   );
 });
+
+test('12,000 files are listed, and too many are refused with the limit', async () => {
+  const {client, device} = await start({});
+  const listOf = count => {
+    const names = Array.from(
+      {length: count},
+      (_, day) => `temperature-${day}.csv`,
+    );
+    device.setFiles(Object.fromEntries(names.map(name => [name, 'x'])));
+    return client.files(device.address);
+  };
+  expect((await listOf(12_000)).value).toHaveLength(12_000);
+  expect((await listOf(30_000)).failure).toEqual({reason: 'tooManyFiles'});
+});

@@ -8,7 +8,7 @@ import type {ZodType} from 'zod';
 import {withDeadline, type Deadline} from './deadline';
 import {downloadWhole, type Download} from './download';
 import type {Reply} from './failure';
-import {isSuccess, readJson, send} from './http';
+import {isSuccess, MAX_LISTING_BYTES, readJson, send} from './http';
 import {
   filesSchema,
   infoSchema,
@@ -54,13 +54,24 @@ export function createDeviceClient(
     `${await network.deviceOrigin(address)}/api/${path}`;
 
   const getter =
-    <Value>(path: string, schema: ZodType<Value>, limitMs = REPLY_MS) =>
+    <Value>(
+      path: string,
+      schema: ZodType<Value>,
+      limitMs = REPLY_MS,
+      maxBytes?: number,
+    ) =>
     (address: Address, options: CallOptions & {limitMs?: number} = {}) =>
       inTurn(address, options, signal =>
         withDeadline(options.limitMs ?? limitMs, signal, async deadline =>
           readJson(
-            await send(http, deadline, {url: await urlOf(address, path)}),
+            await send(
+              http,
+              deadline,
+              {url: await urlOf(address, path)},
+              maxBytes,
+            ),
             schema,
+            maxBytes,
           ),
         ),
       );
@@ -84,11 +95,23 @@ export function createDeviceClient(
       }),
     );
 
+  const listFiles = getter(
+    'files',
+    filesSchema,
+    SLOW_REPLY_MS,
+    MAX_LISTING_BYTES,
+  );
+
   return {
     info: getter('info', infoSchema),
     status: getter('status', statusSchema),
     networks: getter('wifi/scan', networksSchema, SLOW_REPLY_MS),
-    files: getter('files', filesSchema, SLOW_REPLY_MS),
+    async files(...asked: Parameters<typeof listFiles>): Reply<RemoteFile[]> {
+      const reply = await listFiles(...asked);
+      return !reply.ok && reply.failure.reason === 'tooLarge'
+        ? fail({reason: 'tooManyFiles'})
+        : reply;
+    },
     otaStatus: getter('ota/status', otaStatusSchema),
 
     sendWifi: (

@@ -6,18 +6,21 @@ import type {Deadline} from './deadline';
 import type {CallFailure} from './failure';
 
 const MAX_REPLY_BYTES = 1_000_000;
+/** Room for about 20,000 files. */
+export const MAX_LISTING_BYTES = 2_000_000;
 
 /** One request, whatever its status. It throws if the link fails, so it runs in `withDeadline`. */
 export const send = (
   http: Http,
   deadline: Deadline,
   request: Omit<HttpRequest, 'signal'>,
+  maxBytes = MAX_REPLY_BYTES,
 ) =>
   http.request({
     ...request,
     signal: deadline.signal,
     onDownloadProgress({loaded, total}) {
-      if (Math.max(loaded, total ?? 0) > MAX_REPLY_BYTES) {
+      if (Math.max(loaded, total ?? 0) > maxBytes) {
         deadline.stop('tooLarge');
       }
     },
@@ -42,11 +45,12 @@ function parseJson(text: string): unknown {
 export function readJson<Value>(
   {status, data}: {status: number; data: string},
   schema: ZodType<Value>,
+  maxBytes = MAX_REPLY_BYTES,
 ): Result<Value, CallFailure> {
   if (!isSuccess(status)) {
     return fail({reason: 'refused', status});
   }
-  if (data.length > MAX_REPLY_BYTES) {
+  if (data.length > maxBytes) {
     return fail({reason: 'tooLarge'});
   }
   const parsed = schema.safeParse(parseJson(data));

@@ -17,6 +17,7 @@ const schemaV1 = z.object({
 const schema = schemaV1.extend({
   volumeUnit: z.enum(VOLUME_UNITS),
   lengthUnit: z.enum(LENGTH_UNITS),
+  fileOrder: z.enum(['date', 'name']).default('date'),
 });
 export type Preferences = z.infer<typeof schema>;
 
@@ -26,6 +27,7 @@ const DEFAULTS: Preferences = {
   temperatureUnit: '°C',
   volumeUnit: 'L',
   lengthUnit: 'cm',
+  fileOrder: 'date',
 };
 const ONLY_ROW = 'app';
 

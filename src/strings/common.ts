@@ -84,6 +84,8 @@ export const common = {
       'The device did not answer in time. Check that it is powered and in range.',
     refused: 'The device refused the request.',
     notProtocol: 'The reply was not from a supported device.',
+    tooManyFiles:
+      'The device lists more files than Mondev can take, which is about 20,000. Move old ones off its card.',
     tooLarge: 'The reply was too large to be from a supported device.',
     notLocal: 'That address is not on a local network.',
     otherDevice: 'A different device now answers at this address.',

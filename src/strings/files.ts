@@ -21,7 +21,8 @@ export const files = {
   },
   mine: {
     empty: 'Downloaded files appear here',
-    emptyHint: 'Open a device and tap Files to get its logs and reports.',
+    emptyHint:
+      "Open a device and tap Files to get its logs, or import any logger's file from this phone.",
     search: 'Search files',
     sortBy: 'Sort by',
     byDate: 'Date',
@@ -29,6 +30,25 @@ export const files = {
     noMatch: 'No files match',
     noMatchHint: "Try part of a file's name, or its device's.",
     more: (name: string) => `More for ${name}`,
+  },
+  import: {
+    button: 'Import a file',
+    working: 'Importing',
+    group: 'Imported',
+    failed: "Can't import this file",
+  },
+  summary: {
+    title: 'What was read',
+    check: 'Check these against the logger before you rely on a verdict.',
+    kept: 'The file is kept in My Files.',
+    first: 'First reading',
+    last: 'Last reading',
+    zone: 'Time zone',
+    skipped: 'Rows skipped',
+    series: 'Readings',
+    range: (low: string, high: string) =>
+      low === high ? low : `${low} to ${high}`,
+    unitInFile: (unit: string) => `${unit} in the file`,
   },
   actions: {
     rename: 'Rename',
@@ -49,6 +69,8 @@ export const files = {
     unreadable: "Can't read this file",
     shareFile: 'Share file',
     missingHint: 'If the device still has it, you can download it again.',
+    backup: 'This is a Mondev backup',
+    restore: 'Restore this backup',
     preamble: 'Details above the table',
     table: (name: string) => `Rows of ${name}`,
     toEnd: 'Jump to the end',
@@ -69,6 +91,9 @@ export const files = {
     goneFromDevice: 'The device no longer has this file.',
     missing: 'This file is no longer on this phone.',
     unreadable: 'This file could not be read.',
+    emptyFile: 'The file is empty. Export or download it again.',
+    notImported:
+      'It could not be copied. Check that it has finished downloading and is not empty, and that this phone has free space.',
     notShared: 'This file could not be shared.',
     noViewer: 'No app on this phone opens this file. You can still share it.',
     notRenamed: 'This file could not be renamed. Try again.',

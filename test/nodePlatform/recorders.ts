@@ -8,6 +8,7 @@ import type {
   Notifier,
   Permissions,
   SettingsPage,
+  IncomingFile,
   Sharing,
 } from 'platform/contracts';
 import {createListeners} from './listeners';
@@ -82,7 +83,12 @@ export function createNotifier() {
 
 export function createSharing(disk: Disk) {
   type Handed = {path: string; mimeType: string; bytes: Uint8Array};
+  const opened = createListeners<IncomingFile>();
   const controls = {
+    /** Another app sends a file. */
+    openWith: (name: string, bytes: Uint8Array) =>
+      opened.tell(path => disk.write(path, bytes).then(() => name)),
+    nameToPick: 'picked',
     shared: [] as Handed[],
     viewed: [] as Handed[],
     hasViewer: true,
@@ -103,8 +109,9 @@ export function createSharing(disk: Disk) {
       if (controls.toPick) {
         await disk.write(path, controls.toPick);
       }
-      return controls.toPick !== null;
+      return controls.toPick && controls.nameToPick;
     },
+    onFileOpened: opened.add,
   };
   return Object.assign(controls, calls);
 }

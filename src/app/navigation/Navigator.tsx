@@ -9,6 +9,7 @@ import {
   type StackHeaderProps,
 } from '@react-navigation/stack';
 import {devices} from 'devices/state';
+import {importAndShow} from 'files/showImport';
 import {useApp} from 'hooks';
 import {useEffect, useMemo, useState, type ComponentType} from 'react';
 import {strings} from 'strings';
@@ -80,6 +81,13 @@ export function Navigator({navigation}: NavigatorProps) {
       });
     }
   }, [app, container, ready]);
+  useEffect(() => {
+    if (ready) {
+      return app.platform.sharing.onFileOpened(file =>
+        importAndShow(app, container, file),
+      );
+    }
+  }, [app, container, ready]);
 
   return (
     <NavigationContainer
@@ -101,9 +109,13 @@ export function Navigator({navigation}: NavigatorProps) {
             name={name as keyof Routes}
             component={component as ComponentType<object>}
             options={options}
-            // A screen belongs to one device, so another device gets its own.
+            // A screen belongs to one device or file, so another gets its own.
             getId={({params}) =>
-              params && 'serial' in params ? params.serial : undefined
+              params && 'serial' in params
+                ? params.serial
+                : params && 'fileId' in params
+                  ? params.fileId
+                  : undefined
             }
           />
         ))}

@@ -68,6 +68,26 @@
             <action android:name="android.intent.action.MAIN" />
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
+        <!-- "Open with" and the share sheet. Mail apps label a log in many ways. -->
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <action android:name="android.intent.action.SEND" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:mimeType="text/csv" />
+            <data android:mimeType="text/comma-separated-values" />
+            <data android:mimeType="text/tab-separated-values" />
+            <data android:mimeType="application/csv" />
+            <data android:mimeType="application/json" />
+            <data android:mimeType="application/vnd.ms-excel" />
+            <data android:mimeType="application/vnd.openxmlformats-officedocument.spreadsheetml.sheet" />
+            <data android:mimeType="application/octet-stream" />
+        </intent-filter>
+        <!-- Shared plain text is mostly a link or a message, so such a file is only opened. -->
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:scheme="content" android:mimeType="text/plain" />
+        </intent-filter>
       </activity>
 
       <service

@@ -1,0 +1,60 @@
+import {expect, expectAccessible, takeShots, test} from './rig';
+import {shareReport, textOf} from './steps/coldChain';
+import {button} from './steps/devices';
+import {fileRow, openMyFiles} from './steps/files';
+
+/** Six hours in a cooler, of which the third is too warm. It names no unit, and its date fits two orders. */
+const TRIP = [
+  'Time;Temperature;Humidity (%RH)',
+  ...Array.from({length: 36}, (_, row) => {
+    const time = `${10 + Math.floor(row / 6)}:${row % 6}0`;
+    const degrees = (row >= 12 && row < 18 ? 12 : 4) + (row % 5) / 10;
+    return `03/04/2026 ${time};${degrees.toFixed(1)};${50 + (row % 7)}`;
+  }),
+].join('\n');
+
+async function review(page, name) {
+  await takeShots(page, name);
+  await expectAccessible(page);
+}
+
+test('with no device, an emailed log goes from Import to a PDF', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await page.getByRole('tab', {name: 'My Files'}).click();
+  await takeShots(page, 'import-empty');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Import a file').click();
+  await (
+    await chooser
+  ).setFiles({
+    name: 'Cooler 7.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(TRIP),
+  });
+
+  await expect(page.getByRole('button', {name: /^Day first/})).toBeVisible();
+  await takeShots(page, 'import-question');
+  await page.getByRole('button', {name: /^Day first/}).click();
+  await button(page, '°C').click();
+  await expect(page.getByText('4.0 °C to 12.4 °C')).toBeVisible();
+  await expect(page.getByText('3 Apr 2026, 10:00')).toBeVisible();
+  await expect(page.getByText('3 Apr 2026, 15:50')).toBeVisible();
+  await review(page, 'import-summary');
+
+  await button(page, 'Cold chain report').click();
+  await button(page, 'Choose a profile').click();
+  await button(page, 'Save').click();
+  const text = textOf(await shareReport(page));
+  expect(text).toContain('Cooler 7.csv');
+  expect(text).toContain('12.4 °C');
+  await takeShots(page, 'import-report');
+
+  await openMyFiles(page);
+  await expect(fileRow(page, 'Cooler 7.csv')).toBeVisible();
+  await expect(
+    fileRow(page, 'Cooler 7 report 2026-04-03 to 2026-04-03.pdf'),
+  ).toBeVisible();
+  await review(page, 'import-list');
+});

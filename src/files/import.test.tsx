@@ -1,0 +1,105 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {makeBackup} from 'backup/makeBackup';
+import {devices} from 'devices/state';
+import {startTestApp} from '../../test/app';
+import {press, renderApp} from '../../test/screens';
+import {importFile} from './importFile';
+import {myPaths, pathsOnDisk} from './testing/saved';
+
+const bytesOf = content => new Uint8Array(Buffer.from(content));
+
+async function pick(name, content) {
+  const running = await renderApp();
+  await running.open('Tabs', {screen: 'MyFiles'});
+  Object.assign(running.platform.sharing, {
+    nameToPick: name,
+    toPick: content === null ? null : bytesOf(content),
+  });
+  await press('Import a file');
+  return running;
+}
+
+const TRIP =
+  'Time,Probe (°F),Humidity (%RH)\n2026-03-14 08:00,41,40\n2026-03-14 08:10,50,45\n';
+
+test('with no device saved, a picked log shows its times, units and ranges', async () => {
+  const {app} = await pick('trip.csv', TRIP);
+  await screen.findByText('5.0 °C to 10.0 °C');
+  screen.getByText('Temperature, °F in the file');
+  screen.getByText('14 Mar 2026, 08:00');
+  screen.getByText('14 Mar 2026, 08:10');
+  await screen.findByText(/^40.* to 45/);
+  expect(myPaths(app)).toEqual(['Files/Imported/trip.csv']);
+});
+
+test('it asks only for the date orders that fit, and then for the unit', async () => {
+  await pick(
+    'a.txt',
+    'Time,Temperature\n03/04/2026 08:00,41\n03/04/2026 08:10,50\n',
+  );
+  await screen.findByRole('button', {name: /^Day first/});
+  expect(screen.queryByRole('button', {name: /^Year first/})).toBeNull();
+  await press(/^Month first/);
+  await screen.findByText('4 Mar 2026, 08:00');
+  await press('°F');
+  await screen.findByText('5.0 °C to 10.0 °C');
+});
+
+test('a PDF is kept, with what to export instead', async () => {
+  const {app} = await pick('trip.pdf', '%PDF-1.7\n');
+  await screen.findByText(/PDF.*CSV/);
+  expect(myPaths(app)).toEqual(['Files/Imported/trip.pdf']);
+});
+
+test('any other file is just kept, under a safe name', async () => {
+  const {app} = await pick('../label.jpg', 'picture');
+  await screen.findByText('No preview for this kind of file');
+  expect(myPaths(app)).toEqual(['Files/Imported/label.jpg']);
+});
+
+test('choosing nothing changes nothing, and an empty file says so', async () => {
+  const {platform} = await pick('a.csv', null);
+  platform.sharing.toPick = bytesOf('');
+  await press('Import a file');
+  await screen.findByText(/^The file is empty/);
+  expect(pathsOnDisk(platform)).toEqual([]);
+});
+
+test('a file from "Open with" opens over any screen, and a full disk is told', async () => {
+  const {platform} = await renderApp();
+  await act(async () => platform.sharing.openWith('trip.csv', bytesOf(TRIP)));
+  await screen.findByText('5.0 °C to 10.0 °C');
+  platform.disk.capacity = 0;
+  await act(async () => platform.sharing.openWith('b.csv', bytesOf('1,2')));
+  await screen.findByText("Can't import this file");
+  expect(pathsOnDisk(platform)).toEqual(['Files/Imported/trip.csv']);
+});
+
+test('a backup is restored once the person says so', async () => {
+  const other = await startTestApp();
+  const {serial} = await other.addSaved({kind: 'fridge'});
+  const made = await makeBackup(other.app, [serial], {myFiles: []});
+  const bytes = await other.platform.disk.read(made.value.path);
+  const {app} = await pick('site.mondev', bytes);
+  await screen.findByText('This is a Mondev backup');
+  expect(devices.all(app.getState())).toEqual({});
+  await press('Restore this backup');
+  await waitFor(() =>
+    expect(Object.keys(devices.all(app.getState()))).toEqual([serial]),
+  );
+  await screen.findByText(/^Restored/);
+});
+
+test('the same bytes again are the same file, and other bytes under its name are a new one', async () => {
+  const {app, platform} = await startTestApp();
+  const take = async text =>
+    (
+      await importFile(app, async path => {
+        await platform.disk.write(path, bytesOf(text));
+        return 'a.csv';
+      })
+    ).value;
+  const first = await take('1');
+  expect(await take('1')).toEqual(first);
+  expect((await take('2')).fileName).toBe('a (2).csv');
+});

@@ -9,7 +9,12 @@ import {
   Text,
   Waiting,
 } from 'components';
-import {selectCalibrations, selectSync, selectUnread} from 'history/selectors';
+import {
+  selectCalibrations,
+  selectChoices,
+  selectSync,
+  selectUnread,
+} from 'history/selectors';
 import {SyncNotice, UnreadNotice} from 'history/syncNotice';
 import {useApp, useAppSelector, useJob} from 'hooks';
 import {selectEvaluationState} from 'monitors/state';
@@ -26,6 +31,7 @@ import {ReportVerdict} from './parts/reportVerdict';
 import {ToReview} from './parts/toReview';
 import {saveReport} from './reports';
 import {nameOfProbe, obstacleOf} from './selectors';
+import {profiles, reviews} from './state';
 import {alarmsToReview} from './summary';
 import {useProbe, useProbes, useZone} from './useColdChain';
 import {describeDays} from './wording';
@@ -88,6 +94,14 @@ function LogReport({file, source}: OpenLog) {
       !selectSync(state, source).question &&
       selectUnread(state, source).length === 0,
   );
+  // Not the revision, which making the report raises.
+  const basis = useAppSelector(state =>
+    JSON.stringify([
+      profiles.one(state, source),
+      reviews.one(state, source),
+      selectChoices(state, source),
+    ]),
+  );
   const {value, failed, rerun} = useJob(
     useCallback(
       async job => (revision > 0 ? readLogExtent(app, source, job) : undefined),
@@ -104,7 +118,7 @@ function LogReport({file, source}: OpenLog) {
       footer={
         extent && (
           <ReportAction
-            key={revision}
+            key={basis}
             make={job => saveReport(app, source, owner, extent.period, job)}
           />
         )

@@ -1,4 +1,6 @@
 import {PRESETS} from 'analysis/coldChain';
+import {writeReport} from 'analysis/reports';
+import {fonts, linesOf} from 'analysis/reports/testing/sample';
 import {selectListEntries, selectRow} from 'app/devices/list';
 import {makeBackup} from 'backup/makeBackup';
 import {restoreBackup} from 'backup/restoreBackup';
@@ -18,6 +20,7 @@ import {placements, sites} from 'devices/state';
 import {selectAlertList} from 'monitors/alerts/selectors';
 import {setLimit} from 'monitors/limits/limits';
 import {selectTankSerials} from 'tanks/selectors';
+import {runAtOnce} from 'tools/steps';
 import {HOUR, MINUTE, SECOND} from 'tools/time';
 import {selectStatusText} from 'watch/status';
 import {requestsFromNow, simulatedAppPerTest} from '../../test/simulatedApp';
@@ -152,7 +155,9 @@ test('a fridge elsewhere keeps its last verdict with its time, and its report na
   const input = await rig.finish(
     readReportInput(rig.app, fridge.serial, period, {}),
   );
-  expect(input.site).toEqual(CLINIC);
+  expect(linesOf(runAtOnce(writeReport(input, fonts)))).toContain(
+    'Clinic · 1 High Street · Programme number V-17',
+  );
 });
 
 test('devices that are added together, or beside known ones, raise no question', async () => {

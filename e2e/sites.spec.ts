@@ -11,8 +11,7 @@ import {
   deviceRow,
   openDetail,
 } from './steps/devices';
-import {chooseSource, selectAll} from './steps/sites';
-import {sendPassword, typeCode} from './steps/setup';
+import {beginBoxRun, chooseSource, selectAll} from './steps/sites';
 
 async function review(page: Page, name: string) {
   await expectAccessible(page);
@@ -183,18 +182,7 @@ test("a further boxed device takes the next name and the last one's settings in 
   const first = await site.add({kind: 'fridge', boxed: true});
   const second = await site.add({kind: 'fridge', boxed: true});
   await page.goto('/');
-  await button(page, 'Scan QR').click();
-  await typeCode(page, first.setupCode);
-  await sendPassword(page, site.wifi.password);
-  await button(page, 'Rename').click();
-  await page.getByLabel('Name', {exact: true}).fill('Fridge 3');
-  await button(page, 'Save').click();
-  await button(page, 'Open device').click();
-  await pickProfile(page);
-  await button(page, 'Back').click();
-  await button(page, 'Scan QR').click();
-  await typeCode(page, second.setupCode);
-  await sendPassword(page, site.wifi.password);
+  await beginBoxRun(page, site, first, second);
   await expect(page.getByText(/Signed AB/)).toBeVisible();
   await review(page, 'box');
   await button(page, 'Name it Fridge 4, set like Fridge 3').click();

@@ -14,7 +14,7 @@ import type {ScreenProps} from 'runtime/routes';
 import {useLayoutEffect, useState} from 'react';
 import {strings} from 'strings';
 import {DAY, SECOND} from 'tools/time';
-import {describeLimit} from 'monitors/limits/limitForm';
+import {describeLimit} from 'monitors/limits/wording';
 import {selectLimit} from 'monitors/limits/limits';
 import {CalibrationSheet} from 'history/calibrationSheet';
 import {

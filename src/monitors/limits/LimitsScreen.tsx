@@ -23,9 +23,10 @@ import {DAY} from 'tools/time';
 import {NotificationsBanner} from '../notificationsBanner';
 import {SettingHistorySheet} from '../settingHistorySheet';
 import {selectSeriesKey} from '../settings';
-import {describeLimit, formOf, limitSchema, queryOf} from './limitForm';
+import {formOf, limitSchema, queryOf} from './limitForm';
 import {selectLimit, setLimit} from './limits';
 import {limits} from './state';
+import {describeLimit} from './wording';
 
 const words = strings.alerts.form;
 

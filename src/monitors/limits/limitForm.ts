@@ -3,8 +3,6 @@ import type {Display} from 'analysis/display';
 import {isOut} from 'analysis/episodes';
 import type {Series} from 'analysis/series';
 import {strings} from 'strings';
-import {formatDuration} from 'tools/format';
-import {MINUTE} from 'tools/time';
 import {parseTyped, typedText} from 'tools/typed';
 import {z} from 'zod';
 import {rulesOf} from './limits';
@@ -64,21 +62,4 @@ export function queryOf(
     : limit.unit === '°C' && rules.some(rule => isNowhereNear(value, rule))
       ? words.far(label, display.text(value))
       : undefined;
-}
-
-export function describeLimit(
-  limit: Limit | undefined,
-  display: Display,
-): string {
-  const {low = null, high = null, delayMin} = limit ?? {};
-  const sides = [
-    high === null ? [] : words.over(display.text(high)),
-    low === null ? [] : words.under(display.text(low), high === null),
-  ].flat();
-  return sides.length === 0
-    ? words.none
-    : words.summary(
-        sides,
-        delayMin ? formatDuration(delayMin * MINUTE) : undefined,
-      );
 }

@@ -22,7 +22,7 @@ import {alertSpells} from '../alerts/update';
 import {saveSetting, selectSeriesKey, settingsByReading} from '../settings';
 import {selectEvaluationState} from '../state';
 import type {CopiedSetting, Monitor, UseCase} from '../useCase';
-import {describeLimit} from './limitForm';
+import {describeLimit} from './wording';
 import {type Limit, limits} from './state';
 
 const MARGINS = new Map([

@@ -62,7 +62,9 @@ test("a log's report holds at 200% text", async ({page, site}) => {
   const [{name}] = (await openFridge(page, site)).files();
   await downloadFiles(page, name);
   await openMyFile(page, name);
-  await page.getByRole('button', {name: /Cold chain report/}).click();
+  await button(page, 'Cold chain report').click();
+  await expect(page.getByText('First reading')).toBeVisible();
+  await button(page, 'Cold chain report').click();
   await button(page, 'Choose a profile').click();
   await button(page, 'Save').click();
   await expect(button(page, 'Save and share PDF')).toBeVisible();

@@ -13,6 +13,14 @@ const TRIP = [
   }),
 ].join('\n');
 
+async function importFile(page, name, text) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Import a file').click();
+  await (
+    await chooser
+  ).setFiles({name, mimeType: 'text/csv', buffer: Buffer.from(text)});
+}
+
 async function review(page, name) {
   await takeShots(page, name);
   await expectAccessible(page);
@@ -24,15 +32,7 @@ test('with no device, an emailed log goes from Import to a PDF', async ({
   await page.goto('/');
   await page.getByRole('tab', {name: 'My Files'}).click();
   await takeShots(page, 'import-empty');
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Import a file').click();
-  await (
-    await chooser
-  ).setFiles({
-    name: 'Cooler 7.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(TRIP),
-  });
+  await importFile(page, 'Cooler 7.csv', TRIP);
 
   await expect(page.getByRole('button', {name: /^Day first/})).toBeVisible();
   await takeShots(page, 'import-question');
@@ -57,4 +57,48 @@ test('with no device, an emailed log goes from Import to a PDF', async ({
     fileRow(page, 'Cooler 7 report 2026-04-03 to 2026-04-03.pdf'),
   ).toBeVisible();
   await review(page, 'import-list');
+});
+
+test('two files are joined and trimmed to a trip, which the PDF states', async ({
+  page,
+}) => {
+  const [, ...rows] = TRIP.replaceAll('03/04/2026', '2026-04-03').split('\n');
+  const logOf = part => ['Time;Probe (°C);Humidity (%RH)', ...part].join('\n');
+  await page.goto('/');
+  await page.getByRole('tab', {name: 'My Files'}).click();
+  await importFile(page, 'out.csv', logOf(rows.slice(0, 24)));
+  await button(page, 'Back').click();
+  await importFile(page, 'back.csv', logOf(rows.slice(24)));
+  await expect(page.getByText('4.0 °C to 4.4 °C')).toBeVisible();
+  await button(page, 'Join with other files').click();
+  await page.getByRole('checkbox', {name: 'out.csv'}).click();
+  await review(page, 'import-join');
+  await button(page, 'Done').click();
+  await expect(page.getByText('4.0 °C to 12.4 °C')).toBeVisible();
+
+  await button(page, 'Cold chain report').click();
+  await button(page, 'Choose a profile').click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('1 alarm', {exact: true})).toBeVisible();
+  await page.getByRole('button', {name: /^Trip start/}).click();
+  await expect(page.getByLabel('End', {exact: true})).toHaveValue(
+    '2026-04-03 16:00',
+  );
+  await page.getByLabel('Start', {exact: true}).fill('13:00');
+  await button(page, 'Save').click();
+  await expect(page.getByText(/^Enter a date and time/)).toBeVisible();
+  await review(page, 'import-trip');
+  await page.getByLabel('Start', {exact: true}).fill('2026-04-03 13:30');
+  await button(page, 'Save').click();
+  await expect(page.getByText('No alarm').first()).toBeVisible();
+  await expect(page.getByText(/^Trimmed by hand/)).toBeVisible();
+
+  const text = textOf(await shareReport(page)).replace(/\s+/g, ' ');
+  expect(text).toContain('3 Apr 2026, 13:30 to 3 Apr 2026, 16:00');
+  expect(text).toContain(
+    'Trimmed by hand. The log runs from 3 Apr 2026, 10:00',
+  );
+  expect(text).toContain('out.csv');
+  expect(text).toContain('back.csv');
+  await review(page, 'import-trimmed');
 });

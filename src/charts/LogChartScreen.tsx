@@ -24,7 +24,7 @@ import {useLine} from './useLine';
 const words = strings.charts;
 
 function Columns({
-  file,
+  name,
   source,
   list,
   whole,
@@ -43,7 +43,7 @@ function Columns({
     line,
     useLine(source, partnerOf(column, list), whole).line,
   );
-  const {value: [read] = []} = useJob(
+  const {value: read} = useJob(
     useCallback(() => listSources(app, source), [app, source]),
   );
 
@@ -76,10 +76,10 @@ function Columns({
       {switches}
       {line && read && (
         <Text variant="caption" tone="muted" centered>
-          {file.fileName}:{' '}
+          {name}:{' '}
           {words.log.rows(
             formatNumber(line.series.times.length),
-            formatNumber(read.skipped),
+            formatNumber(read.reduce((sum, one) => sum + one.skipped, 0)),
           )}{' '}
           {words.zone(zone.name)}
         </Text>
@@ -126,7 +126,7 @@ function LogChart(log: OpenLog) {
 }
 
 export const LogChartScreen = ({route}: ScreenProps<'LogChart'>) => (
-  <LogGate fileId={route.params.fileId} open={openFileSource}>
+  <LogGate {...route.params} open={openFileSource}>
     {log => <LogChart {...log} />}
   </LogGate>
 );

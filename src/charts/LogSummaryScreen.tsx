@@ -10,6 +10,7 @@ import {
   Stack,
   Text,
 } from 'components';
+import {JoinRow} from 'files/joinRow';
 import {openFileSource} from 'history/record';
 import {selectDeviceZone, selectPlan, type SeriesInfo} from 'history/selectors';
 import {listSources} from 'history/sources';
@@ -29,7 +30,7 @@ import {strings} from 'strings';
 import {SPACE} from 'theme';
 import {formatDateTime, formatNumber} from 'tools/format';
 import {runInSlices} from 'tools/steps';
-import {LogGate, LogSettingsRow, type OpenLog} from './logGate';
+import {LogGate, LogSettingsRow, type LogFiles, type OpenLog} from './logGate';
 
 const words = strings.files.summary;
 const {kinds, noUnit} = strings.history.settings;
@@ -69,9 +70,10 @@ function SeriesRow({source, info}: {source: string; info: SeriesInfo}) {
 function Times({source, list}: {source: string; list: SeriesInfo[]}) {
   const app = useApp();
   const zone = useAppSelector(state => selectDeviceZone(state, source));
-  const {value: [read] = []} = useJob(
+  const {value: read = []} = useJob(
     useCallback(() => listSources(app, source), [app, source]),
   );
+  const skipped = read.reduce((sum, one) => sum + one.skipped, 0);
   const first = Math.min(...list.map(one => one.first));
   const last = Math.max(...list.map(one => one.last));
   return (
@@ -79,18 +81,22 @@ function Times({source, list}: {source: string; list: SeriesInfo[]}) {
       <Fact name={words.first} value={formatDateTime(first, zone)} />
       <Fact name={words.last} value={formatDateTime(last, zone)} />
       <Fact name={words.zone} value={zone.name} />
-      {read?.skipped > 0 && (
-        <Fact name={words.skipped} value={formatNumber(read.skipped)} />
+      {skipped > 0 && (
+        <Fact name={words.skipped} value={formatNumber(skipped)} />
       )}
     </Card>
   );
 }
 
-function LogSummary({file, source}: OpenLog) {
+interface Props extends OpenLog {
+  params: LogFiles;
+  onJoin(fileIds: string[]): void;
+}
+
+function LogSummary({file, name, source, params, onJoin}: Props) {
   const navigation = useAppNavigation();
   const {list} = useAppSelector(state => selectPlan(state, source));
   const isRead = list.length > 0;
-  const fileId = file.id;
   return (
     <Page
       footer={
@@ -101,14 +107,14 @@ function LogSummary({file, source}: OpenLog) {
               kind="tonal"
               icon="chart-line"
               title={strings.files.preview.chart}
-              onPress={() => navigation.navigate('LogChart', {fileId})}
+              onPress={() => navigation.navigate('LogChart', params)}
             />
             {list.some(({kind}) => kind === 'temperature') && (
               <Button
                 grow
                 icon="snowflake"
                 title={strings.files.preview.report}
-                onPress={() => navigation.navigate('LogReport', {fileId})}
+                onPress={() => navigation.navigate('LogReport', params)}
               />
             )}
           </Cluster>
@@ -116,7 +122,7 @@ function LogSummary({file, source}: OpenLog) {
       }>
       <Stack gap="xs" style={styles.top}>
         <Text role="heading" variant="title">
-          {file.fileName}
+          {name}
         </Text>
         <Text variant="detail" tone="muted">
           {isRead ? words.check : words.kept}
@@ -137,15 +143,26 @@ function LogSummary({file, source}: OpenLog) {
       )}
       <Card flush>
         <LogSettingsRow source={source} />
+        <JoinRow file={file} joined={params.joined ?? []} onJoin={onJoin} />
       </Card>
     </Page>
   );
 }
 
 /** What was understood of a file, to be checked before it is judged. */
-export const LogSummaryScreen = ({route}: ScreenProps<'LogSummary'>) => (
-  <LogGate fileId={route.params.fileId} open={openFileSource}>
-    {log => <LogSummary {...log} />}
+export const LogSummaryScreen = ({
+  route,
+  navigation,
+}: ScreenProps<'LogSummary'>) => (
+  <LogGate {...route.params} open={openFileSource}>
+    {log => (
+      <LogSummary
+        {...log}
+        key={log.source}
+        params={route.params}
+        onJoin={joined => navigation.setParams({joined})}
+      />
+    )}
   </LogGate>
 );
 

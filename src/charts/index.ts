@@ -1,7 +1,7 @@
 export {monthOf} from './calendar';
 export {Chart} from './chart';
 export {DatesSheet} from './datesSheet';
-export {LogGate, LogSettingsRow, type OpenLog} from './logGate';
+export {LogGate, LogSettingsRow, type LogFiles, type OpenLog} from './logGate';
 export {MonthGrid} from './monthGrid';
 export {PeriodChips} from './periodChips';
 export type {ChartLine, ChartMarks} from './types';

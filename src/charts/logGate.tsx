@@ -1,40 +1,55 @@
 import {Button, EmptyState, Page, ProgressBar, Row} from 'components';
 import {explainFileFailure} from 'files/myFiles';
 import {files, type LocalFile} from 'files/state';
+import {fileSourceId} from 'history/record';
 import {useApp, useAppNavigation, useAppSelector, useJob} from 'hooks';
 import {type ReactNode, useCallback} from 'react';
+import {shallowEqual} from 'react-redux';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import type {JobOptions} from 'tools/steps';
 
 const words = strings.charts.log;
 
+/** A file of My Files, and the ids of any that are read as one log with it. */
+export type LogFiles = {fileId: string; joined?: string[]};
+
 export interface OpenLog {
+  /** The first of its files. */
   file: LocalFile;
+  /** The names of them all. */
+  name: string;
   source: string;
 }
 
-interface Props {
-  fileId: string;
-  /** Makes the file a source, and gives its id. */
-  open(app: AppContext, file: LocalFile, job: JobOptions): Promise<string>;
+interface Props extends LogFiles {
+  /** Makes the files a source, and gives its id. */
+  open(app: AppContext, all: LocalFile[], job: JobOptions): Promise<string>;
   children(log: OpenLog): ReactNode;
 }
 
 /** Shows its child once a file of My Files is in the record. */
-export function LogGate({fileId, open, children}: Props) {
+export function LogGate({fileId, joined = [], open, children}: Props) {
   const app = useApp();
-  const file = useAppSelector(state => files.one(state, fileId));
-  const {value, running, progress, rerun} = useJob(
-    useCallback(async job => file && open(app, file, job), [app, file, open]),
+  const all = useAppSelector(
+    state => [fileId, ...joined].flatMap(id => files.one(state, id) ?? []),
+    shallowEqual,
+  );
+  const file = all.length > joined.length ? all[0] : undefined;
+  const {value, running, failed, progress, rerun} = useJob(
+    useCallback(
+      async job => file && open(app, all, job),
+      [app, file, all, open],
+    ),
     'Opening a log',
   );
-  if (file && value) {
-    return children({file, source: value});
+  if (file && value === fileSourceId(fileId, ...joined)) {
+    const name = all.map(({fileName}) => fileName).join(', ');
+    return children({file, name, source: value});
   }
   return (
     <Page>
-      {running ? (
+      {running || (file && value && !failed) ? (
         <EmptyState icon="file-search-outline" title={words.reading}>
           <ProgressBar label={words.reading} fraction={progress} />
         </EmptyState>

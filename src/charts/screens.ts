@@ -1,13 +1,14 @@
 import type {Screens} from 'runtime/routes';
 import {strings} from 'strings';
 import {LogChartScreen} from './LogChartScreen';
+import type {LogFiles} from './logGate';
 import {LogSummaryScreen} from './LogSummaryScreen';
 import {ReadingChartScreen} from './ReadingChartScreen';
 
 type ChartRoutes = {
   ReadingChart: {serial: string; seriesKey: string};
-  LogChart: {fileId: string};
-  LogSummary: {fileId: string};
+  LogChart: LogFiles;
+  LogSummary: LogFiles;
 };
 
 declare module 'runtime/routes' {

@@ -9,6 +9,7 @@ import {
   Text,
   Waiting,
 } from 'components';
+import deepEqual from 'fast-deep-equal';
 import {
   selectCalibrations,
   selectChoices,
@@ -21,6 +22,7 @@ import {selectEvaluationState} from 'monitors/state';
 import {useCallback, useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';
 import {strings} from 'strings';
+import {formatDateTime} from 'tools/format';
 import type {Period} from 'types';
 import {openLogFile, readLogExtent} from './fileSource';
 import {Evidence} from './parts/evidence';
@@ -29,10 +31,12 @@ import {ProfileSheet} from './parts/profileSheet';
 import {ReportAction} from './parts/reportAction';
 import {ReportVerdict} from './parts/reportVerdict';
 import {ToReview} from './parts/toReview';
+import {TripRow} from './parts/tripRow';
 import {saveReport} from './reports';
 import {nameOfProbe, obstacleOf} from './selectors';
 import {profiles, reviews} from './state';
 import {alarmsToReview} from './summary';
+import {periodOfTrip} from './trip';
 import {useProbe, useProbes, useZone} from './useColdChain';
 import {describeDays} from './wording';
 
@@ -64,7 +68,7 @@ function Column({
           record,
           circumstances.reviews,
           circumstances.now,
-        )}
+        ).filter(({start, end}) => start < period.end && end > period.start)}
       />
       <Evidence
         serial={source}
@@ -81,7 +85,7 @@ function Column({
   );
 }
 
-function LogReport({file, source}: OpenLog) {
+function LogReport({file, name, source}: OpenLog) {
   const app = useApp();
   const zone = useZone(source);
   const probes = useProbes(source);
@@ -108,7 +112,17 @@ function LogReport({file, source}: OpenLog) {
       [app, source, revision],
     ),
   );
-  const extent = judged.length > 0 ? value : undefined;
+  const trip = useAppSelector(state => selectChoices(state, source).trip);
+  const read = judged.length > 0 ? value : undefined;
+  const extent = read && {
+    ...read,
+    whole: read.period,
+    period: periodOfTrip(trip, read.period, zone),
+  };
+  const trimmedFrom =
+    extent && !deepEqual(extent.period, extent.whole)
+      ? extent.whole
+      : undefined;
   const [chosen, choose] = useState<string>();
   const [picking, setPicking] = useState(false);
   const key = (judged.find(probe => probe.key === chosen) ?? judged[0])?.key;
@@ -119,7 +133,9 @@ function LogReport({file, source}: OpenLog) {
         extent && (
           <ReportAction
             key={basis}
-            make={job => saveReport(app, source, owner, extent.period, job)}
+            make={job =>
+              saveReport(app, source, owner, extent.period, job, trimmedFrom)
+            }
           />
         )
       }>
@@ -134,7 +150,19 @@ function LogReport({file, source}: OpenLog) {
         <ReportVerdict
           source={source}
           period={extent.period}
-          subject={`${file.fileName} · ${describeDays(extent.period, zone)}`}
+          subject={`${name} · ${describeDays(extent.period, zone)}`}
+        />
+      )}
+      {trimmedFrom && (
+        <Banner
+          tone="info"
+          icon="content-cut"
+          text={strings.report.trimmed(
+            strings.report.span(
+              formatDateTime(trimmedFrom.start, zone),
+              formatDateTime(trimmedFrom.end, zone),
+            ),
+          )}
         />
       )}
       {isRead && probes.length === 0 && (
@@ -166,7 +194,7 @@ function LogReport({file, source}: OpenLog) {
       )}
       {extent && (
         <Column
-          key={extent.period.start}
+          key={`${extent.period.start} ${extent.period.end}`}
           source={source}
           probe={key}
           period={extent.period}
@@ -181,6 +209,13 @@ function LogReport({file, source}: OpenLog) {
         {judged.length > 0 && (
           <ProfileRow source={source} onPress={() => setPicking(true)} />
         )}
+        {extent && (
+          <TripRow
+            source={source}
+            whole={extent.whole}
+            period={extent.period}
+          />
+        )}
         <LogSettingsRow source={source} />
       </Card>
       {picking && (
@@ -191,7 +226,7 @@ function LogReport({file, source}: OpenLog) {
 }
 
 export const LogReportScreen = ({route}: ScreenProps<'LogReport'>) => (
-  <LogGate fileId={route.params.fileId} open={openLogFile}>
+  <LogGate {...route.params} open={openLogFile}>
     {log => <LogReport {...log} />}
   </LogGate>
 );

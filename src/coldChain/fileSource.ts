@@ -4,6 +4,7 @@ import {files, type LocalFile} from 'files/state';
 import {readSeries} from 'history/read';
 import {deleteSource, fileSourceId, openFileSource} from 'history/record';
 import {listSources} from 'history/sources';
+import {sharesFile} from 'history/state';
 import {selectSeriesKey} from 'monitors/settings';
 import type {AppContext} from 'runtime/context';
 import {type JobOptions, runInSlices} from 'tools/steps';
@@ -15,10 +16,11 @@ import {ALL_TIME} from './useCase';
 /** Gives the file's source. The first time, its columns take the profiles that its device's probes have. */
 export async function openLogFile(
   app: AppContext,
-  file: LocalFile,
+  all: LocalFile[],
   job: JobOptions,
 ) {
-  const source = await openFileSource(app, file, job);
+  const [file] = all;
+  const source = await openFileSource(app, all, job);
   const state = app.getState();
   if (!profiles.one(state, source)) {
     const ofDevice = selectProbes(state, file.deviceId);
@@ -42,12 +44,13 @@ export async function readLogExtent(
 ) {
   const extents = [];
   for (const {key} of selectJudged(app.getState(), source)) {
-    const [{rows, skipped, noReading: unreadable}] = await listSources(
-      app,
-      source,
-      undefined,
-      key,
-    );
+    const read = await listSources(app, source, undefined, key);
+    const rows = {
+      first: Math.min(...read.map(one => one.rows.first)),
+      last: Math.max(...read.map(one => one.rows.last)),
+    };
+    const skipped = read.reduce((sum, one) => sum + one.skipped, 0);
+    const unreadable = read.reduce((sum, one) => sum + one.noReading, 0);
     const series = await readSeries(app, source, key, ALL_TIME, {signal});
     const period = await runInSlices(
       periodOfLog(series, {...rows, skipped, unreadable}),
@@ -77,9 +80,9 @@ export function forgetDeletedFiles(app: AppContext): void {
       );
       for (const source of gone.map(id => fileSourceId(id))) {
         for (const table of [profiles, reviews]) {
-          if (table.one(app.getState(), source)) {
-            app.dispatch(table.drop(source));
-          }
+          Object.keys(table.all(app.getState()))
+            .filter(other => sharesFile(other, source))
+            .forEach(other => app.dispatch(table.drop(other)));
         }
         await deleteSource(app, source);
       }

@@ -46,6 +46,7 @@ export async function saveReport(
   owner: Owner,
   period: Period,
   job: JobOptions,
+  trimmedFrom?: Period,
 ) {
   const {lastSyncAt} = selectSummary(app.getState(), source);
   if (app.getState().presence[source] && (lastSyncAt ?? 0) < period.end) {
@@ -61,11 +62,13 @@ export async function saveReport(
   }
   const {writeReport} = await loadReportWriter();
   const bytes = await runInSlices(
-    writeReport(input, await loadFonts(app)),
+    writeReport({...input, trimmedFrom}, await loadFonts(app)),
     job,
   );
   const fileName = strings.coldChain.report.fileName(
-    owner.serial === IMPORTED ? splitName(input.name).stem : owner.deviceName,
+    owner.serial === IMPORTED
+      ? splitName(input.sources[0]?.name ?? input.name).stem
+      : owner.deviceName,
     dayOf(period.start, input.zone),
     dayOf(
       Math.min(period.end - 1, input.device ? input.madeAt : Infinity),

@@ -1,3 +1,4 @@
+import type {LogFiles} from 'charts';
 import type {Screens} from 'runtime/routes';
 import {strings} from 'strings';
 import type {Period} from 'types';
@@ -13,7 +14,7 @@ type ColdChainRoutes = {
   ColdChainDay: {serial: string; probe: string; day: Period};
   ColdChainReview: {serial: string; probe: string} & ReviewSubject;
   ColdChainReport: {serial: string};
-  LogReport: {fileId: string};
+  LogReport: LogFiles;
   TodaysCheck: undefined;
 };
 

@@ -10,6 +10,7 @@ import {
   Waiting,
 } from 'components';
 import {selectSeriesList} from 'history/selectors';
+import {fileSourceId, historyChoices} from 'history/state';
 import {selectFamily} from 'devices/families';
 import {useApp, useAppSelector, useJob} from 'hooks';
 import type {ScreenProps} from 'runtime/routes';
@@ -48,6 +49,10 @@ export function FilePreviewScreen({
       !selectSeriesList(state, file.deviceId).some(
         ({kind}) => kind === 'temperature',
       ),
+  );
+  // A file is judged only after the person has seen how it is read.
+  const wasRead = useAppSelector(
+    state => !!historyChoices.one(state, fileSourceId(fileId)),
   );
   const [from, setFrom] = useState<Edge>('start');
   const actions = useFileActions();
@@ -155,7 +160,11 @@ export function FilePreviewScreen({
               kind="tonal"
               icon="snowflake"
               title={words.report}
-              onPress={() => navigation.navigate('LogReport', {fileId})}
+              onPress={() =>
+                navigation.navigate(wasRead ? 'LogReport' : 'LogSummary', {
+                  fileId,
+                })
+              }
             />
           )}
         </Cluster>

@@ -1,10 +1,16 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {makeBackup} from 'backup/makeBackup';
+import {setProfile} from 'coldChain/actions';
+import {openLogFile} from 'coldChain/fileSource';
+import {selectProbes} from 'coldChain/selectors';
+import {profiles} from 'coldChain/state';
 import {devices} from 'devices/state';
+import {historyChoices} from 'history/state';
 import {startTestApp} from '../../test/app';
 import {press, renderApp} from '../../test/screens';
 import {importFile} from './importFile';
-import {myPaths, pathsOnDisk} from './testing/saved';
+import {deleteFile} from './myFiles';
+import {myPaths, pathsOnDisk, save} from './testing/saved';
 
 const bytesOf = content => new Uint8Array(Buffer.from(content));
 
@@ -102,4 +108,19 @@ test('the same bytes again are the same file, and other bytes under its name are
   const first = await take('1');
   expect(await take('1')).toEqual(first);
   expect((await take('2')).fileName).toBe('a (2).csv');
+});
+
+test("a joined log's profile and corrections go when one of its files does", async () => {
+  const {app} = await startTestApp();
+  const all = [
+    await save(app, 'a.csv', TRIP),
+    await save(app, 'b.csv', TRIP.replaceAll('08:', '09:')),
+  ];
+  const source = await openLogFile(app, all, {});
+  const [{key}] = selectProbes(app.getState(), source);
+  setProfile(app, source, key, null);
+  expect(Object.keys(profiles.all(app.getState()))).toEqual([source]);
+  await deleteFile(app, all[1].id);
+  await waitFor(() => expect(historyChoices.all(app.getState())).toEqual({}));
+  expect(profiles.all(app.getState())).toEqual({});
 });

@@ -96,3 +96,6 @@ export const isBackup = (name: string) => endingOf(name) === '.mondev';
 export const mayHoldReadings = (name: string) =>
   ['.pdf', '.xls'].includes(endingOf(name)) ||
   (mayBeLog(name) && !isBackup(name));
+
+export const mayBeRead = (file: LocalFile) =>
+  file.type !== 'pdf' && mayHoldReadings(file.fileName);

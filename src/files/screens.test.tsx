@@ -162,6 +162,18 @@ describe('My Files', () => {
 });
 
 describe('a preview', () => {
+  test('leads to what was read before its first verdict', async () => {
+    const {navigation} = await openMyFiles({
+      'log.csv': 'Time,Temp (°C)\n2026-01-01 00:00,5\n2026-01-01 00:10,6\n',
+    });
+    await press(/^log\.csv/);
+    await press('Cold chain report');
+    await screen.findByText('5.0 °C to 6.0 °C');
+    await act(async () => navigation.goBack());
+    await press('Cold chain report');
+    await screen.findByText('Pick a profile to get a verdict');
+  });
+
   test.each([
     ['log.csv', 'Time;Level\n10:00;4,5\n', '4,5'],
     ['log.json', '{"level":4.50}', '"level": 4.50'],

@@ -20,7 +20,7 @@ import {
   type FileFailure,
 } from './myFiles';
 import {IMPORTED} from './importFile';
-import {mayHoldReadings} from './names';
+import {mayBeRead} from './names';
 import type {LocalFile} from './state';
 
 const words = strings.files.actions;
@@ -29,9 +29,6 @@ interface Asking {
   step: 'menu' | 'rename' | 'delete';
   file: LocalFile;
 }
-
-const mayBeRead = (file: LocalFile) =>
-  file.type !== 'pdf' && mayHoldReadings(file.fileName);
 
 /** A workbook has no preview, and an imported file may have any ending. */
 const opensAsLog = (file: LocalFile) =>

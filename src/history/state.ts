@@ -53,6 +53,8 @@ const choicesSchema = z.object({
   corrections: z.array(correctionSchema),
   /** The names of unreadable files that are no log. */
   ignored: z.array(z.string()).default([]),
+  /** The part of a file that is judged, by the logger's clock (`toWall`), so that it follows a corrected zone. */
+  trip: z.object({start: z.number(), end: z.number()}).optional(),
 });
 export type Choices = z.infer<typeof choicesSchema>;
 
@@ -100,6 +102,7 @@ export const historyChoices = defineTable({
         ? theirs
         : mine;
     return {
+      ...mine,
       zone,
       zoneIsAssumed,
       zoneIsUnknown,

@@ -226,6 +226,18 @@ export const coldChain = {
     noTemperatureHelp:
       'A verdict needs a column of temperatures. If one was not recognised, correct it under Clock and columns.',
     askProfile: 'Pick a profile to get a verdict',
+    trip: {
+      title: 'Trip start and end',
+      whole: 'The whole log is judged',
+      hint: "Leave out the time before packing and after unpacking, by the logger's clock. The report says that the log was trimmed.",
+      start: 'Start',
+      end: 'End',
+      undo: 'Judge the whole log',
+      notATime: 'Enter a date and time like 2026-04-03 14:30',
+      outside: (start: string, end: string) =>
+        `The log runs from ${start} to ${end}`,
+      notAfter: 'The end must be after the start',
+    },
     calibrated: "The device's calibration is applied to these readings.",
     leftOut: (skipped: number, unreadable: number) =>
       `Rows with no valid time: ${skipped}. Rows with no reading: ${unreadable}.`,

@@ -37,6 +37,11 @@ export const files = {
     group: 'Imported',
     failed: "Can't import this file",
   },
+  join: {
+    title: 'Join with other files',
+    hint: 'Choose only files from the same logger. Columns with the same name become one reading.',
+    done: 'Done',
+  },
   summary: {
     title: 'What was read',
     check: 'Check these against the logger before you rely on a verdict.',

@@ -161,6 +161,8 @@ export const report = {
   },
 
   title: 'Temperature report',
+  trimmed: (span: string) =>
+    `Trimmed by hand. The log runs from ${span}, and readings outside the period are not judged.`,
   span: (start: string, end: string) => `${start} to ${end}`,
   none: '–',
   facts: {
@@ -171,6 +173,7 @@ export const report = {
     serial: (serial: string) => `Serial ${serial}`,
     probe: 'Probe',
     period: 'Period',
+    trimmed: 'Trip',
     zone: 'Time zone',
     limits: 'Storage range',
     rules: 'Alarm rules',

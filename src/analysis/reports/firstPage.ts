@@ -90,7 +90,7 @@ export function zoneRow({zone, offset}: Facts | Report, {start, end}: Period) {
 
 /** Whose readings they are, and by which clock. */
 function sourceRows(facts: Facts | Report, {start, end}: Period) {
-  const {device, site, name, when} = facts;
+  const {device, site, name, when, trimmedFrom: whole} = facts;
   const labels = text.facts;
   const drift = device?.driftMs ?? 0;
   return [
@@ -114,6 +114,10 @@ function sourceRows(facts: Facts | Report, {start, end}: Period) {
         ]
       : [labels.file, name],
     [labels.period, text.span(when(start), when(end))],
+    [
+      labels.trimmed,
+      whole && text.trimmed(text.span(when(whole.start), when(whole.end))),
+    ],
     zoneRow(facts, {start, end}),
     [
       labels.clock,

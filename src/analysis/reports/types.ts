@@ -56,6 +56,8 @@ export interface ReportInput {
   probes: readonly ReportProbe[];
   unjudged?: readonly {name: string; why: keyof typeof report.unjudged}[];
   period: Period;
+  /** All of a log, where a person has cut `period` down to a trip. */
+  trimmedFrom?: Period;
   zone: Zone;
   unit: TemperatureUnit;
   sources: readonly ReportSource[];

@@ -81,9 +81,14 @@ export async function readBlocks(
   for (let from = 0; from < stretches.length; from += READS_AT_ONCE) {
     throwIfCancelled(signal);
     onProgress?.(from, stretches.length);
-    const some = stretches
-      .slice(from, from + READS_AT_ONCE)
-      .map(one => readStretch(catalog, one).catch(failure));
+    const some = stretches.slice(from, from + READS_AT_ONCE).map(one =>
+      readStretch(catalog, one).catch(error =>
+        // A file that was replaced during the read is no failure: the read starts again.
+        catalog.files.get(one.file.sha256) === one.file
+          ? failure(error)
+          : undefined,
+      ),
+    );
     read.push(...(await Promise.all(some)));
   }
   const failed = stretches.filter((_, index) => !read[index]);

@@ -5,6 +5,7 @@ import {setProfile} from 'coldChain/actions';
 import {choose} from 'history/choices';
 import {selectChoices} from 'history/selectors';
 import {tables} from 'app/store';
+import type {Table} from 'storage/table';
 import {startTestApp} from '../app';
 import {backUp, mockClock, restore, startOn, storageOf} from './phone';
 import {
@@ -35,7 +36,11 @@ test("a backup carries every table, but for this phone's own and those that are 
   const fresh = await startOn(site);
   await restore(fresh, await backUp(phone));
   await fresh.app.services.monitors.idle();
-  const leftOut = tables.filter(({merge}) => !merge).map(({name}) => name);
+  // Sites belong to no one device, and have entries of their own.
+  const isCarried = ({merge, name}: Table) => !!merge || name === 'sites';
+  const leftOut = tables
+    .filter(table => !isCarried(table))
+    .map(({name}) => name);
   expect(leftOut.sort()).toEqual([
     'coldChainSummaries',
     'downloadsUnderWay',
@@ -51,7 +56,7 @@ test("a backup carries every table, but for this phone's own and those that are 
     'updatesUnderWay',
     'watch',
   ]);
-  for (const {name} of tables.filter(({merge}) => merge)) {
+  for (const {name} of tables.filter(isCarried)) {
     expect({[name]: fresh.app.getState()[name]}).toEqual({
       [name]: phone.app.getState()[name],
     });

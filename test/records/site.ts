@@ -1,5 +1,8 @@
 /** A small site's records, made through the app's own actions. */
 import {PRESETS} from 'analysis/coldChain';
+import {setNote} from 'devices/placing';
+import {FIRST_SITE} from 'devices/sites';
+import {saveDetails} from 'sites/details';
 import {devices, statusReceived} from 'devices/state';
 import {setLimit} from 'monitors/limits/limits';
 import {exportPeriod} from 'charts/exportPeriod';
@@ -100,6 +103,8 @@ export async function makeRecords(app, setClock) {
     app.dispatch(devices.put(row.id, row));
     choose(app, row.id, {zone: '+02:00'});
   }
+  saveDetails(app, FIRST_SITE, {name: 'Clinic', address: '', programme: ''});
+  setNote(app, FRIDGE, 'Ward 2');
   app.dispatch(
     tankBills.put(TANK, [
       {start: at(0), end: at(10), litres: 900, savedAt: at(20)},

@@ -6,6 +6,8 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // zod re-exports namespaces, which the preset leaves alone.
   plugins: ['@babel/plugin-transform-export-namespace-from'],
+  // Jest runs CommonJS, which has no import().
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
   overrides: [
     {
       // Short imports such as 'components' apply to our own source only.

@@ -13,7 +13,9 @@ import {runInSlices, type JobOptions} from 'tools/steps';
 import {isoInZone, startOfDay} from 'tools/zone';
 import type {Period, Zone} from 'types';
 import {readReportInput} from './reportInput';
-import {loadReportWriter} from './reportWriter';
+
+/** jspdf is large, so it is not loaded until the first report. */
+const loadReportWriter = () => import('analysis/reports');
 
 export const REPORT_PERIODS = ['lastMonth', 'thisMonth', 'lastWeek'] as const;
 

@@ -24,9 +24,6 @@ import {open, press, showApp, type} from './testing/screens';
 
 // Jest has no dynamic import, and cannot read jspdf's ES build.
 jest.mock('jspdf', () => require('jspdf/dist/jspdf.node.min.js'));
-jest.mock('./reportWriter', () => ({
-  loadReportWriter: async () => require('analysis/reports'),
-}));
 
 const NOTE = 'What happened, and what was done';
 const warmAt =

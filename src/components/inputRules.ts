@@ -1,3 +1,4 @@
+import type {Display} from 'analysis/display';
 import {strings} from 'strings';
 import {parseTyped} from 'tools/typed';
 import {z} from 'zod';
@@ -13,3 +14,7 @@ export const optionalNumberInput = z
   .string()
   .transform(text => (text.trim() ? parseTyped(text) : null))
   .pipe(z.number(strings.common.notANumber).nullable());
+
+/** A value typed in the unit that the person reads, given in its series' unit. */
+export const shownInput = (display: Display) =>
+  z.string().transform(display.parse).pipe(z.number(strings.common.notANumber));

@@ -2,19 +2,16 @@ import type {Display} from 'analysis/display';
 import {isFarOff} from 'analysis/history/calibration';
 import type {Point} from 'analysis/series';
 import {Banner, Button, Fact, FormField, NumberField} from 'components';
-import {numberInput} from 'components/inputRules';
+import {shownInput} from 'components/inputRules';
 import {InitialsField, SIGNED} from 'components/signature';
 import {useZodForm} from 'hooks';
 import {useEffect, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {strings} from 'strings';
-import {parseTyped} from 'tools/typed';
 import type {Kind} from 'types';
 import {offsetText} from './offsetText';
 
 const words = strings.history.calibration;
-
-const OFFSET = SIGNED.extend({reference: numberInput});
 
 interface OffsetProps {
   raw: Point;
@@ -38,25 +35,22 @@ export function OffsetForm({
   ...props
 }: OffsetProps) {
   const {control, handleSubmit, trigger, getValues, formState} = useZodForm(
-    OFFSET,
+    SIGNED.extend({reference: shownInput(display)}),
     {reference: '', initials: props.lastInitials},
   );
-  const typed = parseTyped(useWatch({control, name: 'reference'}));
+  const typed = display.parse(useWatch({control, name: 'reference'}));
   const [queried, setQueried] = useState<number>();
   const {isDirty} = formState;
   useEffect(() => onDirty(isDirty), [isDirty, onDirty]);
 
   const isQueried = typed !== undefined && typed === queried;
-  const offset =
-    typed !== undefined &&
-    offsetText(display.fromShown(typed) - raw.value, display);
+  const offset = typed !== undefined && offsetText(typed - raw.value, display);
   const save = (isConfirmed: boolean) =>
-    handleSubmit(({reference: shown, initials}) => {
-      const reference = display.fromShown(shown);
-      return !isConfirmed && isFarOff(props.kind, raw.value, reference)
-        ? setQueried(shown)
-        : props.onSave(reference, initials);
-    })();
+    handleSubmit(({reference, initials}) =>
+      !isConfirmed && isFarOff(props.kind, raw.value, reference)
+        ? setQueried(reference)
+        : props.onSave(reference, initials),
+    )();
   const stop = async () =>
     (await trigger('initials')) && onStop?.(getValues('initials').trim());
   return (

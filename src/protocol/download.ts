@@ -55,7 +55,7 @@ export async function downloadWhole(
   if (result.ok) {
     return result;
   }
-  await disk.remove(path).catch(() => {});
+  await disk.remove(path);
   const {reason} = result.failure;
   return received > 0 && (reason === 'unreachable' || reason === 'timeout')
     ? fail({reason: 'cutOff'})

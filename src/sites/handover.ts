@@ -8,7 +8,6 @@ import {formatDate} from 'tools/format';
 import {runInSlices, type JobOptions} from 'tools/steps';
 import {localZone} from 'tools/zone';
 import {describeSettings} from './copySettings';
-import {loadHandoverWriter} from './handoverWriter';
 
 const words = strings.sites.handover;
 
@@ -42,7 +41,7 @@ export async function writeHandover(
         }
       : [];
   });
-  const {writeHandoverPdf} = await loadHandoverWriter();
+  const {writeHandoverPdf} = await import('analysis/reports/handover');
   const input = {
     site,
     date: formatDate(Date.now(), localZone()),

@@ -17,11 +17,6 @@ import {BATCHES} from './batches';
 import {applyCopy, planCopy} from './copySettings';
 import {saveDetails} from './details';
 
-// Jest runs no dynamic import.
-jest.mock('./handoverWriter', () => ({
-  loadHandoverWriter: async () => require('analysis/reports/handover'),
-}));
-
 const rig = simulatedAppPerTest();
 const state = () => rig.app.getState();
 const plan = (from, to) => planCopy(rig.app, state(), from, to);

@@ -3,7 +3,7 @@ import {HOUR} from 'tools/time';
 import {startTestApp} from '../../../test/app';
 import {press, renderApp, type} from '../../../test/screens';
 import {removeDevice} from 'devices/saved';
-import {FamilyMark} from 'devices/familyMark';
+import * as marks from 'devices/familyMark';
 import {
   deviceRemoved,
   devices,
@@ -12,7 +12,7 @@ import {
 } from 'devices/state';
 
 // Every row draws one mark, so its calls tell which rows were drawn.
-jest.mock('devices/familyMark', () => ({FamilyMark: jest.fn(() => null)}));
+const FamilyMark = jest.spyOn(marks, 'FamilyMark');
 
 async function showDevices(...all) {
   const started = await startTestApp();

@@ -1,4 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {dateCell, workbook} from 'analysis/logs/testing/workbook';
 import {makeBackup} from 'backup/makeBackup';
 import {setProfile} from 'coldChain/actions';
 import {openLogFile} from 'coldChain/fileSource';
@@ -123,4 +124,21 @@ test("a joined log's profile and corrections go when one of its files does", asy
   await deleteFile(app, all[1].id);
   await waitFor(() => expect(historyChoices.all(app.getState())).toEqual({}));
   expect(profiles.all(app.getState())).toEqual({});
+});
+
+test('a workbook is read, and opens on that again from My Files', async () => {
+  const row = (clock, value) => [
+    dateCell(Date.parse(`2026-03-14T${clock}:00Z`)),
+    value,
+  ];
+  const {navigation} = await pick(
+    'trip.xlsx',
+    workbook({
+      Log: [['Time', 'Probe (°C)'], row('08:00', 4), row('08:10', 8.9)],
+    }),
+  );
+  await screen.findByText('4.0 °C to 8.9 °C');
+  await act(async () => navigation.goBack());
+  await press(/^trip\.xlsx/);
+  await screen.findByText('14 Mar 2026, 08:10');
 });

@@ -1,24 +1,24 @@
-import {createPollerService} from 'devices/polling/service';
-import {createDiscoveryService} from 'discovery/service';
-import {createSetupService} from 'setup/service';
-import {createBackupService} from 'backup/service';
-import {createFilesService} from 'files/service';
-import {createFirmwareService} from 'firmware/service';
-import {createHistoryService} from 'history/service';
+import {createPollerService} from 'devices';
+import {createDiscoveryService} from 'discovery';
+import {createSetupService} from 'setup';
+import {createBackupService} from 'backup';
+import {createFilesService} from 'files';
+import {createFirmwareService} from 'firmware';
+import {createHistoryService} from 'history';
 import type {AppContext} from 'runtime/context';
-import {keepLog} from 'settings/keepLog';
+import {keepLog} from 'settings';
 import type {OpenedStorage} from 'storage/load';
 import {createStorageService} from 'storage/service';
 import {createTemporaryFilesService} from 'storage/temporaryFiles';
-import {forgetDeletedFiles} from 'coldChain/fileSource';
-import {coldChain} from 'coldChain/useCase';
-import {startDetectors} from 'monitors/alerts/detectors';
-import {alertLimits} from 'monitors/limits/limits';
-import {createRemindersService} from 'monitors/reminders';
-import {createMonitorsService} from 'monitors/service';
-import {createTanksService} from 'tanks/service';
-import {tanks} from 'tanks/useCase';
-import {createWatchService} from 'watch/service';
+import {coldChain, forgetDeletedFiles} from 'coldChain';
+import {
+  alertLimits,
+  createMonitorsService,
+  createRemindersService,
+  startDetectors,
+} from 'monitors';
+import {createTanksService, tanks} from 'tanks';
+import {createWatchService} from 'watch';
 import {tables} from './store';
 
 /** Makes every service, each after those that it uses. */

@@ -1,16 +1,16 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import * as preferences from 'storage/preferences';
-import * as backup from 'backup/state';
-import * as devices from 'devices/state';
-import * as discovery from 'discovery/state';
-import * as files from 'files/state';
-import * as firmware from 'firmware/state';
-import * as history from 'history/state';
-import * as alerts from 'monitors/state';
-import * as coldChain from 'coldChain/state';
-import * as settings from 'settings/state';
-import * as watch from 'watch/state';
-import * as tanks from 'tanks/state';
+import * as backup from 'backup';
+import * as devices from 'devices';
+import * as discovery from 'discovery';
+import * as files from 'files';
+import * as firmware from 'firmware';
+import * as history from 'history';
+import * as alerts from 'monitors';
+import * as coldChain from 'coldChain';
+import * as settings from 'settings';
+import * as watch from 'watch';
+import * as tanks from 'tanks';
 import type {Table} from 'storage/table';
 import * as health from 'storage/health';
 

@@ -1,6 +1,6 @@
 import {Banner, Button, Card, Page, ProgressBar, Row, Text} from 'components';
 import deepEqual from 'fast-deep-equal';
-import {files} from 'files/state';
+import {files} from 'files';
 import {useApp, useAppSelector, useTask} from 'hooks';
 import {useEffect, useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';

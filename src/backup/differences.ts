@@ -1,6 +1,5 @@
 /** Where a backup's settings differ from those that this phone kept. */
-import {selectDeviceTime} from 'history/selectors';
-import {historyChanged} from 'history/state';
+import {historyChanged, selectDeviceTime} from 'history';
 import type {AppContext} from 'runtime/context';
 import {rowOf, type Table} from 'storage/table';
 import {deviceTables} from './format';

@@ -2,9 +2,8 @@
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex} from '@noble/hashes/utils.js';
 import {MAX_LOG_BYTES} from 'analysis/logs/limits';
-import {siteSchema} from 'devices/state';
-import {primaryAboutSchema} from 'history/primaryFiles';
-import {isFileSource} from 'history/state';
+import {siteSchema} from 'devices';
+import {isFileSource, primaryAboutSchema} from 'history';
 import {serialSchema} from 'protocol/replies';
 import type {AppContext} from 'runtime/context';
 import {z} from 'zod';

@@ -1,8 +1,6 @@
-import {selectSiteOf} from 'devices/sites';
-import {devices, sites} from 'devices/state';
-import type {LocalFile} from 'files/state';
-import {withPrimaryFiles} from 'history/primaryFiles';
-import {historySummaries, isFileSource} from 'history/state';
+import {devices, selectSiteOf, sites} from 'devices';
+import type {LocalFile} from 'files';
+import {historySummaries, isFileSource, withPrimaryFiles} from 'history';
 import type {AppContext, RootState} from 'runtime/context';
 import {rowOf, type Table} from 'storage/table';
 import {strings} from 'strings';

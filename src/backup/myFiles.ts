@@ -1,7 +1,6 @@
 /** My Files in a backup. */
-import {addFile} from 'files/folder';
-import {files, type LocalFile} from 'files/state';
-import {fileSourceId, sharesFile} from 'history/state';
+import {addFile, files, type LocalFile} from 'files';
+import {fileSourceId, sharesFile} from 'history';
 import type {AppContext} from 'runtime/context';
 import {rowsOf} from 'storage/table';
 import {deviceTables, type Entry} from './format';

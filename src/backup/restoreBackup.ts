@@ -1,6 +1,5 @@
-import {devices, sites} from 'devices/state';
-import {mergePrimaryFile} from 'history/primaryFiles';
-import {historyChanged, isFileSource} from 'history/state';
+import {devices, sites} from 'devices';
+import {historyChanged, isFileSource, mergePrimaryFile} from 'history';
 import type {AppContext} from 'runtime/context';
 import {upgradeRow} from 'storage/rows';
 import {rowOf} from 'storage/table';

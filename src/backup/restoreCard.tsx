@@ -1,5 +1,5 @@
 import {Badge, Banner, Button, Card, ProgressBar, Row, Text} from 'components';
-import {devices} from 'devices/state';
+import {devices} from 'devices';
 import {useApp, useAppSelector} from 'hooks';
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';

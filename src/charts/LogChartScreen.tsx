@@ -1,12 +1,12 @@
 import {Card, Page, RadioList, Row, Sheet, Text, Waiting} from 'components';
-import {openFileSource} from 'history/record';
 import {
+  listSources,
+  openFileSource,
   selectDeviceZone,
   selectSeriesList,
   type SeriesInfo,
-} from 'history/selectors';
-import {listSources} from 'history/sources';
-import {SyncNotice, UnreadNotice} from 'history/syncNotice';
+} from 'history';
+import {SyncNotice, UnreadNotice} from 'history/ui';
 import {useApp, useAppSelector, useJob} from 'hooks';
 import {useCallback, useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';

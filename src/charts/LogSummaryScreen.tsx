@@ -10,12 +10,15 @@ import {
   Stack,
   Text,
 } from 'components';
-import {JoinRow} from 'files/joinRow';
-import {openFileSource} from 'history/record';
-import {selectDeviceZone, selectPlan, type SeriesInfo} from 'history/selectors';
-import {listSources} from 'history/sources';
-import {SyncNotice, UnreadNotice} from 'history/syncNotice';
-import {useSeries} from 'history/useSeries';
+import {JoinRow} from 'files/ui';
+import {
+  listSources,
+  openFileSource,
+  selectDeviceZone,
+  selectPlan,
+  type SeriesInfo,
+} from 'history';
+import {SyncNotice, UnreadNotice, useSeries} from 'history/ui';
 import {
   useApp,
   useAppNavigation,

@@ -14,16 +14,9 @@ import type {ScreenProps} from 'runtime/routes';
 import {useLayoutEffect, useState} from 'react';
 import {strings} from 'strings';
 import {DAY, SECOND} from 'tools/time';
-import {describeLimit} from 'monitors/limits/wording';
-import {selectLimit} from 'monitors/limits/limits';
-import {CalibrationSheet} from 'history/calibrationSheet';
-import {
-  selectDeviceZone,
-  selectSeriesList,
-  type SeriesInfo,
-} from 'history/selectors';
-import {SyncNotice} from 'history/syncNotice';
-import {limitLinesOf} from 'monitors/limitLines';
+import {describeLimit, limitLinesOf, selectLimit} from 'monitors';
+import {CalibrationSheet, SyncNotice} from 'history/ui';
+import {selectDeviceZone, selectSeriesList, type SeriesInfo} from 'history';
 import {useDisplay} from 'hooks/useDisplay';
 import {Chart} from './chart';
 import {exportPeriod} from './exportPeriod';

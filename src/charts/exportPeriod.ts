@@ -1,7 +1,7 @@
 import {seriesCsv, type ExportColumn} from 'analysis/csvExport';
 import {within} from 'analysis/series';
-import {devices} from 'devices/state';
-import {saveToMyFiles} from 'files/myFiles';
+import {devices} from 'devices';
+import {saveToMyFiles} from 'files';
 import {selectSettings} from 'storage/preferences';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
@@ -10,12 +10,12 @@ import {runInSlices, type JobOptions} from 'tools/steps';
 import {isoInZone} from 'tools/zone';
 import type {Period} from 'types';
 import {displayOf} from 'analysis/display';
-import {readSeries} from 'history/read';
 import {
+  readSeries,
   selectCalibrations,
   selectDeviceZone,
   type SeriesInfo,
-} from 'history/selectors';
+} from 'history';
 
 const words = strings.charts.csv;
 

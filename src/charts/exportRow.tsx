@@ -1,6 +1,10 @@
 import {Button, ProgressBar, Row, Text} from 'components';
-import {explainFileFailure, shareFile, type FileFailure} from 'files/myFiles';
-import type {LocalFile} from 'files/state';
+import {
+  explainFileFailure,
+  type FileFailure,
+  type LocalFile,
+  shareFile,
+} from 'files';
 import {useApp, useTask} from 'hooks';
 import {strings} from 'strings';
 import type {JobOptions} from 'tools/steps';

@@ -1,9 +1,3 @@
-export {monthOf} from './calendar';
-export {Chart} from './chart';
-export {DatesSheet} from './datesSheet';
-export {LogGate, LogSettingsRow, type LogFiles, type OpenLog} from './logGate';
-export {MonthGrid} from './monthGrid';
-export {PeriodChips} from './periodChips';
-export type {ChartLine, ChartMarks} from './types';
-export {useChartPeriod, useLoadedPeriod} from './useChartPeriod';
-export {ExportRow} from './exportRow';
+export {monthOf, weekdayOf} from './calendar';
+export {exportPeriod, periodCsv} from './exportPeriod';
+export {overlaps, valueAxis} from './plotGeometry';

@@ -1,7 +1,6 @@
 import {Button, EmptyState, Page, ProgressBar, Row} from 'components';
-import {explainFileFailure} from 'files/myFiles';
-import {files, type LocalFile} from 'files/state';
-import {fileSourceId} from 'history/record';
+import {explainFileFailure, files, type LocalFile} from 'files';
+import {fileSourceId} from 'history';
 import {useApp, useAppNavigation, useAppSelector, useJob} from 'hooks';
 import {type ReactNode, useCallback} from 'react';
 import {shallowEqual} from 'react-redux';

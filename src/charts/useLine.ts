@@ -1,5 +1,5 @@
-import {selectCalibrations, type SeriesInfo} from 'history/selectors';
-import {useSeries} from 'history/useSeries';
+import {selectCalibrations, type SeriesInfo} from 'history';
+import {useSeries} from 'history/ui';
 import {useAppSelector} from 'hooks';
 import {useMemo} from 'react';
 import type {Period} from 'types';

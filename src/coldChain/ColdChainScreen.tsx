@@ -8,9 +8,9 @@ import {
   Page,
   Row,
 } from 'components';
-import {devices} from 'devices/state';
+import {devices} from 'devices';
 import deepEqual from 'fast-deep-equal';
-import {syncNow} from 'history/sync';
+import {syncNow} from 'history';
 import {useApp, useAppSelector} from 'hooks';
 import {useEffect, useLayoutEffect, useState} from 'react';
 import {View} from 'react-native';

@@ -1,4 +1,4 @@
-import {LogGate, LogSettingsRow, type OpenLog, useChartPeriod} from 'charts';
+import {LogGate, LogSettingsRow, type OpenLog, useChartPeriod} from 'charts/ui';
 import {
   Banner,
   Button,
@@ -15,10 +15,10 @@ import {
   selectChoices,
   selectSync,
   selectUnread,
-} from 'history/selectors';
-import {SyncNotice, UnreadNotice} from 'history/syncNotice';
+} from 'history';
+import {SyncNotice, UnreadNotice} from 'history/ui';
 import {useApp, useAppSelector, useJob} from 'hooks';
-import {selectEvaluationState} from 'monitors/state';
+import {selectEvaluationState} from 'monitors';
 import {useCallback, useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';
 import {strings} from 'strings';

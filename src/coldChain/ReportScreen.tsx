@@ -1,8 +1,8 @@
 import {Card, Page, RadioList} from 'components';
-import {devices} from 'devices/state';
-import {selectNow} from 'monitors/evaluateSource';
+import {devices} from 'devices';
+import {selectNow} from 'monitors';
 import {useApp, useAppSelector} from 'hooks';
-import {DatesSheet} from 'charts';
+import {DatesSheet} from 'charts/ui';
 import type {ScreenProps} from 'runtime/routes';
 import {useState} from 'react';
 import {strings} from 'strings';

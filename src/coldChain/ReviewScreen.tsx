@@ -20,7 +20,7 @@ import {
   Text,
   useSnackbar,
 } from 'components';
-import {isFileSource} from 'history/record';
+import {isFileSource} from 'history';
 import {useApp, useAppSelector, useTask, useZodForm} from 'hooks';
 import {useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';

@@ -10,7 +10,7 @@ import {
   useSnackbar,
 } from 'components';
 import {InitialsField, SIGNED} from 'components/signature';
-import {devices} from 'devices/state';
+import {devices} from 'devices';
 import deepEqual from 'fast-deep-equal';
 import {useApp, useAppNavigation, useAppSelector, useZodForm} from 'hooks';
 import {useState} from 'react';

@@ -11,12 +11,14 @@ import {
 } from 'analysis/coldChain';
 import type {Standstill} from 'analysis/episodes';
 import deepEqual from 'fast-deep-equal';
-import {readSeries} from 'history/read';
-import {isFileSource} from 'history/record';
-import {selectDeviceTime, selectRecordDoubts} from 'history/selectors';
-import {syncNow} from 'history/sync';
-import {askToNotify} from 'monitors/alerts/notify';
-import {saveSetting} from 'monitors/settings';
+import {
+  isFileSource,
+  readSeries,
+  selectDeviceTime,
+  selectRecordDoubts,
+  syncNow,
+} from 'history';
+import {askToNotify, saveSetting} from 'monitors';
 import type {AppContext} from 'runtime/context';
 import {type JobOptions, runInSlices} from 'tools/steps';
 import {DAY} from 'tools/time';

@@ -1,5 +1,5 @@
 import {Badge, Card, Row} from 'components';
-import {selectFamily} from 'devices/families';
+import {selectFamily} from 'devices';
 import {useAppNavigation, useAppSelector} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';

@@ -1,7 +1,6 @@
 import type {Profile} from 'analysis/coldChain';
 import deepEqual from 'fast-deep-equal';
-import {saveSetting} from 'monitors/settings';
-import type {CopiedSetting, UseCase} from 'monitors/useCase';
+import {type CopiedSetting, saveSetting, type UseCase} from 'monitors';
 import type {RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {strings} from 'strings';

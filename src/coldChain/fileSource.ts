@@ -1,11 +1,15 @@
 /** A log in My Files is judged as a source of its own. */
 import {periodOfLog} from 'analysis/coldChain';
-import {files, type LocalFile} from 'files/state';
-import {readSeries} from 'history/read';
-import {deleteSource, fileSourceId, openFileSource} from 'history/record';
-import {listSources} from 'history/sources';
-import {sharesFile} from 'history/state';
-import {selectSeriesKey} from 'monitors/settings';
+import {files, type LocalFile} from 'files';
+import {
+  deleteSource,
+  fileSourceId,
+  listSources,
+  openFileSource,
+  readSeries,
+  sharesFile,
+} from 'history';
+import {selectSeriesKey} from 'monitors';
 import type {AppContext} from 'runtime/context';
 import {type JobOptions, runInSlices} from 'tools/steps';
 import {setProfile} from './actions';

@@ -1,10 +1,8 @@
 /** A device's cold chain in words: the worst of its probes. */
 import {adviseOn, isMisdated, VERDICT_TONES} from 'analysis/coldChain';
-import {selectFamily} from 'devices/families';
-import {selectIsAway} from 'devices/sites';
-import {selectDeviceTime, selectDeviceZone} from 'history/selectors';
-import {selectEvaluationState} from 'monitors/state';
-import type {Badge} from 'monitors/useCase';
+import {selectFamily, selectIsAway} from 'devices';
+import {selectDeviceTime, selectDeviceZone} from 'history';
+import {type Badge, selectEvaluationState} from 'monitors';
 import type {RootState} from 'runtime/context';
 import {selectUnusableTables} from 'storage/health';
 import {selectSettings} from 'storage/preferences';

@@ -1,13 +1,12 @@
 /** The rounds of the daily check, and their reminders. */
-import {weekdayOf} from 'charts/calendar';
+import {weekdayOf} from 'charts';
 import {
+  devices,
   selectSerialsAt,
   selectSerialsBySite,
   selectSiteOf,
-} from 'devices/sites';
-import {devices} from 'devices/state';
-import {askToNotify} from 'monitors/alerts/notify';
-import type {Reminder} from 'monitors/useCase';
+} from 'devices';
+import {askToNotify, type Reminder} from 'monitors';
 import type {AppContext, RootState} from 'runtime/context';
 import {strings} from 'strings';
 import {DAY, HOUR} from 'tools/time';

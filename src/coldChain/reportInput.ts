@@ -2,19 +2,17 @@
 import {evaluateProbe} from 'analysis/coldChain';
 import type {ReportInput, ReportProbe} from 'analysis/reports/types';
 import {NO_READINGS} from 'analysis/series';
-import {selectSiteOf} from 'devices/sites';
-import {devices, sites} from 'devices/state';
-import {readSeries} from 'history/read';
+import {devices, selectSiteOf, sites} from 'devices';
 import {
+  listSources,
+  readSeries,
   selectCalibrations,
   selectDeviceTime,
   selectDeviceZone,
   selectDrift,
   selectPlan,
-} from 'history/selectors';
-import {listSources} from 'history/sources';
-import {selectNow} from 'monitors/evaluateSource';
-import {settingsByReading} from 'monitors/settings';
+} from 'history';
+import {selectNow, settingsByReading} from 'monitors';
 import type {AppContext, RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {type JobOptions, runInSlices} from 'tools/steps';

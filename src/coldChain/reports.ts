@@ -1,11 +1,7 @@
 /** Makes the PDF, saves it to My Files and shares it. */
-import {monthOf} from 'charts/calendar';
-import type {NewFile} from 'files/folder';
-import {IMPORTED} from 'files/importFile';
-import {saveToMyFiles} from 'files/myFiles';
-import {splitName} from 'files/names';
-import {selectSummary} from 'history/selectors';
-import {syncNow} from 'history/sync';
+import {monthOf} from 'charts';
+import {IMPORTED, type NewFile, saveToMyFiles, splitName} from 'files';
+import {selectSummary, syncNow} from 'history';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {fail} from 'tools/result';

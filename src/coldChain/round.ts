@@ -1,6 +1,6 @@
 /** A check in two steps: it is shown, and later signed. */
 import deepEqual from 'fast-deep-equal';
-import {syncNow} from 'history/sync';
+import {syncNow} from 'history';
 import type {AppContext} from 'runtime/context';
 import {MINUTE} from 'tools/time';
 import {type CheckDraft, draftCheck, saveCheck} from './actions';

@@ -1,4 +1,4 @@
-import type {LogFiles} from 'charts';
+import type {LogFiles} from 'charts/ui';
 import type {Screens} from 'runtime/routes';
 import {strings} from 'strings';
 import type {Period} from 'types';

@@ -6,16 +6,16 @@ import type {
   Profile,
   ProfileChange,
 } from 'analysis/coldChain';
-import {selectCurrentSite, selectSerialsAt} from 'devices/sites';
-import type {SeriesInfo} from 'history/plan';
-import {isFileSource} from 'history/record';
+import {selectCurrentSite, selectSerialsAt} from 'devices';
 import {
+  isFileSource,
   selectPlan,
   selectRecordDoubts,
   selectSeries,
   selectSync,
-} from 'history/selectors';
-import {settingsByReading, seriesKeyIn} from 'monitors/settings';
+  type SeriesInfo,
+} from 'history';
+import {seriesKeyIn, settingsByReading} from 'monitors';
 import type {RootState} from 'runtime/context';
 import {selectUnusableTables} from 'storage/health';
 import type {Rows} from 'storage/table';

@@ -7,7 +7,7 @@ import {
   VERDICTS,
 } from 'analysis/coldChain';
 import {ruleSchema, sideSchema} from 'analysis/episodes';
-import {mergeSettings, settingSchema, takeSettings} from 'monitors/settings';
+import {mergeSettings, settingSchema, takeSettings} from 'monitors';
 import {defineListTable, defineTable, migration} from 'storage/table';
 import {z} from 'zod';
 import {CHECKS_V1, NOTES_V1, SETUP_V1} from './migrations';

@@ -5,8 +5,7 @@ import {
   indexReviews,
   awaitingAdvice,
 } from 'analysis/coldChain';
-import {selectSiteOf} from 'devices/sites';
-import {devices} from 'devices/state';
+import {devices, selectSiteOf} from 'devices';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {HOUR} from 'tools/time';

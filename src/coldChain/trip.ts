@@ -1,6 +1,6 @@
 /** The part of a log that a trip took, which is all that its report judges. */
 import {clip} from 'analysis/spans';
-import type {Choices} from 'history/state';
+import type {Choices} from 'history';
 import {strings} from 'strings';
 import {MINUTE} from 'tools/time';
 import {fromWall, toWall} from 'tools/zone';

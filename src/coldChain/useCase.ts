@@ -9,13 +9,14 @@ import {
 } from 'analysis/coldChain';
 import {stuckStretches} from 'analysis/episodes';
 import deepEqual from 'fast-deep-equal';
-import {readSeries} from 'history/read';
-import {selectReadings} from 'history/readings';
-import {isFileSource} from 'history/record';
-import type {FoundAlert} from 'monitors/alerts/alert';
-import type {AlertKind} from 'monitors/alerts/kinds';
-import {alertSpells} from 'monitors/alerts/update';
-import type {Monitor, UseCase} from 'monitors/useCase';
+import {isFileSource, readSeries, selectReadings} from 'history';
+import {
+  type AlertKind,
+  alertSpells,
+  type FoundAlert,
+  type Monitor,
+  type UseCase,
+} from 'monitors';
 import type {AppContext, RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {MINUTE} from 'tools/time';

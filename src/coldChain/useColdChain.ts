@@ -1,10 +1,9 @@
 import type {ProbeRecord} from 'analysis/coldChain';
 import deepEqual from 'fast-deep-equal';
-import {selectDeviceZone} from 'history/selectors';
-import {useSeries} from 'history/useSeries';
+import {selectDeviceZone} from 'history';
+import {useSeries} from 'history/ui';
 import {useApp, useAppSelector, useNow} from 'hooks';
-import {selectNow} from 'monitors/evaluateSource';
-import {selectEvaluationState} from 'monitors/state';
+import {selectEvaluationState, selectNow} from 'monitors';
 import {useMemo} from 'react';
 import {selectSettings} from 'storage/preferences';
 import {MINUTE} from 'tools/time';

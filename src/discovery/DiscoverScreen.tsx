@@ -9,8 +9,7 @@ import {
   ProgressBar,
   SectionTitle,
 } from 'components';
-import {isSupported} from 'devices/families';
-import {devices} from 'devices/state';
+import {devices, isSupported} from 'devices';
 import {useAppSelector, useNow} from 'hooks';
 import type {ScreenProps} from 'runtime/routes';
 import {useState} from 'react';

@@ -1,7 +1,4 @@
-import {isSupported} from 'devices/families';
-import type {Answer} from 'devices/reach';
-import {saveDevice} from 'devices/saved';
-import type {Device} from 'devices/state';
+import {type Answer, type Device, isSupported, saveDevice} from 'devices';
 import {explain} from 'protocol/failure';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';

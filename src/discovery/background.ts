@@ -1,4 +1,4 @@
-import {devices} from 'devices/state';
+import {devices} from 'devices';
 import type {AppContext} from 'runtime/context';
 import {MINUTE, SECOND} from 'tools/time';
 import type {Unsubscribe} from 'types';

@@ -1,7 +1,13 @@
-import {powerInWords, signalBars} from 'devices/health';
-import {addressOf, isSameAddress, isUnreadable} from 'devices/reach';
-import {devices, selectLastHealth} from 'devices/state';
-import {noteAnswer} from 'devices/update';
+import {
+  addressOf,
+  devices,
+  isSameAddress,
+  isUnreadable,
+  noteAnswer,
+  powerInWords,
+  selectLastHealth,
+  signalBars,
+} from 'devices';
 import type {NetworkState} from 'platform/contracts';
 import type {CallFailure} from 'protocol/failure';
 import type {AppContext} from 'runtime/context';

@@ -1,6 +1,10 @@
-import {addressOf, isSameAddress, type Answer} from 'devices/reach';
-import {devices} from 'devices/state';
-import {noteAnswer} from 'devices/update';
+import {
+  addressOf,
+  type Answer,
+  devices,
+  isSameAddress,
+  noteAnswer,
+} from 'devices';
 import type {AppContext} from 'runtime/context';
 import {childController, whenAborted} from 'tools/abort';
 import {addressText} from 'tools/address';

@@ -1,6 +1,11 @@
-import {addressOf, isSameAddress} from 'devices/reach';
-import {deviceRemoved, devices, pollMissed} from 'devices/state';
-import {noteAnswer} from 'devices/update';
+import {
+  addressOf,
+  deviceRemoved,
+  devices,
+  isSameAddress,
+  noteAnswer,
+  pollMissed,
+} from 'devices';
 import type {AppContext} from 'runtime/context';
 import {addressText} from 'tools/address';
 import {pause} from 'tools/steps';

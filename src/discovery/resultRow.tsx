@@ -8,10 +8,8 @@ import {
   Stack,
   Text,
 } from 'components';
-import {DeviceName} from 'devices/deviceName';
-import {familyOf, isSupported} from 'devices/families';
-import {FamilyMark} from 'devices/familyMark';
-import {devices} from 'devices/state';
+import {DeviceName, FamilyMark} from 'devices/ui';
+import {devices, familyOf, isSupported} from 'devices';
 import {useTextWidth} from 'hooks/useTextWidth';
 import {useAppNavigation, useAppSelector} from 'hooks';
 import {StyleSheet} from 'react-native';

@@ -1,5 +1,4 @@
-import {firstName} from 'devices/names';
-import {devices} from 'devices/state';
+import {devices, firstName} from 'devices';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {addressText} from 'tools/address';

@@ -1,4 +1,4 @@
-import type {Device} from 'devices/state';
+import type {Device} from 'devices';
 import {useApp, useTask} from 'hooks';
 import PQueue from 'p-queue';
 import {useEffect, useState} from 'react';

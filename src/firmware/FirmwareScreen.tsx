@@ -1,7 +1,5 @@
 import {Banner, Button, Card, Confirm, Page, Text, Waiting} from 'components';
-import {reach} from 'devices/reach';
-import {devices} from 'devices/state';
-import {noteAnswer} from 'devices/update';
+import {devices, noteAnswer, reach} from 'devices';
 import {useApp, useAppSelector, useJob} from 'hooks';
 import type {ScreenProps} from 'runtime/routes';
 import {fetchCatalog} from 'protocol/catalog';

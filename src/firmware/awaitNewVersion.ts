@@ -1,6 +1,5 @@
-import {findOnNetwork} from 'discovery/findOnNetwork';
-import {reach} from 'devices/reach';
-import {noteAnswer} from 'devices/update';
+import {findOnNetwork} from 'discovery';
+import {noteAnswer, reach} from 'devices';
 import type {AppContext} from 'runtime/context';
 import {fail, ok} from 'tools/result';
 import {pause} from 'tools/steps';

@@ -1,9 +1,7 @@
-import {reach, type Answer} from 'devices/reach';
-import {noteAnswer} from 'devices/update';
+import {type Answer, noteAnswer, reach} from 'devices';
 import {withTemporaryFile} from 'storage/temporaryFiles';
 import {downloadRelease, type Release} from 'protocol/catalog';
-import {syncChanged} from 'history/state';
-import {cancelSync, syncNow} from 'history/sync';
+import {cancelSync, syncChanged, syncNow} from 'history';
 import type {AppContext} from 'runtime/context';
 import {fail, ok} from 'tools/result';
 import type {OnProgress, Result} from 'types';

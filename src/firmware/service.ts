@@ -1,5 +1,5 @@
-import {deviceRemoved} from 'devices/state';
-import {raiseAlert} from 'monitors/alerts/update';
+import {deviceRemoved} from 'devices';
+import {raiseAlert} from 'monitors';
 import type {Release} from 'protocol/catalog';
 import type {AppContext} from 'runtime/context';
 import {fail} from 'tools/result';

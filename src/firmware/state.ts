@@ -4,7 +4,7 @@ import {
   createSelector,
   type StateFromReducersMapObject,
 } from '@reduxjs/toolkit';
-import {deviceRemoved, devices} from 'devices/state';
+import {deviceRemoved, devices} from 'devices';
 import type {CallFailure} from 'protocol/failure';
 import type {RootState} from 'runtime/context';
 import {defineTable} from 'storage/table';

@@ -1,6 +1,10 @@
-import {isOldReading} from 'devices/health';
-import {addressOf, isSameAddress} from 'devices/reach';
-import {devices, statusReceived} from 'devices/state';
+import {
+  addressOf,
+  devices,
+  isOldReading,
+  isSameAddress,
+  statusReceived,
+} from 'devices';
 import {type AppContext, when} from 'runtime/context';
 import {HOUR, MINUTE, SECOND} from 'tools/time';
 import type {Address} from 'types';

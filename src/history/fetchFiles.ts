@@ -1,6 +1,6 @@
 /** The two steps of a sync that change a device's history. */
 import {MAX_LOG_BYTES} from 'analysis/logs/limits';
-import {isSameAddress, reach} from 'devices/reach';
+import {isSameAddress, reach} from 'devices';
 import type {Reply} from 'protocol/failure';
 import type {RemoteFile} from 'protocol/replies';
 import type {CallOptions} from 'protocol/turns';

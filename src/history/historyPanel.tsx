@@ -9,7 +9,7 @@ import {
   Text,
   useSnackbar,
 } from 'components';
-import {timeAgo} from 'devices/health';
+import {timeAgo} from 'devices';
 import {useApp, useAppNavigation, useAppSelector, useNow} from 'hooks';
 import {StyleSheet, View} from 'react-native';
 import {strings} from 'strings';

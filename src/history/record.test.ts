@@ -5,11 +5,11 @@ import {mergePrimaryFile, withPrimaryFiles} from './primaryFiles';
 import {readSeries} from './read';
 import {
   deleteSource,
-  fileSourceId,
   openFileSource,
   recordVersion,
   saveLivePoints,
 } from './record';
+import {fileSourceId} from './state';
 import {saveFinished} from './recorder';
 import {selectSync, selectUnread} from './selectors';
 import {listSources} from './sources';

@@ -20,7 +20,6 @@ import {MAX_LOG_BYTES} from 'analysis/logs/limits';
 import {strings} from 'strings';
 
 export {saveLivePoints} from './recorder';
-export {fileSourceId, isFileSource} from './state';
 
 /** Stays the same, across restarts too, while `readSeries` can only have gained live points at its end. */
 export async function recordVersion(

@@ -6,7 +6,7 @@ import {
   LIVE_INTERVAL,
   type LivePoint,
 } from 'analysis/history/livePoints';
-import type {LiveStatus} from 'devices/state';
+import type {LiveStatus} from 'devices';
 import type {AppContext} from 'runtime/context';
 import {withKnownUnit} from './readings';
 import {selectSummary} from './selectors';

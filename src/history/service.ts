@@ -1,4 +1,4 @@
-import {deviceRemoved, devices, statusReceived} from 'devices/state';
+import {deviceRemoved, devices, statusReceived} from 'devices';
 import deepEqual from 'fast-deep-equal';
 import PQueue from 'p-queue';
 import {every, type AppContext} from 'runtime/context';

@@ -1,6 +1,5 @@
 /** Fetches a device's new and changed log files into its history. */
-import {addressOf, reach} from 'devices/reach';
-import {devices} from 'devices/state';
+import {addressOf, devices, reach} from 'devices';
 import type {Reply} from 'protocol/failure';
 import type {CallOptions} from 'protocol/turns';
 import type {AppContext} from 'runtime/context';

@@ -6,10 +6,7 @@ import {
   evaluate,
   type Evaluation,
 } from 'analysis/episodes';
-import {safeName} from 'history/folders';
-import {readSeries} from 'history/read';
-import {recordVersion} from 'history/record';
-import {selectPlan} from 'history/selectors';
+import {readSeries, recordVersion, safeName, selectPlan} from 'history';
 import type {AppContext} from 'runtime/context';
 import {decodeRow, encodeRow} from 'storage/rows';
 import {runInSlices} from 'tools/steps';

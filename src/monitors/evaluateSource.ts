@@ -1,8 +1,7 @@
 /** One turn for one source: its use cases, then their alerts. */
 import {evaluate, type Evaluation, ongoingEpisode} from 'analysis/episodes';
 import deepEqual from 'fast-deep-equal';
-import {isFileSource} from 'history/record';
-import {selectDeviceTime} from 'history/selectors';
+import {isFileSource, selectDeviceTime} from 'history';
 import type {AppContext, RootState} from 'runtime/context';
 import {rowOf} from 'storage/table';
 import {runInSlices} from 'tools/steps';

@@ -1,8 +1,6 @@
-import {isOldReading} from 'devices/health';
-import type {Verdict} from 'devices/readingWords';
+import {isOldReading, type Verdict} from 'devices';
 import {selectEvaluationState} from './state';
-import {selectReadingAt} from 'history/readings';
-import {selectDeviceTime} from 'history/selectors';
+import {selectDeviceTime, selectReadingAt} from 'history';
 import type {Reading} from 'protocol/replies';
 import type {RootState} from 'runtime/context';
 import {strings} from 'strings';

@@ -1,8 +1,8 @@
 /** The one planner of scheduled notifications, which are all that a closed app can warn with. */
 import {isAnyOf} from '@reduxjs/toolkit';
-import {deviceRemoved, devices} from 'devices/state';
+import {deviceRemoved, devices} from 'devices';
 import deepEqual from 'fast-deep-equal';
-import {selectSummary} from 'history/selectors';
+import {selectSummary} from 'history';
 import PQueue from 'p-queue';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';

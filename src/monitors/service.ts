@@ -1,9 +1,14 @@
 /** The one scheduler. It decides only when a source is evaluated, never what comes of it. */
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {type Evaluation, excessOver, isOut} from 'analysis/episodes';
-import {deviceRemoved, devices, statusReceived} from 'devices/state';
-import {selectDeviceTime, selectSync} from 'history/selectors';
-import {historyChanged, syncEnded, historySummaries} from 'history/state';
+import {deviceRemoved, devices, statusReceived} from 'devices';
+import {
+  historyChanged,
+  historySummaries,
+  selectDeviceTime,
+  selectSync,
+  syncEnded,
+} from 'history';
 import PQueue from 'p-queue';
 import {type AppContext, every, type RootState, when} from 'runtime/context';
 import {lostRows} from 'storage/health';

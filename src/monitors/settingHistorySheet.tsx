@@ -1,6 +1,6 @@
 import {Button, Sheet, Stack, Text} from 'components';
 import {WithdrawalForm} from 'components/signature';
-import {selectDeviceZone} from 'history/selectors';
+import {selectDeviceZone} from 'history';
 import {useApp, useAppSelector} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';

@@ -1,8 +1,12 @@
 /** Settings that count from a date: each is an entry in a list, and none is ever overwritten. */
 import {initialsSchema, noteSchema} from 'analysis/coldChain';
 import deepEqual from 'fast-deep-equal';
-import {logKey, type PlannedColumn} from 'history/plan';
-import {selectDeviceTime, selectPlan} from 'history/selectors';
+import {
+  logKey,
+  type PlannedColumn,
+  selectDeviceTime,
+  selectPlan,
+} from 'history';
 import type {AppContext, RootState} from 'runtime/context';
 import {z} from 'zod';
 

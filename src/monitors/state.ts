@@ -4,7 +4,7 @@ import {
   type StateFromReducersMapObject,
 } from '@reduxjs/toolkit';
 import type {Episode} from 'analysis/episodes';
-import {deviceRemoved} from 'devices/state';
+import {deviceRemoved} from 'devices';
 import type {RootState} from 'runtime/context';
 import {alerts} from './alerts/state';
 import {limits} from './limits/state';

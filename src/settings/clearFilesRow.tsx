@@ -1,6 +1,5 @@
 import {Banner, Confirm, Row, useSnackbar} from 'components';
-import {clearAllFiles, explainFileFailure} from 'files/myFiles';
-import {files} from 'files/state';
+import {clearAllFiles, explainFileFailure, files} from 'files';
 import {useApp, useAppSelector, useTask} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';

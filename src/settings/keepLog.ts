@@ -1,5 +1,5 @@
-import {devices} from 'devices/state';
-import {syncEnded} from 'history/state';
+import {devices} from 'devices';
+import {syncEnded} from 'history';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {SECOND} from 'tools/time';

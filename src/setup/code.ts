@@ -1,4 +1,4 @@
-import {FAMILIES} from 'devices/families';
+import {FAMILIES} from 'devices';
 import {serialSchema} from 'protocol/replies';
 import {fail, ok} from 'tools/result';
 import type {Result} from 'types';

@@ -1,6 +1,4 @@
-import {nameRule} from 'devices/names';
-import {selectSiteMates} from 'devices/sites';
-import {devices} from 'devices/state';
+import {devices, nameRule, selectSiteMates} from 'devices';
 import type {RootState} from 'runtime/context';
 import {HOUR} from 'tools/time';
 

@@ -1,4 +1,4 @@
-import {devices} from 'devices/state';
+import {devices} from 'devices';
 import type {RootState} from 'runtime/context';
 import {isWeak} from './credentials';
 import type {FinishedDevice} from './flow/types';

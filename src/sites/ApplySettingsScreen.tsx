@@ -10,8 +10,7 @@ import {
   Text,
 } from 'components';
 import {InitialsField, SIGNED} from 'components/signature';
-import {selectSiteMates} from 'devices/sites';
-import {devices} from 'devices/state';
+import {devices, selectSiteMates} from 'devices';
 import {useApp, useAppNavigation, useTask, useZodForm} from 'hooks';
 import {useMemo, useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';

@@ -1,5 +1,5 @@
 import {Banner, Button, Card, Page, ProgressBar, Row, Text} from 'components';
-import {devices} from 'devices/state';
+import {devices} from 'devices';
 import {useApp, useTask} from 'hooks';
 import {useEffect, useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';

@@ -13,8 +13,8 @@ import {
   selectCurrentSite,
   selectSerialsAt,
   selectSerialsByName,
-} from 'devices/sites';
-import {sites} from 'devices/state';
+  sites,
+} from 'devices';
 import {useApp, useAppNavigation, useZodForm} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';

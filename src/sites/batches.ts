@@ -1,9 +1,8 @@
 /** Long work on many devices. Each gets its own result, and one that fails stops no other. */
-import {makeBackup} from 'backup/makeBackup';
-import {periodCsv} from 'charts/exportPeriod';
-import {devices} from 'devices/state';
-import {selectPlan} from 'history/selectors';
-import {cancelSync, syncNow} from 'history/sync';
+import {makeBackup} from 'backup';
+import {periodCsv} from 'charts';
+import {devices} from 'devices';
+import {cancelSync, selectPlan, syncNow} from 'history';
 import PQueue from 'p-queue';
 import {explain} from 'protocol/failure';
 import type {AppContext} from 'runtime/context';

@@ -1,6 +1,5 @@
 /** Gives devices the settings of another. Each use case says what that means for its own. */
-import {askToNotify} from 'monitors/alerts/notify';
-import type {CopiedSetting} from 'monitors/useCase';
+import {askToNotify, type CopiedSetting} from 'monitors';
 import type {AppContext, RootState} from 'runtime/context';
 
 export const describeSettings = (

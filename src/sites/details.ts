@@ -1,12 +1,15 @@
-import {nameRule} from 'devices/names';
-import {moveToSite} from 'devices/placing';
 import {
   FIRST_SITE,
+  moveToSite,
+  nameRule,
+  placements,
   selectSerialsAt,
   selectSerialsBySite,
   selectSiteName,
-} from 'devices/sites';
-import {placements, siteOpened, sites, type SiteDetails} from 'devices/state';
+  type SiteDetails,
+  siteOpened,
+  sites,
+} from 'devices';
 import type {AppContext, RootState} from 'runtime/context';
 import {strings} from 'strings';
 import {plain} from 'tools/search';

@@ -1,7 +1,12 @@
-import {loadFonts} from 'coldChain/reports';
-import {signalInWords} from 'devices/health';
-import {selectSiteOf} from 'devices/sites';
-import {devices, placements, selectLastHealth, sites} from 'devices/state';
+import {loadFonts} from 'coldChain';
+import {
+  devices,
+  placements,
+  selectLastHealth,
+  selectSiteOf,
+  signalInWords,
+  sites,
+} from 'devices';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {formatDate} from 'tools/format';

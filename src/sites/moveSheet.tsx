@@ -1,6 +1,5 @@
 import {Row, Sheet, useSnackbar} from 'components';
-import {moveToSite} from 'devices/placing';
-import {selectSiteOf} from 'devices/sites';
+import {moveToSite, selectSiteOf} from 'devices';
 import {useApp} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';

@@ -1,6 +1,5 @@
 import {Banner, Button, Prompt} from 'components';
-import {moveToSite} from 'devices/placing';
-import {selectSiteOf, selectUnsure} from 'devices/sites';
+import {moveToSite, selectSiteOf, selectUnsure} from 'devices';
 import {useApp, useAppSelector} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';

@@ -1,6 +1,5 @@
 import {Prompt, Row} from 'components';
-import {setNote} from 'devices/placing';
-import {placements} from 'devices/state';
+import {placements, setNote} from 'devices';
 import {useApp, useAppSelector} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';

@@ -1,6 +1,5 @@
 import {Badge, Cluster, RadioList, Row, Sheet} from 'components';
-import {selectCurrentSite} from 'devices/sites';
-import {siteOpened} from 'devices/state';
+import {selectCurrentSite, siteOpened} from 'devices';
 import {useApp, useAppNavigation, useAppSelector} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';

@@ -1,8 +1,4 @@
-import {
-  selectSerialsBySite,
-  selectSiteName,
-  selectSitesHere,
-} from 'devices/sites';
+import {selectSerialsBySite, selectSiteName, selectSitesHere} from 'devices';
 import {useThrottledSelector} from 'hooks';
 import type {RootState} from 'runtime/context';
 

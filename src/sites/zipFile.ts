@@ -1,6 +1,6 @@
 import {concatBytes} from '@noble/hashes/utils.js';
 import {Zip, ZipDeflate} from 'fflate';
-import {fold, freeName, safeName} from 'files/names';
+import {fold, freeName, safeName} from 'files';
 import type {Disk} from 'platform/contracts';
 import {runInSlices} from 'tools/steps';
 

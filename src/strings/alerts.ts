@@ -119,6 +119,7 @@ export const alerts = {
     far: (label: string, value: string) =>
       `${label} last read ${value}, so far from a limit that it may never alert.`,
     saveAnyway: 'Save anyway',
+    tankLevels: "The tank's own levels",
     history: 'Earlier limits',
     withdraw: 'Withdraw limits',
     saved: 'Limits saved',

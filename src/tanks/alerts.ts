@@ -1,8 +1,7 @@
 /** The alerts that a tank's report holds. `since` is when the tank was saved or last set up: what was over by then is no news. */
 import {type Evaluation, excessOver, type Spell} from 'analysis/episodes';
 import type {TankReport} from 'analysis/tanks';
-import type {FoundAlert} from 'monitors/alerts/alert';
-import {alertSpells, type AlertUpdate} from 'monitors/alerts/update';
+import {alertSpells, type AlertUpdate, type FoundAlert} from 'monitors';
 import {DAY, HOUR} from 'tools/time';
 import type {Levels} from './state';
 

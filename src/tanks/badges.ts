@@ -1,5 +1,5 @@
 import {displayOf} from 'analysis/display';
-import type {Badge} from 'monitors/useCase';
+import type {Badge} from 'monitors';
 import type {RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {strings} from 'strings';

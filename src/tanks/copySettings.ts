@@ -1,7 +1,7 @@
 import {displayOf} from 'analysis/display';
 import {fullAmountOf} from 'analysis/tanks';
 import deepEqual from 'fast-deep-equal';
-import type {CopiedSetting, UseCase} from 'monitors/useCase';
+import type {CopiedSetting, UseCase} from 'monitors';
 import type {RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {strings} from 'strings';

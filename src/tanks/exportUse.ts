@@ -1,13 +1,13 @@
 import {csvBytes, csvLine} from 'analysis/csvExport';
 import {displayOf} from 'analysis/display';
 import type {AmountUnit, DayUse} from 'analysis/tanks';
-import {devices} from 'devices/state';
-import {saveToMyFiles} from 'files/myFiles';
+import {devices} from 'devices';
+import {saveToMyFiles} from 'files';
 import type {AppContext} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {strings} from 'strings';
 import {isoInZone} from 'tools/zone';
-import {selectDeviceZone} from 'history/selectors';
+import {selectDeviceZone} from 'history';
 import {dayNote} from './wording';
 
 const words = strings.tanks.csv;

@@ -1,5 +1,5 @@
 import type {Filling} from 'analysis/tanks';
-import {selectDeviceTime} from 'history/selectors';
+import {selectDeviceTime} from 'history';
 import type {AppContext} from 'runtime/context';
 import {HOUR, MINUTE, SECOND} from 'tools/time';
 import {fillingChanged} from './state';

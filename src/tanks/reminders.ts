@@ -1,5 +1,5 @@
-import {devices} from 'devices/state';
-import type {Reminder} from 'monitors/useCase';
+import {devices} from 'devices';
+import type {Reminder} from 'monitors';
 import type {RootState} from 'runtime/context';
 import {strings} from 'strings';
 import {HOUR} from 'tools/time';

@@ -1,6 +1,6 @@
 import deepEqual from 'fast-deep-equal';
-import {selectDeviceTime} from 'history/selectors';
-import {askToNotify} from 'monitors/alerts/notify';
+import {selectDeviceTime} from 'history';
+import {askToNotify} from 'monitors';
 import type {AppContext} from 'runtime/context';
 import {selectTankSettings} from './selectors';
 import {type TankSettings, tankSettings} from './state';

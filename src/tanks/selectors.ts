@@ -1,19 +1,21 @@
 /** What the store alone says about a tank. Nothing here reads history. */
 import {geometryOf, type TankOptions} from 'analysis/tanks';
 import {converter} from 'analysis/units';
-import {mainReading, selectFamily} from 'devices/families';
-import {tank} from 'devices/families/tank';
-import {isOldReading} from 'devices/health';
-import {selectSiteMates} from 'devices/sites';
-import {selectReadings} from 'history/readings';
+import {
+  isOldReading,
+  mainReading,
+  selectFamily,
+  selectSiteMates,
+  tank,
+} from 'devices';
 import {
   selectCalibrations,
   selectDeviceTime,
   selectDeviceZone,
   selectPlan,
-} from 'history/selectors';
-import {type AlertKind, describeAlert} from 'monitors/alerts/kinds';
-import {selectOpenAlerts} from 'monitors/alerts/selectors';
+  selectReadings,
+} from 'history';
+import {type AlertKind, describeAlert, selectOpenAlerts} from 'monitors';
 import type {Reading} from 'protocol/replies';
 import type {RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';

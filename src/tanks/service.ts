@@ -13,10 +13,13 @@ import {
   type TankOptions,
   type TankReport,
 } from 'analysis/tanks';
-import {deviceRemoved, statusReceived} from 'devices/state';
-import {readSeries} from 'history/read';
-import {selectDeviceTime, selectSeries} from 'history/selectors';
-import {historyChanged} from 'history/state';
+import {deviceRemoved, statusReceived} from 'devices';
+import {
+  historyChanged,
+  readSeries,
+  selectDeviceTime,
+  selectSeries,
+} from 'history';
 import type {Reading} from 'protocol/replies';
 import type {AppContext} from 'runtime/context';
 import {ok} from 'tools/result';

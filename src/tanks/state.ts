@@ -6,7 +6,7 @@ import {
 import {NO_SETUP, tankSetupSchema} from 'analysis/tanks/setup';
 import type {Filling, Missing} from 'analysis/tanks/types';
 import {GALLONS} from 'analysis/units';
-import {deviceRemoved} from 'devices/state';
+import {deviceRemoved} from 'devices';
 import deepEqual from 'fast-deep-equal';
 import {strings} from 'strings';
 import {defineListTable, defineTable, migration} from 'storage/table';

@@ -1,10 +1,10 @@
 /** Tanks: the low and high levels as rules on the cleaned level, and the detectors of leaks and fast falls. */
 import {excessOver, type Side} from 'analysis/episodes';
 import {type AmountUnit, analyseTank, cleanLevel} from 'analysis/tanks';
-import {devices} from 'devices/state';
-import {selectOpenAlerts} from 'monitors/alerts/selectors';
-import type {Monitor, UseCase} from 'monitors/useCase';
+import {devices} from 'devices';
+import {type Monitor, selectOpenAlerts, type UseCase} from 'monitors';
 import type {RootState} from 'runtime/context';
+import {strings} from 'strings';
 import {runInSlices} from 'tools/steps';
 import {MINUTE} from 'tools/time';
 import {fallAlerts, leakAlerts, levelAlerts} from './alerts';
@@ -68,6 +68,16 @@ export const tanks: UseCase = {
   alertKinds: TANK_ALERTS,
   isOn: selectIsTank,
   monitors,
+  limitsOn: (state, serial, reading) =>
+    selectIsTank(state, serial) &&
+    selectLevelReading(state, serial)?.key === reading
+      ? {
+          icon: 'water-outline',
+          title: strings.alerts.form.tankLevels,
+          detail: tankSettingsCopy.describe(state, serial).slice(-1)[0],
+          screen: 'TankSetup',
+        }
+      : undefined,
 
   async evaluate({app, serial, evaluate}) {
     const state = app.getState();

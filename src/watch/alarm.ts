@@ -1,8 +1,7 @@
 /** While watch is kept, an alarm sounds until a person silences it. */
 import {isAnyOf} from '@reduxjs/toolkit';
-import {wifiChanged} from 'devices/network';
-import {devices} from 'devices/state';
-import {alertNotified} from 'monitors/alerts/notify';
+import {devices, wifiChanged} from 'devices';
+import {alertNotified} from 'monitors';
 import PQueue from 'p-queue';
 import {type AppContext, every, type RootState} from 'runtime/context';
 import {strings} from 'strings';

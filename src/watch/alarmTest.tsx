@@ -1,6 +1,6 @@
 import {Banner, Card, Row} from 'components';
 import {useApp, useJob, useTask} from 'hooks';
-import {askToNotify} from 'monitors/alerts/notify';
+import {askToNotify} from 'monitors';
 import type {SettingsPage} from 'platform/contracts';
 import {useCallback, useEffect} from 'react';
 import {strings} from 'strings';

@@ -1,9 +1,7 @@
 /** Keeps watch: in Android's background service, or on the watch screen. */
 import {isAnyOf} from '@reduxjs/toolkit';
-import {networkChanged, wifiChanged} from 'devices/network';
-import {presenceChanged} from 'devices/state';
-import {askToNotify} from 'monitors/alerts/notify';
-import {evaluationEnded} from 'monitors/state';
+import {networkChanged, presenceChanged, wifiChanged} from 'devices';
+import {askToNotify, evaluationEnded} from 'monitors';
 import PQueue from 'p-queue';
 import {type AppContext, every} from 'runtime/context';
 import {strings} from 'strings';

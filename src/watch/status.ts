@@ -1,9 +1,7 @@
 /** The whole site at a glance. */
-import {isOldReading} from 'devices/health';
-import {selectIsAway} from 'devices/sites';
-import {devices} from 'devices/state';
-import {selectDeviceTime, selectSeries} from 'history/selectors';
-import {selectEvaluationState} from 'monitors/state';
+import {devices, isOldReading, selectIsAway} from 'devices';
+import {selectDeviceTime, selectSeries} from 'history';
+import {selectEvaluationState} from 'monitors';
 import type {AppContext, RootState} from 'runtime/context';
 import {strings} from 'strings';
 

@@ -1,24 +1,23 @@
 import {Button, Card, EmptyState, Page, Row} from 'components';
-import {LostRowsNotice} from 'backup/lostRowsNotice';
+import {LostRowsNotice} from 'backup/ui';
 import {useAppSelector} from 'hooks';
-import {AlertBanners} from 'monitors/alerts/alertBanners';
-import {PLAIN_KINDS} from 'monitors/alerts/selectors';
-import {WatchOffer} from 'watch/watchOffer';
-import {familyOf} from 'devices/families';
-import {FirmwareRow} from 'firmware/firmwareRow';
-import {HistoryPanel} from 'history/historyPanel';
+import {AlertBanners} from 'monitors/ui';
+import {PLAIN_KINDS} from 'monitors';
+import {WatchOffer} from 'watch/ui';
+import {devices, familyOf} from 'devices';
+import {FirmwareRow} from 'firmware/ui';
+import {HistoryPanel} from 'history/ui';
 import {panelsOf} from './panels';
 import type {ScreenProps} from 'runtime/routes';
 import {useLayoutEffect} from 'react';
-import {NoteRow} from 'sites/noteRow';
+import {NoteRow} from 'sites/ui';
 import {strings} from 'strings';
 import {FactsCard} from './factsCard';
 import {ReadingCards} from './readingCards';
 import {RemoveCard} from './removeCard';
-import {RenameButton} from 'devices/renameButton';
+import {RenameButton} from 'devices/ui';
 import {StateCard} from './stateCard';
 import {useSteadyPolling} from './useSteadyPolling';
-import {devices} from 'devices/state';
 
 const words = strings.devices.detail;
 

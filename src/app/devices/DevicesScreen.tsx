@@ -7,9 +7,9 @@ import {
   Page,
   PAGE_PADDING,
 } from 'components';
-import {selectCurrentSite} from 'devices/sites';
+import {selectCurrentSite} from 'devices';
 import {useApp, useAppNavigation, useAppSelector} from 'hooks';
-import {AlertsButton} from 'monitors/alerts/alertsButton';
+import {AlertsButton} from 'monitors/ui';
 import {
   useCallback,
   useEffect,
@@ -17,7 +17,7 @@ import {
   useMemo,
   useState,
 } from 'react';
-import {SitePicker} from 'sites/sitePicker';
+import {SitePicker} from 'sites/ui';
 import {strings} from 'strings';
 import {DeviceRow} from './deviceRow';
 import {ListHead, type Narrowing} from './listHead';

@@ -7,7 +7,7 @@ import {
   Text,
   ThemeProvider,
 } from 'components';
-import {presenceInWords} from 'devices/health';
+import {presenceInWords} from 'devices';
 import {
   useApp,
   useAppSelector,
@@ -20,9 +20,8 @@ import type {ScreenProps} from 'runtime/routes';
 import {strings} from 'strings';
 import {DARK, SPACE} from 'theme';
 import {SECOND} from 'tools/time';
-import {AlarmBanner} from 'watch/alarmBanner';
-import {selectWatch} from 'watch/state';
-import {selectMonitored, selectStatusText} from 'watch/status';
+import {AlarmBanner} from 'watch/ui';
+import {selectMonitored, selectStatusText, selectWatch} from 'watch';
 import {Header} from '../navigation/header';
 import {selectListEntries, selectRow} from './list';
 

@@ -4,9 +4,7 @@ import {strings} from 'strings';
 import {addressText} from 'tools/address';
 import {formatDate} from 'tools/format';
 import {localZone} from 'tools/zone';
-import {familyOf} from 'devices/families';
-import {addressOf} from 'devices/reach';
-import type {Device} from 'devices/state';
+import {addressOf, type Device, familyOf} from 'devices';
 
 const {about, facts, unknown} = strings.devices.detail;
 

@@ -1,19 +1,23 @@
 import {displayOf} from 'analysis/display';
-import type {Badge} from 'monitors/useCase';
-import {selectReadings} from 'history/readings';
-import {selectDeviceTime} from 'history/selectors';
+import type {Badge} from 'monitors';
+import {selectDeviceTime, selectReadings} from 'history';
 import {selectSettings} from 'storage/preferences';
 import type {AppContext, RootState} from 'runtime/context';
 import {strings} from 'strings';
 import {formatDuration} from 'tools/format';
 import {plain} from 'tools/search';
 import type {Tone} from 'types';
-import {familyOf, mainReading} from 'devices/families';
-import {isOldReading} from 'devices/health';
-import {sortKey} from 'devices/names';
-import {readingText} from 'devices/readingWords';
-import {selectIsAway, selectSiteOf} from 'devices/sites';
-import {devices, type Device} from 'devices/state';
+import {
+  type Device,
+  devices,
+  familyOf,
+  isOldReading,
+  mainReading,
+  readingText,
+  selectIsAway,
+  selectSiteOf,
+  sortKey,
+} from 'devices';
 
 /** Why a device comes where it does in the list, most pressing first. */
 const CONCERNS = ['now', 'alarm', 'offline', 'warning', 'none'] as const;

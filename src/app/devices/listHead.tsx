@@ -7,15 +7,15 @@ import {
   Text,
   type Choice,
 } from 'components';
-import {TodayCard} from 'coldChain/todayCard';
+import {TodayCard} from 'coldChain/ui';
 import {useAppSelector} from 'hooks';
 import type {ReactNode} from 'react';
-import {NewSiteOffer} from 'sites/newSiteOffer';
+import {NewSiteOffer} from 'sites/ui';
 import {ScrollView, StyleSheet} from 'react-native';
-import {WatchLine} from 'watch/watchLine';
+import {WatchLine} from 'watch/ui';
 import {strings} from 'strings';
 import {SPACE} from 'theme';
-import {FAMILIES} from 'devices/families';
+import {FAMILIES} from 'devices';
 import {narrow, type Filter, type ListEntry} from './list';
 
 /** Up to this many devices fit on a screen or two, and need no search. */

@@ -1,7 +1,7 @@
-import {ColdChainPanel} from 'coldChain/coldChainPanel';
-import type {Family} from 'devices/families/family';
+import {ColdChainPanel} from 'coldChain/ui';
+import type {Family} from 'devices';
 import type {ComponentType} from 'react';
-import {TankPanel} from 'tanks/panel/tankPanel';
+import {TankPanel} from 'tanks/ui';
 
 type Panel = ComponentType<{serial: string}>;
 

@@ -1,12 +1,12 @@
 import {Text} from 'components';
 import {useAppNavigation, useAppSelector, useNow} from 'hooks';
-import {selectReadings} from 'history/readings';
+import {selectReadings} from 'history';
 import {strings} from 'strings';
-import {selectDrawnReading} from 'tanks/selectors';
+import {selectDrawnReading} from 'tanks';
 import {SECOND} from 'tools/time';
 import deepEqual from 'fast-deep-equal';
-import {ReadingCard, ReadingGrid} from 'devices/readingCard';
-import {selectVerdict} from 'monitors/readingState';
+import {ReadingCard, ReadingGrid} from 'devices/ui';
+import {selectVerdict} from 'monitors';
 
 /** A card for every reading that the device last reported, except a tank's level while it is drawn. */
 export function ReadingCards({serial}: {serial: string}) {

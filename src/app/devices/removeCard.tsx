@@ -4,8 +4,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {strings} from 'strings';
 import {CARD} from 'theme';
-import {removeDevice} from 'devices/saved';
-import type {Device} from 'devices/state';
+import {type Device, removeDevice} from 'devices';
 
 const words = strings.devices.remove;
 

@@ -1,9 +1,9 @@
 import {Button, Cluster, IconButton, Line, Text} from 'components';
-import {devices} from 'devices/state';
+import {devices} from 'devices';
 import {useApp, useAppNavigation} from 'hooks';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {MoveSheet} from 'sites/moveSheet';
+import {MoveSheet} from 'sites/ui';
 import {strings} from 'strings';
 import {RemoveSheet} from './removeCard';
 

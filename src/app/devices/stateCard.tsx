@@ -1,5 +1,5 @@
 import {Banner, Button, Card, Cluster, Line, Stack, Text} from 'components';
-import {WhySheet} from 'discovery/whySheet';
+import {WhySheet} from 'discovery/ui';
 import {useAppSelector, useNow} from 'hooks';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
@@ -8,18 +8,19 @@ import {SPACE} from 'theme';
 import {formatClock, formatDuration} from 'tools/format';
 import {SECOND} from 'tools/time';
 import {localZone} from 'tools/zone';
-import {FamilyMark} from 'devices/familyMark';
+import {FamilyMark, SignalInWords, Vital} from 'devices/ui';
 import {
+  type Device,
   isOldReading,
   lastSeenInWords,
+  type LiveStatus,
   powerInWords,
   presenceInWords,
+  selectIsAway,
+  selectLastSeenAt,
   timeAgo,
-} from 'devices/health';
-import {selectDeviceTime} from 'history/selectors';
-import {SignalInWords, Vital} from 'devices/signal';
-import {selectIsAway} from 'devices/sites';
-import {selectLastSeenAt, type Device, type LiveStatus} from 'devices/state';
+} from 'devices';
+import {selectDeviceTime} from 'history';
 
 const {detail: words, reading} = strings.devices;
 

@@ -8,8 +8,8 @@ import {
   createStackNavigator,
   type StackHeaderProps,
 } from '@react-navigation/stack';
-import {devices} from 'devices/state';
-import {importAndShow} from 'files/showImport';
+import {devices} from 'devices';
+import {importAndShow} from 'files';
 import {useApp} from 'hooks';
 import {useEffect, useMemo, useState, type ComponentType} from 'react';
 import {strings} from 'strings';
@@ -18,8 +18,8 @@ import {guarded} from './guarded';
 import {Header} from './header';
 import type {Routes} from 'runtime/routes';
 import {screens} from './screens';
-import {RestoreBanner} from 'backup/restoreBanner';
-import {AlarmBanner} from 'watch/alarmBanner';
+import {RestoreBanner} from 'backup/ui';
+import {AlarmBanner} from 'watch/ui';
 import {StorageBanner} from './storageBanner';
 import {Tabs} from './Tabs';
 

@@ -1,17 +1,17 @@
-import {settingsScreens} from 'settings/screens';
+import {settingsScreens} from 'settings/ui';
 import {devicesScreens} from '../devices/screens';
-import {discoveryScreens} from 'discovery/screens';
-import {setupScreens} from 'setup/screens';
-import {sitesScreens} from 'sites/screens';
-import {filesScreens} from 'files/screens';
-import {firmwareScreens} from 'firmware/screens';
-import {backupScreens} from 'backup/screens';
-import {historyScreens} from 'history/screens';
-import {chartScreens} from 'charts/screens';
-import {alertsScreens} from 'monitors/screens';
-import {coldChainScreens} from 'coldChain/screens';
-import {watchScreens} from 'watch/screens';
-import {tanksScreens} from 'tanks/screens';
+import {discoveryScreens} from 'discovery/ui';
+import {setupScreens} from 'setup/ui';
+import {sitesScreens} from 'sites/ui';
+import {filesScreens} from 'files/ui';
+import {firmwareScreens} from 'firmware/ui';
+import {backupScreens} from 'backup/ui';
+import {historyScreens} from 'history/ui';
+import {chartScreens} from 'charts/ui';
+import {alertsScreens} from 'monitors/ui';
+import {coldChainScreens} from 'coldChain/ui';
+import {watchScreens} from 'watch/ui';
+import {tanksScreens} from 'tanks/ui';
 
 export const screens = {
   ...settingsScreens,

@@ -8,8 +8,8 @@ import {
   surroundings,
 } from 'analysis/coldChain';
 import {Banner, Card, Stack, Text} from 'components';
-import {devices} from 'devices/state';
-import {selectNow} from 'monitors/evaluateSource';
+import {devices} from 'devices';
+import {selectNow} from 'monitors';
 import {useApp, useAppSelector} from 'hooks';
 import {useMemo} from 'react';
 import {strings} from 'strings';

@@ -8,7 +8,7 @@ import {
   Stack,
   Text,
 } from 'components';
-import {selectSync} from 'history/selectors';
+import {selectSync} from 'history';
 import {useAppSelector} from 'hooks';
 import {explain} from 'protocol/failure';
 import {strings} from 'strings';

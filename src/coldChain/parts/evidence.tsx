@@ -14,7 +14,7 @@ import {
 } from 'analysis/coldChain';
 import {Badge, Card, Row} from 'components';
 import {useAppNavigation, useJob} from 'hooks';
-import type {useChartPeriod} from 'charts';
+import type {useChartPeriod} from 'charts/ui';
 import {useCallback, useMemo} from 'react';
 import {strings} from 'strings';
 import {formatDateTime} from 'tools/format';

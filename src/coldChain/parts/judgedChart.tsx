@@ -8,7 +8,7 @@ import {
   type ProbeRecord,
 } from 'analysis/coldChain';
 import {Fact, Stack} from 'components';
-import {Chart, type ChartMarks} from 'charts';
+import {Chart, type ChartMarks} from 'charts/ui';
 import {useMemo, type ComponentProps} from 'react';
 import {strings} from 'strings';
 import {formatDuration} from 'tools/format';

@@ -1,7 +1,7 @@
 import {Banner, Button, ProgressBar} from 'components';
 import {useAppNavigation, useAppSelector} from 'hooks';
-import {selectSummary, selectSync} from 'history/selectors';
-import {SyncNotice, UnreadNotice} from 'history/syncNotice';
+import {selectSummary, selectSync} from 'history';
+import {SyncNotice, UnreadNotice} from 'history/ui';
 import {strings} from 'strings';
 import {type Probe, selectHasLog} from '../selectors';
 

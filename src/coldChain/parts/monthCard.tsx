@@ -6,7 +6,8 @@ import {
   type ProbeRecord,
 } from 'analysis/coldChain';
 import {Card, Cluster, Icon, Line, Text, TONE_ICON} from 'components';
-import {MonthGrid, monthOf} from 'charts';
+import {monthOf} from 'charts';
+import {MonthGrid} from 'charts/ui';
 import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {strings} from 'strings';

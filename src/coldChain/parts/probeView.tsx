@@ -1,5 +1,5 @@
 import {awaitingAdvice, describeRange, findVerdict} from 'analysis/coldChain';
-import {PeriodChips, useChartPeriod} from 'charts';
+import {PeriodChips, useChartPeriod} from 'charts/ui';
 import {Banner, Button, SectionTitle, Waiting} from 'components';
 import {useApp, useAppNavigation, useAppSelector} from 'hooks';
 import {strings} from 'strings';

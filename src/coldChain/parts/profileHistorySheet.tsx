@@ -1,6 +1,6 @@
 import {useApp} from 'hooks';
-import {SettingHistorySheet} from 'monitors/settingHistorySheet';
-import {selectSeriesKey} from 'monitors/settings';
+import {SettingHistorySheet} from 'monitors/ui';
+import {selectSeriesKey} from 'monitors';
 import {strings} from 'strings';
 import {nameOfProbe, selectLastInitials} from '../selectors';
 import {profiles, type ProfileSetting} from '../state';

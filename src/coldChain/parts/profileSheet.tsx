@@ -8,7 +8,7 @@ import {displayOf} from 'analysis/display';
 import {Banner, Button, Sheet, Text} from 'components';
 import {InitialsField, SIGNED} from 'components/signature';
 import deepEqual from 'fast-deep-equal';
-import {isFileSource} from 'history/record';
+import {isFileSource} from 'history';
 import {useApp, useAppSelector, useJob, useZodForm} from 'hooks';
 import {useCallback, useState} from 'react';
 import {strings} from 'strings';

@@ -1,5 +1,5 @@
 import {Button, Chips, Row, Sheet, Stack, Text} from 'components';
-import {selectCurrentSite, selectSiteOf} from 'devices/sites';
+import {selectCurrentSite, selectSiteOf} from 'devices';
 import {useApp, useAppSelector, useZodForm} from 'hooks';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';

@@ -2,10 +2,10 @@ import {Banner, Button, ProgressBar} from 'components';
 import {
   explainFileFailure,
   type FileFailure,
+  type LocalFile,
   openInViewer,
   shareFile,
-} from 'files/myFiles';
-import type {LocalFile} from 'files/state';
+} from 'files';
 import {useApp, useTask} from 'hooks';
 import {strings} from 'strings';
 import type {JobOptions} from 'tools/steps';

@@ -2,7 +2,7 @@ import {adviseOn, VERDICT_TONES} from 'analysis/coldChain';
 import {gatherReport} from 'analysis/reports/facts';
 import {Banner} from 'components';
 import {useApp, useAppSelector, useJob} from 'hooks';
-import {selectEvaluationState} from 'monitors/state';
+import {selectEvaluationState} from 'monitors';
 import {useCallback} from 'react';
 import {strings} from 'strings';
 import {runInSlices} from 'tools/steps';

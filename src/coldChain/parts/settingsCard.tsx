@@ -1,6 +1,6 @@
 import {Card, Row, SectionTitle} from 'components';
 import {useAppSelector} from 'hooks';
-import {NotificationsBanner} from 'monitors/notificationsBanner';
+import {NotificationsBanner} from 'monitors/ui';
 import {useState} from 'react';
 import {strings} from 'strings';
 import {selectSchedule} from '../reminders';

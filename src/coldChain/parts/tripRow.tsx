@@ -1,7 +1,6 @@
 import {Button, FormField, Row, Sheet, Text} from 'components';
 import deepEqual from 'fast-deep-equal';
-import {choose} from 'history/choices';
-import type {Choices} from 'history/state';
+import {type Choices, choose} from 'history';
 import {useApp, useZodForm} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';

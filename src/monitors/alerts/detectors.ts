@@ -3,11 +3,11 @@ import {
   devices,
   lastHealth,
   type LiveStatus,
+  selectIsHere,
   selectLastSeenAt,
   statusReceived,
-} from 'devices/state';
-import {wifiChanged} from 'devices/network';
-import {selectIsHere} from 'devices/sites';
+  wifiChanged,
+} from 'devices';
 import {strings} from 'strings';
 import {type AppContext, every} from 'runtime/context';
 import {MINUTE} from 'tools/time';

@@ -1,8 +1,8 @@
 import {createAction} from '@reduxjs/toolkit';
 import type {Tone} from 'types';
 import {isMisdated} from 'analysis/coldChain';
-import {devices} from 'devices/state';
-import {selectDeviceZone} from 'history/selectors';
+import {devices} from 'devices';
+import {selectDeviceZone} from 'history';
 import type {AppContext, RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {strings} from 'strings';

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {devices} from 'devices/state';
+import {devices} from 'devices';
 import type {RootState} from 'runtime/context';
 import {type Alert, isOpen} from './alert';
 import type {AlertKind} from './kinds';

@@ -1,8 +1,8 @@
 /** Keeps the alert list in step with the episodes, and notifies of each once. */
 import {type Evaluation, type Spell, spellsOf} from 'analysis/episodes';
-import {devices} from 'devices/state';
+import {devices} from 'devices';
 import deepEqual from 'fast-deep-equal';
-import {saveLivePoints} from 'history/record';
+import {saveLivePoints} from 'history';
 import type {AppContext, RootState} from 'runtime/context';
 import {selectSeriesKey} from '../settings';
 import {

@@ -12,8 +12,8 @@ import {
   useSnackbar,
 } from 'components';
 import deepEqual from 'fast-deep-equal';
-import {selectSeries, type SeriesInfo} from 'history/selectors';
-import {useSeries} from 'history/useSeries';
+import {selectSeries, type SeriesInfo} from 'history';
+import {useSeries} from 'history/ui';
 import {useApp, useAppSelector, useZodForm} from 'hooks';
 import {useEffect, useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';

@@ -8,8 +8,7 @@ import {
 } from 'analysis/episodes';
 import {displayOf} from 'analysis/display';
 import {converter} from 'analysis/units';
-import {selectReadings} from 'history/readings';
-import {selectPlan, selectSeries} from 'history/selectors';
+import {selectPlan, selectReadings, selectSeries} from 'history';
 import type {AppContext, RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {strings} from 'strings';

@@ -1,5 +1,5 @@
-import {isSameAddress, isUnreadable, type Answer} from 'devices/reach';
-import {createProbe} from 'discovery/probe';
+import {type Answer, isSameAddress, isUnreadable} from 'devices';
+import {createProbe} from 'discovery';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {whenAborted, withTimeout} from 'tools/abort';

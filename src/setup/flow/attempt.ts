@@ -1,6 +1,4 @@
-import type {Answer} from 'devices/reach';
-import {saveDevice} from 'devices/saved';
-import {devices} from 'devices/state';
+import {type Answer, devices, saveDevice} from 'devices';
 import type {DeviceInfo} from 'protocol/replies';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';

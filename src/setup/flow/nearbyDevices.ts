@@ -1,5 +1,4 @@
-import {addressOf, type Answer} from 'devices/reach';
-import {devices} from 'devices/state';
+import {addressOf, type Answer, devices} from 'devices';
 import type {AppContext} from 'runtime/context';
 import {withTimeout} from 'tools/abort';
 import {addressText} from 'tools/address';

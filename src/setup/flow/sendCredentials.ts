@@ -1,5 +1,4 @@
-import {addressOf} from 'devices/reach';
-import {devices} from 'devices/state';
+import {addressOf, devices} from 'devices';
 import {explain} from 'protocol/failure';
 import type {AppContext, RootState} from 'runtime/context';
 import {strings} from 'strings';

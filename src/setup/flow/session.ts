@@ -1,5 +1,4 @@
-import {saveDevice} from 'devices/saved';
-import {devices} from 'devices/state';
+import {devices, saveDevice} from 'devices';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import type {Unsubscribe} from 'types';

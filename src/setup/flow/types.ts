@@ -1,4 +1,4 @@
-import type {Answer} from 'devices/reach';
+import type {Answer} from 'devices';
 import type PQueue from 'p-queue';
 import type {DeviceStatus, SeenNetwork} from 'protocol/replies';
 import type {Address} from 'types';

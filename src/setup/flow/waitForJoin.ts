@@ -1,5 +1,5 @@
-import {isSameAddress} from 'devices/reach';
-import {findOnNetwork, type FoundDevice} from 'discovery/findOnNetwork';
+import {isSameAddress} from 'devices';
+import {findOnNetwork, type FoundDevice} from 'discovery';
 import {strings} from 'strings';
 import {withTimeout} from 'tools/abort';
 import {pause, throwIfCancelled} from 'tools/steps';

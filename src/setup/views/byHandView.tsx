@@ -1,5 +1,5 @@
 import {Banner, Card, Page, Stack, Text} from 'components';
-import {SettingsButton} from 'discovery/notices';
+import {SettingsButton} from 'discovery/ui';
 import {useApp} from 'hooks';
 import {strings} from 'strings';
 import {explainError} from '../error';

@@ -1,7 +1,6 @@
 import {Button, Card, EmptyState, Page, type IconName} from 'components';
-import type {Answer} from 'devices/reach';
-import {devices} from 'devices/state';
-import {SettingsButton} from 'discovery/notices';
+import {type Answer, devices} from 'devices';
+import {SettingsButton} from 'discovery/ui';
 import {useAppSelector} from 'hooks';
 import type {SettingsPage} from 'platform/contracts';
 import {strings} from 'strings';

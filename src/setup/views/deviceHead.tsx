@@ -1,8 +1,6 @@
 import {Line, Stack, Text} from 'components';
-import {DeviceName} from 'devices/deviceName';
-import {familyOf} from 'devices/families';
-import {FamilyMark} from 'devices/familyMark';
-import {devices} from 'devices/state';
+import {DeviceName, FamilyMark} from 'devices/ui';
+import {devices, familyOf} from 'devices';
 import {useAppSelector} from 'hooks';
 import type {ReactNode} from 'react';
 import type {Label} from '../code';

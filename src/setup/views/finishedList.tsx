@@ -1,5 +1,5 @@
 import {Card, Row, SectionTitle, Sheet, TONE_ICON} from 'components';
-import {devices} from 'devices/state';
+import {devices} from 'devices';
 import {useAppSelector} from 'hooks';
 import {useState} from 'react';
 import {View} from 'react-native';

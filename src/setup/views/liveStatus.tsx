@@ -1,13 +1,10 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {Banner, Card, Line, Text, Waiting} from 'components';
-import {mainReading} from 'devices/families';
-import {signalInWords} from 'devices/health';
-import {isUnreadable} from 'devices/reach';
-import {ReadingCard, ReadingGrid} from 'devices/readingCard';
-import {selectVerdict} from 'monitors/readingState';
-import {SignalBars} from 'devices/signal';
+import {isUnreadable, mainReading, signalInWords} from 'devices';
+import {ReadingCard, ReadingGrid, SignalBars} from 'devices/ui';
+import {selectVerdict} from 'monitors';
 import {useApp, useAppSelector, useNow} from 'hooks';
-import {selectReadings} from 'history/readings';
+import {selectReadings} from 'history';
 import {useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';

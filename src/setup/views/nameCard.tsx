@@ -1,16 +1,10 @@
 import {Button, Card, Text} from 'components';
-import {RenameButton} from 'devices/renameButton';
-import {renameDevice} from 'devices/saved';
-import {devices} from 'devices/state';
+import {RenameButton} from 'devices/ui';
+import {devices, renameDevice} from 'devices';
 import deepEqual from 'fast-deep-equal';
 import {useApp, useAppSelector} from 'hooks';
 import type {AppContext, RootState} from 'runtime/context';
-import {
-  applyCopy,
-  changesAnything,
-  initialsOf,
-  planCopy,
-} from 'sites/copySettings';
+import {applyCopy, changesAnything, initialsOf, planCopy} from 'sites';
 import {strings} from 'strings';
 import {selectEarlierDevices, selectNextName} from '../nextName';
 import {DeviceHead} from './deviceHead';

@@ -8,8 +8,8 @@ import {
   SectionTitle,
   Stack,
 } from 'components';
-import {signalInWords} from 'devices/health';
-import {SignalBars} from 'devices/signal';
+import {signalInWords} from 'devices';
+import {SignalBars} from 'devices/ui';
 import {StyleSheet, View} from 'react-native';
 import {strings} from 'strings';
 import {SPACE} from 'theme';

@@ -9,7 +9,7 @@ import {
   Text,
   TONE_ICON,
 } from 'components';
-import {devices} from 'devices/state';
+import {devices} from 'devices';
 import {useAppSelector} from 'hooks';
 import {StyleSheet} from 'react-native';
 import {strings} from 'strings';

@@ -1,6 +1,6 @@
 import {Banner, Button, Page} from 'components';
-import {devices} from 'devices/state';
-import {SettingsButton} from 'discovery/notices';
+import {devices} from 'devices';
+import {SettingsButton} from 'discovery/ui';
 import {useAppSelector} from 'hooks';
 import {strings} from 'strings';
 import {explainError} from '../error';

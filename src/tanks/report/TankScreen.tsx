@@ -28,21 +28,16 @@ import {daysOf, startOfDay} from 'tools/zone';
 import type {Zone} from 'types';
 import {
   Chart,
+  type ChartMarks,
+  type ChartPeriod,
   ExportRow,
   PeriodChips,
   useChartPeriod,
   useLoadedPeriod,
-  type ChartMarks,
-} from 'charts';
-import {exportPeriod} from 'charts/exportPeriod';
-import {overlaps} from 'charts/plotGeometry';
-import type {ChartPeriod} from 'charts/useChartPeriod';
-import {
-  selectDeviceZone,
-  selectSeries,
-  type SeriesInfo,
-} from 'history/selectors';
-import {useSeries} from 'history/useSeries';
+} from 'charts/ui';
+import {exportPeriod, overlaps} from 'charts';
+import {selectDeviceZone, selectSeries, type SeriesInfo} from 'history';
+import {useSeries} from 'history/ui';
 import {exportDailyUse} from '../exportUse';
 import {SIDES} from 'analysis/episodes';
 import {amountAtLevel} from '../levels';

@@ -1,8 +1,8 @@
 import {displayOf} from 'analysis/display';
 import type {AmountUnit, Refill} from 'analysis/tanks';
-import {devices} from 'devices/state';
-import {saveToMyFiles, shareFile} from 'files/myFiles';
-import {selectDeviceZone} from 'history/selectors';
+import {devices} from 'devices';
+import {saveToMyFiles, shareFile} from 'files';
+import {selectDeviceZone} from 'history';
 import type {AppContext, RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {strings} from 'strings';

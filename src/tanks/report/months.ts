@@ -4,9 +4,8 @@ import {
   type Figure,
   type TankReport,
 } from 'analysis/tanks';
-import {devices} from 'devices/state';
-import {readSeries} from 'history/read';
-import {selectDeviceZone} from 'history/selectors';
+import {devices} from 'devices';
+import {readSeries, selectDeviceZone} from 'history';
 import type {AppContext} from 'runtime/context';
 import {fail, ok} from 'tools/result';
 import {type JobOptions, runInSlices} from 'tools/steps';

@@ -12,7 +12,7 @@ import {
   useSnackbar,
 } from 'components';
 import deepEqual from 'fast-deep-equal';
-import {explainFileFailure} from 'files/myFiles';
+import {explainFileFailure} from 'files';
 import {useApp, useAppSelector, useDisplay, useTask, useZodForm} from 'hooks';
 import {useWatch} from 'react-hook-form';
 import {strings} from 'strings';

@@ -11,7 +11,7 @@ import {
   useSnackbar,
 } from 'components';
 import {useApp, useAppSelector, useDisplay, useTask} from 'hooks';
-import {NotificationsBanner} from 'monitors/notificationsBanner';
+import {NotificationsBanner} from 'monitors/ui';
 import {Keyboard} from 'react-native';
 import type {ScreenProps} from 'runtime/routes';
 import {strings} from 'strings';

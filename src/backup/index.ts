@@ -1,0 +1,3 @@
+export {makeBackup} from './makeBackup';
+export {createBackupService} from './service';
+export {reducers} from './state';

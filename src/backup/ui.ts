@@ -1,0 +1,3 @@
+export {LostRowsNotice} from './lostRowsNotice';
+export {RestoreBanner} from './restoreBanner';
+export {backupScreens} from './screens';

@@ -1,0 +1,12 @@
+export {Chart} from './chart';
+export {DatesSheet} from './datesSheet';
+export {LogGate, LogSettingsRow, type LogFiles, type OpenLog} from './logGate';
+export {MonthGrid} from './monthGrid';
+export {PeriodChips} from './periodChips';
+export type {ChartLine, ChartMarks} from './types';
+export {useChartPeriod, useLoadedPeriod} from './useChartPeriod';
+export {ExportRow} from './exportRow';
+export {chartScreens} from './screens';
+export {useChartGestures} from './useChartGestures';
+export type {ChartPeriod} from './useChartPeriod';
+export {AXIS_WIDTH, ValueLabels} from './valueLabels';

@@ -1,0 +1,3 @@
+export {ColdChainPanel} from './coldChainPanel';
+export {coldChainScreens} from './screens';
+export {TodayCard} from './todayCard';

@@ -1,0 +1,3 @@
+export {SettingsButton} from './notices';
+export {discoveryScreens} from './screens';
+export {WhySheet} from './whySheet';

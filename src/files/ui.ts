@@ -1,0 +1,3 @@
+export {MyFilesScreen} from './MyFilesScreen';
+export {JoinRow} from './joinRow';
+export {filesScreens} from './screens';

@@ -1,0 +1,2 @@
+export {createFirmwareService} from './service';
+export {reducers, tables} from './state';

@@ -1,0 +1,2 @@
+export {FirmwareRow} from './firmwareRow';
+export {firmwareScreens} from './screens';

@@ -1,0 +1,49 @@
+export {choose} from './choices';
+export {safeName} from './folders';
+export {offsetText} from './offsetText';
+export {logKey, type PlannedColumn} from './plan';
+export {
+  mergePrimaryFile,
+  primaryAboutSchema,
+  withPrimaryFiles,
+} from './primaryFiles';
+export {readSeries} from './read';
+export {selectReadingAt, selectReadings} from './readings';
+export {
+  deleteSource,
+  openFileSource,
+  recordVersion,
+  saveLivePoints,
+} from './record';
+export {
+  selectCalibrations,
+  selectChoices,
+  selectDeviceTime,
+  selectDeviceZone,
+  selectDrift,
+  selectPlan,
+  selectRecordDoubts,
+  selectSeries,
+  selectSeriesList,
+  selectSummary,
+  selectSync,
+  selectUnread,
+  selectWithdrawnCalibrations,
+  type SeriesInfo,
+} from './selectors';
+export {createHistoryService} from './service';
+export {listSources, mayBeLog, takeDownloadedFile} from './sources';
+export {
+  type Choices,
+  fileSourceId,
+  historyChanged,
+  historyChoices,
+  historySummaries,
+  isFileSource,
+  reducers,
+  sharesFile,
+  syncChanged,
+  syncEnded,
+  tables,
+} from './state';
+export {cancelSync, syncNow} from './sync';

@@ -1,0 +1,5 @@
+export {CalibrationSheet} from './calibrationSheet';
+export {HistoryPanel} from './historyPanel';
+export {historyScreens} from './screens';
+export {SyncNotice, UnreadNotice} from './syncNotice';
+export {useSeries} from './useSeries';

@@ -1,0 +1,2 @@
+export {keepLog} from './keepLog';
+export {reducers, tables} from './state';

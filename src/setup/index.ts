@@ -1,0 +1,1 @@
+export {createSetupService} from './service';

@@ -1,0 +1,1 @@
+export {setupScreens} from './screens';

@@ -1,0 +1,1 @@
+export {applyCopy, changesAnything, initialsOf, planCopy} from './copySettings';

@@ -1,0 +1,4 @@
+export {selectDrawnReading} from './selectors';
+export {createTanksService} from './service';
+export {reducers, tables} from './state';
+export {tanks} from './useCase';

@@ -1,0 +1,2 @@
+export {TankPanel} from './panel/tankPanel';
+export {tanksScreens} from './screens';

@@ -1,0 +1,4 @@
+export {AlarmBanner} from './alarmBanner';
+export {watchScreens} from './screens';
+export {WatchLine} from './watchLine';
+export {WatchOffer} from './watchOffer';

@@ -59,6 +59,15 @@ const LAYERS = [
   'types.ts',
   'assets',
 ];
+/** Each of these is imported only through its index.ts and ui.ts. */
+const CAPABILITIES = LAYERS.slice(
+  LAYERS.indexOf('watch'),
+  LAYERS.indexOf('components'),
+);
+const onlyPublic = [
+  CAPABILITIES.flatMap(name => [`/${name}/*`, `!/${name}/ui`]),
+  "Import from the capability's index.ts or ui.ts.",
+];
 const layers = LAYERS.map((part, index) => ({
   target: `./src/${part}`,
   from: './src',
@@ -117,7 +126,7 @@ module.exports = {
     {
       files: ['src/**'],
       excludedFiles: [...TESTS, 'src/platform/**'],
-      rules: {'no-console': 'error', ...forbid(onlyPlatform)},
+      rules: {'no-console': 'error', ...forbid(onlyPlatform, onlyPublic)},
     },
     {
       files: ['src/{analysis,protocol,simulator,tools,strings}/**'],

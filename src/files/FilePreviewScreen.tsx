@@ -9,9 +9,8 @@ import {
   Stack,
   Waiting,
 } from 'components';
-import {selectSeriesList} from 'history/selectors';
-import {fileSourceId, historyChoices} from 'history/state';
-import {selectFamily} from 'devices/families';
+import {fileSourceId, historyChoices, selectSeriesList} from 'history';
+import {selectFamily} from 'devices';
 import {useApp, useAppSelector, useJob} from 'hooks';
 import type {ScreenProps} from 'runtime/routes';
 import {useCallback, useEffect, useLayoutEffect, useState} from 'react';

@@ -12,7 +12,7 @@ import {
   Text,
   Waiting,
 } from 'components';
-import {devices} from 'devices/state';
+import {devices} from 'devices';
 import {useApp, useAppNavigation, useAppSelector, useTask} from 'hooks';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';

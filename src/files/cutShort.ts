@@ -1,4 +1,4 @@
-import {raiseAlert} from 'monitors/alerts/update';
+import {raiseAlert} from 'monitors';
 import type {AppContext} from 'runtime/context';
 import {downloadChanged, downloadKey, downloadsUnderWay, files} from './state';
 

@@ -1,6 +1,5 @@
-import {reach} from 'devices/reach';
-import {devices} from 'devices/state';
-import {takeDownloadedFile} from 'history/sources';
+import {devices, reach} from 'devices';
+import {takeDownloadedFile} from 'history';
 import type {Reply} from 'protocol/failure';
 import type {RemoteFile} from 'protocol/replies';
 import PQueue from 'p-queue';

@@ -1,4 +1,4 @@
-import {mayBeLog} from 'history/sources';
+import {mayBeLog} from 'history';
 import type {LocalFile} from './state';
 
 /** Both systems allow 255 bytes. The rest is room for a number such as " (12)". */

@@ -1,4 +1,4 @@
-import {devices} from 'devices/state';
+import {devices} from 'devices';
 import type {AppContext} from 'runtime/context';
 import {v4 as uuid} from 'uuid';
 import {FILES_FOLDER, folderOf} from './folder';

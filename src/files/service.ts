@@ -1,4 +1,4 @@
-import {deviceRemoved, devices} from 'devices/state';
+import {deviceRemoved, devices} from 'devices';
 import PQueue from 'p-queue';
 import type {AppContext} from 'runtime/context';
 import {tellOfCutDownloads} from './cutShort';

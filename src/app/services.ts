@@ -4,7 +4,7 @@ import {createSetupService} from 'setup';
 import {createBackupService} from 'backup';
 import {createFilesService} from 'files';
 import {createFirmwareService} from 'firmware';
-import {createHistoryService} from 'history';
+import {createHistoryService, selectReportedReadings} from 'history';
 import type {AppContext} from 'runtime/context';
 import {keepLog} from 'settings';
 import type {OpenedStorage} from 'storage/load';
@@ -26,7 +26,7 @@ export function startServices(app: AppContext, opened: OpenedStorage): void {
   const {services} = app;
   services.storage = createStorageService(app, tables, opened);
   keepLog(app);
-  services.poller = createPollerService(app);
+  services.poller = createPollerService(app, selectReportedReadings);
   services.discovery = createDiscoveryService(app);
   services.setup = createSetupService(app);
   services.temporaryFiles = createTemporaryFilesService(app);

@@ -8,7 +8,11 @@ export {
   withPrimaryFiles,
 } from './primaryFiles';
 export {readSeries} from './read';
-export {selectReadingAt, selectReadings} from './readings';
+export {
+  selectReadingAt,
+  selectReadings,
+  selectReportedReadings,
+} from './readings';
 export {
   deleteSource,
   openFileSource,

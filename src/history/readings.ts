@@ -48,12 +48,13 @@ const selectStoredReadings = createSelector(
   },
 );
 
-/** A device's last readings, also from before the app started, with temperatures in °C and before any calibration. */
+/** A device's last readings in its own units, also from before the app started. */
+export const selectReportedReadings = (state: RootState, serial: string) =>
+  state.statuses[serial]?.readings ?? selectStoredReadings(state, serial);
+
+/** Those readings with temperatures in °C, before any calibration. */
 export const selectRawReadings = createSelector(
-  [
-    (state: RootState, serial: string) =>
-      state.statuses[serial]?.readings ?? selectStoredReadings(state, serial),
-  ],
+  [selectReportedReadings],
   (readings): Reading[] =>
     readings.map(withKnownUnit).map(({value, unit, ...names}) => ({
       ...names,

@@ -6,6 +6,8 @@ import {
 import {exportPeriod} from 'charts/exportPeriod';
 import {removeDevice} from 'devices/saved';
 import {addCalibration} from 'history/choices';
+import {selectReadings} from 'history/readings';
+import {readSeries} from 'history/read';
 import {selectSeriesList} from 'history/selectors';
 import {setLimit} from 'monitors/limits/limits';
 import {settingsChanged} from 'storage/preferences';
@@ -294,6 +296,34 @@ describe('losses', () => {
     expect(tank.raised()).toEqual(['Falling fast']);
     expect(tank.open()).toEqual([]);
   });
+});
+
+test('a tank that really holds 7,999 L shows it, live and in its log', async () => {
+  const tank = await startTank('L');
+  await tank.setUp({shape: 'capacity', capacityLitres: 10_000});
+  const logged = [8030, 8020, 8010, 7999, 7999, 7999];
+  await tank.log(rowsUpTo(NOON, HOUR, logged));
+  const {values} = await tank.finish(
+    readSeries(tank.app, SERIAL, 'level', {start: 0, end: Infinity}),
+  );
+  expect([...values]).toEqual(logged);
+  await tank.poll([8001, ...times(9, 7999)]);
+  expect(selectReadings(tank.app.getState(), SERIAL)).toMatchObject([
+    {value: 7999, unit: 'L'},
+  ]);
+});
+
+test.each([
+  [8001, 7999],
+  [900, null],
+])('after %d L and a restart, 7,999 L reads as %s', async (before, value) => {
+  const tank = await startTank('L');
+  await tank.poll([...times(5, before), ...times(9, 7999)]);
+  await tank.restart(HOUR);
+  await tank.poll(times(5, 7999));
+  expect(selectReadings(tank.app.getState(), SERIAL)).toMatchObject([
+    {value, unit: 'L'},
+  ]);
 });
 
 describe('an alert', () => {

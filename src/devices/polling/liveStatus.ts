@@ -21,7 +21,7 @@ function blankFault(reading: Reading, before: Reading[] = []): Reading {
 export function toLiveStatus(
   {rssi, power, batteryPct, wifiState, readings, readingAt}: DeviceStatus,
   receivedAt: number,
-  before?: LiveStatus,
+  before?: Pick<LiveStatus, 'readings'>,
 ): LiveStatus {
   const stated = readingAt ?? receivedAt;
   const clockIsWrong =

@@ -1,3 +1,4 @@
+import type {Reading} from 'protocol/replies';
 import type {AppContext} from 'runtime/context';
 import {pause} from 'tools/steps';
 import {SECOND} from 'tools/time';
@@ -9,7 +10,7 @@ import type {Presence} from './presence';
 
 const SLOWEST_POLL_MS = 30 * SECOND;
 
-interface Rhythm {
+interface Options {
   intervalMs: number;
   /** The first poll waits for this. */
   ready: Promise<void>;
@@ -17,6 +18,8 @@ interface Rhythm {
   firstShare: number;
   /** Whether the device may be asked less often while it is offline. */
   maySlow(): boolean;
+  /** They tell a real value from a fault code. */
+  lastReadings(): Reading[];
 }
 
 export type PollLoop = ReturnType<typeof startPollLoop>;
@@ -26,7 +29,7 @@ export function startPollLoop(
   app: AppContext,
   serial: string,
   presence: Presence,
-  {intervalMs, ready, firstShare, maySlow}: Rhythm,
+  {intervalMs, ready, firstShare, maySlow, lastReadings}: Options,
 ) {
   const life = new AbortController();
   const {signal} = life;
@@ -43,8 +46,7 @@ export function startPollLoop(
     }
     isConfirmed = reply.ok;
     if (reply.ok) {
-      const before = app.getState().statuses[serial];
-
+      const before = {readings: lastReadings()};
       waitMs = intervalMs;
       presence.heard(serial, toLiveStatus(reply.value, Date.now(), before));
       return;

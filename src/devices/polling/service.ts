@@ -1,5 +1,6 @@
 import {isAnyOf} from '@reduxjs/toolkit';
-import type {AppContext} from 'runtime/context';
+import type {Reading} from 'protocol/replies';
+import type {AppContext, RootState} from 'runtime/context';
 import {pause} from 'tools/steps';
 import type {Address, Unsubscribe} from 'types';
 import {addressOf, isSameAddress} from '../reach';
@@ -23,8 +24,11 @@ declare module 'runtime/context' {
   }
 }
 
-/** Keeps one poll loop for each saved device, and knows who is online. */
-export function createPollerService(app: AppContext) {
+/** Keeps one poll loop for each saved device, and knows who is online. `selectLastReadings` reaches back before this start of the app. */
+export function createPollerService(
+  app: AppContext,
+  selectLastReadings: (state: RootState, serial: string) => Reading[],
+) {
   const loops = new Map<string, {loop: PollLoop; address?: Address}>();
   const steady = new Set<string>();
   const presence = createPresence(app);
@@ -66,6 +70,7 @@ export function createPollerService(app: AppContext) {
       ready,
       firstShare: 1 - 0.8 * ((place * GOLDEN_RATIO) % 1),
       maySlow: () => !steady.has(device.id),
+      lastReadings: () => selectLastReadings(app.getState(), device.id),
     });
     loops.set(device.id, {loop, address: addressOf(device)});
   }

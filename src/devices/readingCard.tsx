@@ -14,6 +14,8 @@ const WIDTH_PER_CHARACTER = 48;
 
 interface Props extends Partial<Verdict> {
   reading: Reading;
+  /** An offset is applied to the reading. */
+  calibrated?: boolean;
   onPress?(): void;
 }
 
@@ -21,6 +23,7 @@ export function ReadingCard({
   reading,
   tone = 'info',
   word = strings.devices.reading.live,
+  calibrated,
   onPress,
 }: Props) {
   const value = readingText(reading, useDisplay(reading.unit));
@@ -31,7 +34,12 @@ export function ReadingCard({
     <Card
       tone={tone}
       onPress={onPress}
-      label={`${reading.label}, ${value}, ${word}`}
+      label={[
+        reading.label,
+        value,
+        word,
+        ...(calibrated ? [strings.charts.calibrated] : []),
+      ].join(', ')}
       style={[styles.card, {flexBasis}]}>
       <Text variant="title" style={styles.label}>
         {reading.label}
@@ -41,6 +49,11 @@ export function ReadingCard({
         tone={tone === 'muted' || reading.value === null ? 'muted' : undefined}>
         {value}
       </Text>
+      {calibrated && (
+        <Text variant="detail" tone="muted">
+          {strings.charts.calibrated}
+        </Text>
+      )}
       <Line gap="xs" style={styles.foot}>
         <Text
           variant="label"

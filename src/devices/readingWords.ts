@@ -14,6 +14,11 @@ export interface Verdict {
 const NOT_A_SWITCH =
   /count|total|number|cycles|openings|starts|errors|code|index|factor|ratio|(^|[^a-z])(ph|uv|aqi)([^a-z]|$)/i;
 
+/** So does a quantity whose unit was left out, unless it names a contact, as a flow switch does. */
+const QUANTITY =
+  /flow|\brate|speed|level|depth|volume|pressure|temp|humid|\brain/i;
+const CONTACT = /switch|alarm|relay|valve|overflow/i;
+
 const KIND_ICONS: Record<Kind, IconName> = {
   temperature: 'thermometer',
   humidity: 'water-percent',
@@ -24,7 +29,8 @@ const KIND_ICONS: Record<Kind, IconName> = {
 const isSwitch = ({key, label, value, unit}: Reading) =>
   unit === '' &&
   (value === 0 || value === 1) &&
-  !NOT_A_SWITCH.test(`${key} ${label}`);
+  !NOT_A_SWITCH.test(`${key} ${label}`) &&
+  (!QUANTITY.test(`${key} ${label}`) || CONTACT.test(`${key} ${label}`));
 
 export function readingIcon(reading: Reading): IconName {
   if (isSwitch(reading)) {

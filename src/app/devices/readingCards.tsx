@@ -1,6 +1,6 @@
 import {Text} from 'components';
 import {useAppNavigation, useAppSelector, useNow} from 'hooks';
-import {selectReadings} from 'history';
+import {selectCalibrations, selectReadings} from 'history';
 import {strings} from 'strings';
 import {selectDrawnReading} from 'tanks';
 import {SECOND} from 'tools/time';
@@ -17,6 +17,9 @@ export function ReadingCards({serial}: {serial: string}) {
     state =>
       selectReadings(state, serial).map(reading => ({
         reading,
+        calibrated: !!selectCalibrations(state, serial, reading.key).slice(
+          -1,
+        )[0]?.offset,
         ...selectVerdict(state, serial, reading, now),
       })),
     deepEqual,

@@ -132,6 +132,46 @@ test("a card opens its reading's chart", async () => {
   });
 });
 
+test('4.12 bar adjusted to 412 is queried, marked on its card and chart, and can be withdrawn', async () => {
+  const {app, standIns} = await showDetail({kind: 'fridge', logDays: 0});
+  standIns[0].setReadings([
+    {key: 'pressure', label: 'Pressure', value: 4.12, unit: 'bar'},
+    {key: 'flow', label: 'Flow', value: 0, unit: ''},
+  ]);
+  await act(() => app.services.poller.pollNow());
+  await press('Pressure, 4.12 bar, Live');
+  await press(/^Adjust reading/);
+  await type('Your reference instrument reads', '412');
+  await type('Initials', 'AB');
+  await press('Save offset');
+  await screen.findByText('That is far from the sensor');
+  expect(app.getState().calibrations).toEqual({});
+  await press('Save it anyway');
+  await screen.findByText('Calibrated');
+  await press('Back');
+  expect(screen.getByRole('button', {name: 'Flow, 0, Live'})).toBeTruthy();
+  expect(screen.getByText('Calibrated')).toBeTruthy();
+
+  await press(/^Pressure, 412.* bar, Live, Calibrated$/);
+  await press(/^Adjust reading/);
+  await press(/^Withdraw the offset/);
+  await type('Reason', 'Left out the point');
+  await press('Withdraw offset');
+  await press('Back');
+  await screen.findByRole('button', {name: 'Pressure, 4.12 bar, Live'});
+});
+
+test('a log with no dates is named after Sync, which does not say that it is up to date', async () => {
+  const {standIns} = await showDetail({kind: 'fridge', logDays: 0});
+  standIns[0].setFiles({
+    'log.csv': 'Uptime,Temp (°C)\n60,5.1\n120,5.2\n180,5.1\n',
+  });
+  await press('Sync');
+  await screen.findByText('Synced, but not every log could be read');
+  expect(screen.getByText("Can't read log.csv")).toBeTruthy();
+  expect(screen.queryByText('History is up to date')).toBeNull();
+});
+
 test('an empty name is refused beside its field', async () => {
   const {app} = await showDetail({kind: 'fridge'});
   await press('Rename');

@@ -137,6 +137,15 @@ test.each([
   },
 );
 
+test('a limit of 2.125 is accepted', async () => {
+  const {app, serial} = await openChart();
+  await press(/Alert limits/);
+  await type('Alert below', '2.125');
+  await press('Save');
+  await screen.findByText(/^Under 2\.1/);
+  expect(selectLimit(app.getState(), serial, seriesKey).low).toBe(2.125);
+});
+
 test("a reading's profile is shown beside its alert limits", async () => {
   const {app, serial} = await openChart();
   act(() => {

@@ -225,6 +225,42 @@ describe('reviews', () => {
     expect(fridge.waiting()).toEqual([]);
   });
 
+  test.each([
+    ['a new file', 'second.csv', 9],
+    ['a new file, about as warm', 'second.csv', 11.9],
+    ['the same file', 'first.csv', 9],
+    ['the same file, about as warm', 'first.csv', 11.9],
+  ])(
+    'a logger that resets onto the same 1970 times twice needs two reviews: in %s',
+    async (_, name, peak) => {
+      const epoch = -at(0) / MINUTE;
+      const afterReset = (usual, warm) =>
+        steady(epoch, epoch + 100, minute =>
+          [30, 40].includes(minute - epoch) ? warm : usual,
+        );
+      const fridge = await startWatched(steady(0, 100));
+      const first = afterReset(5, 12);
+      await fridge.log(first, 'first.csv');
+      expect(fridge.badge().text).toBe(ONE_WAITS);
+      await fridge.review('First power cut');
+      expect(fridge.waiting()).toEqual([]);
+
+      const second = afterReset(4.6, peak);
+      await fridge.log(
+        name === 'first.csv' ? [...first, ...second] : second,
+        name,
+      );
+      expect(fridge.badge().text).toBe(ONE_WAITS);
+      await fridge.review('Second power cut');
+      await fridge.reopen();
+      expect(fridge.waiting()).toEqual([]);
+      expect(reviews.of(fridge.state(), SERIAL)).toMatchObject([
+        {note: 'First power cut'},
+        {note: 'Second power cut'},
+      ]);
+    },
+  );
+
   test('one note covers all, also after a limit was lowered below the present reading', async () => {
     const fridge = await startWatched(steady(0, 100, warmAt(30)));
     fridge.setMinute(95);

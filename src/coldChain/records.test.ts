@@ -61,6 +61,41 @@ describe('a daily check', () => {
     expect(fridge.badge().text).toBe('Incomplete: readings are missing');
   });
 
+  test('made while a log is over 100 MB clears no alarm that it held', async () => {
+    const earlier = steady(0, 100);
+    const fridge = await startWatched(earlier);
+    await fridge.log(steady(600, 700), 'later.csv');
+    fridge.device.putFile('huge.csv', new Uint8Array(105 * 2 ** 20));
+    await fridge.check();
+    await fridge.log(steady(100, 600, warmAt(300)), 'huge.csv');
+    expect(fridge.badge().text).toBe('1 alarm not reviewed');
+    await fridge.review();
+    expect(await fridge.check()).toMatchObject([{verdict: 'alarm', maxC: 9}]);
+  });
+
+  test.each([
+    ['at once', 0],
+    ['after a few polls', 3],
+  ])(
+    'made while the phone is a day ahead, %s, clears no alarm that came after',
+    async (_, polls) => {
+      const fridge = await startWatched(steady(0, 100));
+      const {clock} = fridge.device;
+      fridge.device.clock = time => clock(time - DAY * MINUTE);
+      fridge.setMinute(DAY + 90);
+      for (let poll = 1; poll <= polls; poll++) {
+        await fridge.polls(`${DAY + 90 + poll}:5`);
+      }
+      await fridge.check();
+      fridge.device.clock = clock;
+      fridge.setMinute(95);
+      await fridge.log(steady(0, 2 * DAY, warmAt(5 * HOUR)));
+      expect(fridge.badge().text).toBe('1 alarm not reviewed');
+      await fridge.review();
+      expect(await fridge.check()).toMatchObject([{verdict: 'alarm', maxC: 9}]);
+    },
+  );
+
   test('made while the phone is a day ahead clears nothing that came after', async () => {
     const fridge = await startWatched(steady(0, 100));
     const {clock} = fridge.device;

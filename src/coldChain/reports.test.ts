@@ -172,6 +172,32 @@ test('a review that its alarm outgrew is not printed as if it covered it', async
   );
 });
 
+test.each([
+  ['a new file has two rows nine hours apart', steady(-DAY, 0, calm, 5), 540],
+  [
+    "a day's file has only its first and last row",
+    steady(-DAY, 0, calm, 5),
+    1435,
+  ],
+  ['the only file has two rows a day apart', [], 1435],
+])(
+  'the verdict, a check and the report are Incomplete where %s',
+  async (_, before, last) => {
+    const fridge = await startFridge();
+    if (before.length > 0) {
+      await fridge.log(before, 'old.csv');
+    }
+    await fridge.log(`0:5 ${last}:5.1`);
+    await fridge.pick();
+    expect(fridge.badge().text).toMatch(/^Incomplete/);
+    expect(fridge.verdictOn(0, last).gaps).toMatchObject(
+      before.length > 0 ? [{start: at(5), end: at(last)}] : [],
+    );
+    expect(await fridge.check()).toMatchObject([{verdict: 'incomplete'}]);
+    expect(await reportOn(fridge, 0, last)).toMatch(/^Ward fridge Incomplete/);
+  },
+);
+
 test('sparse and stuck time is listed, and a review accepts a stuck stretch until it lasts a day more', async () => {
   const rows = until => [
     ...steady(0, 600, 5, 120),

@@ -1,4 +1,5 @@
 import {describeAlert} from 'monitors/alerts/kinds';
+import {listSources} from 'history';
 import {removeDevice} from 'devices/saved';
 import {devices} from 'devices/state';
 import {pathsOnDisk} from 'files/testing/saved';
@@ -219,6 +220,15 @@ test.each([
     expect([...run.sent(), ...other.sent('POST', '/api/ota')]).toEqual([]);
   },
 );
+
+test('a log with no dates is copied to the phone before an update', async () => {
+  const {app, device, update} = await start();
+  device.setFiles({'log.csv': 'Uptime,Temp (°C)\n60,5.1\n120,5.2\n180,5.1\n'});
+  expect((await update()).state).toBe('done');
+  expect(await listSources(app, device.serial)).toContainEqual(
+    expect.objectContaining({name: 'log.csv', problem: expect.anything()}),
+  );
+});
 
 test('a sync that fails stops the update, until the person goes on without it', async () => {
   const {update, sent} = await start({faults: {download: 'cutOff'}});

@@ -1,3 +1,4 @@
+import {selectHeadline} from 'coldChain/headline';
 import {HOUR, MINUTE} from 'tools/time';
 import {choose} from './choices';
 import {selectDeviceZone, selectDrift, selectSync} from './selectors';
@@ -67,6 +68,9 @@ describe('a clock that is off', () => {
         await logger.sync();
       }
       expect(logger.alarms()).toEqual(starts);
+      expect(selectHeadline(logger.app.getState(), SERIAL).lines).toContain(
+        '4 alarms not reviewed',
+      );
       expect(driftOf(logger)).toBeNull();
     },
   );

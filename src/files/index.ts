@@ -10,5 +10,4 @@ export {
 } from './myFiles';
 export {fold, freeName, safeName, splitName} from './names';
 export {createFilesService} from './service';
-export {importAndShow} from './showImport';
 export {files, type LocalFile, reducers, tables} from './state';

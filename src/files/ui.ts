@@ -1,3 +1,4 @@
 export {MyFilesScreen} from './MyFilesScreen';
 export {JoinRow} from './joinRow';
 export {filesScreens} from './screens';
+export {importAndShow} from './showImport';

@@ -24,7 +24,9 @@ export function nextDrift(drift: number, before: Poll | undefined, poll: Poll) {
   const least = poll.readingAt - poll.receivedAt;
   const wait = poll.receivedAt - (before?.receivedAt ?? -Infinity);
   const isNew =
-    poll.readingAt > (before?.readingAt ?? Infinity) && wait >= 0 && wait <= POLL_GAP_MS;
+    poll.readingAt > (before?.readingAt ?? Infinity) &&
+    wait >= 0 &&
+    wait <= POLL_GAP_MS;
   return least > drift || (isNew && drift > least + wait + LAG_MS)
     ? least
     : drift;

@@ -9,7 +9,7 @@ import {
   type StackHeaderProps,
 } from '@react-navigation/stack';
 import {devices} from 'devices';
-import {importAndShow} from 'files';
+import {importAndShow} from 'files/ui';
 import {useApp} from 'hooks';
 import {useEffect, useMemo, useState, type ComponentType} from 'react';
 import {strings} from 'strings';

@@ -87,7 +87,7 @@ test('an update that outlives the app is told afterwards, and is done once the d
   await expect.poll(() => device.running).toBe(false);
   await page.reload();
 
-  await page.getByRole('button', {name: /^Alerts/}).click();
+  await page.getByRole('button', {name: /^Alerts(,|$)/}).click();
   await page.getByText(/closed while the device was installing/).click();
   device.fw = '1.3.0';
   device.heal();

@@ -198,10 +198,12 @@ export function createLogger(scenario: Scenario) {
           modifiedAt: last.stamp,
           bytes: bytes.subarray(0, bytes.length - missing),
           rows: missing > 0 ? file.slice(0, -1) : file,
-          /** The rows whose cells lie within its first bytes. */
+          /** The rows that begin within its first bytes. Of the last, some cells may be whole. */
           rowsWithin(length: number) {
             let end = bytesOf(header).length;
-            return file.filter(({line}) => (end += line.length) - 2 <= length);
+            return file.filter(
+              ({line}) => (end += line.length) - line.length < length,
+            );
           },
           /** Only its line end is missing, so a reader may take it. */
           unended: missing > 0 && missing <= 2 ? [last] : [],

@@ -291,6 +291,11 @@ export class Referee extends Knowledge {
         this.alarms(probe, 'possible'),
       ];
       const settled = this.alarms(probe, 'settled');
+      // One that only just outlasts its delay, on a phone that lost the doubtful readings.
+      const marginal = findAlarms(
+        this.readings(probe, 'sure'),
+        this.terms(probe, 'most'),
+      );
       for (const kind of ['low', 'high', 'stuck'] as const) {
         const isOurs = (one: Pick<ListedAlert, 'probe' | 'kind'>) =>
           one.probe === probe && one.kind === kind;
@@ -299,9 +304,9 @@ export class Referee extends Knowledge {
           alarm.kind === kind &&
           overlapMs({...alert, end: alert.end ?? Infinity}, alarm) >= 0;
         for (const alert of own) {
-          const truths = [...sure, ...possible, ...settled].filter(alarm =>
-            meets(alert, alarm),
-          );
+          const truths = [sure, possible, settled, marginal]
+            .flat()
+            .filter(alarm => meets(alert, alarm));
           if (truths.length === 0) {
             this.fault('invented', alarmText(probe, alert));
           } else {

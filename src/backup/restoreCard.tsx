@@ -1,7 +1,8 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {Badge, Banner, Button, Card, ProgressBar, Row, Text} from 'components';
 import {devices} from 'devices';
 import {useApp, useAppSelector} from 'hooks';
-import {useEffect, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {strings} from 'strings';
 import {SPACE} from 'theme';
@@ -44,7 +45,8 @@ function DifferenceRow({difference}: {difference: Difference}) {
 export function RestoreCard({disabled}: {disabled: boolean}) {
   const {backup} = useApp().services;
   const {progress, result} = useAppSelector(state => state.restore);
-  useEffect(() => backup.forgetResult, [backup]);
+  // Not on unmounting: a restore may end while the screen slides away.
+  useFocusEffect(useCallback(() => backup.forgetResult, [backup]));
   const differences = result?.ok ? result.value.differences : [];
   return (
     <>

@@ -62,7 +62,7 @@ export function evaluatedProbe(
 ): Evaluated | undefined {
   const result = app.services.monitors.resultOf(serial, monitorId(key));
   const criteria =
-    result && changes.length > 0 ? criteriaOf(changes) : undefined;
+    result && changes.length > 0 ? criteriaFor(changes) : undefined;
   return result &&
     criteria &&
     deepEqual(criteria.timelines, result.monitor.timelines)
@@ -146,7 +146,7 @@ export const coldChain: UseCase = {
           ? await readSeries(app, serial, probe.key, ALL_TIME, app)
           : undefined,
       );
-      evaluated.push([probe, {...criteriaOf(probe.changes), ...evaluation}]);
+      evaluated.push([probe, {...criteriaFor(probe.changes), ...evaluation}]);
     }
 
     const state = app.getState();

@@ -21,7 +21,7 @@ import {
   selectSeries,
 } from 'history';
 import type {Reading} from 'protocol/replies';
-import type {AppContext} from 'runtime/context';
+import {type AppContext, when} from 'runtime/context';
 import {ok} from 'tools/result';
 import {runAtOnce, runInSlices} from 'tools/steps';
 import {DAY, MINUTE} from 'tools/time';
@@ -155,13 +155,12 @@ export function createTanksService(app: AppContext) {
       }
     },
   });
+  const isRebuilt = when(historyChanged, ({cause}) => cause === 'rebuilt');
   app.listen({
-    actionCreator: historyChanged,
-    effect({payload: {serial, cause}}) {
+    predicate: isRebuilt,
+    effect({payload: {serial}}) {
       // They may have been taken with another calibration.
-      if (cause === 'rebuilt') {
-        tanks.delete(serial);
-      }
+      tanks.delete(serial);
     },
   });
   app.listen({

@@ -86,8 +86,9 @@ export function checkReminders(state: RootState, now: number): Reminder[] {
   return [...due].map(([at, serials]) => ({
     id: `check/${at}`,
     at,
-    // With several, the tap opens Devices, where Today's check is.
-    serial: serials.length > 1 ? '' : serials[0],
+    ...(serials.length > 1
+      ? {serial: '', screen: 'TodaysCheck'}
+      : {serial: serials[0]}),
     title: words.title,
     body: words.body(
       serials.map(serial => devices.one(state, serial)?.name ?? serial),

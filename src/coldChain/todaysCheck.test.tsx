@@ -103,6 +103,15 @@ test('the reminder is set for every unit, on chosen days and with a second round
   expect(
     screen.getByText('Mon, Tue, Wed, Thu, Fri, Sat at 08:00 and 16:00'),
   ).toBeTruthy();
+
+  await press('Back');
+  const {notifier} = rig.platform;
+  const [reminder] = [...notifier.scheduled.values()].filter(({id}) =>
+    id.startsWith('check/'),
+  );
+  await act(async () => notifier.tap(reminder));
+  await wait();
+  expect(screen.getByRole('button', {name: 'Sign all'})).toBeTruthy();
 });
 
 test("the round leaves out another site's units", async () => {

@@ -150,9 +150,13 @@ export interface Notice {
   body: string;
   /** The device that a tap opens. Empty for none. */
   serial: string;
+  /** The name of a screen, one with no parameters, that a tap opens in place of a device. */
+  screen?: string;
   /** The title of a button on the notice, where the system has those. */
   action?: string;
 }
+
+export type Tap = Pick<Notice, 'serial' | 'screen'>;
 
 /** Local alerts. Showing and scheduling do nothing while they are denied. */
 export interface Notifier {
@@ -165,7 +169,7 @@ export interface Notifier {
   scheduledIds(): Promise<string[]>;
   cancel(id: string): Promise<void>;
   /** Also reports the tap that started the app. */
-  onTap(listener: (serial: string) => void): Unsubscribe;
+  onTap(listener: (tap: Tap) => void): Unsubscribe;
   /** Reports the id of a notice whose button was pressed. */
   onAction(listener: (id: string) => void): Unsubscribe;
 }

@@ -25,7 +25,7 @@ test('the tap that started the app waits for a listener, once', () => {
   const listener = jest.fn();
   notifier.onTap(listener)();
   notifier.onTap(listener)();
-  expect(listener.mock.calls).toEqual([['started-by']]);
+  expect(listener.mock.calls).toEqual([[{serial: 'started-by'}]]);
 });
 
 test('does nothing, and asks nothing, until it is allowed', async () => {
@@ -39,13 +39,18 @@ test('does nothing, and asks nothing, until it is allowed', async () => {
   expect(await notifier.ask()).toBe(false);
 });
 
-test('a tap names the device', async () => {
+test('a tap names the device, or a screen', async () => {
   const listener = jest.fn();
   const stop = notifier.onTap(listener);
   await notifier.show(notice);
   tray.tap('a');
+  await notifier.show({...notice, id: 'b', serial: '', screen: 'TodaysCheck'});
+  tray.tap('b');
   stop();
-  expect(listener.mock.calls).toEqual([['L1']]);
+  expect(listener.mock.calls).toEqual([
+    [{serial: 'L1'}],
+    [{serial: '', screen: 'TodaysCheck'}],
+  ]);
 });
 
 test('a name stays text', async () => {

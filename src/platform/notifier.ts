@@ -12,21 +12,22 @@ import {Platform} from 'react-native';
 import {strings} from 'strings';
 import {SECOND} from 'tools/time';
 import PQueue from 'p-queue';
-import type {Notice, Notifier} from './contracts';
+import type {Notice, Notifier, Tap} from './contracts';
 import {reportFailure} from './failures';
 
 /** The library refuses a time that has passed by when it looks. */
 const LEAST_NOTICE_MS = 2 * SECOND;
 
-const listeners = new Set<(serial: string) => void>();
+const listeners = new Set<(tap: Tap) => void>();
 const actionListeners = new Set<(id: string) => void>();
-let unheardTap: string | null = null;
+let unheardTap: Tap | null = null;
 
 function reportTap(notification?: Notification): void {
-  const serial = notification?.data?.serial;
+  const {serial, screen} = notification?.data ?? {};
   if (typeof serial === 'string') {
-    unheardTap = listeners.size === 0 ? serial : null;
-    listeners.forEach(listener => listener(serial));
+    const tap = {serial, ...(typeof screen === 'string' && {screen})};
+    unheardTap = listeners.size === 0 ? tap : null;
+    listeners.forEach(listener => listener(tap));
   }
 }
 
@@ -57,7 +58,7 @@ const allows = ({authorizationStatus}: NotificationSettings) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
 async function compose(notice: Notice): Promise<Notification> {
-  const {id, title, body, serial, action} = notice;
+  const {id, title, body, serial, screen, action} = notice;
   // Android reads a notification's text as HTML.
   const asText = (text: string) =>
     Platform.OS === 'android'
@@ -73,7 +74,7 @@ async function compose(notice: Notice): Promise<Notification> {
     id,
     title: asText(title),
     body: asText(body),
-    data: {serial},
+    data: {serial, ...(screen && {screen})},
     android: {
       channelId,
       smallIcon: 'ic_notification',
@@ -122,9 +123,9 @@ export const notifier: Notifier = {
   onTap(listener) {
     listeners.add(listener);
     if (unheardTap !== null) {
-      const serial = unheardTap;
+      const tap = unheardTap;
       unheardTap = null;
-      listener(serial);
+      listener(tap);
     }
     return () => {
       listeners.delete(listener);

@@ -1,14 +1,14 @@
 import {MINUTE} from 'tools/time';
-import type {Notice, Notifier} from './contracts';
+import type {Notice, Notifier, Tap} from './contracts';
 
-const tapListeners = new Set<(serial: string) => void>();
+const tapListeners = new Set<(tap: Tap) => void>();
 const showing = new Map<string, Notification>();
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
 
 const isSupported = 'Notification' in window;
 const isAllowed = () => isSupported && Notification.permission === 'granted';
 
-function show({id, title, body, serial}: Notice): void {
+function show({id, title, body, serial, screen}: Notice): void {
   if (!isAllowed()) {
     return;
   }
@@ -16,7 +16,7 @@ function show({id, title, body, serial}: Notice): void {
   notification.onclick = () => {
     window.focus();
     notification.close();
-    tapListeners.forEach(listener => listener(serial));
+    tapListeners.forEach(listener => listener({serial, screen}));
   };
   showing.set(id, notification);
 }

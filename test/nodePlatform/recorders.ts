@@ -39,7 +39,7 @@ export function createPermissions() {
 }
 
 export function createNotifier() {
-  const taps = createListeners<string>();
+  const taps = createListeners<Pick<Notice, 'serial' | 'screen'>>();
   const actions = createListeners<string>();
   const controls = {
     permission: 'granted' as Grant,

@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   NavigationContainer,
   useNavigationContainerRef,
   type NavigationContainerRefWithCurrent,
@@ -74,8 +75,10 @@ export function Navigator({navigation}: NavigatorProps) {
 
   useEffect(() => {
     if (ready) {
-      return app.platform.notifier.onTap(serial => {
-        if (devices.one(app.getState(), serial)) {
+      return app.platform.notifier.onTap(({serial, screen}) => {
+        if (screen && Object.hasOwn(screens, screen)) {
+          container.dispatch(CommonActions.navigate(screen));
+        } else if (devices.one(app.getState(), serial)) {
           container.navigate('DeviceDetail', {serial});
         }
       });

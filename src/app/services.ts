@@ -1,7 +1,7 @@
 import {createPollerService} from 'devices';
 import {createDiscoveryService} from 'discovery';
 import {createSetupService} from 'setup';
-import {createBackupService} from 'backup';
+import {backupReminder, createBackupService} from 'backup';
 import {createFilesService} from 'files';
 import {createFirmwareService} from 'firmware';
 import {createHistoryService, selectReportedReadings} from 'history';
@@ -45,6 +45,9 @@ export function startServices(app: AppContext, opened: OpenedStorage): void {
       .monitorsOf(app.getState(), serial)
       .map(({reading}) => reading);
   services.reminders = createRemindersService(app);
+  services.reminders.addSource(now =>
+    backupReminder(app.getState(), now, coldChain.isOn),
+  );
   startDetectors(app);
   services.watch = createWatchService(app);
   forgetDeletedFiles(app);

@@ -34,6 +34,7 @@ export const reducer = combineReducers({
 export const tables: Table[] = [
   ...health.tables,
   ...preferences.tables,
+  ...backup.tables,
   ...devices.tables,
   ...discovery.tables,
   ...files.tables,

@@ -1,13 +1,14 @@
-import {Banner, Button, Card, Page, ProgressBar, Row, Text} from 'components';
+import {Button, Card, Page, Row, Text} from 'components';
 import deepEqual from 'fast-deep-equal';
 import {files} from 'files';
-import {useApp, useAppSelector, useTask} from 'hooks';
+import {useApp, useAppSelector} from 'hooks';
 import {useEffect, useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';
 import {strings} from 'strings';
 import {formatBytes} from 'tools/format';
-import {makeBackup, selectBackupDevices, type BackupFile} from './makeBackup';
+import {selectBackupDevices} from './makeBackup';
 import {RestoreCard} from './restoreCard';
+import {BackupStatus, useBackup} from './useBackup';
 
 const words = strings.backup.save;
 
@@ -32,62 +33,25 @@ export function BackupScreen({route}: ScreenProps<'Backup'>) {
   );
   const myFiles = withFiles ? offered : [];
 
-  const sharing = useTask('Sharing a backup', (_, {path}: BackupFile) =>
-    app.platform.sharing.share(path, 'application/octet-stream'),
-  );
-  const making = useTask('Making a backup', async job => {
-    sharing.cancel();
-    const letSleep = app.platform.feedback.keepAwake();
-    const result = await makeBackup(app, chosen, {...job, myFiles}).finally(
-      letSleep,
-    );
-    if (result.ok && !job.signal.aborted) {
-      void sharing.start(result.value);
-    }
-    return result;
-  });
-  const made = making.value;
+  const backup = useBackup();
 
-  const footer = making.running ? (
+  const footer = (
     <>
-      <Text variant="label">{words.working}</Text>
-      <ProgressBar label={words.working} fraction={making.progress ?? 0} />
-      <Button
-        kind="tonal"
-        title={strings.common.cancel}
-        onPress={making.cancel}
-      />
-    </>
-  ) : (
-    <>
-      {made?.ok === false && <Banner tone="alarm" text={words.failed} />}
-      {made?.ok && (
-        <Banner
-          tone={sharing.failed ? 'alarm' : 'good'}
-          text={
-            sharing.failed
-              ? strings.files.failures.notShared
-              : words.done(formatBytes(made.value.size))
-          }>
-          <Button
-            kind="text"
-            title={strings.common.share}
-            onPress={() => sharing.start(made.value)}
-          />
-        </Banner>
+      <BackupStatus backup={backup} />
+      {!backup.making.running && (
+        <Button
+          icon="archive-arrow-up-outline"
+          title={words.button(chosen.length)}
+          disabled={isRestoring || chosen.length + myFiles.length === 0}
+          onPress={() => backup.making.start(chosen, myFiles)}
+        />
       )}
-      <Button
-        icon="archive-arrow-up-outline"
-        title={words.button(chosen.length)}
-        disabled={isRestoring || chosen.length + myFiles.length === 0}
-        onPress={making.start}
-      />
     </>
   );
 
   return (
     <Page footer={footer}>
-      <RestoreCard disabled={making.running} />
+      <RestoreCard disabled={backup.making.running} />
       <Card title={words.title}>
         <Text variant="detail">
           {saved.length + offered.length ? words.text : words.none}

@@ -4,6 +4,11 @@ import {setLimit} from 'monitors/limits/limits';
 import {limits} from 'monitors/limits/state';
 import {csv, SERIAL, startHistory, written} from 'history/testing/rig';
 import {gunzipSync, gzipSync} from 'node:zlib';
+import {PRESETS} from 'analysis/coldChain';
+import {setProfile} from 'coldChain/actions';
+import {selectSeriesList} from 'history';
+import {DAY} from 'tools/time';
+import {noteShared} from './lastBackup';
 import {makeBackup} from './makeBackup';
 import {restoreBackup} from './restoreBackup';
 
@@ -136,4 +141,23 @@ test("a backup's chosen name replaces a factory name, but not a chosen one", asy
   renameDevice(mine.app, SERIAL, 'Ward 4');
   await restore(mine, bytes);
   expect(name()).toBe('Ward 4');
+});
+
+test('a reminder comes a month after the last backup, and for a vaccine fridge that never had one', async () => {
+  const {app, platform} = await phone('Mine', '0:5');
+  const due = async () => {
+    await app.services.reminders.plan();
+    return platform.notifier.scheduled.get('backup')?.at;
+  };
+  expect(await due()).toBeUndefined();
+  const [{key}] = selectSeriesList(app.getState(), SERIAL);
+  setProfile(app, SERIAL, key, PRESETS['vaccine-fridge']);
+  const {addedAt} = devices.one(app.getState(), SERIAL);
+  expect(await due()).toBe(addedAt + 30 * DAY);
+
+  const madeAt = Date.now() - 29 * DAY;
+  noteShared(app, {serials: [SERIAL], madeAt});
+  expect(await due()).toBe(madeAt + 30 * DAY);
+  noteShared(app, {serials: [SERIAL], madeAt: madeAt - 2 * DAY});
+  expect(await due()).toBe(madeAt + 58 * DAY);
 });

@@ -1,3 +1,4 @@
+export {backupReminder, noteShared} from './lastBackup';
 export {makeBackup} from './makeBackup';
 export {createBackupService} from './service';
-export {reducers} from './state';
+export {reducers, tables} from './state';

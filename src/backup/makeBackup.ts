@@ -25,6 +25,8 @@ const FOLDER = 'Backup';
 export interface BackupFile {
   path: string;
   size: number;
+  serials: string[];
+  madeAt: number;
 }
 
 /** The saved devices, then removed ones whose history was kept. */
@@ -58,7 +60,8 @@ export async function makeBackup(
   {signal, onProgress, myFiles = []}: JobOptions & {myFiles?: LocalFile[]} = {},
 ): Promise<Result<BackupFile, 'notSaved'>> {
   const {disk} = app.platform;
-  const path = `${FOLDER}/${strings.backup.fileName(isoInZone(Date.now(), localZone()).slice(0, 10))}`;
+  const madeAt = Date.now();
+  const path = `${FOLDER}/${strings.backup.fileName(isoInZone(madeAt, localZone()).slice(0, 10))}`;
   /** Each device is a part of the progress, and My Files is one more. */
   const parts = serials.length + Math.sign(myFiles.length);
   try {
@@ -111,7 +114,7 @@ export async function makeBackup(
     }
     await out.write(encodeEntry({kind: 'end'}));
     await out.end();
-    return ok({path, size: (await disk.size(path)) ?? 0});
+    return ok({path, size: (await disk.size(path)) ?? 0, serials, madeAt});
   } catch (error) {
     const logFailure = app.log.failure('Making a backup');
     logFailure(error);

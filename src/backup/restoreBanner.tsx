@@ -9,7 +9,9 @@ const words = strings.backup.restore;
 export function describeRestore(result: RestoreResult) {
   if (!result.ok) {
     return {
-      tone: result.failure === 'stopped' ? 'warning' : 'alarm',
+      tone: ['stopped', 'appClosed'].includes(result.failure)
+        ? 'warning'
+        : 'alarm',
       text: words.failures[result.failure],
     } as const;
   }

@@ -22,7 +22,6 @@ function DifferenceRow({difference}: {difference: Difference}) {
   return (
     <Row title={setting} detail={name}>
       <View style={styles.action}>
-        {' '}
         {isTaken ? (
           <Badge tone="good" text={words.taken} />
         ) : (

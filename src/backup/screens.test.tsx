@@ -8,9 +8,12 @@ import {syncNow} from 'history/sync';
 import {selectLimit, setLimit} from 'monitors/limits/limits';
 import {limits} from 'monitors/limits/state';
 import {strings} from 'strings';
-import {startTestApp} from '../../test/app';
+import {formatDate} from 'tools/format';
+import {localZone} from 'tools/zone';
+import {eventually, startTestApp} from '../../test/app';
 import {press, renderApp} from '../../test/screens';
 import {makeBackup} from './makeBackup';
+import {lastBackups} from './state';
 
 const SERIAL = 'LG-1';
 
@@ -134,4 +137,43 @@ test('every table in a backup has a name that a person can read', () => {
     ({merge, name}) => merge && nameOf(name) === nameOf(''),
   );
   expect(unnamed.map(({name}) => name)).toEqual([]);
+});
+
+test('Settings shows the last backup, which counts once it has left the phone', async () => {
+  const started = await phone('Mine', 8);
+  const {sharing} = started.platform;
+  const {open} = await renderApp(started);
+  await open('Tabs', {screen: 'Settings'});
+  await press(/No backup yet/);
+  sharing.dismissesSheet = true;
+  await press('Back up 1 device');
+  await screen.findByText(/^The backup has not left this phone/);
+  expect(lastBackups.all(started.app.getState())).toEqual({});
+  sharing.dismissesSheet = false;
+  await press('Share');
+  await screen.findByText(/^The backup is ready/);
+  await open('Tabs', {screen: 'Settings'});
+  const today = formatDate(Date.now(), localZone());
+  await screen.findByText(`Last backup: ${today}`);
+  await act(() => started.addSaved({kind: 'tank'}));
+  await screen.findByText(`Last backup: ${today}. 1 device never backed up`);
+});
+
+test('a restore that ended with the app is told of at the next start, until it has been seen', async () => {
+  const backup = await backupOf(await phone('Theirs', 8));
+  const first = await phone();
+  first.platform.sharing.toPick = backup;
+  const load = jest.spyOn(first.app.services.storage, 'load');
+  load.mockReturnValue(new Promise(() => {}));
+  void first.app.services.backup.restore();
+  await eventually(() => expect(load).toHaveBeenCalled());
+
+  const second = await renderApp(await (await first.restart()).restart());
+  await screen.findByText(/^The app closed before a restore had ended/);
+  second.platform.sharing.toPick = backup;
+  await press('Open');
+  await press('Choose a backup');
+  await screen.findByText('Restored 1 device.');
+  screen.unmount();
+  expect((await second.restart()).app.getState().restore).toEqual({});
 });

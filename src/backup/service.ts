@@ -1,8 +1,11 @@
+import {deviceRemoved} from 'devices';
 import type {AppContext} from 'runtime/context';
 import {withTemporaryFile} from 'storage/temporaryFiles';
 import {fail} from 'tools/result';
 import {restoreBackup} from './restoreBackup';
-import {restoreChanged} from './state';
+import {lastBackups, restoreChanged, restoreUnderWay} from './state';
+
+const ONLY_ROW = 'app';
 
 declare module 'runtime/context' {
   interface Services {
@@ -16,10 +19,21 @@ export function createBackupService(app: AppContext) {
   let running: AbortController | undefined;
   const stopRestore = () => running?.abort();
   app.onStop(stopRestore);
+  if (restoreUnderWay.one(app.getState(), ONLY_ROW)) {
+    app.dispatch(restoreChanged({result: fail('appClosed')}));
+  }
+  app.listen({
+    actionCreator: deviceRemoved,
+    effect({payload: {serial, withRecords}}) {
+      withRecords && app.dispatch(lastBackups.drop(serial));
+    },
+  });
 
   async function restoreFrom(path: string, signal: AbortSignal) {
     const letSleep = feedback.keepAwake();
     app.dispatch(restoreChanged({progress: 0}));
+    app.dispatch(restoreUnderWay.put(ONLY_ROW, true));
+    await app.services.storage.save();
     return restoreBackup(app, path, {
       signal,
       onProgress: (done, total) =>
@@ -43,12 +57,16 @@ export function createBackupService(app: AppContext) {
       );
       running = undefined;
       app.dispatch(restoreChanged({result}));
+      if (result && !app.signal.aborted) {
+        app.dispatch(restoreUnderWay.drop(ONLY_ROW));
+      }
     },
     stopRestore,
     /** The result has been seen. */
     forgetResult() {
       if (!running) {
         app.dispatch(restoreChanged({}));
+        app.dispatch(restoreUnderWay.drop(ONLY_ROW));
       }
     },
   };

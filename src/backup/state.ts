@@ -3,6 +3,8 @@ import {
   type PayloadAction,
   type StateFromReducersMapObject,
 } from '@reduxjs/toolkit';
+import {defineTable} from 'storage/table';
+import {z} from 'zod';
 import type {RestoreResult} from './restoreBackup';
 
 /** The restore that is running, from 0 to 1, or the last one until its result has been seen. */
@@ -18,7 +20,27 @@ const slice = createSlice({
 });
 
 export const {restoreChanged} = slice.actions;
-export const reducers = {restore: slice.reducer};
+
+/** When each device was last in a backup that this phone made and shared. Another phone's says nothing of this one's records. */
+export const lastBackups = defineTable({
+  name: 'lastBackups',
+  version: 1,
+  schema: z.number(),
+});
+
+/** One row, from the start of a restore to its end, so that the next start knows of one that was killed. */
+export const restoreUnderWay = defineTable({
+  name: 'restoreUnderWay',
+  version: 1,
+  schema: z.literal(true),
+});
+
+export const reducers = {
+  restore: slice.reducer,
+  lastBackups: lastBackups.reducer,
+  restoreUnderWay: restoreUnderWay.reducer,
+};
+export const tables = [lastBackups, restoreUnderWay];
 
 declare module 'runtime/context' {
   interface RootState extends StateFromReducersMapObject<typeof reducers> {}

@@ -63,9 +63,9 @@ export const readFile = (app: AppContext, file: LocalFile) =>
   withFile(app, file, 'unreadable', () => app.platform.disk.read(file.path));
 
 export const shareFile = (app: AppContext, file: LocalFile) =>
-  withFile(app, file, 'notShared', () =>
-    app.platform.sharing.share(file.path, mimeTypeOf(file)),
-  );
+  withFile(app, file, 'notShared', async () => {
+    await app.platform.sharing.share(file.path, mimeTypeOf(file));
+  });
 
 export const openInViewer = (app: AppContext, file: LocalFile) =>
   withFile(app, file, 'noViewer', () =>

@@ -7,17 +7,15 @@ import {
   Sheet,
   useSnackbar,
 } from 'components';
-import {useApp, useAppNavigation} from 'hooks';
-import {useCallback, useState} from 'react';
+import {useApp, useAppNavigation, useTask} from 'hooks';
+import {useState} from 'react';
 import {strings} from 'strings';
-import type {Result} from 'types';
 import {
   deleteFile,
   explainFileFailure,
   openInViewer,
   renameFile,
   shareFile,
-  type FileFailure,
 } from './myFiles';
 import {IMPORTED} from './importFile';
 import {mayBeRead} from './names';
@@ -42,32 +40,30 @@ export function useFileActions() {
   const navigation = useAppNavigation();
   const say = useSnackbar();
   const [asking, setAsking] = useState<Asking>();
-  const [problem, setProblem] = useState<{
-    file: LocalFile;
-    failure: FileFailure;
-  }>();
+  const task = useTask(
+    'My Files',
+    async (_, file: LocalFile, action: typeof shareFile) => {
+      const result = await action(app, file);
+      return result.ok ? undefined : {file, failure: result.failure};
+    },
+  );
+  const problem = task.value;
 
   const close = () => setAsking(undefined);
-  const attempt = useCallback(
-    async (file: LocalFile, action: Promise<Result<void, FileFailure>>) => {
-      setProblem(undefined);
-      const result = await action;
-      if (!result.ok) {
-        setProblem({file, failure: result.failure});
-      }
-      return result.ok;
-    },
-    [],
-  );
-  const share = useCallback(
-    (file: LocalFile) => attempt(file, shareFile(app, file)),
-    [app, attempt],
-  );
-  const remove = async (file: LocalFile) => {
-    if (await attempt(file, deleteFile(app, file.id))) {
-      say(words.deleted(file.fileName));
-    }
+  /** The latest action is the one whose failure shows. */
+  const attempt: typeof task.start = (...args) => {
+    task.cancel();
+    return task.start(...args);
   };
+  const share = (file: LocalFile) => attempt(file, shareFile);
+  const remove = (file: LocalFile) =>
+    attempt(file, async () => {
+      const result = await deleteFile(app, file.id);
+      if (result.ok) {
+        say(words.deleted(file.fileName));
+      }
+      return result;
+    });
 
   const sheetFor = ({step, file}: Asking) => {
     switch (step) {
@@ -137,7 +133,7 @@ export function useFileActions() {
     remove,
     open: (file: LocalFile) =>
       file.type === 'pdf'
-        ? attempt(file, openInViewer(app, file))
+        ? attempt(file, openInViewer)
         : navigation.navigate(opensAsLog(file) ? 'LogSummary' : 'FilePreview', {
             fileId: file.id,
           }),
@@ -165,7 +161,7 @@ export function useFileActions() {
         <Button
           kind="text"
           title={strings.common.close}
-          onPress={() => setProblem(undefined)}
+          onPress={task.cancel}
         />
       </Banner>
     ),

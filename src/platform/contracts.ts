@@ -195,8 +195,8 @@ export type IncomingFile = (path: string) => Promise<string | null>;
 
 /** Hands files in the app's folder to other apps, and takes files from them. */
 export interface Sharing {
-  /** Resolves also when the person dismisses the sheet. */
-  share(path: string, mimeType: string): Promise<void>;
+  /** Resolves with false when the person dismisses the sheet. */
+  share(path: string, mimeType: string): Promise<boolean>;
   /** Opens the system's viewer. Rejects when there is none for the file. */
   view(path: string, mimeType: string): Promise<void>;
   /** Asks the person for a file. */

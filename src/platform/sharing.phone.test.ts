@@ -16,7 +16,7 @@ beforeEach(() => {
 });
 
 test('shares a file under its own name', async () => {
-  await sharing.share(PATH, 'application/pdf');
+  expect(await sharing.share(PATH, 'application/pdf')).toBe(true);
   expect(otherApps.received).toEqual([
     {name: NAME, type: 'application/pdf', text: 'report'},
   ]);
@@ -24,7 +24,7 @@ test('shares a file under its own name', async () => {
 
 test('a dismissed sheet is no error, and a missing file is one', async () => {
   otherApps.dismissesSheet = true;
-  await expect(sharing.share(PATH, 'text/csv')).resolves.toBeUndefined();
+  await expect(sharing.share(PATH, 'text/csv')).resolves.toBe(false);
   await expect(sharing.share('none.csv', 'text/csv')).rejects.toThrow();
 });
 

@@ -68,11 +68,12 @@ const OPENED =
 export const sharing: Sharing = {
   async share(path, mimeType) {
     const copy = await copyOut(path, nameOf(path));
-    await Share.open({
+    const {success} = await Share.open({
       url: `file://${copy.split('/').map(encodeURIComponent).join('/')}`,
       type: mimeType,
       failOnCancel: false,
     });
+    return success;
   },
 
   async view(path) {

@@ -18,6 +18,7 @@ export const sharing: Sharing = {
     link.href = await urlOf(path, mimeType);
     link.download = path.slice(path.lastIndexOf('/') + 1);
     link.click();
+    return true;
   },
 
   async view(path, mimeType) {

@@ -1,3 +1,4 @@
+import {BackupRow} from 'backup/ui';
 import {Card, Page, RadioList, Row, SectionTitle, Sheet} from 'components';
 import {useApp, useAppNavigation, useAppSelector} from 'hooks';
 import {useState} from 'react';
@@ -50,12 +51,7 @@ export function SettingsScreen() {
           detail={strings.sites.details.row}
           onPress={() => navigation.navigate('Site')}
         />
-        <Row
-          opens
-          icon="archive-outline"
-          {...words.backup}
-          onPress={() => navigation.navigate('Backup')}
-        />
+        <BackupRow />
         <ClearFilesRow />
       </Card>
       <SectionTitle>{words.sections.about}</SectionTitle>

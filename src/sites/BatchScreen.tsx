@@ -4,7 +4,7 @@ import {useApp, useTask} from 'hooks';
 import {useEffect, useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';
 import {strings} from 'strings';
-import {BATCHES, type Outcome} from './batches';
+import {BATCHES, type BatchFile, type Outcome} from './batches';
 
 const {batch: words, selection, handover} = strings.sites;
 const TITLES = {...selection, handover: handover.title};
@@ -16,8 +16,9 @@ export function BatchScreen({navigation, route}: ScreenProps<'Batch'>) {
   const [results, setResults] = useState(new Map<string, Outcome>());
   const sharing = useTask(
     'Sharing a file',
-    (_, file: {path: string; mimeType: string}) =>
-      app.platform.sharing.share(file.path, file.mimeType),
+    async (_, file: BatchFile) =>
+      (await app.platform.sharing.share(file.path, file.mimeType)) &&
+      file.onShared?.(),
   );
   const work = useTask('Working on many devices', async job => {
     setResults(new Map());

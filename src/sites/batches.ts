@@ -1,5 +1,5 @@
 /** Long work on many devices. Each gets its own result, and one that fails stops no other. */
-import {makeBackup} from 'backup';
+import {makeBackup, noteShared} from 'backup';
 import {periodCsv} from 'charts';
 import {devices} from 'devices';
 import {cancelSync, selectPlan, syncNow} from 'history';
@@ -25,12 +25,18 @@ export interface BatchJob extends Required<JobOptions> {
   onResult(serial: string, outcome: Outcome): void;
 }
 
+export interface BatchFile {
+  path: string;
+  mimeType: string;
+  onShared?(): void;
+}
+
 /** Gives the file to share, if it made one. It rejects where that cannot be written. */
 type Batch = (
   app: AppContext,
   serials: string[],
   job: BatchJob,
-) => Promise<{path: string; mimeType: string} | undefined>;
+) => Promise<BatchFile | undefined>;
 
 const today = () => isoInZone(Date.now(), localZone()).slice(0, 10);
 
@@ -108,7 +114,13 @@ const backup: Batch = async (app, serials, job) => {
       job.onResult(serial, {ok: true, text: words.backedUp}),
     );
   }
-  return file && {path: file.path, mimeType: 'application/octet-stream'};
+  return (
+    file && {
+      path: file.path,
+      mimeType: 'application/octet-stream',
+      onShared: () => noteShared(app, file),
+    }
+  );
 };
 
 /** `serials` are those of one site. */

@@ -2,6 +2,7 @@ import {counted} from 'tools/format';
 
 export const backup = {
   title: 'Backup and restore',
+  row: 'Devices, history and records in one file',
   fileName: (date: string) => `Mondev backup ${date}.mondev`,
   save: {
     title: 'Back up',
@@ -16,7 +17,22 @@ export const backup = {
     working: 'Making the backup',
     done: (size: string) =>
       `The backup is ready (${size}). It is safe only once a copy is off this phone.`,
+    notShared:
+      'The backup has not left this phone. Share it to a place where it will be kept.',
     failed: 'The backup could not be made. Check the free space and try again.',
+  },
+  last: {
+    none: 'No backup yet',
+    made: (date: string) => `Last backup: ${date}`,
+    without: (count: number) => `${counted(count, 'device')} never backed up`,
+  },
+  offer: {
+    text: 'Your records are only on this phone until you back them up.',
+    button: 'Back up now',
+  },
+  reminder: {
+    title: 'Back up your records',
+    body: 'A month of records is only on this phone. Open Settings, then Backup and restore.',
   },
   restore: {
     title: 'Restore',
@@ -41,6 +57,8 @@ export const backup = {
     failures: {
       stopped:
         'The restore was stopped part of the way. Restore the backup again to get the rest.',
+      appClosed:
+        'The app closed before a restore had ended. Restore the backup again to get the rest.',
       notABackup: 'This file is not a Mondev backup. Nothing was changed.',
       tooNew:
         'This backup is from a newer Mondev. Update the app, then restore it.',

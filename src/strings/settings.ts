@@ -24,10 +24,6 @@ export const settings = {
     'imp gal': 'Imperial gallons',
   },
   length: {title: 'Length unit', cm: 'Centimetres', in: 'Feet and inches'},
-  backup: {
-    title: 'Backup and restore',
-    detail: 'Devices, history and records in one file',
-  },
   clear: {
     title: 'Clear all files',
     detail: (count: number, size: string) =>

@@ -92,12 +92,14 @@ export function createSharing(disk: Disk) {
     shared: [] as Handed[],
     viewed: [] as Handed[],
     hasViewer: true,
+    dismissesSheet: false,
     /** What the person picks next; null if they pick nothing. */
     toPick: null as Uint8Array | null,
   };
   const calls: Sharing = {
     async share(path, mimeType) {
       controls.shared.push({path, mimeType, bytes: await disk.read(path)});
+      return !controls.dismissesSheet;
     },
     async view(path, mimeType) {
       if (!controls.hasViewer) {

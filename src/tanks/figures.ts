@@ -1,4 +1,9 @@
-import {capacityOf, type TankReport, timeDownTo} from 'analysis/tanks';
+import {
+  capacityOf,
+  type Contents,
+  type TankReport,
+  timeDownTo,
+} from 'analysis/tanks';
 import {ok} from 'tools/result';
 import {DAY} from 'tools/time';
 import {amountAtLevel} from './levels';
@@ -20,6 +25,7 @@ export function figuresOf(
     daysLeft,
     hoursLeft: pumping?.hoursLeft ?? null,
     unsteady,
+    leastChange: report.leastChange,
     lowAt:
       low !== null && contents.ok && contents.value.amount > low
         ? neededAt
@@ -32,5 +38,21 @@ export function figuresOf(
       capacity && truckLitres
         ? timeDownTo(report, capacity - truckLitres)
         : null,
+  };
+}
+
+/** The figures after a small move of the level, which leaves the rate of use as it was. */
+export function movedTo(
+  figures: TankFigures,
+  contents: Contents,
+  asOf: number | null,
+): TankFigures {
+  const {perDay, daysLeft} = figures;
+  return {
+    ...figures,
+    asOf,
+    contents: ok(contents),
+    daysLeft:
+      daysLeft.ok && perDay.ok ? ok(contents.usable / perDay.value) : daysLeft,
   };
 }

@@ -1,5 +1,5 @@
 /** What the store alone says about a tank. Nothing here reads history. */
-import {geometryOf, type TankOptions} from 'analysis/tanks';
+import {contentsOf, geometryOf, type TankOptions} from 'analysis/tanks';
 import {converter} from 'analysis/units';
 import {
   isOldReading,
@@ -21,6 +21,7 @@ import type {RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {fail} from 'tools/result';
 import {DAY, MINUTE} from 'tools/time';
+import {movedTo} from './figures';
 import {
   DEFAULT_SETTINGS,
   type LiveFilling,
@@ -108,6 +109,37 @@ export const selectTankAlerts = (state: RootState, serial: string) =>
     }))
     .sort((a, b) => Number(b.tone === 'alarm') - Number(a.tone === 'alarm'));
 
+/** What a poll says that the tank holds, if that is within the noise of the stored level. */
+export function selectCalmContents(
+  state: RootState,
+  serial: string,
+  {value, unit}: Reading,
+) {
+  const stored = tankFigures.one(state, serial);
+  if (!stored?.contents.ok || value === null) {
+    return undefined;
+  }
+  const {setup} = selectTankSettings(state, serial);
+  const polled = contentsOf(setup, {value, unit});
+  return polled.ok &&
+    Math.abs(polled.value.amount - stored.contents.value.amount) <=
+      stored.leastChange / 2
+    ? polled.value
+    : undefined;
+}
+
+/** The stored figures, moved on to a calm poll. Such a poll is not stored, so that it costs nothing. */
+export function selectTankFigures(state: RootState, serial: string) {
+  const stored = tankFigures.one(state, serial);
+  const readingAt = state.statuses[serial]?.readingAt;
+  if (!stored?.asOf || !readingAt || readingAt <= stored.asOf) {
+    return stored;
+  }
+  const reading = selectLevelReading(state, serial);
+  const contents = reading && selectCalmContents(state, serial, reading);
+  return contents ? movedTo(stored, contents, readingAt) : stored;
+}
+
 export interface TankNow extends TankFigures {
   /** The time of the figures, where they are not live. */
   asOf: number | null;
@@ -118,7 +150,7 @@ export function selectTankNow(
   state: RootState,
   serial: string,
 ): TankNow | undefined {
-  const figures = tankFigures.one(state, serial);
+  const figures = selectTankFigures(state, serial);
   if (!figures || figures.asOf === null) {
     return figures;
   }

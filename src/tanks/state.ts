@@ -121,6 +121,8 @@ const figuresSchema = figuresV1.extend({
   orderBy: z.number().nullable(),
   /** When there should be room for a truck's load. */
   fitsAt: z.number().nullable(),
+  /** A poll within half of this from `contents` is shown with no analysis. */
+  leastChange: z.number(),
 });
 export type TankFigures = z.infer<typeof figuresSchema>;
 
@@ -138,6 +140,7 @@ export const tankFigures = defineTable({
         hoursLeft: null,
         orderBy: null,
         fitsAt: null,
+        leastChange: 0,
       }),
     ),
   ],

@@ -360,6 +360,20 @@ describe('an alert', () => {
     expect(tank.notified()).toEqual(['Level low', 'Level low']);
   });
 
+  test('on a limit of the level keeps its delay while polls are calm', async () => {
+    const tank = await startTank('L');
+    await tank.setUp(THOUSAND, {low: null});
+    await tank.log(rowsUpTo(NOON, 2 * MINUTE, times(2000, 501)));
+    await tank.poll(times(5, 501));
+    const limit = {reading: 'level', unit: 'L', low: 500, high: null};
+    setLimit(tank.app, SERIAL, {...limit, delayMin: 10});
+    await tank.poll(times(24, 501));
+    await tank.poll(times(9 * 12, 499));
+    expect(tank.notified()).toEqual([]);
+    await tank.poll(times(3 * 12, 499));
+    expect(tank.notified()).toEqual(['Level low']);
+  });
+
   test('goes on through every saved setting and a restore', async () => {
     const tank = await startTank('L');
     await tank.setUp({shape: 'none'}, {unit: 'L', low: 200});
@@ -439,6 +453,37 @@ describe('the Devices list', () => {
     await tank.poll([900]);
     expect(tank.row().value).toBe('471 L');
     expect(tank.platform.disk.bytesRead).toBe(0);
+  });
+
+  test('shows a calm poll with no analysis, for 12 minutes', async () => {
+    const tank = await startLive();
+    await tank.poll(times(6 * 60, 480));
+    await tank.finish(tank.app.services.monitors.evaluate(SERIAL));
+    const stored = tankFigures.one(tank.app.getState(), SERIAL);
+    for (let poll = 0; poll < 12 * 12; poll++) {
+      const litres = 478 + (poll % 5);
+      await tank.poll([litres]);
+      expect(tank.row().value).toBe(`${litres} L`);
+    }
+    expect(tankFigures.one(tank.app.getState(), SERIAL)).toBe(stored);
+  });
+
+  test('shows a filling at the first poll that has risen by 1% of the tank', async () => {
+    const tank = await startLive();
+    await tank.poll(times(24, 480));
+    await tank.poll(times(10, 0).map((_, poll) => 481 + poll));
+    expect(tank.row().text).not.toContain('full in');
+    await tank.poll([491]);
+    expect(tank.row().text).toContain('full in');
+  });
+
+  test('tells of a burst that only polls show', async () => {
+    const tank = await startLive();
+    await tank.poll(times(12 * 12, 480));
+    await tank.poll(times(36 * 12, 0).map((_, poll) => 480 - poll / 4));
+    expect(tank.open()).toEqual(['Falling fast']);
+    await tank.poll(times(50 * 12, 372));
+    expect(tank.open()).toEqual([]);
   });
 
   test('shows a step and tells of it together, after five polls', async () => {

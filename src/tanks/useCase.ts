@@ -1,11 +1,10 @@
 /** Tanks: the low and high levels as rules on the cleaned level, and the detectors of leaks and fast falls. */
 import {excessOver, type Side} from 'analysis/episodes';
-import {type AmountUnit, analyseTank, cleanLevel} from 'analysis/tanks';
+import type {AmountUnit} from 'analysis/tanks';
 import {devices} from 'devices';
 import {type Monitor, selectOpenAlerts, type UseCase} from 'monitors';
 import type {RootState} from 'runtime/context';
 import {strings} from 'strings';
-import {runInSlices} from 'tools/steps';
 import {MINUTE} from 'tools/time';
 import {fallAlerts, leakAlerts, levelAlerts} from './alerts';
 import {selectBadges} from './badges';
@@ -16,7 +15,7 @@ import {selectReminders} from './reminders';
 import {
   selectIsTank,
   selectLevelReading,
-  selectTankOptions,
+  selectTankFigures,
   selectTankSettings,
   TANK_ALERTS,
 } from './selectors';
@@ -39,7 +38,7 @@ const monitorOf = (
 
 /** `polled` is the cleaned level, so a spike starts no evaluation. */
 function monitors(state: RootState, serial: string): Monitor[] {
-  const contents = tankFigures.one(state, serial)?.contents;
+  const contents = selectTankFigures(state, serial)?.contents;
   if (!contents?.ok) {
     return [];
   }
@@ -64,7 +63,8 @@ function monitors(state: RootState, serial: string): Monitor[] {
 
 export const tanks: UseCase = {
   tables: [tankSettings],
-  everyMs: 5 * MINUTE,
+  // The service asks for it sooner while the level moves.
+  everyMs: 30 * MINUTE,
   alertKinds: TANK_ALERTS,
   isOn: selectIsTank,
   monitors,
@@ -85,9 +85,7 @@ export const tanks: UseCase = {
     if (!reading) {
       return [];
     }
-    const series = await app.services.tanks.readLevel(serial, reading);
-    const options = selectTankOptions(state, serial, reading);
-    const report = await runInSlices(analyseTank(series, options), app);
+    const report = await app.services.tanks.analyse(serial, reading);
     const device = devices.one(app.getState(), serial);
     if (!device) {
       return [];
@@ -115,14 +113,7 @@ export const tanks: UseCase = {
       .map(measured => selectLevelReading(state, serial, measured))
       .find(one => one?.key === key);
     return reading && selectIsTank(state, serial)
-      ? app.services.tanks
-          .readLevel(serial, reading)
-          .then(series =>
-            runInSlices(
-              cleanLevel(series, selectTankOptions(state, serial, reading)),
-              app,
-            ),
-          )
+      ? app.services.tanks.clean(serial, reading)
       : undefined;
   },
 

@@ -8,7 +8,7 @@ import {measureUse, totalsOf} from './consumption';
 import {hoursToUse, learnDemandClock} from './dailyPattern';
 import {endsInDoubt} from './despike';
 import {findFastFalls} from './fastFall';
-import {findFilling} from './filling';
+import {findFilling, leastChangeOf} from './filling';
 import {contentsAt, gaugeFor} from './gauge';
 import {findRises} from './inflow';
 import {checkLeak} from './leak';
@@ -19,7 +19,7 @@ import {clamp} from './numbers';
 import {smooth} from './points';
 import {measureInflows, pumpedADay, refillsAmong} from './refills';
 import {quietSpan} from './setup';
-import {STANDS_FOR} from './trace';
+import {STANDS_FOR, WILD} from './trace';
 import type {Contents, Figure, Missing, TankReport, Use} from './types';
 import {findUnsteady, isUnsteadyWeek} from './unsteady';
 
@@ -54,6 +54,7 @@ const emptyReport = (reason: Missing): TankReport => ({
   days: [],
   unsteady: false,
   unconfirmed: false,
+  leastChange: 0,
   unsteadyPeriods: [],
   amounts: NO_READINGS,
   dropped: {spikes: 0, echoes: 0, outOfRange: 0},
@@ -145,8 +146,10 @@ export function* analyseTank(
   const last = believed.times[count - 1];
   const lastInRange = inRange.times[inRange.times.length - 1];
   const refills = refillsAmong(inflows, trace, gauge);
-  const lastValue = series.values[believed.rows[count - 1]];
-  const contents = contentsAt(gauge, lastValue * scale + offset);
+  const level = series.values[believed.rows[count - 1]] * scale + offset;
+  const contents = contentsAt(gauge, level);
+  const least = Math.min(leastChangeOf(trace), trace.size * WILD);
+  const below = clamp(level, least, gauge.full) - least;
   const isUnsteady = isUnsteadyWeek(trace, lastInRange);
 
   function currentFigures() {
@@ -196,6 +199,7 @@ export function* analyseTank(
     days,
     unsteady: isUnsteady,
     unconfirmed: endsInDoubt(trace, series.intervals[total - 1]),
+    leastChange: amountAt(below + least) - amountAt(below),
     unsteadyPeriods: unsteady,
     amounts,
     usedIn,

@@ -11,15 +11,21 @@ const RISE_SIGMAS = 6;
 const LEAST_RISE = 0.01;
 const LEAST_AN_HOUR = 0.03;
 
+/** The least change of level that is clear of the latest noise. */
+export function leastChangeOf({believed, size, batchesOf}: Trace): number {
+  const {sigma, step} = batchesOf(believed).pop()!.noise;
+  return Math.max(sigma * RISE_SIGMAS, step * 2.5, size * LEAST_RISE);
+}
+
 /** The filling that goes on at the last believable reading, if one does. */
 export function findFilling(
-  {believed, size, batchesOf}: Trace,
+  trace: Trace,
   {amountAt, full}: Gauge,
 ): Filling | null {
+  const {believed, size} = trace;
   const {times, levels} = believed;
   const last = times.length - 1;
-  const {sigma, step} = batchesOf(believed).pop()!.noise;
-  const least = Math.max(sigma * RISE_SIGMAS, step * 2.5, size * LEAST_RISE);
+  const least = leastChangeOf(trace);
   const indexBefore = (time: number) => indexFrom(times, time + 1) - 1;
 
   for (const window of WINDOWS) {

@@ -1,5 +1,5 @@
 export {analyseTank, type TankOptions, timeDownTo} from './analyse';
-export {capacityOf, contentsOf, fullAmountOf} from './gauge';
+export {capacityOf, contentsOf, fullAmountOf, gaugeFor} from './gauge';
 export {cleanLevel, type LevelOptions} from './level';
 export {
   DEFAULT_QUIET_HOURS,

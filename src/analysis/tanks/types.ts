@@ -148,6 +148,8 @@ export interface TankReport {
   unsteady: boolean;
   /** The latest reading may be a spike: it jumps, and has too few neighbours yet to tell. */
   unconfirmed: boolean;
+  /** A smaller change of `contents` may be noise, and is no filling. At most 5% of the tank. */
+  leastChange: number;
   unsteadyPeriods: Period[];
   /** The readings of `cleanLevel`, as amounts. */
   amounts: Series;

@@ -14,6 +14,7 @@ export default defineConfig({
   reporter: 'list',
   // How Chromium is found and started is in e2e/rig/chromium.ts.
   use: {
+    locale: 'en-GB',
     viewport: {width: 390, height: 844},
     actionTimeout: 45_000,
     screenshot: 'only-on-failure',

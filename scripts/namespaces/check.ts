@@ -68,7 +68,7 @@ async function main(): Promise<void> {
   });
   const browser = await chromium.launch(chromiumOptions());
   try {
-    const page = await browser.newPage();
+    const page = await browser.newPage({locale: 'en-GB'});
     await page.goto(await mondevOpen());
     await findAndFollow(page);
   } finally {

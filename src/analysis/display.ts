@@ -50,9 +50,6 @@ const METRIC = ['mm', 'cm', 'm', 'L', 'kL', 'm³'];
 const significantDecimals = (value: number) =>
   Math.min(6, Math.max(0, 3 - Math.floor(Math.log10(Math.abs(value) || 1))));
 
-const withoutZeros = (digits: string) =>
-  digits.includes('.') ? digits.replace(/\.?0+$/, '') : digits;
-
 /** A metric reader gets a device's own metric unit, since its mm or m³ suit what it measures. */
 function shownUnit(own: string, units: Units | TemperatureUnit): string {
   const wanted =
@@ -66,12 +63,12 @@ function shownUnit(own: string, units: Units | TemperatureUnit): string {
     : unit;
 }
 
-/** `5'3"` for `63.0` */
-function asFeetAndInches(digits: string): string {
-  const inches = Math.abs(Number(digits.replaceAll(',', '')));
+/** `5'3"` for 63 */
+function asFeetAndInches(value: number, places: number): string {
+  const inches = Number(Math.abs(value).toFixed(places));
   const feet = inches < 12 ? '' : `${formatNumber(Math.floor(inches / 12))}'`;
-  const rest = withoutZeros((inches % 12).toFixed(4));
-  return `${digits.startsWith('-') ? '-' : ''}${feet}${rest}"`;
+  const sign = value < 0 && inches > 0 ? '-' : '';
+  return `${sign}${feet}${formatNumber(inches % 12, places, 0)}"`;
 }
 
 /** iOS types curly quotes in place of straight ones. */
@@ -97,12 +94,17 @@ export function displayOf(
   const decimals = DECIMALS.get(unit);
   const toShown = converter(own, unit) ?? Number;
   const fromShown = converter(unit, own) ?? Number;
-  const withUnit = (digits: string) =>
+  const withUnit = (value: number, places: number, fewest: number) =>
     unit === 'in'
-      ? asFeetAndInches(digits)
-      : `${digits}${unit === '%' ? '' : ' '}${unit}`.trim();
+      ? asFeetAndInches(toShown(value), places)
+      : `${formatNumber(toShown(value), places, fewest)}${unit === '%' ? '' : ' '}${unit}`.trim();
 
-  function apartFrom(value: number, usual: number, limits: readonly number[]) {
+  /** The usual places, or as many more as tell the value from each limit. */
+  function placesFor(
+    value: number,
+    limits: readonly number[] = [],
+    usual = decimals ?? significantDecimals(toShown(value)),
+  ) {
     const digitsOf = (one: number, places: number) =>
       formatNumber(toShown(one), places);
     const standsApart = (places: number) =>
@@ -111,39 +113,32 @@ export function displayOf(
           limit === value ||
           digitsOf(limit, places) !== digitsOf(value, places),
       );
-    return digitsOf(
-      value,
-      [usual, usual + 1, usual + 2].find(standsApart) ?? usual,
-    );
+    return [usual, usual + 1, usual + 2].find(standsApart) ?? usual;
   }
-
-  function number(value: number, limits: readonly number[] = []) {
-    const usual = decimals ?? significantDecimals(toShown(value));
-    const digits = apartFrom(value, usual, limits);
-    return decimals === undefined ? withoutZeros(digits) : digits;
-  }
+  const fewestOf = (places: number) => (decimals === undefined ? 0 : places);
 
   return {
     unit,
     decimals,
     toShown,
     fromShown,
-    number,
-    text: (value, limits) =>
-      value === null
-        ? strings.common.noReading
-        : withUnit(number(value, limits)),
-    rounded(value, limits = []) {
+    number(value, limits) {
+      const places = placesFor(value, limits);
+      return formatNumber(toShown(value), places, fewestOf(places));
+    },
+    text(value, limits) {
+      if (value === null) {
+        return strings.common.noReading;
+      }
+      const places = placesFor(value, limits);
+      return withUnit(value, places, fewestOf(places));
+    },
+    rounded(value, limits) {
       const size = Math.abs(toShown(value));
       const usual = size >= 9.95 ? 0 : size >= 0.095 ? 1 : 2;
-      return withUnit(withoutZeros(apartFrom(value, usual, limits)));
+      return withUnit(value, placesFor(value, limits, usual), 0);
     },
-    exact: value =>
-      withUnit(
-        withoutZeros(
-          formatNumber(toShown(value), decimals === undefined ? 6 : 2),
-        ),
-      ),
+    exact: value => withUnit(value, decimals === undefined ? 6 : 2, 0),
     parse(text) {
       const shown = unit === 'in' ? parseInches(text) : parseTyped(text);
       return shown === undefined ? undefined : fromShown(shown);

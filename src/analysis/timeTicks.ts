@@ -6,6 +6,10 @@ import type {Period, Zone} from 'types';
 
 const MONTHS_FROM = 120 * DAY;
 
+/** `9 AM` for `9:00 AM`, since an axis has little room. */
+const shortClock = (time: number, zone: Zone) =>
+  formatClock(time, zone).replace(':00 ', ' ');
+
 /** At most `most` round moments of the zone's own clock, with their labels. */
 export function timeTicks({start, end}: Period, zone: Zone, most: number) {
   const walls = scaleUtc()
@@ -21,6 +25,6 @@ export function timeTicks({start, end}: Period, zone: Zone, most: number) {
         end - start > MONTHS_FROM && date.getUTCDate() === 1
           ? formatMonth
           : formatDay;
-      return {time, label: (wall % DAY ? formatClock : dayLabel)(time, zone)};
+      return {time, label: (wall % DAY ? shortClock : dayLabel)(time, zone)};
     });
 }

@@ -6,7 +6,7 @@ import {createFilesService} from 'files';
 import {createFirmwareService} from 'firmware';
 import {createHistoryService, selectReportedReadings} from 'history';
 import type {AppContext} from 'runtime/context';
-import {keepLog} from 'settings';
+import {followRegion, keepLog} from 'settings';
 import type {OpenedStorage} from 'storage/load';
 import {createStorageService} from 'storage/service';
 import {createTemporaryFilesService} from 'storage/temporaryFiles';
@@ -26,6 +26,7 @@ export function startServices(app: AppContext, opened: OpenedStorage): void {
   const {services} = app;
   services.storage = createStorageService(app, tables, opened);
   keepLog(app);
+  followRegion(app, opened.isEmpty);
   services.poller = createPollerService(app, selectReportedReadings);
   services.discovery = createDiscoveryService(app);
   services.setup = createSetupService(app);

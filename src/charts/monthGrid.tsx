@@ -4,6 +4,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {strings} from 'strings';
 import {TOUCH, usePalette} from 'theme';
 import {formatDate, formatMonth} from 'tools/format';
+import {weekdaysInOrder} from 'tools/region';
 import {daysOf} from 'tools/zone';
 import type {Period, Tone, Zone} from 'types';
 import {monthOf, weekdayOf} from './calendar';
@@ -38,6 +39,7 @@ export function MonthGrid({
   onDay,
 }: Props) {
   const palette = usePalette();
+  const weekdays = weekdaysInOrder();
   const turn = (months: number) => onMonth(monthOf(month.start, zone, months));
   return (
     <View>
@@ -60,21 +62,24 @@ export function MonthGrid({
         />
       </Line>
       <View aria-hidden style={styles.grid}>
-        {words.weekdays.map((name, index) => (
+        {weekdays.map(weekday => (
           <Text
-            key={index}
+            key={weekday}
             variant="caption"
             tone="muted"
             centered
             style={styles.column}>
-            {name}
+            {words.weekdays[weekday]}
           </Text>
         ))}
       </View>
       <View style={styles.grid}>
-        {Array.from({length: weekdayOf(month.start, zone)}, (_, index) => (
-          <View key={index} style={styles.column} />
-        ))}
+        {Array.from(
+          {length: weekdays.indexOf(weekdayOf(month.start, zone))},
+          (_, index) => (
+            <View key={index} style={styles.column} />
+          ),
+        )}
         {daysOf(month, zone).map((day, index) => {
           const future = day.start > latest;
           const {tone, mark, label} = future ? ({} as DayLook) : lookOf(day);

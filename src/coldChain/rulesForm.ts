@@ -7,7 +7,7 @@ import {
 } from 'analysis/coldChain';
 import type {Display} from 'analysis/display';
 import {SIDES} from 'analysis/episodes';
-import {optionalNumberInput} from 'components/inputRules';
+import {optionalShownInput} from 'components/inputRules';
 import {strings} from 'strings';
 import {parseTyped, typedText} from 'tools/typed';
 import {z} from 'zod';
@@ -16,12 +16,10 @@ const words = strings.coldChain.rules;
 
 /** In °C, or null from an empty field. */
 const temperatureInput = (display: Display) =>
-  optionalNumberInput
-    .transform(shown => (shown === null ? null : display.fromShown(shown)))
-    .refine(
-      celsius => celsiusSchema.nullable().safeParse(celsius).success,
-      words.implausible,
-    );
+  optionalShownInput(display).refine(
+    celsius => celsiusSchema.nullable().safeParse(celsius).success,
+    words.implausible,
+  );
 
 /** One rule. It gives null while it follows an end of the range that is empty. */
 export const ruleInput = (display: Display) =>

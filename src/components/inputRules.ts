@@ -1,20 +1,33 @@
 import type {Display} from 'analysis/display';
 import {strings} from 'strings';
-import {parseTyped} from 'tools/typed';
+import {isAmbiguous, parseTyped, typedText} from 'tools/typed';
 import {z} from 'zod';
 
+/** What to say beside a field whose text is no number. */
+export const whyNoNumber = (text: string) =>
+  isAmbiguous(text)
+    ? strings.common.ambiguousNumber(
+        text.trim().replace(/[.,]/, ''),
+        typedText(Number(text.replace(',', '.').replace('−', '-'))),
+      )
+    : strings.common.notANumber;
+
+/** A value typed in the unit that the person reads, given in its series' unit. Null from a field left empty. */
+export const optionalShownInput = ({parse}: Pick<Display, 'parse'>) =>
+  z.string().transform((text, context) => {
+    const value = text.trim() ? parse(text) : null;
+    if (value === undefined) {
+      context.addIssue({code: 'custom', message: whyNoNumber(text)});
+      return z.NEVER;
+    }
+    return value;
+  });
+
+/** The same for a field that must be filled. */
+export const shownInput = (display: Pick<Display, 'parse'>) =>
+  optionalShownInput(display).pipe(z.number({error: () => whyNoNumber('')}));
+
 /** A typed number. Add its limits with `.pipe(z.number().min(0, message))`. */
-export const numberInput = z
-  .string()
-  .transform(text => parseTyped(text))
-  .pipe(z.number(strings.common.notANumber));
+export const numberInput = shownInput({parse: parseTyped});
 
-/** A typed number, or null from a field left empty. */
-export const optionalNumberInput = z
-  .string()
-  .transform(text => (text.trim() ? parseTyped(text) : null))
-  .pipe(z.number(strings.common.notANumber).nullable());
-
-/** A value typed in the unit that the person reads, given in its series' unit. */
-export const shownInput = (display: Display) =>
-  z.string().transform(display.parse).pipe(z.number(strings.common.notANumber));
+export const optionalNumberInput = optionalShownInput({parse: parseTyped});

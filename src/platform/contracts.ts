@@ -1,4 +1,5 @@
 /** One small interface for each job that the phone or the browser host does. */
+import type {Region} from 'tools/region';
 import type {JobOptions} from 'tools/steps';
 import type {Address, Result, Unsubscribe} from 'types';
 
@@ -264,6 +265,8 @@ export interface Platform {
   siren: Siren;
   http: Http;
   build: Build;
+  /** The phone's habits as they are set now. */
+  readRegion(): Region;
   /** Tells of each failure that no call could reject with. */
   onFailure(listener: (doing: string, error: unknown) => void): Unsubscribe;
 }

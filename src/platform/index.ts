@@ -13,6 +13,7 @@ import {mdns} from './mdns';
 import {network} from './network';
 import {notifier} from './notifier';
 import {permissions} from './permissions';
+import {readRegion} from './region';
 import {sharing} from './sharing';
 import {wifi} from './wifi';
 
@@ -33,5 +34,6 @@ export const platform: Platform = {
   permissions,
   sharing,
   wifi,
+  readRegion,
   onFailure,
 };

@@ -1,2 +1,3 @@
+export {followRegion} from './followRegion';
 export {keepLog} from './keepLog';
 export {reducers, tables} from './state';

@@ -91,7 +91,8 @@ export async function openStorage(
   const eager: string[] = [];
   /** By `table/id`. */
   const lazyKeys = new Map<string, string[]>();
-  for (const key of await storage.keys()) {
+  const allKeys = await storage.keys();
+  for (const key of allKeys) {
     const {table, id} = parseKey(key);
     if (lazyNames.has(table)) {
       const keys = lazyKeys.get(`${table}/${id}`) ?? [];
@@ -101,7 +102,11 @@ export async function openStorage(
       eager.push(key);
     }
   }
-  return {rows: await readRows(storage, tables, eager), lazyKeys};
+  return {
+    rows: await readRows(storage, tables, eager),
+    lazyKeys,
+    isEmpty: allKeys.length === 0,
+  };
 }
 
 export type OpenedStorage = Awaited<ReturnType<typeof openStorage>>;

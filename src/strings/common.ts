@@ -1,3 +1,5 @@
+import {typedText} from 'tools/typed';
+
 /** What each stored table holds for a device. */
 const TABLE_NAMES: Record<string, string> = {
   devices: 'Device name and details',
@@ -36,7 +38,11 @@ export const common = {
   off: 'Off',
   justNow: 'just now',
   ago: (span: string) => `${span} ago`,
-  notANumber: 'Enter a number, such as 4.5',
+  get notANumber() {
+    return `Enter a number, such as ${typedText(4.5)}`;
+  },
+  ambiguousNumber: (large: string, small: string) =>
+    `Enter ${large} or ${small}, whichever you mean`,
   signature: {
     initials: 'Initials',
     noInitials: 'Enter your initials',

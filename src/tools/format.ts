@@ -1,4 +1,5 @@
 import type {Zone} from 'types';
+import {region} from './region';
 import {DAY, HOUR, MINUTE, SECOND} from './time';
 import {toWall} from './zone';
 
@@ -7,14 +8,22 @@ const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 const wallDate = (time: number, zone: Zone) => new Date(toWall(time, zone));
 
-/** `09:40` */
-export const formatClock = (time: number, zone: Zone) =>
-  wallDate(time, zone).toISOString().slice(11, 16);
+/** `09:40`, or `9:40 AM` */
+export function formatClock(time: number, zone: Zone): string {
+  const date = wallDate(time, zone);
+  const hour = date.getUTCHours();
+  const minute = String(date.getUTCMinutes()).padStart(2, '0');
+  return region().clock === 24
+    ? `${String(hour).padStart(2, '0')}:${minute}`
+    : `${hour % 12 || 12}:${minute} ${hour < 12 ? 'AM' : 'PM'}`;
+}
 
-/** `6 Jan` */
+/** `6 Jan`, or `Jan 6` */
 export function formatDay(time: number, zone: Zone): string {
   const date = wallDate(time, zone);
-  return `${date.getUTCDate()} ${MONTHS[date.getUTCMonth()]}`;
+  const day = date.getUTCDate();
+  const month = MONTHS[date.getUTCMonth()];
+  return region().monthFirst ? `${month} ${day}` : `${day} ${month}`;
 }
 
 /** `Jan 2027` */
@@ -23,9 +32,9 @@ export function formatMonth(time: number, zone: Zone): string {
   return `${MONTHS[date.getUTCMonth()]} ${date.getUTCFullYear()}`;
 }
 
-/** `6 Jan 2027` */
+/** `6 Jan 2027`, or `Jan 6, 2027` */
 export const formatDate = (time: number, zone: Zone) =>
-  `${wallDate(time, zone).getUTCDate()} ${formatMonth(time, zone)}`;
+  `${formatDay(time, zone)}${region().monthFirst ? ',' : ''} ${wallDate(time, zone).getUTCFullYear()}`;
 
 /** `6 Jan 2027, 09:40` */
 export const formatDateTime = (time: number, zone: Zone) =>
@@ -49,11 +58,19 @@ export function formatDuration(ms: number): string {
   return pair(`${Math.floor(hours / 24)} d`, hours % 24, 'h');
 }
 
-/** With grouped thousands and exactly `decimals` places: `2,500.0`. Never `-0`. */
-export function formatNumber(value: number, decimals = 0): string {
-  const [whole, fraction] = Math.abs(value).toFixed(decimals).split('.');
+/** `2,500.0` or `2.500,0`, with `decimals` places, less any zeros after the first `fewest`. Never `-0`. */
+export function formatNumber(
+  value: number,
+  decimals = 0,
+  fewest = decimals,
+): string {
+  const {decimalMark, groupMark} = region();
+  const [whole, places = ''] = Math.abs(value).toFixed(decimals).split('.');
+  const fraction =
+    fewest < decimals ? places.replace(/0+$/, '').padEnd(fewest, '0') : places;
   const digits =
-    whole.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction ? `.${fraction}` : '');
+    whole.replace(/\B(?=(\d{3})+$)/g, groupMark) +
+    (fraction && decimalMark + fraction);
   return value < 0 && /[1-9]/.test(digits) ? `-${digits}` : digits;
 }
 

@@ -4,6 +4,7 @@ import '@shopify/flash-list/jestSetup';
 import {NativeModules} from 'react-native';
 import {downloadCalls} from './downloader';
 import {fileCalls} from './fileSystem';
+import {RNLocalize} from './localize';
 import {NotifeeApiModule} from './notifications';
 import {RNDocumentPicker, RNFileViewer, RNShare} from './otherApps';
 import {RNCNetInfo} from './radio';
@@ -20,6 +21,7 @@ Object.assign(NativeModules, {
   RNSound,
   RNDocumentPicker,
   RNFileViewer,
+  RNLocalize,
   RNPermissions,
   RNShare,
   RNZeroconf,

@@ -4,6 +4,7 @@ import {onFailure} from 'platform/failures';
 import {http} from 'platform/http';
 import type {Build, Platform} from 'platform/contracts';
 import {DirectLink, type Site} from 'simulator';
+import {DEFAULT_REGION, type Region} from 'tools/region';
 import {version} from '../../package.json';
 import {createMemoryDisk} from './memoryDisk';
 import {createMemoryStorage} from './memoryStorage';
@@ -26,12 +27,16 @@ const FONTS = join(__dirname, '../../src/assets/fonts');
 
 /**
  * A whole `Platform` on a site, with sockets or without, with controls on each part. To restart
- * the app, pass the earlier platform as the second argument: its disk and its
- * key-values carry over.
+ * the app, pass the earlier platform as the second argument: its disk, its
+ * key-values and its region carry over.
  */
 export function createNodePlatform(
   site: Site,
-  {disk = createMemoryDisk(), storage = createMemoryStorage()} = {},
+  {
+    disk = createMemoryDisk(),
+    storage = createMemoryStorage(),
+    region = DEFAULT_REGION,
+  } = {},
 ) {
   const build: Build = {
     version,
@@ -58,8 +63,10 @@ export function createNodePlatform(
     siren: createSiren(),
     http: link ?? http,
     build,
+    region,
+    readRegion: () => region,
     onFailure,
-  } satisfies Platform;
+  } satisfies Platform & {region: Region};
 }
 
 export type NodePlatform = ReturnType<typeof createNodePlatform>;

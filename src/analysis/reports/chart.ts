@@ -11,7 +11,7 @@ import type {Facts} from './facts';
 import {INK, PAGE, TONES, type Sheet} from './sheet';
 
 const LEFT = PAGE.left + 26;
-const RIGHT = PAGE.right - 38;
+const rightEdge = () => PAGE.right - 38;
 const MOST_TICKS = 8;
 const HEADROOM = 0.05;
 const SHADES = {
@@ -79,7 +79,7 @@ export function* drawChart(
     [bottom, top],
   ).nice(MOST_TICKS);
   const yOf = (celsius: number) => scale(toShown(celsius));
-  const xOf = scaleLinear([period.start, period.end], [LEFT, RIGHT]);
+  const xOf = scaleLinear([period.start, period.end], [LEFT, rightEdge()]);
   const across = (span: Period) => {
     const {start, end} = clip(span, period);
     return [xOf(start), xOf(end)];
@@ -119,7 +119,7 @@ export function* drawChart(
   yield 0.3;
 
   for (const value of scale.ticks(MOST_TICKS)) {
-    sheet.rule(scale(value), LEFT, RIGHT);
+    sheet.rule(scale(value), LEFT, rightEdge());
     sheet.write(String(value), LEFT - 5, scale(value) - 4.5, {
       ...SMALL,
       align: 'right',
@@ -129,7 +129,7 @@ export function* drawChart(
     doc.line(xOf(time), bottom, xOf(time), bottom + 3);
     sheet.write(label, xOf(time), bottom + 5, {...SMALL, align: 'center'});
   }
-  doc.rect(LEFT, top, RIGHT - LEFT, bottom - top);
+  doc.rect(LEFT, top, rightEdge() - LEFT, bottom - top);
   for (const {profile, ...term} of profiles) {
     const [from, to] = across(term);
     profile.rules.forEach(rule => drawLimit(sheet, yOf(rule.limit), from, to));
@@ -141,7 +141,7 @@ export function* drawChart(
       labelled = yOf(limit);
       sheet.write(
         displayOf('°C', unit).exact(limit),
-        RIGHT + 4,
+        rightEdge() + 4,
         labelled - 4.5,
         {
           ...SMALL,
@@ -153,10 +153,10 @@ export function* drawChart(
   drawLegend(sheet, bottom + 22);
   yield 0.5;
 
-  const {pieces} = thin(summary, period, RIGHT - LEFT);
+  const {pieces} = thin(summary, period, rightEdge() - LEFT);
   doc.saveGraphicsState();
   doc
-    .rect(LEFT, top, RIGHT - LEFT, bottom - top, null)
+    .rect(LEFT, top, rightEdge() - LEFT, bottom - top, null)
     .clip()
     .discardPath();
   doc

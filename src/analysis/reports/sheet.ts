@@ -1,12 +1,31 @@
 import {latin1toString} from '@exodus/bytes/single-byte.js';
 import {jsPDF} from 'jspdf';
 import {report} from 'strings/report';
+import {region} from 'tools/region';
 import type {Steps} from 'tools/steps';
 import type {Tone} from 'types';
 import type {ReportFonts} from './types';
 
-/** A4, in points. */
-export const PAGE = {left: 44, right: 551, width: 507, top: 66, bottom: 784};
+/** In points. */
+const PAPERS = {
+  a4: {right: 551, bottom: 784},
+  letter: {right: 568, bottom: 734},
+};
+
+/** The margins on the region's paper. Read them while drawing, not as a module loads. */
+export const PAGE = {
+  left: 44,
+  top: 66,
+  get right() {
+    return PAPERS[region().paper].right;
+  },
+  get bottom() {
+    return PAPERS[region().paper].bottom;
+  },
+  get width() {
+    return this.right - this.left;
+  },
+};
 export const FONT = 'Roboto';
 const LINE_HEIGHT = 1.25;
 
@@ -41,7 +60,7 @@ interface TextStyle {
 export class Sheet {
   readonly doc = new jsPDF({
     unit: 'pt',
-    format: 'a4',
+    format: region().paper,
     putOnlyUsedFonts: true,
     floatPrecision: 3,
   });

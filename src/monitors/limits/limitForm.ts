@@ -2,6 +2,7 @@ import {isNowhereNear} from 'analysis/coldChain';
 import type {Display} from 'analysis/display';
 import {isOut} from 'analysis/episodes';
 import type {Series} from 'analysis/series';
+import {optionalShownInput} from 'components/inputRules';
 import {strings} from 'strings';
 import {parseTyped, typedText} from 'tools/typed';
 import {z} from 'zod';
@@ -16,15 +17,12 @@ export function formOf(limit: Limit | undefined, display: Display) {
   return {
     low: side(limit?.low),
     high: side(limit?.high),
-    delayMin: String(limit?.delayMin ?? 0),
+    delayMin: typedText(limit?.delayMin ?? 0),
   };
 }
 
 export function limitSchema(display: Display) {
-  const side = z
-    .string()
-    .transform(text => (text.trim() ? display.parse(text) : null))
-    .pipe(z.number(strings.common.notANumber).nullable());
+  const side = optionalShownInput(display);
   return z
     .object({
       low: side,

@@ -29,6 +29,11 @@ export const logs = {
     `The time "${cell}" is not a full date in a known form. Export the log with times such as 2026-03-14 08:00.`,
   unknownRowForm: (line: string) =>
     `A time and a reading cannot be told apart in rows such as "${line}". Export the log as CSV.`,
+  rowsHaveNoTime: (line: string) =>
+    `Rows such as "${line}" have no date and time in a known form. Export the log with a time such as 2026-03-14 08:00 on each row.`,
+  timesAcross:
+    'The times run across the top of the table. Save it with a row for each time.',
+  noRecords: 'The file holds no records with a time and a reading.',
   onlySummaries:
     'The file holds only daily summaries, and no single readings. Export the readings themselves, if the logger keeps them.',
   damagedJson:
@@ -36,7 +41,7 @@ export const logs = {
   notText:
     "The file is in a binary format. Export it from the logger's own program as CSV or .xlsx.",
   markup:
-    'The file is XML or a web page. Export the log as CSV, JSON or .xlsx instead.',
+    'The file is XML, rich text or a web page. Export the log as CSV, JSON or .xlsx instead.',
   pdf: 'Readings cannot be taken from a PDF. Export the log as CSV or .xlsx instead.',
   archive:
     'The file is an archive, or a document other than an .xlsx workbook. Unpack it, or save it as .xlsx or CSV.',

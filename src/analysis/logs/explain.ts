@@ -2,6 +2,7 @@ import {strings} from 'strings';
 import {namesTime} from './headings';
 import {isNumber} from './numbers';
 import {isBlank, textAt, tidy, type Row} from './rows';
+import {parseTimestamp} from './time/timestamps';
 
 const words = strings.logs;
 
@@ -44,6 +45,11 @@ export function explainNoTimes(all: Row[]): string {
   if (dated.length > 1 && summaries.length >= dated.length) {
     return words.onlySummaries;
   }
+  const timesIn = (row: Row) =>
+    row.slice(0, 8).filter(cell => parseTimestamp(cell));
+  if (rows.slice(0, 20).some(row => timesIn(row).length > 2)) {
+    return words.timesAcross;
+  }
   const cell = firstTimeCell(rows);
   if (cell !== undefined) {
     return isNumber(cell)
@@ -56,7 +62,11 @@ export function explainNoTimes(all: Row[]): string {
   if (last.length > 1 && last.some(namesTime) && !last.some(isNumber)) {
     return words.noRowsYet;
   }
-  return dated.length * 2 > lines.length
-    ? words.unknownRowForm(dated[dated.length - 1].slice(0, 60))
+  if (dated.length * 2 > lines.length) {
+    return words.unknownRowForm(dated[dated.length - 1].slice(0, 60));
+  }
+  const figures = lines.filter(line => /\d/.test(line) && !DATE.test(line));
+  return figures.length > 2 && figures.length * 3 > lines.length
+    ? words.rowsHaveNoTime(figures[figures.length - 1].slice(0, 60))
     : words.noTimes;
 }

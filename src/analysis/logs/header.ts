@@ -3,12 +3,20 @@ import {knownUnit} from 'analysis/units';
 import {strings} from 'strings';
 import type {Steps} from 'tools/steps';
 import {MINUTE} from 'tools/time';
-import {namesTime, opensTable, quantityOf, wordsOf} from './headings';
+import {
+  namesBookkeeping,
+  namesTime,
+  opensTable,
+  quantityOf,
+  withoutBrackets,
+  wordsOf,
+} from './headings';
 import {Unreadable} from './limits';
 import {isNumber} from './numbers';
 import type {Heading} from './plan';
 import {countsRows} from './roles';
 import {SPACES, textAt, tidy, type Row} from './rows';
+import {parseClock} from './time/clocks';
 import {findTimeSource} from './time/timeColumns';
 import {parseTimestamp} from './time/timestamps';
 
@@ -27,6 +35,9 @@ type Alignment = number[];
 const NOTES = /^(?:notes?|comments?|remarks?)$/i;
 
 function contentOf(cells: string[]): Content {
+  if (cells.every(cell => parseTimestamp(cell)?.form === 'epoch')) {
+    return 'rowNumbers';
+  }
   if (cells.some(isNumber)) {
     return cells.length > 3 && countsRows(cells) ? 'rowNumbers' : 'numbers';
   }
@@ -35,6 +46,12 @@ function contentOf(cells: string[]): Content {
 
 const namesReading = (name: string) =>
   quantityOf(name).kind !== 'other' || knownUnit(name) !== undefined;
+
+/** In the row below the header, `Temp (°C)` goes on from the name above it, such as `Fridge`. */
+const isName = (cell = '') =>
+  quantityOf(cell).unit !== null &&
+  !knownUnit(withoutBrackets(cell)) &&
+  /[a-z].*[([°]/i.test(cell);
 
 /** 1 for a name that cannot be right. Less where a dead sensor would explain it. */
 function misfit(name: string, content: Content = 'nothing'): number {
@@ -47,7 +64,7 @@ function misfit(name: string, content: Content = 'nothing'): number {
     case 'numbers':
       return !name || opensTable(name) || NOTES.test(name) ? 1 : 0;
     case 'rowNumbers':
-      return opensTable(name) ? 1 : 0;
+      return opensTable(name) ? 1 : namesReading(name) ? 0.25 : 0;
     default:
       return namesReading(name) ? 0.25 : 0;
   }
@@ -75,8 +92,17 @@ function alignments(names: string[], contents: Content[]): Alignment[] {
     ...nearTime
       .filter(at => contents[at] !== 'numbers')
       .map(at => [...cells.slice(0, at), -1, ...cells.slice(at)]),
+    [
+      ...contents.slice(0, contents.indexOf('numbers')).map(() => -1),
+      ...filled.filter(cell => !namesTime(names[cell])),
+    ],
     ...nearTime
-      .filter(at => namesTime(names[at] ?? '') || /^#/.test(names[at]))
+      .filter(
+        at =>
+          namesTime(names[at] ?? '') ||
+          namesBookkeeping(names[at] ?? '') ||
+          /^#/.test(names[at]),
+      )
       .map(at => cells.filter(cell => cell !== at)),
   ];
 }
@@ -152,7 +178,11 @@ export function* headingsOf(
   {header: written = [], units, sample, width}: TableHead,
   delimiter?: string,
 ): Steps<Heading[]> {
-  const header = units ? written : withNamesJoined(written, sample, delimiter);
+  const header = units
+    ? written.map((cell, at) =>
+        isName(units[at]) ? `${cell} ${units[at]}` : cell,
+      )
+    : withNamesJoined(written, sample, delimiter);
   const names = header.map(cell =>
     cell
       .trim()
@@ -163,15 +193,22 @@ export function* headingsOf(
   if (hasSecondTime(names, sample, times[0])) {
     throw new Unreadable('ambiguous', strings.logs.tablesSideBySide);
   }
+  if (names.filter(name => parseClock(name)).length > 1) {
+    throw new Unreadable('ambiguous', strings.logs.timesAcross);
+  }
   const contents: Content[] = [];
+  const hasDecimals: boolean[] = [];
   for (let column = 0; column < width; column++) {
     yield 0;
     const cells = sample.map(row => textAt(row, column));
     contents.push(times.includes(column) ? 'time' : contentOf(cells));
+    hasDecimals.push(cells.some(cell => /^-?\d+[.,]\d+$/.test(cell)));
   }
   const misfits = (alignment: Alignment) =>
     Array.from({length: Math.max(width, alignment.length)}, (_, column) =>
-      misfit(names[alignment[column]] ?? '', contents[column]),
+      hasDecimals[column] && /^(?:status|id)$/i.test(names[alignment[column]])
+        ? 1
+        : misfit(names[alignment[column]] ?? '', contents[column]),
     );
   const total = (alignment: Alignment) =>
     misfits(alignment).reduce((sum, one) => sum + one, 0);
@@ -207,14 +244,25 @@ export function* headingsOf(
           (content, column) => content === 'numbers' && !names[best[column]],
         );
   const left = names.filter((name, cell) => name && !best.includes(cell));
+  // Among spaces no cell is empty, so a short row of units stands over the readings alone.
+  const readings = contents.flatMap((content, at) =>
+    content === 'numbers' ? at : [],
+  );
+  const unitOver = (column: number, cell: number) =>
+    delimiter !== SPACES || units?.length === names.length
+      ? units?.[cell]
+      : units?.length === readings.length
+        ? units[readings.indexOf(column)]
+        : '';
   return contents.map((_, column) => {
     const cell = isWrong ? -1 : best[column];
+    const unit = tidy(unitOver(column, cell));
     return {
       // A second name for the time may state its zone or format.
       name: [names[cell] ?? '', ...(column === times[0] ? left : [])]
         .join(' ')
         .trim(),
-      unit: tidy(units?.[cell]).replace(/^[([]?-*[)\]]?$/, ''),
+      unit: isName(unit) ? '' : unit.replace(/^[([]?-*[)\]]?$/, ''),
     };
   });
 }

@@ -22,7 +22,7 @@ const PLAIN_VALUE =
   /^(?:value|val|v|state|reading|measurement|data|wert|messwert|valeur|valor|payload)$/;
 /** As a word in a name, these are more often something else than a unit. */
 const DOUBTFUL_WORDS = /^(?:k|m|l|v|c|f|oc|of)$/;
-const SCALE_FACTOR = /^ ?(?:0[.,]0*1|1\/10+) ?\D|[x×*/] ?10+ ?$/;
+const SCALE_FACTOR = /^ ?(?:0[.,]0*1|1\/10+) ?\D|[x×*/] ?10+ ?$|^m°/;
 const PLACE =
   /^(?:tank|probe|sensor|fridge|freezer|shelf|rack|room|zone|type|channel|ch)$/;
 
@@ -83,11 +83,14 @@ function unitInName(name: string, kind?: Kind): string | undefined {
   if (scaled && /[°%]|\b[cm]?m\b/.test(scaled)) {
     return scaled.trim();
   }
+  // `2-8°C` and `-20°C` say what a fridge is for, and `°C/°F` states no unit.
+  const plain = name.replace(/-\d+°[CF]/g, ' ');
+  const signs = new Set(plain.match(/[°\ufffd] ?[CFK]\b/gi)?.map(knownUnit));
   const marked =
-    /[°\ufffd] ?[CFK]\b|% ?r\.?[hf]\b/i.exec(name)?.[0] ??
+    /[°\ufffd] ?[CFK]\b|% ?r\.?[hf]\b/i.exec(plain)?.[0] ??
     setApart.find(knownUnit);
   if (marked) {
-    return knownUnit(marked);
+    return signs.size > 1 ? undefined : knownUnit(marked);
   }
   // A unit that we don't know is kept as written, as `mg/l` is.
   const unknown = bracketed.find(text =>
@@ -116,6 +119,8 @@ function unitInName(name: string, kind?: Kind): string | undefined {
     if (
       unit &&
       fits &&
+      // `Temp at 10 cm` tells where the probe is.
+      !(kind === 'temperature' && kindOfUnit(unit) === 'level') &&
       (!/^(?:in|of)$/.test(word) || (place === 0 && kindOfUnit(unit) === kind))
     ) {
       return unit;
@@ -128,10 +133,18 @@ const LONE_LETTER = /(^|[\s_.([-])[a-z](?=$|[\s_.)\]-])/gi;
 
 /**
  * A name without the letter that only tells it from its siblings: `Temp C`
- * beside `Temp A` is the third probe, and says nothing of Celsius.
+ * beside `Temp A` is the third probe, and says nothing of Celsius. Nor is
+ * `Level In` beside `Level Out` in inches.
  */
 export function withoutSiblingLetter(name: string, names: string[]): string {
   const bare = (text: string) => text.replace(LONE_LETTER, '$1');
+  const outlet = wordsOf(name).replace(/ in$/, ' out');
+  if (
+    /in$/i.test(name) &&
+    names.some(other => other !== name && wordsOf(other) === outlet)
+  ) {
+    return name.slice(0, -2);
+  }
   const isLettered =
     bare(name) !== name &&
     names.some(
@@ -152,7 +165,12 @@ export interface Quantity {
 
 /** What a column measures, from its name and any unit stated apart from it. */
 export function quantityOf(fullName: string, statedUnit?: string): Quantity {
-  const name = fullName.slice(0, MAX_TEXT_LENGTH).normalize('NFKC');
+  const name = fullName
+    .slice(0, MAX_TEXT_LENGTH)
+    .normalize('NFKC')
+    .replace(/[{<](.*)[}>]/, '($1)')
+    .replace('&deg;', '°')
+    .replace('°\u0421', '°C');
   const named = kindByWords(wordsOf(name));
   const stated = statedUnit && withoutBrackets(statedUnit);
   const unit = stated ? (knownUnit(stated) ?? stated) : unitInName(name, named);

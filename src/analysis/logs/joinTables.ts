@@ -26,11 +26,11 @@ export function* joinTables(tables: Table<Log | string>[]): Steps<Log> {
   );
   const lists = read.filter(({log}) => log.columns.length > 0);
   if (read.length === 0) {
-    const {noTimes} = strings.logs;
+    const {noTimes, noRecords} = strings.logs;
     const reasons = tables.map(({log}) => String(log));
     throw new Unreadable(
       'notALog',
-      reasons.find(one => one !== noTimes) ?? noTimes,
+      reasons.find(one => one !== noTimes) ?? reasons[0] ?? noRecords,
     );
   }
   if (lists.length <= 1) {

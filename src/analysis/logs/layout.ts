@@ -26,7 +26,7 @@ export interface Layout {
 }
 
 /** Commas and spaces come last, because they also turn up in the numbers and dates of the others. */
-const DELIMITERS = [';', '\t', '|', ',', SPACES];
+const DELIMITERS = [';', '\t', '|', ',', '~', '^', SPACES];
 const SAMPLE_ROWS = 48;
 const HEADER_ROWS_TRIED = 12;
 const CELLS_PER_STEP = 300;
@@ -117,9 +117,16 @@ function isUnitsRow(row: Row, time: number): boolean {
     !/^\d/.test(cells[time] ?? '') &&
     !cells.some(isNumber) &&
     cells.some(
-      cell => knownUnit(withoutBrackets(cell)) || /^[([].+[)\]]$/.test(cell),
+      cell =>
+        quantityOf(cell).unit || /^[([].+[)\]]$/.test(cell) || knownUnit(cell),
     )
   );
+}
+
+/** A header that was typed by hand may have another delimiter than its rows. */
+function withOwnDelimiter(row: Row): Row {
+  const cells = row.length === 1 ? row[0].split(/[,;\t|]/, MAX_COLUMNS) : row;
+  return opensTable(cells[0] ?? '') ? cells : row;
 }
 
 /** Leaves out the rows of a shorter table, such as a summary, above the log's own header. */
@@ -190,13 +197,17 @@ export function* findLayout(rows: Row[]): Steps<Layout | undefined> {
     place >= 0 && tried < HEADER_ROWS_TRIED;
     place--
   ) {
-    const row = rows[place];
+    const row = (rows[place] = withOwnDelimiter(rows[place]));
     if (place < places[0] && timed.includes(place) && best > 0) {
       break;
     }
     if (!isBlank(row) && !/^\d/.test(textAt(row, time))) {
       const score = headerScore(row, times, numeric.length ? numeric : others);
-      if (score > best) {
+      // Names with none for the time, and with figures below them, head a table of settings.
+      const headsSettings =
+        !row.some(namesTime) &&
+        rows.slice(place + 1, places[0]).some(below => below.some(isNumber));
+      if (score > best && !headsSettings) {
         best = score;
         header = place;
       }
@@ -214,6 +225,10 @@ export function* findLayout(rows: Row[]): Steps<Layout | undefined> {
     } else if (/\w/.test(textAt(row, time)) || row.some(isNumber)) {
       break;
     }
+  }
+  const overHeader = rows[(header ?? 0) - 1];
+  if (overHeader && !textAt(overHeader, time) && isUnitsRow(overHeader, time)) {
+    unitsRow ??= rows.indexOf(overHeader);
   }
   const sample = places
     .filter(place => place >= start)

@@ -1,11 +1,12 @@
 import {strings} from 'strings';
 import type {Steps} from 'tools/steps';
+import {Blocks} from './blocks';
 import {checkSize, checkUntimed, NumberList, withUniqueNames} from './columns';
-import {LabelReader} from './labels';
+import {LabelReader, type Labels} from './labels';
 import {MAX_DATE_CHANGES, Unreadable} from './limits';
 import {NumberReader, suffixOf} from './numbers';
 import type {Plan, ValueColumn} from './plan';
-import type {Row} from './rows';
+import {spell, type Row} from './rows';
 import {findSensors, type SensorColumn} from './sensors';
 import {describeSeries, seriesOf, type OpenColumn} from './columnSeries';
 import {decideOrder} from './time/dateOrder';
@@ -32,7 +33,8 @@ export class LogBuilder {
 
   constructor(
     readonly plan: Plan,
-    private readonly classify: (row: Row) => Untimed,
+    private readonly classify: (row: Row) => Untimed = () => 'data',
+    private readonly blocks = new Blocks(),
   ) {
     this.timeReader = new TimeReader(plan.time);
     this.labels = plan.labels.map(({index}) => new LabelReader(index));
@@ -59,7 +61,7 @@ export class LogBuilder {
       throw new Unreadable('tooLarge', strings.logs.tooManyDates);
     }
     this.passOver(rejected.length);
-    this.countSkipped(all, rejected);
+    this.countSkipped(all, rejected, firstRow);
     const leftOut = new Set(rejected);
     const rows = leftOut.size ? all.filter((_, row) => !leftOut.has(row)) : all;
     this.clocks.add(firstRow, clocks);
@@ -104,18 +106,19 @@ export class LogBuilder {
       order,
       plan.zone ?? zone,
     );
+    const titles = this.blocks.sensors(times);
     return {
       times,
-      columns: withUniqueNames(yield* this.finishColumns(times)),
-      skipped: this.skipped,
+      columns: withUniqueNames(yield* this.finishColumns(times, titles)),
+      skipped: this.skipped - (titles?.skipped ?? 0),
       statesZone:
         plan.zone !== undefined || !changes.statesOffset.includes(false),
     };
   }
 
-  private countSkipped(rows: Row[], rejected: number[]): void {
+  private countSkipped(rows: Row[], rejected: number[], firstRow: number) {
     let previous = -1;
-    for (const row of [...rejected, rows.length]) {
+    for (const [passed, row] of [...rejected, rows.length].entries()) {
       if (row > previous + 1) {
         if (this.otherHeader !== undefined) {
           throw new Unreadable(
@@ -125,11 +128,16 @@ export class LogBuilder {
         }
         this.skipped += this.textLines;
         this.textLines = 0;
+        this.blocks.resume(firstRow + previous + 1 - passed);
       }
       previous = row;
       const untimed = row < rows.length && this.classify(rows[row]);
       if (typeof untimed === 'object') {
         this.otherHeader = untimed.header;
+      }
+      // A damaged row of readings is no title.
+      if (untimed && !/^\d.*[-/.:]\d/.test(spell(rows[row].slice(0, 4)))) {
+        this.blocks.addLine(spell(rows[row]), untimed !== 'nothing');
       }
       this.skipped += untimed === 'data' ? 1 : 0;
       this.textLines += untimed === 'text' ? 1 : 0;
@@ -137,9 +145,14 @@ export class LogBuilder {
   }
 
   /** A series for each column and sensor. A lone sensor that only ever failed is kept. */
-  private *finishColumns(times: Float64Array): Steps<LogColumn[]> {
+  private *finishColumns(
+    times: Float64Array,
+    titles?: Labels,
+  ): Steps<LogColumn[]> {
     const {length} = times;
-    const labels: SensorColumn[] = [];
+    const labels: SensorColumn[] = titles
+      ? [{...titles, index: -1, isNamed: true}]
+      : [];
     for (const [at, reader] of this.labels.entries()) {
       // A probe that was plugged in late gives text at first, and then readings.
       const holdsReadings = reader.texts.some(text =>

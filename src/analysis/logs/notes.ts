@@ -11,10 +11,10 @@ const IANA_NAME = /\b[A-Z][a-z]+\/[A-Z][A-Za-z_/-]+/;
 const ZONE_NOTE =
   /^[#\s]*(?:\w+\.)?(?:time[ _]?zone|zeitzone|tz|utc[ _]?offset|(?:all )?times? (?:are )?in)\b(.*)/i;
 const UNIT_NOTE =
-  /^(.*?)(?:\b|_)(?:units?|einheit)\b(.*?)[:=\s]+(\S+(?: [CF])?)$/i;
+  /^(.*?)(?:\b|_)(?:units?|einheit|scale)\b(.*?)[:=\s]+(\S+(?: [CF])?)$/i;
 
-/** `Temperature = °C` */
-const NAMED_UNIT = /^([^:=]+)()[:=] ?([°%].{0,3})$/;
+/** `Temperature = °C`, `All readings in °F` or `Temperature log (°F)` */
+const NAMED_UNIT = /^([^:=°%]+?)()(?: ?[:=] ?| in | (?=\())(\(?[°%].{0,3})$/;
 
 function zoneIn(text: string): Zone | undefined {
   const written = OFFSET.exec(text)?.[0];
@@ -50,7 +50,7 @@ interface UnitNote {
 
 export function unitNotes(notes: string[]): UnitNote[] {
   return notes.flatMap((note, line) => {
-    const match = /unit|einheit/i.test(note)
+    const match = /unit|einheit|scale/i.test(note)
       ? UNIT_NOTE.exec(note.replace(/([a-z])Unit/, '$1 unit'))
       : NAMED_UNIT.exec(note);
     const unit = match && knownUnit(withoutBrackets(match[3]));

@@ -6,11 +6,13 @@ export type Mark = ',' | '.';
 const PLAIN = /^ ?-?\d{1,20}(?:([.,])\d{1,20})?\r?$/;
 const WRITTEN =
   /^[\s="']*([+−–-]?)\s?(\d{1,3}(?:[\s'’]\d{3})+(?:[.,]\d+)?|[\d.,]*\d)(e[+-]?\d+)?\s*((?:deg(?:rees?)? )?[^\s\d.,:;+"\ufffd-][^\s\d"]{0,11}[23]?|\ufffd[cf])?[\s"]*$/i;
-/** Full-width figures, as East Asian keyboards type them, and a spreadsheet's `(4.5)` or `4.5-` for -4.5. */
-const UNUSUAL = /[\uff01-\uff5e]|\d[)-]\s*$/;
+/** Full-width figures, a spreadsheet's `(4.5)` or `4.5-` for -4.5, `°F 41`, and `5°C/41°F`. */
+const UNUSUAL = /[°\uff01-\uff5e]|\d[)-]\s*$/;
 const respelled = (cell: string) =>
   cell
     .normalize('NFKC')
+    .replace(/^\s*(°[CF]) ?(\S+)\s*$/, '$2$1')
+    .replace(/(°[CF]) ?[/(] ?[-\d.,]+ ?°[CF]\)?/, '$1')
     .replace(/^\s*(?:\(([\d.,]+)\)|([\d.,]+)-)\s*$/, '-$1$2');
 const MAX_NUMBER_LENGTH = 40;
 const GROUPED = {

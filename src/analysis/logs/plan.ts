@@ -152,12 +152,18 @@ export function* makePlan(sample: Sample): Steps<Plan | undefined> {
   const stamps = rows.map(row =>
     time.columns.map(column => row[column]).join(),
   );
+  const rowsPerTime = stamps.lastIndexOf(stamps[0]) + 1;
+  const isRegular =
+    stamps.length >= 4 * rowsPerTime &&
+    stamps.every(
+      (stamp, row) => (stamp === stamps[row - 1]) === row % rowsPerTime > 0,
+    );
   const around = {
     hasPlainValue: names.some(namesPlainValue),
     repeatsTimes: new Set(stamps).size * 3 <= stamps.length * 2,
-    hasLaterNumbers: cells.some(
-      (own, index) =>
-        index > 0 && !time.columns.includes(index) && own.some(isNumber),
+    rowsPerTime: isRegular ? rowsPerTime : 1,
+    numeric: cells.flatMap((own, index) =>
+      !time.columns.includes(index) && own.some(isNumber) ? index : [],
     ),
   };
   const named: number[] = [];

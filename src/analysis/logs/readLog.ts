@@ -3,6 +3,7 @@ import {fail, ok} from 'tools/result';
 import {asPart, type Steps} from 'tools/steps';
 import type {Result} from 'types';
 import {readDelimited} from './delimited';
+import {hasNamedValues, namedValues} from './json/namedValues';
 import {parseRecord} from './json/parse';
 import {readJson} from './json/readJson';
 import {documentRecords, lineRecords, REMARK} from './json/records';
@@ -19,6 +20,7 @@ const JSON_START = /^\s*(?:\{\s*["}]|\[\s*(?:[{[\]]|$))/;
 const OTHER_FORMATS = [
   ['%PDF-', strings.logs.pdf],
   ['\xd0\xcf\x11\xe0', strings.logs.oldWorkbook],
+  ['{\\rtf', strings.logs.markup],
   ['\x1f\x8b', strings.logs.archive],
 ];
 const ZIP_START = 'PK\x03\x04';
@@ -54,11 +56,13 @@ function* readText(bytes: Uint8Array, options: LogOptions): Steps<Log> {
     yield {text: opening, progress};
     yield* decoded;
   }
-  if (isJsonLines(body)) {
-    return yield* readJson(lineRecords(chunksFrom(body)), options);
-  }
-  return yield* JSON_START.test(body)
-    ? readJson(documentRecords(chunksFrom(body)), options)
+  const records = isJsonLines(body)
+    ? lineRecords(chunksFrom(body), parseRecord)
+    : JSON_START.test(body)
+      ? documentRecords(chunksFrom(body))
+      : hasNamedValues(lines) && lineRecords(chunksFrom(body), namedValues);
+  return yield* records
+    ? readJson(records, options)
     : readDelimited(chunksFrom(first.text), options);
 }
 

@@ -19,8 +19,10 @@ export interface Surroundings {
   hasPlainValue: boolean;
   /** Neighbouring rows share a time, as they do with several sensors. */
   repeatsTimes: boolean;
-  /** Some column but the first holds numbers. */
-  hasLaterNumbers: boolean;
+  /** How many rows share each time, if that never varies, and else 1. */
+  rowsPerTime: number;
+  /** The columns that hold numbers, besides the time's. */
+  numeric: number[];
 }
 
 const UNIT = /^(?:.* )?(?:units?|uom|einheit|unit of measurement)$/;
@@ -31,11 +33,15 @@ const SENSOR_BESIDE_VALUE =
 const STATE =
   /^(?:ok|good|bad|normal|err(?:or)?|fault|alarm|warn(?:ing)?|nan|null|n\/a|-+|full|empty|lo|low|hi|high|on|off|open|closed|yes|no|true|false|[ap]m)$/i;
 /** These come round in turn, or change with the reading, and so could pass for sensors. */
-const NEVER_SENSOR =
-  /\b(?:(?:week)?day|week|month|hour|minute|sec(?:ond)?s?|ms|shift|initials?|by|staff|user|operator|status|state|alarms?|flags?|quality|notes?|comments?|remarks?|events?)\b/;
+const PART_OF_TIME =
+  /\b(?:(?:week)?day|week|month|hour|minute|sec(?:ond)?s?|ms|shift)\b/;
+const SELDOM_SENSOR =
+  /\b(?:initials?|by|staff|user|operator|status|state|alarms?|flags?|quality|notes?|comments?|remarks?|events?)\b/;
 const WEEKDAY =
   /^(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?$/i;
 
+const namesQuantities = (cells: string[]) =>
+  new Set(['other', ...cells.map(cell => quantityOf(cell).kind)]).size > 2;
 const isWhole = (cell: string) => /^\d+$/.test(cell);
 
 function namesSensor(
@@ -61,9 +67,25 @@ function namesSensor(
   );
 }
 
+/** Whatever its header, a column tells sensors apart if the same labels come round at every time. */
+function listsSensors(
+  words: string,
+  cells: string[],
+  {rowsPerTime}: Surroundings,
+): boolean {
+  const round = cells.slice(0, rowsPerTime);
+  return (
+    rowsPerTime > 1 &&
+    new Set(round).size === rowsPerTime &&
+    cells.every((cell, row) => cell && cell === round[row % rowsPerTime]) &&
+    !round.some(cell => /^[ap]m$|^\d\d?:\d\d$/i.test(cell)) &&
+    !PART_OF_TIME.test(words)
+  );
+}
+
 /** Whether a column's cells are labels, which could tell sensors apart whatever its header is. */
 export function mayTellSensors(name: string, cells: string[]): boolean {
-  const isText = cells.every(cell => cell && !isNumber(cell));
+  const isText = cells[0] !== '' && !cells.some(isNumber);
   const {kind, unit} = quantityOf(name);
   const isCode =
     cells.every(cell => /^\d\w*$/.test(cell) || (cell && !isNumber(cell))) &&
@@ -73,7 +95,8 @@ export function mayTellSensors(name: string, cells: string[]): boolean {
   return (
     (isText || isCode) &&
     !namesPlainValue(name) &&
-    !NEVER_SENSOR.test(wordsOf(name)) &&
+    !PART_OF_TIME.test(wordsOf(name)) &&
+    (!SELDOM_SENSOR.test(wordsOf(name)) || namesQuantities(cells)) &&
     !cells.some(cell => STATE.test(cell) || WEEKDAY.test(cell)) &&
     !parseTimestamp(cells[0] ?? '')
   );
@@ -102,7 +125,9 @@ function isRowNumber(name: string, cells: string[], around: Surroundings) {
     countsRows(cells) &&
     !namesPlainValue(name) &&
     (kind === 'other' ||
-      (unit === null && countsEveryRow && around.hasLaterNumbers))
+      (unit === null &&
+        countsEveryRow &&
+        around.numeric.some(column => column > 0)))
   );
 }
 
@@ -127,7 +152,16 @@ export function roleOf(
   if (holdsUnits) {
     return 'unit';
   }
-  if (namesSensor(words, cells, around)) {
+  // A reading that holds still also comes round, so numbers must stand before the readings.
+  const mayBeLabel =
+    !cells.some(isNumber) ||
+    (around.numeric.some(column => column > index) &&
+      !namesPlainValue(name) &&
+      !/^(?:°|%)/.test(quantityOf(name).unit ?? ''));
+  if (
+    namesSensor(words, cells, around) ||
+    (mayBeLabel && listsSensors(words, cells, around))
+  ) {
     return 'sensor';
   }
   return namesBookkeeping(name) ||

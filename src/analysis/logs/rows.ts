@@ -17,6 +17,13 @@ export const textAt = (row: Row | undefined, column: number) =>
 export const tidy = (cell = '') =>
   cell.slice(0, MAX_TEXT_LENGTH).replace(/\s+/g, ' ').trim();
 
+/** A row as a line of text. */
+export const spell = (row: Row) =>
+  row
+    .map(cell => tidy(cell))
+    .filter(Boolean)
+    .join(', ');
+
 export const isBlank = (row: Row) => row.every(cell => cell.trim() === '');
 
 /** Among spaces, these hold together: a quoted text, a date with a month's name, a clock with its ending, and a word with its unit. */
@@ -47,7 +54,12 @@ function parse(text: string, delimiter: string): Papa.ParseResult<Row> {
   if (text.endsWith('\n')) {
     result.data.pop();
   }
-  return result;
+  // A spreadsheet that did not know the delimiter saves each row as one quoted cell.
+  const isWrapped =
+    result.data.length > 1 &&
+    result.errors.length === 0 &&
+    result.data.every(row => row.length === 1 && row[0].includes(delimiter));
+  return isWrapped ? parse(result.data.join('\n'), delimiter) : result;
 }
 
 /** Where the last row starts, in text that ends inside a quoted cell. */

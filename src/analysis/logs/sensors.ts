@@ -37,15 +37,17 @@ function* labelsAreSensors(
   for (const {rows} of sensors) {
     const lastRows: number[] = [];
     const lastGaps: number[] = [];
+    let id = 0;
     yield* inStretches((rows ?? times).length, (from, to) => {
       for (let own = from; own < to; own++) {
         const row = rows ? rows[own] : own;
         const before = rows ? rows[own - 1] : own - 1;
-        const id = ids[row];
+        const idBefore = id;
+        id = ids[row] || id;
         const last = lastRows[id];
         const gap = Math.abs(times[row] - times[last]);
         const step = direction * (times[row] - times[before]);
-        if (own > 0 && id !== ids[before]) {
+        if (own > 0 && id !== idBefore) {
           count.changes++;
           const pace = gap / lastGaps[id];
           const isOnPace = pace > 0.75 && pace < 1.33;

@@ -1,5 +1,6 @@
 import {knownUnit} from 'analysis/units';
 import type {Steps} from 'tools/steps';
+import {Blocks, HEAD_LINES} from './blocks';
 import {checkSize} from './columns';
 import {explainNoTimes} from './explain';
 import {headingsOf} from './header';
@@ -7,9 +8,10 @@ import {opensTable, quantityOf, withoutBrackets} from './headings';
 import type {Layout} from './layout';
 import {Unreadable} from './limits';
 import {LogBuilder, type Untimed} from './logBuilder';
+import {unitNotes} from './notes';
 import {isNumber} from './numbers';
 import {makePlan, type Plan} from './plan';
-import {isBlank, SPACES, tidy, type Row} from './rows';
+import {isBlank, SPACES, spell, tidy, type Row} from './rows';
 import type {Log, LogOptions} from './types';
 
 const CELLS_PER_STEP = 8192;
@@ -18,20 +20,12 @@ const NOTES_KEPT = 100;
 const SUMMARY =
   /^(?:total|sum|min|max|av[ge]|mean|count|mkt|std|gesamt|mittel)/i;
 
-/** A line that says whose readings follow, or in what unit, such as `Sensor: Freezer`. */
-const SETTING =
-  /^[^:=,]*\b(?:sensor|probe|channel|device|serial|location|units?)\b[^:=,]*/i;
-
 /** Sorts out rows without a time. A header may repeat, as after a restart, but not change. */
-function classifier(plan: Plan, headerRows: Row[], header?: Row) {
+function classifier(plan: Plan, above: string[], header?: Row) {
   const [time] = plan.time.columns;
-  const spell = (row: Row) =>
-    row
-      .map(cell => tidy(cell))
-      .filter(Boolean)
-      .join(', ');
-  const repeats = new Set(
-    ['', ...headerRows.map(spell)].map(line => line.toLowerCase()),
+  const repeats = new Set(['', ...above].map(line => line.toLowerCase()));
+  const units = plan.values.map(
+    ({subject, unit}) => quantityOf(subject, unit).unit,
   );
   return (row: Row): Untimed => {
     const cell = tidy(row[time]);
@@ -42,22 +36,14 @@ function classifier(plan: Plan, headerRows: Row[], header?: Row) {
     if (repeats.has(line.toLowerCase())) {
       return 'nothing';
     }
-    const setting = SETTING.exec(line)?.[0].toLowerCase();
-    const changesUnit = plan.values
-      .slice(0, 24)
-      .some(({index, subject, unit}) => {
+    const changesUnit =
+      unitNotes([line]).some(({unit}) => !units.includes(unit)) ||
+      plan.values.slice(0, 24).some(({index, subject}, at) => {
         const stated =
           row[index] && knownUnit(withoutBrackets(tidy(row[index])));
-        return (
-          stated &&
-          quantityOf(subject, stated).unit !== quantityOf(subject, unit).unit
-        );
+        return stated && quantityOf(subject, stated).unit !== units[at];
       });
-    const changesSetting =
-      setting !== undefined &&
-      /[:=,]/.test(line) &&
-      [...repeats].some(above => SETTING.exec(above)?.[0] === setting);
-    if (changesSetting || (changesUnit && !row.some(isNumber))) {
+    if (changesUnit && !row.some(isNumber)) {
       return {header: line.slice(0, 80)};
     }
     if (SUMMARY.test(line)) {
@@ -125,8 +111,15 @@ export function* startTable(
   if (!plan) {
     return undefined;
   }
-  const headerRows = rows.slice(Math.max(0, start - 20), start);
-  const builder = new LogBuilder(plan, classifier(plan, headerRows, header));
+  const above = rows
+    .slice(Math.max(0, start - 2 * HEAD_LINES), start)
+    .map(spell)
+    .filter(Boolean);
+  const builder = new LogBuilder(
+    plan,
+    classifier(plan, above, header),
+    new Blocks(above, header && spell(header)),
+  );
   const lastNumber = sample[lengths.length >> 1]
     .map(isNumber)
     .lastIndexOf(true);

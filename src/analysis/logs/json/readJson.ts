@@ -122,7 +122,7 @@ class ListReader {
       this.builder?.addColumns(
         plan.values.filter(({index}) => index >= this.planned),
       );
-      this.builder ??= new LogBuilder(plan, () => 'data');
+      this.builder ??= new LogBuilder(plan);
       this.planned = headings.length;
     }
   }

@@ -2,7 +2,7 @@
 import {wholeLines} from '../lines';
 import type {TextChunk} from '../text';
 import {envelopeFields, isNested, isObject, isTimestamp} from './fields';
-import {parsed, parseRecord} from './parse';
+import {parsed} from './parse';
 import {streamedRecords, type Batch} from './stream';
 
 /** `JSON.parse` cannot pause, and takes about 20 ms for each million characters. */
@@ -11,15 +11,18 @@ const RECORDS_PER_BATCH = 200;
 
 export const REMARK = /^(?:#|\/\/|```)/;
 
-/** JSON Lines: each line stands alone, so a torn one spoils no other. */
-export function* lineRecords(chunks: Iterable<TextChunk>): Generator<Batch> {
+/** A record to a line: each stands alone, so a torn one spoils no other. */
+export function* lineRecords(
+  chunks: Iterable<TextChunk>,
+  toRecord: (line: string) => unknown,
+): Generator<Batch> {
   for (const {text, progress} of wholeLines(chunks)) {
     const lines = text
       .split('\n')
       .map(line => line.trim())
       .map(line => (line.endsWith(',') ? line.slice(0, -1) : line))
       .filter(line => line !== '' && !REMARK.test(line));
-    yield* inBatches({list: ''}, lines, parseRecord, () => progress);
+    yield* inBatches({list: ''}, lines, toRecord, () => progress);
     yield {list: '', records: [], progress};
   }
 }

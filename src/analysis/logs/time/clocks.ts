@@ -61,6 +61,16 @@ export function parseClock(text: string): Clock | null {
   if (text.length > MAX_CLOCK_LENGTH) {
     return null;
   }
+  // Firmware that prints each figure apart writes 08:05:00 as `8:5:0`.
+  return (
+    readClock(text) ??
+    (/^\s*\d\d?:\d\d?:\d/.test(text)
+      ? readClock(text.replace(/:(\d)(?!\d)/g, ':0$1'))
+      : null)
+  );
+}
+
+function readClock(text: string): Clock | null {
   let at = text.indexOf(':') + 3;
   let time = parseMinute(text.slice(0, at)) ?? NaN;
   if (text[at] === ':') {

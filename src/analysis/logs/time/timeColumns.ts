@@ -24,7 +24,7 @@ const PARTS = [
 
 /** By its looks alone: rows whose clock cannot be read must not all land on midnight. */
 const isClock = (cell: string) =>
-  /^\D{0,4}\d\d?(?::\d\d|\.\d\d\.\d\d$)/.test(cell);
+  /^\D{0,4}\d\d?(?::\d|[.-][0-5]\d[.-][0-5]\d$)/.test(cell);
 
 const mostly = (cells: string[], test: (cell: string) => unknown) =>
   cells.filter(test).length * 2 >= Math.max(cells.length, 1);
@@ -128,6 +128,27 @@ function withClock(rows: Row[], date: number, clock: number): TimeSource {
   };
 }
 
+/** The hour, and perhaps the minute and second, each under its own header beside a date. */
+function withHour(names: string[], date: number): TimeSource | undefined {
+  const hour = names.findIndex(name => PARTS[3].test(wordsOf(name)));
+  const parts = [hour];
+  while (
+    PARTS[3 + parts.length]?.test(wordsOf(names[hour + parts.length] ?? ''))
+  ) {
+    parts.push(hour + parts.length);
+  }
+  const figures = (row: Row) =>
+    [0, 1, 2].map(part =>
+      (part < parts.length ? row[parts[part]] : '0')?.trim(),
+    );
+  return hour === date + 1
+    ? {
+        columns: [date, ...parts],
+        compose: row => `${row[date]} ${figures(row).join(':')}`,
+      }
+    : undefined;
+}
+
 function rate(rows: Row[], names: string[], column: number, width: number) {
   const name = names[column] ?? '';
   const cells = cellsOf(rows, column);
@@ -144,8 +165,16 @@ function rate(rows: Row[], names: string[], column: number, width: number) {
   const inFigures = cells.every(cell => /^[\s\d]*(?:[.,]\d+)?\s*$/.test(cell));
   const clocks = stamps.some(stamp => stamp.time !== 0);
   const clock = clocks ? undefined : clockColumn(rows, names, column, width);
+  // With a row a day, a column of hours is a reading.
+  const hours =
+    !clocks &&
+    new Set(cells).size < cells.length &&
+    mostly(cellsOf(rows, column + 1), cell => /^\d\d?$/.test(cell)) &&
+    withHour(names, column);
   const source =
-    clock === undefined ? {columns: [column]} : withClock(rows, column, clock);
+    clock === undefined
+      ? hours || {columns: [column]}
+      : withClock(rows, column, clock);
   const varies =
     new Set(rows.map(row => source.compose?.(row) ?? row[column])).size > 1;
   // A serial number or a meter's total can pass for an epoch.

@@ -5,6 +5,7 @@ import {
   backToDevices,
   button,
   deviceRow,
+  startAdding,
 } from './steps/devices';
 
 test('acceptance 6: both devices are found, and the saved one says so', async ({
@@ -18,7 +19,7 @@ test('acceptance 6: both devices are found, and the saved one says so', async ({
   await backToDevices(page);
   await takeShots(page, 'devices');
 
-  await button(page, 'Discover').click();
+  await startAdding(page, 'Discover');
   await expect(page.getByText('Searching, 2 found')).toBeVisible();
   await expect(deviceRow(page, fridge.name)).toContainText('Saved');
   await expect(deviceRow(page, fridge.name)).toContainText(fridge.address.host);
@@ -41,7 +42,7 @@ test('a stale record cannot be added until its device has power', async ({
   await site.add({kind: 'tank'});
   await site.add({kind: 'industrial'});
   await page.goto('/');
-  await button(page, 'Discover').click();
+  await startAdding(page, 'Discover');
   await expect(page.getByText('Not responding')).toBeVisible();
   await expect(page.getByText('Unsupported')).toBeVisible();
   await button(page, `Add ${dead.name}`).click();
@@ -62,7 +63,7 @@ test('where multicast is blocked, hints show and a device is added by address', 
 }) => {
   const tank = await site.add({kind: 'tank', faults: {record: 'absent'}});
   await page.goto('/');
-  await button(page, 'Discover').click();
+  await startAdding(page, 'Discover');
   await expect(page.getByRole('progressbar')).toBeVisible();
   await expect(page.getByText('No devices found')).toBeVisible();
   await takeShots(page, 'discover-nothing');

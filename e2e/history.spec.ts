@@ -1,5 +1,10 @@
 import {expect, expectAccessible, takeShots, test} from './rig';
-import {addThroughDiscover, button, openDetail} from './steps/devices';
+import {
+  addThroughDiscover,
+  button,
+  openDetail,
+  historyRow,
+} from './steps/devices';
 
 test('a new device syncs by itself, and its history outlasts a restart', async ({
   page,
@@ -18,7 +23,7 @@ test('a new device syncs by itself, and its history outlasts a restart', async (
   await expect(
     page.getByText(/^(History is up to date|Synced \d log)/),
   ).toBeVisible();
-  await button(page, 'History settings').click();
+  await historyRow(page).click();
   await expect(page.getByText('Joins the live reading Humidity')).toBeVisible();
   await expect(page.getByText(/^log-.*\.csv$/).first()).toBeVisible();
   await takeShots(page, 'history-settings');
@@ -67,12 +72,14 @@ test('an open date order and a missing unit are asked on the card', async ({
   await takeShots(page, 'history-date-question');
   await expectAccessible(page);
   await button(page, 'Day first (03/04)').click();
+  await historyRow(page).click();
   await expect(
     page.getByText(/Logged readings since [123] Mar 2024/),
   ).toBeVisible();
+  await button(page, 'Back').click();
 
   await expect(page.getByText('Its last value is 41.')).toBeVisible();
-  await button(page, 'History settings').scrollIntoViewIfNeeded();
+  await historyRow(page).scrollIntoViewIfNeeded();
   await takeShots(page, 'history-unit-question');
   await button(page, '°F').click();
   await expect(page.getByText('Only in the log')).toHaveCount(1);
@@ -168,7 +175,7 @@ test('a slow clock, an open zone and an unreadable log are named on the card', a
   await expect(
     page.getByText('Synced, but not every log could be read'),
   ).toBeVisible();
-  await button(page, 'History settings').scrollIntoViewIfNeeded();
+  await historyRow(page).scrollIntoViewIfNeeded();
   await takeShots(page, 'history-notices');
   await expectAccessible(page);
   await button(page, 'It is not a log: counter.csv').click();

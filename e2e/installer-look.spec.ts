@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import {expect, expectAccessible, takeShots, test} from './rig';
 import {expectFitsScreen, withLargeText} from './rig/largeText';
-import {backToDevices, button, deviceRow} from './steps/devices';
+import {backToDevices, button, deviceRow, startAdding} from './steps/devices';
 import {sendPassword, typeCode} from './steps/setup';
 
 const LONG_NAME = 'Kühlraumtemperaturüberwachungsgerät-0001';
@@ -24,7 +24,7 @@ test('setting up holds at 200% text', async ({page, site, camera}) => {
   const next = await site.add({kind: 'fridge', boxed: true});
   await page.goto('/');
   await look(page, 'empty', 'No devices yet');
-  await button(page, 'Scan QR').click();
+  await startAdding(page, 'Scan QR');
   await look(page, 'scan', 'Point at');
   camera.show('https://example.com');
   await look(page, 'refused', 'Not a supported device code');
@@ -47,7 +47,7 @@ test('the ways round an obstacle hold at 200% text', async ({page, site}) => {
   const known = await site.add({kind: 'fridge'});
   tank.set({powerOff: true});
   await page.goto('/');
-  await button(page, 'Scan QR').click();
+  await startAdding(page, 'Scan QR');
   await typeCode(page, 'DEV1');
   await look(page, 'typed', 'Not a supported device code');
   await typeCode(page, tank.setupCode);
@@ -65,7 +65,7 @@ test('finding and watching hold at 200% text', async ({page, site}) => {
   await site.add({kind: 'tank', name: 'Tank'});
   await site.add({kind: 'tank', name: 'Tank'});
   await page.goto('/');
-  await button(page, 'Discover').click();
+  await startAdding(page, 'Discover');
   await look(page, 'discover', /\b4 (devices )?found$/);
   await button(page, 'Add by address').click();
   await button(page, 'Add').click();

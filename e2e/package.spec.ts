@@ -6,7 +6,12 @@ import {join, resolve} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {expect, test} from './rig';
 import {withDemo} from './rig/demo';
-import {addThroughDiscover, backToDevices, button} from './steps/devices';
+import {
+  addThroughDiscover,
+  backToDevices,
+  button,
+  startAdding,
+} from './steps/devices';
 import {downloadFiles, openMyFile, tableRow} from './steps/files';
 import {sendPassword, typeCode} from './steps/setup';
 
@@ -46,7 +51,7 @@ for (const [name, source] of Object.entries(SOURCES)) {
           .find(line => line.startsWith('Password: '))
           .replace('Password: ', '');
         await page.goto(url);
-        await button(page, 'Scan QR').click();
+        await startAdding(page, 'Scan QR');
         await typeCode(page, code.trim());
         await sendPassword(page, password);
         await expect(page.getByText(/^Connected, IP 127\./)).toBeVisible();

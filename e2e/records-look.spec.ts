@@ -1,6 +1,11 @@
 import {expect, expectAccessible, takeShots, test} from './rig';
 import {expectFitsScreen, withLargeText} from './rig/largeText';
-import {addThroughDiscover, backToDevices, button} from './steps/devices';
+import {
+  addThroughDiscover,
+  backToDevices,
+  button,
+  historyRow,
+} from './steps/devices';
 
 async function look(page, name) {
   await takeShots(page, `large-${name}`);
@@ -36,7 +41,7 @@ test('history fits a small phone with large text', async ({page, site}) => {
   await button(page, 'Show all 5 from the log').click();
   await expect(page.getByText('Only in the log')).toHaveCount(5);
 
-  await button(page, 'History settings').click();
+  await historyRow(page).click();
   await look(page, 'history-settings');
   for (const sheet of ['Device clock', 'Temperature']) {
     await row(page, new RegExp(`^${sheet}`)).click();

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import {readFile} from 'node:fs/promises';
 import {expect, expectAccessible, takeShots, test} from './rig';
-import {button} from './steps/devices';
+import {button, startAdding} from './steps/devices';
 import {sendPassword, setUpDevice, typeCode} from './steps/setup';
 
 const heading = (page: Page, name: string) =>
@@ -11,7 +11,7 @@ const connected = (page: Page, device) =>
 
 async function openScan(page: Page) {
   await page.goto('/');
-  await button(page, 'Scan QR').click();
+  await startAdding(page, 'Scan QR');
 }
 
 async function review(page: Page, name: string) {
@@ -258,7 +258,7 @@ test.describe('with the camera denied', () => {
     await setUpDevice(page, site, fridge);
     await button(page, 'Back').click();
 
-    await button(page, 'Scan QR').click();
+    await startAdding(page, 'Scan QR');
     await expect(page.getByText('Mondev needs the camera')).toBeVisible();
     await review(page, 'denied');
     await typeCode(page, fridge.setupCode);

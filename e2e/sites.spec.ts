@@ -171,7 +171,7 @@ test('a selection is set up, synced, exported, backed up, moved, handed over and
   await expect(page.getByText('Remove 3 devices?')).toBeVisible();
   await page.getByRole('dialog').getByRole('button', {name: 'Remove'}).click();
   await expect(deviceRow(page, 'Roof tank')).toBeVisible();
-  await expect(button(page, 'Scan QR')).toBeVisible();
+  await expect(button(page, 'Add device')).toBeVisible();
 });
 
 test("a further boxed device takes the next name and the last one's settings in one tap", async ({

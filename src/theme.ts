@@ -112,3 +112,8 @@ export const SPACE = {none: 0, xs: 4, s: 8, m: 12, l: 16, xl: 24};
 export const CARD = {radius: 20, padding: 20, gap: 12};
 export const TOUCH = 48;
 export const HEADER_HEIGHT = 56;
+/** Material's window sizes: two panes from this width, and a turned phone below this height. */
+export const WIDE_WINDOW = 840;
+export const SHORT_WINDOW = 480;
+/** Lines longer than this are hard to read. */
+export const WIDEST_PAGE = 720;

@@ -23,12 +23,9 @@ body,
 }
 body {
   overflow: hidden;
-  background: #2b2b30;
 }
 #root {
   display: flex;
-  max-width: 560px;
-  margin: 0 auto;
 }
 
 /* A screen that lies behind another must not take the keyboard's focus. */

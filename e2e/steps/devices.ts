@@ -23,16 +23,30 @@ export async function backToDevices(page: Page): Promise<void> {
   }).toPass();
 }
 
+/** From Devices, opens Scan QR or Discover. With devices in the list they are behind the add button. */
+export async function startAdding(page: Page, way: 'Scan QR' | 'Discover') {
+  const add = button(page, 'Add device');
+  await expect(add.or(button(page, way))).toBeVisible();
+  if (await add.isVisible()) {
+    await add.click();
+  }
+  await button(page, way).click();
+}
+
+/** Device Detail's row that opens History, and says how the sync stands. */
+export const historyRow = (page: Page) =>
+  page.getByRole('button', {name: /^History/});
+
 /** From Devices, adds a stand-in through Discover. Ends on its Device Detail. */
 export async function addThroughDiscover(page: Page, device: StandIn) {
-  await button(page, 'Discover').click();
+  await startAdding(page, 'Discover');
   await button(page, `Add ${device.name}`).click();
   await expectDetail(page, device.name);
 }
 
 /** From Devices, waits for `count` stand-ins and adds the unsaved ones. Ends on Devices. */
 export async function addAllThroughDiscover(page: Page, count: number) {
-  await button(page, 'Discover').click();
+  await startAdding(page, 'Discover');
   await expect(
     page.getByText(new RegExp(`\\b${count} (devices )?found$`)),
   ).toBeVisible();

@@ -1,6 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 import type {Site, StandIn} from '../../standin';
-import {button} from './devices';
+import {button, startAdding} from './devices';
 
 /** From the Scan QR screen. */
 export async function typeCode(page: Page, code: string): Promise<void> {
@@ -23,7 +23,7 @@ export async function sendPassword(page: Page, password: string) {
 
 /** From the Devices tab to the Device Detail of a boxed stand-in, by its typed code. */
 export async function setUpDevice(page: Page, site: Site, device: StandIn) {
-  await button(page, 'Scan QR').click();
+  await startAdding(page, 'Scan QR');
   await typeCode(page, device.setupCode);
   await sendPassword(page, site.wifi.password);
   await expect(

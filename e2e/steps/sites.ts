@@ -1,7 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import type {Site, StandIn} from '../../standin';
 import {pickProfile} from './coldChain';
-import {button, deviceRow} from './devices';
+import {button, deviceRow, startAdding} from './devices';
 import {sendPassword, typeCode} from './setup';
 
 /** From Devices, holds a device's row, then selects them all. */
@@ -25,7 +25,7 @@ export async function beginBoxRun(
   first: StandIn,
   second: StandIn,
 ) {
-  await button(page, 'Scan QR').click();
+  await startAdding(page, 'Scan QR');
   await typeCode(page, first.setupCode);
   await sendPassword(page, site.wifi.password);
   await button(page, 'Rename').click();
@@ -34,7 +34,7 @@ export async function beginBoxRun(
   await button(page, 'Open device').click();
   await pickProfile(page);
   await button(page, 'Back').click();
-  await button(page, 'Scan QR').click();
+  await startAdding(page, 'Scan QR');
   await typeCode(page, second.setupCode);
   await sendPassword(page, site.wifi.password);
 }

@@ -23,6 +23,8 @@ interface Props {
   onLongPress?(): void;
   /** Makes that button a checkbox. The card draws its own mark. */
   checked?: boolean;
+  /** Tints it: it is checked, or what it opens is shown beside it. */
+  selected?: boolean;
   label?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -35,6 +37,7 @@ export function Card({
   onPress,
   onLongPress,
   checked,
+  selected,
   label,
   style,
 }: Props) {
@@ -43,7 +46,7 @@ export function Card({
     styles.card,
     flush ? styles.flush : styles.padded,
     !palette.dark && styles.shadow,
-    {backgroundColor: palette.card},
+    {backgroundColor: selected ? palette.tint.info : palette.card},
     style,
   ];
   const content = (

@@ -9,7 +9,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {CARD, SPACE, usePalette} from 'theme';
+import {CARD, SPACE, usePalette, WIDEST_PAGE} from 'theme';
 
 interface Props extends Pick<
   ScrollViewProps,
@@ -20,16 +20,19 @@ interface Props extends Pick<
   footer?: ReactNode;
   /** The child scrolls by itself, as a FlashList does. Pad it with `PAGE_PADDING`. */
   list?: boolean;
+  /** Takes the whole width of a wide window, as a chart or a table should. */
+  wide?: boolean;
 }
 
 export const PAGE_PADDING = {padding: CARD.gap};
 
 /** A screen's body, clear of the home bar and the keyboard. */
-export function Page({children, footer, list, ...scroll}: Props) {
+export function Page({children, footer, list, wide, ...scroll}: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = inTabs ? 0 : insets.bottom;
+  const column = !wide && styles.column;
   return (
     // Android draws edge to edge, so there too the keyboard resizes nothing.
     <KeyboardAvoidingView
@@ -37,19 +40,19 @@ export function Page({children, footer, list, ...scroll}: Props) {
       keyboardVerticalOffset={useContext(HeaderHeightContext)}
       style={styles.fill}>
       {list ? (
-        <View style={styles.fill}>{children}</View>
+        <View style={[styles.fill, column]}>{children}</View>
       ) : (
         <ScrollView
           {...scroll}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
+          contentContainerStyle={[styles.content, column]}>
           {children}
         </ScrollView>
       )}
       <View
         style={[{paddingBottom}, !!footer && {backgroundColor: palette.card}]}>
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+        {!!footer && <View style={[styles.footer, column]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -57,6 +60,7 @@ export function Page({children, footer, list, ...scroll}: Props) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  column: {width: '100%', maxWidth: WIDEST_PAGE, alignSelf: 'center'},
   content: {...PAGE_PADDING, flexGrow: 1, gap: CARD.gap},
   footer: {padding: SPACE.m, gap: SPACE.s},
 });

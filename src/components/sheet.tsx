@@ -7,6 +7,7 @@ import {
   ScrollView,
   StyleSheet,
   View,
+  type ModalProps,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {strings} from 'strings';
@@ -26,6 +27,12 @@ interface Props {
   holdsInput?: boolean;
 }
 
+/** iOS would otherwise turn the screen upright for a modal. */
+const ORIENTATIONS: ModalProps['supportedOrientations'] = [
+  'portrait',
+  'portrait-upside-down',
+  'landscape',
+];
 const HANDOVER_MS = 60;
 let openSheets = 0;
 
@@ -60,6 +67,7 @@ export function Sheet({title, onClose, children, flush, holdsInput}: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       aria-label={title}
       onRequestClose={onClose}>
       <KeyboardAvoidingView

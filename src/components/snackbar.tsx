@@ -4,8 +4,8 @@ import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {SPACE, usePalette} from 'theme';
 import {Text} from './text';
 
-/** Clears the tabs and a row of buttons above them. */
-const ABOVE_BOTTOM_BAR = 144;
+/** Clears the tabs and the button above them. */
+const ABOVE_BOTTOM_BAR = 148;
 
 const show = (text: string) => Toast.show({text1: text});
 
@@ -35,6 +35,7 @@ export function Snackbar() {
 const styles = StyleSheet.create({
   bar: {
     width: '94%',
+    maxWidth: 560,
     padding: SPACE.l,
     borderRadius: 12,
     pointerEvents: 'none',

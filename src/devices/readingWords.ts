@@ -23,8 +23,24 @@ const KIND_ICONS: Record<Kind, IconName> = {
   temperature: 'thermometer',
   humidity: 'water-percent',
   level: 'waves',
-  other: 'gauge',
+  other: 'chart-line',
 };
+
+/** By name or by unit. The first that fits counts, so "Battery level" is a battery. */
+const QUANTITY_ICONS: [name: RegExp, unit: RegExp | null, IconName][] = [
+  [/batt/i, null, 'battery-outline'],
+  [/co2|co₂/i, null, 'molecule-co2'],
+  [/pressure|baro/i, /^(m?bar|[hkM]?Pa|psi)$/, 'gauge'],
+  [/volt|power|energy/i, /^(m?[VA]|k?Wh?)$/, 'flash-outline'],
+  [/flow/i, /^(L|m³|m3|gal)\//i, 'pipe-valve'],
+  [/\brain/i, null, 'weather-pouring'],
+  [/\bwind(?!ow)/i, null, 'weather-windy'],
+  [/\blight/i, /^(lx|lux)$/i, 'white-balance-sunny'],
+  [/signal|rssi/i, /^dBm$/, 'wifi'],
+  [/noise|sound/i, /^dBA?$/, 'volume-high'],
+  [/humid|moisture/i, null, 'water-percent'],
+  [/level/i, null, 'waves'],
+];
 
 const isSwitch = ({key, label, value, unit}: Reading) =>
   unit === '' &&
@@ -36,9 +52,15 @@ export function readingIcon(reading: Reading): IconName {
   if (isSwitch(reading)) {
     return reading.value ? 'toggle-switch' : 'toggle-switch-off-outline';
   }
-  return /level/i.test(reading.key)
-    ? KIND_ICONS.level
-    : KIND_ICONS[kindOfUnit(reading.unit)];
+  const kind = kindOfUnit(reading.unit);
+  const named = `${reading.key} ${reading.label}`;
+  const found =
+    kind === 'temperature' || kind === 'humidity'
+      ? undefined
+      : QUANTITY_ICONS.find(
+          ([name, unit]) => name.test(named) || unit?.test(reading.unit),
+        );
+  return found?.[2] ?? KIND_ICONS[kind];
 }
 
 export function readingText(reading: Reading, display: Display): string {

@@ -7,7 +7,7 @@ async function showDiscover(prepare) {
   const started = await startTestApp();
   await prepare(started);
   const shown = await renderApp(started);
-  await press('Discover');
+  await shown.open('Discover');
   return shown;
 }
 

@@ -7,9 +7,11 @@ import {strings} from 'strings';
 import {SPACE} from 'theme';
 import {ClockRows} from './clockRows';
 import {ColumnSheet} from './columnSheet';
+import {SyncCard} from './historyPanel';
 import type {PlannedColumn} from './plan';
 import {selectPlan} from './selectors';
 import {SourceRows} from './sourceRows';
+import {SyncNotice} from './syncNotice';
 
 const words = strings.history.settings;
 
@@ -26,6 +28,8 @@ export function HistorySettingsScreen({route}: ScreenProps<'HistorySettings'>) {
   };
   return (
     <Page>
+      <SyncCard serial={serial} />
+      <SyncNotice serial={serial} />
       <SectionTitle>{words.times}</SectionTitle>
       <ClockRows serial={serial} />
       <Text variant="detail" tone="muted" style={styles.hint}>

@@ -2,6 +2,7 @@ import {
   Banner,
   Button,
   Card,
+  IconButton,
   Line,
   ProgressBar,
   Row,
@@ -11,9 +12,7 @@ import {
 } from 'components';
 import {timeAgo} from 'devices';
 import {useApp, useAppNavigation, useAppSelector, useNow} from 'hooks';
-import {StyleSheet, View} from 'react-native';
 import {strings} from 'strings';
-import {CARD, SPACE} from 'theme';
 import {formatDate, formatDuration} from 'tools/format';
 import {MINUTE} from 'tools/time';
 import {localZone} from 'tools/zone';
@@ -29,7 +28,8 @@ import {SyncNotice, UnreadNotice} from './syncNotice';
 
 const words = strings.history;
 
-function SyncLine({serial}: {serial: string}) {
+/** How the device's sync stands, in words, and the way to start or cancel it. */
+function useSync(serial: string) {
   const app = useApp();
   const say = useSnackbar();
   const now = useNow(MINUTE / 2);
@@ -51,45 +51,32 @@ function SyncLine({serial}: {serial: string}) {
     }
   };
   const unsynced = since < Infinity ? words.notSyncedHere : words.neverSynced;
-  const state =
+  const synced =
     lastSyncAt === null ? unsynced : words.synced(timeAgo(lastSyncAt, now));
   const empty = lastSyncAt === null ? words.firstSync : words.noLog;
-  return (
-    <>
-      <Line>
-        <Stack fill gap="xs">
-          <Text>{progress === null ? state : words.syncing}</Text>
-          <Text variant="detail" tone="muted">
-            {since < Infinity
-              ? words.since(formatDate(since, localZone()))
-              : empty}
-          </Text>
-        </Stack>
-        {progress === null ? (
-          <Button kind="tonal" icon="sync" title={words.sync} onPress={sync} />
-        ) : (
-          <Button
-            kind="text"
-            title={strings.common.cancel}
-            label={words.cancelSync}
-            onPress={() => cancelSync(app, serial)}
-          />
-        )}
-      </Line>
-      {progress !== null && (
-        <ProgressBar label={words.syncing} fraction={progress || undefined} />
-      )}
-    </>
-  );
+  const isSyncing = progress !== null;
+  return {
+    state: isSyncing ? words.syncing : synced,
+    holds:
+      since < Infinity ? words.since(formatDate(since, localZone())) : empty,
+    bar: isSyncing && (
+      <ProgressBar label={words.syncing} fraction={progress || undefined} />
+    ),
+    action: isSyncing
+      ? ({
+          icon: 'close',
+          label: words.cancelSync,
+          onPress: () => cancelSync(app, serial),
+        } as const)
+      : ({icon: 'sync', label: words.sync, onPress: sync} as const),
+  };
 }
 
-/** Device Detail's card for Sync, and for the series that have no live reading. */
-export function HistoryPanel({serial}: {serial: string}) {
-  const navigation = useAppNavigation();
+/** Whatever may keep readings out of the record, or put them at the wrong time. */
+function HistoryNotices({serial}: {serial: string}) {
   const drift = useAppSelector(state => selectDrift(state, serial));
   return (
-    <Card title={words.title}>
-      <SyncLine serial={serial} />
+    <>
       <SyncNotice serial={serial} />
       <UnreadNotice serial={serial} />
       {drift !== null && (
@@ -100,19 +87,50 @@ export function HistoryPanel({serial}: {serial: string}) {
           text={words.driftText}
         />
       )}
-      <View style={styles.rows}>
-        <LogOnlyRows serial={serial} />
-        <Row
-          opens
-          icon="tune-variant"
-          title={words.settings.title}
-          onPress={() => navigation.navigate('HistorySettings', {serial})}
+    </>
+  );
+}
+
+/** Heads the History screen. */
+export function SyncCard({serial}: {serial: string}) {
+  const {state, holds, bar, action} = useSync(serial);
+  return (
+    <Card>
+      <Line>
+        <Stack fill gap="xs">
+          <Text variant="title">{state}</Text>
+          <Text variant="detail" tone="muted">
+            {holds}
+          </Text>
+        </Stack>
+        <Button
+          kind="tonal"
+          title={bar ? strings.common.cancel : words.sync}
+          {...action}
         />
-      </View>
+      </Line>
+      {bar}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  rows: {marginHorizontal: -CARD.padding, marginBottom: -SPACE.s},
-});
+/** Device Detail's way to History, and to the series that have no live reading. */
+export function HistoryPanel({serial}: {serial: string}) {
+  const navigation = useAppNavigation();
+  const {state, action} = useSync(serial);
+  return (
+    <>
+      <HistoryNotices serial={serial} />
+      <Card flush>
+        <LogOnlyRows serial={serial} />
+        <Row
+          icon="history"
+          title={words.title}
+          detail={state}
+          action={<IconButton {...action} />}
+          onPress={() => navigation.navigate('HistorySettings', {serial})}
+        />
+      </Card>
+    </>
+  );
+}

@@ -44,7 +44,7 @@ test('useSeries follows live points and a moving period without reading the past
   await reaches(0);
 }, 60000);
 
-test('History settings changes the clock and a column, and lists skipped rows', async () => {
+test('History changes the clock and a column, and lists skipped rows', async () => {
   const running = await startHistory();
   const state = running.app.getState;
   running.poll(100, 5);

@@ -13,6 +13,6 @@ declare module 'runtime/routes' {
 export const historyScreens: Screens<HistoryRoutes> = {
   HistorySettings: {
     component: HistorySettingsScreen,
-    options: {title: strings.history.settings.title},
+    options: {title: strings.history.title},
   },
 };

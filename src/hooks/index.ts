@@ -1,5 +1,6 @@
 export * from './useApp';
 export * from './useDisplay';
+export * from './useIsShort';
 export * from './useJob';
 export * from './useNow';
 export * from './useTextWidth';

@@ -19,6 +19,7 @@ const TABLE_NAMES: Record<string, string> = {
 
 export const common = {
   appName: 'Mondev',
+  choose: {Devices: 'Choose a device', MyFiles: 'Choose a file'},
   tabs: {devices: 'Devices', files: 'My Files', settings: 'Settings'},
   add: 'Add',
   back: 'Back',

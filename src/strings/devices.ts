@@ -46,8 +46,10 @@ export const devices = {
       'Scan the code on a new device to set it up, or discover devices already on your Wi-Fi.',
     scan: 'Scan QR',
     discover: 'Discover',
+    add: 'Add device',
+    scanHint: 'Set up a new device from its label',
+    discoverHint: 'Find devices already on your Wi-Fi',
     refresh: 'Refresh',
-
     search: 'Search devices',
     filter: 'Show',
     all: 'All',

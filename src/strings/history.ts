@@ -50,7 +50,6 @@ export const history = {
     sample: (value: number) => `Its last value is ${value}.`,
   },
   settings: {
-    title: 'History settings',
     times: 'Times in the log',
     clock: 'Device clock',
     timesHint:
@@ -79,8 +78,7 @@ export const history = {
       other: 'Other',
     },
     sources: 'Source files',
-    noSources:
-      'No log files yet. Go back and tap Sync while the device is online.',
+    noSources: 'No log files yet. Tap Sync while the device is online.',
     readingSources: 'Reading the stored files',
     sourcesFailed:
       "Can't read the stored files. Check that the phone has free space.",
@@ -121,7 +119,6 @@ export const history = {
     earlier: (date: string) => `Earlier, from ${date}`,
     noReading:
       'Adjusting needs a reading from the last hour. Bring the device online, or sync it.',
-    noUnit:
-      "Confirm this temperature's unit first, under History on the device's page.",
+    noUnit: "Confirm this temperature's unit first, on the device's page.",
   },
 };

@@ -45,8 +45,7 @@ export const report = {
     },
     clock: {
       brief: 'wrong clock',
-      advice:
-        "Set the logger's clock, or correct its zone in History settings.",
+      advice: "Set the logger's clock, or correct its zone under History.",
     },
     conflict: {
       brief: 'rows disagree',
@@ -59,7 +58,7 @@ export const report = {
     },
     logUnread: {
       brief: 'a log is not read',
-      advice: 'Sync again, or look at the file in History settings.',
+      advice: 'Sync again, or look at the file under History.',
     },
     settingLost: {
       brief: 'a setting was lost',

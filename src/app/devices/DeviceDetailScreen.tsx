@@ -16,7 +16,7 @@ import {FactsCard} from './factsCard';
 import {ReadingCards} from './readingCards';
 import {RemoveCard} from './removeCard';
 import {RenameButton} from 'devices/ui';
-import {StateCard} from './stateCard';
+import {StateLine} from './stateLine';
 import {useSteadyPolling} from './useSteadyPolling';
 
 const words = strings.devices.detail;
@@ -58,14 +58,14 @@ export function DeviceDetailScreen({
   }
   return (
     <Page>
-      <StateCard device={device} />
+      <StateLine device={device} />
       <LostRowsNotice source={serial} />
       <AlertBanners serial={serial} kinds={PLAIN_KINDS} />
       {panelsOf(familyOf(device.family)).map((Panel, index) => (
         <Panel key={index} serial={serial} />
       ))}
-      <WatchOffer serial={serial} />
       <ReadingCards serial={serial} />
+      <WatchOffer serial={serial} />
       <HistoryPanel serial={serial} />
       <Card flush>
         <Row

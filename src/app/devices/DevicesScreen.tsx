@@ -1,29 +1,25 @@
 import {FlashList} from '@shopify/flash-list';
 import {
   Button,
-  Cluster,
+  CLEAR_OF_FLOATING_BUTTON,
   EmptyState,
   IconButton,
   Page,
   PAGE_PADDING,
 } from 'components';
 import {selectCurrentSite} from 'devices';
-import {useApp, useAppNavigation, useAppSelector} from 'hooks';
+import {useApp, useAppSelector} from 'hooks';
 import {AlertsButton} from 'monitors/ui';
-import {
-  useCallback,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useState,
-} from 'react';
+import {useCallback, useEffect, useMemo, useState, type ReactNode} from 'react';
 import {SitePicker} from 'sites/ui';
 import {strings} from 'strings';
+import {Header} from '../navigation/header';
+import {AddButton, AddButtons} from './addDevice';
 import {DeviceRow} from './deviceRow';
 import {ListHead, type Narrowing} from './listHead';
 import {narrow, selectListEntries, type ListEntry} from './list';
 import {useThrottledSelector} from 'hooks/useThrottledSelector';
-import {SelectionBar} from './selectionBar';
+import {SelectionBar, SelectionHeader} from './selectionBar';
 import {useSelection} from './useSelection';
 import {useRefresh} from './useRefresh';
 
@@ -32,52 +28,11 @@ const EVERYTHING: Narrowing = {query: '', filter: 'all'};
 
 const keyOf = ({serial}: ListEntry) => serial;
 
-const headerActions =
-  (refresh?: ReturnType<typeof useRefresh>, select?: () => void) => () => (
-    <>
-      {select && (
-        <IconButton
-          icon="checkbox-multiple-marked-outline"
-          label={strings.sites.selection.start}
-          onPress={select}
-        />
-      )}
-      {refresh && (
-        <IconButton
-          icon="refresh"
-          label={words.refresh}
-          disabled={refresh.refreshing}
-          onPress={refresh.onRefresh}
-        />
-      )}
-      <AlertsButton />
-    </>
-  );
+const LIST_PADDING = {...PAGE_PADDING, ...CLEAR_OF_FLOATING_BUTTON};
 
-function AddButtons() {
-  const navigation = useAppNavigation();
-  return (
-    <Cluster>
-      <Button
-        grow
-        kind="tonal"
-        icon="radar"
-        title={words.discover}
-        onPress={() => navigation.navigate('Discover')}
-      />
-      <Button
-        grow
-        icon="qrcode-scan"
-        title={words.scan}
-        onPress={() => navigation.navigate('Scan')}
-      />
-    </Cluster>
-  );
-}
-
-export function DevicesScreen() {
+/** `banners` go below its header. */
+export function DevicesScreen({banners}: {banners?: ReactNode}) {
   const app = useApp();
-  const navigation = useAppNavigation();
   const entries = useThrottledSelector(
     useCallback(state => selectListEntries(app, state), [app]),
   );
@@ -94,7 +49,6 @@ export function DevicesScreen() {
   );
   const isEmpty = entries.length === 0;
 
-  const hasSeveral = atSite.length > 1;
   const {chosen, setChosen, toggle} = useSelection();
   const renderRow = useCallback(
     ({item: {serial, hasNamesake}}: {item: ListEntry}) => (
@@ -114,67 +68,90 @@ export function DevicesScreen() {
     setChosen(undefined);
   }, [atSite.length, site, setChosen]);
 
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: headerActions(
-        isEmpty ? undefined : {refreshing, onRefresh},
-        hasSeveral ? () => setChosen(before => before ?? []) : undefined,
-      ),
-    });
-  }, [navigation, isEmpty, hasSeveral, refreshing, onRefresh, setChosen]);
+  const serials =
+    chosen && atSite.map(keyOf).filter(one => chosen.includes(one));
 
   return (
-    <Page
-      list={!isEmpty}
-      footer={
-        chosen ? (
-          <SelectionBar
-            serials={atSite
-              .map(keyOf)
-              .filter(serial => chosen.includes(serial))}
-            shown={shown.map(keyOf)}
-            onChange={setChosen}
-          />
-        ) : (
-          <AddButtons />
-        )
-      }>
-      {isEmpty ? (
-        <EmptyState
-          icon="access-point"
-          title={words.emptyTitle}
-          text={words.emptyText}
+    <>
+      {serials ? (
+        <SelectionHeader
+          serials={serials}
+          shown={shown.map(keyOf)}
+          onChange={setChosen}
         />
       ) : (
-        <FlashList
-          data={shown}
-          keyExtractor={keyOf}
-          renderItem={renderRow}
-          refreshing={refreshing}
-          onRefresh={onRefresh}
-          maintainVisibleContentPosition={{disabled: true}}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={PAGE_PADDING}
-          ListHeaderComponent={
-            <ListHead {...narrowing} entries={atSite} onChange={setNarrowing}>
-              <SitePicker entries={entries} />
-            </ListHead>
-          }
-          ListEmptyComponent={
-            <EmptyState
-              icon="magnify"
-              tone="muted"
-              title={words.noMatchTitle}
-              text={narrowing.query && words.noMatchText}>
-              <Button
-                kind="text"
-                title={words.showAll}
-                onPress={() => setNarrowing(EVERYTHING)}
-              />
-            </EmptyState>
+        <Header
+          title={strings.common.tabs.devices}
+          actions={
+            <>
+              {atSite.length > 1 && (
+                <IconButton
+                  icon="checkbox-multiple-marked-outline"
+                  label={strings.sites.selection.start}
+                  onPress={() => setChosen([])}
+                />
+              )}
+              {!isEmpty && (
+                <IconButton
+                  icon="refresh"
+                  label={words.refresh}
+                  disabled={refreshing}
+                  onPress={onRefresh}
+                />
+              )}
+              <AlertsButton />
+            </>
           }
         />
       )}
-    </Page>
+      {banners}
+      <Page
+        list={!isEmpty}
+        footer={
+          serials ? (
+            <SelectionBar serials={serials} />
+          ) : (
+            isEmpty && <AddButtons />
+          )
+        }>
+        {isEmpty ? (
+          <EmptyState
+            icon="access-point"
+            title={words.emptyTitle}
+            text={words.emptyText}
+          />
+        ) : (
+          <FlashList
+            data={shown}
+            keyExtractor={keyOf}
+            renderItem={renderRow}
+            refreshing={refreshing}
+            onRefresh={onRefresh}
+            maintainVisibleContentPosition={{disabled: true}}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={LIST_PADDING}
+            ListHeaderComponent={
+              <ListHead {...narrowing} entries={atSite} onChange={setNarrowing}>
+                <SitePicker entries={entries} />
+              </ListHead>
+            }
+            ListEmptyComponent={
+              <EmptyState
+                icon="magnify"
+                tone="muted"
+                title={words.noMatchTitle}
+                text={narrowing.query && words.noMatchText}>
+                <Button
+                  kind="text"
+                  title={words.showAll}
+                  onPress={() => setNarrowing(EVERYTHING)}
+                />
+              </EmptyState>
+            }
+          />
+        )}
+        {!isEmpty && !serials && <AddButton />}
+      </Page>
+    </>
   );
 }

@@ -105,7 +105,7 @@ export function WatchScreen({navigation}: ScreenProps<'Watch'>) {
         <View testID="watch" style={[styles.fill, dimmed && styles.dimmed]}>
           <Header title={words.title} onBack={navigation.goBack} />
           <AlarmBanner />
-          <Page>
+          <Page wide>
             {serials.length === 0 ? (
               <EmptyState
                 icon="shield-moon-outline"

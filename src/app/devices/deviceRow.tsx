@@ -9,7 +9,7 @@ import {
   Text,
 } from 'components';
 import {useApp, useAppNavigation, useAppSelector, useNow} from 'hooks';
-import {memo, useCallback} from 'react';
+import {createContext, memo, useCallback, useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CARD, SPACE} from 'theme';
 import {SECOND} from 'tools/time';
@@ -27,6 +27,9 @@ const MARK_TONES = {
   warning: 'warning',
   none: 'info',
 } as const;
+
+/** The device that is shown beside the list. */
+export const OpenDeviceContext = createContext<string | undefined>(undefined);
 
 function LastSeen({serial}: {serial: string}) {
   const now = useNow(10 * SECOND);
@@ -49,6 +52,7 @@ export const DeviceRow = memo(
       useCallback(state => selectRow(app, state, serial), [app, serial]),
     );
     const flexBasis = useTextWidth(NARROWEST_NAME);
+    const isOpen = useContext(OpenDeviceContext) === serial;
     if (!row) {
       return null;
     }
@@ -59,6 +63,7 @@ export const DeviceRow = memo(
         <Card
           style={styles.card}
           checked={selected}
+          selected={selected ?? isOpen}
           onLongPress={() => onToggle(serial)}
           onPress={() =>
             selected === undefined
@@ -66,10 +71,20 @@ export const DeviceRow = memo(
               : onToggle(serial)
           }>
           <Line style={styles.top}>
-            <FamilyMark
-              family={row.family}
-              tone={row.isAway ? 'muted' : MARK_TONES[row.concern]}
-            />
+            {selected === undefined ? (
+              <FamilyMark
+                family={row.family}
+                tone={row.isAway ? 'muted' : MARK_TONES[row.concern]}
+              />
+            ) : (
+              <View style={styles.mark}>
+                <Icon
+                  size={selected ? 44 : 32}
+                  name={selected ? 'check-circle' : 'circle-outline'}
+                  tone={selected ? 'info' : 'muted'}
+                />
+              </View>
+            )}
             <Stack fill gap="s">
               <Cluster style={styles.spread}>
                 <Stack style={[styles.words, {flexBasis}]}>
@@ -105,12 +120,6 @@ export const DeviceRow = memo(
                 </Cluster>
               )}
             </Stack>
-            {selected !== undefined && (
-              <Icon
-                name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                tone={selected ? 'info' : 'muted'}
-              />
-            )}
           </Line>
         </Card>
         {row.badges.map(
@@ -134,6 +143,7 @@ export const DeviceRow = memo(
 const styles = StyleSheet.create({
   spaced: {marginBottom: CARD.gap},
   card: {padding: SPACE.l},
+  mark: {width: 44, height: 44, alignItems: 'center', justifyContent: 'center'},
   top: {alignItems: 'flex-start'},
   spread: {rowGap: 0},
   words: {flexGrow: 1, flexShrink: 1, rowGap: 2},

@@ -1,20 +1,29 @@
-import {Card, Fact} from 'components';
+import {Card, Cluster, Fact} from 'components';
 import {useAppSelector} from 'hooks';
 import {strings} from 'strings';
 import {addressText} from 'tools/address';
 import {formatDate} from 'tools/format';
 import {localZone} from 'tools/zone';
-import {addressOf, type Device, familyOf} from 'devices';
+import {addressOf, type Device, familyOf, powerInWords} from 'devices';
+import {SignalInWords, Vital} from 'devices/ui';
 
 const {about, facts, unknown} = strings.devices.detail;
 
 export function FactsCard({device}: {device: Device}) {
-  const rssi = useAppSelector(state =>
-    state.presence[device.id] ? state.statuses[device.id]?.rssi : null,
+  const live = useAppSelector(state =>
+    state.presence[device.id] ? state.statuses[device.id] : undefined,
   );
+  const rssi = live?.rssi;
+  const power = live && powerInWords(live);
   const address = addressOf(device);
   return (
     <Card title={about}>
+      {(!!rssi || power) && (
+        <Cluster gap="m">
+          {!!rssi && <SignalInWords rssi={rssi} />}
+          {power && <Vital {...power} />}
+        </Cluster>
+      )}
       <Fact name={strings.devices.name.label} value={device.name} />
       <Fact name={facts.family} value={familyOf(device.family).label} />
       <Fact name={facts.model} value={device.model || unknown} />

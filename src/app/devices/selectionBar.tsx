@@ -1,21 +1,24 @@
-import {Button, Cluster, IconButton, Line, Text} from 'components';
+import {BarButton, Cluster, IconButton} from 'components';
 import {devices} from 'devices';
-import {useApp, useAppNavigation} from 'hooks';
+import {useApp, useAppNavigation, useTextWidth} from 'hooks';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {MoveSheet} from 'sites/ui';
 import {strings} from 'strings';
+import {SPACE} from 'theme';
+import {Header} from '../navigation/header';
 import {RemoveSheet} from './removeCard';
 
 const words = strings.sites.selection;
 const ACTIONS = [
-  'apply',
-  'move',
-  'sync',
-  'export',
-  'backup',
-  'remove',
+  ['apply', 'content-copy'],
+  ['move', 'map-marker-right-outline'],
+  ['sync', 'sync'],
+  ['export', 'export-variant'],
+  ['backup', 'archive-arrow-down-outline'],
+  ['remove', 'delete-outline'],
 ] as const;
+const NARROWEST_ACTION = 52;
 
 interface Props {
   /** In the list's order. */
@@ -26,14 +29,31 @@ interface Props {
   onChange(serials: string[] | undefined): void;
 }
 
-export function SelectionBar({serials, shown, onChange}: Props) {
+export function SelectionHeader({serials, shown, onChange}: Props) {
+  const hasAll = shown.every(serial => serials.includes(serial));
+  return (
+    <Header
+      title={words.count(serials.length)}
+      onEnd={() => onChange(undefined)}
+      actions={
+        <IconButton
+          icon={hasAll ? 'select-off' : 'select-all'}
+          label={hasAll ? words.none : words.all}
+          onPress={() => onChange(hasAll ? [] : [...serials, ...shown])}
+        />
+      }
+    />
+  );
+}
+
+export function SelectionBar({serials}: Pick<Props, 'serials'>) {
   const app = useApp();
   const navigation = useAppNavigation();
   const [sheet, setSheet] = useState<'move' | 'remove'>();
   const close = () => setSheet(undefined);
-  const hasAll = shown.every(serial => serials.includes(serial));
+  const basis = useTextWidth(NARROWEST_ACTION);
 
-  function start(action: (typeof ACTIONS)[number]) {
+  function start(action: (typeof ACTIONS)[number][0]) {
     if (action === 'move' || action === 'remove') {
       setSheet(action);
     } else if (action === 'apply') {
@@ -45,28 +65,13 @@ export function SelectionBar({serials, shown, onChange}: Props) {
 
   return (
     <>
-      <Line gap="xs">
-        <IconButton
-          icon="close"
-          label={words.end}
-          onPress={() => onChange(undefined)}
-        />
-        <Text role="status" variant="title" style={styles.count}>
-          {words.count(serials.length)}
-        </Text>
-        <Button
-          kind="text"
-          title={hasAll ? words.none : words.all}
-          onPress={() => onChange(hasAll ? [] : [...serials, ...shown])}
-        />
-      </Line>
-      <Cluster>
-        {ACTIONS.map(action => (
-          <Button
-            grow
+      <Cluster gap="none" style={styles.bar}>
+        {ACTIONS.map(([action, icon]) => (
+          <BarButton
             key={action}
-            kind={action === 'apply' ? 'filled' : 'tonal'}
+            icon={icon}
             title={words[action]}
+            basis={basis}
             disabled={serials.length === 0}
             onPress={() => start(action)}
           />
@@ -85,4 +90,6 @@ export function SelectionBar({serials, shown, onChange}: Props) {
   );
 }
 
-const styles = StyleSheet.create({count: {flex: 1}});
+const styles = StyleSheet.create({
+  bar: {alignItems: 'flex-start', margin: -SPACE.s},
+});

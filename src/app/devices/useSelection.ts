@@ -1,11 +1,19 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useCallback, useLayoutEffect, useState} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
 /** The chosen serials, or undefined while nothing is being selected. Android's Back ends it. */
 export function useSelection() {
   const [chosen, setChosen] = useState<string[]>();
   const isSelecting = chosen !== undefined;
+  const navigation = useNavigation();
+  // The selection's actions take the place of the tabs.
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      tabBarStyle: isSelecting ? {display: 'none'} : undefined,
+    });
+    return () => navigation.setOptions({tabBarStyle: undefined});
+  }, [navigation, isSelecting]);
   useFocusEffect(
     useCallback(() => {
       const handler =

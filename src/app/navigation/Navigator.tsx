@@ -12,32 +12,34 @@ import {
 import {devices} from 'devices';
 import {importAndShow} from 'files/ui';
 import {useApp} from 'hooks';
-import {useEffect, useMemo, useState, type ComponentType} from 'react';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type ComponentProps,
+  type ComponentType,
+} from 'react';
 import {strings} from 'strings';
 import {FONT, usePalette, type Palette} from 'theme';
 import {guarded} from './guarded';
-import {Header} from './header';
+import {StackHeader, subjectOf} from './header';
 import type {Routes} from 'runtime/routes';
 import {screens} from './screens';
-import {RestoreBanner} from 'backup/ui';
-import {AlarmBanner} from 'watch/ui';
-import {StorageBanner} from './storageBanner';
+import {Banners} from './banners';
+import {Panes} from './panes';
+import {useIsWide} from './useIsWide';
 import {Tabs} from './Tabs';
 
 const Stack = createStackNavigator<Routes>();
 
-const header = ({options, navigation, route}: StackHeaderProps) => (
+const header = (props: StackHeaderProps) => (
   <>
-    <Header
-      title={options.title ?? ''}
-      onBack={navigation.goBack}
-      actions={options.headerRight?.({canGoBack: true})}
-    />
-    <AlarmBanner />
-    <StorageBanner />
-    {route.name !== 'Backup' && <RestoreBanner />}
+    <StackHeader {...props} />
+    <Banners />
   </>
 );
+
+const layout = (props: ComponentProps<typeof Panes>) => <Panes {...props} />;
 
 const font = (fontFamily: string) =>
   ({fontFamily, fontWeight: 'normal'}) as const;
@@ -69,6 +71,8 @@ export function Navigator({navigation}: NavigatorProps) {
   const app = useApp();
   const palette = usePalette();
   const theme = useMemo(() => navigationTheme(palette), [palette]);
+  // Beside a list, one screen takes another's place rather than sliding over it.
+  const animation = useIsWide() ? 'none' : undefined;
   const own = useNavigationContainerRef<Routes>();
   const container = navigation ?? own;
   const [ready, setReady] = useState(false);
@@ -99,8 +103,14 @@ export function Navigator({navigation}: NavigatorProps) {
       onReady={() => setReady(true)}
       documentTitle={{formatter: () => strings.common.appName}}>
       <Stack.Navigator
+        layout={layout}
         screenLayout={guarded}
-        screenOptions={{header, headerMode: 'screen', cardStyle: {flex: 1}}}>
+        screenOptions={{
+          header,
+          headerMode: 'screen',
+          cardStyle: {flex: 1},
+          animation,
+        }}>
         <Stack.Screen
           name="Tabs"
           component={Tabs}
@@ -113,13 +123,7 @@ export function Navigator({navigation}: NavigatorProps) {
             component={component as ComponentType<object>}
             options={options}
             // A screen belongs to one device or file, so another gets its own.
-            getId={({params}) =>
-              params && 'serial' in params
-                ? params.serial
-                : params && 'fileId' in params
-                  ? params.fileId
-                  : undefined
-            }
+            getId={route => subjectOf(route).serial ?? subjectOf(route).fileId}
           />
         ))}
       </Stack.Navigator>

@@ -1,92 +1,47 @@
 import {
   createBottomTabNavigator,
-  type BottomTabBarButtonProps,
-  type BottomTabHeaderProps,
-  type BottomTabNavigationOptions,
+  type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import {PlatformPressable} from '@react-navigation/elements';
-import {Icon, type IconName} from 'components';
-import {isSecondTap} from 'platform/doubleTap';
-import type {GestureResponderEvent} from 'react-native';
-import {DevicesScreen} from '../devices/DevicesScreen';
-import {MyFilesScreen} from 'files/ui';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {View} from 'react-native';
+import type {TabRoutes} from 'runtime/routes';
 import {SettingsScreen} from 'settings/ui';
 import {strings} from 'strings';
-import {FONT, usePalette} from 'theme';
+import {Banners} from './banners';
 import {guarded} from './guarded';
 import {Header} from './header';
-import type {TabRoutes} from 'runtime/routes';
-import {RestoreBanner} from 'backup/ui';
-import {AlarmBanner} from 'watch/ui';
-import {StorageBanner} from './storageBanner';
+import {DevicesTab, MyFilesTab} from './listTabs';
+import {NavigationBar} from './navigationBar';
+import {useIsWide} from './useIsWide';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
-const BAR_HEIGHT = 60;
 
-const header = ({options}: BottomTabHeaderProps) => (
+const SettingsTab = () => (
   <>
-    <Header
-      title={options.title ?? ''}
-      actions={options.headerRight?.({canGoBack: false})}
-    />
-    <AlarmBanner />
-    <StorageBanner />
-    <RestoreBanner />
+    <Header title={strings.common.tabs.settings} />
+    <Banners />
+    <SettingsScreen />
   </>
 );
 
-const tabBarButton = (props: BottomTabBarButtonProps) => (
-  <PlatformPressable
-    {...props}
-    onPress={event =>
-      isSecondTap(event as GestureResponderEvent) || props.onPress?.(event)
-    }
-  />
-);
-
-const tab = (title: string, icon: IconName): BottomTabNavigationOptions => ({
-  title,
-  tabBarAccessibilityLabel: title,
-  tabBarIcon: ({color}) => <Icon name={icon} color={String(color)} />,
-});
-
-export function Tabs() {
-  const {tabs} = strings.common;
-  const {subtle} = usePalette();
-  const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
-  return (
-    <Tab.Navigator
-      safeAreaInsets={{left: 0, right: 0}}
-      screenLayout={guarded}
-      screenOptions={{
-        header,
-        tabBarButton,
-        tabBarHideOnKeyboard: true,
-        tabBarInactiveTintColor: subtle,
-        tabBarLabelPosition: 'below-icon',
-        tabBarStyle: {height, paddingTop: 4},
-        tabBarLabelStyle: {
-          fontFamily: FONT.medium,
-          fontSize: 12,
-          lineHeight: 16,
-        },
-      }}>
-      <Tab.Screen
-        name="Devices"
-        component={DevicesScreen}
-        options={tab(tabs.devices, 'access-point')}
-      />
-      <Tab.Screen
-        name="MyFiles"
-        component={MyFilesScreen}
-        options={tab(tabs.files, 'folder-outline')}
-      />
-      <Tab.Screen
-        name="Settings"
-        component={SettingsScreen}
-        options={tab(tabs.settings, 'cog-outline')}
-      />
-    </Tab.Navigator>
+/** A wide window has the rail, and a screen can take the bar's place with a `tabBarStyle`. */
+function TabBar({state, descriptors, navigation, insets}: BottomTabBarProps) {
+  const {name, key} = state.routes[state.index];
+  return useIsWide() || descriptors[key].options.tabBarStyle ? (
+    <View style={{height: insets.bottom}} />
+  ) : (
+    <NavigationBar current={name} onChoose={tab => navigation.navigate(tab)} />
   );
 }
+
+const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+export const Tabs = () => (
+  <Tab.Navigator
+    tabBar={tabBar}
+    screenLayout={guarded}
+    screenOptions={{headerShown: false}}>
+    <Tab.Screen name="Devices" component={DevicesTab} />
+    <Tab.Screen name="MyFiles" component={MyFilesTab} />
+    <Tab.Screen name="Settings" component={SettingsTab} />
+  </Tab.Navigator>
+);

@@ -4,7 +4,7 @@ import type {Family} from './family';
 export const logger: Family = {
   id: 'logger',
   label: strings.devices.families.logger,
-  icon: 'thermometer',
+  icon: 'chart-timeline-variant',
   useCase: 'coldChain',
   mainUnits: ['°C', '°F', 'K'],
 };

@@ -1,20 +1,19 @@
-import {Banner, Button, Card, Cluster, Line, Stack, Text} from 'components';
+import {Banner, Button, Cluster, Line, Stack, Text} from 'components';
 import {WhySheet} from 'discovery/ui';
 import {useAppSelector, useNow} from 'hooks';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {strings} from 'strings';
-import {SPACE} from 'theme';
+import {SPACE, TOUCH} from 'theme';
 import {formatClock, formatDuration} from 'tools/format';
 import {SECOND} from 'tools/time';
 import {localZone} from 'tools/zone';
-import {FamilyMark, SignalInWords, Vital} from 'devices/ui';
+import {FamilyMark} from 'devices/ui';
 import {
   type Device,
   isOldReading,
   lastSeenInWords,
   type LiveStatus,
-  powerInWords,
   presenceInWords,
   selectIsAway,
   selectLastSeenAt,
@@ -34,8 +33,8 @@ function readingAge(status: LiveStatus, now: number): string {
       );
 }
 
-/** Whether the device answers, and how its signal, power and clock stand. */
-export function StateCard({device}: {device: Device}) {
+/** Whether the device answers, and how fresh its readings are. */
+export function StateLine({device}: {device: Device}) {
   const online = useAppSelector(state => state.presence[device.id]);
   const status = useAppSelector(state => state.statuses[device.id]);
   const now = useNow(5 * SECOND);
@@ -46,17 +45,16 @@ export function StateCard({device}: {device: Device}) {
   const isAway = useAppSelector(state => selectIsAway(state, device.id));
   const {tone, text} = presenceInWords(online, isAway);
   const live = online ? status : undefined;
-  const power = live && powerInWords(live);
   const lastSeenAt = useAppSelector(state =>
     selectLastSeenAt(state, device.id),
   );
   return (
     <>
-      <Card style={styles.card}>
-        <Line>
-          <FamilyMark family={device.family} tone={tone} />
-          <Stack fill gap="none">
-            <Text variant="heading" tone={tone} aria-live="polite">
+      <Line style={styles.line}>
+        <FamilyMark family={device.family} tone={tone} />
+        <Cluster style={styles.rest}>
+          <Stack gap="none" style={styles.words}>
+            <Text variant="title" tone={tone} aria-live="polite">
               {text}
             </Text>
             <Text
@@ -76,14 +74,8 @@ export function StateCard({device}: {device: Device}) {
               onPress={() => setAskingWhy(true)}
             />
           )}
-        </Line>
-        {live && (live.rssi !== null || power) && (
-          <Cluster style={styles.vitals}>
-            {live.rssi !== null && <SignalInWords rssi={live.rssi} />}
-            {power && <Vital {...power} />}
-          </Cluster>
-        )}
-      </Card>
+        </Cluster>
+      </Line>
       {live?.clockIsWrong && (
         <Banner
           tone="warning"
@@ -100,6 +92,7 @@ export function StateCard({device}: {device: Device}) {
 }
 
 const styles = StyleSheet.create({
-  card: {paddingVertical: SPACE.l},
-  vitals: {columnGap: SPACE.l},
+  line: {minHeight: TOUCH, marginHorizontal: SPACE.s},
+  rest: {flex: 1},
+  words: {flexGrow: 1, flexShrink: 1},
 });

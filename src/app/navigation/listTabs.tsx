@@ -1,0 +1,57 @@
+import {EmptyState, Page} from 'components';
+import {devices} from 'devices';
+import {files} from 'files';
+import {MyFilesScreen} from 'files/ui';
+import {useAppSelector} from 'hooks';
+import type {ReactNode} from 'react';
+import {strings} from 'strings';
+import {DevicesScreen} from '../devices/DevicesScreen';
+import {Banners} from './banners';
+import {Header} from './header';
+import {useIsWide} from './useIsWide';
+
+const MyFiles = ({banners}: {banners?: ReactNode}) => (
+  <>
+    <Header title={strings.common.tabs.files} />
+    {banners}
+    <MyFilesScreen />
+  </>
+);
+
+/** The tabs whose list stands beside the stack in a wide window. */
+export const LISTS = {
+  Devices: {List: DevicesScreen, table: devices, icon: 'access-point'},
+  MyFiles: {List: MyFiles, table: files, icon: 'file-outline'},
+} as const;
+
+export type ListName = keyof typeof LISTS;
+
+/** An empty list opens nothing, so it keeps the whole window. */
+export function useStandsAside(name: ListName): boolean {
+  const isWide = useIsWide();
+  return useAppSelector(
+    state => isWide && Object.keys(LISTS[name].table.all(state)).length > 0,
+  );
+}
+
+function ListTab({name}: {name: ListName}) {
+  const {List, icon} = LISTS[name];
+  return useStandsAside(name) ? (
+    <>
+      <Header />
+      <Banners />
+      <Page>
+        <EmptyState
+          icon={icon}
+          tone="muted"
+          title={strings.common.choose[name]}
+        />
+      </Page>
+    </>
+  ) : (
+    <List banners={<Banners />} />
+  );
+}
+
+export const DevicesTab = () => <ListTab name="Devices" />;
+export const MyFilesTab = () => <ListTab name="MyFiles" />;

@@ -2,7 +2,7 @@ import {createPollerService} from 'devices';
 import {createDiscoveryService} from 'discovery';
 import {createSetupService} from 'setup';
 import {backupReminder, createBackupService} from 'backup';
-import {createFilesService} from 'files';
+import {createFilesService, forgetDroppedAttachments} from 'files';
 import {createFirmwareService} from 'firmware';
 import {createHistoryService, selectReportedReadings} from 'history';
 import type {AppContext} from 'runtime/context';
@@ -52,4 +52,5 @@ export function startServices(app: AppContext, opened: OpenedStorage): void {
   startDetectors(app);
   services.watch = createWatchService(app);
   forgetDeletedFiles(app);
+  forgetDroppedAttachments(app);
 }

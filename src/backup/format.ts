@@ -3,6 +3,7 @@ import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex} from '@noble/hashes/utils.js';
 import {MAX_LOG_BYTES} from 'analysis/logs/limits';
 import {siteSchema} from 'devices';
+import {MAX_ATTACHMENT_BYTES} from 'files';
 import {isFileSource, primaryAboutSchema} from 'history';
 import {serialSchema} from 'protocol/replies';
 import type {AppContext} from 'runtime/context';
@@ -50,6 +51,12 @@ const entrySchema = z.discriminatedUnion('kind', [
       downloadedAt: z.number(),
     }),
     size: z.number().int().min(0),
+    sha256: z.string(),
+  }),
+  z.object({
+    kind: z.literal('attachment'),
+    name: z.string(),
+    size: z.number().int().min(1).max(MAX_ATTACHMENT_BYTES),
     sha256: z.string(),
   }),
   z.object({

@@ -1,5 +1,5 @@
 import {devices, selectSiteOf, sites} from 'devices';
-import type {LocalFile} from 'files';
+import {listAttachments, type LocalFile} from 'files';
 import {historySummaries, isFileSource, withPrimaryFiles} from 'history';
 import type {AppContext, RootState} from 'runtime/context';
 import {rowOf, type Table} from 'storage/table';
@@ -96,6 +96,12 @@ export async function makeBackup(
           copied += size;
         }
       });
+      for (const {path: source, ...one} of await listAttachments(app, serial)) {
+        await out.write(encodeEntry({kind: 'attachment', ...one}));
+        await out.copyFrom(source, one.size, () =>
+          onProgress?.(done + 1, parts),
+        );
+      }
     }
     for (const [done, file] of myFiles.entries()) {
       const entry = await entryOf(app, file);

@@ -1,4 +1,5 @@
 import {devices, sites} from 'devices';
+import {keepAttachment} from 'files';
 import {historyChanged, isFileSource, mergePrimaryFile} from 'history';
 import type {AppContext} from 'runtime/context';
 import {upgradeRow} from 'storage/rows';
@@ -115,6 +116,8 @@ export async function restoreBackup(
         if (entry.kind === 'myFile') {
           await restoreMyFile(app, entry, copy);
           files++;
+        } else if (entry.kind === 'attachment') {
+          await keepAttachment(app, entry, copy);
         } else {
           await mergePrimaryFile(app, entry.serial, {
             path: copy,

@@ -22,6 +22,7 @@ import {formatClock} from 'tools/format';
 import {localZone} from 'tools/zone';
 import type {Tone} from 'types';
 import type {PreparedCheck} from './round';
+import {CertificateBadge} from './parts/certificateRow';
 import {CheckFindings} from './parts/checkFindings';
 import {ReminderRow} from './parts/reminderRow';
 import {selectRoundCheck} from './reminders';
@@ -80,6 +81,7 @@ function UnitCard({tone, ...findings}: UnitProps) {
   return (
     <Card title={name} tone={standsOut ? tone : undefined}>
       <CheckFindings {...findings} />
+      <CertificateBadge serial={serial} />
       {done && (
         <Text variant="detail" tone="muted">
           {done}

@@ -1,4 +1,11 @@
+export {selectCertificates} from './certificates';
 export {forgetDeletedFiles} from './fileSource';
-export {loadFonts} from './reports';
+export {catchUp, loadFonts} from './reports';
+export {
+  selectMonthOn,
+  selectReportedSerials,
+  writeSiteReport,
+} from './siteReport';
 export {reducers, tables} from './state';
 export {coldChain} from './useCase';
+export {describeDays} from './wording';

@@ -1,9 +1,11 @@
 /** Gathers what a report on a source says. A device and a file go the same way. */
-import {evaluateProbe} from 'analysis/coldChain';
+import {evaluateProbe, excursionsIn} from 'analysis/coldChain';
 import type {ReportInput, ReportProbe} from 'analysis/reports/types';
 import {NO_READINGS} from 'analysis/series';
 import {devices, selectSiteOf, sites} from 'devices';
+import {files as myFiles} from 'files';
 import {
+  fileSourceId,
   listSources,
   readSeries,
   selectCalibrations,
@@ -11,11 +13,13 @@ import {
   selectDeviceZone,
   selectDrift,
   selectPlan,
+  sharesFile,
 } from 'history';
 import {selectNow, settingsByReading} from 'monitors';
 import type {AppContext, RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {type JobOptions, runInSlices} from 'tools/steps';
+import {DAY} from 'tools/time';
 import type {Period} from 'types';
 import {selectCorrections} from './corrections';
 import {
@@ -26,7 +30,7 @@ import {
   selectCircumstances,
   selectProbes,
 } from './selectors';
-import {profiles} from './state';
+import {certificates, profiles} from './state';
 import {ALL_TIME, evaluatedProbe} from './useCase';
 
 interface Options extends JobOptions {
@@ -47,6 +51,16 @@ const selectRetiredAt = (state: RootState, source: string, probe: Probe) =>
         ?.slice(-1)[0].from
     : undefined;
 
+/** The saved device behind a source: itself, or the one that a log was downloaded from. */
+const selectLogger = (state: RootState, source: string) =>
+  devices.one(state, source) ??
+  devices.one(
+    state,
+    Object.values(myFiles.all(state)).find(({id}) =>
+      sharesFile(source, fileSourceId(id)),
+    )?.deviceId ?? '',
+  );
+
 async function readReportProbe(
   app: AppContext,
   source: string,
@@ -65,7 +79,14 @@ async function readReportProbe(
     ? {
         ...evaluated,
         series: withReadings
-          ? await read({start: period.start, end: Infinity})
+          ? await read({
+              start: period.start,
+              // An excursion that runs beyond the period is shown whole.
+              end: excursionsIn(evaluated, period).reduce(
+                (last, {end}) => Math.max(last, end + DAY),
+                period.end + DAY,
+              ),
+            })
           : NO_READINGS,
       }
     : await runInSlices(evaluateProbe(await read(ALL_TIME), changes, now), {
@@ -112,6 +133,7 @@ export async function readReportInput(
     return undefined;
   }
   const device = devices.one(state, source);
+  const logger = selectLogger(state, source);
   const files = await listSources(app, source, period);
   return {
     name: device?.name ?? files.map(({name}) => name).join(', '),
@@ -121,6 +143,7 @@ export async function readReportInput(
       driftMs: selectDrift(state, source),
     },
     site: device && sites.one(state, selectSiteOf(state, source)),
+    certificates: logger && certificates.of(state, logger.id),
     probes,
     unjudged,
     period,

@@ -37,7 +37,17 @@ export async function loadFonts({platform: {build}}: AppContext) {
   };
 }
 
-/** Syncs first if a device's log may hold more of the period. What stays missing is printed as a gap. */
+/** Syncs if a device's log may hold readings from before `end`. Gives whether it has been read that far. */
+export async function catchUp(app: AppContext, source: string, end: number) {
+  const {lastSyncAt} = selectSummary(app.getState(), source);
+  const isRead =
+    (lastSyncAt ?? 0) >= end ||
+    (!!app.getState().presence[source] && (await syncNow(app, source)).ok);
+  await app.services.monitors.evaluate(source);
+  return isRead;
+}
+
+/** What a sync leaves missing is printed as a gap. */
 export async function saveReport(
   app: AppContext,
   source: string,
@@ -46,11 +56,7 @@ export async function saveReport(
   job: JobOptions,
   trimmedFrom?: Period,
 ) {
-  const {lastSyncAt} = selectSummary(app.getState(), source);
-  if (app.getState().presence[source] && (lastSyncAt ?? 0) < period.end) {
-    await syncNow(app, source);
-  }
-  await app.services.monitors.evaluate(source);
+  await catchUp(app, source, period.end);
   const input = await readReportInput(app, source, period, {
     ...job,
     withReadings: true,

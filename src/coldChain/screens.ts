@@ -2,6 +2,8 @@ import type {LogFiles} from 'charts/ui';
 import type {Screens} from 'runtime/routes';
 import {strings} from 'strings';
 import type {Period} from 'types';
+import {CertificateScreen} from './CertificateScreen';
+import {CertificatesScreen} from './CertificatesScreen';
 import {ColdChainScreen} from './ColdChainScreen';
 import {DayScreen} from './DayScreen';
 import {LogReportScreen} from './LogReportScreen';
@@ -10,6 +12,8 @@ import {ReviewScreen, type ReviewSubject} from './ReviewScreen';
 import {TodaysCheckScreen} from './TodaysCheckScreen';
 
 type ColdChainRoutes = {
+  Certificates: {serial: string};
+  Certificate: {serial: string; id?: string};
   ColdChain: {serial: string};
   ColdChainDay: {serial: string; probe: string; day: Period};
   ColdChainReview: {serial: string; probe: string} & ReviewSubject;
@@ -25,6 +29,14 @@ declare module 'runtime/routes' {
 const words = strings.coldChain;
 
 export const coldChainScreens: Screens<ColdChainRoutes> = {
+  Certificates: {
+    component: CertificatesScreen,
+    options: {title: strings.certificates.title},
+  },
+  Certificate: {
+    component: CertificateScreen,
+    options: {title: strings.certificates.one},
+  },
   ColdChain: {component: ColdChainScreen, options: {title: words.title}},
   ColdChainDay: {component: DayScreen, options: {title: words.title}},
   ColdChainReview: {

@@ -20,7 +20,7 @@ import type {RootState} from 'runtime/context';
 import {selectUnusableTables} from 'storage/health';
 import type {Rows} from 'storage/table';
 import {DAY} from 'tools/time';
-import {checks, profiles, reviews} from './state';
+import {certificates, checks, profiles, reviews} from './state';
 
 /** A temperature of a device, and what the person has said of it. */
 export interface Probe {
@@ -152,8 +152,13 @@ export function selectCircumstances(
   return {now, doubts, reviews: selectReviews(state, serial, key)};
 }
 
-/** The loss of one of these can only make a verdict stricter. */
-const SIGNATURES: string[] = [checks.name, reviews.name, 'alerts'];
+/** The loss of one of these cannot make a verdict milder. */
+const SIGNATURES: string[] = [
+  checks.name,
+  reviews.name,
+  certificates.name,
+  'alerts',
+];
 
 /**
  * Where a probe's present verdict starts: at the last reading of the last check

@@ -1,5 +1,6 @@
 import type {StateFromReducersMapObject} from '@reduxjs/toolkit';
 import {
+  certificateSchema,
   dailyCheckSchema,
   DOUBTS,
   profileSchema,
@@ -53,6 +54,14 @@ export const checks = defineListTable<'checks', ProbeCheck>({
   itemSchema: probeCheckSchema,
   timeOf: ({at}) => at,
   migrations: [CHECKS_V1],
+});
+
+export const certificates = defineListTable({
+  name: 'certificates',
+  version: 1,
+  itemSchema: certificateSchema,
+  timeOf: ({savedAt}) => savedAt,
+  attachments: entries => entries.flatMap(({file}) => file ?? []),
 });
 
 const hourSchema = z.number().int().min(0).max(23);
@@ -132,10 +141,18 @@ export const reducers = {
   profiles: profiles.reducer,
   reviews: reviews.reducer,
   checks: checks.reducer,
+  certificates: certificates.reducer,
   coldChainReminders: reminders.reducer,
   coldChainSummaries: summaries.reducer,
 };
-export const tables = [profiles, reviews, checks, reminders, summaries];
+export const tables = [
+  profiles,
+  reviews,
+  checks,
+  certificates,
+  reminders,
+  summaries,
+];
 
 declare module 'runtime/context' {
   interface RootState extends StateFromReducersMapObject<typeof reducers> {}

@@ -9,7 +9,7 @@ import {selectCheckedSerials} from './selectors';
 
 const words = strings.coldChain.today;
 
-/** On Devices: how much of the round is signed, and the way to it. */
+/** On Devices: how much of the round is signed, and the ways to it and to the site's reports. */
 export function TodayCard() {
   const navigation = useAppNavigation();
   const now = useNow(MINUTE);
@@ -42,6 +42,12 @@ export function TodayCard() {
             />
           }
           onPress={() => navigation.navigate('TodaysCheck')}
+        />
+        <Row
+          opens
+          icon="file-document-multiple-outline"
+          title={strings.siteReport.row}
+          onPress={() => navigation.navigate('SiteReports')}
         />
       </Card>
     )

@@ -20,6 +20,7 @@ import {
 import type {AppContext, RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {MINUTE} from 'tools/time';
+import {certificateReminders} from './certificates';
 import {profileSettings} from './copySettings';
 import {selectBadges} from './headline';
 import {checkReminders} from './reminders';
@@ -189,5 +190,8 @@ export const coldChain: UseCase = {
 
   badges: selectBadges,
   settings: profileSettings,
-  reminders: checkReminders,
+  reminders: (state, now) => [
+    ...checkReminders(state, now),
+    ...certificateReminders(state),
+  ],
 };

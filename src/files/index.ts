@@ -1,3 +1,12 @@
+export {
+  forgetDroppedAttachments,
+  keepAttachment,
+  listAttachments,
+  MAX_ATTACHMENT_BYTES,
+  pathOfAttachment,
+  pickAttachment,
+  type PickedAttachment,
+} from './attachments';
 export {addFile, type NewFile} from './folder';
 export {IMPORTED} from './importFile';
 export {
@@ -8,6 +17,6 @@ export {
   saveToMyFiles,
   shareFile,
 } from './myFiles';
-export {fold, freeName, safeName, splitName} from './names';
+export {fold, freeName, mimeTypeOf, safeName, splitName, typeOf} from './names';
 export {createFilesService} from './service';
 export {files, type LocalFile, reducers, tables} from './state';

@@ -68,7 +68,8 @@ const MIME_TYPES: Record<LocalFile['type'], string> = {
   other: 'application/octet-stream',
 };
 
-export const mimeTypeOf = (file: LocalFile) => MIME_TYPES[file.type];
+export const mimeTypeOf = (file: Pick<LocalFile, 'type'>) =>
+  MIME_TYPES[file.type];
 
 const LISTED_TYPES = ['csv', 'json', 'txt', 'pdf'] as const;
 const TYPES_BY_ENDING: Record<string, LocalFile['type'] | undefined> = {

@@ -1,19 +1,36 @@
+import {BackupOffer} from 'backup/ui';
 import {Banner, Button, Card, Page, ProgressBar, Row, Text} from 'components';
 import {devices} from 'devices';
 import {useApp, useTask} from 'hooks';
 import {useEffect, useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';
 import {strings} from 'strings';
-import {BATCHES, type BatchFile, type Outcome} from './batches';
+import type {BatchFile, Outcome} from './batch';
+import {BATCHES} from './batches';
+import {DiskFull} from './zipFile';
 
 const {batch: words, selection, handover} = strings.sites;
-const TITLES = {...selection, handover: handover.title};
+const TITLES = {
+  ...selection,
+  handover: handover.title,
+  siteReport: strings.siteReport.report.title,
+  auditPack: strings.siteReport.pack.title,
+};
+
+const ICONS = {
+  good: 'check-circle',
+  warning: 'alert',
+  alarm: 'alert-circle',
+  info: 'file-check-outline',
+  muted: 'minus-circle-outline',
+} as const;
 
 /** Starts its work as it opens, and lists how each device fared. */
 export function BatchScreen({navigation, route}: ScreenProps<'Batch'>) {
-  const {action, serials} = route.params;
+  const {action, serials, period} = route.params;
   const app = useApp();
   const [results, setResults] = useState(new Map<string, Outcome>());
+  const [isDiskFull, setDiskFull] = useState(false);
   const sharing = useTask(
     'Sharing a file',
     async (_, file: BatchFile) =>
@@ -22,13 +39,20 @@ export function BatchScreen({navigation, route}: ScreenProps<'Batch'>) {
   );
   const work = useTask('Working on many devices', async job => {
     setResults(new Map());
+    setDiskFull(false);
     const letSleep = app.platform.feedback.keepAwake();
     const file = await BATCHES[action](app, serials, {
       ...job,
+      period,
       onResult: (serial, outcome) =>
         job.signal.aborted ||
         setResults(before => new Map(before).set(serial, outcome)),
-    }).finally(letSleep);
+    })
+      .catch(error => {
+        setDiskFull(error instanceof DiskFull);
+        throw error;
+      })
+      .finally(letSleep);
     if (file && !job.signal.aborted) {
       void sharing.start(file);
     }
@@ -53,7 +77,12 @@ export function BatchScreen({navigation, route}: ScreenProps<'Batch'>) {
     </>
   ) : (
     <>
-      {work.failed && <Banner tone="alarm" text={words.notSaved} />}
+      {work.failed && (
+        <Banner
+          tone="alarm"
+          text={isDiskFull ? words.diskFull : words.notSaved}
+        />
+      )}
       {sharing.failed && (
         <Banner tone="alarm" text={strings.files.failures.notShared} />
       )}
@@ -80,14 +109,17 @@ export function BatchScreen({navigation, route}: ScreenProps<'Batch'>) {
       <Text role="status" variant="title">
         {work.running ? words.working : words.summary(done, serials.length)}
       </Text>
+      {file && action === 'siteReport' && <BackupOffer />}
       <Card flush>
         {serials.map(serial => {
           const result = results.get(serial);
+          const tone =
+            result && (result.tone ?? (result.ok ? 'good' : 'warning'));
           return (
             <Row
               key={serial}
-              icon={result ? (result.ok ? 'check-circle' : 'alert') : 'minus'}
-              tone={result && (result.ok ? 'good' : 'warning')}
+              icon={tone ? ICONS[tone] : 'minus'}
+              tone={tone}
               title={devices.one(app.getState(), serial)?.name ?? serial}
               detail={
                 result?.text ?? (work.running ? words.waiting : words.notDone)

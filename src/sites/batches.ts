@@ -7,36 +7,15 @@ import PQueue from 'p-queue';
 import {explain} from 'protocol/failure';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
-import type {JobOptions} from 'tools/steps';
+import {throwIfCancelled} from 'tools/steps';
 import {isoInZone, localZone} from 'tools/zone';
+import {type Batch, type BatchJob, SYNCS_AT_ONCE} from './batch';
 import {writeHandover} from './handover';
-import {startZip} from './zipFile';
+import {auditPack, siteReport} from './reports';
+import {writeZip} from './zipFile';
 
 const words = strings.sites.batch;
-const SYNCS_AT_ONCE = 3;
 const ALL_TIME = {start: -Infinity, end: Infinity};
-
-export interface Outcome {
-  ok: boolean;
-  text: string;
-}
-
-export interface BatchJob extends Required<JobOptions> {
-  onResult(serial: string, outcome: Outcome): void;
-}
-
-export interface BatchFile {
-  path: string;
-  mimeType: string;
-  onShared?(): void;
-}
-
-/** Gives the file to share, if it made one. It rejects where that cannot be written. */
-type Batch = (
-  app: AppContext,
-  serials: string[],
-  job: BatchJob,
-) => Promise<BatchFile | undefined>;
 
 const today = () => isoInZone(Date.now(), localZone()).slice(0, 10);
 
@@ -65,36 +44,35 @@ const sync: Batch = async (app, serials, {signal, onResult, onProgress}) => {
 /** Nothing counts as done until the file is whole. */
 const exportAll: Batch = async (app, serials, job) => {
   const {signal, onResult} = job;
-  const zip = await startZip(
-    app.platform.disk,
+  const added: string[] = [];
+  const file = await writeZip(
+    app,
     words.exportName(today()),
     signal,
+    async zip => {
+      for (const [index, serial] of serials.entries()) {
+        job.onProgress(index, serials.length);
+        const state = app.getState();
+        const {list} = selectPlan(state, serial);
+        const csv = await periodCsv(app, serial, list, ALL_TIME, {
+          signal,
+        }).catch(error => app.log.failure('Exporting', serial)(error) ?? null);
+        throwIfCancelled(signal);
+        if (csv) {
+          await zip.addBytes(
+            `${devices.one(state, serial)?.name ?? ''} ${serial}.csv`,
+            csv,
+          );
+          added.push(serial);
+        } else {
+          onResult(serial, {
+            ok: false,
+            text: csv === null ? words.failed : words.noReadings,
+          });
+        }
+      }
+    },
   );
-  const added: string[] = [];
-  for (const [index, serial] of serials.entries()) {
-    job.onProgress(index, serials.length);
-    const state = app.getState();
-    const {list} = selectPlan(state, serial);
-    const csv = await periodCsv(app, serial, list, ALL_TIME, {signal}).catch(
-      error => app.log.failure('Exporting', serial)(error) ?? null,
-    );
-    if (signal.aborted) {
-      return undefined;
-    }
-    if (csv) {
-      await zip.addBytes(
-        `${devices.one(state, serial)?.name ?? ''} ${serial}.csv`,
-        csv,
-      );
-      added.push(serial);
-    } else {
-      onResult(serial, {
-        ok: false,
-        text: csv === null ? words.failed : words.noReadings,
-      });
-    }
-  }
-  const file = await zip.end();
   added.forEach(serial => onResult(serial, {ok: true, text: words.exported}));
   return added.length > 0 ? file : undefined;
 };
@@ -132,14 +110,21 @@ const handover: Batch = async (app, serials, job) => {
     return undefined;
   }
   const name = strings.sites.handover.fileName(site, today());
-  const zip = await startZip(app.platform.disk, `${name}.zip`, signal);
-  await zip.addBytes(`${name}.pdf`, bytes);
-  await zip.addFile(strings.backup.fileName(today()), file);
-  const made = await zip.end();
+  const made = await writeZip(app, `${name}.zip`, signal, async zip => {
+    await zip.addBytes(`${name}.pdf`, bytes);
+    await zip.addFile(strings.backup.fileName(today()), file);
+  });
   serials.forEach(serial =>
     job.onResult(serial, {ok: true, text: words.handedOver}),
   );
   return made;
 };
 
-export const BATCHES = {sync, export: exportAll, backup, handover};
+export const BATCHES = {
+  sync,
+  export: exportAll,
+  backup,
+  handover,
+  siteReport,
+  auditPack,
+};

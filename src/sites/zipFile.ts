@@ -2,20 +2,23 @@ import {concatBytes} from '@noble/hashes/utils.js';
 import {Zip, ZipDeflate} from 'fflate';
 import {fold, freeName, safeName} from 'files';
 import type {Disk} from 'platform/contracts';
-import {runInSlices} from 'tools/steps';
+import type {AppContext} from 'runtime/context';
+import {withTemporaryFile} from 'storage/temporaryFiles';
+import {runInSlices, throwIfCancelled} from 'tools/steps';
 
 /** Holds the latest ZIP file only, until it is shared. */
 const FOLDER = 'Outbox';
 const DISK_BYTES = 256 * 1024;
 const DEFLATE_BYTES = 16 * 1024;
 
-/** A ZIP file that is written a piece at a time, so neither memory nor the thread is held. Any text will do as a name. */
-export async function startZip(
-  disk: Disk,
-  fileName: string,
-  signal: AbortSignal,
-) {
-  const path = `${FOLDER}/${safeName(fileName)}`;
+export class DiskFull extends Error {
+  override name = 'DiskFull';
+}
+
+/** A name, or its folders and then the name. Any text will do for each. */
+type EntryName = string | string[];
+
+function startZip(disk: Disk, path: string, signal: AbortSignal) {
   const ready: Uint8Array[] = [];
   const taken = new Set<string>();
   const zip = new Zip((error, piece) => {
@@ -24,8 +27,15 @@ export async function startZip(
     }
     ready.push(piece);
   });
-  const store = () => disk.append(path, concatBytes(...ready.splice(0)));
-  await disk.remove(FOLDER);
+
+  async function store() {
+    const bytes = concatBytes(...ready.splice(0));
+    try {
+      await disk.append(path, bytes);
+    } catch (error) {
+      throw (await disk.freeBytes()) < bytes.length ? new DiskFull() : error;
+    }
+  }
 
   function* deflate(entry: ZipDeflate, bytes: Uint8Array) {
     for (let at = 0; at < bytes.length; at += DEFLATE_BYTES) {
@@ -35,11 +45,12 @@ export async function startZip(
   }
 
   async function add(
-    name: string,
+    name: EntryName,
     size: number,
     read: (at: number, length: number) => Uint8Array | Promise<Uint8Array>,
   ) {
-    const entry = new ZipDeflate(freeName(safeName(name), taken), {level: 1});
+    const wanted = [name].flat().map(safeName).join('/');
+    const entry = new ZipDeflate(freeName(wanted, taken), {level: 1});
     taken.add(fold(entry.filename));
     zip.add(entry);
     for (let at = 0; at < size; at += DISK_BYTES) {
@@ -51,14 +62,35 @@ export async function startZip(
   }
 
   return {
-    addBytes: (name: string, bytes: Uint8Array) =>
+    addBytes: (name: EntryName, bytes: Uint8Array) =>
       add(name, bytes.length, (at, length) => bytes.subarray(at, at + length)),
-    addFile: (name: string, file: {path: string; size: number}) =>
+    addFile: (name: EntryName, file: {path: string; size: number}) =>
       add(name, file.size, (at, length) => disk.read(file.path, at, length)),
-    async end() {
+    end() {
       zip.end();
-      await store();
-      return {path, mimeType: 'application/zip'};
+      return store();
     },
   };
 }
+
+export type ZipWriter = Omit<ReturnType<typeof startZip>, 'end'>;
+
+/** Writes a ZIP file a piece at a time, so neither memory nor the thread is held. A failure or a cancel leaves none. */
+export const writeZip = (
+  app: AppContext,
+  fileName: string,
+  signal: AbortSignal,
+  fill: (zip: ZipWriter) => Promise<void>,
+) =>
+  withTemporaryFile(app, async partial => {
+    const {disk} = app.platform;
+    const path = `${FOLDER}/${safeName(fileName)}`;
+    throwIfCancelled(signal);
+    await disk.remove(FOLDER);
+    const zip = startZip(disk, partial, signal);
+    await fill(zip);
+    await zip.end();
+    throwIfCancelled(signal);
+    await disk.move(partial, path);
+    return {path, mimeType: 'application/zip'};
+  });

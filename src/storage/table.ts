@@ -20,6 +20,11 @@ export const migration = <Old, Row>(
   convert: row => convert(from.schema.parse(row)),
 });
 
+export interface Attachment {
+  name: string;
+  sha256: string;
+}
+
 interface TableOptions<Name extends string, Row> {
   /** The key in the store, and the start of each stored row's key. */
   name: Name;
@@ -35,6 +40,8 @@ interface TableOptions<Name extends string, Row> {
    * device's clock. Without it a list gains all items, and other rows merge the other way round.
    */
   take?(mine: Row, theirs: Row, now: number): Row;
+  /** The files that belong to a row. They go into a backup with it. */
+  attachments?(row: Row): Attachment[];
 }
 
 /** Any table, whatever its rows. */

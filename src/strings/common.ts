@@ -9,6 +9,7 @@ const TABLE_NAMES: Record<string, string> = {
   profiles: 'Cold chain profile',
   reviews: 'Alarm reviews',
   checks: 'Daily checks',
+  certificates: 'Calibration certificates',
   coldChainReminders: 'Daily check reminder',
   tankSettings: 'Tank setup and levels',
   tankBills: 'Billed refills',

@@ -1,5 +1,6 @@
 import {alerts} from './alerts';
 import {backup} from './backup';
+import {certificates} from './certificates';
 import {charts} from './charts';
 import {coldChain} from './coldChain';
 import {common} from './common';
@@ -14,6 +15,7 @@ import {phone} from './phone';
 import {report} from './report';
 import {settings} from './settings';
 import {setup} from './setup';
+import {siteReport} from './siteReport';
 import {sites} from './sites';
 import {tankFindings} from './tankFindings';
 import {tanks} from './tanks';
@@ -23,6 +25,7 @@ import {watch} from './watch';
 export const strings = {
   alerts,
   backup,
+  certificates,
   charts,
   coldChain,
   common,
@@ -37,6 +40,7 @@ export const strings = {
   report,
   settings,
   setup,
+  siteReport,
   sites,
   tankFindings,
   tanks,

@@ -77,6 +77,8 @@ export const sites = {
     notDone: 'Not done',
     failed: 'It could not be read. Try again.',
     notSaved: 'The file could not be made. Check the free space and try again.',
+    diskFull:
+      'Not enough storage. No file was kept. Free some space and try again.',
     synced: 'Up to date',
     noReadings: 'It has no readings yet',
     exported: 'In the ZIP file',

@@ -7,6 +7,7 @@ import {devices, statusReceived} from 'devices/state';
 import {setLimit} from 'monitors/limits/limits';
 import {exportPeriod} from 'charts/exportPeriod';
 import {saveReview, setProfile, signCheck as sign} from 'coldChain/actions';
+import {saveCertificate} from 'coldChain/certificates';
 import {selectProbesInUse, selectReviews} from 'coldChain/selectors';
 import {alarmsToReview} from 'coldChain/summary';
 import {setReminder} from 'coldChain/reminders';
@@ -134,6 +135,14 @@ export async function makeRecords(app, setClock) {
   setProfile(app, FRIDGE, 'temp', PRESETS['vaccine-fridge']);
   await reviewAlarms(app, 'Door left ajar, stock checked', 'AB');
   await signCheck(app, 'AB');
+  await saveCertificate(app, FRIDGE, {
+    id: 'first',
+    number: 'C-1',
+    laboratory: 'Acme Lab',
+    date: '2026-01-05',
+    expiry: '2027-01-05',
+    initials: 'AB',
+  });
   await setReminder(app, [FRIDGE], {hours: [9, 16], days: [0, 1, 2, 3, 4]});
   poll(61, 5.5);
   addCalibration(app, FRIDGE, 'temp', {time: at(61), value: 5.5}, 5);

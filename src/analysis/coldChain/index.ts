@@ -1,4 +1,5 @@
 export * from './audit';
+export * from './certificates';
 export * from './checks';
 export * from './excursionRecord';
 export * from './excursions';

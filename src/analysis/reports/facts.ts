@@ -2,18 +2,21 @@
 import {displayOf} from 'analysis/display';
 import {
   audit,
+  certificateTerms,
+  describeTerms,
   describeVerdict,
   figuresOf,
   limitsOf,
   VERDICTS,
   worstVerdict,
 } from 'analysis/coldChain';
+import {certificates as words} from 'strings/certificates';
 import {report as text} from 'strings/report';
 import {formatDateTime} from 'tools/format';
 import {asPart, type Steps} from 'tools/steps';
 import {DAY} from 'tools/time';
 import {isoInZone} from 'tools/zone';
-import type {Zone} from 'types';
+import type {Period, Zone} from 'types';
 import type {ReportInput, ReportProbe} from './types';
 
 /** One way to write times. */
@@ -34,6 +37,15 @@ export function clockOf(zone: Zone) {
   };
 }
 
+/** What was in force in a period, where the logger is known. */
+function certifiedIn({certificates, zone}: ReportInput, period: Period) {
+  const terms = certificates && certificateTerms(certificates, period, zone);
+  return {
+    certificateLines: terms && describeTerms(terms),
+    hadExpired: !!terms?.some(({isExpired}) => isExpired),
+  };
+}
+
 function* gatherProbe(input: ReportInput, {name, ...probe}: ReportProbe) {
   const {record, circumstances = {}, retiredAt = Infinity} = probe;
   const {withdrawals = [], withdrawnAlerts = []} = probe;
@@ -41,6 +53,7 @@ function* gatherProbe(input: ReportInput, {name, ...probe}: ReportProbe) {
   const {finding, reasons, ...found} = audit(record, period, circumstances);
   const judgement = {...finding, ...(yield* figuresOf(record.series, finding))};
   const limits = limitsOf(judgement.profiles.map(({profile}) => profile));
+  const certified = certifiedIn(input, judgement.period);
   const corrections = [
     [withdrawals, text.withdrawals.count],
     [withdrawnAlerts, text.withdrawnAlerts.count],
@@ -49,6 +62,7 @@ function* gatherProbe(input: ReportInput, {name, ...probe}: ReportProbe) {
     ...input,
     ...probe,
     ...found,
+    ...certified,
     ...clockOf(input.zone),
     probe: name,
     period,
@@ -58,6 +72,7 @@ function* gatherProbe(input: ReportInput, {name, ...probe}: ReportProbe) {
     reasons: [
       ...reasons,
       ...corrections.flatMap(([{length}, say]) => (length ? say(length) : [])),
+      ...(certified.hadExpired ? [words.report.hadExpired] : []),
     ],
     degrees: (celsius: number | null | undefined) =>
       typeof celsius === 'number'
@@ -83,15 +98,18 @@ export function* gatherReport(input: ReportInput) {
   const hasSeveral =
     probes.length + unjudged.filter(({why}) => why !== 'notInUse').length > 1;
   const periods = probes.map(({judgement}) => judgement.period);
+  const period = {
+    start: Math.min(...periods.map(({start}) => start)),
+    end: Math.max(...periods.map(({end}) => end)),
+  };
+  const certified = certifiedIn(input, period);
   return {
     ...input,
     ...clockOf(input.zone),
     probes,
     hasSeveral,
-    period: {
-      start: Math.min(...periods.map(({start}) => start)),
-      end: Math.max(...periods.map(({end}) => end)),
-    },
+    period,
+    ...certified,
     verdict: worstVerdict(probes.map(({judgement}) => judgement.verdict)),
     doubts: [...new Set(probes.flatMap(({judgement}) => judgement.doubts))],
     reasons: hasSeveral
@@ -102,6 +120,7 @@ export function* gatherReport(input: ReportInput) {
           ...unjudged.map(({name, why}) =>
             text.named(name, text.unjudged[why]),
           ),
+          ...(certified.hadExpired ? [words.report.hadExpired] : []),
         ]
       : probes[0].reasons,
   };

@@ -8,6 +8,7 @@ import {
   mktApplies,
   VERDICT_TONES,
 } from 'analysis/coldChain';
+import {certificates} from 'strings/certificates';
 import {report as text} from 'strings/report';
 import {formatDuration} from 'tools/format';
 import type {Steps} from 'tools/steps';
@@ -30,7 +31,7 @@ export function drawTitle(sheet: Sheet, title: string) {
 }
 
 /** The title, and under it a box with the answer and its reasons. */
-function drawAnswer(
+export function drawAnswer(
   sheet: Sheet,
   title: string,
   answer: {tone: Tone; words: string; under?: string; reasons: string[]},
@@ -58,7 +59,7 @@ function drawAnswer(
   sheet.y += height + 10;
 }
 
-const answerOf = (verdict: Verdict) => ({
+export const answerOf = (verdict: Verdict) => ({
   tone: VERDICT_TONES[verdict],
   words: text.verdict[verdict],
 });
@@ -113,6 +114,7 @@ function sourceRows(facts: Facts | Report, {start, end}: Period) {
             .join(' · '),
         ]
       : [labels.file, name],
+    [certificates.one, facts.certificateLines?.join('\n')],
     [labels.period, text.span(when(start), when(end))],
     [
       labels.trimmed,

@@ -30,27 +30,37 @@ function chartSeries({record: {series}, judgement}: Facts) {
   });
 }
 
-function drawSignOff(sheet: Sheet, {device}: Report) {
+export function drawSignOff(sheet: Sheet, hasLiveReadings: boolean) {
   sheet.heading(text.signing.title, 122);
-  sheet.remark(device ? `${text.liveReadings} ${text.method}` : text.method);
+  sheet.remark(
+    hasLiveReadings ? `${text.liveReadings} ${text.method}` : text.method,
+  );
   sheet.signatures(text.signing.lines);
 }
 
+/** By page number, the report that a page belongs to, and its probe where there are several. */
+export type Heads = ({report: Report; probe?: string} | undefined)[];
+
 /** A loose page still says whose it is, and whether others are missing. */
-function* drawMargins(
+export function* drawMargins(
   sheet: Sheet,
-  report: Report,
+  whole: Pick<Report, 'period' | 'appVersion' | 'madeAt' | 'when'>,
   title: string,
-  probeOfPage: string[] = [],
+  heads: Heads = [],
 ): Steps<void> {
-  const {name, device, period, appVersion, madeAt, when} = report;
   const pages = sheet.doc.getNumberOfPages();
   const small = {size: 8, color: INK.quiet};
   const right = {...small, align: 'right'} as const;
-  const span = text.span(when(period.start), when(period.end));
+  const footer = text.madeBy(whole.appVersion, whole.when(whole.madeAt));
   for (let page = 1; page <= pages; page++) {
     sheet.doc.setPage(page);
-    const subject = [page > 1 && (device?.serial ?? name), probeOfPage[page]];
+    const {report, probe} = heads[page] ?? {};
+    const {period, when} = report ?? whole;
+    const span = text.span(when(period.start), when(period.end));
+    const subject = [
+      page > 1 && (report?.device?.serial ?? report?.name),
+      probe,
+    ];
     sheet.write(
       [title, ...subject].filter(Boolean).join(' · '),
       PAGE.left,
@@ -65,12 +75,7 @@ function* drawMargins(
     sheet.write(span, PAGE.right, 36, right);
     sheet.rule(51);
     sheet.rule(PAGE.bottom + 12);
-    sheet.write(
-      text.madeBy(appVersion, when(madeAt)),
-      PAGE.left,
-      PAGE.bottom + 17,
-      small,
-    );
+    sheet.write(footer, PAGE.left, PAGE.bottom + 17, small);
     sheet.write(text.page(page, pages), PAGE.right, PAGE.bottom + 17, right);
     yield page / pages;
   }
@@ -94,6 +99,36 @@ function* drawProbe(sheet: Sheet, facts: Facts, title: string): Steps<void> {
   }
 }
 
+/** One device's or file's pages, from the page that is open. */
+export function* drawUnit(
+  sheet: Sheet,
+  report: Report,
+  heads: Heads,
+): Steps<void> {
+  const {name, probes, hasSeveral} = report;
+  function* headed(steps: Steps<void>, probe?: string) {
+    const first = sheet.doc.getNumberOfPages();
+    yield* steps;
+    for (let page = first; page <= sheet.doc.getNumberOfPages(); page++) {
+      heads[page] ??= {report, probe};
+    }
+  }
+  if (hasSeveral) {
+    yield* headed(asPart(drawSummary(sheet, report), 0, 0));
+  }
+  const share = 0.9 / probes.length;
+  for (const [index, facts] of probes.entries()) {
+    sheet.need(hasSeveral ? Infinity : 0);
+    const title = hasSeveral ? text.named(name, facts.probe) : name;
+    const done = index * share;
+    yield* headed(
+      asPart(drawProbe(sheet, facts, title), done, done + share),
+      hasSeveral ? facts.probe : undefined,
+    );
+  }
+  yield* headed(asPart(drawSources(sheet, report), 0.9, 1));
+}
+
 /** The cold chain report as a PDF. This module brings in jspdf: load it when needed. */
 export function* writeReport(
   input: ReportInput,
@@ -102,29 +137,11 @@ export function* writeReport(
   const sheet = new Sheet();
   yield* sheet.loadFonts(fonts);
   const report = yield* asPart(gatherReport(input), 0.1, 0.1);
-  const {name, probes, hasSeveral} = report;
-  if (hasSeveral) {
-    yield* asPart(drawSummary(sheet, report), 0.1, 0.1);
-  }
-  const probeOfPage: string[] = [];
-  const share = 0.7 / probes.length;
-  for (const [index, facts] of probes.entries()) {
-    sheet.need(hasSeveral ? Infinity : 0);
-    const title = hasSeveral ? text.named(name, facts.probe) : name;
-    const done = 0.1 + index * share;
-    const first = sheet.doc.getNumberOfPages();
-    yield* asPart(drawProbe(sheet, facts, title), done, done + share);
-    for (
-      let page = first;
-      hasSeveral && page <= sheet.doc.getNumberOfPages();
-      page++
-    ) {
-      probeOfPage[page] = facts.probe;
-    }
-  }
-  yield* asPart(drawSources(sheet, report), 0.8, 0.85);
-  drawSignOff(sheet, report);
-  yield* asPart(drawMargins(sheet, report, text.title, probeOfPage), 0.85, 0.9);
+  const heads: Heads = [];
+  yield* asPart(drawUnit(sheet, report, heads), 0.1, 0.85);
+  drawSignOff(sheet, !!report.device);
+  heads[sheet.doc.getNumberOfPages()] ??= {report};
+  yield* asPart(drawMargins(sheet, report, text.title, heads), 0.85, 0.9);
   return sheet.finish(text.title, input.appVersion);
 }
 

@@ -1,4 +1,9 @@
-import type {DailyCheck, Circumstances, ProbeRecord} from 'analysis/coldChain';
+import type {
+  Certificate,
+  DailyCheck,
+  Circumstances,
+  ProbeRecord,
+} from 'analysis/coldChain';
 import type {report} from 'strings/report';
 import type {Period, TemperatureUnit, Zone} from 'types';
 
@@ -52,6 +57,8 @@ export interface ReportInput {
     driftMs?: number | null;
   };
   site?: {name: string; address: string; programme: string};
+  /** Every entry of the logger's. Left out where no logger is known. */
+  certificates?: readonly Certificate[];
   /** One or more. */
   probes: readonly ReportProbe[];
   unjudged?: readonly {name: string; why: keyof typeof report.unjudged}[];

@@ -4,6 +4,7 @@ import {NotificationsBanner} from 'monitors/ui';
 import {useState} from 'react';
 import {strings} from 'strings';
 import {selectSchedule} from '../reminders';
+import {CertificateRow} from './certificateRow';
 import {ProfileHistorySheet} from './profileHistorySheet';
 import {ProfileRow} from './profileRow';
 import {ReminderRow} from './reminderRow';
@@ -32,6 +33,7 @@ export function SettingsCard({
           detail={strings.alerts.settings.hint}
           onPress={() => setOpen(true)}
         />
+        <CertificateRow serial={serial} />
         <ReminderRow serial={serial} />
       </Card>
       {isOpen && (

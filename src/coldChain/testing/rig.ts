@@ -3,6 +3,7 @@ import {findVerdict, PRESETS} from 'analysis/coldChain';
 import {makeBackup} from 'backup/makeBackup';
 import {restoreBackup} from 'backup/restoreBackup';
 import {saveDevice} from 'devices/saved';
+import {keepAttachment, pickAttachment} from 'files';
 import {syncNow} from 'history/sync';
 import {at, csv, pairs, SERIAL} from 'history/testing/rig';
 import {alerts} from 'monitors/alerts/state';
@@ -10,6 +11,7 @@ import {MINUTE} from 'tools/time';
 import {startSimulatedApp} from '../../../test/simulatedApp';
 import {startTestApp} from '../../../test/app';
 import {saveReview, setProfile, signCheck} from '../actions';
+import {saveCertificate} from '../certificates';
 import {selectBadges, selectHeadline} from '../headline';
 import {selectCircumstances, selectProbes, selectReviews} from '../selectors';
 import {checks} from '../state';
@@ -123,6 +125,22 @@ export async function startFridge(minute = 0) {
       const synced = (await fridge.sync()).ok;
       await rig.finish(signCheck(rig.app, SERIAL, {initials, synced}));
       return checks.of(state(), SERIAL).filter(one => !before.includes(one));
+    },
+
+    /** Saves a certificate, with a file if `content` is given. */
+    async certify(number, date, expiry, content = undefined, more = {}) {
+      const {app, platform} = rig;
+      platform.sharing.toPick = content ? Buffer.from(content) : null;
+      platform.sharing.nameToPick = `${number}.pdf`;
+      const {value: picked}: any = await rig.finish(pickAttachment(app));
+      picked && (await keepAttachment(app, picked, picked.path));
+      const file = picked && {name: picked.name, sha256: picked.sha256};
+      await rig.finish(
+        saveCertificate(app, SERIAL, {
+          ...{id: number, number, date, expiry, ...(file && {file})},
+          ...{laboratory: 'Acme Lab', initials: 'AB', ...more},
+        }),
+      );
     },
 
     async reopen() {

@@ -1,0 +1,105 @@
+import {describeDays, selectReportedSerials} from 'coldChain';
+import {Button, Card, EmptyState, Page, RadioList, Row} from 'components';
+import {selectCurrentSite, sites} from 'devices';
+import deepEqual from 'fast-deep-equal';
+import {useAppSelector} from 'hooks';
+import {useState} from 'react';
+import type {ScreenProps} from 'runtime/routes';
+import {strings} from 'strings';
+import {localZone} from 'tools/zone';
+import type {ReportPeriod} from './batch';
+import {monthsOf} from './reports';
+
+const words = strings.siteReport;
+
+const KINDS = [
+  {
+    action: 'siteReport',
+    icon: 'file-pdf-box',
+    said: words.report,
+    periods: ['lastMonth', 'thisMonth'],
+  },
+  {
+    action: 'auditPack',
+    icon: 'folder-zip-outline',
+    said: words.pack,
+    periods: ['lastMonth', 'year', 'threeYears'],
+  },
+] as const;
+
+function describePeriod(period: ReportPeriod) {
+  const now = Date.now();
+  const months = monthsOf(period, now);
+  const {end} = months[months.length - 1];
+  return describeDays({start: months[0].start, end}, localZone(), now);
+}
+
+/** Chooses the site report or the audit pack, and its period. */
+export function SiteReportsScreen({navigation}: ScreenProps<'SiteReports'>) {
+  const details = useAppSelector(state =>
+    sites.one(state, selectCurrentSite(state)),
+  );
+  const serials = useAppSelector(
+    state => selectReportedSerials(state, selectCurrentSite(state)),
+    deepEqual,
+  );
+  const [{kind, period}, choose] = useState<{
+    kind: (typeof KINDS)[number];
+    period: ReportPeriod;
+  }>({kind: KINDS[0], period: 'lastMonth'});
+  if (serials.length === 0) {
+    return (
+      <Page>
+        <EmptyState
+          icon="snowflake-off"
+          tone="muted"
+          title={words.emptyTitle}
+          text={words.emptyText}
+        />
+      </Page>
+    );
+  }
+  return (
+    <Page
+      footer={
+        <Button
+          icon="share-variant"
+          title={kind.said.make}
+          onPress={() =>
+            navigation.replace('Batch', {action: kind.action, serials, period})
+          }
+        />
+      }>
+      <Card flush>
+        <Row
+          opens
+          icon="map-marker-outline"
+          title={details?.name ?? words.noDetails}
+          detail={[
+            words.units(serials.length),
+            details?.address,
+            details?.programme,
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          onPress={() => navigation.navigate('Site')}
+        />
+      </Card>
+      {KINDS.map(one => (
+        <Card flush key={one.action}>
+          <Row icon={one.icon} title={one.said.title} detail={one.said.hint} />
+          <RadioList<ReportPeriod>
+            label={one.said.title}
+            value={one === kind ? period : undefined}
+            choices={one.periods.map(value => ({
+              value,
+              title: words.periods[value],
+              detail: describePeriod(value),
+            }))}
+            onChange={chosen => choose({kind: one, period: chosen})}
+          />
+        </Card>
+      ))}
+    </Page>
+  );
+}

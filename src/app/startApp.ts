@@ -2,6 +2,7 @@ import {
   configureStore,
   createListenerMiddleware,
   type Dispatch,
+  type Middleware,
   Tuple,
 } from '@reduxjs/toolkit';
 import type {Platform} from 'platform/contracts';
@@ -24,10 +25,22 @@ export async function startApp(platform: Platform) {
   const listeners = createListenerMiddleware<RootState, Dispatch>({
     onError: log.failure('A listener'),
   });
+  const callbacks: ((action: unknown) => void)[] = [];
+  const callBack: Middleware = () => next => action => {
+    const result = next(action);
+    for (const callback of callbacks) {
+      try {
+        callback(action);
+      } catch (error) {
+        log.failure('A listener')(error);
+      }
+    }
+    return result;
+  };
   const store = configureStore({
     reducer,
     // No thunks, so that a password given to a function is in no action.
-    middleware: () => new Tuple(listeners.middleware),
+    middleware: () => new Tuple(listeners.middleware, callBack),
     devTools: false,
   });
   const app: AppContext = {
@@ -39,6 +52,11 @@ export async function startApp(platform: Platform) {
     getState: store.getState,
     subscribe: store.subscribe,
     listen: listeners.startListening,
+    on: ({match}, callback) =>
+      callbacks.push(
+        action =>
+          match(action) && !lifetime.signal.aborted && callback(action.payload),
+      ),
     signal: lifetime.signal,
     onStop: (...more) => stops.push(...more),
   };

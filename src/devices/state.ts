@@ -1,8 +1,9 @@
 import {
   createAction,
   createReducer,
-  isAnyOf,
+  type Reducer,
   type StateFromReducersMapObject,
+  type UnknownAction,
 } from '@reduxjs/toolkit';
 import type {CallFailure} from 'protocol/failure';
 import {serialSchema, type DeviceStatus} from 'protocol/replies';
@@ -141,89 +142,97 @@ export const deviceRemoved = createAction<{
   withRecords: boolean;
 }>('devices/removed');
 
-const statuses = createReducer(
-  {} as Record<string, LiveStatus | undefined>,
-  builder =>
-    builder
-      .addCase(statusReceived, (state, {payload}) => {
-        state[payload.serial] = payload.status;
-      })
-      .addCase(deviceRemoved, (state, {payload}) => {
-        delete state[payload.serial];
-      }),
-);
+type BySerial<Value> = Record<string, Value | undefined>;
 
-/** Each device's latest sign of life since the app started. */
-const heardAt = createReducer(
-  {} as Record<string, number | undefined>,
-  builder =>
-    builder
-      .addCase(statusReceived, (state, {payload}) => {
-        state[payload.serial] = payload.status.receivedAt;
-      })
-      .addCase(transferMoved, (state, {payload}) => {
-        state[payload.serial] = payload.at;
-      })
-      .addCase(deviceRemoved, (state, {payload}) => {
-        delete state[payload.serial];
-      }),
+/** Undefined takes the device out. */
+function withValue<Value>(
+  state: BySerial<Value>,
+  serial: string,
+  value: Value | undefined,
+): BySerial<Value> {
+  if (state[serial] === value) {
+    return state;
+  }
+  const next = {...state, [serial]: value};
+  if (value === undefined) {
+    delete next[serial];
+  }
+  return next;
+}
+
+/**
+ * A value for each saved device. Every poll passes these reducers, and an Immer
+ * draft would walk through all devices each time.
+ */
+const bySerial =
+  <Value>(
+    onStatus: (status: LiveStatus) => Value | undefined,
+    onOther?: (
+      state: BySerial<Value>,
+      action: UnknownAction,
+    ) => BySerial<Value>,
+  ): Reducer<BySerial<Value>> =>
+  (state = {}, action) => {
+    if (statusReceived.match(action)) {
+      const {serial, status} = action.payload;
+      return withValue(state, serial, onStatus(status));
+    }
+    return deviceRemoved.match(action)
+      ? withValue(state, action.payload.serial, undefined)
+      : (onOther?.(state, action) ?? state);
+  };
+
+const statuses = bySerial(status => status);
+
+/** When a transfer last moved, if that was after the device's last status. */
+const movedAt = bySerial<number>(
+  () => undefined,
+  (state, action) =>
+    transferMoved.match(action)
+      ? withValue(state, action.payload.serial, action.payload.at)
+      : state,
 );
 
 /** Whether each device is online; undefined until that is known. */
-const presence = createReducer(
-  {} as Record<string, boolean | undefined>,
-  builder =>
-    builder
-      .addCase(statusReceived, (state, {payload}) => {
-        state[payload.serial] = true;
-      })
-      .addCase(presenceChanged, (state, {payload}) => {
-        state[payload.serial] = payload.online;
-      })
-      .addCase(presenceForgotten, (state, {payload}) => {
-        payload.forEach(serial => delete state[serial]);
-      })
-      .addCase(deviceRemoved, (state, {payload}) => {
-        delete state[payload.serial];
-      }),
+const presence = bySerial<boolean>(
+  () => true,
+  (state, action) => {
+    if (presenceForgotten.match(action)) {
+      return action.payload.reduce(
+        (rest, serial) => withValue(rest, serial, undefined),
+        state,
+      );
+    }
+    return presenceChanged.match(action)
+      ? withValue(state, action.payload.serial, action.payload.online)
+      : state;
+  },
 );
 
 /** The devices whose last poll failed, and why. They may still count as online. */
-const misses = createReducer(
-  {} as Record<string, CallFailure['reason'] | undefined>,
-  builder =>
-    builder
-      .addCase(pollMissed, (state, {payload}) => {
-        state[payload.serial] = payload.reason;
-      })
-      .addMatcher(
-        isAnyOf(statusReceived, deviceRemoved),
-        (state, {payload}) => {
-          delete state[payload.serial];
-        },
-      ),
+const misses = bySerial<CallFailure['reason']>(
+  () => undefined,
+  (state, action) =>
+    pollMissed.match(action)
+      ? withValue(state, action.payload.serial, action.payload.reason)
+      : state,
 );
 
 /** When a device last answered, or null if it never has. */
 export const selectLastSeenAt = (state: RootState, serial: string) =>
-  state.heardAt[serial] ?? devices.one(state, serial)?.lastSeenAt ?? null;
+  state.movedAt[serial] ??
+  state.statuses[serial]?.receivedAt ??
+  devices.one(state, serial)?.lastSeenAt ??
+  null;
 
 /** The signal and power that a device last reported, also before a restart. */
 export const selectLastHealth = (state: RootState, serial: string) =>
   state.statuses[serial] ?? lastHealth.one(state, serial);
 
 /** The devices that have answered on the network that the phone is on. They tell which site is here. */
-const answeredHere = createReducer(
-  {} as Record<string, true | undefined>,
-  builder =>
-    builder
-      .addCase(statusReceived, (state, {payload}) => {
-        state[payload.serial] = true;
-      })
-      .addCase(deviceRemoved, (state, {payload}) => {
-        delete state[payload.serial];
-      })
-      .addCase(networkChanged, () => ({})),
+const answeredHere = bySerial<true>(
+  () => true,
+  (state, action) => (networkChanged.match(action) ? {} : state),
 );
 
 export const backgroundPollingChanged = createAction<boolean>(
@@ -245,7 +254,7 @@ export const reducers = {
   placements: placements.reducer,
   openedSite,
   statuses,
-  heardAt,
+  movedAt,
   presence,
   misses,
 };

@@ -139,10 +139,9 @@ export function createHistoryService(app: AppContext): HistoryService {
     }
   }
 
-  app.listen({
-    actionCreator: statusReceived,
-    effect: ({payload}) => recordStatus(app, payload.serial, payload.status),
-  });
+  app.on(statusReceived, ({serial, status}) =>
+    recordStatus(app, serial, status),
+  );
   app.listen({
     actionCreator: deviceRemoved,
     async effect({payload: {serial, withRecords}}) {

@@ -168,24 +168,19 @@ export function createMonitorsService(
     await run(serial, [], priority);
   }
 
-  app.listen({
-    actionCreator: historyChanged,
-    async effect({payload: {serial, cause, from}}) {
-      const {evaluators, stale} = sourceOf(serial);
-      evaluators.forEach(evaluator =>
-        evaluator.noteChange(from, cause === 'live'),
-      );
-      if (cause === 'live') {
-        activeFor(app.getState(), serial).forEach(useCase =>
-          stale.add(useCase),
-        );
-      } else if (selectSync(app.getState(), serial).progress === null) {
-        await evaluate(serial, 'routine');
-      } else {
-        // A sync's files are evaluated together at its end, so that they make one notification.
-        markDue(serial);
-      }
-    },
+  app.on(historyChanged, ({serial, cause, from}) => {
+    const {evaluators, stale} = sourceOf(serial);
+    evaluators.forEach(evaluator =>
+      evaluator.noteChange(from, cause === 'live'),
+    );
+    if (cause === 'live') {
+      activeFor(app.getState(), serial).forEach(useCase => stale.add(useCase));
+    } else if (selectSync(app.getState(), serial).progress === null) {
+      void evaluate(serial, 'routine');
+    } else {
+      // A sync's files are evaluated together at its end, so that they make one notification.
+      markDue(serial);
+    }
   });
   // A verdict is tied to the device's clock, so it goes stale when that is found to be further behind.
   app.listen({

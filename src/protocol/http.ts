@@ -35,7 +35,9 @@ const STRING_OR_NAN =
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(
-      text.replace(STRING_OR_NAN, (_, quoted?: string) => quoted ?? 'null'),
+      /nan|inf/i.test(text)
+        ? text.replace(STRING_OR_NAN, (_, quoted?: string) => quoted ?? 'null')
+        : text,
     );
   } catch {
     return undefined;

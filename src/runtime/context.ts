@@ -28,6 +28,11 @@ export interface AppContext {
   subscribe(listener: () => void): Unsubscribe;
   /** Adds a Redux Toolkit listener. What its effect throws goes to the log. */
   listen: TypedStartListening<RootState, Dispatch>;
+  /** Calls back at once after each action of one kind, ahead of the listeners. It is for what every poll dispatches, where starting an effect would cost more than the work. */
+  on<Payload>(
+    creator: ActionCreatorWithPayload<Payload>,
+    callback: (payload: Payload) => void,
+  ): void;
   /** Fires when the app stops. */
   signal: AbortSignal;
   /** Ends these subscriptions when the app stops. */

@@ -85,8 +85,14 @@ const SPELLINGS: [string, RegExp][] = [
   ['dBm', /^dbm$/],
 ];
 
+const OUR_SPELLINGS = new Set(SPELLINGS.map(([unit]) => unit));
+
 /** Our spelling of a unit as a file writes it (`Deg C`, `litres`), if we know it. */
 export function knownUnit(text: string): string | undefined {
+  // Every reading of every poll comes here.
+  if (OUR_SPELLINGS.has(text)) {
+    return text;
+  }
   const plain = text.normalize('NFKC').toLowerCase().replace(/[\s.]/g, '');
   return SPELLINGS.find(([, spelling]) => spelling.test(plain))?.[0];
 }

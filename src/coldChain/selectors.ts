@@ -1,5 +1,5 @@
 /** What the store alone says about a device's cold chain. */
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector} from 'runtime/selector';
 import type {
   Circumstances,
   Doubt,

@@ -1,5 +1,5 @@
 /** Which site each device belongs to, and which sites are here. A site exists while it has a device. */
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector} from 'runtime/selector';
 import type {RootState} from 'runtime/context';
 import {strings} from 'strings';
 import {sortKey} from './names';

@@ -1,9 +1,9 @@
 import {
   createAction,
   createReducer,
-  createSelector,
   type StateFromReducersMapObject,
 } from '@reduxjs/toolkit';
+import {createSelector} from 'runtime/selector';
 import {deviceRemoved, devices} from 'devices';
 import type {CallFailure} from 'protocol/failure';
 import type {RootState} from 'runtime/context';

@@ -5,7 +5,7 @@ import {
   isSameAddress,
   statusReceived,
 } from 'devices';
-import {type AppContext, when} from 'runtime/context';
+import type {AppContext} from 'runtime/context';
 import {HOUR, MINUTE, SECOND} from 'tools/time';
 import type {Address} from 'types';
 import {selectDeviceTime, selectSummary} from './selectors';
@@ -87,11 +87,10 @@ export function startAutoSync(app: AppContext): void {
     }
   }
 
-  app.listen({
-    predicate: when(statusReceived, ({serial}) => !timer && isDue(serial)),
-    effect() {
+  app.on(statusReceived, ({serial}) => {
+    if (!timer && isDue(serial)) {
       timer = setTimeout(startDue, SETTLE_MS);
-    },
+    }
   });
   app.listen({
     actionCreator: syncEnded,

@@ -1,4 +1,4 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector} from 'runtime/selector';
 import {offsetAt, shifted} from 'analysis/history/calibration';
 import {converter, knownUnit} from 'analysis/units';
 import type {Reading} from 'protocol/replies';

@@ -10,7 +10,7 @@ import type {LiveStatus} from 'devices';
 import type {AppContext} from 'runtime/context';
 import {withKnownUnit} from './readings';
 import {selectSummary} from './selectors';
-import {channelId, historyChanged, type Channel} from './state';
+import {channelId, type Channel} from './state';
 import {
   appendPoints,
   dayOf,
@@ -133,6 +133,7 @@ function followClock(app: AppContext, source: string, status: LiveStatus) {
 
 const minuteOf = (time: number) => time - (time % LIVE_INTERVAL);
 
+/** Gives the earliest time that may have changed, which is Infinity if the poll brought nothing new. */
 export function recordStatus(
   app: AppContext,
   serial: string,
@@ -169,7 +170,5 @@ export function recordStatus(
   if (noted.length > 0) {
     noteChannels(app, serial, noted);
   }
-  if (from < Infinity) {
-    app.dispatch(historyChanged({serial, cause: 'live', from}));
-  }
+  return from;
 }

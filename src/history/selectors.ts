@@ -1,5 +1,5 @@
 /** What the store alone says about history. Nothing here reads the disk. */
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector} from 'runtime/selector';
 import {inOrder, type Calibration} from 'analysis/history/calibration';
 import type {DateOrder} from 'analysis/logs/types';
 import type {RootState} from 'runtime/context';

@@ -3,6 +3,7 @@ import deepEqual from 'fast-deep-equal';
 import PQueue from 'p-queue';
 import {every, type AppContext} from 'runtime/context';
 import {MINUTE} from 'tools/time';
+import type {Unsubscribe} from 'types';
 import {startAutoSync} from './autoSync';
 import {choose} from './choices';
 import {deleteSource} from './record';
@@ -46,7 +47,12 @@ interface OpenSource {
   polls?: Polls;
 }
 
+/** `from` is the earliest time that may have changed. */
+type LiveListener = (change: {serial: string; from: number}) => void;
+
 interface HistoryService {
+  /** Reports each poll that adds to a record. It is no action, since no state changes and it comes so often. */
+  onLivePoint(listener: LiveListener): Unsubscribe;
   of(source: string): OpenSource;
   syncs: Map<string, SyncJob>;
   /** Resolves once the store lists a source's series, which is at once unless its summary was lost. */
@@ -86,6 +92,7 @@ function followChoices(app: AppContext) {
 export function createHistoryService(app: AppContext): HistoryService {
   const sources = new Map<string, OpenSource>();
   const syncs = new Map<string, SyncJob>();
+  const liveListeners = new Set<LiveListener>();
 
   function of(source: string): OpenSource {
     const held = sources.get(source) ?? {
@@ -139,9 +146,12 @@ export function createHistoryService(app: AppContext): HistoryService {
     }
   }
 
-  app.on(statusReceived, ({serial, status}) =>
-    recordStatus(app, serial, status),
-  );
+  app.on(statusReceived, ({serial, status}) => {
+    const from = recordStatus(app, serial, status);
+    if (from < Infinity) {
+      liveListeners.forEach(listener => listener({serial, from}));
+    }
+  });
   app.listen({
     actionCreator: deviceRemoved,
     async effect({payload: {serial, withRecords}}) {
@@ -167,5 +177,13 @@ export function createHistoryService(app: AppContext): HistoryService {
     () => syncs.forEach(({controller}) => controller.abort()),
   );
   void Promise.resolve().then(findSummaries);
-  return {of, syncs, ready};
+  return {
+    of,
+    syncs,
+    ready,
+    onLivePoint(listener) {
+      liveListeners.add(listener);
+      return () => liveListeners.delete(listener);
+    },
+  };
 }

@@ -51,7 +51,7 @@ export function SourceRows({serial}: {serial: string}) {
       app.listen({
         actionCreator: historyChanged,
         effect: ({payload}) => {
-          payload.serial === serial && payload.cause !== 'live' && rerun();
+          payload.serial === serial && rerun();
         },
       }),
       app.listen({

@@ -244,13 +244,13 @@ export const historySummaries = defineTable({
 
 interface HistoryChange {
   serial: string;
-  /** A live point came; a file was taken; or anything may differ, series keys too. */
-  cause: 'live' | 'source' | 'rebuilt';
+  /** A file was taken; or anything may differ, series keys too. */
+  cause: 'source' | 'rebuilt';
   /** The earliest time that may have changed. Minus infinity for `rebuilt`. */
   from: number;
 }
 
-/** Follows every change to what `readSeries` gives, calibrations included. */
+/** Follows every change to what `readSeries` gives, calibrations included. A poll's points come through `history.onLivePoint`. */
 export const historyChanged = createAction<HistoryChange>('history/changed');
 
 export interface SyncRun {

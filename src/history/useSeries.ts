@@ -95,20 +95,25 @@ export function useSeries(
       }
     }
 
-    void update();
-    const stop = app.listen({
-      actionCreator: historyChanged,
-      effect: ({payload}) => {
-        if (payload.serial === serial) {
-          memory.staleFrom = Math.min(memory.staleFrom, payload.from);
-          if (payload.from < end && readingFrom === undefined) {
-            void update();
-          }
+    function noteChange(change: {serial: string; from: number}) {
+      if (change.serial === serial) {
+        memory.staleFrom = Math.min(memory.staleFrom, change.from);
+        if (change.from < end && readingFrom === undefined) {
+          void update();
         }
-      },
-    });
+      }
+    }
+
+    void update();
+    const stops = [
+      app.services.history.onLivePoint(noteChange),
+      app.listen({
+        actionCreator: historyChanged,
+        effect: ({payload}) => noteChange(payload),
+      }),
+    ];
     return () => {
-      stop();
+      stops.forEach(stop => stop());
       controller.abort();
       memory.staleFrom = Math.min(memory.staleFrom, readingFrom ?? Infinity);
     };

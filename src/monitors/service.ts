@@ -10,7 +10,7 @@ import {
   syncEnded,
 } from 'history';
 import PQueue from 'p-queue';
-import {type AppContext, every, type RootState, when} from 'runtime/context';
+import {type AppContext, every, type RootState} from 'runtime/context';
 import {lostRows} from 'storage/health';
 import {SECOND} from 'tools/time';
 import {checkpointFolder} from './checkpoints';
@@ -168,19 +168,24 @@ export function createMonitorsService(
     await run(serial, [], priority);
   }
 
-  app.on(historyChanged, ({serial, cause, from}) => {
+  app.services.history.onLivePoint(({serial, from}) => {
     const {evaluators, stale} = sourceOf(serial);
-    evaluators.forEach(evaluator =>
-      evaluator.noteChange(from, cause === 'live'),
-    );
-    if (cause === 'live') {
-      activeFor(app.getState(), serial).forEach(useCase => stale.add(useCase));
-    } else if (selectSync(app.getState(), serial).progress === null) {
-      void evaluate(serial, 'routine');
-    } else {
-      // A sync's files are evaluated together at its end, so that they make one notification.
-      markDue(serial);
-    }
+    evaluators.forEach(evaluator => evaluator.noteChange(from, true));
+    activeFor(app.getState(), serial).forEach(useCase => stale.add(useCase));
+  });
+  app.listen({
+    actionCreator: historyChanged,
+    async effect({payload: {serial, from}}) {
+      sourceOf(serial).evaluators.forEach(evaluator =>
+        evaluator.noteChange(from, false),
+      );
+      if (selectSync(app.getState(), serial).progress === null) {
+        await evaluate(serial, 'routine');
+      } else {
+        // A sync's files are evaluated together at its end, so that they make one notification.
+        markDue(serial);
+      }
+    },
   });
   // A verdict is tied to the device's clock, so it goes stale when that is found to be further behind.
   app.listen({
@@ -199,24 +204,18 @@ export function createMonitorsService(
     effect: ({payload}) => evaluate(payload.serial, 'routine'),
   });
 
-  const polledOf = (serial: string) =>
-    monitorsOf(app.getState(), serial).map(positionsOf).join();
-  const hasMoved = when(
-    statusReceived,
-    ({serial}) => polledOf(serial) !== sourceOf(serial).polled,
-  );
-  app.listen({
-    predicate: hasMoved,
-    async effect({payload: {serial}}) {
-      const source = sourceOf(serial);
-      const before = source.polled;
-      source.polled = polledOf(serial);
-      const isOutOfRange = (before + source.polled).includes('out');
-      // Readings that wander in and out of the margin matter only to an alert that has not cleared.
-      if (isOutOfRange || before === '' || hasUnclearedEpisode(source)) {
-        await evaluate(serial, isOutOfRange ? 'urgent' : 'routine');
-      }
-    },
+  app.on(statusReceived, ({serial}) => {
+    const source = sourceOf(serial);
+    const before = source.polled;
+    source.polled = monitorsOf(app.getState(), serial).map(positionsOf).join();
+    if (source.polled === before) {
+      return;
+    }
+    const isOutOfRange = (before + source.polled).includes('out');
+    // Readings that wander in and out of the margin matter only to an alert that has not cleared.
+    if (isOutOfRange || before === '' || hasUnclearedEpisode(source)) {
+      void evaluate(serial, isOutOfRange ? 'urgent' : 'routine');
+    }
   });
 
   const settings = [lostRows, ...useCases.flatMap(({tables}) => tables)];

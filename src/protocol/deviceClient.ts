@@ -40,7 +40,7 @@ export function createDeviceClient(
   const inTurn = async <Value>(
     address: Address,
     options: CallOptions,
-    call: (signal: AbortSignal) => Reply<Value>,
+    call: (signal?: AbortSignal) => Reply<Value>,
   ): Reply<Value> => {
     if (lifetime?.aborted) {
       return fail({reason: 'cancelled'});

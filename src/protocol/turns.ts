@@ -12,7 +12,8 @@ export interface CallOptions {
 
 interface Turn {
   priority: Priority;
-  controller: AbortController;
+  /** Given for a call that gives way to a person's. */
+  giveWay?(): void;
   begin(): void;
 }
 
@@ -32,8 +33,8 @@ export function createTurns() {
     line.splice(place < 0 ? line.length : place, 0, turn);
     if (line.length === 1) {
       turn.begin();
-    } else if (turn.priority === 'person' && line[0].priority === 'sync') {
-      line[0].controller.abort();
+    } else if (turn.priority === 'person') {
+      line[0].giveWay?.();
     }
   }
 
@@ -51,18 +52,19 @@ export function createTurns() {
   return async function takeTurn<Value>(
     key: string,
     {signal, priority = 'person'}: CallOptions,
-    call: (signal: AbortSignal) => Reply<Value>,
+    call: (signal?: AbortSignal) => Reply<Value>,
   ): Reply<Value> {
     if (signal?.aborted) {
       return fail({reason: 'cancelled'});
     }
+    const own = priority === 'sync' ? new AbortController() : undefined;
     const turn: Turn = {
       priority,
-      controller: new AbortController(),
+      giveWay: own && (() => own.abort()),
       begin() {},
     };
     const cancel = () => {
-      turn.controller.abort();
+      own?.abort();
       turn.begin();
     };
     signal?.addEventListener('abort', cancel);
@@ -71,9 +73,8 @@ export function createTurns() {
       join(key, turn);
     });
     try {
-      return turn.controller.signal.aborted
-        ? fail({reason: 'cancelled'})
-        : await call(turn.controller.signal);
+      const ending = own?.signal ?? signal;
+      return ending?.aborted ? fail({reason: 'cancelled'}) : await call(ending);
     } finally {
       signal?.removeEventListener('abort', cancel);
       leave(key, turn);

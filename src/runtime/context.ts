@@ -1,7 +1,5 @@
 import type {
   ActionCreatorWithPayload,
-  PayloadAction,
-  UnknownAction,
   Dispatch,
   TypedStartListening,
 } from '@reduxjs/toolkit';
@@ -44,12 +42,3 @@ export function every(app: AppContext, ms: number, task: () => void): void {
   const timer = setInterval(task, ms);
   app.onStop(() => clearInterval(timer));
 }
-
-/** A listener's predicate for some actions of one kind. Starting an effect costs far more than this, which counts for what each poll dispatches. */
-export const when =
-  <Payload>(
-    creator: ActionCreatorWithPayload<Payload>,
-    test: (payload: Payload) => boolean,
-  ) =>
-  (action: UnknownAction): action is PayloadAction<Payload> =>
-    creator.match(action) && test(action.payload);

@@ -10,7 +10,7 @@ import {
   selectSeries,
 } from 'history';
 import type {Reading} from 'protocol/replies';
-import {type AppContext, when} from 'runtime/context';
+import {type AppContext} from 'runtime/context';
 import {runAtOnce, runInSlices} from 'tools/steps';
 import {DAY, MINUTE} from 'tools/time';
 import {type FollowedTank, followPoll, noteMove, passesAsCalm} from './follow';
@@ -56,22 +56,17 @@ export function createTanksService(app: AppContext) {
     return !passesAsCalm(state, serial, tank);
   }
 
-  // A calm poll ends in the predicate, and so starts no effect.
-  const isLively = when(statusReceived, ({serial, status}) =>
-    keepPoll(serial, status.readingAt),
-  );
-  // This runs before the scheduler's listener, which then sees the new level.
-  app.listen({
-    predicate: isLively,
-    async effect({payload: {serial}}) {
-      if (followPoll(app, serial, tanks.get(serial)!)) {
-        await app.services.monitors.evaluate(serial);
-      }
-    },
+  // This runs before the scheduler looks at the poll, which then sees the new level.
+  app.on(statusReceived, ({serial, status}) => {
+    if (
+      keepPoll(serial, status.readingAt) &&
+      followPoll(app, serial, tanks.get(serial)!)
+    ) {
+      void app.services.monitors.evaluate(serial);
+    }
   });
-  const isRewritten = when(historyChanged, ({cause}) => cause !== 'live');
   app.listen({
-    predicate: isRewritten,
+    actionCreator: historyChanged,
     effect({payload: {serial, cause}}) {
       cleaned.delete(serial);
       if (cause === 'rebuilt') {

@@ -1,4 +1,4 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector} from 'runtime/selector';
 import {devices} from 'devices';
 import type {RootState} from 'runtime/context';
 import {type Alert, isOpen} from './alert';

@@ -67,7 +67,10 @@ export async function makeBackup(
   try {
     await disk.remove(FOLDER);
     const out = gzipWriter(disk, path, signal);
-    await out.write(lineOf(TITLE + FORMAT));
+    // With a watermark it is no backup to the real app, which so takes in no sample.
+    await out.write(
+      lineOf((app.platform.build.watermark ?? '') + TITLE + FORMAT),
+    );
     const state = app.getState();
     for (const id of new Set(serials.map(one => selectSiteOf(state, one)))) {
       const details = sites.one(state, id);

@@ -1,4 +1,5 @@
 export {selectCertificates} from './certificates';
+export {setProfile} from './actions';
 export {forgetDeletedFiles} from './fileSource';
 export {catchUp, loadFonts} from './reports';
 export {

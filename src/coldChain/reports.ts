@@ -34,6 +34,7 @@ export async function loadFonts({platform: {build}}: AppContext) {
   return {
     regular: await build.font('Roboto-Regular'),
     bold: await build.font('Roboto-Bold'),
+    watermark: build.watermark,
   };
 }
 

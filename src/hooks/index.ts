@@ -3,6 +3,7 @@ export * from './useDisplay';
 export * from './useIsShort';
 export * from './useJob';
 export * from './useNow';
+export * from './useSamples';
 export * from './useTextWidth';
 export * from './useThrottledSelector';
 export * from './useZodForm';

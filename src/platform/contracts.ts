@@ -243,6 +243,8 @@ export interface Http {
 
 export interface Build {
   version: string;
+  /** Marks every PDF and backup of an app whose devices are not real. */
+  watermark?: string;
   /** The firmware catalog's address, if the build has one. */
   catalogUrl(): Promise<string | null>;
   /** A file of `assets/fonts`, for reports. */

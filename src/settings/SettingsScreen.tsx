@@ -1,6 +1,6 @@
 import {BackupRow} from 'backup/ui';
 import {Card, Page, RadioList, Row, SectionTitle, Sheet} from 'components';
-import {useApp, useAppNavigation, useAppSelector} from 'hooks';
+import {useApp, useAppNavigation, useAppSelector, useOpenSamples} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';
 import {ClearFilesRow} from './clearFilesRow';
@@ -13,6 +13,7 @@ export function SettingsScreen() {
   const app = useApp();
   const navigation = useAppNavigation();
   const settings = useAppSelector(selectSettings);
+  const openSamples = useOpenSamples();
   const [open, setOpen] = useState<Preference>();
   return (
     <Page>
@@ -63,6 +64,14 @@ export function SettingsScreen() {
           detail={strings.help.detail}
           onPress={() => navigation.navigate('Help')}
         />
+        {openSamples && (
+          <Row
+            opens
+            icon="flask-outline"
+            {...strings.samples.offer}
+            onPress={openSamples}
+          />
+        )}
         <Row
           icon="information-outline"
           title={words.version}

@@ -1,1 +1,2 @@
 export {setupScreens} from './screens';
+export {SampleLabels} from './views/sampleLabels';

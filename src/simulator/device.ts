@@ -1,7 +1,7 @@
 import {Radio} from './radio';
 import {Recorder} from './recorder';
 import {extraFiles, oddlyNamedFiles} from './sampleFiles';
-import {fridge} from './sensors/fridge';
+import {fridge, fridgeFreezer} from './sensors/fridge';
 import {industrial} from './sensors/industrial';
 import {DAY, settingFor} from './sensors/sensor';
 import type {Sensor, Setting} from './sensors/sensor';
@@ -35,7 +35,9 @@ export interface Surroundings {
 function sensorFor(options: DeviceOptions, setting: Setting): Sensor {
   switch (options.kind) {
     case 'fridge':
-      return fridge(setting, options.excursion ?? false);
+      return options.freezer
+        ? fridgeFreezer(setting)
+        : fridge(setting, options.excursion ?? false);
     case 'tank':
       return tank(
         setting,

@@ -90,6 +90,8 @@ export interface DeviceOptions {
   extraFiles?: boolean;
   /** A fridge warms up once, in the last night before the site's epoch. */
   excursion?: boolean;
+  /** A fridge has a freezer, with a probe in each and no humidity. */
+  freezer?: boolean;
   tankUnit?: 'cm' | '%' | 'L';
   /** A tank has leaked at this rate since five days before the site's epoch. */
   leakLitresPerHour?: number;

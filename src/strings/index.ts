@@ -13,6 +13,7 @@ import {history} from './history';
 import {logs} from './logs';
 import {phone} from './phone';
 import {report} from './report';
+import {samples} from './samples';
 import {settings} from './settings';
 import {setup} from './setup';
 import {siteReport} from './siteReport';
@@ -38,6 +39,7 @@ export const strings = {
   logs,
   phone,
   report,
+  samples,
   settings,
   setup,
   siteReport,

@@ -1,3 +1,4 @@
+export {saveTankSettings} from './save';
 export {selectDrawnReading} from './selectors';
 export {createTanksService} from './service';
 export {reducers, tables} from './state';

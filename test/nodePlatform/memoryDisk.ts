@@ -1,7 +1,8 @@
 import {createHash} from 'node:crypto';
 import {get} from 'node:http';
 import type {IncomingMessage} from 'node:http';
-import type {Disk, DiskEntry} from 'platform/contracts';
+import type {Disk} from 'platform/contracts';
+import {createMemoryDisk as createPlainDisk} from 'platform/memory';
 import {Cancelled} from 'tools/steps';
 import type {JobOptions} from 'tools/steps';
 
@@ -15,23 +16,12 @@ function check(path: string): string {
   return path;
 }
 
-const parentsOf = (path: string) =>
-  [...path.matchAll(/\//g)].map(({index}) => path.slice(0, index));
-
 /** A `Disk` in memory that can fill up, or die in the middle of a write. */
 export function createMemoryDisk({capacity = 2 ** 32} = {}) {
-  /** Each file's pieces, joined when it is next read. */
-  const files = new Map<string, Buffer[]>();
-  const folders = new Set<string>();
-  let used = 0;
+  const {disk: plain, files, contentOf, usedBytes} = createPlainDisk();
   let bytesToLive = Infinity;
   let callsToLive = Infinity;
   let dead = false;
-
-  const sizeOf = (path: string) =>
-    (files.get(path) ?? []).reduce((sum, piece) => sum + piece.length, 0);
-  const within = (path: string) => (other: string) =>
-    other === path || other.startsWith(`${path}/`);
 
   function alive() {
     if (dead) {
@@ -45,40 +35,19 @@ export function createMemoryDisk({capacity = 2 ** 32} = {}) {
     disk.changes++;
   }
 
-  function contentOf(path: string): Buffer {
-    const pieces = files.get(check(path));
-    if (!pieces) {
-      throw new Error(`ENOENT: ${path}`);
-    }
-    if (pieces.length !== 1) {
-      pieces.splice(0, pieces.length, Buffer.concat(pieces));
-    }
-    return pieces[0];
-  }
-
-  function makeRoomFor(path: string) {
-    const parents = parentsOf(check(path));
-    if (folders.has(path) || parents.some(parent => files.has(parent))) {
-      throw new Error(`EISDIR: a file and a folder clash at ${path}`);
-    }
-    parents.forEach(parent => folders.add(parent));
-  }
-
-  function put(path: string, bytes: Uint8Array, keep: boolean) {
+  async function put(path: string, bytes: Uint8Array, keep: boolean) {
     beginChange();
-    makeRoomFor(path);
-    if (!keep || !files.has(path)) {
-      used -= sizeOf(path);
-      files.set(path, []);
-    }
-    const room = Math.max(0, disk.capacity - used);
+    const replaced = keep ? 0 : (files.get(path)?.length ?? 0);
+    const room = Math.max(0, disk.capacity - usedBytes() + replaced);
     const length = Math.min(bytes.length, room, bytesToLive);
-    files.get(path)!.push(Buffer.from(bytes.subarray(0, length)));
-    used += length;
+    const write = keep ? plain.append : plain.write;
+    const written = write(check(path), bytes.subarray(0, length));
+    const isCut = length < bytes.length;
     bytesToLive -= length;
     disk.bytesWritten += length;
-    if (length < bytes.length) {
-      dead = bytesToLive === 0;
+    dead = isCut && bytesToLive === 0;
+    await written;
+    if (isCut) {
       alive();
       throw new Error('ENOSPC: no space left on device');
     }
@@ -91,10 +60,10 @@ export function createMemoryDisk({capacity = 2 ** 32} = {}) {
     bytesRead: 0,
     /** Writes, appends, moves and removals so far. */
     changes: 0,
-    usedBytes: () => used,
+    usedBytes,
     /** Every file's path, sorted. */
     paths: () => [...files.keys()].sort(),
-    text: (path: string) => contentOf(path).toString(),
+    text: (path: string) => Buffer.from(contentOf(path)).toString(),
     isDead: () => dead,
     /** Lets this many more bytes or changes through; then every call fails. */
     dieAfter({bytes = Infinity, calls = Infinity}) {
@@ -109,68 +78,43 @@ export function createMemoryDisk({capacity = 2 ** 32} = {}) {
   };
 
   const calls: Disk = {
-    async read(path, start = 0, length = Infinity) {
+    async read(path, start, length) {
       alive();
-      const bytes = contentOf(path).subarray(start, start + length);
+      const bytes = await plain.read(check(path), start, length);
       disk.bytesRead += bytes.length;
-      return new Uint8Array(bytes);
+      return bytes;
     },
-    write: async (path, bytes) => put(path, bytes, false),
-    append: async (path, bytes) => put(path, bytes, true),
+    write: (path, bytes) => put(path, bytes, false),
+    append: (path, bytes) => put(path, bytes, true),
     async move(from, to) {
       beginChange();
-      if (!files.has(check(from)) && !folders.has(from)) {
-        throw new Error(`ENOENT: ${from}`);
-      }
-      if (files.has(to) || folders.has(to)) {
-        throw new Error(`EEXIST: ${to}`);
-      }
-      makeRoomFor(to);
-      for (const path of [...files.keys()].filter(within(from))) {
-        files.set(to + path.slice(from.length), files.get(path)!);
-        files.delete(path);
-      }
-      for (const path of [...folders].filter(within(from))) {
-        folders.add(to + path.slice(from.length)).delete(path);
-      }
+      await plain.move(check(from), check(to));
     },
-    async remove(target) {
+    async remove(path) {
       beginChange();
-      for (const path of [...files.keys(), ...folders].filter(
-        within(check(target)),
-      )) {
-        used -= sizeOf(path);
-        files.delete(path);
-        folders.delete(path);
-      }
+      await plain.remove(check(path));
     },
     async size(path) {
       alive();
-      return files.has(check(path)) ? sizeOf(path) : null;
+      return plain.size(check(path));
     },
     async list(folder) {
       alive();
-      const prefix = folder ? `${check(folder)}/` : '';
-      return [...folders, ...files.keys()]
-        .filter(path => path.startsWith(prefix))
-        .filter(path => !path.includes('/', prefix.length))
-        .map((path): DiskEntry => ({
-          name: path.slice(prefix.length),
-          isFolder: folders.has(path),
-          size: sizeOf(path),
-        }));
+      return plain.list(folder && check(folder));
     },
     async freeBytes() {
       alive();
-      return Math.max(0, disk.capacity - used);
+      return Math.max(0, disk.capacity - usedBytes());
     },
     async asRequestBody(path) {
       alive();
-      return new Uint8Array(contentOf(path)).buffer;
+      return plain.asRequestBody(check(path));
     },
     async sha256(path) {
       alive();
-      return createHash('sha256').update(contentOf(path)).digest('hex');
+      return createHash('sha256')
+        .update(contentOf(check(path)))
+        .digest('hex');
     },
     async download(url, path, {signal, onProgress}: JobOptions) {
       if (signal?.aborted) {
@@ -185,10 +129,10 @@ export function createMemoryDisk({capacity = 2 ** 32} = {}) {
         );
         const announced = reply.headers['content-length'];
         let done = 0;
-        put(path, new Uint8Array(), false);
+        await put(path, new Uint8Array(), false);
         try {
           for await (const chunk of reply) {
-            put(path, chunk, true);
+            await put(path, chunk, true);
             onProgress?.((done += chunk.length), Number(announced ?? 0));
           }
         } catch (error) {

@@ -1,8 +1,10 @@
 import type {KeyValueStorage} from 'platform/contracts';
+import {createMemoryStorage as createPlainStorage} from 'platform/memory';
 
 /** `KeyValueStorage` in memory. Set `failing` to make calls reject and change nothing. */
 export function createMemoryStorage(initial: Record<string, string> = {}) {
   const entries = new Map(Object.entries(initial));
+  const plain = createPlainStorage(entries);
   const controls = {
     entries,
     failing: false as false | 'writes' | 'all',
@@ -13,33 +15,22 @@ export function createMemoryStorage(initial: Record<string, string> = {}) {
     if (controls.failing === 'all') {
       throw new Error('The database cannot be read.');
     }
-    return entries;
+    return plain;
   }
 
-  function change() {
+  function writable() {
     if (controls.failing) {
       throw new Error('The database cannot be written.');
     }
     controls.writes++;
+    return plain;
   }
 
   const calls: KeyValueStorage = {
-    keys: async () => [...readable().keys()],
-    async read(keys) {
-      return Object.fromEntries(
-        keys
-          .filter(key => readable().has(key))
-          .map(key => [key, entries.get(key)!]),
-      );
-    },
-    async write(changed) {
-      change();
-      Object.entries(changed).forEach(([key, text]) => entries.set(key, text));
-    },
-    async remove(keys) {
-      change();
-      keys.forEach(key => entries.delete(key));
-    },
+    keys: async () => readable().keys(),
+    read: async keys => readable().read(keys),
+    write: async changed => writable().write(changed),
+    remove: async keys => writable().remove(keys),
   };
   return Object.assign(controls, calls);
 }

@@ -1,3 +1,4 @@
+import {mdnsOf, networkOf, wifiOf} from 'app/samples/siteLinks';
 import type {
   JoinFailure,
   Mdns,
@@ -6,7 +7,7 @@ import type {
   ServiceRecord,
   Wifi,
 } from 'platform/contracts';
-import {fail, ok} from 'tools/result';
+import {fail} from 'tools/result';
 import {pause} from 'tools/steps';
 import type {Site} from 'simulator';
 import {createListeners} from './listeners';
@@ -26,13 +27,13 @@ export function createMdns(site: Site) {
     browse(onRecord) {
       let running = true;
       const hear = (record: ServiceRecord) =>
-        Promise.resolve().then(
-          () => running && !controls.blocked && onRecord(record),
-        );
-      const stops = [site.onAdvert(hear), injected.add(hear)];
+        running && !controls.blocked && onRecord(record);
+      const stops = [
+        mdnsOf(site).browse(hear),
+        injected.add(record => Promise.resolve(record).then(hear)),
+      ];
       controls.browses++;
       controls.active++;
-      site.adverts().forEach(hear);
       return () => {
         controls.active -= Number(running);
         running = false;
@@ -44,6 +45,7 @@ export function createMdns(site: Site) {
 }
 
 export function createWifi(site: Site) {
+  const plain = wifiOf(site);
   let leaves = 0;
   const controls = {
     /** Every join fails this way while it is set. */
@@ -60,6 +62,7 @@ export function createWifi(site: Site) {
       site.join(ssid, key, {byHand: true}),
   };
   const calls: Wifi = {
+    ...plain,
     async join(ssid, key) {
       const leavesBefore = leaves;
       controls.joins.push(ssid);
@@ -69,24 +72,13 @@ export function createWifi(site: Site) {
       if (controls.failure || !site.phone.onWifi) {
         return fail(controls.failure ?? 'wifiOff');
       }
-      const address = leaves === leavesBefore && (await site.join(ssid, key));
-      if (address && leaves !== leavesBefore) {
-        site.leave();
-        return fail('refused');
-      }
-      return address ? ok(undefined) : fail('refused');
+      return leaves === leavesBefore ? plain.join(ssid, key) : fail('refused');
     },
-    adopt: async () => site.bind(),
-    async accessPointAddresses(ssid) {
-      const address = site.accessPointAddress(ssid);
-      return address ? [address] : [];
-    },
-    async leave() {
+    leave(ssid) {
       leaves++;
-      site.leave();
+      return plain.leave(ssid);
     },
-    currentSsid: async () =>
-      controls.tellsSsid ? site.phoneNetwork().ssid : null,
+    currentSsid: async () => (controls.tellsSsid ? plain.currentSsid() : null),
   };
   return Object.assign(controls, calls);
 }
@@ -109,11 +101,9 @@ export function createNetwork(site: Site) {
   site.onPhoneMove(tellIfChanged);
 
   const calls: Network = {
+    ...networkOf(site),
     current: async () => state(),
     onChange: changes.add,
-    deviceOrigin: async ({host, port}) => `http://${host}:${port}`,
-    internetUrl: url => url,
-    withInternet: job => job(),
   };
   return {
     ...calls,

@@ -67,8 +67,10 @@ export class Sheet {
   /** Where the next thing goes. */
   y = PAGE.top;
   lackedGlyphs = false;
+  private watermark?: string;
 
-  *loadFonts({regular, bold}: ReportFonts): Steps<void> {
+  *loadFonts({regular, bold, watermark}: ReportFonts): Steps<void> {
+    this.watermark = watermark;
     for (const [style, bytes] of [
       ['normal', regular],
       ['bold', bold],
@@ -145,6 +147,15 @@ export class Sheet {
   }
 
   finish(title: string, appVersion: string) {
+    const {doc, watermark} = this;
+    for (let page = 1; watermark && page <= doc.getNumberOfPages(); page++) {
+      doc.setPage(page);
+      this.write(watermark, PAGE.left, 16, {
+        size: 13,
+        bold: true,
+        color: TONES.alarm.ink,
+      });
+    }
     this.doc.setProperties({title, creator: `Mondev ${appVersion}`});
     return new Uint8Array(this.doc.output('arraybuffer'));
   }

@@ -76,4 +76,6 @@ export interface ReportInput {
 export interface ReportFonts {
   regular: Uint8Array;
   bold: Uint8Array;
+  /** Printed at the head of every page. */
+  watermark?: string;
 }

@@ -1,5 +1,5 @@
 import {Button, Cluster, FloatingButton, Row, Sheet} from 'components';
-import {useAppNavigation} from 'hooks';
+import {useAppNavigation, useOpenSamples} from 'hooks';
 import {useState} from 'react';
 import {strings} from 'strings';
 
@@ -11,8 +11,9 @@ const DISCOVER = {icon: 'radar', title: words.discover} as const;
 /** The two ways to add a device, while there is none. */
 export function AddButtons() {
   const navigation = useAppNavigation();
+  const openSamples = useOpenSamples();
   return (
-    <Cluster>
+    <><Cluster>
       <Button
         grow
         kind="tonal"
@@ -21,6 +22,7 @@ export function AddButtons() {
       />
       <Button grow {...SCAN} onPress={() => navigation.navigate('Scan')} />
     </Cluster>
+{openSamples && <Button kind="text" icon="flask-outline" title={strings.samples.offer.title} onPress={openSamples} />}</>
   );
 }
 

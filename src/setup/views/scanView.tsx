@@ -2,11 +2,13 @@ import {Banner, Button, Page} from 'components';
 import {devices} from 'devices';
 import {SettingsButton} from 'discovery/ui';
 import {useAppSelector} from 'hooks';
+import {useContext} from 'react';
 import {strings} from 'strings';
 import {explainError} from '../error';
 import {BoxBar} from './finishedList';
 import {ManualEntry} from './manualEntry';
 import type {ViewProps} from './props';
+import {SampleLabelList, SampleLabels} from './sampleLabels';
 import {useCamera} from './useCamera';
 import {Viewfinder} from './viewfinder';
 
@@ -34,7 +36,16 @@ interface Props extends ViewProps {
   setIsTyping(isTyping: boolean): void;
 }
 
-export function ScanView({
+export function ScanView(props: Props) {
+  const labels = useContext(SampleLabels);
+  return labels ? (
+    <SampleLabelList {...props} labels={labels} />
+  ) : (
+    <CodeReader {...props} />
+  );
+}
+
+function CodeReader({
   setup,
   state,
   onlySerial = '',

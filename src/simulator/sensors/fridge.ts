@@ -73,3 +73,24 @@ export function fridge(setting: Setting, hasExcursion: boolean): Sensor {
     ],
   };
 }
+
+export function fridgeFreezer(setting: Setting): Sensor {
+  const plain = fridge(setting, false);
+  const [probe] = plain.channels;
+  return {
+    ...plain,
+    truth: 'The fridge stays between 2 and 8 °C, and the freezer near -21 °C.',
+    channels: [
+      {...probe, key: 'fridge', label: 'Fridge'},
+      {
+        ...probe,
+        key: 'freezer',
+        label: 'Freezer',
+        at: time =>
+          -21 +
+          1.2 * compressor(setting, time) +
+          0.03 * noise(setting, 7, time),
+      },
+    ],
+  };
+}

@@ -1,0 +1,31 @@
+export const samples = {
+  offer: {
+    title: 'Try sample devices',
+    detail: 'A small made-up site. Your own devices are still watched.',
+  },
+  failed: 'The sample devices did not open. Try again.',
+  bar: 'Sample devices, not real',
+  leave: 'Leave',
+  leaveLabel: 'Leave the sample devices',
+  ownAlert: 'An alert from your own devices',
+  showAlert: 'Show',
+  noOwnFiles: 'Leave the sample devices to open a file of your own.',
+  watermark: 'SAMPLE: made-up readings, not a record',
+  fileName: (name: string) => `SAMPLE ${name}`,
+  site: 'Sample clinic',
+  wifi: 'Sample Wi-Fi',
+  otherWifi: 'Next door',
+  names: {
+    vaccines: 'Vaccine fridge',
+    pharmacy: 'Pharmacy fridge',
+    twoProbes: 'Fridge and freezer',
+    rain: 'Rain tank',
+    barn: 'Barn tank',
+    boxed: 'New fridge logger',
+  },
+  labels: {
+    hint: 'With a real device, you point the camera at the QR code on its label. Here, tap the label.',
+    none: 'Every sample device is set up',
+    noneText: 'Remove one to add it again.',
+  },
+};

@@ -43,20 +43,20 @@ function sharingOf(
   disk: Disk,
   tell: (text: string) => void,
 ): Sharing {
-  const handOver =
-    (way: 'share' | 'view') => async (path: string, mimeType: string) => {
-      const name = words.fileName(path.slice(path.lastIndexOf('/') + 1));
-      const copy = `${HANDED_OVER}/${name}`;
-      const bytes = await disk.read(path);
-      await real.platform.disk.write(
-        copy,
-        mimeType.startsWith('text/') ? marked(bytes) : bytes,
-      );
-      await real.platform.sharing[way](copy, mimeType);
-    };
+  async function copyOut(path: string, mimeType: string) {
+    const name = words.fileName(path.slice(path.lastIndexOf('/') + 1));
+    const copy = `${HANDED_OVER}/${name}`;
+    const bytes = await disk.read(path);
+    await real.platform.disk.write(
+      copy,
+      mimeType.startsWith('text/') ? marked(bytes) : bytes,
+    );
+    return copy;
+  }
+  const {sharing} = real.platform;
   return {
-    share: handOver('share'),
-    view: handOver('view'),
+    share: async (path, type) => sharing.share(await copyOut(path, type), type),
+    view: async (path, type) => sharing.view(await copyOut(path, type), type),
     async pick() {
       tell(words.noOwnFiles);
       return null;

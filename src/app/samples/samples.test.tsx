@@ -60,7 +60,7 @@ test('a real alarm is notified and shown over the samples, and Show leads to it'
 
 test('a tapped notification closes the samples and opens its device', async () => {
   const {platform, fridge, navigation} = await openBesideRealFridge();
-  await act(async () => platform.notifier.tap(fridge.serial));
+  await act(async () => platform.notifier.tap({serial: fridge.serial}));
   expect(screen.queryByText(BAR)).toBeNull();
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'DeviceDetail',
@@ -69,15 +69,17 @@ test('a tapped notification closes the samples and opens its device', async () =
 });
 
 test('so does a reminder that names no device, and a file from another app', async () => {
-  const {platform} = await openBesideRealFridge();
-  await act(async () => platform.notifier.tap(''));
+  const {platform, navigation} = await openBesideRealFridge();
+  await act(async () => platform.notifier.tap({serial: ''}));
   expect(screen.queryByText(BAR)).toBeNull();
   await press(/Try sample devices/);
   await screen.findByText(BAR);
   await act(async () =>
     platform.sharing.openWith('note.txt', new TextEncoder().encode('Mine')),
   );
-  await screen.findByText('Mine');
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute().name).toBe('LogSummary'),
+  );
   expect(screen.queryByText(BAR)).toBeNull();
 });
 

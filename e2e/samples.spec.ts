@@ -6,7 +6,13 @@ import {
   shareReport,
   textOf,
 } from './steps/coldChain';
-import {backToDevices, button, deviceRow, openDetail, startAdding} from './steps/devices';
+import {
+  backToDevices,
+  button,
+  deviceRow,
+  openDetail,
+  startAdding,
+} from './steps/devices';
 
 const bar = (page: Page) => page.getByText('Sample devices, not real');
 

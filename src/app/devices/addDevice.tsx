@@ -13,16 +13,25 @@ export function AddButtons() {
   const navigation = useAppNavigation();
   const openSamples = useOpenSamples();
   return (
-    <><Cluster>
-      <Button
-        grow
-        kind="tonal"
-        {...DISCOVER}
-        onPress={() => navigation.navigate('Discover')}
-      />
-      <Button grow {...SCAN} onPress={() => navigation.navigate('Scan')} />
-    </Cluster>
-{openSamples && <Button kind="text" icon="flask-outline" title={strings.samples.offer.title} onPress={openSamples} />}</>
+    <>
+      <Cluster>
+        <Button
+          grow
+          kind="tonal"
+          {...DISCOVER}
+          onPress={() => navigation.navigate('Discover')}
+        />
+        <Button grow {...SCAN} onPress={() => navigation.navigate('Scan')} />
+      </Cluster>
+      {openSamples && (
+        <Button
+          kind="text"
+          icon="flask-outline"
+          title={strings.samples.offer.title}
+          onPress={openSamples}
+        />
+      )}
+    </>
   );
 }
 

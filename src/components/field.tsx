@@ -17,6 +17,8 @@ interface Props extends Omit<TextInputProps, 'style'> {
   icon?: IconName;
   /** At the end of the box: a unit or an `IconButton`. */
   suffix?: ReactNode;
+  /** Takes the place of the text input, as a picker does. */
+  children?: ReactNode;
 }
 
 export function Field({
@@ -26,6 +28,7 @@ export function Field({
   hint,
   icon,
   suffix,
+  children,
   ...input
 }: Props) {
   const palette = usePalette();
@@ -50,24 +53,26 @@ export function Field({
             <Icon name={icon} />
           </View>
         )}
-        <Input
-          {...input}
-          aria-label={label}
-          aria-invalid={!!error}
-          accessibilityHint={error ?? hint}
-          onFocus={event => {
-            setFocused(true);
-            input.onFocus?.(event);
-          }}
-          onBlur={event => {
-            setFocused(false);
-            input.onBlur?.(event);
-          }}
-          renderErrorMessage={false}
-          containerStyle={styles.container}
-          inputContainerStyle={styles.bare}
-          inputStyle={[styles.input, input.multiline && styles.tall]}
-        />
+        {children ?? (
+          <Input
+            {...input}
+            aria-label={label}
+            aria-invalid={!!error}
+            accessibilityHint={error ?? hint}
+            onFocus={event => {
+              setFocused(true);
+              input.onFocus?.(event);
+            }}
+            onBlur={event => {
+              setFocused(false);
+              input.onBlur?.(event);
+            }}
+            renderErrorMessage={false}
+            containerStyle={styles.container}
+            inputContainerStyle={styles.bare}
+            inputStyle={[styles.input, input.multiline && styles.tall]}
+          />
+        )}
         {typeof suffix === 'string' ? (
           <Text tone="muted" style={styles.unit}>
             {suffix}

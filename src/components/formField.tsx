@@ -15,6 +15,10 @@ interface Props<Typed extends FieldValues, Saved> extends FieldProps {
   name: FieldPath<Typed>;
   /** The kind of field, such as `NumberField`. */
   as?: ComponentType<FieldProps>;
+  /** For a `DateField` or a `TimeField`. */
+  optional?: boolean;
+  min?: string;
+  max?: string;
 }
 
 /** A field of a `useZodForm`, which holds its text and gives its error. */

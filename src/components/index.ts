@@ -3,6 +3,7 @@ export * from './button';
 export * from './card';
 export * from './choices';
 export * from './crashGuard';
+export * from './dateField';
 export * from './dialogs';
 export * from './field';
 export * from './floatingButton';

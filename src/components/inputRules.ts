@@ -31,3 +31,9 @@ export const shownInput = (display: Pick<Display, 'parse'>) =>
 export const numberInput = shownInput({parse: parseTyped});
 
 export const optionalNumberInput = optionalShownInput({parse: parseTyped});
+
+/** The day in a `DateField` that must be filled. */
+export const dateInput = z.iso.date(strings.common.noDate);
+
+/** The time in a `TimeField` that must be filled. */
+export const timeInput = z.iso.time(strings.common.noTime);

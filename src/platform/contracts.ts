@@ -1,4 +1,5 @@
 /** One small interface for each job that the phone or the browser host does. */
+import type {ReactNode} from 'react';
 import type {Region} from 'tools/region';
 import type {JobOptions} from 'tools/steps';
 import type {Address, Result, Unsubscribe} from 'types';
@@ -283,4 +284,24 @@ export interface CodeCameraProps {
   onReady(camera: {hasTorch: boolean}): void;
   /** There is no camera, or it would not start. */
   onUnavailable(): void;
+}
+
+/** Props of `platform/PickerButton`. A date is `2027-01-06`, a time is `14:30`, and none is empty. */
+export interface PickerButtonProps {
+  mode: 'date' | 'time';
+  value: string;
+  /** Where the picker opens while there is no value. */
+  initial: string;
+  /** For dates only. */
+  min?: string;
+  max?: string;
+  onChange(value: string): void;
+  /** These three are for screen readers. */
+  label: string;
+  shown: string;
+  hint?: string;
+  dark: boolean;
+  children: ReactNode;
+  /** iOS has no dialog for its picker, so the caller gives it one. */
+  renderSheet(picker: ReactNode, close: (isKept: boolean) => void): ReactNode;
 }

@@ -40,6 +40,10 @@ export const common = {
   off: 'Off',
   justNow: 'just now',
   ago: (span: string) => `${span} ago`,
+  choose: 'Choose',
+  clear: (label: string) => `Clear ${label}`,
+  noDate: 'Choose a date',
+  noTime: 'Choose a time',
   get notANumber() {
     return `Enter a number, such as ${typedText(4.5)}`;
   },

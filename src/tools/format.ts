@@ -1,7 +1,7 @@
 import type {Zone} from 'types';
 import {region} from './region';
-import {DAY, HOUR, MINUTE, SECOND} from './time';
-import {toWall} from './zone';
+import {DAY, HOUR, MINUTE, SECOND, sinceMidnight} from './time';
+import {toWall, UTC} from './zone';
 
 // Written by arithmetic: `Intl` is slow on Hermes, and reports need any zone.
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
@@ -17,6 +17,10 @@ export function formatClock(time: number, zone: Zone): string {
     ? `${String(hour).padStart(2, '0')}:${minute}`
     : `${hour % 12 || 12}:${minute} ${hour < 12 ? 'AM' : 'PM'}`;
 }
+
+/** A stored time of day such as `14:30`, on the local clock. */
+export const formatTimeOfDay = (text: string) =>
+  formatClock(sinceMidnight(text), UTC);
 
 /** `6 Jan`, or `Jan 6` */
 export function formatDay(time: number, zone: Zone): string {

@@ -142,3 +142,7 @@ export function isoInZone(time: number, zone: Zone): string {
   const wall = new Date(time + offset).toISOString().replace(/(\.000)?Z$/, '');
   return wall + (offset === 0 ? 'Z' : offsetText(offset));
 }
+
+/** The local day of a moment, as `2026-10-25`. */
+export const dayText = (time: number, zone: Zone) =>
+  isoInZone(time, zone).slice(0, 10);

@@ -7,6 +7,7 @@ import {fileCalls} from './fileSystem';
 import {RNLocalize} from './localize';
 import {NotifeeApiModule} from './notifications';
 import {RNDocumentPicker, RNFileViewer, RNShare} from './otherApps';
+import {pickerModules} from './pickers';
 import {RNCNetInfo} from './radio';
 import {RNPermissions, ReactNativeKCKeepAwake} from './system';
 import {RNBackgroundActions, RNSound} from './watch';
@@ -28,6 +29,7 @@ Object.assign(NativeModules, {
   ReactNativeFs: {...fileCalls, ...downloadCalls},
   ReactNativeKCKeepAwake,
   WifiManager,
+  ...pickerModules,
 });
 
 jest.mock(

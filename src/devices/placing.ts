@@ -1,15 +1,17 @@
 /** Puts devices in sites, and follows the phone from one to the next. */
-import type {AppContext} from 'runtime/context';
+import type {AppContext, RootState} from 'runtime/context';
+import {wifiChanged} from './network';
 import {
   FIRST_SITE,
   selectCurrentSite,
   selectSerialsBySite,
   selectSerialsAt,
   selectSiteOf,
+  selectSitesAnswering,
   selectSitesHere,
   selectUnsure,
 } from './sites';
-import {placements, siteOpened, type Placement} from './state';
+import {placements, siteLeft, siteOpened, type Placement} from './state';
 
 function place(app: AppContext, serial: string, where: Placement) {
   const note = placements.one(app.getState(), serial)?.note;
@@ -23,7 +25,7 @@ export const moveToSite = (app: AppContext, serials: string[], site: string) =>
 export function placeNewDevice(app: AppContext, serial: string): void {
   const state = app.getState();
   const current = selectCurrentSite(state);
-  const here = selectSitesHere(state);
+  const here = selectSitesAnswering(state);
   const site = here.length === 0 || here.includes(current) ? current : here[0];
   const isUnsure =
     here.length === 0 &&
@@ -42,33 +44,75 @@ export function setNote(app: AppContext, serial: string, note: string): void {
   app.dispatch(placements.put(serial, {...before, note}));
 }
 
+/** A new device that answers beside a known site is at that site. */
+function settleUnsure(app: AppContext) {
+  const state = app.getState();
+  const unsure = selectUnsure(state);
+  const here = unsure.length > 0 ? selectSitesAnswering(state) : [];
+  for (const serial of here.length > 0 ? unsure : []) {
+    const own = selectSiteOf(state, serial);
+    const site = here.includes(own) ? own : here[0];
+    place(app, serial, site === FIRST_SITE ? {} : {site});
+  }
+}
+
 /** Opens a site when the phone comes to it, and has its other devices asked at once. */
 export function followSites(
   app: AppContext,
   ask: (serial: string) => void,
 ): void {
+  /** The last replies from before the phone could have moved unseen: while off Wi-Fi, or with the app off screen. */
+  let beforeBreak: RootState['statuses'] = {};
+  const noteBreak = () => {
+    beforeBreak = app.getState().statuses;
+  };
+  app.listen({actionCreator: wifiChanged, effect: noteBreak});
+  app.onStop(app.platform.appState.onChange(noteBreak));
+
+  /** Two networks can give the phone the same address, and then only another site's answer shows the move. */
+  function leaveSilent(sites: string[]) {
+    const state = app.getState();
+    const unsure = selectUnsure(state);
+    sites
+      .map(site =>
+        selectSerialsAt(state, site).filter(serial => !unsure.includes(serial)),
+      )
+      .filter(serials =>
+        serials.every(serial => state.statuses[serial] === beforeBreak[serial]),
+      )
+      .forEach(serials => app.dispatch(siteLeft(serials)));
+  }
+
   app.listen({
     predicate: (_, state, before) =>
       state.answeredHere !== before.answeredHere ||
-      state.onWifi !== before.onWifi,
+      placements.all(state) !== placements.all(before),
     effect(_, {getOriginalState}) {
-      const before = selectSitesHere(getOriginalState());
+      const original = getOriginalState();
+      const before = selectSitesHere(original);
       const state = app.getState();
-      const here = selectSitesHere(state);
-      for (const site of here.filter(one => !before.includes(one))) {
-        if (selectSerialsBySite(state).size > 1) {
-          app.dispatch(siteOpened(site));
-          selectSerialsAt(state, site)
-            .filter(serial => !state.answeredHere[serial])
-            .forEach(serial => ask(serial));
-        }
+      const reached = selectSitesHere(state).filter(
+        one => !before.includes(one),
+      );
+      if (reached.length === 0 || selectSerialsBySite(state).size < 2) {
+        return;
       }
-      // A new device that answers beside a known site is at that site.
-      for (const serial of here.length > 0 ? selectUnsure(state) : []) {
-        const own = selectSiteOf(state, serial);
-        const site = here.includes(own) ? own : here[0];
-        place(app, serial, site === FIRST_SITE ? {} : {site});
+      leaveSilent(before);
+      // Moving devices to a site does not open it.
+      for (const site of state.answeredHere === original.answeredHere
+        ? []
+        : reached) {
+        app.dispatch(siteOpened(site));
+        selectSerialsAt(state, site)
+          .filter(serial => !state.answeredHere[serial])
+          .forEach(serial => ask(serial));
       }
     },
+  });
+  app.listen({
+    predicate: (_, state, before) =>
+      state.answeredHere !== before.answeredHere ||
+      state.presence !== before.presence,
+    effect: () => settleUnsure(app),
   });
 }

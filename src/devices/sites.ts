@@ -43,30 +43,31 @@ export const selectSerialsByName = (state: RootState, site: string) =>
 export const selectSiteMates = (state: RootState, serial: string) =>
   selectSerialsAt(state, selectSiteOf(state, serial));
 
-/** Off Wi-Fi that counts only while it goes on answering, as through the phone's own hotspot. */
-const selectAnswered = createSelector(
-  [
-    (state: RootState) => state.answeredHere,
-    (state: RootState) => (state.onWifi === false ? state.presence : undefined),
-  ],
-  (answered, online) =>
-    new Set(Object.keys(answered).filter(serial => !online || online[serial])),
-);
+const selectAnswered = (state: RootState) => state.answeredHere;
 
-/** A site is here once one of its devices answers, and until the phone's network changes. */
+/** A site is here once one of its devices answers, and until the phone is seen to be elsewhere. */
 export const selectSitesHere = createSelector(
   [selectSerialsBySite, selectAnswered, placements.all],
   (bySite, answered, rows) =>
     [...bySite]
       .filter(([, serials]) =>
-        serials.some(serial => answered.has(serial) && !rows[serial]?.unsure),
+        serials.some(serial => answered[serial] && !rows[serial]?.unsure),
       )
       .map(([site]) => site),
 );
 
+/** The sites that are here and have a device online. */
+export const selectSitesAnswering = (state: RootState) =>
+  selectSitesHere(state).filter(site =>
+    selectSerialsAt(state, site).some(
+      serial =>
+        state.presence[serial] && !placements.one(state, serial)?.unsure,
+    ),
+  );
+
 /** Whether the device should be answering, so that its silence means something. */
 export const selectIsHere = (state: RootState, serial: string) =>
-  selectAnswered(state).has(serial) ||
+  !!state.answeredHere[serial] ||
   selectSitesHere(state).includes(selectSiteOf(state, serial));
 
 /** Whether the device is at another site than the phone. With one site none is. */
@@ -84,5 +85,6 @@ export function selectCurrentSite(state: RootState): string {
 /** The devices that answer here, and were added while their site did not. */
 export const selectUnsure = createSelector(
   [selectAnswered, placements.all],
-  (answered, rows) => [...answered].filter(serial => rows[serial]?.unsure),
+  (answered, rows) =>
+    Object.keys(answered).filter(serial => rows[serial]?.unsure),
 );

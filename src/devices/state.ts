@@ -160,6 +160,9 @@ function withValue<Value>(
   return next;
 }
 
+const without = <Value>(state: BySerial<Value>, serials: string[]) =>
+  serials.reduce((rest, serial) => withValue(rest, serial, undefined), state);
+
 /**
  * A value for each saved device. Every poll passes these reducers, and an Immer
  * draft would walk through all devices each time.
@@ -198,10 +201,7 @@ const presence = bySerial<boolean>(
   () => true,
   (state, action) => {
     if (presenceForgotten.match(action)) {
-      return action.payload.reduce(
-        (rest, serial) => withValue(rest, serial, undefined),
-        state,
-      );
+      return without(state, action.payload);
     }
     return presenceChanged.match(action)
       ? withValue(state, action.payload.serial, action.payload.online)
@@ -229,10 +229,18 @@ export const selectLastSeenAt = (state: RootState, serial: string) =>
 export const selectLastHealth = (state: RootState, serial: string) =>
   state.statuses[serial] ?? lastHealth.one(state, serial);
 
+/** The phone is no longer where these devices are. */
+export const siteLeft = createAction<string[]>('sites/left');
+
 /** The devices that have answered on the network that the phone is on. They tell which site is here. */
 const answeredHere = bySerial<true>(
   () => true,
-  (state, action) => (networkChanged.match(action) ? {} : state),
+  (state, action) => {
+    if (siteLeft.match(action)) {
+      return without(state, action.payload);
+    }
+    return networkChanged.match(action) ? {} : state;
+  },
 );
 
 export const backgroundPollingChanged = createAction<boolean>(

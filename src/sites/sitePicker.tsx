@@ -17,6 +17,9 @@ export function SitePicker({entries}: Props) {
   const app = useApp();
   const navigation = useAppNavigation();
   const current = useAppSelector(selectCurrentSite);
+  const here = useAppSelector(state =>
+    state.onWifi === false ? words.lastHere : words.here,
+  );
   const [choosing, setChoosing] = useState(false);
   const all = useSites().map(site => {
     const own = entries.filter(entry => entry.site === site.id);
@@ -26,7 +29,7 @@ export function SitePicker({entries}: Props) {
       alarms > 0
         ? words.alarms(alarms)
         : pressing > 0 && strings.devices.list.attentionCount(pressing);
-    const where = site.isHere ? words.here : words.notHere;
+    const where = site.isHere ? here : words.notHere;
     return {...site, alarms, trouble, where};
   });
   const shown = all.find(({id}) => id === current);

@@ -87,6 +87,74 @@ test('the site that was left is quiet, and a power cut of the present one is not
   expect(silent()).toEqual(serialsOf(clinic));
 });
 
+const isAway = ({serial}) => selectRow(rig.app, state(), serial).isAway;
+
+test.each([
+  ['off Wi-Fi', (on: boolean) => rig.platform.network.set({onWifi: on})],
+  [
+    'with the app off screen',
+    (on: boolean) => rig.platform.appState.setActive(on),
+  ],
+])(
+  'a walk %s to a site that gives the same address leaves the first',
+  async (_, turn) => {
+    const {clinic, farm} = await twoSites();
+    turn(false);
+    power(farm, false);
+    await rig.pass(3 * MINUTE);
+    power(clinic, true);
+    turn(true);
+    await rig.pass(20 * SECOND);
+    expect(currentName()).toBe('Clinic');
+    expect([...farm, ...clinic].map(isAway)).toEqual([
+      true,
+      true,
+      false,
+      false,
+    ]);
+    await rig.pass(32 * MINUTE);
+    expect(silent()).toEqual([]);
+  },
+);
+
+test('a new site that gives the same address is offered, and the first is then left', async () => {
+  const clinic = await addWatched(2);
+  rig.platform.network.set({onWifi: false});
+  power(clinic, false);
+  await rig.pass(3 * MINUTE);
+  rig.platform.network.set({onWifi: true});
+  const farm = await addWatched(2);
+  expect(selectUnsure(state())).toEqual(serialsOf(farm));
+  createSite(rig.app, 'Farm', serialsOf(farm));
+  await rig.pass(32 * MINUTE);
+  expect([clinic.map(isAway), silent()]).toEqual([[true, true], []]);
+});
+
+test('two sites on one network are both here, and a power cut of one alerts, also across a break in Wi-Fi', async () => {
+  const {clinic, farm} = await twoSites(1, 1);
+  power(clinic, true);
+  await rig.pass(2 * MINUTE);
+  rig.platform.network.set({onWifi: false});
+  power(farm, false);
+  await rig.pass(MINUTE);
+  rig.platform.network.set({onWifi: true});
+  await rig.pass(32 * MINUTE);
+  expect(silent()).toEqual(serialsOf(farm));
+});
+
+test('with Wi-Fi lost the present site is offline, as an only site is, and others stay away', async () => {
+  const {clinic, farm} = await twoSites(1, 1);
+  rig.platform.network.set({onWifi: false});
+  await rig.pass(MINUTE);
+  const rowOf = ({serial}) => selectRow(rig.app, state(), serial);
+  expect(rowOf(farm[0])).toMatchObject({isAway: false, concern: 'offline'});
+  expect(rowOf(clinic[0])).toMatchObject({isAway: true, concern: 'none'});
+  await rig.pass(32 * MINUTE);
+  expect(silent()).toEqual([]);
+  removeDevice(rig.app, clinic[0].serial, {withRecords: true});
+  expect(rowOf(farm[0])).toMatchObject({isAway: false, concern: 'offline'});
+});
+
 test('a device that is dead on arrival alerts half an hour later', async () => {
   const {clinic, farm} = await twoSites();
   await rig.pass(40 * MINUTE);

@@ -5,6 +5,7 @@ export const sites = {
   unnamed: 'Unnamed site',
   title: 'Sites',
   here: 'Here',
+  lastHere: 'Here when Wi-Fi was lost',
   notHere: 'Not here',
   count: (devices: number) => counted(devices, 'device'),
   alarms: (devices: number) => `${devices} with an alarm`,

@@ -1,6 +1,7 @@
 import {useNavigationContainerRef} from '@react-navigation/native';
 import {Button, EmptyState} from 'components';
 import {useJob} from 'hooks';
+import {useDeferredValue, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
@@ -14,6 +15,10 @@ import {WithSamples} from './samples/withSamples';
 import {Screens, Themed} from './Screens';
 import type {RunningApp} from './startApp';
 
+/** Has React draw the first screens in slices. */
+const Deferred = ({children}: {children: ReactNode}) =>
+  useDeferredValue(true, false) ? children : null;
+
 /** The screens of an app that has started. */
 export function AppView({
   running,
@@ -26,7 +31,7 @@ export function AppView({
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <WithSamples app={running.app} navigation={navigation}>
           <Screens running={running}>
-            <Navigator navigation={navigation} />
+            <Deferred><Navigator navigation={navigation} /></Deferred>
           </Screens>
         </WithSamples>
       </SafeAreaProvider>

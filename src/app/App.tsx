@@ -31,7 +31,9 @@ export function AppView({
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <WithSamples app={running.app} navigation={navigation}>
           <Screens running={running}>
-            <Deferred><Navigator navigation={navigation} /></Deferred>
+            <Deferred>
+              <Navigator navigation={navigation} />
+            </Deferred>
           </Screens>
         </WithSamples>
       </SafeAreaProvider>

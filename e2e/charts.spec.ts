@@ -82,9 +82,11 @@ test('a limit raises an alert, and any dates export to My Files', async ({
   await page.getByRole('radio', {name: '24 h'}).click();
   await takeShots(page, 'chart');
   await page.getByRole('radio', {name: 'Dates'}).click();
-  await button(page, 'Previous month').click();
-  await page.getByRole('button', {name: /^22 /}).click();
-  await page.getByRole('button', {name: /^27 /}).click();
+  const lastMonth = new Date(new Date().setUTCDate(0))
+    .toISOString()
+    .slice(0, 7);
+  await page.getByLabel('First day').fill(`${lastMonth}-22`);
+  await page.getByLabel('Last day').fill(`${lastMonth}-27`);
   await takeShots(page, 'dates');
   await expectAccessible(page);
   await button(page, 'Show').click();

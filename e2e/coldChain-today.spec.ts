@@ -36,7 +36,7 @@ test('the round for three units takes three taps', async ({page, site}) => {
 
   await card.click();
   await page.getByRole('button', {name: /^Daily reminder/}).click();
-  await page.getByRole('radio', {name: '08:00'}).click();
+  await page.getByLabel('Time', {exact: true}).fill('08:00');
   await look('reminder');
   await button(page, 'Save').click();
   await expect(page.getByText('Every day at 08:00')).toBeVisible();

@@ -81,14 +81,15 @@ test('two files are joined and trimmed to a trip, which the PDF states', async (
   await button(page, 'Save').click();
   await expect(page.getByText('1 alarm', {exact: true})).toBeVisible();
   await page.getByRole('button', {name: /^Trip start/}).click();
-  await expect(page.getByLabel('End', {exact: true})).toHaveValue(
-    '2026-04-03 16:00',
-  );
-  await page.getByLabel('Start', {exact: true}).fill('13:00');
+  await expect(page.getByLabel('End date')).toHaveValue('2026-04-03');
+  await expect(page.getByLabel('End time')).toHaveValue('16:00');
+  await page.getByLabel('Start time').fill('09:00');
   await button(page, 'Save').click();
-  await expect(page.getByText(/^Enter a date and time/)).toBeVisible();
+  await expect(
+    page.getByText(/^The log runs from 3 Apr 2026, 10:00/),
+  ).toBeVisible();
   await review(page, 'import-trip');
-  await page.getByLabel('Start', {exact: true}).fill('2026-04-03 13:30');
+  await page.getByLabel('Start time').fill('13:30');
   await button(page, 'Save').click();
   await expect(page.getByText('No alarm').first()).toBeVisible();
   await expect(page.getByText(/^Trimmed by hand/)).toBeVisible();

@@ -36,8 +36,8 @@ export async function type(label, text) {
 }
 
 /** Chooses `2027-01-06` in a `DateField`, or `14:30` in a `TimeField`. */
-export async function pick(label, text) {
-  await press(label);
+export async function pick(label, text, tap = press) {
+  await tap(label);
   if (Platform.OS === 'android') {
     return act(async () => dialog.answer(text));
   }
@@ -49,5 +49,5 @@ export async function pick(label, text) {
     text,
   );
   fireEvent(picker, 'change', {nativeEvent: {timestamp}});
-  await press('Done');
+  await tap('Done');
 }

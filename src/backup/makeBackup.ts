@@ -6,7 +6,7 @@ import {rowOf, type Table} from 'storage/table';
 import {strings} from 'strings';
 import {fail, ok} from 'tools/result';
 import type {JobOptions} from 'tools/steps';
-import {isoInZone, localZone} from 'tools/zone';
+import {dayText, localZone} from 'tools/zone';
 import type {Result} from 'types';
 import {
   deviceTables,
@@ -61,7 +61,7 @@ export async function makeBackup(
 ): Promise<Result<BackupFile, 'notSaved'>> {
   const {disk} = app.platform;
   const madeAt = Date.now();
-  const path = `${FOLDER}/${strings.backup.fileName(isoInZone(madeAt, localZone()).slice(0, 10))}`;
+  const path = `${FOLDER}/${strings.backup.fileName(dayText(madeAt, localZone()))}`;
   /** Each device is a part of the progress, and My Files is one more. */
   const parts = serials.length + Math.sign(myFiles.length);
   try {

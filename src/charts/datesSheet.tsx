@@ -1,13 +1,14 @@
-import {Button, Sheet, Text} from 'components';
-import {useState} from 'react';
+import {Button, DateField, FormField, Sheet} from 'components';
+import {dateInput} from 'components/inputRules';
+import {useZodForm} from 'hooks';
 import {strings} from 'strings';
-import {formatDate} from 'tools/format';
+import {DAY, FIRST_REAL_DATE} from 'tools/time';
+import {dayText, fromWall, UTC} from 'tools/zone';
 import type {Period, Zone} from 'types';
-import {monthOf} from './calendar';
-import {MonthGrid} from './monthGrid';
-import {overlaps} from './plotGeometry';
+import {z} from 'zod';
 
 const words = strings.charts;
+const FIRST_DAY = dayText(FIRST_REAL_DATE, UTC);
 
 interface Props {
   zone: Zone;
@@ -18,6 +19,22 @@ interface Props {
   onClose(): void;
 }
 
+function daysInput(zone: Zone, latest: number) {
+  const day = dateInput
+    .refine(text => text >= FIRST_DAY, strings.common.noDate)
+    .refine(text => text <= dayText(latest, zone), words.dayTooLate);
+  return z
+    .object({first: day, last: day})
+    .refine(({first, last}) => first <= last, {
+      path: ['last'],
+      error: words.lastBeforeFirst,
+    })
+    .transform(({first, last}) => ({
+      start: fromWall(Date.parse(first), zone),
+      end: Math.min(fromWall(Date.parse(last) + DAY, zone), latest + 1),
+    }));
+}
+
 /** Picks a run of whole days. One that takes in today ends at `latest`. */
 export function DatesSheet({
   zone,
@@ -26,44 +43,27 @@ export function DatesSheet({
   onChoose,
   onClose,
 }: Props) {
-  const [month, setMonth] = useState(() => monthOf(latest, zone));
-  const [days, setDays] = useState<Period[]>([]);
-  const chosen = days.length
-    ? {
-        start: Math.min(...days.map(({start}) => start)),
-        end: Math.max(...days.map(({end}) => end)),
-      }
-    : undefined;
+  const max = dayText(latest, zone);
+  const {control, handleSubmit} = useZodForm(daysInput(zone, latest), {
+    first: '',
+    last: max,
+  });
   return (
     <Sheet title={words.datesTitle} onClose={onClose}>
-      <Text tone="muted">
-        {chosen
-          ? words.range(
-              formatDate(chosen.start, zone),
-              formatDate(chosen.end - 1, zone),
-            )
-          : words.datesHint}
-      </Text>
-      <MonthGrid
-        month={month}
-        zone={zone}
-        latest={latest}
-        lookOf={day => (chosen && overlaps(chosen, day) ? {tone: 'info'} : {})}
-        onMonth={setMonth}
-        onDay={day => setDays(days.length === 1 ? [...days, day] : [day])}
-      />
+      {(['first', 'last'] as const).map(name => (
+        <FormField
+          key={name}
+          as={DateField}
+          {...{control, name, max}}
+          label={words.days[name]}
+        />
+      ))}
       <Button
         title={confirm}
-        disabled={!chosen}
-        onPress={() => {
+        onPress={handleSubmit(period => {
           onClose();
-          if (chosen) {
-            onChoose({
-              start: chosen.start,
-              end: Math.min(chosen.end, latest + 1),
-            });
-          }
-        }}
+          onChoose(period);
+        })}
       />
     </Sheet>
   );

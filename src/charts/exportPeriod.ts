@@ -7,7 +7,7 @@ import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {fail} from 'tools/result';
 import {runInSlices, type JobOptions} from 'tools/steps';
-import {isoInZone} from 'tools/zone';
+import {dayText} from 'tools/zone';
 import type {Period} from 'types';
 import {displayOf} from 'analysis/display';
 import {
@@ -67,7 +67,7 @@ export async function exportPeriod(
   const state = app.getState();
   const zone = selectDeviceZone(state, serial);
   const [first, last] = [period.start, period.end - 1].map(time =>
-    isoInZone(time, zone).slice(0, 10),
+    dayText(time, zone),
   );
   return saveToMyFiles(app, {
     serial,

@@ -1,6 +1,7 @@
 import {holdEnd, indexFrom, type Point, type Series} from 'analysis/series';
 import type {Thinned} from 'analysis/thin';
 import {scaleLinear} from 'd3-scale';
+import {formatNumber} from 'tools/format';
 import type {Period} from 'types';
 import type {Display} from 'analysis/display';
 import type {ChartMarks} from './types';
@@ -37,13 +38,14 @@ export function valueAxis(
   const scale = scaleLinear()
     .domain(ends.length ? [Math.min(...ends), Math.max(...ends)] : [0, 1])
     .range([bottom, top]);
-  const label = scale.tickFormat(VALUE_TICKS);
+  const [, fraction = ''] = scale.tickFormat(VALUE_TICKS)(0).split('.');
   return {
     y: (value: number) => scale(display.toShown(value)),
     ticks: ends.length
-      ? scale
-          .ticks(VALUE_TICKS)
-          .map(tick => ({y: scale(tick), label: label(tick).replace('−', '-')}))
+      ? scale.ticks(VALUE_TICKS).map(tick => ({
+          y: scale(tick),
+          label: formatNumber(tick, fraction.length),
+        }))
       : [],
   };
 }

@@ -34,7 +34,7 @@ export const selectSchedule = (state: RootState, serial: string) =>
 function hourOn(time: number, hour: number, days = 0) {
   const zone = localZone();
   const day = Math.floor(toWall(time, zone) / DAY) + days;
-  return fromWall(day * DAY + hour * HOUR, zone);
+  return fromWall(day * DAY + Math.round(hour * HOUR), zone);
 }
 
 /** The check that counts for the round at `time`, if one is signed. A second round begins half way between the two hours. */

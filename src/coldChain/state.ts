@@ -64,7 +64,8 @@ export const certificates = defineListTable({
   attachments: entries => entries.flatMap(({file}) => file ?? []),
 });
 
-const hourSchema = z.number().int().min(0).max(23);
+/** 8.5 is half past eight. */
+const hourSchema = z.number().min(0).lt(24);
 
 /** When the daily check is due, on the phone's clock: one round or two, on days counted from 0 for Monday. */
 const scheduleSchema = z.object({

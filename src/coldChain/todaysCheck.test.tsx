@@ -1,11 +1,11 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {PRESETS} from 'analysis/coldChain';
 import {placements} from 'devices/state';
 import {syncNow} from 'history/sync';
 import {startSimulatedApp} from '../../test/simulatedApp';
 import {setProfile} from './actions';
 import {checks, reminders} from './state';
-import {press, showApp, type, wait} from './testing/screens';
+import {pick, press, showApp, type, wait} from './testing/screens';
 
 async function startSite(...units) {
   const rig = await startSimulatedApp();
@@ -91,17 +91,18 @@ test('the reminder is set for every unit, on chosen days and with a second round
   const {rig} = await startSite({}, {});
   await press(/^Today's check/);
   await press(/^Daily reminder/);
-  await press('08:00', 'radio');
-  await act(async () =>
-    fireEvent.press(screen.getAllByRole('radio', {name: '16:00'})[1]),
-  );
+  await pick('Time', '08:30');
+  await pick('Second round', '07:00');
+  await press('Save');
+  screen.getByText('Choose a time after the first round');
+  await pick('Second round', '16:00');
   await press('Sunday', 'checkbox');
   await press('Save');
   expect(Object.values(reminders.all(rig.app.getState()))).toEqual(
-    Array(2).fill({hours: [8, 16], days: [0, 1, 2, 3, 4, 5]}),
+    Array(2).fill({hours: [8.5, 16], days: [0, 1, 2, 3, 4, 5]}),
   );
   expect(
-    screen.getByText('Mon, Tue, Wed, Thu, Fri, Sat at 08:00 and 16:00'),
+    screen.getByText('Mon, Tue, Wed, Thu, Fri, Sat at 08:30 and 16:00'),
   ).toBeTruthy();
 
   await press('Back');

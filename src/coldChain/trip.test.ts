@@ -7,10 +7,14 @@ const WHOLE = {start: at('10:00'), end: at('16:00')};
 test.each([
   ['2026-04-03 11:00', '2026-04-03 11:00', 'The end must be after the start'],
   ['2026-04-03 09:59', '2026-04-03 12:00', /^The log runs from/],
-  ['2026-02-30 11:00', '2026-04-03 12:00', /^Enter a date/],
-  ['11:00', '2026-04-03 12:00', /^Enter a date/],
-  ['2026-04-03 11:00', '', /^Enter a date/],
-])('a trip from %j to %j is refused', (start, end, message) => {
+  ['2026-02-30 11:00', '2026-04-03 12:00', 'Choose a date'],
+  [' 11:00', '2026-04-03 12:00', 'Choose a date'],
+  ['2026-04-03 11:00', '2026-04-03 ', 'Choose a time'],
+])('a trip from %j to %j is refused', (from, to, message) => {
+  const [start, end] = [from, to].map(text => {
+    const [date, time] = text.split(' ');
+    return {date, time};
+  });
   const {error} = tripSchema(WHOLE, UTC).safeParse({start, end});
   expect(error.issues[0].message).toMatch(message);
 });

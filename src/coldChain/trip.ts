@@ -1,9 +1,11 @@
 /** The part of a log that a trip took, which is all that its report judges. */
 import {clip} from 'analysis/spans';
+import {dateInput, timeInput} from 'components/inputRules';
 import type {Choices} from 'history';
 import {strings} from 'strings';
-import {MINUTE} from 'tools/time';
-import {fromWall, toWall} from 'tools/zone';
+import {formatDateTime} from 'tools/format';
+import {MINUTE, sinceMidnight, timeOfDay} from 'tools/time';
+import {dayText, fromWall, toWall, UTC} from 'tools/zone';
 import type {Period, Zone} from 'types';
 import {z} from 'zod';
 
@@ -24,35 +26,39 @@ export function periodOfTrip(
   return part && part.start < part.end ? part : whole;
 }
 
-/** `2026-04-03 10:00` */
-const wallText = (wall: number) =>
-  new Date(wall).toISOString().slice(0, 16).replace('T', ' ');
-
-/** A period as the form shows it, widened to whole minutes. */
-export const tripTexts = ({start, end}: Period, zone: Zone) => ({
-  start: wallText(toWall(start, zone)),
-  end: wallText(Math.ceil(toWall(end, zone) / MINUTE) * MINUTE),
+/** A period on the logger's clock, widened to whole minutes. */
+const wallsOf = ({start, end}: Period, zone: Zone) => ({
+  start: Math.floor(toWall(start, zone) / MINUTE) * MINUTE,
+  end: Math.ceil(toWall(end, zone) / MINUTE) * MINUTE,
 });
 
-const wallRule = z.string().transform((typed, context) => {
-  const text = typed.trim();
-  const wall = Date.parse(`${text.replace(' ', 'T')}:00Z`);
-  if (Number.isNaN(wall) || wallText(wall) !== text) {
-    context.addIssue({code: 'custom', message: words.notATime});
-  }
-  return wall;
+const fieldsOf = (wall: number) => ({
+  date: dayText(wall, UTC),
+  time: timeOfDay(wall),
 });
 
-export const tripSchema = (whole: Period, zone: Zone) => {
-  const {start, end} = tripTexts(whole, zone);
-  const inLog = wallRule.refine(
-    wall => wallText(wall) >= start && wallText(wall) <= end,
-    words.outside(start, end),
-  );
+/** A period as the form holds it. */
+export function tripFields(period: Period, zone: Zone) {
+  const {start, end} = wallsOf(period, zone);
+  return {start: fieldsOf(start), end: fieldsOf(end)};
+}
+
+export function tripSchema(whole: Period, zone: Zone) {
+  const {start, end} = wallsOf(whole, zone);
+  const inLog = z
+    .object({date: dateInput, time: timeInput})
+    .transform(({date, time}) => Date.parse(date) + sinceMidnight(time))
+    .refine(wall => wall >= start && wall <= end, {
+      path: ['time'],
+      error: words.outside(
+        formatDateTime(start, UTC),
+        formatDateTime(end, UTC),
+      ),
+    });
   return z
     .object({start: inLog, end: inLog})
     .refine(trip => trip.start < trip.end, {
-      path: ['end'],
-      message: words.notAfter,
+      path: ['end', 'time'],
+      error: words.notAfter,
     });
-};
+}

@@ -34,7 +34,7 @@ function PickerField({
   onChangeText = () => {},
   error,
   hint,
-  placeholder = strings.common.choose,
+  placeholder = strings.common.notChosen,
   optional,
   format,
   ...picking
@@ -97,10 +97,12 @@ export function DateField(props: Props & Pick<Picking, 'min' | 'max'>) {
 }
 
 /** Holds a time of day as `14:30`, whichever clock it shows. */
-export const TimeField = (props: Props) => (
+export const TimeField = ({value, ...props}: Props) => (
   <PickerField
     {...props}
     mode="time"
+    // A time that was typed into an earlier release may be stored as `1:00`.
+    value={value && value.padStart(5, '0')}
     initial="09:00"
     format={formatTimeOfDay}
   />

@@ -4,7 +4,7 @@ import DateTimePicker, {
 import {useState} from 'react';
 import {Keyboard, Platform, Pressable, StyleSheet} from 'react-native';
 import {region} from 'tools/region';
-import {isoInZone, localZone} from 'tools/zone';
+import {dayText, localZone} from 'tools/zone';
 import type {PickerButtonProps} from './contracts';
 import {reportFailure} from './failures';
 
@@ -21,7 +21,7 @@ const toMoment = (mode: Mode, text: string) =>
 
 const toText = (mode: Mode, moment: Date) =>
   mode === 'date'
-    ? isoInZone(moment.getTime(), localZone()).slice(0, 10)
+    ? dayText(moment.getTime(), localZone())
     : moment.toISOString().slice(11, 16);
 
 /** Opens the system's own picker: a dialog on Android, and a view for a sheet on iOS. */

@@ -8,7 +8,7 @@ import {explain} from 'protocol/failure';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
 import {throwIfCancelled} from 'tools/steps';
-import {isoInZone, localZone} from 'tools/zone';
+import {dayText, localZone} from 'tools/zone';
 import {type Batch, type BatchJob, SYNCS_AT_ONCE} from './batch';
 import {writeHandover} from './handover';
 import {auditPack, siteReport} from './reports';
@@ -17,7 +17,7 @@ import {writeZip} from './zipFile';
 const words = strings.sites.batch;
 const ALL_TIME = {start: -Infinity, end: Infinity};
 
-const today = () => isoInZone(Date.now(), localZone()).slice(0, 10);
+const today = () => dayText(Date.now(), localZone());
 
 const sync: Batch = async (app, serials, {signal, onResult, onProgress}) => {
   let done = 0;

@@ -195,6 +195,7 @@ export const coldChain = {
     second: 'Second round',
     none: 'None',
     days: 'Days',
+    notLater: 'Choose a time after the first round',
     noDays: 'Choose at least one day',
     title: 'Daily temperature check',
     body: (names: string[]) =>
@@ -230,10 +231,9 @@ export const coldChain = {
       title: 'Trip start and end',
       whole: 'The whole log is judged',
       hint: "Leave out the time before packing and after unpacking, by the logger's clock. The report says that the log was trimmed.",
-      start: 'Start',
-      end: 'End',
+      start: {date: 'Start date', time: 'Start time'},
+      end: {date: 'End date', time: 'End time'},
       undo: 'Judge the whole log',
-      notATime: 'Enter a date and time like 2026-04-03 14:30',
       outside: (start: string, end: string) =>
         `The log runs from ${start} to ${end}`,
       notAfter: 'The end must be after the start',

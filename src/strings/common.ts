@@ -40,7 +40,7 @@ export const common = {
   off: 'Off',
   justNow: 'just now',
   ago: (span: string) => `${span} ago`,
-  choose: 'Choose',
+  notChosen: 'Choose',
   clear: (label: string) => `Clear ${label}`,
   noDate: 'Choose a date',
   noTime: 'Choose a time',

@@ -6,7 +6,7 @@ import {saveToMyFiles} from 'files';
 import type {AppContext} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {strings} from 'strings';
-import {isoInZone} from 'tools/zone';
+import {dayText} from 'tools/zone';
 import {selectDeviceZone} from 'history';
 import {dayNote} from './wording';
 
@@ -21,7 +21,7 @@ export function exportDailyUse(
 ) {
   const state = app.getState();
   const zone = selectDeviceZone(state, serial);
-  const dates = days.map(({start}) => isoInZone(start, zone).slice(0, 10));
+  const dates = days.map(({start}) => dayText(start, zone));
   const shown = displayOf(unit, selectSettings(state));
   const cell = (amount: number) =>
     Number(shown.toShown(amount).toFixed(unit === 'L' ? 1 : 2));

@@ -7,7 +7,7 @@ import {
 import {syncNow} from 'history/sync';
 import {settingsChanged} from 'storage/preferences';
 import {DAY, HOUR, MINUTE} from 'tools/time';
-import {open, press, showApp, type} from 'coldChain/testing/screens';
+import {open, pick, press, showApp, type} from 'coldChain/testing/screens';
 import {tankSettings} from './state';
 import {
   fallingTo,
@@ -310,8 +310,8 @@ describe('the Tank screen', () => {
     sees(/Daily use 2026-03-10 to 2026-03-16\.csv/);
 
     await press('Dates', 'radio');
-    await press(/^2 Mar/);
-    await press(/^3 Mar/);
+    await pick('First day', '2026-03-02');
+    await pick('Last day', '2026-03-03');
     await press('Show');
     sees(/^48 L over the 2 days shown/);
     lacks('Share');

@@ -1,5 +1,6 @@
 /** Between stored metric values and what a person types in their own units. */
 import type {Display} from 'analysis/display';
+import {optionalShownInput} from 'components/inputRules';
 import {strings} from 'strings';
 import {typedText} from 'tools/typed';
 import {z} from 'zod';
@@ -15,7 +16,6 @@ export function fieldText(value: number | null | undefined, display: Display) {
 
 /** Litres above 0, or null from a field left empty. */
 export const volumeInput = (display: Pick<Display, 'parse'>) =>
-  z
-    .string()
-    .transform(text => (text.trim() ? (display.parse(text) ?? 0) : null))
-    .pipe(z.number().positive(strings.tanks.setup.problems.level.L).nullable());
+  optionalShownInput(display).pipe(
+    z.number().positive(strings.tanks.setup.problems.level.L).nullable(),
+  );

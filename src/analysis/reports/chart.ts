@@ -5,6 +5,7 @@ import {thin, type Summary} from 'analysis/thin';
 import {timeTicks} from 'analysis/timeTicks';
 import {scaleLinear} from 'd3-scale';
 import {report as text} from 'strings/report';
+import {formatNumber} from 'tools/format';
 import type {Steps} from 'tools/steps';
 import type {Period} from 'types';
 import type {Facts} from './facts';
@@ -120,7 +121,7 @@ export function* drawChart(
 
   for (const value of scale.ticks(MOST_TICKS)) {
     sheet.rule(scale(value), LEFT, rightEdge());
-    sheet.write(String(value), LEFT - 5, scale(value) - 4.5, {
+    sheet.write(formatNumber(value, 6, 0), LEFT - 5, scale(value) - 4.5, {
       ...SMALL,
       align: 'right',
     });

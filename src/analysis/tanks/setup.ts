@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {strings} from 'strings';
 import {formatNumber} from 'tools/format';
 import {fail, ok} from 'tools/result';
-import {DAY, HOUR, MINUTE} from 'tools/time';
+import {DAY, HOUR, sinceMidnight} from 'tools/time';
 import {parseTyped} from 'tools/typed';
 import type {Result} from 'types';
 import {
@@ -54,10 +54,7 @@ export const DEFAULT_QUIET_HOURS = {from: '01:00', to: '05:00'};
 
 /** When the quiet hours begin after midnight, and how long they last. */
 export function quietSpan({from, to} = DEFAULT_QUIET_HOURS) {
-  const [start, end] = [from, to].map(text => {
-    const [hours, minutes] = text.split(':').map(Number);
-    return hours * HOUR + minutes * MINUTE;
-  });
+  const [start, end] = [from, to].map(sinceMidnight);
   return {start, length: (end - start + DAY) % DAY};
 }
 

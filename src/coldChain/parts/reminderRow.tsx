@@ -1,4 +1,12 @@
-import {Button, Chips, Row, Sheet, Stack, Text} from 'components';
+import {
+  Button,
+  FormField,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+  TimeField,
+} from 'components';
 import {selectCurrentSite, selectSiteOf} from 'devices';
 import {useApp, useAppSelector, useZodForm} from 'hooks';
 import {useState} from 'react';
@@ -6,9 +14,9 @@ import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import {strings} from 'strings';
 import {CARD} from 'theme';
-import {formatClock} from 'tools/format';
-import {HOUR} from 'tools/time';
-import {UTC} from 'tools/zone';
+import {formatTimeOfDay} from 'tools/format';
+import {weekdaysInOrder} from 'tools/region';
+import {HOUR, sinceMidnight, timeOfDay} from 'tools/time';
 import {z} from 'zod';
 import {
   selectSchedule,
@@ -20,30 +28,29 @@ import {EVERY_DAY, type Schedule} from '../state';
 const words = strings.coldChain.reminder;
 const EDGE_TO_EDGE = {marginHorizontal: -CARD.padding};
 
-const clockOf = (hour: number) => formatClock(hour * HOUR, UTC);
-const HOURS = Array.from({length: 18}, (_, index) => ({
-  value: index + 5,
-  title: clockOf(index + 5),
-}));
+const fieldOf = (hour?: number) =>
+  hour === undefined ? '' : timeOfDay(hour * HOUR);
 
-/** Gives null while it is off. A second round that is not after the first is none. */
+/** Gives null while it is off, which it is with no first time. */
 const SCHEDULE = z
-  .object({
-    first: z.number().nullable(),
-    second: z.number().nullable(),
-    days: z.number().array(),
-  })
-  .refine(({first, days}) => first === null || days.length > 0, {
+  .object({first: z.string(), second: z.string(), days: z.number().array()})
+  .refine(({first, days}) => !first || days.length > 0, {
     path: ['days'],
     error: words.noDays,
   })
+  .refine(({first, second}) => !second || second > first, {
+    path: ['second'],
+    error: words.notLater,
+  })
   .transform(({first, second, days}): Schedule | null =>
-    first === null
-      ? null
-      : {
-          hours: second !== null && second > first ? [first, second] : [first],
+    first
+      ? {
+          hours: [first, second]
+            .filter(Boolean)
+            .map(time => sinceMidnight(time) / HOUR),
           days,
-        },
+        }
+      : null,
   );
 
 function ReminderSheet({
@@ -57,13 +64,13 @@ function ReminderSheet({
 }) {
   const app = useApp();
   const {control, setValue, handleSubmit, formState} = useZodForm(SCHEDULE, {
-    first: schedule?.hours[0] ?? null,
-    second: schedule?.hours[1] ?? null,
+    first: fieldOf(schedule?.hours[0]),
+    second: fieldOf(schedule?.hours[1]),
     days: schedule?.days ?? EVERY_DAY,
   });
-  const [first, second, days] = useWatch({
+  const [first, days] = useWatch({
     control,
-    name: ['first', 'second', 'days'],
+    name: ['first', 'days'],
   });
   const toggle = (day: number) =>
     setValue(
@@ -78,35 +85,33 @@ function ReminderSheet({
   return (
     <Sheet title={words.row} onClose={onClose}>
       <Text tone="muted">{words.hint}</Text>
-      <Chips<number | null>
+      <FormField
+        optional
+        as={TimeField}
+        control={control}
+        name="first"
         label={words.first}
-        choices={[{value: null, title: strings.common.off}, ...HOURS]}
-        value={first}
-        onChange={hour => setValue('first', hour)}
+        placeholder={strings.common.off}
       />
-      {first !== null && (
-        <Stack gap="xs">
-          <Text aria-hidden variant="title">
-            {words.second}
-          </Text>
-          <Chips<number | null>
+      {first !== '' && (
+        <Stack gap="m">
+          <FormField
+            optional
+            as={TimeField}
+            control={control}
+            name="second"
             label={words.second}
-            choices={[
-              {value: null, title: words.none},
-              ...HOURS.filter(({value}) => value > first),
-            ]}
-            value={second !== null && second > first ? second : null}
-            onChange={hour => setValue('second', hour)}
+            placeholder={words.none}
           />
           <Text role="heading" variant="title">
             {words.days}
           </Text>
           <View style={EDGE_TO_EDGE}>
-            {words.weekdays.map((title, day) => (
+            {weekdaysInOrder().map(day => (
               <Row
-                key={title}
+                key={day}
                 role="checkbox"
-                title={title}
+                title={words.weekdays[day]}
                 checked={days.includes(day)}
                 onPress={() => toggle(day)}
               />
@@ -128,8 +133,11 @@ const describe = ({hours, days}: Schedule) =>
   words.at(
     days.length === EVERY_DAY.length
       ? words.everyDay
-      : days.map(day => words.weekdays[day].slice(0, 3)).join(', '),
-    hours.map(clockOf),
+      : weekdaysInOrder()
+          .filter(day => days.includes(day))
+          .map(day => words.weekdays[day].slice(0, 3))
+          .join(', '),
+    hours.map(hour => formatTimeOfDay(fieldOf(hour))),
   );
 
 /** The reminder of a device's site, or else of the one in view, and the way to change it. */

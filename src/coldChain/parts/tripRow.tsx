@@ -1,4 +1,13 @@
-import {Button, FormField, Row, Sheet, Text} from 'components';
+import {
+  Button,
+  DateField,
+  FormField,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+  TimeField,
+} from 'components';
 import deepEqual from 'fast-deep-equal';
 import {type Choices, choose} from 'history';
 import {useApp, useZodForm} from 'hooks';
@@ -6,7 +15,7 @@ import {useState} from 'react';
 import {strings} from 'strings';
 import {formatDateTime} from 'tools/format';
 import type {Period} from 'types';
-import {tripSchema, tripTexts} from '../trip';
+import {tripSchema, tripFields} from '../trip';
 import {useZone} from '../useColdChain';
 
 const words = strings.coldChain.log.trip;
@@ -27,8 +36,9 @@ function TripSheet({
   const zone = useZone(source);
   const {control, handleSubmit, formState} = useZodForm(
     tripSchema(whole, zone),
-    tripTexts(period, zone),
+    tripFields(period, zone),
   );
+  const {start, end} = tripFields(whole, zone);
   const save = (trip: Choices['trip']) => {
     choose(app, source, {trip});
     onClose();
@@ -37,13 +47,22 @@ function TripSheet({
     <Sheet holdsInput={formState.isDirty} title={words.title} onClose={onClose}>
       <Text tone="muted">{words.hint}</Text>
       {(['start', 'end'] as const).map(name => (
-        <FormField
-          key={name}
-          {...{control, name}}
-          label={words[name]}
-          keyboardType="numbers-and-punctuation"
-          autoCorrect={false}
-        />
+        <Stack key={name} gap="s">
+          <FormField
+            as={DateField}
+            control={control}
+            name={`${name}.date`}
+            label={words[name].date}
+            min={start.date}
+            max={end.date}
+          />
+          <FormField
+            as={TimeField}
+            control={control}
+            name={`${name}.time`}
+            label={words[name].time}
+          />
+        </Stack>
       ))}
       <Button title={strings.common.save} onPress={handleSubmit(save)} />
       {!deepEqual(period, whole) && (

@@ -1,7 +1,7 @@
 /** The screens of an app on a fake clock, where time passes only after each thing that the person does. */
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {afterTest} from '../../../test/app';
-import {renderApp} from '../../../test/screens';
+import {pick as pickWith, renderApp} from '../../../test/screens';
 
 let shown;
 
@@ -28,3 +28,5 @@ export async function press(name, role = 'button') {
 
 export const type = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+
+export const pick = (label, text) => pickWith(label, text, press);

@@ -7,7 +7,7 @@ import type {AppContext, RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {strings} from 'strings';
 import {formatDateTime} from 'tools/format';
-import {isoInZone} from 'tools/zone';
+import {dayText} from 'tools/zone';
 import {tankBills} from '../state';
 
 const words = strings.tanks.refills;
@@ -100,7 +100,7 @@ export async function shareRefill(
   const saved = await saveToMyFiles(app, {
     serial,
     deviceName,
-    fileName: words.fileName(isoInZone(refill.end, zone).slice(0, 10)),
+    fileName: words.fileName(dayText(refill.end, zone)),
     bytes: new TextEncoder().encode(
       [...lines, '', words.margin, ''].join('\r\n'),
     ),

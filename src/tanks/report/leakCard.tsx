@@ -11,7 +11,7 @@ import {useDisplay} from 'hooks';
 import Svg, {Path} from 'react-native-svg';
 import {strings} from 'strings';
 import {usePalette} from 'theme';
-import {formatDay} from 'tools/format';
+import {formatDay, formatTimeOfDay} from 'tools/format';
 import {HOUR} from 'tools/time';
 import type {Period, Zone} from 'types';
 import {lineThrough, type Pixel} from '../drawing/view';
@@ -133,7 +133,7 @@ export function LeakCard({report, setup, zone}: Props) {
       <Finding report={report} zone={zone} />
       {nights.length > 0 && (
         <Text role="heading" variant="label">
-          {words.nights(from, to)}
+          {words.nights(formatTimeOfDay(from), formatTimeOfDay(to))}
         </Text>
       )}
       {nights.map(night => (

@@ -1,6 +1,6 @@
 import {Cluster, type Field, NumberField} from 'components';
 import {useDisplay} from 'hooks';
-import type {ComponentProps, ReactNode} from 'react';
+import type {ComponentProps, ComponentType, ReactNode} from 'react';
 import {Children} from 'react';
 import {type FieldPath, useController} from 'react-hook-form';
 import {Platform, StyleSheet, View} from 'react-native';
@@ -9,8 +9,8 @@ import {TYPE} from 'theme';
 import type {TankForm} from './form';
 import type {TankFormState} from './useTankForm';
 
-/** With `:`, `'` and `"`, which a decimal pad lacks. */
-export const PUNCTUATION_KEYS =
+/** With `'` and `"`, which a decimal pad lacks. */
+const PUNCTUATION_KEYS =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
 
 interface Props extends ComponentProps<typeof Field> {
@@ -18,14 +18,21 @@ interface Props extends ComponentProps<typeof Field> {
   name: FieldPath<TankForm>;
   /** The stored unit. The field is in the person's own. */
   unit?: 'cm' | 'L' | '%';
+  as?: ComponentType<ComponentProps<typeof Field>>;
 }
 
 /** Unlike a `FormField`, its problem also follows changes to other fields, as an outlet's does the height. */
-export function TankField({state, name, unit, ...rest}: Props) {
+export function TankField({
+  state,
+  name,
+  unit,
+  as: Kind = NumberField,
+  ...rest
+}: Props) {
   const {field} = useController({control: state.control, name});
   const shown = useDisplay(unit ?? null).unit;
   return (
-    <NumberField
+    <Kind
       ref={field.ref}
       value={String(field.value ?? '')}
       onChangeText={field.onChange}

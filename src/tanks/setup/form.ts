@@ -11,6 +11,7 @@ import {
   SHAPES,
   type TankSetup,
 } from 'analysis/tanks';
+import {typedText} from 'tools/typed';
 import {isLength} from '../selectors';
 import {DEFAULT_SETTINGS, type TankSettings} from '../state';
 import {fieldText} from '../typed';
@@ -108,7 +109,7 @@ export function formOf({saved, units}: FormContext): TankForm {
     percent: {low: percent(inPercent.low), high: percent(inPercent.high)},
     volume: {low: volume(inLitres?.low), high: volume(inLitres?.high)},
     truckLitres: volume(saved.truckLitres),
-    leadDays: String(saved.leadDays ?? ''),
+    leadDays: saved.leadDays === undefined ? '' : typedText(saved.leadDays),
   };
 }
 

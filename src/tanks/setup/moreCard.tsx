@@ -1,14 +1,13 @@
 import {GALLONS} from 'analysis/units';
-import {Card, Chips, Row, Text} from 'components';
+import {Card, Chips, Row, Text, TimeField} from 'components';
 import {useState} from 'react';
 import {strings} from 'strings';
-import {FieldRow, PUNCTUATION_KEYS, TankField} from './fields';
+import {FieldRow, TankField} from './fields';
 import {hasHeight} from './form';
 import type {TankFormState} from './useTankForm';
 
 const words = strings.tanks.setup;
 const OWN_FIELDS = /^(truckLitres|leadDays|outletCm|quietHours)/;
-const CLOCK_KEYS = {keyboardType: PUNCTUATION_KEYS, maxLength: 5} as const;
 
 /** What few people need. It opens by itself for a problem in it. */
 export function MoreCard({state}: {state: TankFormState}) {
@@ -62,13 +61,13 @@ export function MoreCard({state}: {state: TankFormState}) {
           state={state}
           name="quietHours.from"
           label={words.quietFrom}
-          {...CLOCK_KEYS}
+          as={TimeField}
         />
         <TankField
           state={state}
           name="quietHours.to"
           label={words.quietTo}
-          {...CLOCK_KEYS}
+          as={TimeField}
         />
       </FieldRow>
       <Text variant="detail" tone="muted">

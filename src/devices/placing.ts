@@ -86,10 +86,10 @@ export function followSites(
   app.listen({
     predicate: (_, state, before) =>
       state.answeredHere !== before.answeredHere ||
-      placements.all(state) !== placements.all(before),
+      (placements.all(state) !== placements.all(before) &&
+        selectUnsure(state).length < selectUnsure(before).length),
     effect(_, {getOriginalState}) {
-      const original = getOriginalState();
-      const before = selectSitesHere(original);
+      const before = selectSitesHere(getOriginalState());
       const state = app.getState();
       const reached = selectSitesHere(state).filter(
         one => !before.includes(one),
@@ -98,10 +98,7 @@ export function followSites(
         return;
       }
       leaveSilent(before);
-      // Moving devices to a site does not open it.
-      for (const site of state.answeredHere === original.answeredHere
-        ? []
-        : reached) {
+      for (const site of reached) {
         app.dispatch(siteOpened(site));
         selectSerialsAt(state, site)
           .filter(serial => !state.answeredHere[serial])

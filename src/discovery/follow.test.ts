@@ -1,3 +1,4 @@
+import {selectSync} from 'history';
 import {advertsOf} from 'simulator/adverts';
 import {HOUR, MINUTE} from 'tools/time';
 import {
@@ -136,6 +137,26 @@ test.each([
     expect(
       all.map(device => [rig.saved(device).ip, rig.isOnline(device)]),
     ).toEqual(places.map(place => [hosts[place], true]));
+  },
+);
+
+test.each([true, false])(
+  'devices that swap addresses during their first sync are synced within a minute (announced: %s)',
+  async announce => {
+    const options = {logDays: 1, faults: {downloadMs: 4000}};
+    const pair = [await rig.addSaved(options), await rig.addSaved(options)];
+    const syncs = () =>
+      pair.map(({serial}) => selectSync(rig.app.getState(), serial));
+    await rig.pass(4000);
+    expect(syncs().map(({progress}) => progress !== null)).toEqual([
+      true,
+      true,
+    ]);
+    rig.site.swap(pair[0], pair[1], {announce});
+    await rig.pass(MINUTE);
+    expect(syncs()).toMatchObject(
+      Array(2).fill({failure: null, lastSyncAt: expect.any(Number)}),
+    );
   },
 );
 

@@ -82,6 +82,7 @@ test('a wait that ends with the phone off Wi-Fi says so', async () => {
 });
 
 test.each([
+  ['key', code => code.replace('label-key', 'label-kez'), /may be mistyped/],
   ['access point', code => code.replace('AP-T1', 'AP-T7'), /may be mistyped/],
   [
     'serial',
@@ -94,8 +95,8 @@ test.each([
     await showEnding({retype});
     expect(screen.getByText(words)).toBeTruthy();
     await press('Edit code');
-    expect(screen.getByLabelText('Enter code manually').props.value).toMatch(
-      /^DEV1;.*T7.*;K:label-key$/,
+    expect(screen.getByLabelText('Enter code manually').props.value).toBe(
+      retype('DEV1;F:tank;S:T1;AP:AP-T1;K:label-key'),
     );
   },
 );

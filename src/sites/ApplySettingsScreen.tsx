@@ -10,7 +10,12 @@ import {
   Text,
 } from 'components';
 import {InitialsField, SIGNED} from 'components/signature';
-import {devices, selectSiteMates} from 'devices';
+import {
+  devices,
+  selectSerialsByName,
+  selectSerialsBySite,
+  selectSiteOf,
+} from 'devices';
 import {useApp, useAppNavigation, useTask, useZodForm} from 'hooks';
 import {useMemo, useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';
@@ -31,16 +36,13 @@ interface Props {
   onChoose(from: string | undefined): void;
 }
 
-/** Devices that have settings, this site's first. */
+/** Devices that have settings, by name and this site's first. */
 function Sources({serials, onChoose}: Props) {
   const app = useApp();
   const state = app.getState();
-  const sources = [
-    ...new Set([
-      ...selectSiteMates(state, serials[0]),
-      ...Object.keys(devices.all(state)),
-    ]),
-  ]
+  const own = selectSiteOf(state, serials[0]);
+  const sources = [...new Set([own, ...selectSerialsBySite(state).keys()])]
+    .flatMap(site => selectSerialsByName(state, site))
     .map(serial => ({serial, lines: describeSettings(app, state, serial)}))
     .filter(({lines}) => lines.length > 0);
   return (

@@ -1,1 +1,2 @@
 export {applyCopy, changesAnything, initialsOf, planCopy} from './copySettings';
+export {createSite} from './details';

@@ -138,6 +138,8 @@ test('two sites on one network are both here, and a power cut of one alerts, als
   power(farm, false);
   await rig.pass(MINUTE);
   rig.platform.network.set({onWifi: true});
+  await rig.pass(MINUTE);
+  createSite(rig.app, 'Annex', serialsOf(clinic));
   await rig.pass(32 * MINUTE);
   expect(silent()).toEqual(serialsOf(farm));
 });

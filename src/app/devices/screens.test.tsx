@@ -203,7 +203,7 @@ test.each([false, true])(
   },
 );
 
-test('a search finds a name before an address, ignores accents, and ends with a removal', async () => {
+test('a search finds a name before an address, ignores accents, and ends with a removal or an addition', async () => {
   const started = await startTestApp({polling: false});
   const {app, addSaved} = started;
   for (let number = 8; number <= 14; number++) {
@@ -235,4 +235,7 @@ test('a search finds a name before an address, ignores accents, and ends with a 
   }
   await act(async () => removeDevice(app, 'K', {withRecords: false}));
   await waitFor(() => expect(listed()).toHaveLength(7));
+  await type('Search devices', 'Fridge 12');
+  await act(() => addSaved({kind: 'tank', logDays: 0}));
+  await waitFor(() => expect(listed()).toHaveLength(8));
 });

@@ -1,10 +1,11 @@
 /** A second app, on a simulated site. It shares no state with the real one, which runs on. */
 import {PRESETS} from 'analysis/coldChain';
 import {setProfile} from 'coldChain';
-import {FIRST_SITE, saveDevice, sites} from 'devices';
+import {devices, saveDevice} from 'devices';
 import {syncNow} from 'history';
 import type {AppContext} from 'runtime/context';
 import {DirectLink, Site, TANK, type DeviceOptions} from 'simulator';
+import {createSite} from 'sites';
 import {selectSettings, settingsChanged} from 'storage/preferences';
 import {strings} from 'strings';
 import {saveTankSettings} from 'tanks';
@@ -84,9 +85,6 @@ export async function startSamples(
   app.dispatch(
     settingsChanged(app.getState(), selectSettings(real.getState())),
   );
-  app.dispatch(
-    sites.put(FIRST_SITE, {name: words.site, address: '', programme: ''}),
-  );
 
   for (const [index, [options, profiles = {}]] of DEVICES.entries()) {
     const serial = `SAMPLE-${index + 1}`;
@@ -111,5 +109,6 @@ export async function startSamples(
     }
     void syncNow(app, serial);
   }
+  createSite(app, words.site, Object.keys(devices.all(app.getState())));
   return {...running, labels: site.devices};
 }

@@ -127,7 +127,7 @@ export async function startWorld(random = () => 1) {
     return () => browsers.delete(hear);
   };
   Object.assign(platform.wifi, {
-    async join(ssid) {
+    async join(ssid, key) {
       const {leaves} = phone;
       phone.joins++;
       await pause(phone.joinMs);
@@ -136,7 +136,8 @@ export async function startWorld(random = () => 1) {
       if (phone.failure || leaves !== phone.leaves) {
         return fail(phone.failure ?? 'refused');
       }
-      const joined = device?.radio.accessPointUp ? device : null;
+      const joined =
+        device?.radio.accessPointUp && key === 'label-key' ? device : null;
       if (!joined && !phone.hidesFailedJoin) {
         return fail('refused');
       }

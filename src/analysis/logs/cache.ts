@@ -2,7 +2,7 @@ const MAX_ENTRIES = 8192;
 
 /** Logs repeat the same few texts, so each is worked out once, up to a bound. */
 export function addToCache<Value>(
-  known: Map<string, Value>,
+  known: Map<string | undefined, Value>,
   text: string,
   value: Value,
 ): Value {

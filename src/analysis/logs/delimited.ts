@@ -18,7 +18,7 @@ const HAS_CELLS = /[^\s,;|"]/;
 
 const isOpen = (text: string) => /[^\r\n]/.test(text.slice(-1));
 
-/** papaparse is three times slower on text with a quote in it, and most quotes guard nothing. */
+/** Text with a quote in it is three times slower to split, and most quotes guard nothing. */
 function withoutIdleQuotes(text: string, delimiter: string): string {
   const parts = text.split('"');
   let quoted = '';

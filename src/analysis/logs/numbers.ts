@@ -86,7 +86,7 @@ export class NumberReader {
   /** The extremes of the numbers met so far. */
   lowest = Infinity;
   highest = -Infinity;
-  private readonly known = new Map<string, number>([['', NaN]]);
+  private readonly known = new Map<string | undefined, number>([['', NaN], [undefined, NaN]]);
 
   /** `thousands` are the marks to drop from a cell such as `1,234`. */
   constructor(private readonly thousands: Mark[]) {}
@@ -100,7 +100,7 @@ export class NumberReader {
     const values = new Float64Array(rows.length);
     const {known} = this;
     for (let row = 0, {length} = rows; row < length; row++) {
-      const cell = rows[row][column] ?? '';
+      const cell = rows[row][column];
       values[row] = known.get(cell) ?? this.learn(cell);
     }
     return values;

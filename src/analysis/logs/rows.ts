@@ -46,9 +46,22 @@ const spacesToTabs = (line: string) =>
     : (line.match(SPACED_CELL) ?? [])
   ).join('\t');
 
-function parse(text: string, delimiter: string): Papa.ParseResult<Row> {
+/** With no quote in it, text needs no parser. */
+function splitPlain(text: string, delimiter: string): Row[] {
+  const lines = text.split('\n');
+  const rows = new Array<Row>(lines.length - (lines.at(-1) ? 0 : 1));
+  for (let row = 0, {length} = rows; row < length; row++) {
+    rows[row] = lines[row].split(delimiter);
+  }
+  return rows;
+}
+
+function parse(text: string, delimiter: string): {data: Row[]; errors: unknown[]} {
   if (delimiter === SPACES) {
     return parse(text.split('\n').map(spacesToTabs).join('\n'), '\t');
+  }
+  if (!text.includes('"')) {
+    return {data: splitPlain(text, delimiter), errors: []};
   }
   const result = Papa.parse<Row>(text, {delimiter, newline: '\n'});
   if (text.endsWith('\n')) {

@@ -141,7 +141,7 @@ export function* startTable(
       }
       const size = Math.ceil(CELLS_PER_STEP / width);
       for (let from = 0; from < filled.length; from += size) {
-        builder.add(filled.slice(from, from + size));
+        builder.add(filled.length > size ? filled.slice(from, from + size) : filled);
         yield progress;
       }
     },

@@ -2,6 +2,7 @@ import {getBOMEncoding, TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import {detect} from 'jschardet';
 
 const CHUNK_BYTES = 16 * 1024;
+const SAMPLE_BYTES = 8 * 1024;
 /** With ASCII among them, a plain file is told at once, without scoring the others. */
 const ENCODINGS = ['ascii', 'UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'];
 
@@ -30,7 +31,7 @@ function withoutZeroRuns(bytes: Uint8Array): Uint8Array {
 function encodingOf(bytes: Uint8Array): string {
   const encoding =
     getBOMEncoding(bytes) ??
-    detect(withoutZeroRuns(bytes.subarray(0, CHUNK_BYTES)), {
+    detect(withoutZeroRuns(bytes.subarray(0, SAMPLE_BYTES)), {
       detectEncodings: ENCODINGS,
     }).encoding;
   // The detector writes `utf-16-le` where the decoder wants `utf-16le`.

@@ -88,6 +88,9 @@ function* applySteadyOffsets(
   const applyTo = (from: number, to: number, change: number) => {
     const midnight = dates[change][order];
     const isLocal = !statesOffset[change];
+    if (!isLocal && midnight === 0) {
+      return times.set(clocks.subarray(from, to), from);
+    }
     let dayStart = isLocal ? Infinity : -Infinity;
     let dayEnd = Infinity;
     let offset: number | undefined = 0;

@@ -53,60 +53,70 @@ export class TimeReader {
 
   /** The clocks of the rows with a valid time, and the places of the others. */
   read(rows: Row[]) {
-    const {compose} = this.source;
-    const [column] = this.source.columns;
+    const {compose, columns} = this.source;
+    const table = compose ? rows.map(row => [compose(row)]) : rows;
+    const column = compose ? 0 : columns[0];
     const clocks = new Float64Array(rows.length);
     const rejected: number[] = [];
-    let kept = 0;
-    let {
-      prefix,
-      suffix,
-      scale,
-      midnight,
-      isIsoWithMs,
-      clocks: known,
-    } = this.form;
-    let cut = prefix?.length ?? 0;
-    for (let row = 0, {length} = rows; row < length; row++) {
-      const cell = (compose ? compose(rows[row]) : rows[row][column]) ?? '';
-      let time = NaN;
-      if (isIsoWithMs && cell[23] === 'Z' && cell.startsWith(prefix ?? '')) {
-        // Times with milliseconds seldom repeat, and the engine reads their ISO form faster.
-        time = Date.parse(cell);
-      } else if (prefix !== undefined) {
-        if (cell.startsWith(prefix) && (!suffix || cell.endsWith(suffix))) {
-          const clock = suffix
-            ? cell.slice(cut, -suffix.length)
-            : cell.slice(cut);
-          time = midnight + (known.get(clock) ?? this.newClock(clock));
+    for (let row = 0; row < rows.length; row++) {
+      row = this.readAlike(table, column, row, clocks);
+      if (row < rows.length) {
+        const place = this.count + row - rejected.length;
+        clocks[row] = this.newTimestamp(table[row][column] ?? '', place);
+        if (Number.isNaN(clocks[row])) {
+          rejected.push(row);
         }
-      } else if (scale !== undefined) {
-        const epoch = +cell * scale;
-        if (epoch >= FIRST_EPOCH && epoch < LAST_EPOCH) {
-          time = epoch % 1 === 0 ? epoch : Math.round(epoch);
-        }
-      }
-      // Only NaN fails this test, which is far quicker than a call on Hermes.
-      if (!(time > -Infinity)) {
-        time = this.newTimestamp(cell, this.count + kept);
-        ({
-          prefix,
-          suffix,
-          scale,
-          midnight,
-          isIsoWithMs,
-          clocks: known,
-        } = this.form);
-        cut = prefix?.length ?? 0;
-      }
-      if (time > -Infinity) {
-        clocks[kept++] = time;
-      } else {
-        rejected.push(row);
       }
     }
-    this.count += kept;
-    return {clocks: clocks.subarray(0, kept), rejected};
+    this.count += rows.length - rejected.length;
+    return {
+      clocks: rejected.length ? clocks.filter(Number.isFinite) : clocks,
+      rejected,
+    };
+  }
+
+  /** Reads on while times are written as the last one was, and gives the first row that differs. */
+  private readAlike(
+    rows: Row[],
+    column: number,
+    from: number,
+    clocks: Float64Array,
+  ): number {
+    const {prefix, suffix = '', scale, midnight, isIsoWithMs} = this.form;
+    const {length} = rows;
+    const known = this.form.clocks;
+    const start = prefix?.length;
+    const end = suffix ? -suffix.length : undefined;
+    let row = from;
+    if (scale !== undefined) {
+      for (; row < length; row++) {
+        const epoch = +rows[row][column] * scale;
+        if (!(epoch >= FIRST_EPOCH && epoch < LAST_EPOCH)) {
+          break;
+        }
+        clocks[row] = epoch % 1 === 0 ? epoch : Math.round(epoch);
+      }
+    } else if (prefix !== undefined) {
+      for (; row < length; row++) {
+        const cell = rows[row][column] || '';
+        if (!cell.startsWith(prefix) || (suffix && !cell.endsWith(suffix))) {
+          break;
+        }
+        // Times with milliseconds seldom repeat, and the engine reads their ISO form faster.
+        const time =
+          isIsoWithMs && cell[23] === 'Z'
+            ? Date.parse(cell)
+            : midnight +
+              (known.get(cell.slice(start, end)) ??
+                this.newClock(cell.slice(start, end)));
+        // Only NaN fails this test, which is far quicker than a call on Hermes.
+        if (!(time > -Infinity)) {
+          break;
+        }
+        clocks[row] = time;
+      }
+    }
+    return row;
   }
 
   private newClock(text: string): number {

@@ -12,13 +12,14 @@ import {
 } from 'components';
 import {JoinRow} from 'files/ui';
 import {
+  choose,
   listSources,
   openFileSource,
   selectDeviceZone,
   selectPlan,
   type SeriesInfo,
 } from 'history';
-import {SyncNotice, UnreadNotice, useSeries} from 'history/ui';
+import {ColumnSheet, SyncNotice, UnreadNotice, useSeries} from 'history/ui';
 import {
   useApp,
   useAppNavigation,
@@ -26,14 +27,14 @@ import {
   useDisplay,
   useJob,
 } from 'hooks';
-import {useCallback} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ScreenProps} from 'runtime/routes';
 import {strings} from 'strings';
 import {SPACE} from 'theme';
 import {formatDateTime, formatNumber} from 'tools/format';
 import {runInSlices} from 'tools/steps';
-import {LogGate, LogSettingsRow, type LogFiles, type OpenLog} from './logGate';
+import {LogGate, LogSettingsRow, type OpenLog} from './logGate';
 
 const words = strings.files.summary;
 const {kinds, noUnit} = strings.history.settings;
@@ -41,11 +42,10 @@ const {kinds, noUnit} = strings.history.settings;
 function SeriesRow({source, info}: {source: string; info: SeriesInfo}) {
   const {key, label, kind, unit, first, last} = info;
   const display = useDisplay(unit);
-  const unitInFile = useAppSelector(
-    state =>
-      selectPlan(state, source).columns.find(one => one.seriesKey === key)
-        ?.unit,
+  const column = useAppSelector(state =>
+    selectPlan(state, source).columns.find(one => one.seriesKey === key),
   );
+  const [isCorrecting, setIsCorrecting] = useState(false);
   const series = useSeries(source, key, {start: first, end: last + 1}).value;
   const {value: stats} = useJob(
     useCallback(
@@ -62,11 +62,22 @@ function SeriesRow({source, info}: {source: string; info: SeriesInfo}) {
   const ends = stats ? [stats.min.value, stats.max.value] : [];
   const [low, high] = ends.map(value => display.text(value, ends));
   return (
-    <Row
-      title={label}
-      detail={`${kinds[kind]}, ${unitInFile ? words.unitInFile(unitInFile) : noUnit}`}>
-      <Text variant="label">{stats ? words.range(low, high) : '–'}</Text>
-    </Row>
+    <>
+      <Row
+        opens
+        title={label}
+        detail={`${kinds[kind]}, ${column?.unit ? words.unitInFile(column.unit) : noUnit}`}
+        onPress={() => setIsCorrecting(true)}>
+        <Text variant="label">{stats ? words.range(low, high) : '–'}</Text>
+      </Row>
+      {isCorrecting && column && (
+        <ColumnSheet
+          serial={source}
+          column={column}
+          onClose={() => setIsCorrecting(false)}
+        />
+      )}
+    </>
   );
 }
 
@@ -91,15 +102,17 @@ function Times({source, list}: {source: string; list: SeriesInfo[]}) {
   );
 }
 
-interface Props extends OpenLog {
-  params: LogFiles;
-  onJoin(fileIds: string[]): void;
-}
-
-function LogSummary({file, name, source, params, onJoin}: Props) {
+function LogSummary({file, name, source}: OpenLog) {
+  const app = useApp();
   const navigation = useAppNavigation();
+  const params = {fileId: file.id};
   const {list} = useAppSelector(state => selectPlan(state, source));
   const isRead = list.length > 0;
+  useEffect(() => {
+    if (isRead) {
+      choose(app, source, {wasShown: true});
+    }
+  }, [app, source, isRead]);
   return (
     <Page
       footer={
@@ -146,26 +159,16 @@ function LogSummary({file, name, source, params, onJoin}: Props) {
       )}
       <Card flush>
         <LogSettingsRow source={source} />
-        <JoinRow file={file} joined={params.joined ?? []} onJoin={onJoin} />
+        <JoinRow file={file} source={source} />
       </Card>
     </Page>
   );
 }
 
 /** What was understood of a file, to be checked before it is judged. */
-export const LogSummaryScreen = ({
-  route,
-  navigation,
-}: ScreenProps<'LogSummary'>) => (
+export const LogSummaryScreen = ({route}: ScreenProps<'LogSummary'>) => (
   <LogGate {...route.params} open={openFileSource}>
-    {log => (
-      <LogSummary
-        {...log}
-        key={log.source}
-        params={route.params}
-        onJoin={joined => navigation.setParams({joined})}
-      />
-    )}
+    {log => <LogSummary {...log} key={log.source} />}
   </LogGate>
 );
 

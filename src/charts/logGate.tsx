@@ -1,6 +1,6 @@
 import {Button, EmptyState, Page, ProgressBar, Row} from 'components';
 import {explainFileFailure, files, type LocalFile} from 'files';
-import {fileSourceId} from 'history';
+import {fileIdsOf, selectFileSource} from 'history';
 import {useApp, useAppNavigation, useAppSelector, useJob} from 'hooks';
 import {type ReactNode, useCallback} from 'react';
 import {shallowEqual} from 'react-redux';
@@ -10,11 +10,11 @@ import type {JobOptions} from 'tools/steps';
 
 const words = strings.charts.log;
 
-/** A file of My Files, and the ids of any that are read as one log with it. */
-export type LogFiles = {fileId: string; joined?: string[]};
+/** A file of My Files, which opens with any that it is joined with. */
+export type LogFiles = {fileId: string};
 
 export interface OpenLog {
-  /** The first of its files. */
+  /** The one of its files that was opened. */
   file: LocalFile;
   /** The names of them all. */
   name: string;
@@ -28,13 +28,20 @@ interface Props extends LogFiles {
 }
 
 /** Shows its child once a file of My Files is in the record. */
-export function LogGate({fileId, joined = [], open, children}: Props) {
+export function LogGate({fileId, open, children}: Props) {
   const app = useApp();
+  const source = useAppSelector(state => selectFileSource(state, fileId));
   const all = useAppSelector(
-    state => [fileId, ...joined].flatMap(id => files.one(state, id) ?? []),
+    state =>
+      fileIdsOf(source)
+        .flatMap(id => files.one(state, id) ?? [])
+        .sort((one, other) => one.downloadedAt - other.downloadedAt),
     shallowEqual,
   );
-  const file = all.length > joined.length ? all[0] : undefined;
+  const file =
+    all.length === fileIdsOf(source).length
+      ? all.find(({id}) => id === fileId)
+      : undefined;
   const {value, running, failed, progress, rerun} = useJob(
     useCallback(
       async job => file && open(app, all, job),
@@ -42,9 +49,9 @@ export function LogGate({fileId, joined = [], open, children}: Props) {
     ),
     'Opening a log',
   );
-  if (file && value === fileSourceId(fileId, ...joined)) {
+  if (file && value === source) {
     const name = all.map(({fileName}) => fileName).join(', ');
-    return children({file, name, source: value});
+    return children({file, name, source});
   }
   return (
     <Page>

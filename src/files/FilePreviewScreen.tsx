@@ -9,7 +9,7 @@ import {
   Stack,
   Waiting,
 } from 'components';
-import {fileSourceId, historyChoices, selectSeriesList} from 'history';
+import {selectFileSource, historyChoices, selectSeriesList} from 'history';
 import {selectFamily} from 'devices';
 import {useApp, useAppSelector, useJob} from 'hooks';
 import type {ScreenProps} from 'runtime/routes';
@@ -51,7 +51,8 @@ export function FilePreviewScreen({
   );
   // A file is judged only after the person has seen how it is read.
   const wasRead = useAppSelector(
-    state => !!historyChoices.one(state, fileSourceId(fileId)),
+    state =>
+      historyChoices.one(state, selectFileSource(state, fileId))?.wasShown,
   );
   const [from, setFrom] = useState<Edge>('start');
   const actions = useFileActions();

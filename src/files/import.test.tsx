@@ -1,4 +1,4 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {dateCell, workbook} from 'analysis/logs/testing/workbook';
 import {makeBackup} from 'backup/makeBackup';
 import {setProfile} from 'coldChain/actions';
@@ -6,6 +6,7 @@ import {openLogFile} from 'coldChain/fileSource';
 import {selectProbes} from 'coldChain/selectors';
 import {profiles} from 'coldChain/state';
 import {devices} from 'devices/state';
+import {selectFileSource} from 'history';
 import {historyChoices} from 'history/state';
 import {startTestApp} from '../../test/app';
 import {press, renderApp} from '../../test/screens';
@@ -124,6 +125,58 @@ test("a joined log's profile and corrections go when one of its files does", asy
   await deleteFile(app, all[1].id);
   await waitFor(() => expect(historyChoices.all(app.getState())).toEqual({}));
   expect(profiles.all(app.getState())).toEqual({});
+});
+
+test('a join is remembered from either file, keeps the corrections, and can be undone', async () => {
+  const {app, open, navigation} = await renderApp();
+  const noUnit = TRIP.replace('Probe (°F)', 'Temperature');
+  const first = await save(app, 'a.csv', noUnit);
+  const second = await save(app, 'b.csv', noUnit.replaceAll('08:', '09:'));
+  const toggle = async name => {
+    await press(/^Join with other files/);
+    fireEvent.press(await screen.findByRole('checkbox', {name}));
+    await press('Done');
+  };
+  await open('LogSummary', {fileId: first.id});
+  await press('°F');
+  await toggle('b.csv');
+  await screen.findByText('14 Mar 2026, 09:10');
+  await screen.findByText('5.0 °C to 10.0 °C');
+
+  await act(async () => navigation.goBack());
+  await open('LogSummary', {fileId: second.id});
+  await screen.findByText('14 Mar 2026, 08:00');
+  screen.getByText('Joined with 1 other file');
+  await toggle('a.csv');
+  await screen.findByText('14 Mar 2026, 09:00');
+  expect(selectFileSource(app.getState(), first.id)).toBe(`file:${first.id}`);
+});
+
+test('a series is corrected from its own row, for that file alone', async () => {
+  const {app, open} = await pick('trip.csv', TRIP);
+  await screen.findByText('5.0 °C to 10.0 °C');
+  await press(/^Probe/);
+  fireEvent.press(await screen.findByText('°C'));
+  await press('Save');
+  await screen.findByText('41.0 °C to 50.0 °C');
+  const other = await save(app, 'b.csv', TRIP.replaceAll('08:', '09:'));
+  await open('LogSummary', {fileId: other.id});
+  await screen.findByText('5.0 °C to 10.0 °C');
+});
+
+test('what was read comes before the first report, even after a look at the chart', async () => {
+  const {app, open, navigation} = await renderApp();
+  const {id: fileId} = await save(app, 'a.csv', TRIP);
+  const back = () => act(async () => navigation.goBack());
+  await open('FilePreview', {fileId});
+  await press('Chart');
+  await screen.findByText(/^a\.csv: /);
+  await back();
+  await press('Cold chain report');
+  await screen.findByText('First reading');
+  await back();
+  await press('Cold chain report');
+  await screen.findByText('Choose a profile');
 });
 
 test('a workbook is read, and opens on that again from My Files', async () => {

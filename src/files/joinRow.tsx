@@ -1,5 +1,6 @@
 import {Button, Row, Sheet, Stack, Text} from 'components';
-import {useAppSelector} from 'hooks';
+import {fileIdsOf, joinFiles} from 'history';
+import {useApp, useAppSelector} from 'hooks';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {strings} from 'strings';
@@ -12,17 +13,15 @@ const words = strings.files.join;
 /** Of a long folder, the files that were saved nearest in time are offered. */
 const MOST_OFFERED = 50;
 
-interface Props {
-  file: LocalFile;
-  joined: string[];
-  onJoin(fileIds: string[]): void;
-}
-
 /** Chooses other files of the same folder to be read as one log with this one. */
-export function JoinRow({file, joined, onJoin}: Props) {
+export function JoinRow({file, source}: {file: LocalFile; source: string}) {
+  const app = useApp();
+  const joined = fileIdsOf(source).filter(id => id !== file.id);
   const [ticked, setTicked] = useState<string[]>();
   const apart = (other: LocalFile) =>
-    Math.abs(other.downloadedAt - file.downloadedAt);
+    joined.includes(other.id)
+      ? -1
+      : Math.abs(other.downloadedAt - file.downloadedAt);
   const offered = Object.values(useAppSelector(files.all))
     .filter(one => one.deviceId === file.deviceId && one.id !== file.id)
     .filter(mayBeRead)
@@ -37,6 +36,7 @@ export function JoinRow({file, joined, onJoin}: Props) {
           opens
           icon="file-multiple-outline"
           title={words.title}
+          detail={joined.length > 0 ? words.joined(joined.length) : undefined}
           onPress={() => setTicked(joined)}
         />
         {ticked && (
@@ -64,7 +64,7 @@ export function JoinRow({file, joined, onJoin}: Props) {
                 title={words.done}
                 onPress={() => {
                   close();
-                  onJoin(ticked);
+                  joinFiles(app, file.id, ticked);
                 }}
               />
             </Stack>

@@ -39,6 +39,7 @@ export {createHistoryService} from './service';
 export {listSources, mayBeLog, takeDownloadedFile} from './sources';
 export {
   type Choices,
+  fileIdsOf,
   fileSourceId,
   historyChanged,
   historyChoices,
@@ -51,3 +52,4 @@ export {
   tables,
 } from './state';
 export {cancelSync, syncNow} from './sync';
+export {joinFiles, selectFileSource} from './fileJoins';

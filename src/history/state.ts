@@ -17,15 +17,14 @@ export const fileSourceId = (...fileIds: string[]) =>
 
 export const isFileSource = (source: string) => source.startsWith(FILE_PREFIX);
 
+export const fileIdsOf = (source: string) =>
+  source.slice(FILE_PREFIX.length).split('+');
+
 /** Whether a source holds every file of another. */
-export const sharesFile = (whole: string, part: string) => {
-  const filesOf = (id: string) => id.slice(FILE_PREFIX.length).split('+');
-  return (
-    isFileSource(whole) &&
-    isFileSource(part) &&
-    filesOf(part).every(id => filesOf(whole).includes(id))
-  );
-};
+export const sharesFile = (whole: string, part: string) =>
+  isFileSource(whole) &&
+  isFileSource(part) &&
+  fileIdsOf(part).every(id => fileIdsOf(whole).includes(id));
 
 export const kindSchema = z.enum(['temperature', 'humidity', 'level', 'other']);
 
@@ -55,6 +54,10 @@ const choicesSchema = z.object({
   ignored: z.array(z.string()).default([]),
   /** The part of a file that is judged, by the logger's clock (`toWall`), so that it follows a corrected zone. */
   trip: z.object({start: z.number(), end: z.number()}).optional(),
+  /** Its files open as this one log. */
+  isJoined: z.boolean().optional(),
+  /** The person has been shown what was read in its files. */
+  wasShown: z.boolean().optional(),
 });
 export type Choices = z.infer<typeof choicesSchema>;
 

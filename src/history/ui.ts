@@ -3,3 +3,4 @@ export {HistoryPanel} from './historyPanel';
 export {historyScreens} from './screens';
 export {SyncNotice, UnreadNotice} from './syncNotice';
 export {useSeries} from './useSeries';
+export {ColumnSheet} from './columnSheet';

@@ -39,6 +39,8 @@ export const files = {
   },
   join: {
     title: 'Join with other files',
+    joined: (others: number) =>
+      `Joined with ${others === 1 ? '1 other file' : `${others} other files`}`,
     hint: 'Choose only files from the same logger. Columns with the same name become one reading.',
     done: 'Done',
   },

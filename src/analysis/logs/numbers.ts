@@ -86,7 +86,10 @@ export class NumberReader {
   /** The extremes of the numbers met so far. */
   lowest = Infinity;
   highest = -Infinity;
-  private readonly known = new Map<string | undefined, number>([['', NaN], [undefined, NaN]]);
+  private readonly known = new Map<string | undefined, number>([
+    ['', NaN],
+    [undefined, NaN],
+  ]);
 
   /** `thousands` are the marks to drop from a cell such as `1,234`. */
   constructor(private readonly thousands: Mark[]) {}

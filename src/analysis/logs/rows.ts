@@ -56,7 +56,10 @@ function splitPlain(text: string, delimiter: string): Row[] {
   return rows;
 }
 
-function parse(text: string, delimiter: string): {data: Row[]; errors: unknown[]} {
+function parse(
+  text: string,
+  delimiter: string,
+): {data: Row[]; errors: unknown[]} {
   if (delimiter === SPACES) {
     return parse(text.split('\n').map(spacesToTabs).join('\n'), '\t');
   }

@@ -141,7 +141,9 @@ export function* startTable(
       }
       const size = Math.ceil(CELLS_PER_STEP / width);
       for (let from = 0; from < filled.length; from += size) {
-        builder.add(filled.length > size ? filled.slice(from, from + size) : filled);
+        builder.add(
+          filled.length > size ? filled.slice(from, from + size) : filled,
+        );
         yield progress;
       }
     },

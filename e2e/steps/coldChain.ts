@@ -61,3 +61,38 @@ export const textOf = (pdf: string) =>
     /[ \t]+/g,
     ' ',
   );
+
+/** From Devices, signs the round with a colleague's chip. Ends there. */
+export async function doRound(page: Page, initials: string) {
+  await page.getByRole('button', {name: /^Today's check/}).click();
+  await page.getByRole('radio', {name: initials, exact: true}).click();
+  await button(page, 'Sign all').click();
+  await expect(page.getByText(/^Check signed for/)).toBeVisible();
+}
+
+/** From Devices. Gives the path of last month's PDF, and ends on each unit's result. */
+export async function shareSiteReport(page: Page): Promise<string> {
+  await button(page, 'Reports and audit pack').click();
+  return shareReport(page);
+}
+
+/** From the cold chain screen, up to a filled form. */
+export async function fillCertificate(
+  page: Page,
+  [number, date, expiry]: string[],
+  scan?: string,
+) {
+  await page.getByRole('button', {name: /^Calibration certificate/}).click();
+  await button(page, 'Add a certificate').click();
+  await page.getByLabel('Certificate number').fill(number);
+  await page.getByLabel('Laboratory').fill('Nordlab');
+  await page.getByLabel('Date of calibration').fill(date);
+  await page.getByLabel('Valid until').fill(expiry);
+  if (scan) {
+    const choosing = page.waitForEvent('filechooser');
+    await page.getByRole('button', {name: /^Attach the file/}).click();
+    const file = {name: 'scan.pdf', mimeType: 'application/pdf'};
+    await (await choosing).setFiles({...file, buffer: Buffer.from(scan)});
+    await expect(page.getByText('scan.pdf')).toBeVisible();
+  }
+}

@@ -1,3 +1,4 @@
+import {BackupOffer} from 'backup/ui';
 import {Card, Page, RadioList} from 'components';
 import {devices} from 'devices';
 import {selectNow} from 'monitors';
@@ -33,6 +34,7 @@ export function ReportScreen({route}: ScreenProps<'ColdChainReport'>) {
     first < periods.lastMonth.end ? 'lastMonth' : 'thisMonth',
   );
   const [picking, setPicking] = useState(false);
+  const [hasReportedMonth, setReported] = useState(false);
   const isNamed = typeof choice === 'string';
   const period = isNamed ? periods[choice] : choice;
   return (
@@ -43,8 +45,10 @@ export function ReportScreen({route}: ScreenProps<'ColdChainReport'>) {
           make={job =>
             saveReport(app, serial, {serial, deviceName}, period, job)
           }
+          onSaved={() => setReported(choice === 'lastMonth')}
         />
       }>
+      {hasReportedMonth && <BackupOffer />}
       <Card flush>
         <RadioList<Named | 'dates'>
           label={words.period}

@@ -27,7 +27,7 @@ import type {ScreenProps} from 'runtime/routes';
 import {strings} from 'strings';
 import {formatDateTime} from 'tools/format';
 import {acceptStandstill, saveReview} from './actions';
-import {CallCard, WhatToDo} from './parts/callCard';
+import {CallFacts, WhatToDo} from './parts/callFacts';
 import {ExcursionFacts, StretchChart} from './parts/excursionFacts';
 import {ExcursionRow} from './parts/excursionRow';
 import {ListCard} from './parts/listCard';
@@ -100,6 +100,9 @@ export function ReviewScreen({
   const longest =
     excursions.length > 1 &&
     excursions.reduce((a, b) => (b.durationMs > a.durationMs ? b : a));
+  const call = isVaccineAlarm && record && !isFileSource(serial) && (
+    <CallFacts {...{serial, probe, record, excursions, others}} />
+  );
   return (
     <Page
       footer={
@@ -128,8 +131,9 @@ export function ReviewScreen({
           excursion={lone}
           reviews={earlier}
           suspect={!!record && isSuspectPeak(record.series, lone)}
-          zone={zone}
-        />
+          zone={zone}>
+          {call}
+        </ExcursionFacts>
       )}
       {longest && (
         <Card title={words.many(excursions.length)}>
@@ -140,10 +144,8 @@ export function ReviewScreen({
             )}
           </Text>
           <Text tone="muted">{words.manyHint}</Text>
+          {call}
         </Card>
-      )}
-      {isVaccineAlarm && record && !isFileSource(serial) && (
-        <CallCard {...{serial, probe, record, excursions, others}} />
       )}
       {earlier.length > 0 && (
         <Card title={words.notes}>

@@ -1,5 +1,6 @@
 /** Makes the PDF, saves it to My Files and shares it. */
 import {monthOf} from 'charts';
+import {devices} from 'devices';
 import {IMPORTED, type NewFile, saveToMyFiles, splitName} from 'files';
 import {selectSummary, syncNow} from 'history';
 import type {AppContext} from 'runtime/context';
@@ -40,10 +41,12 @@ export async function loadFonts({platform: {build}}: AppContext) {
 
 /** Syncs if a device's log may hold readings from before `end`. Gives whether it has been read that far. */
 export async function catchUp(app: AppContext, source: string, end: number) {
-  const {lastSyncAt} = selectSummary(app.getState(), source);
+  const state = app.getState();
+  const {lastSyncAt} = selectSummary(state, source);
+  const mayAnswer =
+    !!devices.one(state, source) && state.presence[source] !== false;
   const isRead =
-    (lastSyncAt ?? 0) >= end ||
-    (!!app.getState().presence[source] && (await syncNow(app, source)).ok);
+    (lastSyncAt ?? 0) >= end || (mayAnswer && (await syncNow(app, source)).ok);
   await app.services.monitors.evaluate(source);
   return isRead;
 }

@@ -51,15 +51,17 @@ export const withdrawalOf = (all: Setting[], entry: Setting) =>
       withdrawn && reading === entry.reading && from === entry.from,
   )?.withdrawn;
 
-/** Each reading's latest setting, without when it was made and by whom. */
 const latestOf = <Entry extends Setting>(all: Entry[]) =>
   new Map(
     all
       .filter(entry => !withdrawalOf(all, entry))
-      .map(entry => [entry.reading, {...entry, from: 0, initials: undefined}]),
+      .map(entry => [entry.reading, entry]),
   );
 
-/** A backup's settings count from when the person takes them, so the past is judged as before. */
+/** Without when it was made and by whom. */
+const contentOf = (entry?: Setting) => ({...entry, from: 0, initials: ''});
+
+/** A backup's settings count from when the person takes them, so the past is judged as before. They keep their initials. */
 export function takeSettings<Entry extends Setting>(
   mine: Entry[],
   theirs: Entry[],
@@ -70,7 +72,10 @@ export function takeSettings<Entry extends Setting>(
   return [
     ...mine,
     ...[...latestOf(theirs).values()]
-      .filter(entry => !deepEqual(entry, own.get(entry.reading)))
+      .filter(
+        entry =>
+          !deepEqual(contentOf(entry), contentOf(own.get(entry.reading))),
+      )
       .map(entry => ({...entry, from})),
   ];
 }

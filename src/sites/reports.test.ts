@@ -89,7 +89,7 @@ test('the site report opens with the site and each verdict, and lists a unit tha
     await read(await run('siteReport', 'lastMonth', [later.serial, SERIAL])),
   );
   expect(text).toMatch(
-    /^Clinic\/1 Alarm Alarm: 1 unit No records yet: 1 unit Address 1 High Street Programme number V-17 Period 1 Apr 2026 to 30 Apr 2026 /,
+    /^Temperature report: Clinic\/1 Alarm Alarm: 1 unit No records yet: 1 unit Address 1 High Street Programme number V-17 Period 1 Apr 2026 to 30 Apr 2026 /,
   );
   expect(text).toMatch(
     /Ward fridge 2 °C to 8 °C 5.0 °C 9.0 °C 1 h 0 of 30 Alarm/,
@@ -113,7 +113,9 @@ test('a unit whose history cannot be read keeps the site from No alarm', async (
       ? Promise.reject(new Error('EIO'))
       : realRead(path, ...rest);
   const text = textOf(await read(await run('siteReport', 'thisMonth')));
-  expect(text).toMatch(/^Clinic\/1 Incomplete Can't read the history: 1 unit/);
+  expect(text).toMatch(
+    /^Temperature report: Clinic\/1 Incomplete Can't read the history: 1 unit/,
+  );
   expect(results[SERIAL].ok).toBe(false);
 });
 

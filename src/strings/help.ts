@@ -47,7 +47,7 @@ export const help = {
     {
       question: 'A reading is off',
       answer:
-        'Tap the reading, then Calibrate, and type what a trusted instrument shows. The uncorrected readings are kept too.',
+        'Tap the reading, then Adjust reading, and type what a trusted instrument shows. The uncorrected readings are kept too.',
     },
     {
       question: 'How do I get readings into a spreadsheet?',

@@ -356,12 +356,8 @@ export const report = {
     notSynced: 'log not read first',
   },
   calibration: {
-    title: 'Calibration',
-    head: [
-      'Calibrated on',
-      'Offset added to readings from then on',
-      'Initials',
-    ],
+    title: 'Adjusted readings',
+    head: ['Adjusted on', 'Offset added to readings from then on', 'Initials'],
     empty: 'No offset was applied.',
   },
   sources: {

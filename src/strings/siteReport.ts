@@ -39,7 +39,6 @@ export const siteReport = {
   emptyText: 'Pick a profile for a fridge or freezer, and it is reported on.',
 
   pdf: {
-    title: 'Site temperature report',
     table: 'Units',
     head: [
       'Unit',

@@ -89,23 +89,30 @@ export function zoneRow({zone, offset}: Facts | Report, {start, end}: Period) {
   ];
 }
 
+export const siteRow = ({site}: Facts | Report) => [
+  text.facts.site,
+  site &&
+    [
+      site.name,
+      site.address,
+      site.programme && text.facts.programme(site.programme),
+    ]
+      .filter(Boolean)
+      .join(' · '),
+];
+
+export const certificateRow = ({certificateLines}: Facts | Report) => [
+  certificates.one,
+  certificateLines?.join('\n'),
+];
+
 /** Whose readings they are, and by which clock. */
 function sourceRows(facts: Facts | Report, {start, end}: Period) {
-  const {device, site, name, when, trimmedFrom: whole} = facts;
+  const {device, name, when, trimmedFrom: whole} = facts;
   const labels = text.facts;
   const drift = device?.driftMs ?? 0;
   return [
-    [
-      labels.site,
-      site &&
-        [
-          site.name,
-          site.address,
-          site.programme && labels.programme(site.programme),
-        ]
-          .filter(Boolean)
-          .join(' · '),
-    ],
+    siteRow(facts),
     device
       ? [
           labels.device,
@@ -114,7 +121,7 @@ function sourceRows(facts: Facts | Report, {start, end}: Period) {
             .join(' · '),
         ]
       : [labels.file, name],
-    [certificates.one, facts.certificateLines?.join('\n')],
+    certificateRow(facts),
     [labels.period, text.span(when(start), when(end))],
     [
       labels.trimmed,

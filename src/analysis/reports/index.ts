@@ -9,6 +9,8 @@ import {
   drawRows,
   drawTitle,
   zoneRow,
+  siteRow,
+  certificateRow,
   drawParticulars,
   drawSummary,
   drawVerdict,
@@ -156,7 +158,12 @@ export function* writeExcursionRecord(
   const report = yield* asPart(gatherReport(input), 0.3, 0.3);
   const [facts] = report.probes;
   drawTitle(sheet, text.named(text.record.title, input.name));
-  drawRows(sheet, [...rows, zoneRow(report, report.period)]);
+  drawRows(sheet, [
+    ...rows,
+    siteRow(report),
+    certificateRow(report),
+    zoneRow(report, report.period),
+  ]);
   sheet.remark(text.record.noRuling);
   sheet.y += 14;
   const height = Math.min(CHART_HEIGHT.most, PAGE.bottom - sheet.y);

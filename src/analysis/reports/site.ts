@@ -94,7 +94,7 @@ function* drawSummary(sheet: Sheet, input: SiteInput, units: Unit[]) {
   const {site, period, zone} = input;
   const rank = (unit: Unit) => VERDICTS.indexOf(verdictOf(unit) ?? 'noAlarm');
   const said = [...units].sort((a, b) => rank(a) - rank(b)).map(wordsOf);
-  drawAnswer(sheet, site?.name ?? words.title, {
+  drawAnswer(sheet, site ? text.named(text.title, site.name) : text.title, {
     ...answerOf(worstVerdict(units.flatMap(unit => verdictOf(unit) ?? []))),
     reasons: [...new Set(said)].map(one =>
       words.count(said.filter(other => other === one).length, one),
@@ -144,11 +144,10 @@ export function* writeSitePdf(
     yield* asPart(drawUnit(sheet, report, heads), done, done + share);
   }
   drawSignOff(sheet, true);
-  const title = input.site?.name ?? words.title;
   const whole = {...input, ...clockOf(input.zone)};
-  yield* asPart(drawMargins(sheet, whole, title, heads), 0.9, 1);
+  yield* asPart(drawMargins(sheet, whole, text.title, heads), 0.9, 1);
   return {
-    bytes: sheet.finish(words.title, input.appVersion),
+    bytes: sheet.finish(text.title, input.appVersion),
     verdicts: units.map(verdictOf),
   };
 }

@@ -9,7 +9,7 @@ import {
   surroundings,
 } from 'analysis/coldChain';
 import {Card, Fact, Stack, Text} from 'components';
-import {useMemo} from 'react';
+import {type ReactNode, useMemo} from 'react';
 import {strings} from 'strings';
 import {formatDateTime, formatDuration} from 'tools/format';
 import type {Period, Zone} from 'types';
@@ -26,10 +26,12 @@ interface Props {
   zone: Zone;
 }
 
+/** `children` stand in for its times and peak. */
 export function ExcursionFacts({
   zone,
+  children,
   ...shown
-}: Props & {reviews: Review[]; suspect: boolean}) {
+}: Props & {reviews: Review[]; suspect: boolean; children?: ReactNode}) {
   const unit = useUnit();
   const {excursion} = shown;
   const {start, end, endedBy, peak, rule, unknownMs} = excursion;
@@ -47,24 +49,26 @@ export function ExcursionFacts({
         </Text>
         <ExcursionBadges {...shown} />
       </Stack>
-      <Stack gap="s">
-        <Fact name={words.facts.start} value={when(start)} />
-        {endedBy !== 'endOfData' && (
-          <Fact name={words.facts.end} value={when(end)} />
-        )}
-        <Fact
-          name={words.facts.peak}
-          value={words.peak(
-            describePeak(excursion, unit),
-            formatMoment(peak.time, zone, start),
-          )}
-        />
-        <Fact name={words.facts.rule} value={describeRule(rule, unit)} />
-      </Stack>
       {remarks.length > 0 && (
         <Text variant="detail" tone="muted">
           {remarks.join(' ')}
         </Text>
+      )}
+      {children || (
+        <Stack gap="s">
+          <Fact name={words.facts.start} value={when(start)} />
+          {endedBy !== 'endOfData' && (
+            <Fact name={words.facts.end} value={when(end)} />
+          )}
+          <Fact
+            name={words.facts.peak}
+            value={words.peak(
+              describePeak(excursion, unit),
+              formatMoment(peak.time, zone, start),
+            )}
+          />
+          <Fact name={words.facts.rule} value={describeRule(rule, unit)} />
+        </Stack>
       )}
     </Card>
   );

@@ -23,9 +23,11 @@ export function ReportAction({
   make,
   title = words.make,
   kind,
+  onSaved,
 }: {
   title?: string;
   kind?: 'tonal';
+  onSaved?(): void;
   make(job: JobOptions): Promise<Result<LocalFile, Failure>>;
 }) {
   const app = useApp();
@@ -36,6 +38,7 @@ export function ReportAction({
   const making = useTask('Making a report', async job => {
     const made = await make(job);
     if (made.ok && !job.signal.aborted) {
+      onSaved?.();
       void handing.start(made.value, shareFile);
     }
     return made;

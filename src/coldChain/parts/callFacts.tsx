@@ -7,7 +7,7 @@ import {
   type ProbeRecord,
   surroundings,
 } from 'analysis/coldChain';
-import {Banner, Card, Stack, Text} from 'components';
+import {Banner, Stack, Text} from 'components';
 import {devices} from 'devices';
 import {selectNow} from 'monitors';
 import {useApp, useAppSelector} from 'hooks';
@@ -40,7 +40,7 @@ interface Props {
 }
 
 /** What a vaccine's maker or the programme will ask, to read out or to share as one page. */
-export function CallCard({serial, probe, record, excursions, others}: Props) {
+export function CallFacts({serial, probe, record, excursions, others}: Props) {
   const app = useApp();
   const unit = useUnit();
   const zone = useZone(serial);
@@ -93,7 +93,10 @@ export function CallCard({serial, probe, record, excursions, others}: Props) {
     selectNow(app.getState(), serial),
   );
   return (
-    <Card title={words.call}>
+    <>
+      <Text role="heading" variant="title">
+        {words.call}
+      </Text>
       {rows.map(([label, value]) => (
         <Stack key={label} accessible gap="xs">
           <Text variant="detail" tone="muted">
@@ -113,6 +116,6 @@ export function CallCard({serial, probe, record, excursions, others}: Props) {
           )
         }
       />
-    </Card>
+    </>
   );
 }

@@ -3,6 +3,7 @@ import {
   Banner,
   Button,
   Card,
+  DateField,
   FormField,
   LeaveGuard,
   Page,
@@ -10,27 +11,36 @@ import {
   Sheet,
   useSnackbar,
 } from 'components';
+import {dateInput} from 'components/inputRules';
 import {InitialsField, SIGNED, WithdrawalForm} from 'components/signature';
 import {keepAttachment, type PickedAttachment} from 'files';
 import {useApp, useTask, useZodForm} from 'hooks';
 import {useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';
 import {strings} from 'strings';
+import {dayText, localZone} from 'tools/zone';
 import {v4 as uuid} from 'uuid';
-import {
-  CERTIFICATE_FIELDS,
-  saveCertificate,
-  selectCertificates,
-} from './certificates';
+import {z} from 'zod';
+import {saveCertificate, selectCertificates} from './certificates';
 import {CertificateFileCard} from './parts/certificateFileCard';
 import {selectLastInitials} from './selectors';
 
 const {form: words, withdraw, failures} = strings.certificates;
 
-const FORM = SIGNED.extend(CERTIFICATE_FIELDS).refine(
-  ({date, expiry}) => expiry > date,
-  {path: ['expiry'], message: words.notAfter},
-);
+const {number, laboratory} = certificateSchema.shape;
+
+const FORM = SIGNED.extend({
+  number: z.string().trim().min(1, words.noNumber).pipe(number),
+  laboratory: z.string().trim().min(1, words.noLaboratory).pipe(laboratory),
+  date: dateInput.refine(
+    date => date <= dayText(Date.now(), localZone()),
+    words.inFuture,
+  ),
+  expiry: dateInput,
+}).refine(({date, expiry}) => expiry > date, {
+  path: ['expiry'],
+  message: words.notAfter,
+});
 
 /** Adds a certificate, or corrects or withdraws one. */
 export function CertificateScreen({
@@ -106,9 +116,7 @@ export function CertificateScreen({
             key={name}
             {...{control, name}}
             label={words[name]}
-            hint={words.dateHint}
-            keyboardType="numbers-and-punctuation"
-            autoCorrect={false}
+            as={DateField}
           />
         ))}
         <InitialsField control={control} />

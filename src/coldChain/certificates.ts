@@ -1,8 +1,7 @@
-/** A logger's calibration certificates: their form, their state, and reminders of their expiry. */
+/** A logger's calibration certificates: their state, and reminders of their expiry. */
 import {
   type Certificate,
   certificateOn,
-  certificateSchema,
   dayNumberAt,
   dayNumberOf,
   formatCertificateDate,
@@ -14,30 +13,11 @@ import type {AppContext, RootState} from 'runtime/context';
 import {strings} from 'strings';
 import {DAY, HOUR} from 'tools/time';
 import {fromWall, localZone} from 'tools/zone';
-import {z} from 'zod';
 import {certificates} from './state';
 
 const words = strings.certificates;
 const REMIND_DAYS_AHEAD = [60, 30];
 const REMIND_HOUR = 9;
-
-const dayRule = z.string().trim().pipe(z.iso.date(words.form.notADate));
-const {number, laboratory} = certificateSchema.shape;
-
-/** The form's fields, beside the initials. */
-export const CERTIFICATE_FIELDS = {
-  number: z.string().trim().min(1, words.form.noNumber).pipe(number),
-  laboratory: z
-    .string()
-    .trim()
-    .min(1, words.form.noLaboratory)
-    .pipe(laboratory),
-  date: dayRule.refine(
-    date => !(dayNumberOf(date) > dayNumberAt(Date.now(), localZone())),
-    words.form.inFuture,
-  ),
-  expiry: dayRule,
-};
 
 /** Those that were not withdrawn, the newest first. */
 export const selectCertificates = (state: RootState, serial: string) =>

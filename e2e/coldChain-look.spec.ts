@@ -2,12 +2,14 @@ import {expect, expectAccessible, takeShots, test} from './rig';
 import {expectFitsScreen, withLargeText} from './rig/largeText';
 import {
   coldChainCard,
+  fillCertificate,
   openColdChain,
+  pickProfile,
   saveProfiles,
   shareReport,
   unfoldProfiles,
 } from './steps/coldChain';
-import {addThroughDiscover, button} from './steps/devices';
+import {addThroughDiscover, backToDevices, button} from './steps/devices';
 import {downloadFiles, openMyFile} from './steps/files';
 
 async function look(page, name) {
@@ -56,6 +58,25 @@ test('the cold chain screens hold at 200% text', async ({page, site}) => {
   await button(page, 'Daily check').click();
   await expect(button(page, 'Save check')).toBeEnabled();
   await look(page, 'check');
+});
+
+test('certificates and site reports hold at 200% text', async ({
+  page,
+  site,
+}) => {
+  await openFridge(page, site);
+  await pickProfile(page);
+  await openColdChain(page);
+  await fillCertificate(page, ['C-100', '2020-02-01', '2021-02-01'], 'Scan');
+  await look(page, 'certificate');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Certificate saved')).toBeVisible();
+  await look(page, 'certificates');
+  await backToDevices(page);
+  await button(page, 'Reports and audit pack').click();
+  await look(page, 'site-reports');
+  await shareReport(page);
+  await look(page, 'site-report');
 });
 
 test("a log's report holds at 200% text", async ({page, site}) => {

@@ -97,7 +97,10 @@ test('the site report opens with the site and each verdict, and lists a unit tha
   expect(text).toContain('The calibration certificate had expired');
   expect(results).toMatchObject({
     [SERIAL]: {ok: true, text: 'Alarm', tone: 'alarm'},
-    [later.serial]: {ok: true, text: 'No records yet'},
+    [later.serial]: {
+      ok: false,
+      text: expect.stringMatching(/^No records yet. It could not be synced/),
+    },
   });
   expect(Object.values(files.all(fridge.state()))).toMatchObject([
     {deviceName: 'Clinic/1', fileName: 'Clinic_1 report 2026-04.pdf'},

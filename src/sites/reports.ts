@@ -84,7 +84,7 @@ export const siteReport: Batch = async (app, serials, job) => {
       : new Error('The site report was not saved.');
   }
   for (const {serial, verdict, why} of units) {
-    const problem = verdict && problems.get(serial);
+    const problem = problems.get(serial);
     const said = why
       ? words.pdf.absent[why]
       : strings.report.verdict[verdict ?? 'noData'];

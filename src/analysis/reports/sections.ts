@@ -22,7 +22,7 @@ import {calibration, changes, withdrawals, withdrawnAlerts} from './settings';
 import {drawTable, TIME, verdictCell, type Cell, type Section} from './table';
 
 const MOST_EMPTY_DAYS = 62;
-const EXCURSION_WIDTHS = [TIME, TIME, 98, 64, 60];
+const EXCURSION_WIDTHS = [TIME, TIME, 90, 60, 56];
 
 const excursionCells = ({when, unit, degrees}: Facts, each: Excursion) => [
   when(each.start),
@@ -104,7 +104,7 @@ const misdated: Section = (sheet, facts) =>
 const otherNotes: Section = (sheet, facts) =>
   drawTable(sheet, {
     ...text.otherNotes,
-    widths: [TIME + 10],
+    widths: [TIME],
     items: facts.otherNotes,
     cells: review => [
       facts.when(review.seen[0].at),
@@ -149,7 +149,7 @@ const doubtful: Section = (
   ];
   return drawTable(sheet, {
     ...words,
-    widths: [TIME + 10, TIME + 10, 80],
+    widths: [TIME, TIME, 80],
     items: items.sort((a, b) => a.start - b.start),
     cells: ({start, end, doubt}) => [
       when(start),
@@ -215,7 +215,7 @@ const checks: Section = (
   drawTable(sheet, {
     ...text.checks,
     empty: device && text.checks.empty,
-    widths: [TIME, 56, 52, 52, 52, TIME],
+    widths: [TIME, 44, 52, 52, 52, TIME],
     items: all
       .filter(({at}) => at >= period.start && at <= period.end)
       .sort((a, b) => a.at - b.at),
@@ -231,7 +231,7 @@ const checks: Section = (
 export function* drawSources(sheet: Sheet, report: Report): Steps<void> {
   yield* drawTable(sheet, {
     ...text.sources,
-    widths: [4 * TIME, 90],
+    widths: [352, 90],
     items: report.sources,
     cells: ({name, sizeBytes, skipped}) => [
       name,

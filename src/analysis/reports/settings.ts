@@ -8,7 +8,7 @@ import {drawTable, type Section, TIME} from './table';
 export const changes: Section = (sheet, {judgement: {profiles}, unit, when}) =>
   drawTable(sheet, {
     ...text.changes,
-    widths: [TIME + 10, 100, 90, 165],
+    widths: [TIME, 100, 90, 165],
     items: profiles.length > 1 ? profiles : [],
     cells: during => [
       during === profiles[0] ? text.changes.before : when(during.start),
@@ -22,7 +22,7 @@ export const changes: Section = (sheet, {judgement: {profiles}, unit, when}) =>
 export const withdrawals: Section = (sheet, {withdrawals: items = [], when}) =>
   drawTable(sheet, {
     ...text.withdrawals,
-    widths: [TIME + 10, 310],
+    widths: [TIME, 310],
     items,
     cells: ({savedAt, setting, at}) => [when(savedAt), setting, when(at)],
     notes: ({initials, reason}) => [text.withdrawals.reason(initials, reason)],
@@ -34,7 +34,7 @@ export const withdrawnAlerts: Section = (
 ) =>
   drawTable(sheet, {
     ...text.withdrawnAlerts,
-    widths: [TIME + 10, TIME + 10],
+    widths: [TIME, TIME],
     items,
     cells: alert => [when(alert.start), when(alert.end), alert.text],
   });
@@ -50,7 +50,7 @@ export const calibration: Section = (
     .sort((a, b) => a.from - b.from);
   return drawTable(sheet, {
     ...text.calibration,
-    widths: [2 * TIME, 240],
+    widths: [176, 240],
     items: made.filter((_, index) => (made[index + 1]?.from ?? end) > start),
     cells: ({from, offset: offsetC, initials}) => {
       const offset = toShown(offsetC) - toShown(0);

@@ -17,8 +17,8 @@ export const verdictCell = (
 ): Cell =>
   verdict === 'noAlarm' ? words : {text: words, tone: VERDICT_TONES[verdict]};
 
-/** The width of a column of dates with times. */
-export const TIME = 88;
+/** The width of a column of dates with times, on either clock. */
+export const TIME = 98;
 
 export interface Table<Item> {
   title: string;

@@ -82,6 +82,8 @@ export async function fillCertificate(
   [number, date, expiry]: string[],
   scan?: string,
 ) {
+  // The row moves down as the figures load.
+  await expect(page.getByText('Mean', {exact: true})).toBeVisible();
   await page.getByRole('button', {name: /^Calibration certificate/}).click();
   await button(page, 'Add a certificate').click();
   await page.getByLabel('Certificate number').fill(number);

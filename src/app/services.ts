@@ -10,7 +10,7 @@ import {followRegion, keepLog} from 'settings';
 import type {OpenedStorage} from 'storage/load';
 import {createStorageService} from 'storage/service';
 import {createTemporaryFilesService} from 'storage/temporaryFiles';
-import {coldChain, forgetDeletedFiles} from 'coldChain';
+import {coldChain, followReplacements, forgetDeletedFiles} from 'coldChain';
 import {
   alertLimits,
   createMonitorsService,
@@ -53,4 +53,5 @@ export function startServices(app: AppContext, opened: OpenedStorage): void {
   services.watch = createWatchService(app);
   forgetDeletedFiles(app);
   forgetDroppedAttachments(app);
+  followReplacements(app);
 }

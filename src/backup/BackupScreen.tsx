@@ -83,12 +83,12 @@ export function BackupScreen({route}: ScreenProps<'Backup'>) {
               setLeftOut(chosen.length === saved.length ? chosen : [])
             }
           />
-          {saved.map(({id, name}) => (
+          {saved.map(({id, name, detail}) => (
             <Row
               key={id}
               role="checkbox"
               title={name}
-              detail={id}
+              detail={detail}
               checked={!leftOut.includes(id)}
               onPress={() =>
                 setLeftOut(

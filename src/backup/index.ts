@@ -1,4 +1,4 @@
 export {backupReminder, noteShared} from './lastBackup';
 export {makeBackup} from './makeBackup';
 export {createBackupService} from './service';
-export {reducers, tables} from './state';
+export {deletions, reducers, tables} from './state';

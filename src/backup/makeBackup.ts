@@ -1,9 +1,16 @@
 import {devices, selectSiteOf, sites} from 'devices';
 import {listAttachments, type LocalFile} from 'files';
-import {historySummaries, isFileSource, withPrimaryFiles} from 'history';
+import {
+  historySummaries,
+  isFileSource,
+  selectLoggers,
+  selectSuccessors,
+  withPrimaryFiles,
+} from 'history';
 import type {AppContext, RootState} from 'runtime/context';
 import {rowOf, type Table} from 'storage/table';
 import {strings} from 'strings';
+import {formatDate} from 'tools/format';
 import {fail, ok} from 'tools/result';
 import type {JobOptions} from 'tools/steps';
 import {dayText, localZone} from 'tools/zone';
@@ -18,6 +25,7 @@ import {
 } from './format';
 import {gzipWriter} from './gzipFile';
 import {entryOf, sourcesOf} from './myFiles';
+import {deletions} from './state';
 
 /** Holds the latest backup only, until it is shared. */
 const FOLDER = 'Backup';
@@ -29,14 +37,36 @@ export interface BackupFile {
   madeAt: number;
 }
 
-/** The saved devices, then removed ones whose history was kept. */
+/** The saved devices, then removed ones whose history was kept or signed away. A replaced logger goes with its record. */
 export const selectBackupDevices = (state: RootState) =>
-  Object.keys({...devices.all(state), ...historySummaries.all(state)})
-    .filter(id => !isFileSource(id))
-    .map(id => ({
-      id,
-      name: devices.one(state, id)?.name ?? strings.backup.save.removed,
-    }));
+  Object.keys({
+    ...devices.all(state),
+    ...historySummaries.all(state),
+    ...deletions.all(state),
+  })
+    .filter(
+      id =>
+        devices.one(state, id) ||
+        (!isFileSource(id) && selectSuccessors(state, id).length === 0),
+    )
+    .map(id => {
+      const deleted = deletions.of(state, id);
+      return {
+        id,
+        name:
+          (devices.one(state, id) ?? deleted[deleted.length - 1])?.name ??
+          strings.backup.save.removed,
+        detail: [
+          id,
+          ...deleted.map(({at, initials}) =>
+            strings.records.deletion.line(
+              formatDate(at, localZone()),
+              initials,
+            ),
+          ),
+        ].join('\n'),
+      };
+    });
 
 async function encodeRows(app: AppContext, serial: string) {
   await loadRows(app, serial);
@@ -56,10 +86,17 @@ async function encodeRows(app: AppContext, serial: string) {
 /** Writes the chosen devices and files to one file. A failure or a cancel leaves none. */
 export async function makeBackup(
   app: AppContext,
-  serials: string[],
+  chosen: string[],
   {signal, onProgress, myFiles = []}: JobOptions & {myFiles?: LocalFile[]} = {},
 ): Promise<Result<BackupFile, 'notSaved'>> {
   const {disk} = app.platform;
+  // A record's present logger goes first, so that a restore knows the others for replaced.
+  const serials = [
+    ...new Set([
+      ...chosen,
+      ...chosen.flatMap(serial => selectLoggers(app.getState(), serial)),
+    ]),
+  ];
   const madeAt = Date.now();
   const path = `${FOLDER}/${strings.backup.fileName(dayText(madeAt, localZone()))}`;
   /** Each device is a part of the progress, and My Files is one more. */

@@ -3,7 +3,7 @@ import {
   type PayloadAction,
   type StateFromReducersMapObject,
 } from '@reduxjs/toolkit';
-import {defineTable} from 'storage/table';
+import {defineListTable, defineTable} from 'storage/table';
 import {z} from 'zod';
 import type {RestoreResult} from './restoreBackup';
 
@@ -35,12 +35,26 @@ export const restoreUnderWay = defineTable({
   schema: z.literal(true),
 });
 
+/** Who deleted a device's cold chain records, and when. */
+export const deletions = defineListTable({
+  name: 'deletions',
+  version: 1,
+  lasting: true,
+  itemSchema: z.object({
+    at: z.number(),
+    name: z.string(),
+    initials: z.string(),
+  }),
+  timeOf: ({at}) => at,
+});
+
 export const reducers = {
+  deletions: deletions.reducer,
   restore: slice.reducer,
   lastBackups: lastBackups.reducer,
   restoreUnderWay: restoreUnderWay.reducer,
 };
-export const tables = [lastBackups, restoreUnderWay];
+export const tables = [deletions, lastBackups, restoreUnderWay];
 
 declare module 'runtime/context' {
   interface RootState extends StateFromReducersMapObject<typeof reducers> {}

@@ -12,7 +12,7 @@ import type {Period} from 'types';
 import {displayOf} from 'analysis/display';
 import {
   readSeries,
-  selectCalibrations,
+  selectRecordCalibrations,
   selectDeviceZone,
   type SeriesInfo,
 } from 'history';
@@ -32,7 +32,8 @@ export async function periodCsv(
   const columns: ExportColumn[] = [];
   for (const {key, label, unit} of list) {
     const display = displayOf(unit, selectSettings(state));
-    const isCalibrated = selectCalibrations(state, serial, key).length > 0;
+    const isCalibrated =
+      selectRecordCalibrations(state, serial, key).length > 0;
     for (const raw of isCalibrated ? [false, true] : [false]) {
       const series = await readSeries(app, serial, key, period, {
         raw,

@@ -4,7 +4,12 @@ import {displayOf} from 'analysis/display';
 import {beyond, SIDES} from 'analysis/episodes';
 import type {Withdrawal} from 'analysis/reports/types';
 import {converter} from 'analysis/units';
-import {offsetText, selectWithdrawnCalibrations} from 'history';
+import {
+  offsetText,
+  selectKeyInStint,
+  selectStints,
+  selectWithdrawnCalibrations,
+} from 'history';
 import {alerts, describeAlert, limits, selectSeriesKey} from 'monitors';
 import type {RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
@@ -65,14 +70,23 @@ export function selectCorrections(
             }
           : [];
       }),
-    ...selectWithdrawnCalibrations(state, source, key).map(
-      ({calibration: {from, offset}, ...signed}) => ({
+    ...selectStints(state, source)
+      .flatMap(stint =>
+        selectWithdrawnCalibrations(
+          state,
+          stint.serial,
+          selectKeyInStint(state, source, stint, key) ?? key,
+        ).filter(
+          ({calibration, at}) =>
+            calibration.from < stint.end && at >= stint.start,
+        ),
+      )
+      .map(({calibration: {from, offset}, ...signed}) => ({
         ...signed,
         savedAt: from,
         since: from,
         setting: words.offset(offsetText(offset, displayOf('°C', unit))),
-      }),
-    ),
+      })),
   ];
 
   return {

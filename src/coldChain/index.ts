@@ -7,6 +7,8 @@ export {
   selectReportedSerials,
   writeSiteReport,
 } from './siteReport';
+export {deleteRecords, selectHasRecord} from './deleteRecords';
+export {followReplacements} from './carryOver';
 export {reducers, tables} from './state';
 export {coldChain} from './useCase';
 export {describeDays} from './wording';

@@ -8,10 +8,9 @@ import {
   fileSourceId,
   listSources,
   readSeries,
-  selectCalibrations,
+  selectRecordCalibrations,
   selectDeviceTime,
   selectDeviceZone,
-  selectDrift,
   selectPlan,
   sharesFile,
 } from 'history';
@@ -22,6 +21,7 @@ import {type JobOptions, runInSlices} from 'tools/steps';
 import {DAY} from 'tools/time';
 import type {Period} from 'types';
 import {selectCorrections} from './corrections';
+import {selectLoggerFacts} from './loggerFacts';
 import {
   nameOfProbe,
   obstacleOf,
@@ -99,7 +99,7 @@ async function readReportProbe(
     circumstances: selectCircumstances(state, source, key, now),
     retiredAt: selectRetiredAt(state, source, probe),
     checks: selectChecks(state, source, key),
-    calibrations: selectCalibrations(state, source, key),
+    calibrations: selectRecordCalibrations(state, source, key),
     unreadable: files.reduce((sum, {noReading}) => sum + noReading, 0),
     ...selectCorrections(state, source, probe, period),
   };
@@ -137,11 +137,7 @@ export async function readReportInput(
   const files = await listSources(app, source, period);
   return {
     name: device?.name ?? files.map(({name}) => name).join(', '),
-    device: device && {
-      serial: source,
-      model: device.model,
-      driftMs: selectDrift(state, source),
-    },
+    ...selectLoggerFacts(state, source, period),
     site: device && sites.one(state, selectSiteOf(state, source)),
     certificates: logger && certificates.of(state, logger.id),
     probes,

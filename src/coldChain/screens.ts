@@ -7,6 +7,7 @@ import {CertificatesScreen} from './CertificatesScreen';
 import {ColdChainScreen} from './ColdChainScreen';
 import {DayScreen} from './DayScreen';
 import {LogReportScreen} from './LogReportScreen';
+import {ReplaceLoggerScreen} from './ReplaceLoggerScreen';
 import {ReportScreen} from './ReportScreen';
 import {ReviewScreen, type ReviewSubject} from './ReviewScreen';
 import {TodaysCheckScreen} from './TodaysCheckScreen';
@@ -19,6 +20,7 @@ type ColdChainRoutes = {
   ColdChainReview: {serial: string; probe: string} & ReviewSubject;
   ColdChainReport: {serial: string};
   LogReport: LogFiles;
+  ReplaceLogger: {serial: string};
   TodaysCheck: undefined;
 };
 
@@ -50,6 +52,10 @@ export const coldChainScreens: Screens<ColdChainRoutes> = {
   TodaysCheck: {
     component: TodaysCheckScreen,
     options: {title: words.today.title},
+  },
+  ReplaceLogger: {
+    component: ReplaceLoggerScreen,
+    options: {title: strings.records.replace.title},
   },
   LogReport: {component: LogReportScreen, options: {title: words.log.title}},
 };

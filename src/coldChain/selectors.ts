@@ -12,10 +12,12 @@ import {
   selectPlan,
   selectRecordDoubts,
   selectSeries,
+  selectStints,
   selectSync,
   type SeriesInfo,
+  seriesKeyIn,
 } from 'history';
-import {seriesKeyIn, settingsByReading} from 'monitors';
+import {settingsByReading} from 'monitors';
 import type {RootState} from 'runtime/context';
 import {selectUnusableTables} from 'storage/health';
 import type {Rows} from 'storage/table';
@@ -149,7 +151,14 @@ export function selectCircumstances(
     ...(isSettingLost ? (['settingLost'] as const) : []),
     ...(isOtherUnjudged ? (['otherProbe'] as const) : []),
   ];
-  return {now, doubts, reviews: selectReviews(state, serial, key)};
+  const earlier = selectStints(state, serial)
+    .slice(0, -1)
+    .map(({start, end, serial: own}) => ({
+      start,
+      end,
+      doubts: selectRecordDoubts(state, own),
+    }));
+  return {now, doubts, earlier, reviews: selectReviews(state, serial, key)};
 }
 
 /** The loss of one of these cannot make a verdict milder. */

@@ -32,10 +32,15 @@ const wallsOf = ({start, end}: Period, zone: Zone) => ({
   end: Math.ceil(toWall(end, zone) / MINUTE) * MINUTE,
 });
 
-const fieldsOf = (wall: number) => ({
+export const fieldsOf = (wall: number) => ({
   date: dayText(wall, UTC),
   time: timeOfDay(wall),
 });
+
+/** A date and a time of day, as a moment on the wall clock. */
+export const wallInput = z
+  .object({date: dateInput, time: timeInput})
+  .transform(({date, time}) => Date.parse(date) + sinceMidnight(time));
 
 /** A period as the form holds it. */
 export function tripFields(period: Period, zone: Zone) {
@@ -45,16 +50,10 @@ export function tripFields(period: Period, zone: Zone) {
 
 export function tripSchema(whole: Period, zone: Zone) {
   const {start, end} = wallsOf(whole, zone);
-  const inLog = z
-    .object({date: dateInput, time: timeInput})
-    .transform(({date, time}) => Date.parse(date) + sinceMidnight(time))
-    .refine(wall => wall >= start && wall <= end, {
-      path: ['time'],
-      error: words.outside(
-        formatDateTime(start, UTC),
-        formatDateTime(end, UTC),
-      ),
-    });
+  const inLog = wallInput.refine(wall => wall >= start && wall <= end, {
+    path: ['time'],
+    error: words.outside(formatDateTime(start, UTC), formatDateTime(end, UTC)),
+  });
   return z
     .object({start: inLog, end: inLog})
     .refine(trip => trip.start < trip.end, {

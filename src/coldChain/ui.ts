@@ -1,3 +1,5 @@
 export {ColdChainPanel} from './coldChainPanel';
+export {DeleteRecordsSheet} from './deleteRecordsSheet';
+export {ReplaceLoggerRow} from './ReplaceLoggerScreen';
 export {coldChainScreens} from './screens';
 export {TodayCard} from './todayCard';

@@ -15,6 +15,8 @@ interface ConfirmProps {
   confirm: string;
   cancel?: string;
   danger?: boolean;
+  /** Going ahead leaves the closing to `onConfirm`. */
+  staysOpen?: boolean;
   children?: ReactNode;
   onConfirm(): void;
   onClose(): void;
@@ -37,7 +39,7 @@ export const Confirm = (props: ConfirmProps) => (
         danger={props.danger}
         title={props.confirm}
         onPress={() => {
-          props.onClose();
+          props.staysOpen || props.onClose();
           props.onConfirm();
         }}
       />

@@ -1,5 +1,12 @@
 export {choose} from './choices';
 export {safeName} from './folders';
+export {
+  selectLoggers,
+  selectStints,
+  selectSuccessors,
+  seriesKeyIn,
+  type Stint,
+} from './loggers';
 export {offsetText} from './offsetText';
 export {logKey, type PlannedColumn} from './plan';
 export {
@@ -8,6 +15,7 @@ export {
   withPrimaryFiles,
 } from './primaryFiles';
 export {readSeries} from './read';
+export {replacements} from './replacements';
 export {
   selectReadingAt,
   selectReadings,
@@ -25,7 +33,9 @@ export {
   selectDeviceTime,
   selectDeviceZone,
   selectDrift,
+  selectKeyInStint,
   selectPlan,
+  selectRecordCalibrations,
   selectRecordDoubts,
   selectSeries,
   selectSeriesList,

@@ -20,12 +20,13 @@ import {
 } from 'tools/steps';
 import {DAY, HOUR} from 'tools/time';
 import type {Period} from 'types';
+import {readStints} from './readStints';
+import {replacements} from './replacements';
 import {trackOf, unsavedPoints, type Track} from './recorder';
 import {
   selectCalibrations,
   selectDeviceTime,
-  selectPlan,
-  selectSeries,
+  selectOwnPlan,
   type SeriesInfo,
 } from './selectors';
 import {columnId} from './state';
@@ -71,7 +72,7 @@ function converted(
 async function readLogged(catalog: Catalog, request: Request): Promise<Series> {
   const {info, start, end, recentStart} = request;
   const units = new Map(
-    selectPlan(catalog.app.getState(), catalog.source)
+    selectOwnPlan(catalog.app.getState(), catalog.source)
       .columns.filter(({seriesKey}) => seriesKey === info.key)
       .map(column => [column.id, column.unit]),
   );
@@ -167,7 +168,7 @@ async function readLive(catalog: Catalog, request: Request): Promise<Series> {
   const {app, source} = catalog;
   const {info, signal} = request;
   const pieces: Series[] = [];
-  for (const channel of selectPlan(app.getState(), source).channels) {
+  for (const channel of selectOwnPlan(app.getState(), source).channels) {
     if (channel.seriesKey === info.key) {
       const track = trackOf(app, source, channel);
       for (const piece of await readTrack(catalog, track, request)) {
@@ -180,13 +181,8 @@ async function readLive(catalog: Catalog, request: Request): Promise<Series> {
   return live;
 }
 
-/**
- * A series over a period, calibrated, in the unit that `selectSeriesList` gives.
- * It begins with the last reading before the period, however old, which may
- * hold into it. An unknown key gives no readings. Rejects with `Cancelled`, or
- * when the disk fails.
- */
-export async function readSeries(
+/** One logger's own files and polls. */
+async function readOwnSeries(
   app: AppContext,
   source: string,
   key: string,
@@ -195,7 +191,7 @@ export async function readSeries(
 ): Promise<Series> {
   async function read(catalog: Catalog) {
     const state = app.getState();
-    const info = selectSeries(state, source, key);
+    const info = selectOwnPlan(state, source).list.find(one => one.key === key);
     if (!info) {
       return NO_READINGS;
     }
@@ -220,3 +216,26 @@ export async function readSeries(
     );
   });
 }
+
+/**
+ * A series over a period, calibrated, in the unit that `selectSeriesList` gives.
+ * It begins with the last reading before the period, however old, which may
+ * hold into it. An unknown key gives no readings. Rejects with `Cancelled`, or
+ * when the disk fails.
+ */
+export const readSeries = (
+  app: AppContext,
+  source: string,
+  key: string,
+  period: Period,
+  options: ReadOptions = {},
+): Promise<Series> =>
+  replacements.one(app.getState(), source)
+    ? readStints(
+        app,
+        source,
+        key,
+        {...period, signal: options.signal},
+        (...own) => readOwnSeries(app, ...own, options),
+      )
+    : readOwnSeries(app, source, key, period, options);

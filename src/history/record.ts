@@ -3,7 +3,12 @@ import type {AppContext} from 'runtime/context';
 import type {JobOptions} from 'tools/steps';
 import {startFromDevice} from './choices';
 import {folderOf, safeName} from './folders';
-import {selectCalibrationsInUse, selectChoices, selectPlan} from './selectors';
+import {selectStints} from './loggers';
+import {
+  selectCalibrationsInUse,
+  selectChoices,
+  selectOwnPlan,
+} from './selectors';
 import {
   fileSourceId,
   historyChoices,
@@ -22,10 +27,15 @@ import {strings} from 'strings';
 export {saveLivePoints} from './recorder';
 
 /** Stays the same, across restarts too, while `readSeries` can only have gained live points at its end. */
-export async function recordVersion(
-  app: AppContext,
-  source: string,
-): Promise<string> {
+export async function recordVersion(app: AppContext, source: string) {
+  const parts = [];
+  for (const {serial, replacement} of selectStints(app.getState(), source)) {
+    parts.push(await ownVersion(app, serial), JSON.stringify(replacement));
+  }
+  return parts.join('');
+}
+
+async function ownVersion(app: AppContext, source: string): Promise<string> {
   const edits = await app.platform.disk.size(editsPath(source));
   const {files, cache} = await currentCatalog(app, source);
   cache.version ??= safeName(
@@ -37,7 +47,7 @@ export async function recordVersion(
       .join(),
   );
   const state = app.getState();
-  const {columns, channels, list} = selectPlan(state, source);
+  const {columns, channels, list} = selectOwnPlan(state, source);
   return safeName(
     JSON.stringify([
       cache.version,

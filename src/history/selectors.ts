@@ -6,6 +6,8 @@ import type {RootState} from 'runtime/context';
 import {MINUTE} from 'tools/time';
 import {findZone, localZone} from 'tools/zone';
 import type {Zone} from 'types';
+import {joinPlans, selectStints, seriesOfStint, type Stint} from './loggers';
+import {replacements} from './replacements';
 import {planSeries, type PlannedColumn, type SeriesInfo} from './plan';
 import {
   calibrations,
@@ -27,7 +29,8 @@ export const selectChoices = (state: RootState, serial: string) =>
 export const selectSummary = (state: RootState, serial: string) =>
   historySummaries.one(state, serial) ?? NO_SUMMARY;
 
-export const selectPlan = createSelector(
+/** Of a logger's own files and polls. */
+export const selectOwnPlan = createSelector(
   [
     (state: RootState, serial: string) => selectSummary(state, serial).columns,
     (state: RootState, serial: string) => selectSummary(state, serial).channels,
@@ -36,6 +39,32 @@ export const selectPlan = createSelector(
   ],
   planSeries,
 );
+
+/** The same, with the series of the loggers that it replaced. */
+export function selectPlan(state: RootState, serial: string) {
+  if (!replacements.one(state, serial)) {
+    return selectOwnPlan(state, serial);
+  }
+  const stints = selectStints(state, serial);
+  return joinPlans(
+    stints,
+    ...stints.map(stint => selectOwnPlan(state, stint.serial)),
+  );
+}
+
+/** The key that a record's series has on the logger of a stint. */
+export const selectKeyInStint = (
+  state: RootState,
+  source: string,
+  stint: Stint,
+  key: string,
+) =>
+  seriesOfStint(
+    stint,
+    selectOwnPlan(state, stint.serial),
+    selectOwnPlan(state, source),
+    key,
+  )?.key;
 
 /** Every series with a reading, live ones first. It changes about once a minute while the device is polled. */
 export const selectSeriesList = (
@@ -73,6 +102,25 @@ export const selectCalibrations = createSelector(
   ],
   (all, key): SavedCalibration[] => all.filter(one => one.key === key),
 );
+
+/** The offsets that a record's series is read with. A new logger starts with its own, or with 0. */
+export const selectRecordCalibrations = (
+  state: RootState,
+  source: string,
+  key: string,
+) =>
+  selectStints(state, source).reduce<SavedCalibration[]>((earlier, stint) => {
+    const {serial, start, end} = stint;
+    const ownKey = selectKeyInStint(state, source, stint, key) ?? key;
+    const own = selectCalibrations(state, serial, ownKey);
+    const [brought] = own.filter(({from}) => from <= start).slice(-1);
+    const none = {key, offset: 0, madeAt: start, initials: ''};
+    return [
+      ...earlier,
+      ...(brought || earlier[0] ? [{...(brought ?? none), from: start}] : []),
+      ...own.filter(({from}) => from > start && from < end),
+    ];
+  }, []);
 
 /** A series' withdrawn offsets for reports, oldest first. Each had counted from `calibration.from` until `at`. */
 export const selectWithdrawnCalibrations = createSelector(

@@ -6,6 +6,8 @@ import {MINUTE} from 'tools/time';
 import type {Unsubscribe} from 'types';
 import {startAutoSync} from './autoSync';
 import {choose} from './choices';
+import {selectSuccessors} from './loggers';
+import {replacements} from './replacements';
 import {deleteSource} from './record';
 import {
   recordStatus,
@@ -88,6 +90,23 @@ function followChoices(app: AppContext) {
   });
 }
 
+/** A record changes with its list of loggers, and with the readings of any of them. */
+function followLoggers(app: AppContext) {
+  app.listen({
+    actionCreator: replacements.put,
+    effect({payload: {id: serial}}) {
+      app.dispatch(historyChanged({serial, cause: 'rebuilt', from: -Infinity}));
+    },
+  });
+  app.on(historyChanged, change => {
+    if (!change.isInherited) {
+      for (const serial of selectSuccessors(app.getState(), change.serial)) {
+        app.dispatch(historyChanged({...change, serial, isInherited: true}));
+      }
+    }
+  });
+}
+
 /** Records polls, syncs logs, and keeps both readable. */
 export function createHistoryService(app: AppContext): HistoryService {
   const sources = new Map<string, OpenSource>();
@@ -167,6 +186,7 @@ export function createHistoryService(app: AppContext): HistoryService {
     },
   });
   followChoices(app);
+  followLoggers(app);
   startAutoSync(app);
   every(app, SAVE_EVERY_MS, () => saveEach(saveFinished));
   app.onStop(

@@ -5,7 +5,7 @@ import {strings} from 'strings';
 import {formatBytes, formatDate} from 'tools/format';
 import type {Zone} from 'types';
 import {selectDeviceZone} from './selectors';
-import {listSources, type SourceInfo} from './sources';
+import {listOwnSources, type SourceInfo} from './sources';
 import {historyChanged, syncEnded} from './state';
 
 const words = strings.history.settings;
@@ -44,7 +44,7 @@ export function SourceRows({serial}: {serial: string}) {
   const zone = useAppSelector(state => selectDeviceZone(state, serial));
   const [shown, setShown] = useState(PAGE);
   const {value, failed, rerun} = useJob(
-    useCallback(() => listSources(app, serial), [app, serial]),
+    useCallback(() => listOwnSources(app, serial), [app, serial]),
   );
   useEffect(() => {
     const stops = [

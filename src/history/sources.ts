@@ -1,5 +1,6 @@
 /** The log files behind a source's record. */
 import {MAX_LOG_BYTES} from 'analysis/logs/limits';
+import {clip} from 'analysis/spans';
 import type {AppContext} from 'runtime/context';
 import {withTemporaryFile} from 'storage/temporaryFiles';
 import {throwIfCancelled} from 'tools/steps';
@@ -7,7 +8,13 @@ import {DAY, FIRST_REAL_DATE} from 'tools/time';
 import {localZone} from 'tools/zone';
 import type {Period} from 'types';
 import {choose} from './choices';
-import {selectChoices, selectDeviceTime, selectPlan} from './selectors';
+import {selectStints} from './loggers';
+import {
+  selectChoices,
+  selectDeviceTime,
+  selectKeyInStint,
+  selectPlan,
+} from './selectors';
 import {columnId} from './state';
 import {
   columnsOf,
@@ -123,6 +130,25 @@ export interface SourceInfo extends Pick<
 
 /** The files with readings in a period, oldest first, and those that could not be read. All of them if no period is given. */
 export async function listSources(
+  app: AppContext,
+  source: string,
+  period: Period = {start: -Infinity, end: Infinity},
+  seriesKey?: string,
+): Promise<SourceInfo[]> {
+  const lists = [];
+  for (const stint of selectStints(app.getState(), source)) {
+    const part = clip(period, stint);
+    const key =
+      seriesKey && selectKeyInStint(app.getState(), source, stint, seriesKey);
+    if (part.start < part.end) {
+      lists.push(await listOwnSources(app, stint.serial, part, key));
+    }
+  }
+  return [...new Map(lists.flat().map(one => [one.sha256, one])).values()];
+}
+
+/** Those of one logger. */
+export async function listOwnSources(
   app: AppContext,
   source: string,
   {start, end}: Period = {start: -Infinity, end: Infinity},

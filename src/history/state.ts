@@ -8,6 +8,7 @@ import {defineListTable, defineTable, migration} from 'storage/table';
 import {findZone} from 'tools/zone';
 import type {Address} from 'types';
 import {z} from 'zod';
+import {replacements} from './replacements';
 
 const FILE_PREFIX = 'file:';
 
@@ -251,6 +252,8 @@ interface HistoryChange {
   cause: 'source' | 'rebuilt';
   /** The earliest time that may have changed. Minus infinity for `rebuilt`. */
   from: number;
+  /** It is an earlier logger's readings that changed. */
+  isInherited?: boolean;
 }
 
 /** Follows every change to what `readSeries` gives, calibrations included. A poll's points come through `history.onLivePoint`. */
@@ -288,6 +291,7 @@ export const reducers = {
   historySummaries: historySummaries.reducer,
   calibrations: calibrations.reducer,
   calibrationWithdrawals: calibrationWithdrawals.reducer,
+  replacements: replacements.reducer,
   syncRuns,
 };
 export const tables = [
@@ -295,6 +299,7 @@ export const tables = [
   historySummaries,
   calibrations,
   calibrationWithdrawals,
+  replacements,
 ];
 
 declare module 'runtime/context' {

@@ -17,7 +17,6 @@ export {
   mergeSettings,
   saveSetting,
   selectSeriesKey,
-  seriesKeyIn,
   settingsByReading,
   settingSchema,
   takeSettings,

@@ -2,10 +2,10 @@
 import {initialsSchema, noteSchema} from 'analysis/coldChain';
 import deepEqual from 'fast-deep-equal';
 import {
-  logKey,
   type PlannedColumn,
   selectDeviceTime,
   selectPlan,
+  seriesKeyIn,
 } from 'history';
 import type {AppContext, RootState} from 'runtime/context';
 import {z} from 'zod';
@@ -23,10 +23,6 @@ export const settingSchema = z.object({
 });
 
 export type Setting = z.infer<typeof settingSchema>;
-
-/** A log's column keeps being the same reading when it joins a live one. */
-export const seriesKeyIn = (columns: PlannedColumn[], reading: string) =>
-  columns.find(({id}) => logKey(id) === reading)?.seriesKey ?? reading;
 
 export const selectSeriesKey = (
   state: RootState,

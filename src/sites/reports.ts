@@ -9,7 +9,7 @@ import {
 } from 'coldChain';
 import {devices, selectSiteOf, sites} from 'devices';
 import {mimeTypeOf, pathOfAttachment, saveToMyFiles, splitName} from 'files';
-import {selectPlan} from 'history';
+import {selectLoggers, selectPlan} from 'history';
 import PQueue from 'p-queue';
 import type {AppContext} from 'runtime/context';
 import {strings} from 'strings';
@@ -104,7 +104,10 @@ async function addCertificates(
   serial: string,
 ) {
   const missing: string[] = [];
-  for (const {number, file} of selectCertificates(app.getState(), serial)) {
+  const all = selectLoggers(app.getState(), serial).flatMap(logger =>
+    selectCertificates(app.getState(), logger),
+  );
+  for (const {number, file} of all) {
     if (file) {
       const path = pathOfAttachment(file);
       const size = await app.platform.disk.size(path);

@@ -99,7 +99,9 @@ export function createStorageService(
   async function dropRows(id: string): Promise<void> {
     const own: Table[] = [
       lostRows,
-      ...tables.filter(({merge, derived}) => merge || derived),
+      ...tables.filter(
+        ({merge, derived, lasting}) => (merge || derived) && !lasting,
+      ),
     ];
     const drop = (table: Table) =>
       rowOf(app.getState(), table, id) !== undefined &&

@@ -33,6 +33,8 @@ interface TableOptions<Name extends string, Row> {
   migrations?: Migration<Row>[];
   /** It can be deleted and comes back the same, so it is saved only now and then. */
   derived?: boolean;
+  /** Its rows stay when their source's records are deleted. */
+  lasting?: boolean;
   /** For rows that belong in a backup, by serial: joins this phone's row and the backup's. */
   merge?(mine: Row, theirs: Row): Row;
   /**

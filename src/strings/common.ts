@@ -14,6 +14,8 @@ const TABLE_NAMES: Record<string, string> = {
   tankSettings: 'Tank setup and levels',
   tankBills: 'Billed refills',
   historyChoices: 'Clock and log columns',
+  replacements: 'Changes of logger',
+  deletions: 'Notes of deleted records',
   calibrations: 'Calibration',
   calibrationWithdrawals: 'Withdrawn calibrations',
 };

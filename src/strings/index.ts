@@ -12,6 +12,7 @@ import {help} from './help';
 import {history} from './history';
 import {logs} from './logs';
 import {phone} from './phone';
+import {records} from './records';
 import {report} from './report';
 import {samples} from './samples';
 import {settings} from './settings';
@@ -38,6 +39,7 @@ export const strings = {
   history,
   logs,
   phone,
+  records,
   report,
   samples,
   settings,

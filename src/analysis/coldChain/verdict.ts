@@ -53,6 +53,8 @@ export interface Circumstances {
   /** Those of this probe. */
   reviews?: readonly Review[];
   doubts?: readonly Doubt[];
+  /** Doubts that hold only while an earlier logger was in use. */
+  earlier?: readonly (Period & {doubts: readonly Doubt[]})[];
 }
 
 /** The verdict on a period, and what it rests on. */
@@ -141,8 +143,14 @@ const knownTime = (
 export function findExactly(
   probe: Evaluated,
   period: Period,
-  {now, reviews = [], doubts: given = []}: Circumstances,
+  {now, reviews = [], doubts: always = [], earlier = []}: Circumstances,
 ): Finding {
+  const given = [
+    ...always,
+    ...earlier.flatMap(({start, end, doubts}) =>
+      start < period.end && end > period.start ? doubts : [],
+    ),
+  ];
   const {evidence} = probe;
   const profiles = touching(probe.profiles, {
     start: period.start,

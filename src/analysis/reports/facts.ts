@@ -10,6 +10,7 @@ import {
   VERDICTS,
   worstVerdict,
 } from 'analysis/coldChain';
+import {clip} from 'analysis/spans';
 import {certificates as words} from 'strings/certificates';
 import {report as text} from 'strings/report';
 import {formatDateTime} from 'tools/format';
@@ -38,11 +39,31 @@ export function clockOf(zone: Zone) {
 }
 
 /** What was in force in a period, where the logger is known. */
-function certifiedIn({certificates, zone}: ReportInput, period: Period) {
-  const terms = certificates && certificateTerms(certificates, period, zone);
+function certifiedIn(
+  {certificates, stints, zone}: ReportInput,
+  period: Period,
+) {
+  const parts = stints
+    ? stints
+        .filter(({start, end}) => start < period.end && end > period.start)
+        .map(stint => ({
+          name: text.facts.serial(stint.serial),
+          terms: certificateTerms(
+            stint.certificates,
+            clip(period, stint),
+            zone,
+          ),
+        }))
+    : certificates && [
+        {name: '', terms: certificateTerms(certificates, period, zone)},
+      ];
   return {
-    certificateLines: terms && describeTerms(terms),
-    hadExpired: !!terms?.some(({isExpired}) => isExpired),
+    certificateLines: parts?.flatMap(({name, terms}) =>
+      describeTerms(terms).map(line => (name ? text.named(name, line) : line)),
+    ),
+    hadExpired: !!parts?.some(({terms}) =>
+      terms.some(({isExpired}) => isExpired),
+    ),
   };
 }
 

@@ -9,6 +9,7 @@ import {
   VERDICT_TONES,
 } from 'analysis/coldChain';
 import {certificates} from 'strings/certificates';
+import {records} from 'strings/records';
 import {report as text} from 'strings/report';
 import {formatDuration} from 'tools/format';
 import type {Steps} from 'tools/steps';
@@ -122,6 +123,18 @@ function sourceRows(facts: Facts | Report, {start, end}: Period) {
         ]
       : [labels.file, name],
     certificateRow(facts),
+    [
+      records.replace.report.label,
+      device?.replacements
+        ?.map(one => records.replace.report.line(when(one.at), one))
+        .join('\n'),
+    ],
+    [
+      records.deletion.label,
+      device?.deletions
+        ?.map(({at, initials}) => records.deletion.line(when(at), initials))
+        .join('\n'),
+    ],
     [labels.period, text.span(when(start), when(end))],
     [
       labels.trimmed,

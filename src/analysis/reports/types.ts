@@ -55,10 +55,23 @@ export interface ReportInput {
     model?: string;
     /** How far its clock is ahead of the phone's, where that is worth saying. */
     driftMs?: number | null;
+    /** Each logger that gave way to the `next` in the period. */
+    replacements?: readonly {
+      at: number;
+      serial: string;
+      next: string;
+      initials: string;
+    }[];
+    deletions?: readonly {at: number; initials: string}[];
   };
   site?: {name: string; address: string; programme: string};
   /** Every entry of the logger's. Left out where no logger is known. */
   certificates?: readonly Certificate[];
+  /** In place of those where a logger was replaced: each one's, with its time in the unit. */
+  stints?: readonly (Period & {
+    serial: string;
+    certificates: readonly Certificate[];
+  })[];
   /** One or more. */
   probes: readonly ReportProbe[];
   unjudged?: readonly {name: string; why: keyof typeof report.unjudged}[];

@@ -1,10 +1,13 @@
-import {Card, Confirm, Row} from 'components';
-import {useApp, useAppNavigation} from 'hooks';
+import {deleteRecords, selectHasRecord} from 'coldChain';
+import {DeleteRecordsSheet, ReplaceLoggerRow} from 'coldChain/ui';
+import {Card, Confirm, Row, Text} from 'components';
+import {selectSuccessors} from 'history';
+import {useApp, useAppNavigation, useAppSelector} from 'hooks';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {strings} from 'strings';
 import {CARD} from 'theme';
-import {type Device, removeDevice} from 'devices';
+import {type Device, devices, removeDevice} from 'devices';
 
 const words = strings.devices.remove;
 
@@ -19,6 +22,36 @@ export function RemoveSheet({
   const navigation = useAppNavigation();
   const said = chosen.length === 1 ? words : words.several;
   const [withRecords, setWithRecords] = useState(false);
+  const [isSigning, setSigning] = useState(false);
+  const serials = chosen.map(({id}) => id);
+  const needsInitials = useAppSelector(
+    state => withRecords && serials.some(id => selectHasRecord(state, id)),
+  );
+  const heldBy = useAppSelector(state =>
+    serials
+      .flatMap(id => selectSuccessors(state, id))
+      .filter(id => !serials.includes(id))
+      .map(id => devices.one(state, id)?.name ?? id)
+      .join(', '),
+  );
+  function remove(initials?: string) {
+    onClose();
+    navigation.popTo('Tabs', {screen: 'Devices'});
+    if (withRecords) {
+      deleteRecords(app, serials, initials);
+    } else {
+      serials.forEach(id => removeDevice(app, id, {withRecords}));
+    }
+  }
+  if (isSigning) {
+    return (
+      <DeleteRecordsSheet
+        names={chosen.map(({name}) => name)}
+        onSigned={remove}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <Confirm
       danger
@@ -28,12 +61,10 @@ export function RemoveSheet({
           : strings.sites.count(chosen.length),
       )}
       body={withRecords ? said.bodyWithRecords : said.body}
-      confirm={words.confirm}
+      confirm={needsInitials ? strings.records.deletion.next : words.confirm}
+      staysOpen
       onClose={onClose}
-      onConfirm={() => {
-        navigation.popTo('Tabs', {screen: 'Devices'});
-        chosen.forEach(({id}) => removeDevice(app, id, {withRecords}));
-      }}>
+      onConfirm={() => (needsInitials ? setSigning(true) : remove())}>
       <View style={styles.edgeToEdge}>
         <Row
           role="checkbox"
@@ -42,6 +73,9 @@ export function RemoveSheet({
           onPress={() => setWithRecords(!withRecords)}
         />
       </View>
+      {withRecords && !!heldBy && (
+        <Text>{strings.records.deletion.inUse(heldBy)}</Text>
+      )}
     </Confirm>
   );
 }
@@ -50,6 +84,7 @@ export function RemoveCard({device}: {device: Device}) {
   const [asking, setAsking] = useState(false);
   return (
     <Card flush>
+      <ReplaceLoggerRow serial={device.id} />
       <Row
         danger
         icon="delete-outline"

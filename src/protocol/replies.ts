@@ -14,18 +14,16 @@ const MAX_READINGS = 64;
 /** A list in which one bad entry does not spoil the others. */
 export const listOf = <Entry>(entry: z.ZodType<Entry>) =>
   z
-    .array(z.unknown())
-    .transform(items =>
-      items.flatMap(item => entry.safeParse(item).data ?? []),
-    );
+    .array(entry.nullable().catch(null))
+    .transform(items => items.filter(item => item !== null));
 
 /** Epoch seconds reach this in the year 5138, and milliseconds passed it in 1973. */
 const FIRST_EPOCH_MS = 1e11;
 
 const moment = z
   .union([
-    z.number().transform(n => (n < FIRST_EPOCH_MS ? n * 1000 : n)),
     z.string().transform(Date.parse),
+    z.number().transform(n => (n < FIRST_EPOCH_MS ? n * 1000 : n)),
   ])
   .pipe(z.number().min(0).max(8e15))
   .nullable()

@@ -14,6 +14,9 @@ export class CellsReader {
   private tries = 0;
   private table?: TableReader;
 
+  /** With a `delimiter`, cells that people typed are read as in a text file. */
+  constructor(private readonly delimiter?: string) {}
+
   get hasGivenUp(): boolean {
     return !this.table && this.tries === ROWS_TRIED.length;
   }
@@ -44,7 +47,7 @@ export class CellsReader {
     const layout = yield* findLayout(this.waiting);
     // A few dates among many rows are a summary above the table.
     if (layout && (isLastTry || layout.sample.length > 12)) {
-      this.table = yield* startTable(this.waiting, layout);
+      this.table = yield* startTable(this.waiting, layout, this.delimiter);
       yield* (
         this.table?.addRows(this.waiting.slice(layout.start), progress) ?? []
       );

@@ -4,11 +4,11 @@ import {strings} from 'strings';
 import type {Steps} from 'tools/steps';
 import {MINUTE} from 'tools/time';
 import {
+  continuesName,
   namesBookkeeping,
   namesTime,
   opensTable,
   quantityOf,
-  withoutBrackets,
   wordsOf,
 } from './headings';
 import {Unreadable} from './limits';
@@ -46,12 +46,6 @@ function contentOf(cells: string[]): Content {
 
 const namesReading = (name: string) =>
   quantityOf(name).kind !== 'other' || knownUnit(name) !== undefined;
-
-/** In the row below the header, `Temp (°C)` goes on from the name above it, such as `Fridge`. */
-const isName = (cell = '') =>
-  quantityOf(cell).unit !== null &&
-  !knownUnit(withoutBrackets(cell)) &&
-  /[a-z].*[([°]/i.test(cell);
 
 /** 1 for a name that cannot be right. Less where a dead sensor would explain it. */
 function misfit(name: string, content: Content = 'nothing'): number {
@@ -180,7 +174,7 @@ export function* headingsOf(
 ): Steps<Heading[]> {
   const header = units
     ? written.map((cell, at) =>
-        isName(units[at]) ? `${cell} ${units[at]}` : cell,
+        continuesName(units[at]) ? `${cell} ${units[at]}` : cell,
       )
     : withNamesJoined(written, sample, delimiter);
   const names = header.map(cell =>
@@ -262,7 +256,7 @@ export function* headingsOf(
       name: [names[cell] ?? '', ...(column === times[0] ? left : [])]
         .join(' ')
         .trim(),
-      unit: isName(unit) ? '' : unit.replace(/^[([]?-*[)\]]?$/, ''),
+      unit: continuesName(unit) ? '' : unit.replace(/^[([]?-*[)\]]?$/, ''),
     };
   });
 }

@@ -195,3 +195,9 @@ export const opensTable = (cell: string) =>
   /^(?:(?:start|begin|from)(?: (?:date|time))?|date ?time|date|time(?:stamp)?|datum|(?:uhr)?zeit|heure|hora|hhmm)$/.test(
     wordsOf(cell),
   );
+
+/** In the row below the header, `Temp (°C)` goes on from the name above it, such as `Fridge`. */
+export const continuesName = (cell = '') =>
+  quantityOf(cell).unit !== null &&
+  !knownUnit(withoutBrackets(cell)) &&
+  /^\D*[a-z] ?[([°]/i.test(cell);

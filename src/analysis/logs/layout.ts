@@ -1,6 +1,7 @@
 import {knownUnit} from 'analysis/units';
 import type {Steps} from 'tools/steps';
 import {
+  continuesName,
   namesTime,
   opensTable,
   quantityOf,
@@ -118,7 +119,7 @@ function isUnitsRow(row: Row, time: number): boolean {
     !cells.some(isNumber) &&
     cells.some(
       cell =>
-        quantityOf(cell).unit || /^[([].+[)\]]$/.test(cell) || knownUnit(cell),
+        continuesName(cell) || /^[([].+[)\]]$/.test(cell) || knownUnit(cell),
     )
   );
 }

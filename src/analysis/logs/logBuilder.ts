@@ -135,9 +135,10 @@ export class LogBuilder {
       if (typeof untimed === 'object') {
         this.otherHeader = untimed.header;
       }
+      const line = untimed ? spell(rows[row]) : '';
       // A damaged row of readings is no title.
-      if (untimed && !/^\d.*[-/.:]\d/.test(spell(rows[row].slice(0, 4)))) {
-        this.blocks.addLine(spell(rows[row]), untimed !== 'nothing');
+      if (line && !/^\d.*[:,]/.test(line)) {
+        this.blocks.addLine(line, untimed !== 'nothing');
       }
       this.skipped += untimed === 'data' ? 1 : 0;
       this.textLines += untimed === 'text' ? 1 : 0;

@@ -52,7 +52,7 @@ export function unitNotes(notes: string[]): UnitNote[] {
   return notes.flatMap((note, line) => {
     const match = /unit|einheit|scale/i.test(note)
       ? UNIT_NOTE.exec(note.replace(/([a-z])Unit/, '$1 unit'))
-      : NAMED_UNIT.exec(note);
+      : !/limit|alarm/i.test(note) && NAMED_UNIT.exec(note);
     const unit = match && knownUnit(withoutBrackets(match[3]));
     return unit
       ? {unit, about: [match[1] + match[2], notes[line - 1] ?? ''].map(wordsOf)}

@@ -78,7 +78,7 @@ function thousandsMarks(
     return decimals.has('.') ? [','] : delimiter ? ['.'] : [];
   }
   if (own.hundreds) {
-    return delimiter === ';' ? [',', '.'] : [','];
+    return delimiter && delimiter !== ',' ? [',', '.'] : [','];
   }
   if (decimals.size === 0 && delimiter === ',' && own.unclear?.includes(',')) {
     throw new Unreadable(

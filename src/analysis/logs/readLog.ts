@@ -3,7 +3,7 @@ import {fail, ok} from 'tools/result';
 import {asPart, type Steps} from 'tools/steps';
 import type {Result} from 'types';
 import {readDelimited} from './delimited';
-import {hasNamedValues, namedValues} from './json/namedValues';
+import {hasNamedValues, namedValuesReader} from './json/namedValues';
 import {parseRecord} from './json/parse';
 import {readJson} from './json/readJson';
 import {documentRecords, lineRecords, REMARK} from './json/records';
@@ -60,7 +60,8 @@ function* readText(bytes: Uint8Array, options: LogOptions): Steps<Log> {
     ? lineRecords(chunksFrom(body), parseRecord)
     : JSON_START.test(body)
       ? documentRecords(chunksFrom(body))
-      : hasNamedValues(lines) && lineRecords(chunksFrom(body), namedValues);
+      : hasNamedValues(lines) &&
+        lineRecords(chunksFrom(body), namedValuesReader());
   return yield* records
     ? readJson(records, options)
     : readDelimited(chunksFrom(first.text), options);

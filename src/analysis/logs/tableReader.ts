@@ -118,7 +118,7 @@ export function* startTable(
   const builder = new LogBuilder(
     plan,
     classifier(plan, above, header),
-    new Blocks(above, header && spell(header)),
+    new Blocks(above, rows.slice(layout.header ?? start, start).map(spell)),
   );
   const lastNumber = sample[lengths.length >> 1]
     .map(isNumber)

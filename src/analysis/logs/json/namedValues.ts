@@ -1,5 +1,6 @@
 /** Lines such as `2026-03-14 08:00 temp=4.2 rh=55` are records, as JSON's are. */
 import {knownUnit} from 'analysis/units';
+import {opensTable, quantityOf} from '../headings';
 import {isNumber} from '../numbers';
 import {parseTimestamp} from '../time/timestamps';
 
@@ -9,6 +10,8 @@ const LINES_SAMPLED = 20;
 const NAME =
   /(?:^|[\s,;|&{"'])([a-zà-ü_][^\s=:,;|"'{}+]{0,60}(?: [([][^)\]]{1,12}[)\]])?)["']? ?[=:] */i;
 const MARKS_AROUND = /^[\s,;|&{}"']+|[\s,;|&{}"']+$/g;
+/** Words between the time and the first name say who wrote the line, except these, as in `Dew point: 3`. */
+const QUALIFIER = /\b(?:dew|set|heat|wind|wet)$/i;
 const SEPARATOR = /([\s,;|]+)/;
 /** No timestamp is written in more words than this. */
 const TIME_WORDS = 7;
@@ -39,20 +42,21 @@ function splitOffReading(text: string): [value: string, rest: string] {
   const [first, , second = ''] = text.split(/(,? +|[;|]|,(?!\d))/);
   const hasUnit = knownUnit(second) && text.startsWith(`${first} `);
   const value = hasUnit ? `${first} ${second}` : first;
+  const rest = bare(text.slice(value.length));
   // In `1 020` or `4.2 5.1`, what follows is no name.
-  return isNumber(first) && !/^[+-]?\d(?!\d{9})/.test(second)
-    ? [value, bare(text.slice(value.length))]
+  return isNumber(first) && (!/^[+-]?\d/.test(rest) || parseTimestamp(rest))
+    ? [value, rest]
     : [text, ''];
 }
 
-export function namedValues(line: string): Record<string, string> | undefined {
+function namedValues(line: string): Record<string, string> | undefined {
   const [lead, ...pairs] = line.length > MAX_LINE ? [] : line.split(NAME);
   if (pairs.length === 0) {
     return undefined;
   }
   const [logged, source] = splitOffTime(bare(lead));
   const record: Record<string, string> = {logged, source};
-  let before = '';
+  let before = QUALIFIER.exec(source)?.[0] ?? '';
   for (let at = 0; at < pairs.length; at += 2) {
     let name = `${before} ${pairs[at]}`.trim();
     name += name in record ? ` ${at / 2 + 1}` : '';
@@ -61,12 +65,22 @@ export function namedValues(line: string): Record<string, string> | undefined {
       ? [text, '']
       : splitOffReading(text);
   }
-  // InfluxDB's lines end with their time.
+  // The time may come last, as it does in InfluxDB's lines.
   record.logged ||= before;
   return record;
 }
 
-/** Whether most lines have a time, and name each of their readings. */
+/** Reads line after line. One with no value in it may be the title of those below. */
+export function namedValuesReader() {
+  let title = '';
+  return (line: string) => {
+    const record = namedValues(line);
+    title = record || /^\d/.test(line) ? title : line;
+    return record && {...record, source: record.source || title};
+  };
+}
+
+/** Whether most lines have a time and name their readings, with no header above that does. */
 export function hasNamedValues(lines: string[]): boolean {
   const sample = lines.slice(-LINES_SAMPLED).filter(line => line.trim());
   const named = sample.map(namedValues).filter(record => {
@@ -78,5 +92,15 @@ export function hasNamedValues(lines: string[]): boolean {
       cells.some(cell => isNumber(cell) && !parseTimestamp(cell))
     );
   });
-  return named.length * 2 > sample.length;
+  const isHeader = (line: string) => {
+    const cells = line.split(/[\t,;|]/, 50);
+    return (
+      cells.some(opensTable) &&
+      cells.some(cell => quantityOf(cell).kind !== 'other')
+    );
+  };
+  return (
+    named.length * 2 > sample.length &&
+    !lines.slice(0, LINES_SAMPLED).some(isHeader)
+  );
 }

@@ -130,7 +130,9 @@ function withClock(rows: Row[], date: number, clock: number): TimeSource {
 
 /** The hour, and perhaps the minute and second, each under its own header beside a date. */
 function withHour(names: string[], date: number): TimeSource | undefined {
-  const hour = names.findIndex(name => PARTS[3].test(wordsOf(name)));
+  const hour = names.findIndex(name =>
+    /^(?:hour|hh|hr|stunde)$/.test(wordsOf(name)),
+  );
   const parts = [hour];
   while (
     PARTS[3 + parts.length]?.test(wordsOf(names[hour + parts.length] ?? ''))

@@ -21,6 +21,10 @@ function builtInFormat(id: number): string {
 /** 4.1 is saved as 4.0999999999999996, and a sum may be a hair off a limit. */
 const asShown = (value: number) => String(Number(value.toPrecision(15)));
 
+/** A text cell's `1.234` may be in thousands, but a number's is not. */
+export const unmistakable = (value: string) =>
+  /\.\d{3}$/.test(value) ? `${value}0` : value;
+
 /** Writes the numbers of one format as a text file would. */
 export function writerFor(
   id: number,
@@ -42,7 +46,7 @@ export function writerFor(
     };
   }
   if (codes.includes('%')) {
-    return value => `${asShown(Number(value) * 100)}%`;
+    return value => `${unmistakable(asShown(Number(value) * 100))}%`;
   }
   const unit = knownUnit(
     Array.from(format.matchAll(LITERAL), match => match[1] ?? match[2]).join(
@@ -50,6 +54,6 @@ export function writerFor(
     ),
   );
   return value =>
-    (value.length > 15 ? asShown(Number(value)) : value) +
+    unmistakable(value.length > 15 ? asShown(Number(value)) : value) +
     (unit ? ` ${unit}` : '');
 }

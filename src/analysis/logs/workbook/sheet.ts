@@ -4,7 +4,7 @@ import {CellsReader} from '../cellsReader';
 import {checkSize} from '../columns';
 import type {Row} from '../rows';
 import type {Log, LogOptions} from '../types';
-import type {CellWriter} from './numberFormats';
+import {unmistakable, type CellWriter} from './numberFormats';
 import {parsePart, type Workbook} from './parts';
 
 /** What a sheet's cells refer to by number. */
@@ -57,7 +57,7 @@ function textOf(content: string, cell: Attributes, {texts, writers}: Lookups) {
     case 's':
       return texts[Number(content)] ?? '';
     case 'n':
-      return writers[Number(cell.s ?? 0)]?.(content) ?? content;
+      return writers[Number(cell.s ?? 0)]?.(content) ?? unmistakable(content);
     case 'b':
       return String(content === '1');
     default:
@@ -93,7 +93,7 @@ export function* readSheet(
       column = -1;
     }
   });
-  const reader = new CellsReader();
+  const reader = new CellsReader('\t');
   for (const progress of parsing) {
     yield* reader.add(rows.splice(0), progress);
     yield progress;

@@ -89,6 +89,18 @@ test('a format may hold a unit or a percentage, and an error is no reading', () 
   expect(log.values).toEqual([[41], [61.5], [NaN]]);
 });
 
+test('a point marks thousands in text beside decimal commas, and never in a number', () => {
+  const rows = [
+    ['Time', 'Temp', 'Volume', 'Depth'],
+    [stamp(0), '4,5', '1.017', 1.017],
+    [stamp(1), '4,6', '994', 994],
+  ];
+  expect(read(workbook({Data: rows})).values.slice(1)).toEqual([
+    [1017, 994],
+    [1.017, 994],
+  ]);
+});
+
 test('a summary sheet is passed over, and sheets of readings are all read', () => {
   const Summary = [
     ['Start', dateCell(time(0))],

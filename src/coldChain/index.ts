@@ -3,6 +3,7 @@ export {setProfile} from './actions';
 export {forgetDeletedFiles} from './fileSource';
 export {catchUp, loadFonts} from './reports';
 export {
+  selectLifetime,
   selectMonthOn,
   selectReportedSerials,
   writeSiteReport,

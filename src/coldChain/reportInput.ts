@@ -1,5 +1,5 @@
 /** Gathers what a report on a source says. A device and a file go the same way. */
-import {evaluateProbe, excursionsIn} from 'analysis/coldChain';
+import {type Evaluated, evaluateProbe, excursionsIn} from 'analysis/coldChain';
 import type {ReportInput, ReportProbe} from 'analysis/reports/types';
 import {NO_READINGS} from 'analysis/series';
 import {devices, selectSiteOf, sites} from 'devices';
@@ -33,11 +33,13 @@ import {
 import {certificates, profiles} from './state';
 import {ALL_TIME, evaluatedProbe} from './useCase';
 
-interface Options extends JobOptions {
+export interface ReadOptions extends JobOptions {
   /** The verdict needs none, and is quick without. */
   withReadings?: boolean;
   /** The key of the one probe to take. */
   only?: string;
+  /** Kept between the months of one job, so that no probe is evaluated twice. */
+  evaluations?: Map<string, Evaluated>;
 }
 
 /** When a probe that once had a profile was marked as not in use, if it still is. */
@@ -66,7 +68,7 @@ async function readReportProbe(
   source: string,
   probe: Probe,
   period: Period,
-  {withReadings, signal}: Options,
+  {withReadings, evaluations, signal}: ReadOptions,
 ): Promise<ReportProbe> {
   const state = app.getState();
   const {key, changes} = probe;
@@ -74,24 +76,23 @@ async function readReportProbe(
   const read = (wanted: Period) =>
     readSeries(app, source, key, wanted, {signal});
   // The scheduler keeps no evaluation of a probe that is no longer in use.
-  const evaluated = evaluatedProbe(app, source, probe);
-  const record = evaluated
-    ? {
-        ...evaluated,
-        series: withReadings
-          ? await read({
-              start: period.start,
-              // An excursion that runs beyond the period is shown whole.
-              end: excursionsIn(evaluated, period).reduce(
-                (last, {end}) => Math.max(last, end + DAY),
-                period.end + DAY,
-              ),
-            })
-          : NO_READINGS,
-      }
-    : await runInSlices(evaluateProbe(await read(ALL_TIME), changes, now), {
-        signal,
-      });
+  const id = `${source} ${key}`;
+  const evaluated =
+    evaluatedProbe(app, source, probe) ??
+    evaluations?.get(id) ??
+    (await runInSlices(evaluateProbe(await read(ALL_TIME), changes, now), {
+      signal,
+    }));
+  // An excursion that runs beyond the period is shown whole.
+  const end = excursionsIn(evaluated, period).reduce(
+    (last, one) => Math.max(last, one.end),
+    period.end,
+  );
+  const bare = {...evaluated, series: NO_READINGS};
+  evaluations?.set(id, bare);
+  const record = withReadings
+    ? {...bare, series: await read({start: period.start, end: end + DAY})}
+    : bare;
   const files = await listSources(app, source, period, key);
   return {
     name: nameOfProbe(probe),
@@ -110,7 +111,7 @@ export async function readReportInput(
   app: AppContext,
   source: string,
   period: Period,
-  options: Options,
+  options: ReadOptions,
 ): Promise<ReportInput | undefined> {
   const state = app.getState();
   const probes: ReportProbe[] = [];

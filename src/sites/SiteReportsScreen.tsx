@@ -1,9 +1,10 @@
-import {describeDays, selectReportedSerials} from 'coldChain';
+import {describeDays, selectLifetime, selectReportedSerials} from 'coldChain';
 import {Button, Card, EmptyState, Page, RadioList, Row} from 'components';
 import {selectCurrentSite, sites} from 'devices';
 import deepEqual from 'fast-deep-equal';
-import {useAppSelector} from 'hooks';
+import {useApp, useAppSelector} from 'hooks';
 import {useState} from 'react';
+import type {RootState} from 'runtime/context';
 import type {ScreenProps} from 'runtime/routes';
 import {strings} from 'strings';
 import {localZone} from 'tools/zone';
@@ -34,19 +35,37 @@ function describePeriod(period: ReportPeriod) {
   return describeDays({start: months[0].start, end}, localZone(), now);
 }
 
+const selectUnits = (state: RootState, period: ReportPeriod) =>
+  selectReportedSerials(
+    state,
+    selectCurrentSite(state),
+    monthsOf(period, Date.now())[0].start,
+  );
+
+/** A new site has nothing to say of last month. */
+function selectFirstChoice(state: RootState): ReportPeriod {
+  const [{end}] = monthsOf('lastMonth', Date.now());
+  return selectUnits(state, 'lastMonth').some(
+    serial => selectLifetime(state, serial).start < end,
+  )
+    ? 'lastMonth'
+    : 'thisMonth';
+}
+
 /** Chooses the site report or the audit pack, and its period. */
 export function SiteReportsScreen({navigation}: ScreenProps<'SiteReports'>) {
+  const app = useApp();
   const details = useAppSelector(state =>
     sites.one(state, selectCurrentSite(state)),
-  );
-  const serials = useAppSelector(
-    state => selectReportedSerials(state, selectCurrentSite(state)),
-    deepEqual,
   );
   const [{kind, period}, choose] = useState<{
     kind: (typeof KINDS)[number];
     period: ReportPeriod;
-  }>({kind: KINDS[0], period: 'lastMonth'});
+  }>(() => ({kind: KINDS[0], period: selectFirstChoice(app.getState())}));
+  const serials = useAppSelector(
+    state => selectUnits(state, period),
+    deepEqual,
+  );
   if (serials.length === 0) {
     return (
       <Page>

@@ -10,7 +10,7 @@ test('a full disk is said and nothing is shared, and a report that is made is fo
   const {disk, sharing} = fridge.platform;
   await showApp(fridge);
   await press('Reports and audit pack');
-  await press(/^This month/, 'radio');
+  expect(screen.getByRole('radio', {name: /^This month/})).toBeChecked();
   disk.capacity = disk.usedBytes() + 10_000;
   await press('Save and share PDF');
   await wait(3000);

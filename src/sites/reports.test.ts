@@ -1,5 +1,7 @@
 import {linesOf} from 'analysis/reports/testing/sample';
 import {PRESETS} from 'analysis/coldChain';
+import {replaceLogger} from 'coldChain/replaceLogger';
+import {selectReportedSerials} from 'coldChain/siteReport';
 import {setProfile} from 'coldChain/actions';
 import {
   at,
@@ -9,7 +11,8 @@ import {
   startWatched,
   steady,
 } from 'coldChain/testing/rig';
-import {FIRST_SITE} from 'devices/sites';
+import {removeDevice} from 'devices/saved';
+import {FIRST_SITE, selectSiteOf} from 'devices/sites';
 import {strFromU8, unzipSync} from 'fflate';
 import {files} from 'files';
 import {Cancelled} from 'tools/steps';
@@ -154,6 +157,41 @@ test('the audit pack has a PDF for every month, each reading once, and the certi
   expect(progress).toEqual([...progress].sort((a, b) => a - b));
   expect(progress.at(-1)).toBe(1);
   expect(results[SERIAL].ok).toBe(true);
+});
+
+test('a removed unit whose records were kept is reported on, up to its last reading', async () => {
+  const {fridge, run, read, results} = await startClinic();
+  await fridge.check('CD');
+  removeDevice(fridge.app, SERIAL, {withRecords: false});
+  await fridge.restart(40 * DAY * 60_000);
+  const site = selectSiteOf(fridge.state(), SERIAL);
+  expect(selectReportedSerials(fridge.state(), site, at(0))).toEqual([SERIAL]);
+  expect(selectReportedSerials(fridge.state(), site, at(66 * DAY))).toEqual([]);
+  const entries = unzipSync(await read(await run('auditPack', 'year')));
+  const [april, may, june] = ['04', '05', '06'].map(month =>
+    textOf(entries[`Reports/Clinic_1 report 2026-${month}.pdf`]),
+  );
+  expect(april).toMatch(/Removed unit L-1 .* 9.0 °C 1 h 0 of 30 Alarm/);
+  expect(may).toMatch(/Removed unit L-1 .* 0 min \d of 5 No alarm/);
+  expect(june).toContain('Not in use: 1 unit');
+  expect(results[SERIAL].ok).toBe(true);
+  expect(fridge.notified()).toEqual([]);
+});
+
+test('a replaced logger is reported once, as its unit', async () => {
+  const {fridge} = await startClinic();
+  const next = await fridge.addSaved();
+  await fridge.settle();
+  await fridge.finish(
+    replaceLogger(fridge.app, SERIAL, next.serial, {
+      at: Date.now(),
+      initials: 'AB',
+    }),
+  );
+  const site = selectSiteOf(fridge.state(), next.serial);
+  expect(selectReportedSerials(fridge.state(), site, at(0))).toEqual([
+    next.serial,
+  ]);
 });
 
 test('a full disk and a cancel each leave no file', async () => {

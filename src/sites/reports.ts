@@ -57,7 +57,8 @@ async function prepare(
   await new PQueue({concurrency: SYNCS_AT_ONCE}).addAll(
     serials.map(serial => async () => {
       const {end} = selectMonthOn(state, serial, months[months.length - 1]);
-      if (!signal.aborted && !(await catchUp(app, serial, end))) {
+      const isSaved = !!devices.one(state, serial);
+      if (isSaved && !signal.aborted && !(await catchUp(app, serial, end))) {
         problems.set(serial, words.notSynced);
       }
     }),
@@ -126,10 +127,12 @@ async function addCertificates(
 export const auditPack: Batch = async (app, serials, job) => {
   const {signal, onProgress} = job;
   const {name, months, problems} = await prepare(app, serials, job);
+  const evaluations = new Map();
 
   async function addMonth(zip: ZipWriter, month: Period, done: number) {
     const {bytes, units} = await writeSiteReport(app, serials, month, {
       signal,
+      evaluations,
       onProgress: part => onProgress(done + 0.8 * part, months.length),
     });
     const title = nameOfMonth(month);

@@ -32,7 +32,7 @@ export const help = {
     {
       question: "How do I keep a fridge's records?",
       answer:
-        'Open the fridge and choose a cold chain profile. Sign Today’s check each morning, and review each alarm with a note. Report makes a PDF of any period.',
+        'Open the fridge and choose a cold chain profile. Sign Today’s check each morning, and review each alarm with a note. Report makes a PDF of any period, and Reports and audit pack on Devices covers all your units.',
     },
     {
       question: 'What does Incomplete mean?',

@@ -5,6 +5,7 @@ export const siteReport = {
   title: 'Reports',
   row: 'Reports and audit pack',
   units: (amount: number) => counted(amount, 'unit'),
+  removed: (serial: string) => `Removed unit ${serial}`,
   noDetails: "Add the site's name and address",
   report: {
     title: 'Site report',

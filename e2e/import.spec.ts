@@ -1,7 +1,7 @@
 import {expect, expectAccessible, takeShots, test} from './rig';
 import {shareReport, textOf} from './steps/coldChain';
 import {button} from './steps/devices';
-import {fileRow, openMyFiles} from './steps/files';
+import {fileRow, importFile, openMyFiles} from './steps/files';
 
 /** Six hours in a cooler, of which the third is too warm. It names no unit, and its date fits two orders. */
 const TRIP = [
@@ -12,14 +12,6 @@ const TRIP = [
     return `03/04/2026 ${time};${degrees.toFixed(1)};${50 + (row % 7)}`;
   }),
 ].join('\n');
-
-async function importFile(page, name, text) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Import a file').click();
-  await (
-    await chooser
-  ).setFiles({name, mimeType: 'text/csv', buffer: Buffer.from(text)});
-}
 
 async function review(page, name) {
   await takeShots(page, name);

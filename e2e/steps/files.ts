@@ -41,3 +41,12 @@ export async function openMyFile(page: Page, name: string): Promise<void> {
 /** The cells of one row of the table on screen; row 0 is its header. */
 export const tableRow = (page: Page, index: number) =>
   page.getByRole('table').getByRole('row').nth(index).locator('> *');
+
+/** From My Files. */
+export async function importFile(page: Page, name: string, text: string) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Import a file').click();
+  await (
+    await chooser
+  ).setFiles({name, mimeType: 'text/csv', buffer: Buffer.from(text)});
+}

@@ -68,7 +68,10 @@ async function main(): Promise<void> {
   });
   const browser = await chromium.launch(chromiumOptions());
   try {
-    const page = await browser.newPage({locale: 'en-GB'});
+    const page = await browser.newPage({
+      locale: 'en-GB',
+      viewport: {width: 390, height: 844},
+    });
     await page.goto(await mondevOpen());
     await findAndFollow(page);
   } finally {

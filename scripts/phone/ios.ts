@@ -43,6 +43,12 @@ function checkInfo(info: Info): void {
     false,
     "Open with moves its file, which must be a copy and not the person's own.",
   );
+  for (const device of ['', '~ipad']) {
+    assert.match(
+      String(info[`UISupportedInterfaceOrientations${device}`]),
+      /LandscapeLeft.*LandscapeRight/,
+    );
+  }
   assert.equal(info.NSAppTransportSecurity.NSAllowsLocalNetworking, true);
   assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
   assert.equal(
@@ -118,6 +124,7 @@ async function checkXcodeProject(info: Info): Promise<void> {
   );
   assert.equal(targets.length, 2);
   for (const {buildSettings = {}} of targets) {
+    assert.equal(buildSettings.TARGETED_DEVICE_FAMILY, '1,2');
     assert.equal(buildSettings.MARKETING_VERSION, packageJson.version);
     assert.deepEqual(
       await readPlist(`ios/${buildSettings.CODE_SIGN_ENTITLEMENTS}`),

@@ -1,4 +1,4 @@
-import {Card, Page, RadioList, Row, Sheet, Text, Waiting} from 'components';
+import {Card, Page, RadioList, Row, Sheet, Text} from 'components';
 import {
   listSources,
   openFileSource,
@@ -14,9 +14,8 @@ import {strings} from 'strings';
 import {formatNumber} from 'tools/format';
 import {MINUTE} from 'tools/time';
 import type {Period} from 'types';
-import {Chart} from './chart';
 import {LogGate, LogSettingsRow, type OpenLog} from './logGate';
-import {PeriodChips} from './periodChips';
+import {PeriodChart} from './periodChart';
 import {useChartPeriod} from './useChartPeriod';
 import {partnerOf, useClimateLines} from './useClimateLines';
 import {useLine} from './useLine';
@@ -60,19 +59,7 @@ function Columns({
           />
         </Card>
       )}
-      <PeriodChips view={view} zone={zone} />
-      <Card>
-        {line ? (
-          <Chart
-            lines={lines}
-            period={view.period}
-            zone={zone}
-            moves={view.moves}
-          />
-        ) : (
-          <Waiting />
-        )}
-      </Card>
+      <PeriodChart view={view} zone={zone} isRead={!!line} lines={lines} />
       {switches}
       {line && read && (
         <Text variant="caption" tone="muted" centered>
@@ -107,7 +94,7 @@ function LogChart(log: OpenLog) {
   const last = Math.max(...list.map(one => one.last));
   const start = Math.min(...list.map(one => one.first), last - MINUTE);
   return (
-    <Page>
+    <Page wide>
       <SyncNotice serial={source} />
       <UnreadNotice serial={source} />
       {list.length > 0 && (

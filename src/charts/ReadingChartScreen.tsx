@@ -1,27 +1,17 @@
-import {
-  Banner,
-  Button,
-  Card,
-  EmptyState,
-  Page,
-  Row,
-  Text,
-  Waiting,
-} from 'components';
+import {Banner, Button, Card, EmptyState, Page, Row, Text} from 'components';
 import deepEqual from 'fast-deep-equal';
 import {useApp, useAppSelector, useNow} from 'hooks';
 import type {ScreenProps} from 'runtime/routes';
 import {useLayoutEffect, useState} from 'react';
 import {strings} from 'strings';
-import {DAY, SECOND} from 'tools/time';
+import {DAY, MINUTE, SECOND} from 'tools/time';
 import {describeLimit, limitLinesOf, selectLimit} from 'monitors';
 import {CalibrationSheet, SyncNotice} from 'history/ui';
 import {selectDeviceZone, selectSeriesList, type SeriesInfo} from 'history';
 import {useDisplay} from 'hooks/useDisplay';
-import {Chart} from './chart';
 import {exportPeriod} from './exportPeriod';
 import {ExportRow} from './exportRow';
-import {PeriodChips} from './periodChips';
+import {PeriodChart} from './periodChart';
 import {useChartPeriod, useLoadedPeriod} from './useChartPeriod';
 import {partnerOf, useClimateLines} from './useClimateLines';
 import {useLine} from './useLine';
@@ -54,7 +44,14 @@ function ReadingChart({
   const display = useDisplay(info.unit);
   const [calibrating, setCalibrating] = useState(false);
 
-  const now = Math.max(useNow(MOVES_EVERY), info.last + 1);
+  const moved = Math.max(useNow(MOVES_EVERY), info.last + 1);
+  // A limit that was saved since the chart last moved is in view too.
+  const now = Math.max(
+    moved,
+    ...limits
+      .map(({during}) => during.start + 1)
+      .filter(start => start < moved + MINUTE),
+  );
   const view = useChartPeriod(
     now,
     now - info.last < DAY
@@ -70,8 +67,7 @@ function ReadingChart({
   );
 
   return (
-    <Page>
-      <PeriodChips view={view} zone={zone} />
+    <Page wide>
       <SyncNotice serial={serial} />
       {main.failed ? (
         <Banner tone="alarm" text={words.readFailed}>
@@ -82,20 +78,14 @@ function ReadingChart({
           />
         </Banner>
       ) : (
-        <Card>
-          {main.line ? (
-            <Chart
-              lines={lines}
-              period={view.period}
-              zone={zone}
-              marks={{limits}}
-              moves={view.moves}
-              loading={main.running}
-            />
-          ) : (
-            <Waiting />
-          )}
-        </Card>
+        <PeriodChart
+          view={view}
+          zone={zone}
+          isRead={!!main.line}
+          lines={lines}
+          marks={{limits}}
+          loading={main.running}
+        />
       )}
       {switches}
       <Card flush>

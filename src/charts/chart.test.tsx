@@ -24,7 +24,7 @@ async function show(unit, values) {
           lines={[{label: 'Probe', unit, series}]}
           period={{start: SECOND_OF_JAN, end: SECOND_OF_JAN + DAY}}
           zone={UTC}
-        />
+        />{' '}
       </GestureHandlerRootView>
     </Provider>,
   );

@@ -1,7 +1,7 @@
 import {summarise, thin} from 'analysis/thin';
-import {Banner, IconButton, Line, Stack, Text, Waiting} from 'components';
+import {Banner, Cluster, Stack, Text, Waiting} from 'components';
 import {useAppSelector, useJob} from 'hooks';
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {selectSettings} from 'storage/preferences';
@@ -11,17 +11,17 @@ import {formatDateTime} from 'tools/format';
 import {runInSlices, type JobOptions} from 'tools/steps';
 import type {Period, Zone} from 'types';
 import {displayOf} from 'analysis/display';
+import {ChartControls} from './chartControls';
 import {LineKey, LineStats, summaryOf} from './lineFigures';
 import {Plot, rangeOf} from './plot';
 import {readingNear, valueAxis} from './plotGeometry';
 import type {ChartLine, ChartMarks} from './types';
 import {useChartGestures} from './useChartGestures';
-import {AXIS_WIDTH, axisWidthFor} from './valueLabels';
+import {usePlotSize} from './usePlotSize';
+import {axisWidthFor} from './valueLabels';
 import {shift, zoom} from './viewport';
 
 const words = strings.charts;
-const MAIN_HEIGHT = 220;
-const OTHER_HEIGHT = 140;
 const PIXELS_A_BUCKET = 1.5;
 const CURSOR_REACH_PIXELS = 12;
 const NO_MARKS: ChartMarks = {};
@@ -38,6 +38,8 @@ interface Props {
   hideStats?: boolean;
   /** More readings are on their way, so the figures wait. */
   loading?: boolean;
+  /** Makes it fill the window, with these and its controls on one line above it. */
+  chips?: ReactNode;
 }
 
 /** Readings over time, with a cursor, and a summary for screen readers. */
@@ -49,10 +51,12 @@ export function Chart({
   moves,
   hideStats,
   loading,
+  chips,
 }: Props) {
   const palette = usePalette();
   const units = useAppSelector(selectSettings);
-  const [width, setWidth] = useState(300);
+  const size = usePlotSize(!!chips);
+  const {width, scale} = size;
   const [pointed, setPointed] = useState<number>();
   const length = period.end - period.start;
   const cursor =
@@ -89,7 +93,7 @@ export function Chart({
     (unit, index) => {
       const own = thinned?.filter(line => line.unit === unit) ?? [];
       const [height, ownMarks] =
-        index === 0 ? [MAIN_HEIGHT, marks] : [OTHER_HEIGHT, NO_MARKS];
+        index === 0 ? [size.mainHeight, marks] : [size.otherHeight, NO_MARKS];
       const axis = valueAxis(
         own.map(line => line.thinned),
         ownMarks,
@@ -104,17 +108,17 @@ export function Chart({
   const span = width - axisWidth;
 
   const shareAt = (x: number) =>
-    Math.min(1, Math.max(0, (x - axisWidth) / span));
+    Math.min(1, Math.max(0, (x / scale - axisWidth) / span));
   const pan =
     moves &&
     ((share: number) => moves.onMove(now => shift(now, share, moves.latest)));
   const magnify =
     moves &&
-    ((factor: number, focus = 0.5) =>
+    ((factor: number, focus: number) =>
       moves.onMove(now => zoom(now, factor, focus, moves.latest)));
   const gesture = useChartGestures({
     onPoint: x => setPointed(period.start + shareAt(x) * length),
-    onPan: pan && (by => pan(-by / span)),
+    onPan: pan && (by => pan(-by / scale / span)),
     onPinch: magnify && ((factor, x) => magnify(factor, shareAt(x))),
   });
 
@@ -135,23 +139,33 @@ export function Chart({
         : readingNear(line.series, cursor, reach),
   }));
   const moment = drawn[0]?.picked?.time ?? cursor;
+  const focus = cursor === undefined ? 0.5 : (cursor - period.start) / length;
+  const controls = pan && magnify && (
+    <ChartControls
+      pan={pan}
+      magnify={factor => magnify(factor, factor > 1 ? focus : 0.5)}
+      isAtEnd={period.end >= moves.latest}
+    />
+  );
 
   return (
-    <Stack
-      gap="s"
-      onLayout={({nativeEvent: {layout}}) =>
-        layout.width > 2 * AXIS_WIDTH && setWidth(layout.width)
-      }>
-      <Text
-        variant={moment === undefined ? 'detail' : 'label'}
-        tone={moment === undefined ? 'muted' : undefined}>
-        {moment === undefined
-          ? words.range(
-              formatDateTime(period.start, zone),
-              formatDateTime(period.end, zone),
-            )
-          : formatDateTime(moment, zone)}
-      </Text>
+    <Stack gap={chips ? 'none' : 's'} onLayout={size.onLayout}>
+      <Cluster onLayout={size.onHeadLayout} style={styles.head}>
+        {chips}
+        <Text
+          variant={moment === undefined ? 'detail' : 'label'}
+          tone={moment === undefined ? 'muted' : undefined}
+          centered={!!chips}
+          style={styles.range}>
+          {moment === undefined
+            ? words.range(
+                formatDateTime(period.start, zone),
+                formatDateTime(period.end, zone),
+              )
+            : formatDateTime(moment, zone)}
+        </Text>
+        {!!chips && controls}
+      </Cluster>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={styles.plots}>
           {plots.map(({unit, ...plot}) => {
@@ -182,6 +196,7 @@ export function Chart({
                   zone={zone}
                   cursor={moment}
                   width={width}
+                  scale={scale}
                 />
                 {!hideStats && (
                   <LineStats
@@ -196,45 +211,14 @@ export function Chart({
           })}
         </View>
       </GestureDetector>
-      {moves && (
-        <Line style={styles.controls}>
-          <IconButton
-            repeats
-            icon="chevron-left"
-            label={words.earlier}
-            onPress={() => pan?.(-0.5)}
-          />
-          <IconButton
-            repeats
-            icon="magnify-minus-outline"
-            label={words.zoomOut}
-            onPress={() => magnify?.(0.5)}
-          />
-          <IconButton
-            repeats
-            icon="magnify-plus-outline"
-            label={words.zoomIn}
-            onPress={() =>
-              magnify?.(
-                2,
-                cursor === undefined ? 0.5 : (cursor - period.start) / length,
-              )
-            }
-          />
-          <IconButton
-            repeats
-            icon="chevron-right"
-            label={words.later}
-            disabled={period.end >= moves.latest}
-            onPress={() => pan?.(0.5)}
-          />
-        </Line>
-      )}
+      {!chips && controls && <View style={styles.below}>{controls}</View>}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   plots: {gap: 20, overflow: 'hidden'},
-  controls: {justifyContent: 'space-between', marginBottom: -12},
+  head: {rowGap: 0},
+  range: {flexGrow: 1, flexShrink: 1, flexBasis: 160},
+  below: {marginBottom: -12},
 });

@@ -44,6 +44,8 @@ interface Props {
   cursor: number | undefined;
   width: number;
   height: number;
+  /** Pixels to one unit of the sizes above. */
+  scale: number;
 }
 
 /** The lines of one unit, over time. */
@@ -57,6 +59,7 @@ export function Plot({
   cursor,
   width,
   height,
+  scale,
 }: Props) {
   const palette = usePalette();
   const clip = `clip${useId().replace(/\W/g, '')}`;
@@ -91,7 +94,11 @@ export function Plot({
   );
 
   return (
-    <Svg aria-hidden width={width} height={height}>
+    <Svg
+      aria-hidden
+      width={width * scale}
+      height={height * scale}
+      viewBox={`0 0 ${width} ${height}`}>
       <Defs>
         <ClipPath id={clip}>
           <Rect x={axisWidth} y={0} width={span} height={bottom} />
@@ -150,7 +157,7 @@ export function Plot({
             d={pathOf(thinned.pieces, x, y)}
             fill="none"
             stroke={color}
-            strokeWidth={1.75}
+            strokeWidth={1.75 / scale}
             strokeLinecap="round"
             strokeLinejoin="round"
           />
@@ -221,7 +228,7 @@ export function Plot({
       {lines.every(({thinned}) => !thinned.stats) && (
         <Text
           {...LABEL}
-          fontSize={16}
+          fontSize={14}
           x={axisWidth + span / 2}
           y={(TOP + bottom) / 2}
           textAnchor="middle"

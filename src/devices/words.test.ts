@@ -1,6 +1,6 @@
 import {displayOf} from 'analysis/display';
 import {powerInWords, signalInWords} from './health';
-import {readingText} from './readingWords';
+import {readingIcon, readingText} from './readingWords';
 
 test.each([
   [-60, 'Strong signal'],
@@ -37,3 +37,18 @@ test.each([
   const reading = {key, label: key, value, unit};
   expect(readingText(reading, displayOf(unit, '°C'))).toBe(text);
 });
+
+test.each([
+  ['Probe', '°C', 'thermometer'],
+  ['Battery temperature', '°C', 'thermometer'],
+  ['Humidity', '%RH', 'water-percent'],
+  ['Line', 'bar', 'gauge'],
+  ['Level', '%', 'waves'],
+  ['Battery level', '%', 'battery-outline'],
+  ['Main', 'L/min', 'pipe-valve'],
+  ['CO2', 'ppm', 'molecule-co2'],
+  ['Supply', 'V', 'flash-outline'],
+  ['Window count', '', 'chart-line'],
+])('%s in %s has the icon %s', (label, unit, icon) =>
+  expect(readingIcon({key: 'x', label, unit, value: 5})).toBe(icon),
+);

@@ -144,6 +144,7 @@ export function FilePreviewScreen({
   }
   return (
     <Page
+      wide
       list
       footer={
         <Cluster>

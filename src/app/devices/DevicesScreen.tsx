@@ -10,13 +10,14 @@ import {
 import {selectCurrentSite} from 'devices';
 import {useApp, useAppSelector} from 'hooks';
 import {AlertsButton} from 'monitors/ui';
-import {useCallback, useEffect, useMemo, useState, type ReactNode} from 'react';
+import {useCallback, useEffect, useMemo, useRef, type ReactNode} from 'react';
 import {SitePicker} from 'sites/ui';
 import {strings} from 'strings';
 import {Header} from '../navigation/header';
 import {AddButton, AddButtons} from './addDevice';
 import {DeviceRow} from './deviceRow';
-import {ListHead, type Narrowing} from './listHead';
+import {ListHead} from './listHead';
+import {EVERYTHING, useListState} from './listState';
 import {narrow, selectListEntries, type ListEntry} from './list';
 import {useThrottledSelector} from 'hooks/useThrottledSelector';
 import {SelectionBar, SelectionHeader} from './selectionBar';
@@ -24,7 +25,6 @@ import {useSelection} from './useSelection';
 import {useRefresh} from './useRefresh';
 
 const words = strings.devices.list;
-const EVERYTHING: Narrowing = {query: '', filter: 'all'};
 
 const keyOf = ({serial}: ListEntry) => serial;
 
@@ -37,7 +37,7 @@ export function DevicesScreen({banners}: {banners?: ReactNode}) {
     useCallback(state => selectListEntries(app, state), [app]),
   );
   const {refreshing, onRefresh} = useRefresh();
-  const [narrowing, setNarrowing] = useState(EVERYTHING);
+  const {narrowing, setNarrowing} = useListState();
   const site = useAppSelector(selectCurrentSite);
   const atSite = useMemo(
     () => entries.filter(entry => entry.site === site),
@@ -63,10 +63,15 @@ export function DevicesScreen({banners}: {banners?: ReactNode}) {
   );
 
   // A search that outlived an Add or a Remove would hide what changed.
+  const listed = `${site} ${atSite.length}`;
+  const lastListed = useRef(listed);
   useEffect(() => {
-    setNarrowing(EVERYTHING);
-    setChosen(undefined);
-  }, [atSite.length, site, setChosen]);
+    if (lastListed.current !== listed) {
+      lastListed.current = listed;
+      setNarrowing(EVERYTHING);
+      setChosen(undefined);
+    }
+  }, [listed, setNarrowing, setChosen]);
 
   const serials =
     chosen && atSite.map(keyOf).filter(one => chosen.includes(one));

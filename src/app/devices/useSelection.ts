@@ -1,10 +1,11 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
-import {useCallback, useLayoutEffect, useState} from 'react';
+import {useCallback, useLayoutEffect} from 'react';
 import {BackHandler, Platform} from 'react-native';
+import {useListState} from './listState';
 
 /** The chosen serials, or undefined while nothing is being selected. Android's Back ends it. */
 export function useSelection() {
-  const [chosen, setChosen] = useState<string[]>();
+  const {chosen, setChosen} = useListState();
   const isSelecting = chosen !== undefined;
   const navigation = useNavigation();
   // The selection's actions take the place of the tabs.
@@ -24,7 +25,7 @@ export function useSelection() {
             })
           : undefined;
       return () => handler?.remove();
-    }, [isSelecting]),
+    }, [isSelecting, setChosen]),
   );
   const toggle = useCallback(
     (serial: string) =>
@@ -33,7 +34,7 @@ export function useSelection() {
           ? before.filter(one => one !== serial)
           : [...before, serial],
       ),
-    [],
+    [setChosen],
   );
   return {chosen, setChosen, toggle};
 }

@@ -25,6 +25,7 @@ import {guarded} from './guarded';
 import {StackHeader, subjectOf} from './header';
 import type {Routes} from 'runtime/routes';
 import {screens} from './screens';
+import {ListStateProvider} from '../devices/listState';
 import {Banners} from './banners';
 import {Panes} from './panes';
 import {useIsWide} from './useIsWide';
@@ -39,7 +40,11 @@ const header = (props: StackHeaderProps) => (
   </>
 );
 
-const layout = (props: ComponentProps<typeof Panes>) => <Panes {...props} />;
+const layout = (props: ComponentProps<typeof Panes>) => (
+  <ListStateProvider>
+    <Panes {...props} />
+  </ListStateProvider>
+);
 
 const font = (fontFamily: string) =>
   ({fontFamily, fontWeight: 'normal'}) as const;

@@ -1,5 +1,5 @@
-import {expect, expectAccessible, takeShots, test} from './rig';
-import {expectFitsScreen, withLargeText} from './rig/largeText';
+import {expect, test} from '../rig';
+import {look} from './look';
 import {
   coldChainCard,
   fillCertificate,
@@ -8,26 +8,18 @@ import {
   saveProfiles,
   shareReport,
   unfoldProfiles,
-} from './steps/coldChain';
-import {addThroughDiscover, backToDevices, button} from './steps/devices';
-import {downloadFiles, openMyFile} from './steps/files';
-
-async function look(page, name) {
-  await expectAccessible(page);
-  await expectFitsScreen(page);
-  await takeShots(page, `large-${name}`);
-}
+} from '../steps/coldChain';
+import {addThroughDiscover, backToDevices, button} from '../steps/devices';
+import {downloadFiles, openMyFile} from '../steps/files';
 
 async function openFridge(page, site) {
-  test.slow();
   const fridge = await site.add({kind: 'fridge', excursion: true, logDays: 3});
-  await withLargeText(page);
   await page.goto('/');
   await addThroughDiscover(page, fridge);
   return fridge;
 }
 
-test('the cold chain screens hold at 200% text', async ({page, site}) => {
+test('the cold chain screens hold', async ({page, site}) => {
   await openFridge(page, site);
   await coldChainCard(page).click();
   await look(page, 'profiles');
@@ -83,8 +75,13 @@ test("a log's report holds at 200% text", async ({page, site}) => {
   const [{name}] = (await openFridge(page, site)).files();
   await downloadFiles(page, name);
   await openMyFile(page, name);
+  await button(page, 'Chart').click();
+  await expect(page.getByRole('img', {name: /^Temperature/})).toBeVisible();
+  await look(page, 'log-chart');
+  await button(page, 'Back').click();
   await button(page, 'Cold chain report').click();
   await expect(page.getByText('First reading')).toBeVisible();
+  await look(page, 'log-summary');
   await button(page, 'Cold chain report').click();
   await button(page, 'Choose a profile').click();
   await button(page, 'Save').click();

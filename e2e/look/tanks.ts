@@ -1,24 +1,16 @@
-import {expect, expectAccessible, takeShots, test} from './rig';
-import {expectFitsScreen, withLargeText} from './rig/largeText';
-import {addThroughDiscover, button} from './steps/devices';
-import {downloadFiles, fileRow, openMyFiles} from './steps/files';
-import {describeStandInTank, field, tankPicture} from './steps/tanks';
-
-async function look(page, name) {
-  await expectAccessible(page);
-  await expectFitsScreen(page);
-  await takeShots(page, `large-${name}`);
-}
+import {expect, test} from '../rig';
+import {look} from './look';
+import {addThroughDiscover, button} from '../steps/devices';
+import {downloadFiles, fileRow, importFile, openMyFiles} from '../steps/files';
+import {describeStandInTank, field, tankPicture} from '../steps/tanks';
 
 async function openTank(page, site, options) {
-  test.slow();
   const tank = await site.add({kind: 'tank', fw: '1.2.0', ...options});
-  await withLargeText(page);
   await page.goto('/');
   await addThroughDiscover(page, tank);
 }
 
-test('the tank screens hold at 200% text', async ({page, site}) => {
+test('the tank screens hold', async ({page, site}) => {
   await openTank(page, site, {logDays: 8, leakLitresPerHour: 10});
   await button(page, 'Set up tank').click();
   await look(page, 'tank-label');
@@ -44,23 +36,28 @@ test('the tank screens hold at 200% text', async ({page, site}) => {
   await look(page, 'tank-months');
 });
 
-test('the file screens hold at 200% text', async ({page, site}) => {
+test('the file screens hold', async ({page, site}) => {
   await openTank(page, site, {logDays: 1, extraFiles: true});
   await downloadFiles(page, 'every-minute.csv');
   await look(page, 'device-files');
   await openMyFiles(page);
   await look(page, 'my-files');
-  await button(page, 'More for every-minute.csv').click();
-  await button(page, 'Rename').click();
-  await look(page, 'rename');
-  await button(page, 'Close').click();
+  await look(page, 'rename-file', async () => {
+    await page.keyboard.press('Escape');
+    await button(page, 'More for every-minute.csv').click();
+    await button(page, 'Rename').click();
+  });
   await fileRow(page, 'every-minute.csv').click();
   await button(page, 'Jump to the end').click();
   await expect(button(page, 'Cold chain report')).toHaveCount(0);
   await look(page, 'preview');
+  await openMyFiles(page);
+  await importFile(page, 'empty.csv', '');
+  await expect(button(page, 'Back')).toBeVisible();
+  await look(page, 'import-failed');
 });
 
-test('Firmware and Settings hold at 200% text', async ({page, site}) => {
+test('Firmware and Settings hold', async ({page, site}) => {
   await openTank(page, site, {logDays: 1});
   await button(page, 'Firmware').click();
   await button(page, 'Update').click();

@@ -1,17 +1,11 @@
-import {expect, expectAccessible, takeShots, test} from './rig';
-import {expectFitsScreen, withLargeText} from './rig/largeText';
+import {expect, test} from '../rig';
+import {look} from './look';
 import {
   addThroughDiscover,
   backToDevices,
   button,
   historyRow,
-} from './steps/devices';
-
-async function look(page, name) {
-  await takeShots(page, `large-${name}`);
-  await expectAccessible(page);
-  await expectFitsScreen(page);
-}
+} from '../steps/devices';
 
 const row = (page, name) => page.getByRole('button', {name});
 
@@ -22,9 +16,7 @@ async function openChart(page, site) {
   await row(page, /^Temperature, /).click();
 }
 
-test.beforeEach(({page}) => withLargeText(page));
-
-test('history fits a small phone with large text', async ({page, site}) => {
+test('history holds', async ({page, site}) => {
   const fridge = await site.add({kind: 'fridge', logDays: 2});
   fridge.putFile(
     'extra.csv',
@@ -50,10 +42,7 @@ test('history fits a small phone with large text', async ({page, site}) => {
   }
 });
 
-test('a chart and its sheets fit a small phone with large text', async ({
-  page,
-  site,
-}) => {
+test('a chart and its sheets hold', async ({page, site}) => {
   await openChart(page, site);
   await expect(page.getByRole('img', {name: /^Temperature:/})).toBeVisible();
   await look(page, 'chart');
@@ -68,10 +57,7 @@ test('a chart and its sheets fit a small phone with large text', async ({
   await look(page, 'export');
 });
 
-test('limits, alerts and backup fit a small phone with large text', async ({
-  page,
-  site,
-}) => {
+test('limits, alerts and backup hold', async ({page, site}) => {
   await openChart(page, site);
   await row(page, /^Alert limits/).click();
   await page.getByLabel('Alert above').fill('-5');

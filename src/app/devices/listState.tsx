@@ -1,0 +1,29 @@
+import {
+  createContext,
+  useContext,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
+import type {Narrowing} from './listHead';
+
+export const EVERYTHING: Narrowing = {query: '', filter: 'all'};
+
+function useOwnState() {
+  const [narrowing, setNarrowing] = useState(EVERYTHING);
+  /** The chosen serials, or undefined while nothing is being selected. */
+  const [chosen, setChosen] = useState<string[]>();
+  return useMemo(
+    () => ({narrowing, setNarrowing, chosen, setChosen}),
+    [narrowing, chosen],
+  );
+}
+
+const ListState = createContext({} as ReturnType<typeof useOwnState>);
+
+/** Holds the search and the selection, since turning a tablet moves the list to another pane. */
+export const ListStateProvider = ({children}: {children: ReactNode}) => (
+  <ListState value={useOwnState()}>{children}</ListState>
+);
+
+export const useListState = () => useContext(ListState);

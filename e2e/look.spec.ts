@@ -1,6 +1,6 @@
 /** Walks every screen at 200% text. `look/look.ts` says what is checked on each. */
-import {withLargeText} from './look/look';
 import {test} from './rig';
+import {withLargeText} from './rig/largeText';
 
 import './look/coldChain';
 import './look/installer';

@@ -52,10 +52,7 @@ test('the cold chain screens hold', async ({page, site}) => {
   await look(page, 'check');
 });
 
-test('certificates and site reports hold at 200% text', async ({
-  page,
-  site,
-}) => {
+test('certificates and site reports hold', async ({page, site}) => {
   await openFridge(page, site);
   await pickProfile(page);
   await openColdChain(page);
@@ -71,7 +68,7 @@ test('certificates and site reports hold at 200% text', async ({
   await look(page, 'site-report');
 });
 
-test("a log's report holds at 200% text", async ({page, site}) => {
+test("a log's report holds", async ({page, site}) => {
   const [{name}] = (await openFridge(page, site)).files();
   await downloadFiles(page, name);
   await openMyFile(page, name);

@@ -72,13 +72,13 @@ test("a log's report holds", async ({page, site}) => {
   const [{name}] = (await openFridge(page, site)).files();
   await downloadFiles(page, name);
   await openMyFile(page, name);
+  await button(page, 'Cold chain report').click();
+  await expect(page.getByText('First reading')).toBeVisible();
+  await look(page, 'log-summary');
   await button(page, 'Chart').click();
   await expect(page.getByRole('img', {name: /^Temperature/})).toBeVisible();
   await look(page, 'log-chart');
   await button(page, 'Back').click();
-  await button(page, 'Cold chain report').click();
-  await expect(page.getByText('First reading')).toBeVisible();
-  await look(page, 'log-summary');
   await button(page, 'Cold chain report').click();
   await button(page, 'Choose a profile').click();
   await button(page, 'Save').click();

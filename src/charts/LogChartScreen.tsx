@@ -7,7 +7,7 @@ import {
   type SeriesInfo,
 } from 'history';
 import {SyncNotice, UnreadNotice} from 'history/ui';
-import {useApp, useAppSelector, useJob} from 'hooks';
+import {useApp, useAppSelector, useIsShort, useJob} from 'hooks';
 import {useCallback, useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';
 import {strings} from 'strings';
@@ -45,21 +45,24 @@ function Columns({
   const {value: read} = useJob(
     useCallback(() => listSources(app, source), [app, source]),
   );
+  const isShort = useIsShort();
+  const columnRow = list.length > 1 && (
+    <Card flush>
+      <Row
+        opens
+        icon="table-column"
+        title={words.column}
+        detail={column.label}
+        onPress={() => setChoosing(true)}
+      />
+    </Card>
+  );
 
   return (
     <>
-      {list.length > 1 && (
-        <Card flush>
-          <Row
-            opens
-            icon="table-column"
-            title={words.column}
-            detail={column.label}
-            onPress={() => setChoosing(true)}
-          />
-        </Card>
-      )}
+      {!isShort && columnRow}
       <PeriodChart view={view} zone={zone} isRead={!!line} lines={lines} />
+      {isShort && columnRow}
       {switches}
       {line && read && (
         <Text variant="caption" tone="muted" centered>

@@ -1,6 +1,6 @@
 import {summarise, thin} from 'analysis/thin';
 import {Banner, Cluster, Stack, Text, Waiting} from 'components';
-import {useAppSelector, useJob} from 'hooks';
+import {useAppSelector, useHasLargeText, useJob} from 'hooks';
 import {useCallback, useMemo, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
@@ -56,6 +56,7 @@ export function Chart({
   const palette = usePalette();
   const units = useAppSelector(selectSettings);
   const size = usePlotSize(!!chips);
+  const hasLargeText = useHasLargeText();
   const {width, scale} = size;
   const [pointed, setPointed] = useState<number>();
   const length = period.end - period.start;
@@ -152,6 +153,7 @@ export function Chart({
     <Stack gap={chips ? 'none' : 's'} onLayout={size.onLayout}>
       <Cluster onLayout={size.onHeadLayout} style={styles.head}>
         {chips}
+        {!!chips && hasLargeText && controls}
         <Text
           variant={moment === undefined ? 'detail' : 'label'}
           tone={moment === undefined ? 'muted' : undefined}
@@ -164,7 +166,7 @@ export function Chart({
               )
             : formatDateTime(moment, zone)}
         </Text>
-        {!!chips && controls}
+        {!!chips && !hasLargeText && controls}
       </Cluster>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={styles.plots}>

@@ -1,10 +1,12 @@
 import {HeaderHeightContext} from '@react-navigation/elements';
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext, type ReactNode} from 'react';
+import {useIsShort} from 'hooks';
+import {useContext, useRef, type ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
   type ScrollViewProps,
 } from 'react-native';
@@ -22,23 +24,38 @@ interface Props extends Pick<
   list?: boolean;
   /** Takes the whole width of a wide window, as a chart or a table should. */
   wide?: boolean;
+  /** On a turned phone the footer stands at the side, and the child keeps the whole height. */
+  footerBeside?: boolean;
 }
+
+/** Of the window. Large text makes a footer taller, and it then scrolls with its last button in view. */
+const TALLEST_FOOTER = 0.45;
 
 export const PAGE_PADDING = {padding: CARD.gap};
 
 /** A screen's body, clear of the home bar and the keyboard. */
-export function Page({children, footer, list, wide, ...scroll}: Props) {
+export function Page({
+  children,
+  footer,
+  list,
+  wide,
+  footerBeside,
+  ...scroll
+}: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = inTabs ? 0 : insets.bottom;
+  const isBeside = useIsShort() && footerBeside;
+  const footerView = useRef<ScrollView>(null);
+  const maxHeight = useWindowDimensions().height * TALLEST_FOOTER;
   const column = !wide && styles.column;
   return (
     // Android draws edge to edge, so there too the keyboard resizes nothing.
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={useContext(HeaderHeightContext)}
-      style={styles.fill}>
+      style={[styles.fill, isBeside && styles.row]}>
       {list ? (
         <View style={[styles.fill, column]}>{children}</View>
       ) : (
@@ -51,8 +68,24 @@ export function Page({children, footer, list, wide, ...scroll}: Props) {
         </ScrollView>
       )}
       <View
-        style={[{paddingBottom}, !!footer && {backgroundColor: palette.card}]}>
-        {!!footer && <View style={[styles.footer, column]}>{footer}</View>}
+        style={[
+          {paddingBottom},
+          !!footer && {backgroundColor: palette.card},
+          isBeside && styles.beside,
+        ]}>
+        {!!footer && (
+          <ScrollView
+            ref={footerView}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            onContentSizeChange={() =>
+              footerView.current?.scrollToEnd({animated: false})
+            }
+            style={[styles.snug, !isBeside && {maxHeight}]}
+            contentContainerStyle={[styles.footer, column]}>
+            {footer}
+          </ScrollView>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -60,6 +93,9 @@ export function Page({children, footer, list, wide, ...scroll}: Props) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  row: {flexDirection: 'row'},
+  beside: {width: '45%', justifyContent: 'flex-end'},
+  snug: {flexGrow: 0},
   column: {width: '100%', maxWidth: WIDEST_PAGE, alignSelf: 'center'},
   content: {...PAGE_PADDING, flexGrow: 1, gap: CARD.gap},
   footer: {padding: SPACE.m, gap: SPACE.s},

@@ -1,10 +1,11 @@
 import {ListItem, Switch} from '@rneui/themed';
+import {useTextWidth} from 'hooks';
 import type {ReactNode} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {CARD, SPACE, usePalette} from 'theme';
 import type {Tone} from 'types';
 import {Icon, type IconName} from './icon';
-import {Line} from './layout';
+import {Cluster, Line} from './layout';
 import {singleTap} from './singleTap';
 import {Text} from './text';
 
@@ -34,6 +35,9 @@ interface Props {
   onLongPress?(): void;
 }
 
+/** What trails goes below the words rather than squeeze them. */
+const NARROWEST_WORDS = 90;
+
 const MARKS = {
   radio: ['radiobox-blank', 'radiobox-marked'],
   checkbox: ['checkbox-blank-outline', 'checkbox-marked'],
@@ -43,21 +47,24 @@ export function Row(props: Props) {
   const {title, detail, icon, role, checked, danger, disabled, onPress} = props;
   const palette = usePalette();
   const tone = disabled ? 'muted' : danger ? 'alarm' : undefined;
+  const flexBasis = useTextWidth(NARROWEST_WORDS);
   const isSwitch = role === 'switch';
   const body = (
     <ListItem containerStyle={styles.item}>
       <Line gap="l" style={styles.fill}>
         {icon && <Icon name={icon} tone={tone ?? props.tone} />}
-        <View style={styles.fill}>
-          <Text tone={tone}>{title}</Text>
-          {!!detail && (
-            <Text variant="detail" tone="muted">
-              {detail}
-            </Text>
-          )}
-          {props.children}
-        </View>
-        {props.trailing}
+        <Cluster style={[styles.fill, styles.tight]}>
+          <View style={[styles.words, {flexBasis}]}>
+            <Text tone={tone}>{title}</Text>
+            {!!detail && (
+              <Text variant="detail" tone="muted">
+                {detail}
+              </Text>
+            )}
+            {props.children}
+          </View>
+          {props.trailing}
+        </Cluster>
         {role && !isSwitch && (
           <Icon
             name={MARKS[role][checked ? 1 : 0]}
@@ -113,6 +120,8 @@ export function Row(props: Props) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
   fill: {flex: 1, minWidth: 0},
+  words: {flexGrow: 1, flexShrink: 1, minWidth: 0},
+  tight: {rowGap: SPACE.xs},
   item: {
     minHeight: 56,
     padding: 0,

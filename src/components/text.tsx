@@ -1,3 +1,4 @@
+import {textScale} from 'platform/textScale';
 import {Text as NativeText, type TextProps} from 'react-native';
 import {TYPE, usePalette} from 'theme';
 import type {Tone} from 'types';
@@ -26,10 +27,16 @@ export function Text({
   useAnnouncement(
     isLive && typeof rest.children === 'string' ? rest.children : '',
   );
+  // A browser does not know `maxFontSizeMultiplier`.
+  const share = (rest.maxFontSizeMultiplier ?? Infinity) / textScale;
+  const capped = share < 1 && {
+    fontSize: TYPE[variant].fontSize * share,
+    lineHeight: TYPE[variant].lineHeight * share,
+  };
   return (
     <NativeText
       {...rest}
-      style={[TYPE[variant], {color}, centered && CENTERED, style]}
+      style={[TYPE[variant], capped, {color}, centered && CENTERED, style]}
     />
   );
 }

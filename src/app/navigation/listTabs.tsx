@@ -2,7 +2,7 @@ import {EmptyState, Page} from 'components';
 import {devices} from 'devices';
 import {files} from 'files';
 import {MyFilesScreen} from 'files/ui';
-import {useAppSelector} from 'hooks';
+import {useAppSelector, useHasLargeText, useIsShort} from 'hooks';
 import type {ReactNode} from 'react';
 import {strings} from 'strings';
 import {DevicesScreen} from '../devices/DevicesScreen';
@@ -26,11 +26,13 @@ export const LISTS = {
 
 export type ListName = keyof typeof LISTS;
 
-/** An empty list opens nothing, so it keeps the whole window. */
+/** An empty list opens nothing, and a turned phone has no room for two panes of large text. */
 export function useStandsAside(name: ListName): boolean {
-  const isWide = useIsWide();
+  const isShort = useIsShort();
+  const hasLargeText = useHasLargeText();
+  const hasRoom = useIsWide() && !(isShort && hasLargeText);
   return useAppSelector(
-    state => isWide && Object.keys(LISTS[name].table.all(state)).length > 0,
+    state => hasRoom && Object.keys(LISTS[name].table.all(state)).length > 0,
   );
 }
 

@@ -86,6 +86,8 @@ function CodeReader({
   return (
     <Page
       list
+      wide
+      footerBeside
       footer={
         <>
           {box}

@@ -67,6 +67,21 @@ test.describe('by touch', () => {
   });
 });
 
+test('a chart fills a turned phone, and names its device', async ({
+  page,
+  site,
+}) => {
+  const {name} = await openChart(page, site);
+  await page.setViewportSize({width: 844, height: 390});
+  const drawing = plot(page).locator('svg');
+  await expect
+    .poll(async () => (await drawing.boundingBox()).width)
+    .toBeGreaterThan(760);
+  await expect(drawing).toBeInViewport({ratio: 1});
+  expect((await drawing.boundingBox()).height).toBeGreaterThan(220);
+  await expect(page.getByText(name).filter({visible: true})).toHaveCount(1);
+});
+
 test('a limit raises an alert, and any dates export to My Files', async ({
   page,
   site,

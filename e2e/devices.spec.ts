@@ -95,6 +95,41 @@ test('a device is shown in full, renamed, kept over a restart and removed', asyn
   await expect(page.getByText('No devices yet')).toBeVisible();
 });
 
+test('a tablet shows the list beside the device, and asks before it drops a form', async ({
+  page,
+  site,
+}) => {
+  await page.setViewportSize({width: 1024, height: 768});
+  const fridge = await site.add({kind: 'fridge', logDays: 1});
+  const tank = await site.add({kind: 'tank', logDays: 1});
+  await page.goto('/');
+  await addAllThroughDiscover(page, 2);
+  await openDetail(page, fridge);
+  await page.getByRole('button', {name: /^Temperature, /}).click();
+  await page.getByRole('button', {name: /^Alert limits/}).click();
+  await page.getByLabel('Alert above').fill('8');
+  await page.getByRole('tab', {name: 'Settings'}).click();
+  await button(page, 'Keep editing').click();
+  await page.setViewportSize({width: 768, height: 1024});
+  await expect(deviceRow(page, tank.name)).toBeHidden();
+  await expect(page.getByLabel('Alert above')).toHaveValue('8');
+
+  await page.setViewportSize({width: 1024, height: 768});
+  await deviceRow(page, tank.name).click();
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('heading', {name: tank.name})).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByText('Choose a device')).toBeVisible();
+
+  await openDetail(page, fridge);
+  await page.getByRole('tab', {name: 'Settings'}).click();
+  await expect(page.getByText('Status refresh interval')).toBeVisible();
+  await page.getByRole('tab', {name: 'Devices'}).click();
+  await openDetail(page, tank);
+  await removeOpenDevice(page);
+  await expect(page.getByText('1 of 1 online')).toBeVisible();
+});
+
 test('a long list puts trouble first, and can be searched and filtered', async ({
   page,
   site,

@@ -46,8 +46,10 @@ test('a chart and its sheets hold', async ({page, site}) => {
   await openChart(page, site);
   await expect(page.getByRole('img', {name: /^Temperature:/})).toBeVisible();
   await look(page, 'chart');
-  await page.getByRole('radio', {name: 'Dates'}).click();
-  await look(page, 'dates');
+  await look(page, 'dates', async () => {
+    await page.keyboard.press('Escape');
+    await page.getByRole('radio', {name: 'Dates'}).click();
+  });
   await button(page, 'Close').click();
   await button(page, 'Adjust reading').click();
   await look(page, 'calibration');

@@ -26,11 +26,12 @@ export async function backToDevices(page: Page): Promise<void> {
 /** From Devices, opens Scan QR or Discover. With devices in the list they are behind the add button. */
 export async function startAdding(page: Page, way: 'Scan QR' | 'Discover') {
   const add = button(page, 'Add device');
-  await expect(add.or(button(page, way))).toBeVisible();
+  const choice = page.getByRole('button', {name: new RegExp(`^${way}`)});
+  await expect(add.or(choice)).toBeVisible();
   if (await add.isVisible()) {
     await add.click();
   }
-  await button(page, way).click();
+  await choice.click();
 }
 
 /** Device Detail's row that opens History, and says how the sync stands. */

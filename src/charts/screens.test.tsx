@@ -108,6 +108,9 @@ test('limits are checked beside their field, then shown on the chart screen', as
     low: -2,
     high: 8.5,
   });
+  // Both lines are drawn at once, not when the chart next moves on.
+  const {d} = screen.UNSAFE_getByProps({strokeDasharray: '5 4'}).props;
+  expect(d.match(/M/g)).toHaveLength(2);
 });
 
 test.each([

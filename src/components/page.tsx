@@ -1,7 +1,7 @@
 import {HeaderHeightContext} from '@react-navigation/elements';
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useIsShort} from 'hooks';
-import {useContext, useRef, type ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -28,8 +28,8 @@ interface Props extends Pick<
   footerBeside?: boolean;
 }
 
-/** Of the window. Large text makes a footer taller, and it then scrolls with its last button in view. */
-const TALLEST_FOOTER = 0.45;
+/** For the header and a few lines of the page. A footer that would leave less scrolls. */
+const ABOVE_FOOTER = 200;
 
 export const PAGE_PADDING = {padding: CARD.gap};
 
@@ -47,8 +47,7 @@ export function Page({
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = inTabs ? 0 : insets.bottom;
   const isBeside = useIsShort() && footerBeside;
-  const footerView = useRef<ScrollView>(null);
-  const maxHeight = useWindowDimensions().height * TALLEST_FOOTER;
+  const maxHeight = useWindowDimensions().height - ABOVE_FOOTER;
   const column = !wide && styles.column;
   return (
     // Android draws edge to edge, so there too the keyboard resizes nothing.
@@ -70,17 +69,16 @@ export function Page({
       <View
         style={[
           {paddingBottom},
-          !!footer && {backgroundColor: palette.card},
+          !!footer && [
+            styles.edge,
+            {backgroundColor: palette.card, borderColor: palette.divider},
+          ],
           isBeside && styles.beside,
         ]}>
         {!!footer && (
           <ScrollView
-            ref={footerView}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            onContentSizeChange={() =>
-              footerView.current?.scrollToEnd({animated: false})
-            }
             style={[styles.snug, !isBeside && {maxHeight}]}
             contentContainerStyle={[styles.footer, column]}>
             {footer}
@@ -93,6 +91,7 @@ export function Page({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  edge: {borderTopWidth: 1},
   row: {flexDirection: 'row'},
   beside: {width: '45%', justifyContent: 'flex-end'},
   snug: {flexGrow: 0},

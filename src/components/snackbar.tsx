@@ -1,3 +1,4 @@
+import {useIsShort} from 'hooks';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
@@ -6,6 +7,7 @@ import {Text} from './text';
 
 /** Clears the tabs and the button above them. */
 const ABOVE_BOTTOM_BAR = 148;
+const ABOVE_FOOTER = 80;
 
 const show = (text: string) => Toast.show({text1: text});
 
@@ -28,7 +30,8 @@ const config: ToastConfig = {
 };
 
 export function Snackbar() {
-  const offset = useSafeAreaInsets().bottom + ABOVE_BOTTOM_BAR;
+  const above = useIsShort() ? ABOVE_FOOTER : ABOVE_BOTTOM_BAR;
+  const offset = useSafeAreaInsets().bottom + above;
   return <Toast config={config} position="bottom" bottomOffset={offset} />;
 }
 

@@ -13,9 +13,15 @@ import {
   Waiting,
 } from 'components';
 import {devices} from 'devices';
-import {useApp, useAppNavigation, useAppSelector, useTask} from 'hooks';
+import {
+  useApp,
+  useAppNavigation,
+  useAppSelector,
+  useTask,
+  useIsShort,
+} from 'hooks';
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import type {RootState} from 'runtime/context';
 import {selectSettings, settingsChanged} from 'storage/preferences';
@@ -43,6 +49,7 @@ const namesBySerial = (state: RootState) =>
 
 export function MyFilesScreen() {
   const app = useApp();
+  const isShort = useIsShort();
   const navigation = useAppNavigation();
   const importing = useTask('Importing a file', () =>
     importAndShow(app, navigation, app.platform.sharing.pick),
@@ -124,29 +131,29 @@ export function MyFilesScreen() {
     );
   };
 
+  const head = (
+    <Stack gap="xs" style={styles.top}>
+      <SearchField label={words.search} value={query} onChangeText={setQuery} />
+      <Cluster gap="m" style={styles.order}>
+        <Text aria-hidden variant="label" tone="muted">
+          {words.sortBy}
+        </Text>
+        <Chips
+          label={words.sortBy}
+          choices={ORDERS}
+          value={order}
+          onChange={fileOrder =>
+            app.dispatch(settingsChanged(app.getState(), {fileOrder}))
+          }
+        />
+      </Cluster>
+    </Stack>
+  );
+
   return (
     <Page list footer={importButton}>
-      <Stack gap="xs" style={styles.top}>
-        <SearchField
-          label={words.search}
-          value={query}
-          onChangeText={setQuery}
-        />
-        <Cluster gap="m" style={styles.order}>
-          <Text aria-hidden variant="label" tone="muted">
-            {words.sortBy}
-          </Text>
-          <Chips
-            label={words.sortBy}
-            choices={ORDERS}
-            value={order}
-            onChange={fileOrder =>
-              app.dispatch(settingsChanged(app.getState(), {fileOrder}))
-            }
-          />
-        </Cluster>
-        {actions.banner}
-      </Stack>
+      {!isShort && head}
+      {!!actions.banner && <View style={styles.top}>{actions.banner}</View>}
       <FlashList
         ref={list}
         data={items}
@@ -157,6 +164,9 @@ export function MyFilesScreen() {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
+        // A turned phone has no room to keep the search in view.
+        ListHeaderComponent={isShort ? head : undefined}
+        ListHeaderComponentStyle={styles.edgeToEdge}
         ListEmptyComponent={
           <EmptyState
             icon="magnify"
@@ -173,6 +183,7 @@ export function MyFilesScreen() {
 
 const styles = StyleSheet.create({
   top: {...PAGE_PADDING, paddingBottom: 0},
+  edgeToEdge: {marginHorizontal: -CARD.gap},
   order: {paddingHorizontal: SPACE.s, rowGap: 0},
   list: {paddingHorizontal: CARD.gap, paddingBottom: CARD.gap},
   device: {

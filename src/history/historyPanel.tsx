@@ -2,8 +2,8 @@ import {
   Banner,
   Button,
   Card,
+  Cluster,
   IconButton,
-  Line,
   ProgressBar,
   Row,
   Stack,
@@ -12,6 +12,7 @@ import {
 } from 'components';
 import {timeAgo} from 'devices';
 import {useApp, useAppNavigation, useAppSelector, useNow} from 'hooks';
+import {StyleSheet} from 'react-native';
 import {strings} from 'strings';
 import {formatDate, formatDuration} from 'tools/format';
 import {MINUTE} from 'tools/time';
@@ -96,8 +97,8 @@ export function SyncCard({serial}: {serial: string}) {
   const {state, holds, bar, action} = useSync(serial);
   return (
     <Card>
-      <Line>
-        <Stack fill gap="xs">
+      <Cluster gap="m">
+        <Stack gap="xs" style={styles.words}>
           <Text variant="title">{state}</Text>
           <Text variant="detail" tone="muted">
             {holds}
@@ -108,7 +109,7 @@ export function SyncCard({serial}: {serial: string}) {
           title={bar ? strings.common.cancel : words.sync}
           {...action}
         />
-      </Line>
+      </Cluster>
       {bar}
     </Card>
   );
@@ -134,3 +135,5 @@ export function HistoryPanel({serial}: {serial: string}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({words: {flexGrow: 1, flexShrink: 1}});

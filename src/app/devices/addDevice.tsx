@@ -52,15 +52,9 @@ export function AddButton() {
       />
       {isOpen && (
         <Sheet flush title={words.add} onClose={() => setIsOpen(false)}>
-          <Row
-            {...SCAN}
-            label={words.scan}
-            detail={words.scanHint}
-            onPress={open('Scan')}
-          />
+          <Row {...SCAN} detail={words.scanHint} onPress={open('Scan')} />
           <Row
             {...DISCOVER}
-            label={words.discover}
             detail={words.discoverHint}
             onPress={open('Discover')}
           />

@@ -7,7 +7,7 @@ import {
   Text,
   type Choice,
 } from 'components';
-import {TodayCard} from 'coldChain/ui';
+import {TodayRows} from 'coldChain/ui';
 import {useAppSelector} from 'hooks';
 import type {ReactNode} from 'react';
 import {NewSiteOffer} from 'sites/ui';
@@ -58,14 +58,14 @@ export function ListHead({entries, query, filter, onChange, children}: Props) {
   const canNarrow =
     entries.length > SHORT_LIST || query !== '' || filter !== 'all';
   return (
-    <Stack gap="xs" style={styles.head}>
+    <Stack gap="s" style={styles.head}>
       {offWifi && <Banner tone="warning" icon="wifi-off" text={words.noWifi} />}
       <NewSiteOffer />
       <Card flush>
         {children}
         <WatchLine />
+        <TodayRows />
       </Card>
-      <TodayCard />
       {canNarrow && (
         <>
           <SearchField

@@ -20,10 +20,18 @@ interface Props {
 }
 
 export function Header({title, subtitle, onBack, onEnd, actions}: Props) {
-  const {card, tint} = usePalette();
+  const {card, divider, tint} = usePalette();
   const paddingTop = useSafeAreaInsets().top;
   return (
-    <View style={{paddingTop, backgroundColor: onEnd ? tint.info : card}}>
+    <View
+      style={[
+        styles.edge,
+        {
+          paddingTop,
+          backgroundColor: onEnd ? tint.info : card,
+          borderColor: divider,
+        },
+      ]}>
       <Line gap="xs" style={styles.bar}>
         {onEnd ? (
           <IconButton
@@ -94,6 +102,7 @@ export function StackHeader({options, navigation, route}: StackHeaderProps) {
 }
 
 const styles = StyleSheet.create({
+  edge: {borderBottomWidth: 1},
   bar: {minHeight: HEADER_HEIGHT, paddingHorizontal: SPACE.xs},
   logo: {width: TOUCH, alignItems: 'center'},
   titles: {flex: 1, minWidth: 0},

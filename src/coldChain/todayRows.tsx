@@ -1,4 +1,4 @@
-import {Badge, Card, Row} from 'components';
+import {Badge, Row} from 'components';
 import {useAppNavigation, useNow} from 'hooks';
 import {useThrottledSelector} from 'hooks/useThrottledSelector';
 import {useCallback} from 'react';
@@ -10,7 +10,7 @@ import {selectCheckedSerials} from './selectors';
 const words = strings.coldChain.today;
 
 /** On Devices: how much of the round is signed, and the ways to it and to the site's reports. */
-export function TodayCard() {
+export function TodayRows() {
   const navigation = useAppNavigation();
   const now = useNow(MINUTE);
   const {done, all} = useThrottledSelector(
@@ -28,7 +28,7 @@ export function TodayCard() {
   );
   return (
     all > 0 && (
-      <Card flush>
+      <>
         <Row
           opens
           icon="clipboard-check-outline"
@@ -49,7 +49,7 @@ export function TodayCard() {
           title={strings.siteReport.row}
           onPress={() => navigation.navigate('SiteReports')}
         />
-      </Card>
+      </>
     )
   );
 }

@@ -4,8 +4,14 @@ import {setLimit} from 'monitors/limits/limits';
 import {limits} from 'monitors/limits/state';
 import {csv, SERIAL, startHistory, written} from 'history/testing/rig';
 import {gunzipSync, gzipSync} from 'node:zlib';
-import {PRESETS} from 'analysis/coldChain';
-import {setProfile} from 'coldChain/actions';
+import {alarmsOf, PRESETS} from 'analysis/coldChain';
+import {saveReview, setProfile} from 'coldChain/actions';
+import {openLogFile} from 'coldChain/fileSource';
+import {selectProbes, selectReviews} from 'coldChain/selectors';
+import {alarmsToReview} from 'coldChain/summary';
+import {evaluatedProbe} from 'coldChain/useCase';
+import {myFiles, save} from 'files/testing/saved';
+import {correctColumn} from 'history/choices';
 import {selectSeriesList} from 'history';
 import {DAY} from 'tools/time';
 import {noteShared} from './lastBackup';
@@ -160,4 +166,44 @@ test('a reminder comes a month after the last backup, and for a vaccine fridge t
   expect(await due()).toBe(madeAt + 30 * DAY);
   noteShared(app, {serials: [SERIAL], madeAt: madeAt - 2 * DAY});
   expect(await due()).toBe(madeAt + 58 * DAY);
+});
+
+test("an imported log's profile, review and reading choices come with My Files", async () => {
+  const {app, disk} = await startHistory();
+  const file = await save(
+    app,
+    'Trip.csv',
+    csv('0:5 30:14 60:14 90:14 120:5', 'Time,Probe'),
+  );
+  const source = await openLogFile(app, [file], {});
+  correctColumn(app, source, {
+    column: 'Probe',
+    kind: 'temperature',
+    unit: '°C',
+  });
+  setProfile(app, source, 'log:Probe', PRESETS['vaccine-fridge'], 'AB');
+  async function alarms(on) {
+    await openLogFile(on, myFiles(on), {});
+    const [probe] = selectProbes(on.getState(), source);
+    const signed = selectReviews(on.getState(), source, probe.key);
+    const evaluated = evaluatedProbe(on, source, probe);
+    return {
+      all: alarmsOf(evaluated),
+      open: alarmsToReview(evaluated, signed, Infinity),
+    };
+  }
+  const {open} = await alarms(app);
+  expect(open).toHaveLength(1);
+  await saveReview(app, source, 'log:Probe', open, {
+    note: 'Van',
+    initials: 'AB',
+  });
+
+  const made = await makeBackup(app, [], {myFiles: [file]});
+  const fresh = await startHistory();
+  await restore(fresh, await disk.read(made.value.path));
+  expect(await alarms((await fresh.restart()).app)).toEqual({
+    all: open,
+    open: [],
+  });
 });

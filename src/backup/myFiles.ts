@@ -39,9 +39,8 @@ export async function restoreMyFile(
   {file, size}: MyFileEntry,
   path: string,
 ): Promise<void> {
-  const {deviceId: serial, downloadedAt, ...named} = file;
+  const {deviceId: serial, ...named} = file;
   if (!files.one(app.getState(), file.id)) {
-    const added = await addFile(app, path, {...named, serial, sizeBytes: size});
-    app.dispatch(files.put(added.id, {...added, downloadedAt}));
+    await addFile(app, path, {...named, serial, sizeBytes: size});
   }
 }

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {Banner, Button} from 'components';
-import {useAppNavigation, useAppSelector} from 'hooks';
+import {useApp, useAppNavigation, useAppSelector} from 'hooks';
 import {strings} from 'strings';
 import type {RestoreResult} from './restoreBackup';
 
@@ -22,6 +22,7 @@ export function describeRestore(result: RestoreResult) {
 
 /** Says on other screens that a restore is running, and then how it ended. */
 export function RestoreBanner() {
+  const {backup} = useApp().services;
   const navigation = useAppNavigation();
   const running = useAppSelector(({restore}) => restore.progress !== undefined);
   const result = useAppSelector(({restore}) => restore.result);
@@ -37,6 +38,7 @@ export function RestoreBanner() {
           title={strings.common.open}
           onPress={() => navigation.navigate('Backup')}
         />
+        {!running && <Button kind="text" title={strings.common.close} onPress={backup.forgetResult} />}
       </Banner>
     )
   );

@@ -177,3 +177,13 @@ test('a restore that ended with the app is told of at the next start, until it h
   screen.unmount();
   expect((await second.restart()).app.getState().restore).toEqual({});
 });
+
+test('restored history is not said to be unsynced', async () => {
+  const theirs = await phone('Theirs', 8);
+  await syncNow(theirs.app, SERIAL);
+  const fresh = await startTestApp({polling: false});
+  const {open} = await restoreOn(fresh, await backupOf(theirs));
+  await screen.findByText('Restored 1 device.');
+  await open('DeviceDetail', {serial: SERIAL});
+  await screen.findByText(/Not synced on this phone yet/);
+});

@@ -77,7 +77,8 @@ export async function readLogExtent(
 /** A file's record, profiles and reviews go with it. */
 export function forgetDeletedFiles(app: AppContext): void {
   app.listen({
-    predicate: (_, state, before) => files.all(state) !== files.all(before),
+    predicate: (action, state, before) =>
+      !files.put.match(action) && files.all(state) !== files.all(before),
     async effect(_, {getOriginalState}) {
       const gone = Object.keys(files.all(getOriginalState())).filter(
         id => !files.one(app.getState(), id),

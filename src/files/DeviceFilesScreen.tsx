@@ -1,3 +1,4 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {
   Banner,
@@ -52,6 +53,12 @@ export function DeviceFilesScreen({
   const chosen = listed.filter(({name}) => ticked.has(name));
   const failure = reply?.ok === false && !running ? reply.failure : undefined;
 
+  useFocusEffect(
+    useCallback(
+      () => app.services.files.downloads.onScreen(serial),
+      [app, serial],
+    ),
+  );
   useLayoutEffect(() => {
     const headerRight = () => (
       <IconButton
@@ -122,9 +129,7 @@ export function DeviceFilesScreen({
             title={words.download}
             disabled={chosen.length === 0}
             onPress={() => {
-              chosen.forEach(file =>
-                app.services.files.downloads.start(serial, file),
-              );
+              app.services.files.downloads.start(serial, chosen);
               setTicked(new Set());
             }}
           />

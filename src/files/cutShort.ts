@@ -1,6 +1,11 @@
 import {raiseAlert} from 'monitors';
 import type {AppContext} from 'runtime/context';
-import {downloadChanged, downloadKey, downloadsUnderWay, files} from './state';
+import {
+  downloadsChanged,
+  downloadsUnderWay,
+  files,
+  selectDownload,
+} from './state';
 
 /** Says which of these downloads, still on record at start-up, ended with the app. */
 export function tellOfCutDownloads(
@@ -8,17 +13,29 @@ export function tellOfCutDownloads(
   left: ReturnType<typeof downloadsUnderWay.all>,
 ): void {
   const cut = new Map<string, {at: number; names: string[]}>();
-  for (const [fileId, {serial, name, at}] of Object.entries(left)) {
-    const key = downloadKey(serial, name);
+  for (const [rowId, {serial, at, ...row}] of Object.entries(left)) {
     const state = app.getState();
-    if (!files.one(state, fileId) && !state.downloads[key]) {
-      const ofDevice = cut.get(serial) ?? {at, names: []};
-      ofDevice.names.push(name);
-      cut.set(serial, ofDevice);
-      const download = {state: 'failed', failure: 'appClosed'} as const;
-      app.dispatch(downloadChanged({key, download}));
+    const names = row.files
+      .filter(
+        ({id = rowId, name}) =>
+          !files.one(state, id) && !selectDownload(state, serial, name),
+      )
+      .map(({name}) => name);
+    if (names.length > 0) {
+      cut.set(serial, {
+        at,
+        names: [...(cut.get(serial)?.names ?? []), ...names],
+      });
+      app.dispatch(
+        downloadsChanged({
+          serial,
+          names,
+          download: {state: 'failed', failure: 'appClosed'},
+          left: state.downloads[serial]?.left ?? 0,
+        }),
+      );
     }
-    app.dispatch(downloadsUnderWay.drop(fileId));
+    app.dispatch(downloadsUnderWay.drop(rowId));
   }
   for (const [serial, {at, names}] of cut) {
     raiseAlert(app, serial, {

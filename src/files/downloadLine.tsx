@@ -6,7 +6,7 @@ import {StyleSheet} from 'react-native';
 import {strings} from 'strings';
 import {CARD, SPACE} from 'theme';
 import {formatBytes} from 'tools/format';
-import {downloadKey, files, type LocalFile} from './state';
+import {files, type LocalFile, selectDownload} from './state';
 
 const words = strings.files.device;
 
@@ -19,8 +19,8 @@ interface Props {
 /** How one file's download stands, with the one thing to do about it. */
 export function DownloadLine({serial, file, onOpen}: Props) {
   const app = useApp();
-  const download = useAppSelector(
-    state => state.downloads[downloadKey(serial, file.name)],
+  const download = useAppSelector(state =>
+    selectDownload(state, serial, file.name),
   );
   const saved = useAppSelector(state =>
     download?.state === 'done' ? files.one(state, download.fileId) : undefined,

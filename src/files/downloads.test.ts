@@ -3,9 +3,10 @@ import {historyChanged} from 'history/state';
 import {describeAlert} from 'monitors/alerts/kinds';
 import {alerts} from 'monitors/alerts/state';
 import {STALL_MS} from 'protocol/download';
+import {encodeRow} from 'storage/rows';
 import {eventually, startTestApp} from '../../test/app';
 import {listDeviceFiles} from './downloads';
-import {downloadKey} from './state';
+import {selectDownload} from './state';
 import {myFiles, myPaths, pathsOnDisk} from './testing/saved';
 
 async function start(files = {'log.csv': 'x'.repeat(1200)}, faults = {}) {
@@ -19,7 +20,7 @@ async function start(files = {'log.csv': 'x'.repeat(1200)}, faults = {}) {
   device.setFiles(files);
   const {value: listed} = await listDeviceFiles(app, device.serial);
   const stateOf = ({name} = listed[0]) =>
-    app.getState().downloads[downloadKey(device.serial, name)];
+    selectDownload(app.getState(), device.serial, name);
   const begin = (file = listed[0]) =>
     app.services.files.downloads.start(device.serial, file);
   const ended = (file = undefined) =>
@@ -173,7 +174,8 @@ test('Cancel deletes the partial file, and the next in line goes on', async () =
   app.services.files.downloads.cancel(device.serial, listed[0].name);
   await run.ended(listed[1]);
   expect(run.stateOf()).toBeUndefined();
-  expect(pathsOnDisk(platform)).toEqual([`Files/Fridge/${listed[1].name}`]);
+  // History is reading a copy of the second file.
+  await eventually(() => expect(pathsOnDisk(platform)).toEqual([`Files/Fridge/${listed[1].name}`]));
 });
 
 test('removing a device stops its download and keeps its files', async () => {
@@ -233,13 +235,27 @@ describe('after a kill', () => {
         expect.stringContaining('before 2 files were saved'),
       ]),
     );
-    expect(Object.values(next.app.getState().downloads)).toEqual(
-      Array(2).fill({state: 'failed', failure: 'appClosed'}),
-    );
+    expect(
+      listed.map(({name}) =>
+        selectDownload(next.app.getState(), device.serial, name),
+      ),
+    ).toEqual([
+      ...Array(2).fill({state: 'failed', failure: 'appClosed'}),
+      undefined,
+    ]);
     expect(pathsOnDisk(next.platform)).toEqual([
       `Files/Fridge/${listed[2].name}`,
     ]);
     expect((await next.restart()).app.getState().downloadsUnderWay).toEqual({});
+  });
+
+  test('one that the first release left is told of too', async () => {
+    const {device, platform, restart} = await start();
+    platform.storage.entries.set('downloadsUnderWay/a', encodeRow(1, {serial: device.serial, name: 'log.csv', at: 1}));
+    const {app} = await restart();
+    await eventually(() =>
+      expect(told(app, device)).toEqual([expect.stringContaining('before log.csv was saved')]),
+    );
   });
 
   test('a file that had just become whole is not called unfinished', async () => {

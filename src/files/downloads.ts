@@ -2,18 +2,13 @@ import {devices, reach} from 'devices';
 import {takeDownloadedFile} from 'history';
 import type {Reply} from 'protocol/failure';
 import type {RemoteFile} from 'protocol/replies';
-import PQueue from 'p-queue';
 import type {AppContext} from 'runtime/context';
 import {fail, ok} from 'tools/result';
 import type {Result} from 'types';
-import {v4 as uuid} from 'uuid';
 import {withTemporaryFile} from 'storage/temporaryFiles';
 import {addFile} from './folder';
 import {
   deviceListed,
-  downloadChanged,
-  downloadKey,
-  downloadsUnderWay,
   type Download,
   type DownloadFailure,
   type LocalFile,
@@ -51,7 +46,7 @@ interface Request {
 
 type Outcome = Promise<Result<LocalFile, DownloadFailure>>;
 
-async function fetchFile(
+export async function fetchFile(
   app: AppContext,
   {id, serial, file, signal, report}: Request,
 ): Outcome {
@@ -100,90 +95,14 @@ async function fetchFile(
 }
 
 /** A log that rolled over is shorter than it was listed, which would look cut off for ever. */
-async function listAgainAndFetch(app: AppContext, request: Request): Outcome {
+export async function listAgainAndFetch(
+  app: AppContext,
+  request: Request,
+): Outcome {
   const listed = await listDeviceFiles(app, request.serial, request.signal);
   if (!listed.ok) {
     return listed;
   }
   const file = listed.value.find(({name}) => name === request.file.name);
   return file ? fetchFile(app, {...request, file}) : fail('goneFromDevice');
-}
-
-/** Each device's downloads run in the order asked for, whichever screen is open. */
-export function createDownloads(app: AppContext) {
-  const active = new Map<
-    string,
-    {id: string; serial: string; stop: AbortController}
-  >();
-  const queues = new Map<string, PQueue>();
-  app.signal.addEventListener('abort', () =>
-    active.forEach(({stop}) => stop.abort()),
-  );
-
-  function end(key: string, download?: Download) {
-    const running = active.get(key);
-    if (running) {
-      running.stop.abort();
-      active.delete(key);
-      app.dispatch(downloadsUnderWay.drop(running.id));
-    }
-    app.dispatch(downloadChanged({key, download}));
-  }
-
-  function start(serial: string, file: RemoteFile) {
-    const key = downloadKey(serial, file.name);
-    if (active.has(key)) {
-      return;
-    }
-    const isRetry = app.getState().downloads[key]?.state === 'failed';
-    const logFailure = app.log.failure('Downloading', serial);
-    const id = uuid();
-    const stop = new AbortController();
-    const {signal} = stop;
-    const report = (download: Download) => {
-      if (!signal.aborted) {
-        app.dispatch(downloadChanged({key, download}));
-      }
-    };
-    const run = async () => {
-      report({state: 'running', doneBytes: 0, totalBytes: file.sizeBytes});
-      const attempt = isRetry ? listAgainAndFetch : fetchFile;
-      const saved = await attempt(app, {
-        id,
-        serial,
-        file,
-        signal,
-        report,
-      }).catch(error => logFailure(error) ?? fail('notSaved'));
-      if (!signal.aborted) {
-        end(
-          key,
-          saved.ok
-            ? {state: 'done', fileId: id}
-            : {state: 'failed', failure: saved.failure},
-        );
-      }
-    };
-    active.set(key, {id, serial, stop});
-    app.dispatch(
-      downloadsUnderWay.put(id, {serial, name: file.name, at: Date.now()}),
-    );
-    report({state: 'waiting'});
-    const queue = queues.get(serial) ?? new PQueue({concurrency: 1});
-    queues.set(serial, queue);
-    queue.add(run).catch(logFailure);
-  }
-
-  return {
-    /** Also retries. A file that is already on its way is not fetched twice. */
-    start,
-    cancel: (serial: string, name: string) => end(downloadKey(serial, name)),
-    cancelAll(serial: string) {
-      for (const [key, download] of [...active]) {
-        if (download.serial === serial) {
-          end(key);
-        }
-      }
-    },
-  };
 }

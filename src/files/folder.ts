@@ -1,5 +1,6 @@
 /** The folder behind My Files, and how a file gets into it without ever being half there. */
 import type {AppContext} from 'runtime/context';
+import type {Rows} from 'storage/table';
 import {v4 as uuid} from 'uuid';
 import {fold, freeName, safeName, typeOf} from './names';
 import {fileMoves, files, type LocalFile} from './state';
@@ -13,16 +14,18 @@ export const folderOf = ({path}: LocalFile) =>
 export const inTurn = <Value>(app: AppContext, change: () => Promise<Value>) =>
   app.services.files.folderQueue.add(change, {throwOnTimeout: true});
 
-/** Folded names. A file that has gone missing keeps its own, so its row never shows another's bytes. */
-export const namesListed = (app: AppContext, folder: string) =>
-  new Set(
-    Object.values(files.all(app.getState()))
-      .filter(row => folderOf(row) === folder)
-      .map(row => fold(row.fileName)),
-  );
+/** The folded paths of My Files. `moveIntoPlace` hands the set on, so a new file does not go through all the others. */
+const listedPaths = new WeakMap<Rows<LocalFile>, Set<string>>();
 
-export const isOnDisk = async (app: AppContext, path: string) =>
-  (await app.platform.disk.size(path)) !== null;
+/** A file that has gone missing keeps its name, so its row never shows another's bytes. */
+export async function isTaken(app: AppContext, path: string) {
+  const rows = files.all(app.getState());
+  const paths =
+    listedPaths.get(rows) ??
+    new Set(Object.values(rows).map(row => fold(row.path)));
+  listedPaths.set(rows, paths);
+  return paths.has(fold(path)) || (await app.platform.disk.size(path)) !== null;
+}
 
 /** Asks the disk about one name at a time, since listing a long folder for each new file adds up. */
 export async function freeNameIn(
@@ -30,10 +33,10 @@ export async function freeNameIn(
   folder: string,
   wanted: string,
 ) {
-  const taken = namesListed(app, folder);
+  const taken = new Set<string>();
   for (;;) {
     const name = freeName(wanted, taken);
-    if (!(await isOnDisk(app, `${folder}/${name}`))) {
+    if (!(await isTaken(app, `${folder}/${name}`))) {
       return name;
     }
     taken.add(fold(name));
@@ -50,7 +53,12 @@ export async function moveIntoPlace(
   try {
     await app.services.storage.save();
     await app.platform.disk.move(from, file.path);
+    const before = files.all(app.getState());
+    const paths = file.id in before ? undefined : listedPaths.get(before);
     app.dispatch(files.put(file.id, file));
+    if (paths) {
+      listedPaths.set(files.all(app.getState()), paths.add(fold(file.path)));
+    }
   } finally {
     app.dispatch(fileMoves.drop(file.id));
   }
@@ -72,6 +80,7 @@ export interface NewFile {
   fileName: string;
   /** The type that the device listed. */
   type?: string;
+  downloadedAt?: number;
 }
 
 /** Takes a whole file into its device's folder, under a name that is free. Rejects if the disk does. */
@@ -91,6 +100,6 @@ export const addFile = (
       type: typeOf(fileName, named.type),
       sizeBytes,
       path: `${folder}/${fileName}`,
-      downloadedAt: Date.now(),
+      downloadedAt: named.downloadedAt ?? Date.now(),
     });
   });

@@ -11,8 +11,7 @@ import {
   inTurn,
   moveIntoPlace,
   freeNameIn,
-  isOnDisk,
-  namesListed,
+  isTaken,
   type NewFile,
 } from './folder';
 import {fold, mimeTypeOf, nameProblem, splitName} from './names';
@@ -109,10 +108,9 @@ export const renameFile = (app: AppContext, id: string, typed: string) =>
         ),
       );
     }
-    const isTaken =
-      namesListed(app, folder).has(fold(name)) ||
-      (await isOnDisk(app, `${folder}/${name}`));
-    return isTaken ? fail('taken') : ok(await moveTo(file, name));
+    return (await isTaken(app, `${folder}/${name}`))
+      ? fail('taken')
+      : ok(await moveTo(file, name));
   }).catch(failAs(app, 'notRenamed'));
 
 export const deleteFile = (app: AppContext, id: string): Outcome =>

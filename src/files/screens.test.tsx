@@ -50,12 +50,30 @@ describe('Files on device', () => {
     );
   });
 
+  test('Device Detail shows them running, and a failure there is an alert', async () => {
+    const {device, navigation, open, platform} = await openDeviceFiles();
+    let goOn;
+    const held = new Promise(resolve => (goOn = resolve));
+    platform.disk.freeBytes = () => held.then(() => 100);
+    await press('Select all');
+    await press('Download');
+    await act(async () => navigation.reset({routes: [{name: 'Tabs'}]}));
+    await open('DeviceDetail', {serial: device.serial});
+    await screen.findByText('Downloading: 2 files left');
+    goOn();
+    await screen.findByText('2 downloads failed');
+    expect(platform.notifier.shown).toMatchObject([
+      {body: expect.stringMatching(/^2 files were not saved/)},
+    ]);
+  });
+
   test('says "Not enough storage", and Retry works once there is room', async () => {
     const {platform} = await openDeviceFiles();
     platform.disk.capacity = 100;
     await press(/^b\.txt/, 'checkbox');
     await press('Download');
     await screen.findByText('Not enough storage');
+    expect(platform.notifier.shown).toEqual([]);
     platform.disk.capacity = 1e9;
     await press('Retry b.txt');
     await screen.findByText('Saved to My Files');

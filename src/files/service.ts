@@ -2,7 +2,7 @@ import {deviceRemoved, devices} from 'devices';
 import PQueue from 'p-queue';
 import type {AppContext} from 'runtime/context';
 import {tellOfCutDownloads} from './cutShort';
-import {createDownloads} from './downloads';
+import {createDownloads} from './downloadQueue';
 import {recoverFiles} from './recover';
 import {downloadsUnderWay, files, filesReplaced} from './state';
 
@@ -30,7 +30,7 @@ export function createFilesService(app: AppContext) {
   const downloads = createDownloads(app);
   app.listen({
     actionCreator: deviceRemoved,
-    effect: ({payload}) => downloads.cancelAll(payload.serial),
+    effect: ({payload}) => downloads.cancel(payload.serial),
   });
   app.listen({
     actionCreator: devices.drop,

@@ -7,6 +7,7 @@ import {
 import type {CallFailure} from 'protocol/failure';
 import type {RemoteFile} from 'protocol/replies';
 import {defineTable, migration, type Rows} from 'storage/table';
+import {checksumOf} from 'tools/checksum';
 import {z} from 'zod';
 import {typeOf} from './names';
 
@@ -46,11 +47,22 @@ export const fileMoves = defineTable({
   schema: localFileSchema,
 });
 
-/** Downloads that have not ended, by the id that the file will get. After a kill, the next start tells of them. */
+/** Downloads that have not ended, with the ids that their files will get. After a kill, the next start tells of them. */
 export const downloadsUnderWay = defineTable({
   name: 'downloadsUnderWay',
-  version: 1,
-  schema: z.object({serial: z.string(), name: z.string(), at: z.number()}),
+  version: 2,
+  schema: z.object({
+    serial: z.string(),
+    at: z.number(),
+    /** One with no id has that of the row. */
+    files: z.object({id: z.string().optional(), name: z.string()}).array(),
+  }),
+  migrations: [
+    migration(
+      {table: 'downloadsUnderWay', version: 1, schema: z.object({serial: z.string(), name: z.string(), at: z.number()})},
+      ({name, ...row}) => ({...row, files: [{name}] as {id?: string; name: string}[]}),
+    ),
+  ],
 });
 
 /** Swaps all of My Files' rows in one step. */
@@ -82,26 +94,47 @@ export type Download =
   | {state: 'done'; fileId: string}
   | {state: 'failed'; failure: DownloadFailure};
 
-export const downloadKey = (serial: string, name: string) =>
-  JSON.stringify([serial, name]);
-
-/** Without a `download`, that file is back to never having been asked for. */
-export const downloadChanged = createAction<{
-  key: string;
+/** Without a `download`, those files are back to never having been asked for. */
+export const downloadsChanged = createAction<{
+  serial: string;
+  names: string[];
   download?: Download;
+  /** How many of the device's are waiting or running. */
+  left: number;
 }>('downloads/changed');
 
-const downloads = createReducer(
-  {} as Record<string, Download | undefined>,
-  builder =>
-    builder.addCase(downloadChanged, (state, {payload: {key, download}}) => {
-      if (download) {
-        state[key] = download;
-      } else {
-        delete state[key];
-      }
-    }),
-);
+interface DeviceDownloads {
+  left: number;
+  failed: number;
+  /** By name, in groups, so that a change copies only a few of thousands. */
+  groups: Record<string, Map<string, Download> | undefined>;
+}
+
+type Downloads = Record<string, DeviceDownloads | undefined>;
+
+const groupOf = (name: string) => checksumOf(name).slice(-2);
+
+export const selectDownload = (
+  state: {downloads: Downloads},
+  serial: string,
+  name: string,
+) => state.downloads[serial]?.groups[groupOf(name)]?.get(name);
+
+const downloads: Reducer<Downloads> = (state = {}, action) => {
+  if (!downloadsChanged.match(action)) {
+    return state;
+  }
+  const {serial, names, download, left} = action.payload;
+  const groups = {...state[serial]?.groups};
+  let failed = state[serial]?.failed ?? 0;
+  for (const name of names) {
+    const group = (groups[groupOf(name)] = new Map(groups[groupOf(name)]));
+    failed -= Number(group.get(name)?.state === 'failed');
+    failed += Number(download?.state === 'failed');
+    download ? group.set(name, download) : group.delete(name);
+  }
+  return {...state, [serial]: {left, failed, groups}};
+};
 
 export const reducers = {
   files: filesReducer,

@@ -1,3 +1,4 @@
+export {FilesRow} from './filesRow';
 export {MyFilesScreen} from './MyFilesScreen';
 export {JoinRow} from './joinRow';
 export {filesScreens} from './screens';

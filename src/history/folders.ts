@@ -13,10 +13,10 @@ import type {ZodType} from 'zod';
 const ROOT = 'history/v1';
 
 /** A folder's name for any text, also on disks that ignore case. */
-export const safeName = (text: string) =>
+export const hashedName = (text: string) =>
   bytesToHex(sha256(utf8fromStringLoose(text))).slice(0, 24);
 
-export const folderOf = (serial: string) => `${ROOT}/${safeName(serial)}`;
+export const folderOf = (serial: string) => `${ROOT}/${hashedName(serial)}`;
 
 /** Replaces a file. After a kill it is the old one, the new one or missing, but never a part. */
 export const writeWhole = (app: AppContext, path: string, bytes: Uint8Array) =>

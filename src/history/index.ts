@@ -1,5 +1,5 @@
 export {choose} from './choices';
-export {safeName} from './folders';
+export {hashedName} from './folders';
 export {
   selectLoggers,
   selectStints,

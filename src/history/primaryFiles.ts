@@ -1,13 +1,11 @@
 /** For backups: the files that a device's history is derived from. Choices and calibrations are in tables. */
 import {pointId} from 'analysis/series';
 import type {AppContext} from 'runtime/context';
-import {pause} from 'tools/steps';
-import {SECOND} from 'tools/time';
 import {z} from 'zod';
 import {isIntact} from './folders';
 import {saveLivePoints, trackOf} from './recorder';
 import {selectSummary} from './selectors';
-import {commitNowAndThen, importInto, withCopy} from './sources';
+import {commitSoon, importInto, withCopy} from './sources';
 import {channelSchema, historyChanged} from './state';
 import {bytesPath, originSchema, type Catalog} from './store/catalog';
 import {
@@ -141,13 +139,7 @@ export async function mergePrimaryFile(
   await withCopy(app, path, copy =>
     withCatalog(app, serial, async catalog => {
       await importInto(catalog, copy, about);
-      await commitNowAndThen(catalog);
-      // No call says which file is the last, so the rest is saved a little later.
-      if (catalog.unsaved === 1) {
-        pause(SECOND, app.signal)
-          .then(() => withCatalog(app, serial, commit))
-          .catch(app.log.failure('Restoring history', serial));
-      }
+      await commitSoon(catalog);
     }),
   );
 }

@@ -2,7 +2,7 @@
 import type {AppContext} from 'runtime/context';
 import type {JobOptions} from 'tools/steps';
 import {startFromDevice} from './choices';
-import {folderOf, safeName} from './folders';
+import {folderOf, hashedName} from './folders';
 import {selectStints} from './loggers';
 import {
   selectCalibrationsInUse,
@@ -38,7 +38,7 @@ export async function recordVersion(app: AppContext, source: string) {
 async function ownVersion(app: AppContext, source: string): Promise<string> {
   const edits = await app.platform.disk.size(editsPath(source));
   const {files, cache} = await currentCatalog(app, source);
-  cache.version ??= safeName(
+  cache.version ??= hashedName(
     [...files.values()]
       .map(
         one => `${one.sha256} ${one.modifiedAt} ${one.series} ${!one.problem}`,
@@ -48,7 +48,7 @@ async function ownVersion(app: AppContext, source: string): Promise<string> {
   );
   const state = app.getState();
   const {columns, channels, list} = selectOwnPlan(state, source);
-  return safeName(
+  return hashedName(
     JSON.stringify([
       cache.version,
       edits,

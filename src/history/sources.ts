@@ -3,8 +3,8 @@ import {MAX_LOG_BYTES} from 'analysis/logs/limits';
 import {clip} from 'analysis/spans';
 import type {AppContext} from 'runtime/context';
 import {withTemporaryFile} from 'storage/temporaryFiles';
-import {throwIfCancelled} from 'tools/steps';
-import {DAY, FIRST_REAL_DATE} from 'tools/time';
+import {pause, throwIfCancelled} from 'tools/steps';
+import {DAY, FIRST_REAL_DATE, SECOND} from 'tools/time';
 import {localZone} from 'tools/zone';
 import type {Period} from 'types';
 import {choose} from './choices';
@@ -70,6 +70,21 @@ export async function commitNowAndThen(catalog: Catalog) {
   }
 }
 
+/** The same where nothing says which file is the last: the rest is saved once none has come for a second. */
+export async function commitSoon(catalog: Catalog) {
+  await commitNowAndThen(catalog);
+  const {app, source, unsaved} = catalog;
+  if (unsaved > 0) {
+    pause(SECOND, app.signal)
+      .then(async () =>
+        catalog.unsaved === unsaved
+          ? withCatalog(app, source, commit)
+          : undefined,
+      )
+      .catch(app.log.failure('Saving history', source));
+  }
+}
+
 /** Lends a copy of a file, unless it is empty or too large to be a log. */
 export const withCopy = <Value>(
   app: AppContext,
@@ -106,7 +121,7 @@ export async function takeDownloadedFile(
       const outcome = await importInto(catalog, copy, origin, {
         fromDevice: {readingAt: null},
       });
-      await commit(catalog);
+      await commitSoon(catalog);
       return outcome !== 'noLog';
     });
   const failure = app.log.failure('Adding a download to history', serial);

@@ -6,7 +6,7 @@ import {
   evaluate,
   type Evaluation,
 } from 'analysis/episodes';
-import {readSeries, recordVersion, safeName, selectPlan} from 'history';
+import {readSeries, recordVersion, hashedName, selectPlan} from 'history';
 import type {AppContext} from 'runtime/context';
 import {decodeRow, encodeRow} from 'storage/rows';
 import {runInSlices} from 'tools/steps';
@@ -25,7 +25,7 @@ const LONGEST_WAIT = 3 * DAY;
 const MOST_SAVED_EPISODES = 5000;
 
 export const checkpointFolder = (serial: string) =>
-  `${CHECKPOINT_FOLDER}/${safeName(serial)}`;
+  `${CHECKPOINT_FOLDER}/${hashedName(serial)}`;
 
 export type Evaluator = ReturnType<typeof createEvaluator>;
 
@@ -36,7 +36,7 @@ export function createEvaluator(
   {id, reading, timelines}: Monitor,
 ) {
   const {disk} = app.platform;
-  const path = `${checkpointFolder(serial)}/${safeName(id)}`;
+  const path = `${checkpointFolder(serial)}/${hashedName(id)}`;
   /** From before anything that the next sync should bring. It is saved. */
   let synced: Checkpoint | undefined;
   /** A few minutes old. */
@@ -46,7 +46,7 @@ export function createEvaluator(
   let isLive = true;
 
   const keyNow = async () =>
-    safeName(JSON.stringify([await recordVersion(app, serial), timelines]));
+    hashedName(JSON.stringify([await recordVersion(app, serial), timelines]));
 
   async function load() {
     savedKey = await keyNow();

@@ -34,9 +34,9 @@ export function createSaver(
     const differing = (one: Rows<unknown>, other: Rows<unknown>) =>
       one === other
         ? []
-        : Object.entries(one).flatMap(([id, row]) =>
-            row === other[id] ? [] : valuesOf(table, id, row),
-          );
+        : Object.keys(one)
+            .filter(id => one[id] !== other[id])
+            .flatMap(id => valuesOf(table, id, one[id]));
     const present = new Map(differing(rows, before));
     return {
       changed: [...present].filter(([key, value]) => stored.get(key) !== value),

@@ -1,7 +1,11 @@
+import {counted} from 'tools/format';
+
 import {common} from './common';
 
 export const files = {
   device: {
+    left: (count: number) => `Downloading: ${counted(count, 'file')} left`,
+    failed: (count: number) => `${counted(count, 'download')} failed`,
     title: 'Files on device',
     listing: 'Asking the device for its files',
     notListed: "Can't list the files",
@@ -87,6 +91,8 @@ export const files = {
   },
   cutShort: {
     title: 'Download not finished',
+    failed: (name: string, count: number) =>
+      `${count > 1 ? `${counted(count, 'file')} were` : `${name} was`} not saved. Open the device's Files to see why, and tap Retry.`,
     body: (names: string[]) =>
       `Mondev closed before ${names.length > 1 ? `${names.length} files were` : `${names[0]} was`} saved. Open the device's Files and tap Retry.`,
   },

@@ -5,6 +5,7 @@ import {AlertBanners} from 'monitors/ui';
 import {PLAIN_KINDS} from 'monitors';
 import {WatchOffer} from 'watch/ui';
 import {devices, familyOf} from 'devices';
+import {FilesRow} from 'files/ui';
 import {FirmwareRow} from 'firmware/ui';
 import {HistoryPanel} from 'history/ui';
 import {panelsOf} from './panels';
@@ -68,12 +69,7 @@ export function DeviceDetailScreen({
       <WatchOffer serial={serial} />
       <HistoryPanel serial={serial} />
       <Card flush>
-        <Row
-          opens
-          icon="folder-download-outline"
-          title={words.files}
-          onPress={() => navigation.navigate('DeviceFiles', {serial})}
-        />
+        <FilesRow serial={serial} />
         <NoteRow serial={serial} />
         <FirmwareRow serial={serial} />
         <Row

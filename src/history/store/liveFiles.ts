@@ -12,7 +12,13 @@ import type {AppContext} from 'runtime/context';
 import {runAtOnce} from 'tools/steps';
 import {DAY} from 'tools/time';
 import {v4 as uuid} from 'uuid';
-import {folderOf, readLines, safeName, setAside, writeWhole} from '../folders';
+import {
+  folderOf,
+  readLines,
+  hashedName,
+  setAside,
+  writeWhole,
+} from '../folders';
 import {selectSummary} from '../selectors';
 import {channelId, channelSchema, type Channel} from '../state';
 import {noteChannels} from '../summary';
@@ -46,7 +52,7 @@ export function byDay<Item>(items: Item[], dayOfItem: (item: Item) => number) {
 }
 
 const channelFolder = (source: string, channel: Channel) =>
-  `${folderOf(source)}/live/${safeName(channelId(channel))}`;
+  `${folderOf(source)}/live/${hashedName(channelId(channel))}`;
 
 /** A channel's files by day, oldest first. */
 export async function listDays(
@@ -159,7 +165,7 @@ export const findChannels = (app: AppContext, source: string) =>
     for (const {name} of await app.platform.disk.list(folder)) {
       const about = `${folder}/${name}/${ABOUT}`;
       const channel =
-        channels.find(one => safeName(channelId(one)) === name) ??
+        channels.find(one => hashedName(channelId(one)) === name) ??
         (await readLines(app, about, channelSchema)).entries[0];
       const days = channel
         ? [...(await listDays(app, source, channel)).values()].filter(files =>

@@ -96,6 +96,14 @@ const KINDS = {
     title: strings.files.cutShort.title,
     body: strings.files.cutShort.body(names),
   })),
+  downloadFailed: kind(
+    {name: z.string(), count: z.number()},
+    ({name, count}) => ({
+      tone: 'warning',
+      title: strings.files.cutShort.title,
+      body: strings.files.cutShort.failed(name, count),
+    }),
+  ),
   updateFailed: kind({version: z.string()}, ({version}) => ({
     tone: 'warning',
     title: strings.firmware.failed,

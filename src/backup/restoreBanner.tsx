@@ -38,7 +38,13 @@ export function RestoreBanner() {
           title={strings.common.open}
           onPress={() => navigation.navigate('Backup')}
         />
-        {!running && <Button kind="text" title={strings.common.close} onPress={backup.forgetResult} />}
+        {!running && (
+          <Button
+            kind="text"
+            title={strings.common.close}
+            onPress={backup.forgetResult}
+          />
+        )}
       </Banner>
     )
   );

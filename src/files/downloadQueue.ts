@@ -140,8 +140,8 @@ function createQueue(app: AppContext, serial: string) {
       screens++;
       untold.clear();
       return () => {
- screens--;
-};
+        screens--;
+      };
     },
   };
 }

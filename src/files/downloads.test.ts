@@ -175,7 +175,9 @@ test('Cancel deletes the partial file, and the next in line goes on', async () =
   await run.ended(listed[1]);
   expect(run.stateOf()).toBeUndefined();
   // History is reading a copy of the second file.
-  await eventually(() => expect(pathsOnDisk(platform)).toEqual([`Files/Fridge/${listed[1].name}`]));
+  await eventually(() =>
+    expect(pathsOnDisk(platform)).toEqual([`Files/Fridge/${listed[1].name}`]),
+  );
 });
 
 test('removing a device stops its download and keeps its files', async () => {
@@ -251,10 +253,15 @@ describe('after a kill', () => {
 
   test('one that the first release left is told of too', async () => {
     const {device, platform, restart} = await start();
-    platform.storage.entries.set('downloadsUnderWay/a', encodeRow(1, {serial: device.serial, name: 'log.csv', at: 1}));
+    platform.storage.entries.set(
+      'downloadsUnderWay/a',
+      encodeRow(1, {serial: device.serial, name: 'log.csv', at: 1}),
+    );
     const {app} = await restart();
     await eventually(() =>
-      expect(told(app, device)).toEqual([expect.stringContaining('before log.csv was saved')]),
+      expect(told(app, device)).toEqual([
+        expect.stringContaining('before log.csv was saved'),
+      ]),
     );
   });
 

@@ -59,8 +59,19 @@ export const downloadsUnderWay = defineTable({
   }),
   migrations: [
     migration(
-      {table: 'downloadsUnderWay', version: 1, schema: z.object({serial: z.string(), name: z.string(), at: z.number()})},
-      ({name, ...row}) => ({...row, files: [{name}] as {id?: string; name: string}[]}),
+      {
+        table: 'downloadsUnderWay',
+        version: 1,
+        schema: z.object({
+          serial: z.string(),
+          name: z.string(),
+          at: z.number(),
+        }),
+      },
+      ({name, ...row}) => ({
+        ...row,
+        files: [{name}] as {id?: string; name: string}[],
+      }),
     ),
   ],
 });

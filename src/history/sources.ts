@@ -70,18 +70,24 @@ export async function commitNowAndThen(catalog: Catalog) {
   }
 }
 
+async function commitOnceQuiet(catalog: Catalog) {
+  const {app, source} = catalog;
+  for (let seen; seen !== catalog.unsaved;) {
+    seen = catalog.unsaved;
+    await pause(SECOND, app.signal);
+  }
+  catalog.lateCommit = undefined;
+  await withCatalog(app, source, commit);
+}
+
 /** The same where nothing says which file is the last: the rest is saved once none has come for a second. */
 export async function commitSoon(catalog: Catalog) {
   await commitNowAndThen(catalog);
-  const {app, source, unsaved} = catalog;
-  if (unsaved > 0) {
-    pause(SECOND, app.signal)
-      .then(async () =>
-        catalog.unsaved === unsaved
-          ? withCatalog(app, source, commit)
-          : undefined,
-      )
-      .catch(app.log.failure('Saving history', source));
+  const {app, source} = catalog;
+  if (catalog.unsaved > 0) {
+    catalog.lateCommit ??= commitOnceQuiet(catalog).catch(
+      app.log.failure('Saving history', source),
+    );
   }
 }
 

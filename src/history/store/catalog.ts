@@ -86,6 +86,8 @@ export interface Catalog {
   fetched: Map<string, Fetched>;
   /** The number of changes since it was saved. */
   unsaved: number;
+  /** Waits to save those changes. */
+  lateCommit?: Promise<unknown>;
   /** Files that stay on disk until a catalog without them is saved. */
   dropped: LogFile[];
   /** The earliest time that has changed since the app was last told. */

@@ -24,7 +24,7 @@ test('a new device syncs by itself, and its history outlasts a restart', async (
     page.getByText(/^(History is up to date|Synced \d log)/),
   ).toBeVisible();
   await historyRow(page).click();
-  await expect(page.getByText('Joins the live reading Humidity')).toBeVisible();
+  await expect(page.getByText('Shown in the Humidity chart')).toBeVisible();
   await expect(page.getByText(/^log-.*\.csv$/).first()).toBeVisible();
   await takeShots(page, 'history-settings');
   await expectAccessible(page);

@@ -26,7 +26,7 @@ test('a tank goes from setup to a low-level alert', async ({page, site}) => {
   await field(page, 'Outlet height').fill('250');
   await field(page, 'Low level').fill('25');
   await field(page, 'Truck load').fill('2500');
-  await field(page, 'Lead time').fill('3');
+  await field(page, 'Delivery takes').fill('3');
   await button(page, 'Save').click();
   await expect(page.getByText(/below the full level of 200 cm/)).toBeVisible();
   await field(page, 'Outlet height').fill('7,5');

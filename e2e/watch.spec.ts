@@ -50,7 +50,7 @@ test('the watch screen dims, sounds an alarm, and is silenced by a person', asyn
   await backToDevices(page);
   await addThroughDiscover(page, fridge);
   await pickProfile(page);
-  await expect(page.getByText('Be woken by an alarm?')).toBeHidden();
+  await expect(page.getByText('Be woken by an alert?')).toBeHidden();
   await backToDevices(page);
   await takeShots(page, 'watch-line');
 
@@ -58,7 +58,7 @@ test('the watch screen dims, sounds an alarm, and is silenced by a person', asyn
   await expect(
     page.getByText(/cannot watch with its screen off/),
   ).toBeVisible();
-  await button(page, 'Test alarm').click();
+  await button(page, 'Test the sound').click();
   await expectSounding(page, 1);
   await button(page, 'Stop the test').click();
   await expectSounding(page, 0);

@@ -28,7 +28,7 @@ export function SitePicker({entries}: Props) {
     const trouble =
       alarms > 0
         ? words.alarms(alarms)
-        : pressing > 0 && strings.devices.list.attentionCount(pressing);
+        : pressing > 0 && strings.devices.list.toLookAtCount(pressing);
     const where = site.isHere ? here : words.notHere;
     return {...site, alarms, trouble, where};
   });

@@ -16,8 +16,9 @@ export const alerts = {
   withdrawn: 'No longer in the readings',
   named: (title: string, probe?: string) =>
     probe ? `${title} (${probe})` : title,
-  since: (start: string) => `Out since ${start}.`,
-  lasted: (start: string, time: string) => `Out for ${time} from ${start}.`,
+  since: (start: string) => `Out of range since ${start}.`,
+  lasted: (start: string, time: string) =>
+    `Out of range for ${time} from ${start}.`,
   undated: "The logger's clock was wrong at the time.",
   earlier: (others: number) => `The log shows ${others} more before it.`,
   excursion: {

@@ -53,11 +53,10 @@ export const devices = {
     search: 'Search devices',
     filter: 'Show',
     all: 'All',
-    attention: 'Attention',
+    toLookAt: 'To look at',
     onlineCount: (online: number, all: number) => `${online} of ${all} online`,
     awayCount: (count: number) => `${count} not here`,
-    attentionCount: (count: number) =>
-      `${count} ${count === 1 ? 'needs' : 'need'} attention`,
+    toLookAtCount: (count: number) => `${count} to look at`,
     noMatchTitle: 'No devices match',
     noMatchText: 'Search by name, serial, model or IP address.',
     showAll: 'Show all',

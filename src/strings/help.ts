@@ -12,7 +12,7 @@ export const help = {
     {
       question: 'How do I add a device?',
       answer:
-        'For a new one, power it, tap Scan QR and point the camera at its label. Then choose the Wi-Fi and type its password. For one that is already on the Wi-Fi, tap Discover.',
+        'On Devices, tap + if it shows. For a new device, power it, tap Scan QR and point the camera at its label. Then choose the Wi-Fi and type its password. For one that is already on the Wi-Fi, tap Discover.',
     },
     {
       question: 'Why is a device offline?',

@@ -24,7 +24,7 @@ export const sites = {
   note: {
     title: 'Place or note',
     label: 'Where it is',
-    none: 'Printed in the handover',
+    none: 'Where the device is',
   },
   selection: {
     start: 'Select devices',

@@ -40,9 +40,9 @@ export const tanks = {
     unsteady:
       'Its readings jump about, so the level may be wrong and alerts wait. Check the sensor for drops, webs or a loose mount.',
     room: 'Room for a delivery',
-    use: 'Use in the last 7 days',
+    use: 'Average use, last 7 days',
     perDay: (amount: string) => `${amount} a day`,
-    lowOn: 'Should run low',
+    lowOn: 'Likely to run low',
     pumped: 'If the pump does not run again.',
     order: 'Order water',
     by: (day: string) => `by ${day}`,
@@ -76,7 +76,7 @@ export const tanks = {
   },
   reminders: {
     lowSoon: {
-      title: 'Should run low today',
+      title: 'Likely to run low today',
       body: 'This is an estimate from recent use. Open Mondev on the tank’s Wi-Fi to check.',
     },
     order: {
@@ -154,7 +154,7 @@ export const tanks = {
     more: 'More',
     moreDetail: 'Deliveries, outlet and quiet hours',
     truck: 'Truck load',
-    lead: 'Lead time',
+    lead: 'Delivery takes',
     days: 'days',
     deliveryHint:
       'With these, the tank says by when to order and from when a load fits.',
@@ -257,11 +257,11 @@ export const tanks = {
     leftOut: (names: string[]) => `No figure for ${names.join(', ')}.`,
   },
   leak: {
-    title: 'Leak check',
+    title: 'Leaks',
     possible: (amount: string) => `Possible leak: ${amount} an hour`,
     since: (day: string, perDay: string) =>
       `A steady fall in the quiet hours since ${day}, which makes about ${perDay} a day. Close the outlet for a night to tell the tank from the pipes.`,
-    notSeen: 'No run of nights shows a steady fall.',
+    notSeen: 'The level has not fallen steadily night after night.',
     smallest: (amount: string) =>
       `A leak slower than about ${amount} an hour would not show in these readings.`,
     nights: (from: string, to: string) => `Quiet hours, ${from} to ${to}`,

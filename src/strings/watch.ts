@@ -1,16 +1,15 @@
 export const watch = {
   title: 'Keep watch',
-  row: 'Alarms that wake you, from a phone or tablet on site',
+  row: 'Alerts that wake you, from a phone or tablet on site',
   line: {
     on: 'Keeping watch, also with the screen off',
     off: 'Alerts only while Mondev is open',
   },
   intro:
-    'Leave this phone or tablet on the devices’ Wi-Fi and on charge. An alarm then sounds until someone silences it.',
+    'Leave this phone or tablet on the devices’ Wi-Fi and on charge. An urgent alert then sounds until someone silences it.',
   background: {
     title: 'Keep watch with the screen off',
-    detail:
-      'Asks each monitored device once a minute, and rests away from the site',
+    detail: 'Reads your devices once a minute, and pauses away from the site',
     none: 'Mondev cannot watch with its screen off here. Leave the watch screen open instead.',
   },
   screen: {
@@ -21,7 +20,7 @@ export const watch = {
       'Pick a cold chain profile, set alert limits or add a tank first.',
   },
   offer: {
-    title: 'Be woken by an alarm?',
+    title: 'Be woken by an alert?',
     text: 'Mondev alerts you only while it is open, unless you keep watch.',
     later: 'Not now',
   },
@@ -35,22 +34,22 @@ export const watch = {
     checking: (count: number) => `${count} being checked`,
     inRange: (count: number) => `${count} in range`,
     notHere: (count: number) => `${count} not here`,
-    nothing: 'No device has an alarm set',
-    away: 'Resting: no device answers on this network',
+    nothing: 'No device has alerts set',
+    away: 'Paused: no device answers on this network',
   },
   stopped: {
     title: 'Mondev has stopped keeping watch',
-    body: 'No alarm will sound until you open it again.',
+    body: 'No alert will sound until you open it again.',
   },
   alarm: {
-    title: 'Alarm sounding',
+    title: 'Alert sounding',
     silence: 'Silence',
     noReview: 'Silencing does not review an alarm.',
     noWifi: 'Wi-Fi is lost, so nothing is being watched',
   },
   test: {
     section: 'Will it wake you?',
-    start: 'Test alarm',
+    start: 'Test the sound',
     stop: 'Stop the test',
     failed: 'The sound could not be played. Try again.',
     notifications: {

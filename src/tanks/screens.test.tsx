@@ -242,7 +242,7 @@ describe('Device Detail', () => {
     await show(tank);
     sees(/^about 1[56] hours left$/);
     sees('1.1 tankfuls a day');
-    lacks('Should run low');
+    lacks('Likely to run low');
   });
 
   test('says by when to order, and from when a load fits', async () => {

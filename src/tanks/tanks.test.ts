@@ -78,7 +78,7 @@ describe('low and high levels', () => {
       {
         title: expect.stringContaining('Tank low'),
         body: expect.stringMatching(
-          /^The level fell to 553 L, below your low level of 20%. Out since/,
+          /^The level fell to 553 L, below your low level of 20%. Out of range since/,
         ),
       },
     ]);
@@ -167,7 +167,7 @@ describe('low and high levels', () => {
     expect(tank.platform.notifier.shown).toMatchObject([
       {
         body: expect.stringMatching(
-          /^The level fell to 150 L, below your low level of 20%. Out for 24 h from/,
+          /^The level fell to 150 L, below your low level of 20%. Out of range for 24 h from/,
         ),
       },
     ]);

@@ -113,7 +113,7 @@ test.each([
     await fridge.pass(3 * HOUR);
     expect(request.mock.calls.length).toBeLessThanOrEqual(mostRequests);
     expect([statusOf(fridge), siren.sounding]).toEqual([
-      expect.stringMatching(/^Resting/),
+      expect.stringMatching(/^Paused/),
       0,
     ]);
 

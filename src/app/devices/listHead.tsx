@@ -25,7 +25,7 @@ const {list: words, presence} = strings.devices;
 
 const FILTERS: Choice<Filter>[] = [
   {value: 'all', title: words.all},
-  {value: 'attention', title: words.attention},
+  {value: 'attention', title: words.toLookAt},
   {value: 'online', title: presence.online},
   {value: 'offline', title: presence.offline},
   ...FAMILIES.map(({id, label}) => ({
@@ -53,7 +53,7 @@ export function ListHead({entries, query, filter, onChange, children}: Props) {
     entries.every(({isAway}) => isAway)
       ? words.awayCount(entries.length)
       : words.onlineCount(count('online'), entries.length),
-    count('attention') > 0 && words.attentionCount(count('attention')),
+    count('attention') > 0 && words.toLookAtCount(count('attention')),
   ];
   const canNarrow =
     entries.length > SHORT_LIST || query !== '' || filter !== 'all';

@@ -68,7 +68,7 @@ test('what needs attention comes first, then names in natural order', async () =
   act(() => {
     app.dispatch(presenceChanged({serial: 'S30', online: false}));
   });
-  await screen.findByText('3 of 4 online · 2 need attention');
+  await screen.findByText('3 of 4 online · 2 to look at');
   const list = screen.UNSAFE_getByProps({refreshing: false});
   expect(list.props.data.map(({serial}) => serial)).toEqual([
     'S30',

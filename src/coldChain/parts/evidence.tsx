@@ -93,7 +93,7 @@ export function Evidence({
         {figures && <Figures judgement={{...judgement, ...figures}} />}
       </Card>
       <ListCard
-        title={report.excursions.title}
+        title={words.excursion.title}
         items={excursions}
         empty={verdict === 'noData' ? undefined : words.excursion.none}
         renderRow={(excursion, key) => (

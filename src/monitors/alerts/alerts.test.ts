@@ -24,7 +24,7 @@ test('a poll beyond a limit is notified within one polling interval', async () =
   await fridge.pass(6 * SECOND);
   expect(fridge.shown()).toEqual([
     expect.stringMatching(
-      /^Ward: Temperature high. Reached 9.0 °C, above the limit of 8.0 °C. Out since 4 May/,
+      /^Ward: Temperature high. Reached 9.0 °C, above the limit of 8.0 °C. Out of range since 4 May/,
     ),
   ]);
 });
@@ -128,7 +128,7 @@ describe('while the app is closed', () => {
     expect(fridge.shown()).toEqual([
       expect.stringContaining('Reached 8.3 °C'),
       expect.stringMatching(
-        /Reached 10.0 °C.* Out for 20 min from .* The log shows 1 more before it.$/,
+        /Reached 10.0 °C.* Out of range for 20 min from .* The log shows 1 more before it.$/,
       ),
     ]);
   });

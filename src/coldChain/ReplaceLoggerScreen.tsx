@@ -88,7 +88,7 @@ export function ReplaceLoggerScreen({
   });
   const saving = useTask(
     'Replacing a logger',
-    async (_, chosen: string, signed: {at: number; initials: string}) => {
+    async (job, chosen: string, signed: {at: number; initials: string}) => {
       await app.services.storage.load(checks, chosen);
       const state = app.getState();
       if (replacements.of(state, serial).some(({from}) => from >= signed.at)) {
@@ -101,8 +101,10 @@ export function ReplaceLoggerScreen({
         return strings.common.storage.notSaved;
       }
       say(words.done(chosen));
-      navigation.popTo('Tabs', {screen: 'Devices'});
-      navigation.navigate('DeviceDetail', {serial: chosen});
+      if (!job.signal.aborted) {
+        navigation.popTo('Tabs', {screen: 'Devices'});
+        navigation.navigate('DeviceDetail', {serial: chosen});
+      }
     },
   );
   const problem = saving.failed ? words.failed : saving.value;

@@ -2,11 +2,12 @@ import {deletions} from 'backup';
 import {devices, removeDevice} from 'devices';
 import {selectLoggers, selectSuccessors} from 'history';
 import type {AppContext, RootState} from 'runtime/context';
-import {profiles} from './state';
+import {checks, profiles, reviews} from './state';
 
 /** Whether deleting a device's history needs initials. */
 export const selectHasRecord = (state: RootState, serial: string) =>
-  profiles.of(state, serial).some(({profile}) => profile);
+  profiles.of(state, serial).some(({profile}) => profile) ||
+  [reviews, checks].some(table => table.of(state, serial).length > 0);
 
 /** Removes devices with their records, those of their earlier loggers too. Readings that another record holds stay. */
 export function deleteRecords(

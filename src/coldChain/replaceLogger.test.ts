@@ -292,6 +292,18 @@ describe('two phones', () => {
     expect(signers()).toEqual(['AB', 'EF']);
   });
 
+  test('a change that both recorded stays as this one has it', async () => {
+    const fridge = await startReplaced();
+    const backup = await backUp(fridge, NEXT);
+    const [theirs] = replacements.of(fridge.state(), NEXT);
+    const mine = {...theirs, from: theirs.from - MINUTE, initials: 'EF'};
+    fridge.app.dispatch(replacements.put(NEXT, [mine]));
+    await restore(fridge, backup);
+    await restore(fridge, backup);
+    expect(replacements.of(fridge.state(), NEXT)).toEqual([mine]);
+    await expectWhole(fridge);
+  });
+
   test('a deletion takes the earlier loggers too, and its initials stay and travel', async () => {
     const fridge = await startReplaced();
     const whole = await backUp(fridge, NEXT);

@@ -19,7 +19,7 @@ import {localZone} from 'tools/zone';
 import {OffsetForm} from './calibrationForms';
 import {addCalibration, withdrawCalibration} from './choices';
 import {offsetText} from './offsetText';
-import {readSeries} from './read';
+import {readOwnSeries} from './read';
 import {selectRawReadings} from './readings';
 import {
   selectCalibrations,
@@ -50,7 +50,7 @@ function useRawReading(serial: string, key: string) {
     useCallback(() => {
       const start = selectDeviceTime(app.getState(), serial, Date.now());
       const period = {start, end: start + MINUTE};
-      return readSeries(app, serial, key, period, {raw: true});
+      return readOwnSeries(app, serial, key, period, {raw: true});
     }, [app, serial, key]),
   );
   const last = (logged.value?.times.length ?? 0) - 1;

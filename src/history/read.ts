@@ -182,7 +182,7 @@ async function readLive(catalog: Catalog, request: Request): Promise<Series> {
 }
 
 /** One logger's own files and polls. */
-async function readOwnSeries(
+export async function readOwnSeries(
   app: AppContext,
   source: string,
   key: string,

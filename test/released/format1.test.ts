@@ -134,7 +134,7 @@ describe.each([
       })),
     ).toMatchObject([
       {
-        body: 'Reached 11.5 °C against a limit of 8.0 °C. Out of range for 20 min from 2 Mar 2026, 02:20.',
+        body: 'Reached 11.5 °C against a limit of 8.0 °C. Out for 20 min from 2 Mar 2026, 02:20.',
         seen: false,
       },
       {title: 'Temperature high', start: at(30), end: at(40), seen: false},

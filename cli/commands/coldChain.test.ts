@@ -4,6 +4,8 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {Command} from 'commander';
 import {inputOf, linesOf} from 'analysis/reports/testing/sample';
+import {DEFAULT_REGION, setRegion} from 'tools/region';
+import {REGIONS} from '../../test/regions';
 import {openLog} from '../logInput';
 import {addColdChain} from './coldChain';
 import {savePdf} from './coldChainPdf';
@@ -62,6 +64,16 @@ const rules = save(
   JSON.stringify([rule, {...rule, side: 'low', limitC: 2}]),
 );
 const fridge = ['--profile', 'vaccine-fridge'];
+
+test.each(['en-US', 'de-DE'])('JSON is the same in %s', async tag => {
+  const usual = await run('--json', warm, ...fridge);
+  setRegion(REGIONS[tag]);
+  try {
+    expect(await run('--json', warm, ...fridge)).toBe(usual);
+  } finally {
+    setRegion(DEFAULT_REGION);
+  }
+});
 
 test('JSON has one entry for each rule, in order', async () => {
   expect(await json(warm, '--rules', rules)).toMatchObject({

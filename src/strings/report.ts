@@ -378,7 +378,7 @@ export const report = {
   liveReadings:
     'Live readings taken by the phone count beside the rows of the log.',
   method:
-    'A reading holds until the next one if that comes within 2.5 logging intervals. Any other time is a gap, which is unknown and never counted as in range. Readings are not smoothed. Mean kinetic temperature (MKT) uses ΔH/R = 10,000 K and has no part in the verdict. The limits come from published summaries of the standards, and this report is no certificate.',
+    'A reading holds until the next one if that comes within two and a half logging intervals. Any other time is a gap, which is unknown and never counted as in range. Readings are not smoothed. Mean kinetic temperature (MKT) uses ΔH/R = 10000 K and has no part in the verdict. The limits come from published summaries of the standards, and this report is no certificate.',
   missingGlyphs:
     'A character that the font lacks is printed as its Unicode number, such as [U+51B7].',
   signing: {title: 'Sign-off', lines: ['Name', 'Signature', 'Date']},

@@ -128,6 +128,11 @@ test('a tablet shows the list beside the device, and asks before it drops a form
   await openDetail(page, tank);
   await removeOpenDevice(page);
   await expect(page.getByText('1 of 1 online')).toBeVisible();
+
+  await deviceRow(page, fridge.name).click({delay: 900});
+  await button(page, 'Remove').click();
+  await page.getByRole('dialog').getByRole('button', {name: 'Remove'}).click();
+  await expect(button(page, 'Scan QR')).toBeVisible();
 });
 
 test('a long list puts trouble first, and can be searched and filtered', async ({

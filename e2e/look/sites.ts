@@ -19,6 +19,8 @@ test('the screens for several devices hold', async ({page, site}) => {
   await openDetail(page, {name: 'Fridge 1'});
   await pickProfile(page);
   await look(page, 'detail-cold');
+  await row(/^Replace logger/).click();
+  await look(page, 'replace');
   await backToDevices(page);
 
   await row(/^Today's check/).click();

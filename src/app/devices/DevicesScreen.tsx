@@ -10,7 +10,7 @@ import {
 import {selectCurrentSite} from 'devices';
 import {useApp, useAppSelector} from 'hooks';
 import {AlertsButton} from 'monitors/ui';
-import {useCallback, useEffect, useMemo, useRef, type ReactNode} from 'react';
+import {useCallback, useEffect, useMemo, type ReactNode} from 'react';
 import {SitePicker} from 'sites/ui';
 import {strings} from 'strings';
 import {Header} from '../navigation/header';
@@ -37,7 +37,7 @@ export function DevicesScreen({banners}: {banners?: ReactNode}) {
     useCallback(state => selectListEntries(app, state), [app]),
   );
   const {refreshing, onRefresh} = useRefresh();
-  const {narrowing, setNarrowing} = useListState();
+  const {narrowing, setNarrowing, lastListed} = useListState();
   const site = useAppSelector(selectCurrentSite);
   const atSite = useMemo(
     () => entries.filter(entry => entry.site === site),
@@ -64,14 +64,13 @@ export function DevicesScreen({banners}: {banners?: ReactNode}) {
 
   // A search that outlived an Add or a Remove would hide what changed.
   const listed = `${site} ${atSite.length}`;
-  const lastListed = useRef(listed);
   useEffect(() => {
     if (lastListed.current !== listed) {
       lastListed.current = listed;
       setNarrowing(EVERYTHING);
       setChosen(undefined);
     }
-  }, [listed, setNarrowing, setChosen]);
+  }, [listed, lastListed, setNarrowing, setChosen]);
 
   const serials =
     chosen && atSite.map(keyOf).filter(one => chosen.includes(one));

@@ -2,6 +2,7 @@ import {
   createContext,
   useContext,
   useMemo,
+  useRef,
   useState,
   type ReactNode,
 } from 'react';
@@ -13,8 +14,10 @@ function useOwnState() {
   const [narrowing, setNarrowing] = useState(EVERYTHING);
   /** The chosen serials, or undefined while nothing is being selected. */
   const [chosen, setChosen] = useState<string[]>();
+  /** The site and number of devices that both were made for. */
+  const lastListed = useRef('');
   return useMemo(
-    () => ({narrowing, setNarrowing, chosen, setChosen}),
+    () => ({narrowing, setNarrowing, chosen, setChosen, lastListed}),
     [narrowing, chosen],
   );
 }

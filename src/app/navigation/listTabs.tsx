@@ -1,3 +1,4 @@
+import {createSelector} from '@reduxjs/toolkit';
 import {EmptyState, Page} from 'components';
 import {devices} from 'devices';
 import {files} from 'files';
@@ -18,10 +19,20 @@ const MyFiles = ({banners}: {banners?: ReactNode}) => (
   </>
 );
 
+const hasAny = (rows: object) => Object.keys(rows).length > 0;
+
 /** The tabs whose list stands beside the stack in a wide window. */
 export const LISTS = {
-  Devices: {List: DevicesScreen, table: devices, icon: 'access-point'},
-  MyFiles: {List: MyFiles, table: files, icon: 'file-outline'},
+  Devices: {
+    List: DevicesScreen,
+    hasRows: createSelector(devices.all, hasAny),
+    icon: 'access-point',
+  },
+  MyFiles: {
+    List: MyFiles,
+    hasRows: createSelector(files.all, hasAny),
+    icon: 'file-outline',
+  },
 } as const;
 
 export type ListName = keyof typeof LISTS;
@@ -31,9 +42,7 @@ export function useStandsAside(name: ListName): boolean {
   const isShort = useIsShort();
   const hasLargeText = useHasLargeText();
   const hasRoom = useIsWide() && !(isShort && hasLargeText);
-  return useAppSelector(
-    state => hasRoom && Object.keys(LISTS[name].table.all(state)).length > 0,
-  );
+  return useAppSelector(state => hasRoom && LISTS[name].hasRows(state));
 }
 
 function ListTab({name}: {name: ListName}) {

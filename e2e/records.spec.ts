@@ -68,9 +68,7 @@ test("a fridge's record goes on with a new logger, and is deleted only with init
   const choosing = page.waitForEvent('filechooser');
   await button(page, 'Choose a backup').click();
   await (await choosing).setFiles(backup);
-  await expect(
-    page.getByText(/^Restored 1 device and the records of 1 removed/),
-  ).toBeVisible();
+  await expect(page.getByText('Restored 1 device.')).toBeVisible();
   await backToDevices(page);
   await openDetail(page, old);
   await expect(row(page, /^Cold chain.*Alarm/)).toBeVisible();

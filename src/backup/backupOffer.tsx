@@ -1,6 +1,7 @@
 import {Banner, Button, Row} from 'components';
 import {files} from 'files';
 import {useApp, useAppNavigation, useAppSelector} from 'hooks';
+import type {ReactNode} from 'react';
 import {strings} from 'strings';
 import {describeLastBackup} from './lastBackup';
 import {selectBackupDevices} from './makeBackup';
@@ -8,8 +9,14 @@ import {BackupStatus, useBackup} from './useBackup';
 
 const words = strings.backup;
 
+interface Props {
+  text?: string;
+  /** What must wait while the backup is being made. */
+  children?: ReactNode;
+}
+
 /** Says when the last backup was, and in one tap makes and shares one of every device and file. */
-export function BackupOffer({text = words.offer.text}: {text?: string}) {
+export function BackupOffer({text = words.offer.text, children}: Props) {
   const app = useApp();
   const last = useAppSelector(describeLastBackup);
   const isRestoring = useAppSelector(
@@ -35,6 +42,7 @@ export function BackupOffer({text = words.offer.text}: {text?: string}) {
           />
         </Banner>
       )}
+      {!making.running && children}
     </>
   );
 }

@@ -1,6 +1,11 @@
 import {devices, sites} from 'devices';
 import {keepAttachment} from 'files';
-import {historyChanged, isFileSource, mergePrimaryFile} from 'history';
+import {
+  historyChanged,
+  isFileSource,
+  mergePrimaryFile,
+  selectSuccessors,
+} from 'history';
 import type {AppContext} from 'runtime/context';
 import {upgradeRow} from 'storage/rows';
 import {rowOf} from 'storage/table';
@@ -79,13 +84,20 @@ export async function restoreBackup(
     for (;;) {
       const entry = decodeEntry(await input.line(MAX_ENTRY_BYTES));
       if (entry.kind === 'end') {
-        const saved = [...serials].filter(serial =>
-          devices.one(app.getState(), serial),
-        ).length;
+        const state = app.getState();
+        // A replaced logger counts as the device that has its record now.
+        const records = new Set(
+          [...serials].map(serial =>
+            devices.one(state, serial)
+              ? serial
+              : (selectSuccessors(state, serial)[0] ?? serial),
+          ),
+        );
+        const saved = [...records].filter(id => devices.one(state, id)).length;
         return (await app.services.storage.save())
           ? ok({
               devices: saved,
-              removed: serials.size - saved,
+              removed: records.size - saved,
               files,
               differences,
             })

@@ -18,13 +18,14 @@ export function DeleteRecordsSheet({names, onSigned, onClose}: Props) {
   return (
     <Sheet holdsInput title={words.title(names)} onClose={onClose}>
       <Text>{words.text}</Text>
-      <BackupOffer text={words.offer} />
-      <InitialsField control={control} />
-      <Button
-        danger
-        title={words.confirm}
-        onPress={handleSubmit(({initials}) => onSigned(initials))}
-      />
+      <BackupOffer text={words.offer}>
+        <InitialsField control={control} />
+        <Button
+          danger
+          title={words.confirm}
+          onPress={handleSubmit(({initials}) => onSigned(initials))}
+        />
+      </BackupOffer>
       <Button kind="text" title={strings.common.cancel} onPress={onClose} />
     </Sheet>
   );

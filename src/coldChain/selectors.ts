@@ -163,6 +163,7 @@ export function selectCircumstances(
 
 /** The loss of one of these cannot make a verdict milder. */
 const SIGNATURES: string[] = [
+  'deletions',
   checks.name,
   reviews.name,
   certificates.name,

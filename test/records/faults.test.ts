@@ -33,6 +33,8 @@ const ENTERED = [
   'checks',
   'coldChainReminders',
   'tankSettings',
+  'replacements',
+  'deletions',
 ];
 
 const enteredOf = ({app}) =>

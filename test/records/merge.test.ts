@@ -47,9 +47,11 @@ test("a backup carries every table, but for this phone's own and those that are 
     'fileMoves',
     'files',
     'historySummaries',
+    'lastBackups',
     'lastHealth',
     'lostRows',
     'previousAddresses',
+    'restoreUnderWay',
     'savedLog',
     'settings',
     'tankFigures',
@@ -131,8 +133,12 @@ test('the kept records of a removed device can be backed up', async () => {
   phone.app.dispatch(devices.drop(FRIDGE));
   phone.app.dispatch(deviceRemoved({serial: FRIDGE, withRecords: false}));
   expect(selectBackupDevices(phone.app.getState())).toEqual([
-    {id: TANK, name: 'Rain tank'},
-    {id: FRIDGE, name: 'Records of a removed device'},
+    {
+      id: TANK,
+      name: 'Rain tank',
+      detail: expect.stringMatching(/^TK-1\nDeleted on/),
+    },
+    {id: FRIDGE, name: 'Records of a removed device', detail: FRIDGE},
   ]);
   const fresh = await startOn(site);
   await restore(fresh, await backUp(phone));

@@ -1,5 +1,7 @@
 /** A small site's records, made through the app's own actions. */
 import {PRESETS} from 'analysis/coldChain';
+import {deletions} from 'backup';
+import {replacements} from 'history';
 import {setNote} from 'devices/placing';
 import {FIRST_SITE} from 'devices/sites';
 import {saveDetails} from 'sites/details';
@@ -106,6 +108,23 @@ export async function makeRecords(app, setClock) {
   }
   saveDetails(app, FIRST_SITE, {name: 'Clinic', address: '', programme: ''});
   setNote(app, FRIDGE, 'Ward 2');
+  const before = at(-1440);
+  app.dispatch(
+    deletions.put(TANK, [{at: before, name: 'Spare', initials: 'AB'}]),
+  );
+  app.dispatch(
+    replacements.put(FRIDGE, [
+      {
+        serial: 'LG-0',
+        model: 'L200',
+        until: before,
+        from: before,
+        keys: [],
+        madeAt: before,
+        initials: 'AB',
+      },
+    ]),
+  );
   app.dispatch(
     tankBills.put(TANK, [
       {start: at(0), end: at(10), litres: 900, savedAt: at(20)},

@@ -49,11 +49,11 @@ export function createRemindersService(app: AppContext) {
 
   const sources: ((now: number) => Reminder[])[] = [];
   /** Android can start the process with no screen, and then what is scheduled must stay. */
-  let hasBeenActive = appState.isActive();
+  let mayPlan = appState.isActive();
 
   async function update(afresh: boolean) {
-    hasBeenActive ||= appState.isActive();
-    if (!hasBeenActive) {
+    mayPlan ||= appState.isActive();
+    if (!mayPlan) {
       return;
     }
     const held =
@@ -89,8 +89,9 @@ export function createRemindersService(app: AppContext) {
     scheduled = wanted;
   }
 
-  /** With `afresh`, all are set again: the zone or the permission may have changed. */
-  async function plan({afresh = false} = {}): Promise<void> {
+  /** With `afresh`, all are set again: the zone or the permission may have changed. `watching` needs no screen. */
+  async function plan({afresh = false, watching = false} = {}): Promise<void> {
+    mayPlan ||= watching;
     clearTimeout(timer);
     timer = undefined;
     await queue

@@ -17,6 +17,18 @@ test('the screen stays on until the last holder lets go', () => {
   expect(system.isKeptAwake).toBe(false);
 });
 
+test('the screen stays on when Android makes the window anew', () => {
+  const listen = jest.mocked(AppState.addEventListener).mockClear();
+  const letSleep = feedback.keepAwake();
+  // The flag is the old window's.
+  system.isKeptAwake = false;
+  for (const state of ['background', 'active'] as const) {
+    listen.mock.calls.forEach(([, change]) => change(state));
+  }
+  expect(system.isKeptAwake).toBe(true);
+  letSleep();
+});
+
 test('a system prompt does not count as leaving the app', () => {
   const listener = jest.fn();
   appState.onChange(listener);

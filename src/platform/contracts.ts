@@ -178,8 +178,10 @@ export interface Notifier {
 
 /** Keeps the app running with its screen off, behind a notification that stays. */
 export interface BackgroundService {
-  /** Call only while the app is on screen, and not while it runs. The system may end it unannounced. */
+  /** Starts it afresh, and resolves once it runs. Call only while the app is on screen. The system may end it unannounced. */
   start(status: Pick<Notice, 'title' | 'body'>): Promise<void>;
+  /** Tells of each start, also the system's own after it has killed the app. */
+  onStart(listener: () => void): Unsubscribe;
   update(status: Pick<Notice, 'title' | 'body'>): Promise<void>;
   stop(): Promise<void>;
   /** Whether battery optimisation lets the system end it. */

@@ -3,6 +3,7 @@ import {
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
 import {Vibration} from 'react-native';
+import {appState} from './appState';
 import type {Feedback} from './contracts';
 
 const VIBRATION_MS = 40;
@@ -15,7 +16,12 @@ export const feedback: Feedback = {
     const holder = {};
     holders.add(holder);
     activateKeepAwake();
+    // Android drops the flag when it makes the window anew.
+    const stopListening = appState.onChange(
+      active => active && activateKeepAwake(),
+    );
     return () => {
+      stopListening();
       if (holders.delete(holder) && holders.size === 0) {
         deactivateKeepAwake();
       }

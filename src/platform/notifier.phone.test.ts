@@ -39,6 +39,21 @@ test('does nothing, and asks nothing, until it is allowed', async () => {
   expect(await notifier.ask()).toBe(false);
 });
 
+test('alerts count as denied while their Android channel is off', async () => {
+  tray.blocked.add('alerts');
+  expect(await notifier.isAllowed()).toBe(!isAndroid);
+});
+
+test('a button that is pressed before the app has started waits for it', () => {
+  emit('app.notifee.notification-event', {
+    type: 2,
+    detail: {notification: {id: 'a'}},
+  });
+  const listener = jest.fn();
+  notifier.onAction(listener)();
+  expect(listener.mock.calls).toEqual([['a']]);
+});
+
 test('a tap names the device, or a screen', async () => {
   const listener = jest.fn();
   const stop = notifier.onTap(listener);

@@ -13,21 +13,21 @@ import {strings} from 'strings';
 import {SECOND} from 'tools/time';
 import PQueue from 'p-queue';
 import type {Notice, Notifier, Tap} from './contracts';
+import {createEarlyEvents} from './earlyEvents';
 import {reportFailure} from './failures';
 
 /** The library refuses a time that has passed by when it looks. */
 const LEAST_NOTICE_MS = 2 * SECOND;
 
-const listeners = new Set<(tap: Tap) => void>();
-const actionListeners = new Set<(id: string) => void>();
-let unheardTap: Tap | null = null;
+const CHANNEL = 'alerts';
+
+const taps = createEarlyEvents<[Tap]>();
+const actions = createEarlyEvents<[id: string]>();
 
 function reportTap(notification?: Notification): void {
   const {serial, screen} = notification?.data ?? {};
   if (typeof serial === 'string') {
-    const tap = {serial, ...(typeof screen === 'string' && {screen})};
-    unheardTap = listeners.size === 0 ? tap : null;
-    listeners.forEach(listener => listener(tap));
+    taps.tell({serial, ...(typeof screen === 'string' && {screen})});
   }
 }
 
@@ -35,9 +35,7 @@ async function onEvent({type, detail}: Event): Promise<void> {
   if (type === EventType.PRESS) {
     reportTap(detail.notification);
   } else if (type === EventType.ACTION_PRESS) {
-    actionListeners.forEach(listener =>
-      listener(detail.notification?.id ?? ''),
-    );
+    actions.tell(detail.notification?.id ?? '');
   }
 }
 
@@ -54,8 +52,10 @@ if (Platform.OS === 'android') {
     );
 }
 
-const allows = ({authorizationStatus}: NotificationSettings) =>
-  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+/** Android lets a person turn off the channel alone. */
+const allows = async ({authorizationStatus}: NotificationSettings) =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED &&
+  !(await notifee.isChannelBlocked(CHANNEL));
 
 async function compose(notice: Notice): Promise<Notification> {
   const {id, title, body, serial, screen, action} = notice;
@@ -65,7 +65,7 @@ async function compose(notice: Notice): Promise<Notification> {
       ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
       : text;
   const channelId = await notifee.createChannel({
-    id: 'alerts',
+    id: CHANNEL,
     name: strings.phone.alertChannel,
     importance: AndroidImportance.HIGH,
     sound: 'default',
@@ -116,19 +116,6 @@ export const notifier: Notifier = {
     }),
   scheduledIds: () => notifee.getTriggerNotificationIds(),
   cancel: id => queue.add(() => notifee.cancelNotification(id)),
-  onAction(listener) {
-    actionListeners.add(listener);
-    return () => actionListeners.delete(listener);
-  },
-  onTap(listener) {
-    listeners.add(listener);
-    if (unheardTap !== null) {
-      const tap = unheardTap;
-      unheardTap = null;
-      listener(tap);
-    }
-    return () => {
-      listeners.delete(listener);
-    };
-  },
+  onAction: actions.listen,
+  onTap: taps.listen,
 };

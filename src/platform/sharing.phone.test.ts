@@ -96,6 +96,16 @@ describe('Open with', () => {
     expect(storage.files('/documents/Inbox')).toEqual([]);
   });
 
+  // React Native keeps its launch options, and iOS can make the screens anew in one process.
+  (isAndroid ? test.skip : test)(
+    'the file that opened the app is not taken twice',
+    async () => {
+      const url = await sent(NAME, 'first');
+      expect(await (await listen(url)).heard[0]('in/1')).toBe(NAME);
+      expect(await (await listen(url)).heard[0]('in/2')).toBeNull();
+    },
+  );
+
   test('no other kind of URL is taken', async () => {
     const {heard, tell} = await listen(null);
     tell({url: 'https://example.com/log.csv'});

@@ -1,6 +1,7 @@
 import {
   CachesDirectoryPath,
   copyFile,
+  exists,
   mkdir,
   readdir,
 } from '@dr.pogodin/react-native-fs';
@@ -51,12 +52,16 @@ const lentFile =
     return decodeURIComponent(name);
   };
 
-/** iOS leaves a copy in the app's inbox. */
+/** iOS leaves a copy in the app's inbox. React Native names the first again when the screens are made anew. */
 const inboxFile =
   (url: string): IncomingFile =>
   async path => {
-    await takeIn(pathOfUrl(url), path);
-    return nameOf(pathOfUrl(url));
+    const file = pathOfUrl(url);
+    if (!(await exists(file))) {
+      return null;
+    }
+    await takeIn(file, path);
+    return nameOf(file);
   };
 
 /** On Android a `file:` URL could name one of the app's own files, so it is not taken. */

@@ -19,8 +19,8 @@ import {selectIsOnSite, selectStatusText} from './status';
 const words = strings.watch;
 
 const HEARTBEAT_MS = 2 * MINUTE;
-/** A dozing Android phone may deliver it a few minutes late. */
-const WARNS_AFTER_MS = 10 * MINUTE;
+/** Android may hold it back by three quarters of this, which is still within 15 minutes. */
+const WARNS_AFTER_MS = 8 * MINUTE;
 /** Away from the site, its devices are looked for after each change of network, and this often. */
 const LOOK_EVERY_MS = 30 * MINUTE;
 const LOOKS_FOR_MS = 3 * MINUTE;
@@ -61,26 +61,35 @@ export function createWatchService(app: AppContext) {
     poller.pollInBackground(polls ? isMonitored : undefined);
   }
 
+  const isEnabled = () =>
+    background !== null && selectWatch(app.getState()).enabled;
+  const isRunning = () => app.getState().watchRunning.inBackground;
+
+  async function stopService() {
+    await background?.stop();
+    app.dispatch(runningChanged({inBackground: false}));
+  }
+
   async function updateService(restart = false) {
-    const state = app.getState();
-    const {enabled} = selectWatch(state);
-    let {inBackground} = state.watchRunning;
-    if (inBackground && (!enabled || restart)) {
-      await background?.stop();
-      app.dispatch(runningChanged({inBackground: (inBackground = false)}));
+    const title = words.notification;
+    if (!isEnabled()) {
+      return isRunning() ? stopService() : undefined;
     }
-    const status = {
-      title: words.notification,
-      body: selectStatusText(app, app.getState()),
-    };
     // Android refuses to start it from the background.
-    if (background && enabled && !inBackground && appState.isActive()) {
-      await background.start(status);
-      app.dispatch(runningChanged({inBackground: true}));
-    } else if (inBackground && status.body !== shown) {
-      await background?.update(status);
+    if ((restart || !isRunning()) && appState.isActive()) {
+      try {
+        // This text comes back whenever Android restarts the service, so it holds no status.
+        await background?.start({title, body: words.background.detail});
+      } catch (error) {
+        await stopService();
+        throw error;
+      }
     }
-    shown = status.body;
+    const body = selectStatusText(app, app.getState());
+    if (isRunning() && body !== shown) {
+      await background?.update({title, body});
+      shown = body;
+    }
   }
 
   const update = (restart?: boolean) =>
@@ -94,13 +103,13 @@ export function createWatchService(app: AppContext) {
     if (inBackground || (onScreen && appState.isActive())) {
       heartbeatAt = Date.now();
       void reminders.plan();
-      void update();
     }
+    void update();
   }
 
   // It is pushed back for as long as the watch runs, so it fires only if the watch has died.
   reminders.addSource(() =>
-    selectIsWatching(app.getState())
+    isEnabled() || selectIsWatching(app.getState())
       ? [
           {
             id: 'watch/stopped',
@@ -119,7 +128,7 @@ export function createWatchService(app: AppContext) {
     effect() {
       lookedAt = heartbeatAt = Date.now();
       choosePolling();
-      return reminders.plan();
+      return reminders.plan({watching: isRunning()});
     },
   });
   app.listen({
@@ -132,7 +141,7 @@ export function createWatchService(app: AppContext) {
   app.listen({
     matcher: isAnyOf(evaluationEnded, presenceChanged, wifiChanged),
     effect() {
-      if (app.getState().watchRunning.inBackground) {
+      if (isRunning()) {
         timer ??= setTimeout(() => {
           timer = undefined;
           void update();
@@ -143,13 +152,22 @@ export function createWatchService(app: AppContext) {
   app.onStop(
     appState.onChange(async active => {
       if (active) {
-        // Timers stand still once the system has ended the service, which it does not announce.
-        await update(Date.now() - heartbeatAt > 1.5 * HEARTBEAT_MS);
+        // Nothing shows whether the system has ended the service meanwhile.
+        await update(true);
         beat();
       }
     }),
     () => clearTimeout(timer),
   );
+  if (background) {
+    app.onStop(
+      background.onStart(() => {
+        shown = '';
+        app.dispatch(runningChanged({inBackground: true}));
+        void update();
+      }),
+    );
+  }
   void update();
 
   return {
@@ -164,6 +182,7 @@ export function createWatchService(app: AppContext) {
       }
       changeWatch(app, {enabled, offered: true});
       await update();
+      await reminders.plan();
     },
 
     /** Keeps watch, with the screen on, until the result is called. */

@@ -9,10 +9,12 @@ import {HOUR, MINUTE, SECOND} from 'tools/time';
 import {NotifeeApiModule, tray} from '../../test/native/notifications';
 import {isAndroid, system} from '../../test/native/system';
 import {service} from '../../test/native/watch';
+import {createAppState} from '../../test/nodePlatform/recorders';
 
 const onAndroid = isAndroid ? test : test.skip;
 
-beforeEach(() => {
+beforeEach(async () => {
+  await background?.stop();
   [system, tray, service].forEach(fake => fake.reset());
   AppState.currentState = 'active';
   jest
@@ -21,12 +23,18 @@ beforeEach(() => {
 });
 
 async function startWatching() {
-  const fridge = await startFridge({adapters: {background, notifier, siren}});
+  const fridge = await startFridge({
+    adapters: {background, notifier, siren, appState: createAppState()},
+  });
   fridge.setProfile();
   await fridge.finish(fridge.app.services.watch.setEnabled(true));
   await fridge.pass(10 * SECOND);
   return fridge;
 }
+
+const warningIn = () =>
+  tray.scheduled.get('watch/stopped')?.trigger.timestamp - Date.now();
+const isWatching = ({app}) => app.getState().watchRunning.inBackground;
 
 function setActive({platform}, active) {
   AppState.currentState = active ? 'active' : 'background';
@@ -45,6 +53,17 @@ test('the siren loops on a channel that the silent switch leaves alone, and is r
   ]);
   stop();
   expect(service.players.size).toBe(0);
+});
+
+test('a siren that the system paused sounds again', async () => {
+  jest.useFakeTimers();
+  const stop = await siren.start();
+  service.interrupt();
+  jest.advanceTimersByTime(5 * SECOND);
+  expect(service.sounding()).toHaveLength(1);
+  stop();
+  expect(jest.getTimerCount()).toBe(0);
+  jest.useRealTimers();
 });
 
 test('only Android has a background service', () =>
@@ -99,11 +118,10 @@ onAndroid(
     await fridge.until(30);
     fridge.hold(12, 50, 70);
 
-    // With its headless task gone, Android runs no timer of the app.
+    // With the wake lock gone, the phone sleeps.
     service.kill();
-    expect(
-      tray.scheduled.get('watch/stopped').trigger.timestamp - Date.now(),
-    ).toBeLessThan(15 * MINUTE);
+    // Android may hold an inexact alarm back by three quarters of its delay.
+    expect(1.75 * warningIn()).toBeLessThan(15 * MINUTE);
     fridge.jumpTo(Date.now() + 2 * HOUR);
     setActive(fridge, true);
     await fridge.pass(MINUTE);
@@ -124,5 +142,76 @@ onAndroid(
     expect(
       Math.max(...times.subarray(1).map((time, index) => time - times[index])),
     ).toBeLessThanOrEqual(5 * MINUTE);
+  },
+);
+
+onAndroid(
+  'a service that ended a moment ago runs again when the app is opened',
+  async () => {
+    const fridge = await startWatching();
+    setActive(fridge, false);
+    service.kill();
+    await fridge.pass(MINUTE);
+    setActive(fridge, true);
+    await fridge.pass(5 * SECOND);
+    expect([service.tasks, service.notification?.taskDesc]).toEqual([
+      1,
+      '1 in range',
+    ]);
+  },
+);
+
+onAndroid(
+  'when Android restarts the service after a kill, the watch goes on with no screen',
+  async () => {
+    const fridge = await startWatching();
+    setActive(fridge, false);
+    fridge.hold(12, 20);
+    await fridge.restart(10 * SECOND);
+    service.redeliver();
+    // The notification comes back with its first text, however old that is.
+    expect(service.notification.taskDesc).not.toMatch(/in range/);
+
+    await fridge.until(23);
+    expect(service.notification?.taskDesc).toBe('1 too warm');
+    expect(service.sounding()).toHaveLength(1);
+    expect(warningIn()).toBeGreaterThan(5 * MINUTE);
+
+    await fridge.finish(fridge.app.services.watch.setEnabled(false));
+    await fridge.pass(SECOND);
+    expect([service.notification, service.tasks]).toEqual([null, 0]);
+  },
+);
+
+onAndroid(
+  'a start that Android refuses is not shown as a watch, and leaves the warning',
+  async () => {
+    service.refuses = true;
+    const fridge = await startWatching();
+    setActive(fridge, false);
+    await fridge.pass(MINUTE);
+    expect(isWatching(fridge)).toBe(false);
+    expect(warningIn()).toBeGreaterThan(0);
+
+    service.refuses = false;
+    setActive(fridge, true);
+    await fridge.pass(SECOND);
+    expect([isWatching(fridge), service.tasks]).toEqual([true, 1]);
+  },
+);
+
+onAndroid(
+  'turning it on and off at once neither crashes nor leaves a task',
+  async () => {
+    const fridge = await startWatching();
+    const {setEnabled} = fridge.app.services.watch;
+    await fridge.finish(setEnabled(false));
+    await fridge.finish(setEnabled(true).then(() => setEnabled(false)));
+    await fridge.pass(SECOND);
+    expect(service).toMatchObject({
+      crashed: false,
+      tasks: 0,
+      notification: null,
+    });
   },
 );

@@ -8,6 +8,8 @@ const defaults = () => ({
   shown: new Map<string, any>(),
   scheduled: new Map<string, {notification: any; trigger: any}>(),
   channels: new Set<string>(),
+  /** Android lets a person turn off one channel, and still calls the app authorized. */
+  blocked: new Set<string>(),
   /** The notification whose tap started the app. */
   initial: null as any,
 });
@@ -63,6 +65,7 @@ export const NotifeeApiModule = {
     system.ask('notifications');
     return settings();
   },
+  isChannelBlocked: async id => tray.blocked.has(id),
   isBatteryOptimizationEnabled: async () => true,
   getInitialNotification: async () =>
     tray.initial && {notification: tray.initial},

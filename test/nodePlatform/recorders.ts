@@ -170,6 +170,7 @@ export function createSiren() {
 }
 
 export function createBackground() {
+  const starts = createListeners<void>();
   const controls = {
     /** What its notification says, while it runs. */
     status: null as Parameters<BackgroundService['start']>[0] | null,
@@ -179,7 +180,8 @@ export function createBackground() {
     controls.status = status;
   };
   const calls: BackgroundService = {
-    start: show,
+    start: status => show(status).then(starts.tell),
+    onStart: starts.add,
     update: show,
     stop: () => show(null),
     isRestricted: async () => controls.restricted,

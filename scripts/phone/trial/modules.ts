@@ -93,6 +93,7 @@ export function nativeModules(
       getInitialNotification: gives(null),
       getNotificationSettings: allowed,
       requestPermission: allowed,
+      isChannelBlocked: gives(false),
       createChannel: gives(),
       displayNotification: gives(),
       createTriggerNotification: gives(),
@@ -101,8 +102,16 @@ export function nativeModules(
     },
     ReactNativeFs: fileSystem(folder, site),
     ReactNativeKCKeepAwake: {},
-    RNBackgroundActions: {},
-    RNSound: {getDirectories: () => ({})},
+    RNBackgroundActions: {
+      start: gives(),
+      updateNotification: gives(),
+      stop: gives(),
+    },
+    RNSound: {
+      getDirectories: () => ({}),
+      prepare: (...args: [0, 0, 0, (error: null) => void]) =>
+        setImmediate(args[3], null),
+    },
     RNAsyncStorage: storage(),
     RNCNetInfo: {
       getCurrentState: gives({

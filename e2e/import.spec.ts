@@ -68,6 +68,12 @@ test('two files are joined and trimmed to a trip, which the PDF states', async (
   await button(page, 'Done').click();
   await expect(page.getByText('4.0 °C to 12.4 °C')).toBeVisible();
 
+  await button(page, 'Back').click();
+  await importFile(page, 'out.csv', logOf(rows.slice(0, 24)));
+  await expect(page.getByText('Joined with 1 other file')).toBeVisible();
+  await expect(page.getByText('3 Apr 2026, 15:50')).toBeVisible();
+  await review(page, 'import-joined');
+
   await button(page, 'Cold chain report').click();
   await button(page, 'Choose a profile').click();
   await button(page, 'Save').click();

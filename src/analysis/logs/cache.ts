@@ -14,9 +14,9 @@ export function addToCache<Value>(
 
 /** `work`, with its results kept for short texts. */
 export function memoize<Value>(
-  work: (text: string) => Value | null,
-): (text: string) => Value | null {
-  const known = new Map<string, Value | null>();
+  work: (text: string) => Value,
+): (text: string) => Value {
+  const known = new Map<string, Value>();
   return text => {
     const value = known.get(text);
     return value === undefined ? addToCache(known, text, work(text)) : value;

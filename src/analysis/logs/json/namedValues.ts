@@ -1,5 +1,6 @@
 /** Lines such as `2026-03-14 08:00 temp=4.2 rh=55` are records, as JSON's are. */
 import {knownUnit} from 'analysis/units';
+import {memoize} from '../cache';
 import {opensTable, quantityOf} from '../headings';
 import {isNumber} from '../numbers';
 import {parseTimestamp} from '../time/timestamps';
@@ -49,6 +50,11 @@ function splitOffReading(text: string): [value: string, rest: string] {
     : [text, ''];
 }
 
+const knownValue = memoize((written): [value: string, rest: string] => {
+  const text = bare(written);
+  return parseTimestamp(text) ? [text, ''] : splitOffReading(text);
+});
+
 function namedValues(line: string): Record<string, string> | undefined {
   const [lead, ...pairs] = line.length > MAX_LINE ? [] : line.split(NAME);
   if (pairs.length === 0) {
@@ -60,10 +66,7 @@ function namedValues(line: string): Record<string, string> | undefined {
   for (let at = 0; at < pairs.length; at += 2) {
     let name = `${before} ${pairs[at]}`.trim();
     name += name in record ? ` ${at / 2 + 1}` : '';
-    const text = bare(pairs[at + 1]);
-    [record[name], before] = parseTimestamp(text)
-      ? [text, '']
-      : splitOffReading(text);
+    [record[name], before] = knownValue(pairs[at + 1]);
   }
   // The time may come last, as it does in InfluxDB's lines.
   record.logged ||= before;

@@ -85,6 +85,9 @@ test('acceptance 7: a 2 MB CSV appears in My Files under its device, and preview
   await expect(page.getByText(/Readings: 64,801/)).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Cold chain report').click();
+  await expect(page.getByText('First reading')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Cold chain report').click();
   await expect(heading(page, 'Cold chain report')).toBeVisible();
   await button(page, 'Back').click();
 

@@ -1,6 +1,6 @@
 export type {FoundAlert} from './alerts/alert';
 export {startDetectors} from './alerts/detectors';
-export {type AlertKind, describeAlert} from './alerts/kinds';
+export {type AlertKind, describeAlert, sideOf} from './alerts/kinds';
 export {alertNotified, askToNotify} from './alerts/notify';
 export {PLAIN_KINDS, selectOpenAlerts} from './alerts/selectors';
 export {alerts} from './alerts/state';

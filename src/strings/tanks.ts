@@ -19,6 +19,7 @@ export const tanks = {
     nearlyFull: 'Nearly full',
     stop: 'Be ready to stop the flow.',
   },
+  orEcho: (title: string) => `${title}, or a false echo`,
   suddenDrop: {
     title: 'Sudden drop',
     body: (amount: string) =>

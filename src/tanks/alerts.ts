@@ -1,9 +1,15 @@
 /** The alerts that a tank's report holds. `since` is when the tank was saved or last set up: what was over by then is no news. */
-import {type Evaluation, excessOver, type Spell} from 'analysis/episodes';
+import {
+  type Evaluation,
+  excessOver,
+  type Side,
+  type Spell,
+} from 'analysis/episodes';
 import type {TankReport} from 'analysis/tanks';
-import {alertSpells, type AlertUpdate, type FoundAlert} from 'monitors';
+import {alertSpells, type AlertUpdate, type FoundAlert, sideOf} from 'monitors';
 import {DAY, HOUR} from 'tools/time';
-import type {Levels} from './state';
+import {amountAtLevel} from './levels';
+import type {TankSettings} from './state';
 
 /** A report lists a week's falls, and may have only the end of one that began before. */
 const FALLS_WHOLE_FOR = 6 * DAY;
@@ -33,12 +39,32 @@ function joinClose(spells: Spell[]): Spell[] {
 
 const wholeSince = (...times: number[]) => new Map([['', Math.max(...times)]]);
 
+/** A jump past a level that looks like an echo is told once it has stood, and as one that may be false. */
 export function levelAlerts(
   evaluation: Evaluation,
-  {amounts, unit, unsteadyPeriods}: TankReport,
-  levels: Levels,
+  {amounts, unit, unsteadyPeriods, doubt}: TankReport,
+  settings: TankSettings,
   since: number,
 ): AlertUpdate {
+  const {levels} = settings;
+  const alertOf = (
+    {start, end}: Pick<Spell, 'start' | 'end'>,
+    side: Side,
+    peak: number,
+  ): FoundAlert[] => {
+    const doubtful = !!doubt && start > doubt.since;
+    const figures = {
+      side,
+      peak,
+      unit,
+      limit: levels[side] ?? 0,
+      limitUnit: levels.unit,
+      ...(doubtful && {doubtful}),
+    };
+    return doubtful && !doubt.stands
+      ? []
+      : [{kind: 'tankLevel', start, end, figures}];
+  };
   const found = alertSpells(evaluation)
     .flatMap(joinClose)
     .filter(
@@ -49,18 +75,17 @@ export function levelAlerts(
             period => period.start < end && period.end > start,
           )),
     )
-    .map(({start, end, worst: {rule, peak}}): FoundAlert => ({
-      kind: 'tankLevel',
-      start,
-      end,
-      figures: {
-        side: rule.side,
-        peak: peak.value,
-        unit,
-        limit: levels[rule.side] ?? rule.limit,
-        limitUnit: levels.unit,
-      },
-    }));
+    .flatMap(spell =>
+      alertOf(spell, spell.worst.rule.side, spell.worst.peak.value),
+    );
+  const rise = doubt?.rise;
+  if (
+    rise &&
+    rise.amount > (amountAtLevel(settings, 'high', unit) || Infinity) &&
+    !found.some(alert => alert.end === null && sideOf(alert) === 'high')
+  ) {
+    found.push(...alertOf({start: rise.start, end: null}, 'high', rise.amount));
+  }
   return {kind: 'tankLevel', found, since: wholeSince(since, amounts.times[0])};
 }
 

@@ -217,6 +217,54 @@ describe('low and high levels', () => {
     expect(tank.open()).toEqual([]);
   });
 
+  test('an echo of two minutes below the low level is told, and then withdrawn', async () => {
+    const tank = await startTank('L');
+    await tank.setUp(THOUSAND);
+    await tank.log(fallingTo(700));
+    await tank.poll([...times(24, 700), ...times(24, 90)]);
+    expect(tank.open()).toEqual(['Tank low']);
+    await tank.poll(times(12, 700));
+    expect(tank.alerts()).toMatchObject([{withdrawn: true}]);
+    expect([tank.open(), tank.row().value]).toEqual([[], '700 L']);
+  });
+
+  describe.each([
+    ['Tank low', 90],
+    ['Tank high', 990],
+  ])('%s, at the level of an earlier echo,', (title, echo) => {
+    async function startOnEcho() {
+      const tank = await startTank('L', NOON - 5 * DAY);
+      await tank.setUp(THOUSAND, {high: 94});
+      await tank.log(
+        fallingTo(600).map(([time, litres], row) => [
+          time,
+          row > 80 && row < 86 ? echo : litres,
+        ]),
+      );
+      await tank.poll([...times(24, 600), ...times(14 * 12, echo)]);
+      expect(tank.raised()).toEqual([]);
+      await tank.poll(times(7 * 12, echo));
+      expect(tank.open()).toContain(`${title}, or a false echo`);
+      return tank;
+    }
+
+    test('is told as doubtful after 15 minutes, and withdrawn when the level returns', async () => {
+      const tank = await startOnEcho();
+      await tank.poll(times(6 * 12, 600));
+      expect(tank.open()).toEqual([]);
+      expect(tank.alerts().every(({withdrawn}) => withdrawn)).toBe(true);
+    });
+
+    test('stands, with no second notification, once the water is drawn on', async () => {
+      const tank = await startOnEcho();
+      const told = tank.notified();
+      await tank.poll(times(160, 0).map((_, poll) => echo - poll / 4));
+      await tank.poll(times(6 * 12, echo - 40));
+      expect(tank.open()).toContain(title);
+      expect(tank.notified()).toEqual(told);
+    });
+  });
+
   test('an unsteady sensor holds the alerts and says so', async () => {
     const random = seededRandom(4);
     const tank = await startTank('L');

@@ -100,7 +100,7 @@ export const tanks: UseCase = {
     const monitor = monitorOf(state, serial, report.unit);
     const evaluation = await evaluate(monitor, report.amounts);
     return [
-      levelAlerts(evaluation, report, settings.levels, since),
+      levelAlerts(evaluation, report, settings, since),
       fallAlerts(report, since),
       ...leakAlerts(report),
     ];

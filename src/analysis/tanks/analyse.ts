@@ -7,12 +7,13 @@ import {balanceOf} from './balance';
 import {measureUse, totalsOf} from './consumption';
 import {hoursToUse, learnDemandClock} from './dailyPattern';
 import {endsInDoubt} from './despike';
+import {findDrizzle} from './drizzle';
 import {findFastFalls} from './fastFall';
 import {findFilling, leastChangeOf} from './filling';
 import {contentsAt, gaugeFor} from './gauge';
 import {findRises} from './inflow';
 import {checkLeak} from './leak';
-import {believedOf, type LevelOptions, traceLevel} from './level';
+import {believedOf, doubtOf, type LevelOptions, traceLevel} from './level';
 import {studyNights} from './nights';
 import {WEEK} from './noise';
 import {clamp} from './numbers';
@@ -55,6 +56,7 @@ const emptyReport = (reason: Missing): TankReport => ({
   unsteady: false,
   unconfirmed: false,
   leastChange: 0,
+  doubt: null,
   unsteadyPeriods: [],
   amounts: NO_READINGS,
   dropped: {spikes: 0, echoes: 0, outOfRange: 0},
@@ -114,8 +116,9 @@ export function* analyseTank(
   const {rises, swings} = yield* findRises(smoothed);
   const balance = yield* balanceOf(smoothed, rises, unsteady, gauge, trace);
   const demand = yield* learnDemandClock(balance, zone);
-  const totals = yield* totalsOf(balance, demand);
-  const inflows = measureInflows(balance, totals, gauge, trace);
+  const drizzle = yield* findDrizzle(smoothed, balance, demand, swings);
+  const totals = yield* totalsOf(balance, demand, drizzle, gauge);
+  const inflows = measureInflows(balance, totals, demand, gauge, trace);
   const {usedIn, days} = yield* measureUse(
     {
       balance,
@@ -200,6 +203,7 @@ export function* analyseTank(
     unsteady: isUnsteady,
     unconfirmed: endsInDoubt(trace, series.intervals[total - 1]),
     leastChange: amountAt(below + least) - amountAt(below),
+    doubt: doubtOf(trace, amountAt),
     unsteadyPeriods: unsteady,
     amounts,
     usedIn,

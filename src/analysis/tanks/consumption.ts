@@ -1,11 +1,12 @@
 import {indexFrom} from 'analysis/series';
 import {fail, ok} from 'tools/result';
 import type {Steps} from 'tools/steps';
-import {DAY} from 'tools/time';
+import {DAY, HOUR} from 'tools/time';
 import {daysOf} from 'tools/zone';
 import type {Period, Zone} from 'types';
 import {type Balance, DRAWING, EMPTY, FULL} from './balance';
 import type {DemandClock} from './dailyPattern';
+import type {Drizzle} from './drizzle';
 import type {Gauge} from './gauge';
 import {WEEK} from './noise';
 import {interpolate, overlap} from './numbers';
@@ -31,10 +32,12 @@ export interface Totals {
   hidden: Float64Array;
 }
 
-/** An inflow hides the use of its hours, which is taken to be that of the week around it. */
+/** An inflow hides the use of its hours, which is taken to be that of the week around it. In drizzle it is what fell and did not stay. */
 export function* totalsOf(
-  {times, states, used, rises}: Balance,
+  {times, levels, states, used, rises}: Balance,
   {clock}: DemandClock,
+  drizzle: Drizzle[],
+  {amountAt}: Gauge,
 ): Steps<Totals> {
   const count = times.length;
   const seen = new Float64Array(count);
@@ -56,6 +59,23 @@ export function* totalsOf(
     const rate = (used[last] - used[first]) / days;
     for (let at = from.at + 1; at <= to.at; at++) {
       hidden[at] = rate * (clock[at] - clock[at - 1]);
+    }
+  }
+  for (const {from, to, rate} of drizzle) {
+    const [before, after] = [levels[from], levels[to]];
+    const middle = (before + after) / 2;
+    const half = (rate * HOUR) / 2;
+    const anHour = amountAt(middle + half) - amountAt(middle - half);
+    const unseen =
+      (anHour * (times[to] - times[from])) / HOUR -
+      (amountAt(after) - amountAt(before)) -
+      (used[to] - used[from]);
+    const usual = hidden.subarray(from + 1, to + 1).reduce((a, b) => a + b, 0);
+    // A slope cannot show small draws, so some of the usual use always counts.
+    const amount = Math.max(unseen, usual / 2);
+    const days = clock[to] - clock[from];
+    for (let at = from + 1; at <= to && days > 0; at++) {
+      hidden[at] = (amount * (clock[at] - clock[at - 1])) / days;
     }
   }
   yield 0.88;

@@ -72,29 +72,40 @@ function offMedian(readings: Readings, at: number, first: number): number {
 }
 
 /**
- * How far from its median a true reading may lie because the level is moving.
- * A median cuts the corners where draws meet a refill.
+ * Whether a reading is this far from its median only because the level moves.
+ * A median cuts the corners where draws meet a refill, so there a reading is
+ * also held against its neighbour on the falling side.
  */
-function cornerAt(
+function isCorner(
   {times, levels}: Readings,
   at: number,
-  {fallRate}: Noise,
+  off: number,
+  {fallRate, sigma}: Noise,
   size: number,
-): number {
+): boolean {
   if (at < 3 || at + 4 >= levels.length) {
-    return 0;
+    return false;
   }
   const middleOfThree = (first: number) => {
     const [a, b] = [levels[first], levels[first + 1]];
     return clamp(levels[first + 2], Math.min(a, b), Math.max(a, b));
   };
-  const before = middleOfThree(at - 3);
-  const move = Math.max(
-    Math.abs(middleOfThree(at + 1) - before),
-    middleOfThree(at + 2) - before,
-  );
+  const [before, after] = [middleOfThree(at - 3), middleOfThree(at + 1)];
+  const rise = Math.max(after, middleOfThree(at + 2)) - before;
   const busy = (fallRate * BUSY * (times[at + 2] - times[at - 2])) / 2;
-  return Math.min(move, size * WILD + busy);
+  const largestDraw = size * WILD + busy;
+  const isDraw = (from: number) => {
+    const fall = levels[from] - levels[from + 1];
+    return fall >= -sigma * SPIKE_SIGMAS && fall <= largestDraw;
+  };
+  const most = Math.max(Math.abs(after - before), rise);
+  return (
+    off <= Math.min(most, largestDraw) ||
+    (rise > (size * WILD) / 2 &&
+      levels[at] > before - 2 * largestDraw &&
+      levels[at] < after + 2 * largestDraw &&
+      (isDraw(at - 1) || isDraw(at)))
+  );
 }
 
 /** Among sparse readings: how far one lies outside its two neighbours, if they fall as usual. */
@@ -137,7 +148,7 @@ export function findSpikes(
       const off = first < 0 ? 0 : offMedian(readings, at, first);
       if (first < 0 && offNeighbours(readings, at, noise) > endLimit) {
         spikes.push(at);
-      } else if (off > near && off > cornerAt(readings, at, noise, size)) {
+      } else if (off > near && !isCorner(readings, at, off, noise, size)) {
         if (off > (first === at - 2 ? limit : endLimit)) {
           spikes.push(at);
         }

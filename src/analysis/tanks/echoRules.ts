@@ -8,12 +8,14 @@ import {STANDS_FOR, WILD} from './trace';
 
 /** By this share of its jump, an echo may wander and the level may miss its return. */
 const SLACK = 1 / 3;
+/** Levels within this many of the least jump are the same. */
+const SAME_LEVEL = 1.5;
 /** For an echo that is small, or after which the level does not return. */
 const LONGEST_DOUBTFUL_ECHO = 12 * HOUR;
 /** The most of a tank that one ordinary draw takes. */
 const LARGEST_DRAW = 0.08;
 /** Over a longer gap in the readings, a change need not have been sudden. */
-const LONGEST_JUMP = 1.5 * HOUR;
+const LONGEST_JUMP = 7 * HOUR;
 /** For so long before and after an echo, the sensor is known to have them. */
 const KNOWN_FOR = 14 * DAY;
 
@@ -47,12 +49,17 @@ export function isUndone(
     at === 0 ||
     at === all.length - 1 ||
     (isFar && !stepOf(all[at]));
+  const isPouring =
+    first.goesOn > slack ||
+    (first.out > 0 && stepOf(first) > 0) ||
+    (before.goesOn > slack && before.end - before.start < STANDS_FOR);
   return (
     gain <= slack &&
     gain >= -Math.max(slack, away) - before.noise.fallRate * BUSY * time &&
     isSettled(from - 1) &&
     isSettled(to) &&
     after.goesOn <= slack &&
+    (away < 0 || !isPouring) &&
     away * back < 0 &&
     (isFar || length <= LONGEST_DOUBTFUL_ECHO) &&
     // Water that moves between the two jumps is real, as between a draw and the pump.
@@ -89,7 +96,9 @@ export function isSuspect(
   if (
     resting.length === 0 ||
     !resting.every(({suspect}) => suspect) ||
-    looksPumped(resting[0].into, resting[resting.length - 1].out, size) ||
+    (looksPumped(resting[0].into, last.out, size) &&
+      !all[from].flickers &&
+      !all[to]?.flickers) ||
     all[from].start - before?.end > LONGEST_JUMP
   ) {
     return false;
@@ -99,6 +108,37 @@ export function isSuspect(
     (rests(before) &&
       last.endLevel > before.endLevel &&
       [...resting, last].every(({suspect}) => suspect === 'known'))
+  );
+}
+
+/** Whether a flat stretch at no known echo's level may be an echo: it flickers, or stands between far jumps on a sensor that has echoes. */
+function mayBeNewEcho(
+  all: Stretch[],
+  at: number,
+  hasEchoes: boolean,
+  size: number,
+): boolean {
+  const [before, stretch, after] = [all[at - 1], all[at], all[at + 1]];
+  const {start, end, into, out, noise} = stretch;
+  const close = leastJump(noise, size) * SAME_LEVEL;
+  // Water that was poured in, or is about to be, is real.
+  const isPoured =
+    (before?.into > 0 && stepOf(before) > 0) ||
+    (after?.into > 0 && (stepOf(after) > 0 || after.goesOn > close));
+  if (stretch.flickers || (after?.flickers && !isPoured)) {
+    return hasEchoes || end - start <= LONGEST_DOUBTFUL_ECHO;
+  }
+  // An echo that begins during a pouring ends in a jump up to water that is drawn on.
+  const cutsPouring =
+    into > 0 &&
+    out > 0 &&
+    rests(stretch) &&
+    after.startLevel - after.endLevel > close / 2;
+  return (
+    hasEchoes &&
+    (!isPoured || cutsPouring) &&
+    ![into, out].some(jump => Math.abs(jump) <= size * WILD) &&
+    (before?.suspect === 'known' || !(into < 0 && out < 0))
   );
 }
 
@@ -119,8 +159,8 @@ export function* markSuspects(
     );
   const starts = echoes.map(({start}) => start);
   for (const [at, stretch] of all.entries()) {
-    const {start, end, startLevel, endLevel, into, out, noise} = stretch;
-    const close = leastJump(noise, size) * 1.5;
+    const {start, end, startLevel, endLevel, noise} = stretch;
+    const close = leastJump(noise, size) * SAME_LEVEL;
     const around = echoes
       .slice(
         indexFrom(starts, start - KNOWN_FOR),
@@ -130,24 +170,14 @@ export function* markSuspects(
         ({length}) =>
           end - start <= Math.max(LONGEST_DOUBTFUL_ECHO, 2 * length),
       );
-    // Water that was poured in, or is about to be, is real.
-    const isPoured = [all[at - 1], all[at + 1]].some(
-      other =>
-        other?.into > 0 &&
-        (stepOf(other) > 0 || (other.start > start && other.goesOn > close)),
-    );
     if (Math.abs(endLevel - startLevel) > close) {
       continue;
     }
     if (around.some(echo => Math.abs(echo.startLevel - startLevel) <= close)) {
       stretch.suspect = 'known';
-    } else if (
-      around.length > 0 &&
-      !isPoured &&
-      ![into, out].some(jump => Math.abs(jump) <= size * WILD) &&
-      !(into < 0 && out < 0)
-    ) {
-      stretch.suspect = 'new';
+    } else if (mayBeNewEcho(all, at, around.length > 0, size)) {
+      stretch.suspect =
+        stretch.flickers && at === all.length - 1 ? 'known' : 'new';
     }
     if (at % 256 === 0) {
       yield 0.45;

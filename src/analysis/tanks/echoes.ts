@@ -5,7 +5,7 @@
  * the true level between two echoes for an echo.
  */
 import type {Steps} from 'tools/steps';
-import {DAY} from 'tools/time';
+import {DAY, HOUR} from 'tools/time';
 import {
   doubtSince,
   isSuspect,
@@ -25,6 +25,10 @@ const MOST_STRETCHES = 30;
 const TIME_FOR_A_JUMP = 4 * DAY;
 /** Use or filling that would be passed over weighs this many times its size. */
 const DRIFT_WEIGHT = 8;
+/** As shares of the tank: what it weighs to believe a jump that flickers, and a suspect that has stood still for long. */
+const FLICKER_WEIGHT = 0.5;
+const TRUST_WEIGHT = {known: 1, new: 0.5};
+const LONG_STILL = 6 * HOUR;
 
 /**
  * How unlikely a change of the true level after a stretch is. Small draws are
@@ -40,6 +44,18 @@ function costOfChange(
   return Math.max(0, rise) + far;
 }
 
+/** How unlikely it is that water rose at once to or from a suspect's level, where nobody drew on it. */
+function costOfTrust(rise: number, from: Stretch, to: Stretch, size: number) {
+  const weightOf = ({suspect, start, end}: Stretch) =>
+    suspect
+      ? TRUST_WEIGHT[suspect] * Math.min(1, (end - start) / LONG_STILL)
+      : 0;
+  const isPoured = from.last + 1 === to.first && (stepOf(from) || stepOf(to));
+  return rise > (size * WILD) / 2 && !isPoured
+    ? size * (weightOf(to) + weightOf(from) / 2)
+    : 0;
+}
+
 /** The echoes whose removal leaves the least to explain, by dynamic programming. */
 function* chooseSkips(all: Stretch[], size: number): Steps<Skip[]> {
   const {abs} = Math;
@@ -51,8 +67,13 @@ function* chooseSkips(all: Stretch[], size: number): Steps<Skip[]> {
     const after: Stretch | undefined = all[to];
     const last = all[to - 1];
     skipsFrom[to] = to;
-    costs[to] =
-      costs[to - 1] + (after ? costOfChange(last.out, last, size) : 0);
+    costs[to] = costs[to - 1];
+    if (after) {
+      costs[to] +=
+        costOfChange(last.out, last, size) +
+        costOfTrust(last.out, last, after, size) +
+        (after.flickers ? size * FLICKER_WEIGHT : 0);
+    }
     // An echo goes nowhere, so what looks like use or filling counts against it.
     let drift = 0;
     let [low, high] = [Infinity, -Infinity];
@@ -83,6 +104,7 @@ function* chooseSkips(all: Stretch[], size: number): Steps<Skip[]> {
       const cost =
         (before ? costs[from - 1] : 0) +
         costOfChange(gain + use, before, size) +
+        (before && after ? costOfTrust(gain + use, before, after, size) : 0) +
         Math.max(high - level, level - low) *
           Math.min(1, time / TIME_FOR_A_JUMP) +
         Math.max(0, abs(drift) - leastJump(first.noise, size)) * DRIFT_WEIGHT +
@@ -109,15 +131,16 @@ function* chooseSkips(all: Stretch[], size: number): Steps<Skip[]> {
   return skips.reverse();
 }
 
-/** The false echoes among readings that are free of spikes, each with its readings from and up to. */
+/** The false echoes among readings that are free of spikes, each with its readings from and up to. `raw` has the spikes too. */
 export function* findEchoes(
   readings: Readings,
+  raw: Readings,
   batches: Batch[],
   size: number,
 ): Steps<{echoes: (Echo & {from: number; to: number})[]; doubtSince: number}> {
-  const all = yield* stretchesOf(readings, batches, size);
+  const all = yield* stretchesOf(readings, raw, batches, size);
   let skips = yield* chooseSkips(all, size);
-  if (skips.length > 0) {
+  if (skips.length > 0 || all.some(({flickers}) => flickers)) {
     yield* markSuspects(all, skips, size);
     skips = yield* chooseSkips(all, size);
   }

@@ -6,7 +6,7 @@ import type {Balance} from './balance';
 import type {Gauge} from './gauge';
 import {WEEK} from './noise';
 import {interpolate, overlap, quantile} from './numbers';
-import {STANDS_FOR, type Trace} from './trace';
+import {JUMP_TOLD_AFTER, STANDS_FOR, type Trace} from './trace';
 import type {FastFall} from './types';
 
 /** A burst shows within the first; a tap left running may need the last. */
@@ -18,7 +18,6 @@ const TIMES_USUAL = 3;
 const LEAST_FALL = 0.03;
 const HOURLY_FALL_WITH_NO_HISTORY = 0.15;
 const LEAST_SUDDEN_DROP = 0.15;
-const SUDDEN_DROP_STANDS = 15 * MINUTE;
 /** An open tap may take little more than a busy evening does, but it never pauses. */
 const STEADY = {hours: 5, leastFall: 0.1, timesUsual: 1.5, evenness: 0.45};
 
@@ -138,6 +137,13 @@ export function* findFastFalls(
   const since = last - WEEK;
   const {fallIn, windowOfFall, isSudden} = fallRules(balance, amountAt(size));
 
+  /** The echo that hid most of a window's fall, which then may have been one draw. */
+  const echoHiding = (from: number, to: number) =>
+    echoes.find(
+      ({start, end}) =>
+        fallIn(Math.max(from, start), Math.min(to, end)) > fallIn(from, to) / 2,
+    );
+
   const lasting: Period[] = [];
   const drops: FastFall[] = [];
   for (let at = Math.max(1, indexFrom(times, since)); at < times.length; at++) {
@@ -152,9 +158,17 @@ export function* findFastFalls(
     const window = windowOfFall(end);
     const drop = drops[drops.length - 1];
     const open = lasting[lasting.length - 1];
+    const echo = window ? echoHiding(end - window, end) : undefined;
+    if (echo && !(drop?.end > echo.start)) {
+      const hidden = fallIn(echo.start, echo.end);
+      if (hidden >= amountAt(size) * LEAST_SUDDEN_DROP) {
+        drops.push({...fallOf(echo, hidden), sudden: true});
+      }
+    }
     // Between readings far apart, one drop looks like a fall that lasts.
     if (
       window &&
+      !echo &&
       !(
         drop?.end > end - window &&
         drop.amount >= fallIn(end - window, end) * 0.8
@@ -178,7 +192,7 @@ export function* findFastFalls(
   for (const drop of drops) {
     // A burst may begin with a sudden drop, and is one fall all the same.
     if (
-      last - drop.end >= SUDDEN_DROP_STANDS &&
+      last - drop.end >= JUMP_TOLD_AFTER &&
       !falls.some(({start, end}) => start <= drop.end && drop.start <= end)
     ) {
       falls.push({...drop, ongoing: last - drop.end < STANDS_FOR});
@@ -189,7 +203,7 @@ export function* findFastFalls(
     if (
       start >= since &&
       start < first &&
-      end - first > SUDDEN_DROP_STANDS &&
+      end - first > JUMP_TOLD_AFTER &&
       isSudden(fall, {start, end: first})
     ) {
       falls.push({

@@ -17,6 +17,9 @@ const SWING = {within: 4 * HOUR, days: 3, fewest: 3};
 const SMALL_SWING = 0.025;
 const SWING_AN_HOUR = 0.015;
 
+/** As a share of the tank, from one point to the next. */
+const STEEP_STEP = 0.02;
+
 /** A point beside a rise, the level there, and that level's standard error. */
 export interface Edge {
   at: number;
@@ -137,6 +140,22 @@ function edgeOf(
   return restingAt(smoothed, at, outward);
 }
 
+/** The hourly means lag or lead a quick rise on a busy tank. Gives the point that a far step up leads to, if one is near. */
+function steepestNear({points, size}: Smoothed, middle: number, first: number) {
+  const isNear = (at: number) =>
+    at > first && Math.abs(points[at]?.time - points[middle].time) <= SMOOTHING;
+  const stepTo = (at: number) => points[at].level - points[at - 1].level;
+  let steepest = middle;
+  for (const way of [-1, 1]) {
+    for (let at = middle + way; isNear(at); at += way) {
+      if (stepTo(at) > Math.max(stepTo(steepest), size * STEEP_STEP)) {
+        steepest = at;
+      }
+    }
+  }
+  return steepest;
+}
+
 /**
  * Warmth changes what a sensor reads, so the level seems to rise a little at
  * about the same time each day. Rain keeps no such hours. A small rise that
@@ -202,6 +221,7 @@ export function* findRises(
         while (means[middle] < (means[low] + means[peak]) / 2) {
           middle++;
         }
+        middle = steepestNear(smoothed, middle, first);
         const from = edgeOf(smoothed, middle - 1, low, first, -1);
         const to = edgeOf(smoothed, middle, peak, last, 1);
         const open = rises[rises.length - 1];

@@ -62,6 +62,37 @@ describe('echoes', () => {
     expect(Math.abs(refills[0].amount - 600)).toBeLessThan(refills[0].margin);
   });
 
+  test('one that lies between the levels before and after a delivery does not split it', () => {
+    const level = (hour: number) =>
+      hour >= 60 && hour < 68
+        ? 1500
+        : echoing(1500, [46, 50])(hour) + (hour >= 68 ? 700 : 0);
+    expect(reportOn(readingsOf(96, level)).refills).toMatchObject([
+      {amount: expect.closeTo(660, -1.5)},
+    ]);
+  });
+
+  test('the first of a sensor is known by its flicker, at the end of the record', () => {
+    const flickering = echoing(1900, [90, 90.1], [90.3, 99]);
+    const report = reportOn(readingsOf(96, flickering));
+    expect(report.refills).toEqual([]);
+    expect(report.doubt).toMatchObject({stands: true, rise: {amount: 1900}});
+    expect(
+      reportOn(readingsOf(96, echoing(1900, [90, 99]))).refills,
+    ).toHaveLength(1);
+  });
+
+  test.each([
+    [200, false],
+    [900, true],
+  ])('a fall of %d L during one is a fast fall: %s', (litres, isFast) => {
+    const level = (hour: number) =>
+      (hour >= 30 && hour < 34) || (hour >= 88 && hour < 94)
+        ? 1900
+        : 1200 - (hour >= 94 ? litres : 0);
+    expect(reportOn(readingsOf(96, level)).fastFalls.length > 0).toBe(isFast);
+  });
+
   test('a sensor that rests on them half of the time is unsteady', () => {
     const spans = Array.from({length: 14}, (_, at) => [
       at * 12 + 3,

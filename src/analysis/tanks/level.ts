@@ -7,7 +7,16 @@ import {type Gauge, gaugeFor, OVERSHOOT} from './gauge';
 import {type Noise, noiseOfWeek, type Readings, WEEK} from './noise';
 import {quantile} from './numbers';
 import type {TankSetup} from './setup';
-import {type Batch, BATCH, type Rows, STANDS_FOR, type Trace} from './trace';
+import {
+  type Batch,
+  BATCH,
+  type Echo,
+  JUMP_TOLD_AFTER,
+  type Rows,
+  STANDS_FOR,
+  type Trace,
+} from './trace';
+import type {Doubt} from './types';
 
 export interface LevelOptions {
   setup: TankSetup;
@@ -169,7 +178,12 @@ export function* traceLevel(
     inRange,
     spikes.map(at => ({from: at, to: at + 1})),
   );
-  const {echoes, doubtSince} = yield* findEchoes(sound, batchesOf(sound), size);
+  const {echoes, doubtSince} = yield* findEchoes(
+    sound,
+    inRange,
+    batchesOf(sound),
+    size,
+  );
   return {
     inRange,
     believed: yield* without(sound, echoes),
@@ -181,6 +195,26 @@ export function* traceLevel(
     batchesOf,
     shiftAt,
   };
+}
+
+/** The jump at the end of the readings that may prove an echo, if there is one. */
+export function doubtOf(
+  {inRange, believed: {times}, echoes, doubtSince}: Trace,
+  amountAt: Gauge['amountAt'],
+): Doubt | null {
+  const last = inRange.times[inRange.times.length - 1];
+  const echo: Echo | undefined = echoes[echoes.length - 1];
+  if (echo?.first > times[times.length - 1]) {
+    return {
+      since: echo.start,
+      stands: last - echo.first >= JUMP_TOLD_AFTER,
+      rise: {start: echo.first, amount: amountAt(echo.level)},
+    };
+  }
+  const first = times[indexFrom(times, doubtSince + 1)];
+  return doubtSince < Infinity
+    ? {since: doubtSince, stands: last - first >= JUMP_TOLD_AFTER}
+    : null;
 }
 
 /**

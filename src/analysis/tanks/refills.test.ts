@@ -61,6 +61,31 @@ test('use that an inflow hides is estimated, and marked so', () => {
   ]);
 });
 
+test('a refill between heavy draws keeps both its corners', () => {
+  const busy = [1250, 1185, 1154, 1046, 1641, 1998, 1921, 1843, 1769, 1698];
+  const level = (hour: number) =>
+    busy[Math.round((hour - 24) * 6)] ??
+    (hour < 24 ? 1970 - 30 * hour : 1698 - 30 * (hour - 25.5));
+  const {refills, dropped} = reportOn(readingsOf(48, level));
+  expect(dropped).toMatchObject({spikes: 0, echoes: 0});
+  expect(refills).toMatchObject([
+    {start: atHour(24.5), end: atHour(24 + 5 / 6)},
+  ]);
+});
+
+test('drizzle that is slower than the draws hides no use', () => {
+  /** 30 L every two hours, and 10 L an hour of drizzle through half of the fourth day. */
+  const level = (hour: number) =>
+    1900 -
+    30 * Math.floor(hour / 2) +
+    120 * ramp(hour, 78, 90) +
+    2 * Math.sin(hour * 1e3);
+  const {days, refills} = reportOn(readingsOf(120, level));
+  expect(refills).toEqual([]);
+  expect(Math.abs(valueOf(days[3].used) - 360)).toBeLessThan(15);
+  expect(days.map(day => day.estimated).indexOf(true)).toBe(3);
+});
+
 test('a tank that is pumped twice a day has hours left, by the hours ahead', () => {
   const report = reportOn(readingsOf(96 + 20, pumped, 5));
   expect(valueOf(report.use).perDay / 1400).toBeCloseTo(1, 1);

@@ -1,7 +1,8 @@
 import {indexFrom} from 'analysis/series';
 import {DAY, HOUR, MINUTE} from 'tools/time';
-import type {Balance} from './balance';
+import {type Balance, FULL} from './balance';
 import type {Totals} from './consumption';
+import type {DemandClock} from './dailyPattern';
 import type {Gauge} from './gauge';
 import {WEEK} from './noise';
 import {interpolate} from './numbers';
@@ -10,9 +11,12 @@ import type {Refill} from './types';
 
 /** In standard deviations: of the sensor's noise, and of what is drawn during a refill. */
 const NOISE_MARGIN = 2;
-const DRAW_MARGIN = 2;
+const DRAW_MARGIN = 2.2;
 /** Further apart, readings do not tell what was drawn around a refill. */
 const CLOSE_READINGS = 30 * MINUTE;
+/** A rise misses a reading by half an interval, but the draws of so short a time are mostly below their mean. */
+const UNSEEN_SHARE = 1 / 3;
+const LONGEST_OVERFLOW = 2 * HOUR;
 /** A pumped tank has at least this many refills a day, over at least two days. */
 const PUMPED_A_DAY = 0.8;
 
@@ -29,11 +33,13 @@ function usualDraw({used}: Balance): number {
 /** Each rise as amounts. What was drawn meanwhile is not in the amount, but is in the margin. */
 export function measureInflows(
   balance: Balance,
-  {hidden}: Totals,
+  {hidden, seen}: Totals,
+  {clock}: DemandClock,
   {amountAt, full}: Gauge,
   {shiftAt, size, believed: {times: readings}}: Trace,
 ): Refill[] {
-  const {times, used, rises} = balance;
+  const {times, states, used, rises} = balance;
+  const perDay = used[used.length - 1] / (seen[seen.length - 1] || 1);
   const draw = usualDraw(balance);
   return rises.map(({from, to}) => {
     const [start, end] = [times[from.at], times[to.at]];
@@ -49,7 +55,7 @@ export function measureInflows(
       (2 * HOUR);
     const isLarge = to.level - from.level > size * REFILL_SHARE * 2;
     const unseen = (spacing: number) =>
-      isLarge && spacing <= CLOSE_READINGS ? (rate * spacing) / 2 : 0;
+      isLarge && spacing <= CLOSE_READINGS ? rate * spacing * UNSEEN_SHARE : 0;
     const before = Math.max(
       0,
       amountAt(from.level + shift) -
@@ -60,10 +66,17 @@ export function measureInflows(
       amountAt(to.level + shift) +
         unseen(to.time - readings[indexFrom(readings, to.time) - 1]),
     );
-    const drawn = Math.max(
-      hidden[to.at] - hidden[from.at],
-      rate * (end - start),
-    );
+    // At the brim, the inflow may go on and make up for the draws.
+    let brim = to.at;
+    while (
+      states[brim + 1] === FULL &&
+      times[brim + 1] <= end + LONGEST_OVERFLOW
+    ) {
+      brim++;
+    }
+    const drawn =
+      Math.max(hidden[to.at] - hidden[from.at], rate * (end - start)) +
+      perDay * (clock[brim] - clock[to.at]);
     return {
       start: from.time,
       end: to.time,

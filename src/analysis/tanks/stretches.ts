@@ -1,10 +1,13 @@
+import {indexFrom} from 'analysis/series';
 import type {Steps} from 'tools/steps';
 import {BUSY, type Noise, type Readings} from './noise';
-import type {Batch} from './trace';
+import {type Batch, WILD} from './trace';
 
 const JUMP_SIGMAS = 6;
 /** As a share of the tank. */
 const LEAST_JUMP = 0.01;
+/** So many readings on each side of a jump may flicker. */
+const FLICKER_READINGS = 4;
 
 /** Readings with no jump between them: the first and last, by index, time and level. */
 export interface Stretch {
@@ -17,6 +20,8 @@ export interface Stretch {
   /** How much the level rose over the two readings after the first. */
   goesOn: number;
   noise: Noise;
+  /** The jump into it went to and fro, as water cannot. So it or the one before is an echo. */
+  flickers: boolean;
   /** It may be an echo even if the level does not return: at the place of other echoes, or at a new one. */
   suspect?: 'known' | 'new';
   /** The jumps into and out of it; NaN at the record's ends. */
@@ -51,9 +56,29 @@ function findJumps(
   }
 }
 
-/** Cuts readings at their jumps. */
+/** Whether, with its spikes, the sensor gave the level after a jump and then the one before it again. */
+function flickersAt(
+  {times, levels}: Readings,
+  first: number,
+  raw: Readings,
+  close: number,
+): boolean {
+  const from = indexFrom(raw.times, times[first - 1]) - FLICKER_READINGS + 1;
+  const to = indexFrom(raw.times, times[first]) + FLICKER_READINGS;
+  let hasJumped = false;
+  for (let at = from; at < to; at++) {
+    if (hasJumped && Math.abs(raw.levels[at] - levels[first - 1]) <= close) {
+      return true;
+    }
+    hasJumped ||= Math.abs(raw.levels[at] - levels[first]) <= close;
+  }
+  return false;
+}
+
+/** Cuts readings at their jumps. `raw` has them with their spikes. */
 export function* stretchesOf(
   readings: Readings,
+  raw: Readings,
   batches: Batch[],
   size: number,
 ): Steps<Stretch[]> {
@@ -76,6 +101,9 @@ export function* stretchesOf(
       out: levels[last + 1] - levels[last],
       goesOn: levels[Math.min(last, first + 2)] - levels[first],
       noise,
+      flickers:
+        Math.abs(levels[first] - levels[first - 1]) > size * WILD &&
+        flickersAt(readings, first, raw, leastJump(noise, size) * 0.6),
     };
   });
 }

@@ -7,6 +7,8 @@ import type {Noise, Readings} from './noise';
 export const POINT_SPACING = 10 * MINUTE;
 /** A change that is undone within this time never happened. */
 export const STANDS_FOR = HOUR;
+/** A jump that may be real or an echo is told once it has stood this long. */
+export const JUMP_TOLD_AFTER = 15 * MINUTE;
 /** Readings or points between two yields. */
 export const BATCH = 8192;
 

@@ -121,6 +121,16 @@ export interface FastFall extends Inflow {
   undone: boolean;
 }
 
+/** A jump to where the sensor still reads, which looks like its echoes. */
+export interface Doubt {
+  /** The last reading before it. */
+  since: number;
+  /** It has stood for long enough to be told. */
+  stands: boolean;
+  /** A rise is left out of `amounts`: its first reading's time, and what it would hold. */
+  rise?: {start: number; amount: number};
+}
+
 export interface TankReport {
   unit: AmountUnit;
   /** The time of the last reading, which every figure is as of. */
@@ -150,6 +160,7 @@ export interface TankReport {
   unconfirmed: boolean;
   /** A smaller change of `contents` may be noise, and is no filling. At most 5% of the tank. */
   leastChange: number;
+  doubt: Doubt | null;
   unsteadyPeriods: Period[];
   /** The readings of `cleanLevel`, as amounts. */
   amounts: Series;

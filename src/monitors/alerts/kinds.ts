@@ -57,10 +57,17 @@ const KINDS = {
     }),
   ),
   tankLevel: kind(
-    {...beyondLimit, unit: z.string(), limitUnit: z.string()},
-    ({side, peak, limit, unit, limitUnit}, show) => ({
+    {
+      ...beyondLimit,
+      unit: z.string(),
+      limitUnit: z.string(),
+      doubtful: z.boolean().optional(),
+    },
+    ({side, peak, limit, unit, limitUnit, doubtful}, show) => ({
       tone: side === 'low' ? 'alarm' : 'warning',
-      title: words.tankLevel[side].title,
+      title: doubtful
+        ? strings.tanks.orEcho(words.tankLevel[side].title)
+        : words.tankLevel[side].title,
       body: words.tankLevel[side].body(
         show(unit).rounded(peak, unit === limitUnit ? [limit] : []),
         show(limitUnit).exact(limit),

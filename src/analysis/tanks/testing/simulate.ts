@@ -48,7 +48,7 @@ export interface Pouring extends Inflow {
   rise: number;
 }
 
-interface Simulated {
+export interface Simulated {
   /** Depth in cm. */
   series: Series;
   /** Litres drawn and leaked. */
@@ -56,6 +56,9 @@ interface Simulated {
   /** What stayed in the tank of each delivery or spell of rain. */
   inflows: Pouring[];
   litresAtEnd: number;
+  /** For each minute from START: what the tank held at its end, and all that had been used by then. */
+  held: Float64Array;
+  drawn: Float64Array;
   offsets: {from: number; offset: number}[];
   /** When the readings did not show the water: gaps and echoes. */
   blind: Period[];
@@ -151,6 +154,8 @@ export function simulateTank(seed: number, scenario: Scenario = {}): Simulated {
   let litres = between(900, 1900);
   let orderAt = between(300, 700);
   let used = 0;
+  const held = new Float64Array(minutes + 1);
+  const drawn = new Float64Array(minutes + 1);
   let flow = {until: 0, perMinute: 0};
   const pour = (minute: number, length: number, total: number) => {
     const start = START + minute * MINUTE;
@@ -192,6 +197,8 @@ export function simulateTank(seed: number, scenario: Scenario = {}): Simulated {
       inflows[inflows.length - 1].rise += added - taken;
       litres += added;
     }
+    held[minute] = litres;
+    drawn[minute] = used;
     if (minute >= due) {
       due = minute + given.spacing(minute, random);
       const depth =
@@ -214,6 +221,8 @@ export function simulateTank(seed: number, scenario: Scenario = {}): Simulated {
     usedPerDay: used / given.days,
     inflows,
     litresAtEnd: litres,
+    held,
+    drawn,
     offsets: sensor.offsets,
     blind: [
       ...sensor.echoes,

@@ -27,6 +27,13 @@ const SCALES = new Map<string, Scale>([
 
 /** What a plain `gal` may mean. They differ by a fifth, so it converts to nothing until someone says which. */
 export const GALLONS = ['US gal', 'imp gal'] as const;
+export type Gallon = (typeof GALLONS)[number];
+
+/** A plain `gal` as the gallon that the person said it is. */
+export const withGallon = <Unit extends string | null>(
+  unit: Unit,
+  gallon?: Gallon,
+): Unit | Gallon => (unit === 'gal' && gallon ? gallon : unit);
 
 /** What a unit measures, where the unit alone tells. */
 export const kindOfUnit = (unit: string): Kind =>

@@ -1,7 +1,7 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {quantityOf} from 'analysis/logs/headings';
 import {findJoins, type JoiningColumn} from 'analysis/history/joins';
-import {converter, kindOfUnit} from 'analysis/units';
+import {converter, type Gallon, kindOfUnit, withGallon} from 'analysis/units';
 import type {Kind} from 'types';
 import {columnId, type Channel, type Correction, type Summary} from './state';
 
@@ -45,6 +45,7 @@ export function planSeries(
   allColumns: Summary['columns'],
   allChannels: Summary['channels'],
   corrections: Correction[],
+  gallon: Gallon | undefined,
 ) {
   const newest = new Map<string, Summary['channels'][number]>();
   for (const channel of allChannels) {
@@ -95,7 +96,16 @@ export function planSeries(
       column,
     );
   }
-  return {list: [...series.values()], readings, columns, channels};
+  const named = <One extends {unit: string | null}>(one: One): One => ({
+    ...one,
+    unit: withGallon(one.unit, gallon),
+  });
+  return {
+    list: [...series.values()].map(named),
+    readings: readings.map(named),
+    columns,
+    channels,
+  };
 }
 
 /** `Probe (°F)` would mislabel values that are shown in °C. */

@@ -1,11 +1,15 @@
 import {createSelector} from 'runtime/selector';
 import {offsetAt, shifted} from 'analysis/history/calibration';
-import {converter, knownUnit} from 'analysis/units';
+import {converter, knownUnit, withGallon} from 'analysis/units';
 import type {Reading} from 'protocol/replies';
 import type {RootState} from 'runtime/context';
 import {HOUR} from 'tools/time';
 import {outputUnit} from './plan';
-import {selectCalibrationsInUse, selectSummary} from './selectors';
+import {
+  selectCalibrationsInUse,
+  selectChoices,
+  selectSummary,
+} from './selectors';
 
 /** Fault codes are gone already: the poller blanks them, since it knows the reading before. */
 export const withKnownUnit = (reading: Reading): Reading => ({
@@ -54,12 +58,15 @@ export const selectReportedReadings = (state: RootState, serial: string) =>
 
 /** Those readings with temperatures in °C, before any calibration. */
 export const selectRawReadings = createSelector(
-  [selectReportedReadings],
-  (readings): Reading[] =>
+  [
+    selectReportedReadings,
+    (state: RootState, serial: string) => selectChoices(state, serial).gallon,
+  ],
+  (readings, gallon): Reading[] =>
     readings.map(withKnownUnit).map(({value, unit, ...names}) => ({
       ...names,
       value: value === null ? null : toOutputUnit(value, unit),
-      unit: outputUnit(unit) ?? unit,
+      unit: withGallon(outputUnit(unit) ?? unit, gallon),
     })),
 );
 

@@ -36,6 +36,7 @@ export const selectOwnPlan = createSelector(
     (state: RootState, serial: string) => selectSummary(state, serial).channels,
     (state: RootState, serial: string) =>
       selectChoices(state, serial).corrections,
+    (state: RootState, serial: string) => selectChoices(state, serial).gallon,
   ],
   planSeries,
 );

@@ -3,6 +3,7 @@ import {
   createReducer,
   type StateFromReducersMapObject,
 } from '@reduxjs/toolkit';
+import {GALLONS} from 'analysis/units';
 import type {CallFailure} from 'protocol/failure';
 import {defineListTable, defineTable, migration} from 'storage/table';
 import {findZone} from 'tools/zone';
@@ -51,6 +52,8 @@ const choicesSchema = z.object({
   zoneIsUnknown: z.boolean().default(false),
   dateOrder: z.enum(['dmy', 'mdy', 'ymd']).nullable(),
   corrections: z.array(correctionSchema),
+  /** What the device means by a plain `gal`. */
+  gallon: z.enum(GALLONS).optional(),
   /** The names of unreadable files that are no log. */
   ignored: z.array(z.string()).default([]),
   /** The part of a file that is judged, by the logger's clock (`toWall`), so that it follows a corrected zone. */
@@ -106,6 +109,7 @@ export const historyChoices = defineTable({
         ? theirs
         : mine;
     return {
+      ...(theirs.gallon && {gallon: theirs.gallon}),
       ...mine,
       zone,
       zoneIsAssumed,

@@ -1,29 +1,28 @@
+import type {Gallon} from 'analysis/units';
 import deepEqual from 'fast-deep-equal';
-import {selectDeviceTime} from 'history';
+import {choose, selectChoices, selectDeviceTime} from 'history';
 import {askToNotify} from 'monitors';
 import type {AppContext} from 'runtime/context';
 import {selectTankSettings} from './selectors';
 import {type TankSettings, tankSettings} from './state';
 
-const whatAlertsRestOn = ({setup, levels, gallon}: TankSettings) => [
-  setup,
-  levels,
-  gallon,
-];
-
+/** The gallon belongs to the device's readings, so it is stored with its history. */
 export function saveTankSettings(
   app: AppContext,
   serial: string,
-  settings: TankSettings,
+  {gallon, ...settings}: TankSettings & {gallon?: Gallon},
 ): void {
   const state = app.getState();
   const before = selectTankSettings(state, serial);
-  const savedAt = deepEqual(
-    whatAlertsRestOn(before),
-    whatAlertsRestOn(settings),
-  )
-    ? before.savedAt
-    : selectDeviceTime(state, serial, Date.now());
+  const isNewGallon = gallon && gallon !== selectChoices(state, serial).gallon;
+  if (isNewGallon) {
+    choose(app, serial, {gallon});
+  }
+  const savedAt =
+    !isNewGallon &&
+    deepEqual([before.setup, before.levels], [settings.setup, settings.levels])
+      ? before.savedAt
+      : selectDeviceTime(state, serial, Date.now());
   app.dispatch(
     tankSettings.put(serial, {...settings, ...(savedAt && {savedAt})}),
   );

@@ -6,6 +6,9 @@ import {
 } from 'analysis/tanks/testing/simulate';
 import {syncNow} from 'history/sync';
 import {settingsChanged} from 'storage/preferences';
+import {addCalibration} from 'history/choices';
+import {selectSeriesList} from 'history/selectors';
+import {setLimit} from 'monitors/limits/limits';
 import {DAY, HOUR, MINUTE} from 'tools/time';
 import {open, pick, press, showApp, type} from 'coldChain/testing/screens';
 import {tankSettings} from './state';
@@ -101,6 +104,41 @@ describe('setup', () => {
     await press('Save');
     lacks('Which gallons?');
     sees('697 L');
+  });
+
+  test('that answer also holds for the raw readings, and for a limit set before it', async () => {
+    const tank = await startTank('gal');
+    await tank.poll(times(15, 184));
+    const limit = {reading: 'level', low: 150, high: null, delayMin: 0};
+    setLimit(tank.app, SERIAL, {...limit, unit: 'gal'});
+    await show(tank);
+    await press('Imperial gallons');
+    expect(selectSeriesList(tank.app.getState(), SERIAL)).toMatchObject([
+      {unit: 'imp gal'},
+    ]);
+    await act(() => tank.poll(times(15, 140)));
+    expect(tank.platform.notifier.shown).toMatchObject([
+      {body: expect.stringMatching(/ 636(\.\d)? L.* 68[12](\.\d)? L/)},
+    ]);
+  });
+
+  test('a calibrated level is marked so', async () => {
+    const tank = await startTank('L');
+    await tank.poll(times(15, 480));
+    await show(tank);
+    lacks('Calibrated');
+    await act(async () => {
+      addCalibration(
+        tank.app,
+        SERIAL,
+        'level',
+        {time: Date.now(), value: 480},
+        500,
+      );
+      await tank.poll(times(6, 480));
+    });
+    sees('500 L');
+    sees('Calibrated');
   });
 
   test('a tank in percent needs no setup, and Back asks before dropping a capacity', async () => {

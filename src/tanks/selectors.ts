@@ -73,11 +73,7 @@ export function selectLevelReading(
 ): Reading | undefined {
   const all = selectCandidates(state, serial);
   const lengths = measured ? all.filter(({unit}) => isLength(unit)) : [];
-  const reading = mainReading(tank.id, lengths.length > 0 ? lengths : all);
-  const {gallon} = selectTankSettings(state, serial);
-  return reading?.unit === 'gal' && gallon
-    ? {...reading, unit: gallon}
-    : reading;
+  return mainReading(tank.id, lengths.length > 0 ? lengths : all);
 }
 
 /** How a reading of this tank is analysed. Figures are as of its last reading, however old. */

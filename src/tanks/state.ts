@@ -5,7 +5,6 @@ import {
 } from '@reduxjs/toolkit';
 import {NO_SETUP, tankSetupSchema} from 'analysis/tanks/setup';
 import type {Filling, Missing} from 'analysis/tanks/types';
-import {GALLONS} from 'analysis/units';
 import {deviceRemoved} from 'devices';
 import deepEqual from 'fast-deep-equal';
 import {strings} from 'strings';
@@ -25,8 +24,6 @@ const settingsV1 = z.object({
 });
 
 const settingsSchema = settingsV1.extend({
-  /** What the device means by a plain `gal`. */
-  gallon: z.enum(GALLONS).optional(),
   truckLitres: z.number().optional(),
   /** From an order to its delivery. */
   leadDays: z.number().optional(),

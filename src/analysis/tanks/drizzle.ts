@@ -25,7 +25,7 @@ const REACH = 10 * HOUR;
 const LEAST_GAIN = 4;
 const GAIN_A_DAY = 12;
 /** Swings on more of the days around show a sensor that warmth moves. */
-const MOST_SWING_DAYS = 2;
+const MOST_SWING_DAYS = 1;
 const DAYS_AROUND = [-3, -2, -1, 1, 2, 3];
 /** More draws in a day leave no lulls. */
 const MOST_DRAWS = 72;

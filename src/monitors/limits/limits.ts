@@ -7,8 +7,8 @@ import {
   timelinesOf,
 } from 'analysis/episodes';
 import {displayOf} from 'analysis/display';
-import {converter} from 'analysis/units';
-import {selectPlan, selectReadings, selectSeries} from 'history';
+import {converter, withGallon} from 'analysis/units';
+import {selectChoices, selectPlan, selectReadings, selectSeries} from 'history';
 import type {AppContext, RootState} from 'runtime/context';
 import {selectSettings} from 'storage/preferences';
 import {strings} from 'strings';
@@ -51,13 +51,14 @@ function marginOf({unit, low, high}: Limit, {limit}: Rule) {
 /** Each reading's limits over time, in the unit that its series has now. Those in a unit of another kind set nothing. */
 function selectLimits(state: RootState, serial: string) {
   const {columns} = selectPlan(state, serial);
+  const {gallon} = selectChoices(state, serial);
   return [...settingsByReading(limits.of(state, serial), columns)].map(
     ([reading, entries]) => ({
       reading,
       entries: entries.map((entry): Limit => {
         const series = selectSeries(state, serial, reading);
         const unit = series ? (series.unit ?? '') : entry.unit;
-        const convert = converter(entry.unit, unit);
+        const convert = converter(withGallon(entry.unit, gallon), unit);
         const [low, high] = SIDES.map(side =>
           convert && entry[side] !== null ? convert(entry[side]) : null,
         );

@@ -1,10 +1,21 @@
+import {useTextWidth} from 'hooks';
 import {useState, type ReactNode} from 'react';
 import {View, type LayoutChangeEvent} from 'react-native';
 import Svg from 'react-native-svg';
 import {FONT} from 'theme';
 
-export const SMALL = {fontFamily: FONT.regular, fontSize: 12};
-export const STRONG = {fontFamily: FONT.bold, fontSize: 14};
+/** Larger labels would leave no room for what they label. */
+const MOST_GROWTH = 2;
+
+/** Text in a picture does not follow the person's text size by itself. These do, and `grown` is by how much. */
+export function useLabels() {
+  const grown = Math.min(useTextWidth(1), MOST_GROWTH);
+  return {
+    grown,
+    small: {fontFamily: FONT.regular, fontSize: 12 * grown},
+    strong: {fontFamily: FONT.bold, fontSize: 14 * grown},
+  };
+}
 
 /** The width of a view, given its `onLayout`. */
 export function useWidth() {

@@ -5,7 +5,7 @@ import Svg, {G, Path, Text} from 'react-native-svg';
 import {strings} from 'strings';
 import {usePalette} from 'theme';
 import {bodyOf, type Dims, type Measure} from './bodies';
-import {Canvas, SMALL, STRONG, useWidth} from './canvas';
+import {Canvas, useLabels, useWidth} from './canvas';
 import {Vessel} from './vessel';
 import {lineThrough, viewOf, type Pixel, type TankView} from './view';
 
@@ -34,7 +34,11 @@ export const ShapeSketch = memo(
 );
 
 /** Where a measurement's line ends, clear of the tank, and where its words go. */
-function layOut({from, to, side}: Measure, {place, box}: TankView) {
+function layOut(
+  {from, to, side}: Measure,
+  {place, box}: TankView,
+  grown: number,
+) {
   const ends = [from, to].map(place);
   const lift = Math.min(ends[0][1], ends[1][1]) - box.top + GAP;
   const [start, end] = ends.map(([x, y]): Pixel =>
@@ -45,8 +49,8 @@ function layOut({from, to, side}: Measure, {place, box}: TankView) {
   const [x, y] = [(start[0] + end[0]) / 2, (start[1] + end[1]) / 2];
   const label: Record<typeof side, Pixel> = {
     right: [x + 8, y - 3],
-    top: [x, y - 25],
-    bottom: [x + (end[1] < start[1] ? 12 : -6), y + 21],
+    top: [x, y - 25 * grown],
+    bottom: [x + (end[1] < start[1] ? 12 : -6), y + 21 * grown],
   };
   const tick = side === 'right' ? 'm-4 0h8' : 'm0 -4v8';
   return {
@@ -70,6 +74,8 @@ interface Props {
 export function MeasuredPicture({shape, dims, complete, focused}: Props) {
   const palette = usePalette();
   const size = useWidth();
+  const {grown, small, strong} = useLabels();
+  const height = HEIGHT * Math.max(1, (1 + grown) / 2);
   const length = useDisplay('cm');
   const proportions = complete ? dims : undefined;
   const {body, view} = useMemo(() => {
@@ -81,16 +87,17 @@ export function MeasuredPicture({shape, dims, complete, focused}: Props) {
       body: solid,
       view: viewOf(solid, {
         left: 18,
-        right: size.width - (has('right') ? (isCone ? 108 : 82) : 12),
-        top: has('top') ? 54 : 14,
-        bottom: HEIGHT - (has('bottom') ? 54 : 14),
+        right:
+          size.width - (has('right') ? GAP + (isCone ? 94 : 68) * grown : 12),
+        top: has('top') ? GAP + 40 * grown : 14,
+        bottom: height - (has('bottom') ? GAP + 40 * grown : 14),
       }),
     };
-  }, [shape, proportions, size.width]);
+  }, [shape, proportions, size.width, grown, height]);
   return (
     <Canvas
       {...size}
-      height={HEIGHT}
+      height={height}
       label={strings.tanks.setup.drawing(names.shapes[shape])}>
       <Vessel view={view} level={SAMPLE_LEVEL} />
       {body.measures.map(measure => {
@@ -98,7 +105,7 @@ export function MeasuredPicture({shape, dims, complete, focused}: Props) {
         const {
           path,
           label: [x, y],
-        } = layOut(measure, view);
+        } = layOut(measure, view, grown);
         const isFocused = dimension === focused;
         const colour = isFocused ? palette.primary : palette.subtle;
         const textAnchor = side === 'right' ? 'start' : 'middle';
@@ -111,13 +118,13 @@ export function MeasuredPicture({shape, dims, complete, focused}: Props) {
               stroke={colour}
               strokeWidth={isFocused ? 2.25 : 1}
             />
-            <Text {...SMALL} x={x} y={y} textAnchor={textAnchor} fill={colour}>
+            <Text {...small} x={x} y={y} textAnchor={textAnchor} fill={colour}>
               {names.dimensions[dimension]}
             </Text>
             <Text
-              {...STRONG}
+              {...strong}
               x={x}
-              y={y + 16}
+              y={y + 16 * grown}
               textAnchor={textAnchor}
               fill={isFocused ? colour : palette.text}>
               {cm === undefined ? '?' : length.exact(cm)}

@@ -9,7 +9,7 @@ import {SIDES} from 'analysis/episodes';
 import type {TankSettings} from '../state';
 import {amountAtLevel} from '../levels';
 import {bodyOf} from './bodies';
-import {Canvas, SMALL, STRONG, useWidth} from './canvas';
+import {Canvas, useLabels, useWidth} from './canvas';
 import {Vessel} from './vessel';
 import {lineThrough, viewOf} from './view';
 
@@ -37,22 +37,26 @@ function heightShare({setup}: TankSettings, percent: number): number {
 export function TankPicture({settings, percent, tone}: Props) {
   const palette = usePalette();
   const size = useWidth();
+  const {grown, small, strong} = useLabels();
+  const tag = {width: TAG.width * grown, height: TAG.height * grown};
   const {setup} = settings;
   const view = useMemo(() => {
     const {shape, dims} =
       'dims' in setup ? setup : {shape: 'verticalCylinder' as const, dims: {}};
     const body = bodyOf(shape, dims);
-    const beside = TAG.width + TAG.gap;
+    const beside = TAG.width * grown + TAG.gap;
     const frame = {
       left: beside,
       right: size.width - beside,
-      top: 14,
-      bottom: HEIGHT - 14,
+      top: 14 * grown,
+      bottom: HEIGHT - 14 * grown,
     };
     const centred = viewOf(body, frame);
     const isWide = centred.box.left < frame.left + 1;
-    return isWide ? viewOf(body, {...frame, left: MARK_LABELS}) : centred;
-  }, [setup, size.width]);
+    return isWide
+      ? viewOf(body, {...frame, left: MARK_LABELS * grown})
+      : centred;
+  }, [setup, size.width, grown]);
   const level = heightShare(settings, percent);
   const [edgeX, edgeY] = view.frontAt(level).slice(-1)[0];
   const tagX = view.box.right + TAG.gap;
@@ -84,9 +88,9 @@ export function TankPicture({settings, percent, tone}: Props) {
               strokeDasharray="4 4"
             />
             <Text
-              {...SMALL}
+              {...small}
               x={view.box.left - 10}
-              y={y + 4}
+              y={y + 4 * grown}
               textAnchor="end"
               fill={palette.subtle}>
               {words[side]}
@@ -102,16 +106,16 @@ export function TankPicture({settings, percent, tone}: Props) {
       <Circle cx={edgeX} cy={edgeY} r={3} fill={palette.tone[tone]} />
       <Rect
         x={tagX}
-        y={edgeY - TAG.height / 2}
-        width={TAG.width}
-        height={TAG.height}
-        rx={TAG.height / 2}
+        y={edgeY - tag.height / 2}
+        width={tag.width}
+        height={tag.height}
+        rx={tag.height / 2}
         fill={palette.tone[tone]}
       />
       <Text
-        {...STRONG}
-        x={tagX + TAG.width / 2}
-        y={edgeY + 5}
+        {...strong}
+        x={tagX + tag.width / 2}
+        y={edgeY + 5 * grown}
         textAnchor="middle"
         fill={palette.onPrimary}>
         {text}

@@ -88,7 +88,10 @@ function Estimates({tank, contents, settings}: Props) {
 }
 
 /** The one level figure, how long it lasts, and the tank drawn at it. */
-export function Level(props: Props) {
+export function Level({
+  isCalibrated,
+  ...props
+}: Props & {isCalibrated: boolean}) {
   const {tank, contents, settings, tone} = props;
   const {asOf, daysLeft, hoursLeft, filling, unsteady} = tank;
   const {amount, percent, roomLitres} = contents;
@@ -112,6 +115,11 @@ export function Level(props: Props) {
         <Text variant="value" centered>
           {rounded(amount)}
         </Text>
+        {isCalibrated && (
+          <Text variant="detail" tone="muted" centered>
+            {strings.charts.calibrated}
+          </Text>
+        )}
         {outlook && (
           <Text variant="title" tone={tone} centered>
             {outlook}

@@ -1,6 +1,7 @@
 import {GALLONS} from 'analysis/units';
 import {Banner, Button, Card, Line, Row, Stack, Text} from 'components';
 import deepEqual from 'fast-deep-equal';
+import {selectCalibrations} from 'history';
 import {useApp, useAppNavigation, useAppSelector} from 'hooks';
 import {StyleSheet} from 'react-native';
 import {strings} from 'strings';
@@ -48,6 +49,11 @@ export function TankPanel({serial}: {serial: string}) {
     deepEqual,
   );
   const seriesKey = useAppSelector(state => selectDrawnReading(state, serial));
+  const isCalibrated = useAppSelector(
+    state =>
+      seriesKey !== undefined &&
+      !!selectCalibrations(state, serial, seriesKey).slice(-1)[0]?.offset,
+  );
 
   const setUp = () => navigation.navigate('TankSetup', {serial});
   const failure = tank?.contents.ok === false && tank.contents.failure;
@@ -96,6 +102,7 @@ export function TankPanel({serial}: {serial: string}) {
               tank={tank}
               contents={contents}
               settings={settings}
+              isCalibrated={isCalibrated}
               tone={tank.asOf === null ? liveTone : 'muted'}
             />
           ) : (

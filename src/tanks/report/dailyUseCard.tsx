@@ -11,13 +11,12 @@ import type {Zone} from 'types';
 import {valueAxis} from 'charts';
 import {AXIS_WIDTH, useChartGestures, ValueLabels} from 'charts/ui';
 import {useDisplay} from 'hooks/useDisplay';
-import {Canvas, SMALL, useWidth} from '../drawing/canvas';
+import {Canvas, useLabels, useWidth} from '../drawing/canvas';
 import {dayNote, figureText, usedText} from '../wording';
 
 const words = strings.tanks.use;
-const HEIGHT = 160;
 const TOP = 8;
-const BOTTOM = HEIGHT - 22;
+const BOTTOM = 138;
 const LABEL_SPACING = 56;
 const WIDEST_BAR = 28;
 
@@ -33,6 +32,8 @@ const usedOn = ({used}: DayUse) => (used.ok ? used.value : 0);
 function Bars({days, use, unit, zone}: Props) {
   const palette = usePalette();
   const size = useWidth();
+  const {grown, small} = useLabels();
+  const height = BOTTOM + 22 * grown;
   const display = useDisplay(unit);
   const [pickedStart, pick] = useState<number>();
   const picked = days.find(({start}) => start === pickedStart);
@@ -56,13 +57,13 @@ function Bars({days, use, unit, zone}: Props) {
           : '';
       })
       .join('');
-  const labelEvery = Math.ceil(LABEL_SPACING / slot);
+  const labelEvery = Math.ceil((LABEL_SPACING * grown) / slot);
 
   return (
     <>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false}>
-          <Canvas {...size} height={HEIGHT} label={words.chart}>
+          <Canvas {...size} height={height} label={words.chart}>
             <Path
               stroke={palette.divider}
               d={ticks
@@ -87,12 +88,12 @@ function Bars({days, use, unit, zone}: Props) {
             {days.map(
               ({start}, index) =>
                 index % labelEvery === 0 &&
-                middle(index) < size.width - 18 && (
+                middle(index) < size.width - 18 * grown && (
                   <Label
                     key={start}
-                    {...SMALL}
+                    {...small}
                     x={middle(index)}
-                    y={HEIGHT - 4}
+                    y={height - 4 * grown}
                     textAnchor="middle"
                     fill={palette.subtle}>
                     {formatDay(start, zone)}

@@ -11,6 +11,7 @@ import {
   SHAPES,
   type TankSetup,
 } from 'analysis/tanks';
+import type {Gallon} from 'analysis/units';
 import {typedText} from 'tools/typed';
 import {isLength} from '../selectors';
 import {DEFAULT_SETTINGS, type TankSettings} from '../state';
@@ -25,7 +26,7 @@ export interface TankForm {
   shape: Kind;
   /** What a length reading means. Nothing is assumed, as a wrong guess turns full into empty. */
   measures: 'depth' | 'distance' | null;
-  gallon: TankSettings['gallon'] | null;
+  gallon: Gallon | null;
   dims: Record<Dimension, string>;
   table: {levelCm: string; litres: string}[];
   capacityLitres: string;
@@ -44,6 +45,7 @@ export interface TankForm {
 
 export interface FormContext {
   saved: TankSettings;
+  gallon?: Gallon;
   units: Units;
   /** The unit of the reading that tells the level: with the tank's height known, and without. */
   measuredUnit: string | undefined;
@@ -70,7 +72,7 @@ export const fieldsOf = (
   }
 > & {shape: string} => setup;
 
-export function formOf({saved, units}: FormContext): TankForm {
+export function formOf({saved, units, gallon}: FormContext): TankForm {
   const {setup, levels} = saved;
   const [length, volume, percent] = ['cm', 'L', '%'].map(
     unit => (value?: number | null) => fieldText(value, displayOf(unit, units)),
@@ -86,7 +88,7 @@ export function formOf({saved, units}: FormContext): TankForm {
         ? 'distance'
         : 'depth'
       : null,
-    gallon: saved.gallon ?? null,
+    gallon: gallon ?? null,
     dims: Object.fromEntries(
       Object.values(SHAPE_DIMENSIONS)
         .flat()

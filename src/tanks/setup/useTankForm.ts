@@ -1,4 +1,5 @@
 import deepEqual from 'fast-deep-equal';
+import {selectChoices} from 'history';
 import {useAppSelector, useZodForm} from 'hooks';
 import {useEffect, useState} from 'react';
 import {useWatch} from 'react-hook-form';
@@ -13,6 +14,7 @@ export function useTankForm(serial: string) {
   const context = useAppSelector(
     (state): FormContext => ({
       saved: selectTankSettings(state, serial),
+      gallon: selectChoices(state, serial).gallon,
       units: selectSettings(state),
       measuredUnit: selectLevelReading(state, serial, true)?.unit,
       plainUnit: selectLevelReading(state, serial, false)?.unit,

@@ -373,7 +373,7 @@ describe('the Tank screen', () => {
     sees('15 Mar 2026, 06:55');
     await type('Billed amount', '1,350');
     await press('Share');
-    sees(/no thousands mark/);
+    sees(/1350.*1\.35/);
     await type('Billed amount', '350');
     sees('46 L less than billed');
     await press('Share');
@@ -401,7 +401,7 @@ describe('the Tank screen', () => {
 
   test.each([
     [6, /^Possible leak: [56](\.\d)? L an hour/],
-    [0, /^No run of nights/],
+    [0, /^The level has not fallen steadily/],
   ])(
     'shows the nights only as the evidence of a leak (%d L an hour)',
     async (leak, finding) => {

@@ -4,7 +4,7 @@ export const samples = {
     detail: 'A small made-up site. Your own devices are still watched.',
   },
   failed: 'The sample devices did not open. Try again.',
-  bar: 'Sample devices, not real',
+  bar: 'Samples, not real',
   leave: 'Leave',
   leaveLabel: 'Leave the sample devices',
   ownAlert: 'An alert from your own devices',

@@ -5,7 +5,7 @@ import {BackHandler, Platform} from 'react-native';
 import {afterTest, startTestApp} from '../../../test/app';
 import {press, renderApp} from '../../../test/screens';
 
-const BAR = 'Sample devices, not real';
+const BAR = 'Samples, not real';
 
 /** A real app with one monitored fridge, and the samples open from Settings. */
 async function openBesideRealFridge() {

@@ -110,6 +110,9 @@ export async function tryBundle(
     const {list, presence} = strings.devices;
     const tap = async (name: string) =>
       screen.send(await find(screen, name, faults), 'topClick');
+    await tap(strings.samples.offer.title);
+    await find(screen, 'alarm not reviewed', faults);
+    await tap(strings.samples.leaveLabel);
     await tap(list.discover);
     await tap(strings.discovery.addAll);
     await find(screen, presence.online, faults);

@@ -69,6 +69,17 @@ export function nativeModules(
       startAnimatingNode: (...args: [0, 0, 0, (end: object) => void]) =>
         later(16, {finished: true}, {ref: false}).then(args[3]),
     },
+    RNLocalize: {
+      getCountry: () => 'GB',
+      getLocales: () => [{languageCode: 'en'}],
+      getNumberFormatSettings: () => ({
+        decimalSeparator: '.',
+        groupingSeparator: ',',
+      }),
+      getTemperatureUnit: () => 'celsius',
+      uses24HourClock: () => true,
+      usesMetricSystem: () => true,
+    },
     NativeDOMCxx: {
       getParentNode: () => null,
       measureLayout: (

@@ -8,6 +8,7 @@ import {
 } from 'devices';
 import {askToNotify, type Reminder} from 'monitors';
 import type {AppContext, RootState} from 'runtime/context';
+import {createSelector} from 'runtime/selector';
 import {strings} from 'strings';
 import {DAY, HOUR} from 'tools/time';
 import {fromWall, localZone, toWall} from 'tools/zone';
@@ -19,11 +20,14 @@ const words = strings.coldChain.reminder;
 /** iOS cannot skip a day of a repeating notification, so each day has its own. */
 const DAYS_AHEAD = 28;
 
-export const selectSiteSchedule = (state: RootState, site: string) =>
-  [...selectSerialsAt(state, site)]
-    .sort()
-    .map(serial => reminders.one(state, serial))
-    .find(Boolean);
+export const selectSiteSchedule = createSelector(
+  [selectSerialsAt, reminders.all],
+  (serials, schedules) =>
+    [...serials]
+      .sort()
+      .map((serial): Schedule | undefined => schedules[serial])
+      .find(Boolean),
+);
 
 /** A unit that was added later follows the others of its site. */
 export const selectSchedule = (state: RootState, serial: string) =>
@@ -78,7 +82,10 @@ export function checkReminders(state: RootState, now: number): Reminder[] {
           days.includes(weekday) &&
           !(day === 0 && selectRoundCheck(state, serial, at))
         ) {
-          due.set(at, [...(due.get(at) ?? []), serial]);
+          due
+            .set(at, due.get(at) ?? [])
+            .get(at)
+            ?.push(serial);
         }
       });
     }

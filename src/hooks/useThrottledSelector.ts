@@ -3,7 +3,9 @@ import {useCallback, useMemo, useSyncExternalStore} from 'react';
 import type {RootState} from 'runtime/context';
 import deepEqual from 'fast-deep-equal';
 
-const THROTTLE_MS = 250;
+const WAIT_MS = {least: 250, most: 1000};
+/** A slow selector rests this many times as long as it took. */
+const RESTS_FOR = 100;
 
 /** A selector that runs a few times a second at most, however many devices reply. Pass the same function each time. */
 export function useThrottledSelector<Value>(
@@ -33,8 +35,13 @@ export function useThrottledSelector<Value>(
         timer = undefined;
         if (seen !== app.getState()) {
           seen = app.getState();
-          timer = setTimeout(look, THROTTLE_MS);
+          const start = Date.now();
           onChange();
+          const rest = RESTS_FOR * (Date.now() - start);
+          timer = setTimeout(
+            look,
+            Math.min(WAIT_MS.most, Math.max(WAIT_MS.least, rest)),
+          );
         }
       }
       const unsubscribe = app.subscribe(() => timer === undefined && look());

@@ -179,7 +179,7 @@ test('a download that ends with the app is told afterwards, and Retry gets it', 
 
   await page.getByRole('button', {name: /^Alerts(,|$)/}).click();
   await page.getByText(/closed before every-minute.csv was saved/).click();
-  await button(page, 'Files').click();
+  await button(page, 'Files 1 download failed').click();
   await button(page, 'Retry every-minute.csv').click();
   await expect(page.getByText('Saved to My Files')).toBeVisible();
 });

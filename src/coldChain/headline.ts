@@ -1,6 +1,6 @@
 /** A device's cold chain in words: the worst of its probes. */
 import {adviseOn, isMisdated, VERDICT_TONES} from 'analysis/coldChain';
-import {selectFamily, selectIsAway} from 'devices';
+import {selectIsAway} from 'devices';
 import {selectDeviceTime, selectDeviceZone} from 'history';
 import {type Badge, selectEvaluationState} from 'monitors';
 import type {RootState} from 'runtime/context';
@@ -13,6 +13,7 @@ import type {Tone} from 'types';
 import {
   obstacleOf,
   type Probe,
+  selectAwaitsProfile,
   selectProbeName,
   selectProbes,
   selectProbesInUse,
@@ -250,10 +251,7 @@ export function selectBadges(state: RootState, serial: string): Badge[] {
   if (selectUnusableTables(state, serial).includes(profiles.name)) {
     return [{tone: 'warning', text: report.reason.settingLost}];
   }
-  const isNew =
-    selectFamily(state, serial).useCase === 'coldChain' &&
-    selectProbes(state, serial).some(({profile}) => profile === undefined);
-  return isNew
+  return selectAwaitsProfile(state, serial)
     ? [
         {
           tone: 'info',

@@ -1,6 +1,7 @@
 export {selectCertificates} from './certificates';
 export {setProfile} from './actions';
 export {forgetDeletedFiles} from './fileSource';
+export {selectUnitName} from './loggerFacts';
 export {catchUp, loadFonts} from './reports';
 export {
   selectLifetime,

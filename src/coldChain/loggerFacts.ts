@@ -1,11 +1,16 @@
 /** What a report says of the loggers behind a period. */
 import type {ReportInput} from 'analysis/reports/types';
 import {deletions} from 'backup';
-import {devices} from 'devices';
-import {selectDrift, selectStints} from 'history';
+import {devices, placements} from 'devices';
+import {isFileSource, selectDrift, selectStints} from 'history';
 import type {RootState} from 'runtime/context';
+import {strings} from 'strings';
 import type {Period} from 'types';
 import {certificates} from './state';
+
+export const selectUnitName = (state: RootState, serial: string) =>
+  devices.one(state, serial)?.name ??
+  strings.siteReport.removed(placements.one(state, serial)?.lastName ?? serial);
 
 export function selectLoggerFacts(
   state: RootState,
@@ -18,9 +23,9 @@ export function selectLoggerFacts(
     .filter(stint => stint.start < end)
     .slice(-1);
   return {
-    device: device && {
+    device: isFileSource(source) ? undefined : {
       serial,
-      model: (replacement ?? device).model,
+      model: (replacement ?? device)?.model,
       driftMs: selectDrift(state, serial),
       replacements: stints.flatMap(({replacement: one}, index) =>
         one && one.from >= start && one.from < end

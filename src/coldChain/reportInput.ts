@@ -6,6 +6,7 @@ import {devices, selectSiteOf, sites} from 'devices';
 import {files as myFiles} from 'files';
 import {
   fileSourceId,
+  isFileSource,
   listSources,
   readSeries,
   selectRecordCalibrations,
@@ -21,7 +22,7 @@ import {type JobOptions, runInSlices} from 'tools/steps';
 import {DAY} from 'tools/time';
 import type {Period} from 'types';
 import {selectCorrections} from './corrections';
-import {selectLoggerFacts} from './loggerFacts';
+import {selectLoggerFacts, selectUnitName} from './loggerFacts';
 import {
   nameOfProbe,
   obstacleOf,
@@ -53,9 +54,8 @@ const selectRetiredAt = (state: RootState, source: string, probe: Probe) =>
         ?.slice(-1)[0].from
     : undefined;
 
-/** The saved device behind a source: itself, or the one that a log was downloaded from. */
-const selectLogger = (state: RootState, source: string) =>
-  devices.one(state, source) ??
+/** The saved device that a log in My Files was downloaded from. */
+const selectLoggerOfFile = (state: RootState, source: string) =>
   devices.one(
     state,
     Object.values(myFiles.all(state)).find(({id}) =>
@@ -133,14 +133,14 @@ export async function readReportInput(
   if (probes.length === 0) {
     return undefined;
   }
-  const device = devices.one(state, source);
-  const logger = selectLogger(state, source);
+  const isFile = isFileSource(source);
+  const logger = isFile ? selectLoggerOfFile(state, source)?.id : source;
   const files = await listSources(app, source, period);
   return {
-    name: device?.name ?? files.map(({name}) => name).join(', '),
+    name: isFile ? files.map(({name}) => name).join(', ') : selectUnitName(state, source),
     ...selectLoggerFacts(state, source, period),
-    site: device && sites.one(state, selectSiteOf(state, source)),
-    certificates: logger && certificates.of(state, logger.id),
+    site: isFile ? undefined : sites.one(state, selectSiteOf(state, source)),
+    certificates: logger ? certificates.of(state, logger) : undefined,
     probes,
     unjudged,
     period,

@@ -6,7 +6,7 @@ import type {
   Profile,
   ProfileChange,
 } from 'analysis/coldChain';
-import {selectCurrentSite, selectSerialsAt} from 'devices';
+import {devices, selectCurrentSite, selectFamily, selectSerialsAt} from 'devices';
 import {
   isFileSource,
   selectPlan,
@@ -73,6 +73,12 @@ export const selectProbesInUse = (state: RootState, serial: string) =>
         (probe): probe is ProbeInUse => !!probe.profile,
       )
     : [];
+
+/** Whether a saved logger has a probe that has neither a profile nor the mark Not in use. */
+export const selectAwaitsProfile = (state: RootState, serial: string) =>
+  !!devices.one(state, serial) &&
+  selectFamily(state, serial).useCase === 'coldChain' &&
+  selectProbes(state, serial).some(({profile}) => profile === undefined);
 
 /** Why a probe can have no verdict, if so. */
 export function obstacleOf({profile, series}: Probe) {

@@ -5,19 +5,29 @@ import {monthOf} from 'charts';
 import {devices, selectSerialsByName, selectSiteOf, sites} from 'devices';
 import {isFileSource, selectDeviceZone} from 'history';
 import type {AppContext, RootState} from 'runtime/context';
-import {strings} from 'strings';
 import {runInSlices, throwIfCancelled} from 'tools/steps';
+import {HOUR} from 'tools/time';
 import {localZone} from 'tools/zone';
 import type {Period} from 'types';
+import {selectUnitName} from './loggerFacts';
 import {type ReadOptions, readReportInput} from './reportInput';
 import {loadFonts} from './reports';
-import {selectProbes, selectProbesInUse} from './selectors';
-import {certificates, checks, profiles} from './state';
+import {selectAwaitsProfile, selectProbes, selectProbesInUse} from './selectors';
+import {checks, profiles, summaries} from './state';
 
-/** From a unit's first record to its last reading if it was removed, or else with no end. */
+/** Longer than any reading holds under a profile. */
+const SILENT_MS = 5 * HOUR;
+
+/**
+ * From a unit's first record, with no end until it is removed. Then it ends with its last reading,
+ * unless a check was signed for it well after that: removing a dead logger must not hide its silence.
+ */
 export function selectLifetime(state: RootState, serial: string): Period {
   const device = devices.one(state, serial);
   const probes = selectProbes(state, serial);
+  const read = Math.max(...probes.map(({series}) => series?.last ?? -Infinity));
+  const checked =
+    (checks.of(state, serial).slice(-1)[0] ?? summaries.one(state, serial)?.lastCheck)?.at ?? -Infinity;
   return {
     start: Math.min(
       device?.addedAt ?? Infinity,
@@ -26,13 +36,24 @@ export function selectLifetime(state: RootState, serial: string): Period {
         changes[0]?.from ?? Infinity,
       ]),
     ),
-    end: device
-      ? Infinity
-      : Math.max(...probes.map(({series}) => series?.last ?? -Infinity)) + 1,
+    end: device ? Infinity : (checked > read + SILENT_MS ? checked : read) + 1,
   };
 }
 
-/** A site's units that have ever had a profile, by name, then removed ones with records kept from after `since`. */
+const hasHadProfile = (state: RootState, serial: string) =>
+  !!profiles.one(state, serial) &&
+  selectProbes(state, serial).some(({changes}) => changes.length > 0);
+
+/** Whether any unit of a site, removed or not, has a record to report on. */
+export const selectHasReports = (state: RootState, site: string) =>
+  Object.keys(profiles.all(state)).some(
+    id =>
+      !isFileSource(id) &&
+      selectSiteOf(state, id) === site &&
+      hasHadProfile(state, id),
+  );
+
+/** A site's units that have had a profile or wait for one, by name, then removed ones with records kept from after `since`. */
 export function selectReportedSerials(
   state: RootState,
   site: string,
@@ -46,9 +67,7 @@ export function selectReportedSerials(
       selectLifetime(state, id).end > since,
   );
   return [...selectSerialsByName(state, site), ...removed.sort()].filter(
-    serial =>
-      profiles.one(state, serial) &&
-      selectProbes(state, serial).some(({changes}) => changes.length > 0),
+    serial => hasHadProfile(state, serial) || selectAwaitsProfile(state, serial),
   );
 }
 
@@ -67,15 +86,14 @@ async function readUnit(
 ): Promise<ReportInput | AbsentUnit> {
   const state = app.getState();
   const {start, end} = selectMonthOn(state, serial, month);
-  const life = selectLifetime(state, serial);
-  const name =
-    devices.one(state, serial)?.name ?? strings.siteReport.removed(serial);
+  const name = selectUnitName(state, serial);
   const absent = (why: AbsentUnit['why']) => ({name, serial, why});
-  if (life.start >= end || life.end <= start) {
-    return absent(life.start >= end ? 'notYet' : 'notInUse');
-  }
   try {
     await app.services.storage.load(checks, serial);
+    const life = selectLifetime(app.getState(), serial);
+    if (life.start >= end || life.end <= start) {
+      return absent(life.start >= end ? 'notYet' : 'notInUse');
+    }
     const input = await readReportInput(
       app,
       serial,
@@ -84,16 +102,12 @@ async function readUnit(
     );
     if (!input) {
       const isInUse = selectProbesInUse(state, serial).length > 0;
-      return absent(isInUse ? 'notJudged' : 'notInUse');
+      const awaitsProfile = selectAwaitsProfile(state, serial);
+      return absent(
+        isInUse ? 'notJudged' : awaitsProfile ? 'noProfile' : 'notInUse',
+      );
     }
-    return input.device
-      ? input
-      : {
-          ...input,
-          name,
-          device: {serial},
-          certificates: certificates.of(state, serial),
-        };
+    return input;
   } catch (error) {
     throwIfCancelled(signal);
     app.log.failure('Making a site report', serial)(error);

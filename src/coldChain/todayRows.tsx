@@ -1,17 +1,35 @@
-import {Badge, Row} from 'components';
+import {Badge, Button, Row} from 'components';
+import {selectCurrentSite} from 'devices';
 import {useAppNavigation, useNow} from 'hooks';
 import {useThrottledSelector} from 'hooks/useThrottledSelector';
 import {useCallback} from 'react';
+import type {RootState} from 'runtime/context';
 import {strings} from 'strings';
 import {MINUTE} from 'tools/time';
 import {selectRoundCheck} from './reminders';
 import {selectCheckedSerials} from './selectors';
+import {selectHasReports} from './siteReport';
 
 const words = strings.coldChain.today;
+
+const selectHasReportsHere = (state: RootState) =>
+  selectHasReports(state, selectCurrentSite(state));
+
+function useReports() {
+  const navigation = useAppNavigation();
+  return {
+    hasReports: useThrottledSelector(selectHasReportsHere),
+    reports: {
+      title: strings.siteReport.row,
+      onPress: () => navigation.navigate('SiteReports'),
+    },
+  };
+}
 
 /** On Devices: how much of the round is signed, and the ways to it and to the site's reports. */
 export function TodayRows() {
   const navigation = useAppNavigation();
+  const {hasReports, reports} = useReports();
   const now = useNow(MINUTE);
   const {done, all} = useThrottledSelector(
     useCallback(
@@ -27,8 +45,8 @@ export function TodayRows() {
     ),
   );
   return (
-    all > 0 && (
-      <>
+    <>
+      {all > 0 && (
         <Row
           opens
           icon="clipboard-check-outline"
@@ -43,13 +61,14 @@ export function TodayRows() {
           }
           onPress={() => navigation.navigate('TodaysCheck')}
         />
-        <Row
-          opens
-          icon="file-document-multiple-outline"
-          title={strings.siteReport.row}
-          onPress={() => navigation.navigate('SiteReports')}
-        />
-      </>
-    )
+      )}
+      {hasReports && <Row opens icon="file-document-multiple-outline" {...reports} />}
+    </>
   );
+}
+
+/** For a list with no device left, where the records of removed units are kept. */
+export function ReportsButton() {
+  const {hasReports, reports} = useReports();
+  return hasReports && <Button kind="text" {...reports} />;
 }

@@ -2,4 +2,4 @@ export {ColdChainPanel} from './coldChainPanel';
 export {DeleteRecordsSheet} from './deleteRecordsSheet';
 export {ReplaceLoggerRow} from './ReplaceLoggerScreen';
 export {coldChainScreens} from './screens';
-export {TodayRows} from './todayRows';
+export {ReportsButton, TodayRows} from './todayRows';

@@ -66,6 +66,8 @@ const placementSchema = z.object({
   unsure: z.literal(true).optional(),
   /** Its place, or any note. */
   note: z.string().optional(),
+  /** The name that it had when it was removed, for reports of its time. */
+  lastName: z.string().optional(),
 });
 export type Placement = z.infer<typeof placementSchema>;
 
@@ -74,9 +76,10 @@ export const placements = defineTable({
   name: 'placements',
   version: 1,
   schema: placementSchema,
-  merge: (mine: Placement, {site, note}: Placement): Placement => ({
+  merge: (mine: Placement, {site, note, lastName}: Placement): Placement => ({
     ...(site && {site}),
     ...(note && {note}),
+    ...(lastName && {lastName}),
     ...mine,
   }),
 });

@@ -1,6 +1,6 @@
 import {BackupOffer} from 'backup/ui';
+import {selectUnitName} from 'coldChain';
 import {Banner, Button, Card, Page, ProgressBar, Row, Text} from 'components';
-import {devices} from 'devices';
 import {useApp, useTask} from 'hooks';
 import {useEffect, useState} from 'react';
 import type {ScreenProps} from 'runtime/routes';
@@ -120,7 +120,7 @@ export function BatchScreen({navigation, route}: ScreenProps<'Batch'>) {
               key={serial}
               icon={tone ? ICONS[tone] : 'minus'}
               tone={tone}
-              title={devices.one(app.getState(), serial)?.name ?? serial}
+              title={selectUnitName(app.getState(), serial)}
               detail={
                 result?.text ?? (work.running ? words.waiting : words.notDone)
               }

@@ -66,7 +66,10 @@ export function SiteReportsScreen({navigation}: ScreenProps<'SiteReports'>) {
     state => selectUnits(state, period),
     deepEqual,
   );
-  if (serials.length === 0) {
+  const hasUnits = useAppSelector(
+    state => selectUnits(state, 'threeYears').length > 0,
+  );
+  if (!hasUnits) {
     return (
       <Page>
         <EmptyState
@@ -84,6 +87,7 @@ export function SiteReportsScreen({navigation}: ScreenProps<'SiteReports'>) {
         <Button
           icon="share-variant"
           title={kind.said.make}
+          disabled={serials.length === 0}
           onPress={() =>
             navigation.replace('Batch', {action: kind.action, serials, period})
           }

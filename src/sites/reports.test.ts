@@ -1,6 +1,7 @@
 import {linesOf} from 'analysis/reports/testing/sample';
 import {PRESETS} from 'analysis/coldChain';
 import {replaceLogger} from 'coldChain/replaceLogger';
+import {selectProbes} from 'coldChain/selectors';
 import {selectReportedSerials} from 'coldChain/siteReport';
 import {setProfile} from 'coldChain/actions';
 import {
@@ -171,15 +172,46 @@ test('a removed unit whose records were kept is reported on, up to its last read
   const [april, may, june] = ['04', '05', '06'].map(month =>
     textOf(entries[`Reports/Clinic_1 report 2026-${month}.pdf`]),
   );
-  expect(april).toMatch(/Removed unit L-1 .* 9.0 °C 1 h 0 of 30 Alarm/);
-  expect(may).toMatch(/Removed unit L-1 .* 0 min \d of 5 No alarm/);
+  expect(april).toMatch(/Ward fridge \(removed\) .* 9.0 °C 1 h 0 of 30 Alarm/);
+  expect(may).toMatch(/Ward fridge \(removed\) .* 0 min \d of 5 No alarm/);
   expect(june).toContain('Not in use: 1 unit');
   expect(results[SERIAL].ok).toBe(true);
   expect(fridge.notified()).toEqual([]);
 });
 
-test('a replaced logger is reported once, as its unit', async () => {
-  const {fridge} = await startClinic();
+test('removing a dead logger does not hide the days on which it was still checked', async () => {
+  const {fridge, run, read} = await startClinic();
+  fridge.device.set({powerOff: true});
+  await fridge.restart(3 * DAY * 60_000);
+  await fridge.pass(60_000);
+  await fridge.check();
+  removeDevice(fridge.app, SERIAL, {withRecords: false});
+  await fridge.restart();
+  expect(textOf(await read(await run('siteReport', 'thisMonth')))).toMatch(
+    /^Temperature report: Clinic\/1 Incomplete .* Ward fridge \(removed\) .* 1 of 8 Incomplete/,
+  );
+});
+
+test('a logger that waits for a profile is listed, and keeps the site from No alarm until it is marked as not in use', async () => {
+  const {fridge, run, read, results} = await startClinic();
+  const {serial} = await fridge.addSaved({name: 'New fridge'});
+  await fridge.settle();
+  await fridge.pass(5000);
+  const site = selectSiteOf(fridge.state(), SERIAL);
+  const units = () => selectReportedSerials(fridge.state(), site, at(0));
+  expect(
+    textOf(await read(await run('siteReport', 'thisMonth', units()))),
+  ).toMatch(
+    /^Temperature report: Clinic\/1 Incomplete No profile, not judged: 1 unit No alarm: 1 unit/,
+  );
+  expect(results[serial]).toMatchObject({tone: 'warning'});
+  setProfile(fridge.app, serial, selectProbes(fridge.state(), serial)[0].key, null);
+  expect(units()).toEqual([SERIAL]);
+});
+
+test('a replaced logger is reported once, as its unit, and keeps its own certificate after the unit is removed', async () => {
+  const {fridge, run, read} = await startClinic();
+  await fridge.certify('C-1', '2026-01-05', '2027-01-05', 'scan');
   const next = await fridge.addSaved();
   await fridge.settle();
   await fridge.finish(
@@ -192,6 +224,17 @@ test('a replaced logger is reported once, as its unit', async () => {
   expect(selectReportedSerials(fridge.state(), site, at(0))).toEqual([
     next.serial,
   ]);
+
+  await fridge.pass(20 * 60_000);
+  removeDevice(fridge.app, next.serial, {withRecords: false});
+  await fridge.restart();
+  const entries = unzipSync(await read(await run('auditPack', 'year', [next.serial])));
+  expect(Object.keys(entries)).toContain('Certificates/Ward fridge (removed) L-1 C-1.pdf');
+  const [april, may] = ['04', '05'].map(month =>
+    textOf(entries[`Reports/Clinic_1 report 2026-${month}.pdf`]),
+  );
+  expect(april).toContain('Device Serial L-1');
+  expect(may).toContain(`serial L-1 by serial ${next.serial} (AB)`);
 });
 
 test('a full disk and a cancel each leave no file', async () => {

@@ -5,6 +5,7 @@ import {
   catchUp,
   selectCertificates,
   selectMonthOn,
+  selectUnitName,
   writeSiteReport,
 } from 'coldChain';
 import {devices, selectSiteOf, sites} from 'devices';
@@ -41,8 +42,8 @@ export function monthsOf(period: ReportPeriod, now: number): Period[] {
 const nameOfMonth = ({start}: Period) =>
   isoInZone(start, localZone()).slice(0, 7);
 
-const nameOfUnit = (app: AppContext, serial: string) =>
-  `${devices.one(app.getState(), serial)?.name ?? ''} ${serial}`;
+const nameOfUnit = (app: AppContext, serial: string, logger = serial) =>
+  `${selectUnitName(app.getState(), serial)} ${logger}`;
 
 /** Syncs the units. `problems` gathers what each one's result must say. */
 async function prepare(
@@ -106,13 +107,13 @@ async function addCertificates(
 ) {
   const missing: string[] = [];
   const all = selectLoggers(app.getState(), serial).flatMap(logger =>
-    selectCertificates(app.getState(), logger),
+    selectCertificates(app.getState(), logger).map(one => ({...one, logger})),
   );
-  for (const {number, file} of all) {
+  for (const {number, file, logger} of all) {
     if (file) {
       const path = pathOfAttachment(file);
       const size = await app.platform.disk.size(path);
-      const name = `${nameOfUnit(app, serial)} ${number}${splitName(file.name).extension}`;
+      const name = `${nameOfUnit(app, serial, logger)} ${number}${splitName(file.name).extension}`;
       if (size === null) {
         missing.push(number);
       } else {

@@ -5,7 +5,7 @@ export const siteReport = {
   title: 'Reports',
   row: 'Reports and audit pack',
   units: (amount: number) => counted(amount, 'unit'),
-  removed: (serial: string) => `Removed unit ${serial}`,
+  removed: (name: string) => `${name} (removed)`,
   noDetails: "Add the site's name and address",
   report: {
     title: 'Site report',
@@ -57,6 +57,7 @@ export const siteReport = {
     absent: {
       notYet: 'No records yet',
       notInUse: 'Not in use',
+      noProfile: 'No profile, not judged',
       notJudged: 'Not judged',
       unreadable: "Can't read the history",
     },

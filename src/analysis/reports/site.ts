@@ -39,9 +39,9 @@ type Unit = Report | AbsentUnit;
 /** A unit that should have been judged, and was not, keeps the site from "No alarm". */
 const verdictOf = (unit: Unit): Verdict | undefined =>
   'why' in unit
-    ? unit.why === 'unreadable' || unit.why === 'notJudged'
-      ? 'incomplete'
-      : undefined
+    ? unit.why === 'notYet' || unit.why === 'notInUse'
+      ? undefined
+      : 'incomplete'
     : unit.verdict;
 
 const wordsOf = (unit: Unit) =>

@@ -1,4 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
+import {ReportsButton} from 'coldChain/ui';
 import {
   Button,
   CLEAR_OF_FLOATING_BUTTON,
@@ -122,8 +123,9 @@ export function DevicesScreen({banners}: {banners?: ReactNode}) {
           <EmptyState
             icon="access-point"
             title={words.emptyTitle}
-            text={words.emptyText}
-          />
+            text={words.emptyText}>
+            <ReportsButton />
+          </EmptyState>
         ) : (
           <FlashList
             data={shown}

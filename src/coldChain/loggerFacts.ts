@@ -23,17 +23,19 @@ export function selectLoggerFacts(
     .filter(stint => stint.start < end)
     .slice(-1);
   return {
-    device: isFileSource(source) ? undefined : {
-      serial,
-      model: (replacement ?? device)?.model,
-      driftMs: selectDrift(state, serial),
-      replacements: stints.flatMap(({replacement: one}, index) =>
-        one && one.from >= start && one.from < end
-          ? {...one, at: one.from, next: stints[index + 1].serial}
-          : [],
-      ),
-      deletions: deletions.of(state, source),
-    },
+    device: isFileSource(source)
+      ? undefined
+      : {
+          serial,
+          model: (replacement ?? device)?.model,
+          driftMs: selectDrift(state, serial),
+          replacements: stints.flatMap(({replacement: one}, index) =>
+            one && one.from >= start && one.from < end
+              ? {...one, at: one.from, next: stints[index + 1].serial}
+              : [],
+          ),
+          deletions: deletions.of(state, source),
+        },
     stints:
       stints[1] &&
       stints.map(stint => ({

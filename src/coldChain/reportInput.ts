@@ -137,7 +137,9 @@ export async function readReportInput(
   const logger = isFile ? selectLoggerOfFile(state, source)?.id : source;
   const files = await listSources(app, source, period);
   return {
-    name: isFile ? files.map(({name}) => name).join(', ') : selectUnitName(state, source),
+    name: isFile
+      ? files.map(({name}) => name).join(', ')
+      : selectUnitName(state, source),
     ...selectLoggerFacts(state, source, period),
     site: isFile ? undefined : sites.one(state, selectSiteOf(state, source)),
     certificates: logger ? certificates.of(state, logger) : undefined,

@@ -6,7 +6,12 @@ import type {
   Profile,
   ProfileChange,
 } from 'analysis/coldChain';
-import {devices, selectCurrentSite, selectFamily, selectSerialsAt} from 'devices';
+import {
+  devices,
+  selectCurrentSite,
+  selectFamily,
+  selectSerialsAt,
+} from 'devices';
 import {
   isFileSource,
   selectPlan,

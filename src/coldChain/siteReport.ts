@@ -12,7 +12,11 @@ import type {Period} from 'types';
 import {selectUnitName} from './loggerFacts';
 import {type ReadOptions, readReportInput} from './reportInput';
 import {loadFonts} from './reports';
-import {selectAwaitsProfile, selectProbes, selectProbesInUse} from './selectors';
+import {
+  selectAwaitsProfile,
+  selectProbes,
+  selectProbesInUse,
+} from './selectors';
 import {checks, profiles, summaries} from './state';
 
 /** Longer than any reading holds under a profile. */
@@ -27,7 +31,10 @@ export function selectLifetime(state: RootState, serial: string): Period {
   const probes = selectProbes(state, serial);
   const read = Math.max(...probes.map(({series}) => series?.last ?? -Infinity));
   const checked =
-    (checks.of(state, serial).slice(-1)[0] ?? summaries.one(state, serial)?.lastCheck)?.at ?? -Infinity;
+    (
+      checks.of(state, serial).slice(-1)[0] ??
+      summaries.one(state, serial)?.lastCheck
+    )?.at ?? -Infinity;
   return {
     start: Math.min(
       device?.addedAt ?? Infinity,
@@ -67,7 +74,8 @@ export function selectReportedSerials(
       selectLifetime(state, id).end > since,
   );
   return [...selectSerialsByName(state, site), ...removed.sort()].filter(
-    serial => hasHadProfile(state, serial) || selectAwaitsProfile(state, serial),
+    serial =>
+      hasHadProfile(state, serial) || selectAwaitsProfile(state, serial),
   );
 }
 

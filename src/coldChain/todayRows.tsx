@@ -62,7 +62,9 @@ export function TodayRows() {
           onPress={() => navigation.navigate('TodaysCheck')}
         />
       )}
-      {hasReports && <Row opens icon="file-document-multiple-outline" {...reports} />}
+      {hasReports && (
+        <Row opens icon="file-document-multiple-outline" {...reports} />
+      )}
     </>
   );
 }

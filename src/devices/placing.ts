@@ -29,9 +29,10 @@ export function placeNewDevice(app: AppContext, serial: string): void {
   const site = here.length === 0 || here.includes(current) ? current : here[0];
   const isUnsure =
     here.length === 0 &&
-    selectSerialsAt(state, site).some(
-      other => !placements.one(state, other)?.unsure,
-    );
+    (site !== FIRST_SITE ||
+      selectSerialsAt(state, site).some(
+        other => !placements.one(state, other)?.unsure,
+      ));
   place(app, serial, {
     ...(site !== FIRST_SITE && {site}),
     ...(isUnsure && {unsure: true}),

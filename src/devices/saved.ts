@@ -5,7 +5,13 @@ import {fail, ok} from 'tools/result';
 import type {Address, Result} from 'types';
 import {firstName, nameRule} from './names';
 import {placeNewDevice} from './placing';
-import {deviceRemoved, devices, lastHealth, placements, type Device} from './state';
+import {
+  deviceRemoved,
+  devices,
+  lastHealth,
+  placements,
+  type Device,
+} from './state';
 import {updateDevice} from './update';
 
 interface NewDevice {
@@ -68,7 +74,9 @@ export function removeDevice(
   const state = app.getState();
   const lastName = devices.one(state, serial)?.name;
   if (lastName && !withRecords) {
-    app.dispatch(placements.put(serial, {...placements.one(state, serial), lastName}));
+    app.dispatch(
+      placements.put(serial, {...placements.one(state, serial), lastName}),
+    );
   }
   app.dispatch(devices.drop(serial));
   app.dispatch(lastHealth.drop(serial));

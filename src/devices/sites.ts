@@ -74,12 +74,20 @@ export const selectIsHere = (state: RootState, serial: string) =>
 export const selectIsAway = (state: RootState, serial: string) =>
   selectSerialsBySite(state).size > 1 && !selectIsHere(state, serial);
 
+/** With no device left, the site stays that of the records that were kept. */
+const selectSiteOfKept = (state: RootState) =>
+  Object.values(placements.all(state))
+    .filter(({lastName}) => lastName)
+    .pop()?.site ?? FIRST_SITE;
+
 /** The site that lists show, and that new devices join. */
 export function selectCurrentSite(state: RootState): string {
   const bySite = selectSerialsBySite(state);
   return state.openedSite !== null && bySite.has(state.openedSite)
     ? state.openedSite
-    : (selectSitesHere(state)[0] ?? [...bySite.keys()][0] ?? FIRST_SITE);
+    : (selectSitesHere(state)[0] ??
+        [...bySite.keys()][0] ??
+        selectSiteOfKept(state));
 }
 
 /** The devices that answer here, and were added while their site did not. */

@@ -1,3 +1,4 @@
+import {selectReportedSerials} from 'coldChain';
 import {
   FIRST_SITE,
   moveToSite,
@@ -64,7 +65,12 @@ export function saveDetails(
   const id = site === FIRST_SITE ? uuid() : site;
   app.dispatch(sites.put(id, details));
   if (id !== site) {
-    for (const serial of selectSerialsAt(state, site)) {
+    // The reports of removed units go along.
+    const reported = selectReportedSerials(state, site, -Infinity);
+    for (const serial of new Set([
+      ...selectSerialsAt(state, site),
+      ...reported,
+    ])) {
       app.dispatch(
         placements.put(serial, {...placements.one(state, serial), site: id}),
       );

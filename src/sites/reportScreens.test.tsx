@@ -32,16 +32,22 @@ test('a full disk is said and nothing is shared, and a report that is made is fo
 });
 
 test.each([
-  ['marked as not in use', fridge => setProfile(fridge.app, SERIAL, fridge.probeOf().key, null)],
+  [
+    'marked as not in use',
+    fridge => setProfile(fridge.app, SERIAL, fridge.probeOf().key, null),
+  ],
   ['removed', fridge => removeDevice(fridge.app, SERIAL, {withRecords: false})],
-])('the audit pack can be made months after the last unit was %s', async (_, retire) => {
-  const fridge = await startWatched(steady(0, 100));
-  retire(fridge);
-  await fridge.restart(100 * DAY * 60_000);
-  await showApp(fridge);
-  await press('Reports and audit pack');
-  await press(/^12 months/, 'radio');
-  await press('Share audit pack');
-  await wait(10_000);
-  expect(screen.getByText('In the audit pack')).toBeTruthy();
-});
+])(
+  'the audit pack can be made months after the last unit was %s',
+  async (_, retire) => {
+    const fridge = await startWatched(steady(0, 100));
+    retire(fridge);
+    await fridge.restart(100 * DAY * 60_000);
+    await showApp(fridge);
+    await press('Reports and audit pack');
+    await press(/^12 months/, 'radio');
+    await press('Share audit pack');
+    await wait(10_000);
+    expect(screen.getByText('In the audit pack')).toBeTruthy();
+  },
+);

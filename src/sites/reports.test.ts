@@ -13,7 +13,12 @@ import {
   steady,
 } from 'coldChain/testing/rig';
 import {removeDevice} from 'devices/saved';
-import {FIRST_SITE, selectSiteOf} from 'devices/sites';
+import {
+  FIRST_SITE,
+  selectCurrentSite,
+  selectSiteOf,
+  selectUnsure,
+} from 'devices/sites';
 import {strFromU8, unzipSync} from 'fflate';
 import {files} from 'files';
 import {Cancelled} from 'tools/steps';
@@ -179,6 +184,33 @@ test('a removed unit whose records were kept is reported on, up to its last read
   expect(fridge.notified()).toEqual([]);
 });
 
+test('a removed unit stays in the reports when its site is named later, and when it was the last one there', async () => {
+  const fridge = await startWatched(steady(0, 100));
+  const other = await fridge.addSaved();
+  await fridge.settle();
+  const reported = () =>
+    selectReportedSerials(
+      fridge.state(),
+      selectCurrentSite(fridge.state()),
+      at(0),
+    );
+  removeDevice(fridge.app, SERIAL, {withRecords: false});
+  saveDetails(fridge.app, FIRST_SITE, {
+    name: 'Clinic',
+    address: '',
+    programme: '',
+  });
+  expect(reported()).toContain(SERIAL);
+
+  removeDevice(fridge.app, other.serial, {withRecords: true});
+  await fridge.restart();
+  expect(reported()).toEqual([SERIAL]);
+  const next = await fridge.addSaved();
+  await fridge.settle();
+  expect(reported()).toContain(SERIAL);
+  expect(selectUnsure(fridge.state())).toEqual([next.serial]);
+});
+
 test('removing a dead logger does not hide the days on which it was still checked', async () => {
   const {fridge, run, read} = await startClinic();
   fridge.device.set({powerOff: true});
@@ -205,7 +237,12 @@ test('a logger that waits for a profile is listed, and keeps the site from No al
     /^Temperature report: Clinic\/1 Incomplete No profile, not judged: 1 unit No alarm: 1 unit/,
   );
   expect(results[serial]).toMatchObject({tone: 'warning'});
-  setProfile(fridge.app, serial, selectProbes(fridge.state(), serial)[0].key, null);
+  setProfile(
+    fridge.app,
+    serial,
+    selectProbes(fridge.state(), serial)[0].key,
+    null,
+  );
   expect(units()).toEqual([SERIAL]);
 });
 
@@ -228,8 +265,12 @@ test('a replaced logger is reported once, as its unit, and keeps its own certifi
   await fridge.pass(20 * 60_000);
   removeDevice(fridge.app, next.serial, {withRecords: false});
   await fridge.restart();
-  const entries = unzipSync(await read(await run('auditPack', 'year', [next.serial])));
-  expect(Object.keys(entries)).toContain('Certificates/Ward fridge (removed) L-1 C-1.pdf');
+  const entries = unzipSync(
+    await read(await run('auditPack', 'year', [next.serial])),
+  );
+  expect(Object.keys(entries)).toContain(
+    'Certificates/Ward fridge (removed) L-1 C-1.pdf',
+  );
   const [april, may] = ['04', '05'].map(month =>
     textOf(entries[`Reports/Clinic_1 report 2026-${month}.pdf`]),
   );

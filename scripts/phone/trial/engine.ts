@@ -55,7 +55,7 @@ export function createEngine(
     },
     HermesInternal: {hasPromise: () => true},
     nativeLoggingHook: (text: string, level: number) =>
-      level >= 3 && onFault(text),
+      (level >= 3 || text.includes('No task registered')) && onFault(text),
     nativePerformanceNow: () => performance.now(),
     setTimeout: later,
     setInterval: timer(setInterval),

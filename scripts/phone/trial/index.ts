@@ -16,7 +16,7 @@ const BETWEEN_TAPS_MS = 80;
 const WORK_MS = 3000;
 const PATIENCE_MS = 60_000;
 /** These would leave less to see, or lead to hundreds of the same. */
-const SPARED = /^(Remove|Delete|Clear|Open-source)/;
+const SPARED = /^(Remove|Delete|Clear|Open-source|Try sample)/;
 
 type Screen = ReturnType<typeof createScreen>;
 
@@ -104,6 +104,10 @@ export async function tryBundle(
   process.on('unhandledRejection', onFault);
   try {
     engine.run(read(bundle), bundle);
+    if (system === 'android') {
+      // As when Android restarts the watch service, before there is any screen.
+      engine.run("RN$AppRegistry.startHeadlessTask(1, 'watch', {})");
+    }
     engine.run(
       "RN$AppRegistry.runApplication('Mondev', {rootTag: 1, fabric: true})",
     );

@@ -124,6 +124,10 @@ export function nativeModules(
         setImmediate(args[3], null),
     },
     RNAsyncStorage: storage(),
+    RNCDatePicker: {open: gives({action: 'dismissedAction'})},
+    RNCTimePicker: {open: gives({action: 'dismissedAction'})},
+    RNCMaterialDatePicker: {},
+    RNCMaterialTimePicker: {},
     RNCNetInfo: {
       getCurrentState: gives({
         type: 'wifi',

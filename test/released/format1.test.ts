@@ -5,26 +5,14 @@ import {describeAlert} from 'monitors/alerts/kinds';
 import {encodeRow} from 'storage/rows';
 import {selectDeviceZone} from 'history/selectors';
 import {listSources} from 'history/sources';
-import {readdirSync, readFileSync, statSync} from 'node:fs';
-import {join, sep} from 'node:path';
 import {selectSettings} from 'storage/preferences';
 import {startTestApp, startTestSite} from '../app';
 import {createNodePlatform} from '../nodePlatform';
 import {mockClock, restore, startOn, storageOf} from '../records/phone';
 import {at, FRIDGE, readingsOf, TANK} from '../records/site';
+import {released} from './read';
 
-const FOLDER = join(__dirname, 'format-1');
-const read = path => readFileSync(join(FOLDER, path));
-
-function readStore(more = {}) {
-  const files = readdirSync(join(FOLDER, 'disk'), {recursive: true})
-    .filter(path => statSync(join(FOLDER, 'disk', path)).isFile())
-    .map(path => [path.replaceAll(sep, '/'), read(join('disk', path))]);
-  return {
-    rows: {...JSON.parse(read('keyValues.json').toString()), ...more},
-    files: Object.fromEntries(files),
-  };
-}
+const {read, readStore} = released('format-1');
 
 const openStore = async (more = {}) =>
   startOn(await startTestSite(), readStore(more));

@@ -1,4 +1,4 @@
-/** The entries of a backup, as docs/backup.md describes them. */
+/** The entries of a backup, as docs/storage.md describes them. */
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex} from '@noble/hashes/utils.js';
 import {MAX_LOG_BYTES} from 'analysis/logs/limits';

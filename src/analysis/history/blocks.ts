@@ -1,4 +1,4 @@
-/** The stored form of a series: see docs/history.md. */
+/** The stored form of a series: see docs/storage.md. */
 import type {Series} from 'analysis/series';
 import type {Steps} from 'tools/steps';
 import {slice, STEP_READINGS} from './pieces';

@@ -65,6 +65,10 @@ export const alerts = {
     body: (amount: string) =>
       `The level falls by about ${amount} an hour in the quiet hours, night after night.`,
   },
+  unsteady: {
+    title: 'Sensor unsteady',
+    body: 'Its readings jump about, so no low level or leak can be told until it settles. Look at the tank, and clean or adjust the sensor.',
+  },
   battery: {
     title: 'Battery low',
     body: (percent: number) =>

@@ -127,3 +127,20 @@ export function leakAlerts({leak, unit}: TankReport): AlertUpdate[] {
     : [];
   return [{kind: 'leak', found}];
 }
+
+/** The tank's other alerts wait while its sensor is unsteady, and the owner must know that. */
+export function unsteadyAlerts({
+  unsteady,
+  unsteadyPeriods,
+}: TankReport): AlertUpdate {
+  const latest = unsteady ? unsteadyPeriods.slice(-1) : [];
+  return {
+    kind: 'unsteady',
+    found: latest.map(({start}) => ({
+      kind: 'unsteady',
+      start,
+      end: null,
+      figures: {},
+    })),
+  };
+}

@@ -265,7 +265,7 @@ describe('low and high levels', () => {
     });
   });
 
-  test('an unsteady sensor holds the alerts and says so', async () => {
+  test('an unsteady sensor is told of once, and holds the other alerts until it settles', async () => {
     const random = seededRandom(4);
     const tank = await startTank('L');
     await tank.setUp(THOUSAND);
@@ -274,11 +274,19 @@ describe('low and high levels', () => {
     );
     await tank.log(rowsUpTo(NOON, 10 * MINUTE, [...wild, ...times(6, 100)]));
     await tank.poll(times(9, 100));
-    expect(tank.raised()).toEqual([]);
     expect(tank.row()).toMatchObject({
       tone: 'warning',
       text: 'Sensor unsteady · 10%',
     });
+    await tank.restart();
+    await tank.poll(times(9, 100));
+    expect(tank.raised()).toEqual(['Sensor unsteady']);
+    expect(tank.open()).toEqual(['Sensor unsteady']);
+
+    tank.skip(8 * DAY);
+    await tank.log(rowsUpTo(Date.now(), 10 * MINUTE, times(8 * 144, 100)));
+    await tank.poll(times(9, 100));
+    expect(tank.open()).toEqual(['Tank low']);
   });
 });
 

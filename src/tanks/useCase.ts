@@ -6,7 +6,7 @@ import {type Monitor, selectOpenAlerts, type UseCase} from 'monitors';
 import type {RootState} from 'runtime/context';
 import {strings} from 'strings';
 import {MINUTE} from 'tools/time';
-import {fallAlerts, leakAlerts, levelAlerts} from './alerts';
+import {fallAlerts, leakAlerts, levelAlerts, unsteadyAlerts} from './alerts';
 import {selectBadges} from './badges';
 import {tankSettingsCopy} from './copySettings';
 import {figuresOf} from './figures';
@@ -65,7 +65,7 @@ export const tanks: UseCase = {
   tables: [tankSettings],
   // The service asks for it sooner while the level moves.
   everyMs: 30 * MINUTE,
-  alertKinds: TANK_ALERTS,
+  alertKinds: [...TANK_ALERTS, 'unsteady'],
   isOn: selectIsTank,
   monitors,
   limitsOn: (state, serial, reading) =>
@@ -94,7 +94,7 @@ export const tanks: UseCase = {
     app.dispatch(tankFigures.put(serial, figuresOf(report, settings)));
     // What the readings cannot tell stays as it was.
     if (!report.contents.ok || report.unsteady) {
-      return [];
+      return report.unsteady ? [unsteadyAlerts(report)] : [];
     }
     const since = Math.max(settings.savedAt ?? 0, device.addedAt);
     const monitor = monitorOf(state, serial, report.unit);
@@ -103,6 +103,7 @@ export const tanks: UseCase = {
       levelAlerts(evaluation, report, settings, since),
       fallAlerts(report, since),
       ...leakAlerts(report),
+      unsteadyAlerts(report),
     ];
   },
 

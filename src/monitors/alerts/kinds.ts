@@ -91,6 +91,7 @@ const KINDS = {
     title: words.leak.title,
     body: words.leak.body(show(unit).rounded(amount)),
   })),
+  unsteady: kind({}, () => ({tone: 'warning', ...words.unsteady})),
   battery: kind({percent: z.number()}, ({percent}) => ({
     tone: 'warning',
     title: words.battery.title,

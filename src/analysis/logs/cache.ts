@@ -1,12 +1,15 @@
 const MAX_ENTRIES = 8192;
 
+export const isWorthKeeping = (kept: number, text: string) =>
+  kept < MAX_ENTRIES && text.length <= 40;
+
 /** Logs repeat the same few texts, so each is worked out once, up to a bound. */
 export function addToCache<Value>(
   known: Map<string | undefined, Value>,
   text: string,
   value: Value,
 ): Value {
-  if (known.size < MAX_ENTRIES && text.length <= 40) {
+  if (isWorthKeeping(known.size, text)) {
     known.set(text, value);
   }
   return value;

@@ -20,6 +20,9 @@ const isOpen = (text: string) => /[^\r\n]/.test(text.slice(-1));
 
 /** Text with a quote in it is three times slower to split, and most quotes guard nothing. */
 function withoutIdleQuotes(text: string, delimiter: string): string {
+  if (!text.includes('"')) {
+    return text;
+  }
   const parts = text.split('"');
   let quoted = '';
   for (let at = 1; at < parts.length; at += 2) {
@@ -72,7 +75,7 @@ export function* readDelimited(
     throw new Unreadable('notALog', explainNoTimes(rows));
   }
   const {delimiter, layout} = found;
-  const {addRows, finish} = table;
+  const {addEvenLines, addRows, finish} = table;
   const first = found.rows.slice(layout.start);
   yield* addRows(next.done && isOpen(head) ? mendEnd(first, []) : first, 0);
   let {rest} = found;
@@ -88,17 +91,17 @@ export function* readDelimited(
       yield progress;
       continue;
     }
-    const open = isOpen(text);
-    const split = splitRows(
-      withoutIdleQuotes(text, delimiter),
-      delimiter,
-      open,
-    );
-    rest = split.rest;
-    yield* addRows(
-      open ? mendEnd(split.rows, rowsBefore()) : split.rows,
-      progress,
-    );
+    const bare = withoutIdleQuotes(text, delimiter);
+    rest = '';
+    if (!addEvenLines(bare)) {
+      const open = isOpen(text);
+      const split = splitRows(bare, delimiter, open);
+      rest = split.rest;
+      yield* addRows(
+        open ? mendEnd(split.rows, rowsBefore()) : split.rows,
+        progress,
+      );
+    }
     if (next.value.text && recent.push(next.value.text) > 2) {
       recent.shift();
     }

@@ -1,7 +1,8 @@
+import type {Batch} from './batch';
 import {addToCache} from './cache';
 import {NumberList} from './columns';
 import {MAX_COLUMNS} from './limits';
-import {MAX_TEXT_LENGTH, type Row} from './rows';
+import {MAX_TEXT_LENGTH} from './rows';
 
 /** A finished column of labels. */
 export interface Labels {
@@ -27,14 +28,15 @@ export class LabelReader {
     return this.texts.length > MAX_COLUMNS + 1;
   }
 
-  add(rows: Row[], firstRow: number): void {
+  add(batch: Batch, firstRow: number): void {
     if (this.isOverfull) {
       return;
     }
-    const ids = new Float64Array(rows.length);
-    const {byCell, column} = this;
-    for (let row = 0; row < rows.length; row++) {
-      const cell = rows[row][column] ?? '';
+    const {all, first, step, count} = batch.column(this.column);
+    const ids = new Float64Array(count);
+    const {byCell} = this;
+    for (let row = 0; row < count; row++) {
+      const cell = all[first + row * step] ?? '';
       ids[row] = byCell.get(cell) ?? addToCache(byCell, cell, this.idOf(cell));
     }
     this.ids.add(firstRow, ids);

@@ -1,5 +1,6 @@
 import {strings} from 'strings';
 import type {Steps} from 'tools/steps';
+import {batchOf, type Batch} from './batch';
 import {Blocks} from './blocks';
 import {checkSize, checkUntimed, NumberList, withUniqueNames} from './columns';
 import {LabelReader, type Labels} from './labels';
@@ -16,8 +17,6 @@ import type {Log, LogColumn, LogOptions} from './types';
 
 /** What a row without a valid time is: lost data, text, nothing, or another table's header. */
 export type Untimed = 'data' | 'text' | 'nothing' | {header: string};
-
-const MANY_COLUMNS = 20;
 
 /** Gathers rows of cells into a log, by a plan. */
 export class LogBuilder {
@@ -54,28 +53,27 @@ export class LogBuilder {
     }
   }
 
-  add(all: Row[]): void {
+  add(all: Batch): void {
     const firstRow = this.timeReader.count;
     const {clocks, rejected} = this.timeReader.read(all);
     if (this.timeReader.changes.dates.length > MAX_DATE_CHANGES) {
       throw new Unreadable('tooLarge', strings.logs.tooManyDates);
     }
     this.passOver(rejected.length);
-    this.countSkipped(all, rejected, firstRow);
+    const listed = rejected.length > 0 ? all.rows() : [];
+    this.countSkipped(listed, [...rejected, all.count], firstRow);
     const leftOut = new Set(rejected);
-    const rows = leftOut.size ? all.filter((_, row) => !leftOut.has(row)) : all;
+    const rows = leftOut.size
+      ? batchOf(listed.filter((_, row) => !leftOut.has(row)))
+      : all;
     this.clocks.add(firstRow, clocks);
     this.labels.forEach((labels, at) => {
       labels.add(rows, firstRow);
       checkSize(0, this.plan.labels[at].isNamed ? labels.texts.length - 1 : 0);
     });
     // The rows of a wide table may end long before its last column.
-    const width =
-      this.columns.length > MANY_COLUMNS
-        ? Math.max(...rows.map(row => row.length))
-        : Infinity;
-    for (const column of this.columns.filter(({index}) => index < width)) {
-      const values = column.reader.read(rows, column.index);
+    for (const column of this.columns.filter(({index}) => index < rows.width)) {
+      const values = column.reader.read(rows.column(column.index));
       if (column.reader.hasSuffixes) {
         column.units ??= new LabelReader(column.index, suffixOf);
       }
@@ -116,9 +114,10 @@ export class LogBuilder {
     };
   }
 
-  private countSkipped(rows: Row[], rejected: number[], firstRow: number) {
+  /** `stops` are the places of the rows with no time, and then the end of the rows. */
+  private countSkipped(rows: Row[], stops: number[], firstRow: number) {
     let previous = -1;
-    for (const [passed, row] of [...rejected, rows.length].entries()) {
+    for (const [passed, row] of stops.entries()) {
       if (row > previous + 1) {
         if (this.otherHeader !== undefined) {
           throw new Unreadable(

@@ -1,5 +1,5 @@
+import type {ColumnCells} from './batch';
 import {addToCache} from './cache';
-import type {Row} from './rows';
 
 export type Mark = ',' | '.';
 
@@ -99,11 +99,11 @@ export class NumberReader {
     return this.lowest <= this.highest;
   }
 
-  read(rows: Row[], column: number): Float64Array {
-    const values = new Float64Array(rows.length);
+  read({all, first, step, count}: ColumnCells): Float64Array {
+    const values = new Float64Array(count);
     const {known} = this;
-    for (let row = 0, {length} = rows; row < length; row++) {
-      const cell = rows[row][column];
+    for (let row = 0, at = first; row < count; row++, at += step) {
+      const cell = all[at];
       values[row] = known.get(cell) ?? this.learn(cell);
     }
     return values;

@@ -1,5 +1,6 @@
 import {knownUnit} from 'analysis/units';
 import type {Steps} from 'tools/steps';
+import {batchOf, splitEvenLines} from './batch';
 import {Blocks, HEAD_LINES} from './blocks';
 import {checkSize} from './columns';
 import {explainNoTimes} from './explain';
@@ -80,6 +81,8 @@ function haveLength(rows: Row[], cells: number): boolean {
 }
 
 export interface TableReader {
+  /** Takes whole lines if they have no quotes and the usual cells, and says whether it did. */
+  addEvenLines(text: string): boolean;
   addRows(rows: Row[], progress: number): Steps<void>;
   finish(options: LogOptions): Steps<Log>;
 }
@@ -132,6 +135,17 @@ export function* startTable(
       /^\d/.test(row[plan.time.columns.at(-1) ?? 0] ?? '') &&
       row.length > 1);
   return {
+    addEvenLines(text) {
+      // A time that is put together from several cells needs its whole row.
+      const batch =
+        delimiter && delimiter !== SPACES && !plan.time.compose
+          ? splitEvenLines(text, delimiter, usual)
+          : undefined;
+      if (batch) {
+        builder.add(batch);
+      }
+      return batch !== undefined;
+    },
     *addRows(all, progress) {
       let filled = all;
       if (!haveLength(all, usual)) {
@@ -142,7 +156,9 @@ export function* startTable(
       const size = Math.ceil(CELLS_PER_STEP / width);
       for (let from = 0; from < filled.length; from += size) {
         builder.add(
-          filled.length > size ? filled.slice(from, from + size) : filled,
+          batchOf(
+            filled.length > size ? filled.slice(from, from + size) : filled,
+          ),
         );
         yield progress;
       }

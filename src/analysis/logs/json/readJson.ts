@@ -1,4 +1,5 @@
 import type {Steps} from 'tools/steps';
+import {batchOf} from '../batch';
 import {CellsReader} from '../cellsReader';
 import {checkSize, checkUntimed} from '../columns';
 import {explainNoTimes} from '../explain';
@@ -96,7 +97,7 @@ class ListReader {
       yield* this.planFields();
     }
     if (this.builder) {
-      this.builder.add(this.waiting.splice(0));
+      this.builder.add(batchOf(this.waiting.splice(0)));
       this.builder.passOver(this.unreadable, this.unreadable);
       this.unreadable = 0;
     }

@@ -1,6 +1,6 @@
 import {DAY} from 'tools/time';
-import {addToCache} from '../cache';
-import type {Row} from '../rows';
+import {listedCells, type Batch, type ColumnCells} from '../batch';
+import {ClockList} from './clockList';
 import {parseClock} from './clocks';
 import {certainDate, type WrittenDate} from './dates';
 import type {TimeSource} from './timeColumns';
@@ -18,19 +18,17 @@ export interface DateChanges {
 
 const IN_THE_CLOCK = certainDate(0);
 /** For months of 28 to 31 days, the time from the month's start to each day, by its two figures. */
-const DAYS_OF_MONTH = [28, 29, 30, 31].map(
-  length =>
-    new Map(
-      Array.from({length}, (_, day) => [
-        String(day + 1).padStart(2, '0'),
-        day * DAY,
-      ]),
-    ),
-);
+const DAYS_OF_MONTH = [28, 29, 30, 31].map(length => {
+  const days = new ClockList();
+  for (let day = 0; day < length; day++) {
+    days.add(String(day + 1).padStart(2, '0'), day * DAY);
+  }
+  return days;
+});
 
 /**
- * Reads the time of row after row. Most rows repeat the date before them and
- * a clock seen on an earlier day, and cost one comparison and one look-up.
+ * Reads the time of row after row. Most rows repeat the date before them with
+ * the clock that came next on an earlier day, and cost one comparison.
  */
 export class TimeReader {
   readonly changes: DateChanges = {firstRows: [], dates: [], statesOffset: []};
@@ -44,31 +42,33 @@ export class TimeReader {
     midnight: 0,
     statesOffset: false,
     isIsoWithMs: false,
-    clocks: new Map<string, number>(),
+    clocks: new ClockList(),
   };
-  private readonly localClocks = new Map<string, number>();
-  private readonly offsetClocks = new Map<string, number>();
+  private readonly localClocks = new ClockList();
+  private readonly offsetClocks = new ClockList();
 
   constructor(private readonly source: TimeSource) {}
 
   /** The clocks of the rows with a valid time, and the places of the others. */
-  read(rows: Row[]) {
+  read(batch: Batch) {
     const {compose, columns} = this.source;
-    const table = compose ? rows.map(row => [compose(row)]) : rows;
-    const column = compose ? 0 : columns[0];
-    const clocks = new Float64Array(rows.length);
+    const cells = compose
+      ? listedCells(batch.rows().map(row => compose(row)))
+      : batch.column(columns[0]);
+    const {all, first, step, count} = cells;
+    const clocks = new Float64Array(count);
     const rejected: number[] = [];
-    for (let row = 0; row < rows.length; row++) {
-      row = this.readAlike(table, column, row, clocks);
-      if (row < rows.length) {
+    for (let row = 0; row < count; row++) {
+      row = this.readAlike(cells, row, clocks);
+      if (row < count) {
         const place = this.count + row - rejected.length;
-        clocks[row] = this.newTimestamp(table[row][column] ?? '', place);
+        clocks[row] = this.newTimestamp(all[first + row * step] ?? '', place);
         if (Number.isNaN(clocks[row])) {
           rejected.push(row);
         }
       }
     }
-    this.count += rows.length - rejected.length;
+    this.count += count - rejected.length;
     return {
       clocks: rejected.length ? clocks.filter(Number.isFinite) : clocks,
       rejected,
@@ -77,43 +77,54 @@ export class TimeReader {
 
   /** Reads on while times are written as the last one was, and gives the first row that differs. */
   private readAlike(
-    rows: Row[],
-    column: number,
+    {all, first, step, count}: ColumnCells,
     from: number,
     clocks: Float64Array,
   ): number {
     const {prefix, suffix = '', scale, midnight, isIsoWithMs} = this.form;
-    const {length} = rows;
-    const known = this.form.clocks;
-    const start = prefix?.length;
+    const {texts, times, places} = this.form.clocks;
     const end = suffix ? -suffix.length : undefined;
     let row = from;
+    let at = first + from * step;
     if (scale !== undefined) {
-      for (; row < length; row++) {
-        const epoch = +rows[row][column] * scale;
+      for (; row < count; row++, at += step) {
+        const epoch = +all[at] * scale;
         if (!(epoch >= FIRST_EPOCH && epoch < LAST_EPOCH)) {
           break;
         }
         clocks[row] = epoch % 1 === 0 ? epoch : Math.round(epoch);
       }
     } else if (prefix !== undefined) {
-      for (; row < length; row++) {
-        const cell = rows[row][column] || '';
+      while (row < count) {
+        const cell = all[at] || '';
         if (!cell.startsWith(prefix) || (suffix && !cell.endsWith(suffix))) {
           break;
         }
-        // Times with milliseconds seldom repeat, and the engine reads their ISO form faster.
-        const time =
-          isIsoWithMs && cell[23] === 'Z'
-            ? Date.parse(cell)
-            : midnight +
-              (known.get(cell.slice(start, end)) ??
-                this.newClock(cell.slice(start, end)));
+        let time;
+        let place;
+        if (isIsoWithMs && cell[23] === 'Z') {
+          // Times with milliseconds seldom repeat, and the engine reads their ISO form faster.
+          time = Date.parse(cell);
+        } else {
+          const text = cell.slice(prefix.length, end);
+          place = places.get(text);
+          time =
+            midnight +
+            (place === undefined ? this.newClock(text) : times[place]);
+        }
         // Only NaN fails this test, which is far quicker than a call on Hermes.
         if (!(time > -Infinity)) {
           break;
         }
-        clocks[row] = time;
+        clocks[row++] = time;
+        at += step;
+        // The clocks that came after this one on an earlier day are likely to follow.
+        if (place !== undefined && !suffix) {
+          const stop = Math.min(count, row + texts.length - ++place);
+          for (; row < stop && all[at] === prefix + texts[place]; at += step) {
+            clocks[row++] = midnight + times[place++];
+          }
+        }
       }
     }
     return row;
@@ -122,9 +133,11 @@ export class TimeReader {
   private newClock(text: string): number {
     const {statesOffset, clocks} = this.form;
     const clock = DAYS_OF_MONTH.includes(clocks) ? null : parseClock(text);
-    return clock?.statesOffset === statesOffset
-      ? addToCache(clocks, text, clock.time)
-      : NaN;
+    if (clock?.statesOffset !== statesOffset) {
+      return NaN;
+    }
+    clocks.add(text, clock.time);
+    return clock.time;
   }
 
   private newTimestamp(cell: string, row: number): number {

@@ -35,9 +35,10 @@ function describeColumn(column: ColumnSummary): string {
 const describe = (
   {rows, skipped, first, last, series}: LogSummary,
   zone: Zone,
+  misaligned?: number,
 ) =>
   [
-    `${counted(rows, 'row')}, ${formatNumber(skipped)} skipped`,
+    `${counted(rows, 'row')}, ${formatNumber(skipped)} skipped${misaligned ? ` (${formatNumber(misaligned)} with cells missing or out of place)` : ''}`,
     `${formatDateTime(first, zone)} to ${formatDateTime(last, zone)} (${zone.name})`,
     ...series.map(describeColumn),
   ].join('\n');
@@ -58,7 +59,7 @@ export function addRead(program: Command): void {
           last: jsonTime(summary.last, zone),
         });
       } else {
-        console.log(describe(summary, zone));
+        console.log(describe(summary, zone, log.misaligned));
       }
     });
 }

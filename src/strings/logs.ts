@@ -2,6 +2,7 @@ const ORDERS = {dmy: 'day first', mdy: 'month first', ymd: 'year first'};
 
 export const logs = {
   unnamedColumn: (position: number) => `Column ${position}`,
+  untitledBlock: (position: number) => `Block ${position}`,
   tooLarge: 'The file is over the limit of 100 MB. Export a shorter period.',
   lineTooLong:
     'A line or record is over 250,000 characters long. Export the log as CSV with one reading to a row.',
@@ -61,6 +62,10 @@ export const logs = {
     `In "${column}", the comma of ${value} could mark decimals or thousands. Save the file without thousands separators, or with decimal points.`,
   commaSplitsNumbers:
     'The rows have more cells than the header, so commas seem to mark decimals as well as columns. Save the file with semicolons or decimal points.',
+  nameMissing: (position: number, cell: string) =>
+    `The header is a name short, and column ${position} always holds ${cell}, so the names may stand over the wrong columns. Give every column a name.`,
+  cellsLost: (line: string) =>
+    `Rows such as "${line}" lack a cell, so their readings stand in the wrong columns. Save the file with an empty cell for each missing reading.`,
   tablesSideBySide:
     'The file has several tables side by side, each with times of its own. Save each as a file of its own.',
   headerChanges: (header: string) =>

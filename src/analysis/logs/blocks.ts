@@ -1,21 +1,41 @@
-/** Finds sensors that only a title above each block of rows tells apart. */
+/** Finds sensors that each have a block of rows, and no column that tells them apart. */
 import {strings} from 'strings';
+import type {Steps} from 'tools/steps';
 import {checkSize} from './columns';
 import type {Labels} from './labels';
 import {Unreadable} from './limits';
+import {keepApart, sensorRuns, spanOf, type Run} from './runs';
+import {
+  bestTitle,
+  isName,
+  mayBeName,
+  NAMES_SENSOR,
+  namesEquipment,
+  NO_TITLE,
+  plainTitle,
+} from './titles';
 
 /** Of the lines above a block, the nearest that are looked at. */
 export const HEAD_LINES = 40;
 const MAX_BLOCKS = 5000;
 
-/** A line that says whose readings follow, such as `Sensor: Freezer`. */
-const NAMES_SENSOR =
-  /^[^:=,]*\b(?:sensor|probe|channel|device|serial|location)(?: (?:id|name|no\.?|number))? ?[:=,]/i;
-/** What makes a line a good title, the best first: it names a sensor, has no figure, or has no time. */
-const TITLES = [NAMES_SENSOR, /^\D+$/, /^(?!.*\d[:/-]\d)/, /./];
-/** A clock that starts over after such a line is still the same sensor's. */
-const NO_TITLE = /\b(?:(?:re)?(?:start|boot)\w*|reset|session|page)\b/i;
-const ORNAMENTS = /^[\s#=*[<-]+(?!\d)|[\s#=*\]>:-]+$/g;
+/** Each row's sensor, and how many of the titles had been counted as skipped rows. */
+export type Titles = Labels & {skipped: number};
+
+function titlesOf(blocks: (Run & {title: string; skipped: number})[]): Titles {
+  const rows = blocks[blocks.length - 1].end;
+  const names = blocks.map(
+    ({title}, at) => plainTitle(title) || strings.logs.untitledBlock(at + 1),
+  );
+  const texts = ['', ...new Set(names)];
+  checkSize(rows, texts.length - 1);
+  const ids = new Float64Array(rows);
+  blocks.forEach(({firstRow, end}, at) =>
+    ids.fill(texts.indexOf(names[at]), firstRow, end),
+  );
+  const skipped = blocks.reduce((sum, block) => sum + block.skipped, 0);
+  return {ids, texts, skipped};
+}
 
 interface Block {
   firstRow: number;
@@ -30,11 +50,10 @@ type Span = {from: number; to: number};
 const overlap = (one: Span, other: Span) =>
   one.from === other.from || (one.from < other.to && one.to > other.from);
 
-const bestTitle = (lines: string[]) =>
-  TITLES.flatMap(form => lines.find(line => form.test(line)) ?? [])[0] ?? '';
-
 export class Blocks {
   private readonly all: Block[] = [];
+  /** Every place where lines stand between rows, by the row below them. */
+  private readonly breaks = new Map<number, Block>();
   private lines: string[];
   private skipped = 0;
 
@@ -59,36 +78,52 @@ export class Blocks {
     const head = this.lines.splice(0).reverse();
     const first = this.all[0]?.head;
     const isHeader = (line: string) => this.header.includes(line);
-    if (
-      !first ||
-      (this.all.length < MAX_BLOCKS &&
-        head.length > 0 &&
-        (head.some(isHeader) || !isHeader(first[0])))
-    ) {
-      this.all.push({firstRow, head, skipped: this.skipped});
+    const block = {firstRow, head, skipped: this.skipped};
+    if (!first || (this.all.length < MAX_BLOCKS && head.length > 0)) {
+      if (
+        !first ||
+        head.some(isHeader) ||
+        !isHeader(first[0]) ||
+        namesEquipment(head[0])
+      ) {
+        this.all.push(block);
+      }
+      if (this.breaks.size < MAX_BLOCKS) {
+        this.breaks.set(firstRow, block);
+      }
     }
     this.skipped = 0;
   }
 
   /**
-   * Each row's title, if the titles are sensors: they say so, or their blocks
-   * cover the same time. Days and the legs of a trip follow one another.
+   * Each row's title, if the titles are sensors: they say so, their blocks cover
+   * the same time, or they are names, and not those of days or the legs of a trip.
    */
-  sensors(times: Float64Array): (Labels & {skipped: number}) | undefined {
+  titled(times: Float64Array, values?: Float64Array): Titles | undefined {
     const mayBeTitle = (line: string) =>
       !this.header.includes(line) && !NO_TITLE.test(line);
-    const headed = this.all.filter(({head}) => head.some(mayBeTitle));
+    const headed = this.all.filter(
+      ({head}, at) => at === 0 || head.some(mayBeTitle),
+    );
     const common = headed[0]?.head.filter(line =>
       headed.every(({head}) => head.includes(line)),
     );
     const blocks = headed.map(({firstRow, head, skipped}, at) => {
       const end = headed[at + 1]?.firstRow ?? times.length;
-      const ends = [times[firstRow], times[end - 1]];
       const own = head.filter(
         line => mayBeTitle(line) && !common.includes(line),
       );
-      const span = {from: Math.min(...ends), to: Math.max(...ends)};
-      return {...span, firstRow, end, skipped, own, title: bestTitle(own)};
+      const hasHeader = head.some(line => this.header.includes(line));
+      const span = spanOf(times, {firstRow, end});
+      return {
+        ...span,
+        firstRow,
+        end,
+        skipped,
+        own,
+        hasHeader,
+        title: bestTitle(own),
+      };
     });
     const overlaps = (sameTitle: boolean) =>
       blocks.some(
@@ -102,28 +137,68 @@ export class Blocks {
         block => (block.title = [...block.own].reverse().join(' ')),
       );
     }
-    if (
-      blocks[0]?.firstRow !== 0 ||
-      blocks.some(({title}) => title === '') ||
-      !(overlaps(false) || blocks.every(({title}) => NAMES_SENSOR.test(title)))
-    ) {
+    // The first block may go by the file's own name.
+    const isUntitled = blocks[0]?.title === '';
+    const named = blocks.slice(isUntitled ? 1 : 0);
+    const keepsApart = blocks.some(
+      (block, at) =>
+        at > 0 && values && keepApart(values, blocks[at - 1], block),
+    );
+    const all = (test: (title: string, hasHeader: boolean) => boolean) =>
+      named.every(({title, hasHeader}) => test(title, hasHeader));
+    const areSensors = isUntitled
+      ? all(isName) && (keepsApart || overlaps(false))
+      : overlaps(false) ||
+        all(title => NAMES_SENSOR.test(title)) ||
+        (keepsApart && all(mayBeName)) ||
+        all((title, hasHeader) =>
+          hasHeader ? isName(title) : namesEquipment(title),
+        );
+    if (blocks.length < 2 || named.some(({title}) => !title) || !areSensors) {
       return undefined;
     }
-    const titles = ['', ...new Set(blocks.map(({title}) => title))];
-    checkSize(times.length, titles.length - 1);
+    const titles = titlesOf(blocks);
     if (this.all.length === MAX_BLOCKS) {
-      throw new Unreadable('tooLarge', strings.logs.headerChanges(titles[2]));
+      throw new Unreadable(
+        'tooLarge',
+        strings.logs.headerChanges(titles.texts[2]),
+      );
     }
-    const ids = new Float64Array(times.length);
-    for (const {title, firstRow, end} of blocks) {
-      ids.fill(titles.indexOf(title), firstRow, end);
+    return titles;
+  }
+
+  /** The sensors of blocks whose titles, if they have any, do not tell them apart. */
+  *untitled(
+    times: Float64Array,
+    values: Float64Array,
+  ): Steps<Titles | undefined> {
+    const headAt = (row: number) => this.breaks.get(row)?.head ?? [];
+    const sensor = headAt(0).find(line => NAMES_SENSOR.test(line));
+    const runs = yield* sensorRuns(times, values, row =>
+      headAt(row).some(line => NO_TITLE.test(line) || line === sensor)
+        ? 'restart'
+        : this.breaks.has(row)
+          ? 'some'
+          : 'none',
+    );
+    if (!runs) {
+      return undefined;
     }
-    return {
-      ids,
-      texts: titles.map(title =>
-        title.slice(0, 200).replaceAll(', ', ' ').replace(ORNAMENTS, ''),
+    const titles = runs.map(({firstRow}) =>
+      headAt(firstRow).find(
+        line => !this.header.includes(line) && isName(line),
       ),
-      skipped: blocks.reduce((sum, {skipped}) => sum + skipped, 0),
-    };
+    );
+    return titlesOf(
+      runs.map((run, at) => {
+        const isOwn =
+          titles.indexOf(titles[at]) === titles.lastIndexOf(titles[at]);
+        return {
+          ...run,
+          title: (isOwn && titles[at]) || '',
+          skipped: this.breaks.get(run.firstRow)?.skipped ?? 0,
+        };
+      }),
+    );
   }
 }

@@ -14,8 +14,8 @@ export class CellsReader {
   private tries = 0;
   private table?: TableReader;
 
-  /** With a `delimiter`, cells that people typed are read as in a text file. */
-  constructor(private readonly delimiter?: string) {}
+  /** In a sheet, each cell has its address, and what people typed is read as in a file with tabs. */
+  constructor(private readonly isSheet = false) {}
 
   get hasGivenUp(): boolean {
     return !this.table && this.tries === ROWS_TRIED.length;
@@ -47,7 +47,12 @@ export class CellsReader {
     const layout = yield* findLayout(this.waiting);
     // A few dates among many rows are a summary above the table.
     if (layout && (isLastTry || layout.sample.length > 12)) {
-      this.table = yield* startTable(this.waiting, layout, this.delimiter);
+      this.table = yield* startTable(
+        this.waiting,
+        layout,
+        this.isSheet ? '\t' : undefined,
+        this.isSheet,
+      );
       yield* (
         this.table?.addRows(this.waiting.slice(layout.start), progress) ?? []
       );

@@ -4,11 +4,17 @@ import {strings} from 'strings';
 import type {Steps} from 'tools/steps';
 import {MINUTE} from 'tools/time';
 import {
+  commasSplitNumbers,
+  isNoReadingOf,
+  steadyColumns,
+  type Content,
+} from './extraCells';
+import {
   continuesName,
   namesBookkeeping,
+  namesReading,
   namesTime,
   opensTable,
-  quantityOf,
   wordsOf,
 } from './headings';
 import {Unreadable} from './limits';
@@ -19,8 +25,6 @@ import {SPACES, textAt, tidy, type Row} from './rows';
 import {parseClock} from './time/clocks';
 import {findTimeSource} from './time/timeColumns';
 import {parseTimestamp} from './time/timestamps';
-
-type Content = 'time' | 'rowNumbers' | 'numbers' | 'text' | 'nothing';
 
 interface TableHead {
   header?: Row;
@@ -43,9 +47,6 @@ function contentOf(cells: string[]): Content {
   }
   return cells.some(Boolean) ? 'text' : 'nothing';
 }
-
-const namesReading = (name: string) =>
-  quantityOf(name).kind !== 'other' || knownUnit(name) !== undefined;
 
 /** 1 for a name that cannot be right. Less where a dead sensor would explain it. */
 function misfit(name: string, content: Content = 'nothing'): number {
@@ -99,38 +100,6 @@ function alignments(names: string[], contents: Content[]): Alignment[] {
       )
       .map(at => cells.filter(cell => cell !== at)),
   ];
-}
-
-/** `7,8` in a comma-separated file is two cells, so its rows outgrow the header. */
-function commasSplitNumbers(header: Row, sample: Row[], contents: Content[]) {
-  if (
-    sample.some(row => row.some(cell => /^\s*[+-]?\d+\.\d+\s*$/.test(cell)))
-  ) {
-    return false;
-  }
-  const beyond = sample.map(row => row.slice(header.length));
-  const isCommon = (test: (cells: Row) => boolean) =>
-    beyond.filter(test).length * 4 > sample.length;
-  const numbers = contents.filter(content => content === 'numbers').length;
-  const holdsFractions = (column: number) => {
-    const cells = sample.map(row => textAt(row, column));
-    return (
-      contents[column - 1] === 'numbers' &&
-      (isCommon(extra => extra.length > 0) ||
-        quantityOf(header[column] ?? '').kind === 'humidity') &&
-      new Set(cells).size > 2 &&
-      (cells.every(cell => /^\d$/.test(cell)) ||
-        (cells.every(cell => /^\d\d$/.test(cell)) &&
-          cells.some(
-            cell => cell[0] === '0' || Math.abs(+cell - +cells[0]) > 45,
-          )))
-    );
-  };
-  return (
-    isCommon(cells => cells.some(cell => /^\d+\s*$/.test(cell))) ||
-    isCommon(cells => cells.length > 1 && cells.length * 2 <= numbers) ||
-    contents.some((_, column) => holdsFractions(column))
-  );
 }
 
 /** A name may hold the delimiter, as `Temp, °C` does. Its parts are joined where that gives the rows' width. */
@@ -209,20 +178,59 @@ export function* headingsOf(
   const isSound = (alignment: Alignment) => !misfits(alignment).includes(1);
 
   const asWritten = names.map((_, cell) => cell);
-  let best = asWritten;
-  if (names.length > 0 && !isSound(best)) {
-    for (const other of alignments(names, contents)) {
-      yield 0;
-      best = total(other) < total(best) ? other : best;
+  function* lineUp(): Steps<Alignment> {
+    let found = asWritten;
+    if (names.length > 0 && !isSound(found)) {
+      for (const other of alignments(names, contents)) {
+        yield 0;
+        found = total(other) < total(found) ? other : found;
+      }
     }
+    return found;
   }
+  let best = yield* lineUp();
+  // Numbers with no name are left over at the end, so the name that is missing may be an earlier one.
+  const isShort = (alignment: Alignment) =>
+    misfits(alignment)[contents.lastIndexOf('numbers')] === 1;
+  const steady =
+    names.length > 0 && !isSound(best) ? steadyColumns(sample, contents) : [];
+  const serials = steady.filter(
+    column =>
+      column < times[0] ||
+      (isShort(best) &&
+        column < contents.lastIndexOf('numbers') &&
+        isNoReadingOf(names[best[column]] ?? '', textAt(sample[0], column))),
+  );
+  if (serials.length > 0) {
+    serials.forEach(column => (contents[column] = 'rowNumbers'));
+    best = yield* lineUp();
+  }
+  const lastToVary = contents
+    .map((content, column) => content === 'numbers' && !steady.includes(column))
+    .lastIndexOf(true);
+  const doubtful =
+    isShort(best) && delimiter !== SPACES
+      ? steady.find(
+          column =>
+            column < lastToVary &&
+            !serials.includes(column) &&
+            names[best[column]],
+        )
+      : undefined;
   if (
     delimiter === ',' &&
+    (doubtful === undefined || textAt(sample[0], doubtful + 1).length < 4) &&
     names.length > 0 &&
     (best === asWritten || !isSound(best)) &&
     commasSplitNumbers(header, sample, contents)
   ) {
     throw new Unreadable('ambiguous', strings.logs.commaSplitsNumbers);
+  }
+  if (doubtful !== undefined) {
+    throw new Unreadable(
+      'ambiguous',
+      strings.logs.nameMissing(doubtful + 1, textAt(sample[0], doubtful)),
+    );
   }
   // Among spaces, a name of two words cannot be told from two names.
   const isWrong =

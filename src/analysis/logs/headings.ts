@@ -44,6 +44,9 @@ export const namesBookkeeping = (heading: string) =>
 export const namesPlainValue = (heading: string) =>
   PLAIN_VALUE.test(wordsOf(heading));
 
+export const namesReading = (name: string) =>
+  quantityOf(name).kind !== 'other' || knownUnit(name) !== undefined;
+
 function kindByWords(words: string): Kind | undefined {
   if (NOT_MEASURED.test(words)) {
     return 'other';

@@ -1,13 +1,7 @@
 import {knownUnit} from 'analysis/units';
 import type {Steps} from 'tools/steps';
-import {
-  continuesName,
-  namesTime,
-  opensTable,
-  quantityOf,
-  withoutBrackets,
-  wordsOf,
-} from './headings';
+import {headerScore, isLabel} from './headerScore';
+import {continuesName, namesTime, opensTable, wordsOf} from './headings';
 import {MAX_COLUMNS} from './limits';
 import {isNumber} from './numbers';
 import {isBlank, SPACES, splitRows, textAt, type Row} from './rows';
@@ -33,8 +27,6 @@ const HEADER_ROWS_TRIED = 12;
 const CELLS_PER_STEP = 300;
 /** The time is looked for among this many cells of a row, from each end. */
 const TIME_REACH = 24;
-
-const isLabel = (cell: string) => /^[^\d+-]/.test(cell) && !isNumber(cell);
 
 /** The rows with a time, grouped by the first column that holds one; the largest group. */
 function* timedRows(rows: Row[]): Steps<{column: number; places: number[]}> {
@@ -82,34 +74,6 @@ function* timedRows(rows: Row[]): Steps<{column: number; places: number[]}> {
     }
   }
   return best;
-}
-
-/** How well a row would do as the names of the columns that hold times and numbers. */
-function headerScore(row: Row, times: number[], numeric: number[]): number {
-  const cells = numeric.map(column => textAt(row, column));
-  const isOverTime = times.some(column => namesTime(textAt(row, column)));
-  // A line such as `Start:,2026-03-14` or `High alarm,8,°C` states a fact.
-  if (
-    cells.some(cell => parseTimestamp(cell)) ||
-    (!isOverTime &&
-      !row.some(opensTable) &&
-      (cells.some(cell => isNumber(cell) && !/[a-z]{3}/i.test(cell)) ||
-        /[:=]$/.test(textAt(row, 0))))
-  ) {
-    return 0;
-  }
-  const labels = new Set(
-    cells.filter(cell => isLabel(cell) || /[a-z]{3}/i.test(cell)),
-  );
-  let score = isOverTime && row.filter(cell => cell.trim()).length > 1 ? 3 : 0;
-  for (const label of labels) {
-    if (knownUnit(withoutBrackets(label))) {
-      score += 1;
-    } else if (!/^(?:nan|null|n\/?a|error|none)$/i.test(label)) {
-      score += quantityOf(label).kind === 'other' ? 2 : 3;
-    }
-  }
-  return score;
 }
 
 function isUnitsRow(row: Row, time: number): boolean {

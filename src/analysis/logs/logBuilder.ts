@@ -1,9 +1,10 @@
 import {strings} from 'strings';
 import type {Steps} from 'tools/steps';
 import {batchOf, type Batch} from './batch';
-import {Blocks} from './blocks';
+import {Blocks, type Titles} from './blocks';
 import {checkSize, checkUntimed, NumberList, withUniqueNames} from './columns';
-import {LabelReader, type Labels} from './labels';
+import {quantityOf} from './headings';
+import {LabelReader} from './labels';
 import {MAX_DATE_CHANGES, Unreadable} from './limits';
 import {NumberReader, suffixOf} from './numbers';
 import type {Plan, ValueColumn} from './plan';
@@ -104,10 +105,10 @@ export class LogBuilder {
       order,
       plan.zone ?? zone,
     );
-    const titles = this.blocks.sensors(times);
+    const {series, titles} = yield* this.finishColumns(times);
     return {
       times,
-      columns: withUniqueNames(yield* this.finishColumns(times, titles)),
+      columns: withUniqueNames(series),
       skipped: this.skipped - (titles?.skipped ?? 0),
       statesZone:
         plan.zone !== undefined || !changes.statesOffset.includes(false),
@@ -147,12 +148,9 @@ export class LogBuilder {
   /** A series for each column and sensor. A lone sensor that only ever failed is kept. */
   private *finishColumns(
     times: Float64Array,
-    titles?: Labels,
-  ): Steps<LogColumn[]> {
+  ): Steps<{series: LogColumn[]; titles?: Titles}> {
     const {length} = times;
-    const labels: SensorColumn[] = titles
-      ? [{...titles, index: -1, isNamed: true}]
-      : [];
+    const labels: SensorColumn[] = [];
     for (const [at, reader] of this.labels.entries()) {
       // A probe that was plugged in late gives text at first, and then readings.
       const holdsReadings = reader.texts.some(text =>
@@ -170,15 +168,33 @@ export class LogBuilder {
     }
     const isIn = (some: SensorColumn[], {index}: OpenColumn) =>
       some.some(other => other.index === index);
-    const first = this.columns.find(
+    const readings = this.columns.filter(
       one => one.reader.found && !isIn(labels, one),
     );
+    // Sensors differ most plainly in what is monitored.
+    const varying = readings.filter(
+      ({reader}) => reader.lowest < reader.highest,
+    );
+    const first =
+      varying.find(({subject, unit}) =>
+        ['temperature', 'level'].includes(quantityOf(subject, unit).kind),
+      ) ??
+      varying[0] ??
+      readings[0];
     const values = first && (yield* first.list.join(length));
-    const {sensors, naming} = yield* findSensors({
-      times,
-      values,
-      columns: labels,
-    });
+    const split = (by?: Titles) =>
+      findSensors({
+        times,
+        values,
+        columns: by ? [{...by, index: -1, isNamed: true}, ...labels] : labels,
+      });
+    let titles = this.blocks.titled(times, values);
+    let found = yield* split(titles);
+    if (values && found.naming.length === 0) {
+      titles = yield* this.blocks.untitled(times, values);
+      found = titles ? yield* split(titles) : found;
+    }
+    const {sensors, naming} = found;
 
     const series: LogColumn[] = [];
     for (const column of this.columns.filter(one => !isIn(naming, one))) {
@@ -205,6 +221,6 @@ export class LogBuilder {
         }
       }
     }
-    return series;
+    return {series, titles};
   }
 }

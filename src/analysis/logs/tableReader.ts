@@ -13,6 +13,7 @@ import {unitNotes} from './notes';
 import {isNumber} from './numbers';
 import {makePlan, type Plan} from './plan';
 import {isBlank, SPACES, spell, tidy, type Row} from './rows';
+import {checkUsualRows, ShortRows} from './shortRows';
 import type {Log, LogOptions} from './types';
 
 const CELLS_PER_STEP = 8192;
@@ -92,6 +93,7 @@ export function* startTable(
   rows: Row[],
   layout: Layout,
   delimiter?: string,
+  cellsHaveAddresses = false,
 ): Steps<TableReader | undefined> {
   const {sample, start} = layout;
   const header = rows[layout.header ?? -1] as Row | undefined;
@@ -126,10 +128,19 @@ export function* startTable(
   const lastNumber = sample[lengths.length >> 1]
     .map(isNumber)
     .lastIndexOf(true);
+  const mayLoseCells = !cellsHaveAddresses && delimiter !== SPACES;
+  if (mayLoseCells) {
+    checkUsualRows(plan, sample, Math.min(width, lengths[lengths.length - 1]));
+  }
+  // Where half of the rows are short, the longer ones are the measure.
+  const full = Math.min(width, lengths[lengths.length >> 1]);
+  let misaligned = 0;
+  let shortRows: ShortRows | undefined;
   // Numbers beyond the last column mean that cells have slipped, as when two
   // rows run together. So does a short row among spaces, where no cell is empty.
   const hasSlipped = (row: Row) =>
     row.slice(width).some(isNumber) ||
+    shortRows?.hasMoved(row) ||
     (delimiter === SPACES &&
       row.length <= lastNumber &&
       /^\d/.test(row[plan.time.columns.at(-1) ?? 0] ?? '') &&
@@ -139,7 +150,7 @@ export function* startTable(
       // A time that is put together from several cells needs its whole row.
       const batch =
         delimiter && delimiter !== SPACES && !plan.time.compose
-          ? splitEvenLines(text, delimiter, usual)
+          ? splitEvenLines(text, delimiter, full)
           : undefined;
       if (batch) {
         builder.add(batch);
@@ -148,10 +159,17 @@ export function* startTable(
     },
     *addRows(all, progress) {
       let filled = all;
-      if (!haveLength(all, usual)) {
+      if (!haveLength(all, full)) {
+        if (
+          mayLoseCells &&
+          all.some(row => row.length > 1 && row.length < full)
+        ) {
+          (shortRows ??= new ShortRows(plan, full, sample)).learn(all);
+        }
         const sound = all.filter(row => !hasSlipped(row));
         filled = sound.filter(row => row.length > 1 || !isBlank(row));
         builder.passOver(all.length - filled.length, all.length - sound.length);
+        misaligned += all.length - sound.length;
       }
       const size = Math.ceil(CELLS_PER_STEP / width);
       for (let from = 0; from < filled.length; from += size) {
@@ -171,7 +189,7 @@ export function* startTable(
       ) {
         throw new Unreadable('notALog', explainNoTimes(rows));
       }
-      return log;
+      return misaligned > 0 ? {...log, misaligned} : log;
     },
   };
 }

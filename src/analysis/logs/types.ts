@@ -30,8 +30,10 @@ export interface Log {
   /** Epoch milliseconds of every row with a valid time, in file order. */
   times: Float64Array;
   columns: LogColumn[];
-  /** Rows of the table that had no valid time. */
+  /** Rows of the table that had no valid time, or whose cells had moved. */
   skipped: number;
+  /** How many of those had cells out of their columns, if any. */
+  misaligned?: number;
   /** Whether the times carried their own offset, so that `zone` was not needed. */
   statesZone: boolean;
 }

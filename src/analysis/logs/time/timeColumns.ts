@@ -1,3 +1,4 @@
+import {countClockParts, hasBareClock} from './clockParts';
 import {parseOffset} from './clocks';
 import {fromSerialDays} from './dates';
 import {namesBookkeeping, namesTime, opensTable, wordsOf} from '../headings';
@@ -128,30 +129,59 @@ function withClock(rows: Row[], date: number, clock: number): TimeSource {
   };
 }
 
-/** The hour, and perhaps the minute and second, each under its own header beside a date. */
-function withHour(names: string[], date: number): TimeSource | undefined {
-  const hour = names.findIndex(name =>
-    /^(?:hour|hh|hr|stunde)$/.test(wordsOf(name)),
-  );
-  const parts = [hour];
-  while (
-    PARTS[3 + parts.length]?.test(wordsOf(names[hour + parts.length] ?? ''))
-  ) {
-    parts.push(hour + parts.length);
+/** How many of the columns after a date have `Hour`, `Minute` and `Second` over them. */
+function countNamedParts(names: string[], date: number): number {
+  let parts = 0;
+  while (PARTS[3 + parts]?.test(wordsOf(names[date + 1 + parts] ?? ''))) {
+    parts++;
   }
-  const figures = (row: Row) =>
-    [0, 1, 2].map(part =>
-      (part < parts.length ? row[parts[part]] : '0')?.trim(),
-    );
-  return hour === date + 1
-    ? {
-        columns: [date, ...parts],
-        compose: row => `${row[date]} ${figures(row).join(':')}`,
-      }
-    : undefined;
+  return parts;
 }
 
-function rate(rows: Row[], names: string[], column: number, width: number) {
+/** A date with its hour, and perhaps its minute and second, in columns beside it. */
+function withHour(rows: Row[], names: string[], date: number) {
+  // With a row a day, a column of hours is a reading.
+  if (new Set(cellsOf(rows, date)).size === rows.length) {
+    return undefined;
+  }
+  const named = mostly(cellsOf(rows, date + 1), cell => /^\d\d?$/.test(cell))
+    ? countNamedParts(names, date)
+    : 0;
+  const countFrom = (first: number) =>
+    countClockParts(rows, names, date, first);
+  const next = Math.max(named, countFrom(date + 1));
+  // Anywhere but right after the date, it takes an hour and a minute to show a clock.
+  const first =
+    next > 0
+      ? date + 1
+      : [date + 2, date - 2, date - 3].find(at => countFrom(at) > 1);
+  if (first === undefined) {
+    return hasBareClock(rows, names, date)
+      ? withClock(rows, date, date + 1)
+      : undefined;
+  }
+  const parts = [first, first + 1, first + 2].slice(
+    0,
+    next || countFrom(first),
+  );
+  const figures = (row: Row) =>
+    [0, 1, 2].map(part =>
+      part < parts.length ? row[parts[part]]?.trim() : '0',
+    );
+  return {
+    columns: [date, ...parts],
+    compose: (row: Row) => `${row[date]} ${figures(row).join(':')}`,
+  };
+}
+
+/** `rows` are a few of those in `sample`. */
+function rate(
+  rows: Row[],
+  sample: Row[],
+  names: string[],
+  column: number,
+  width: number,
+) {
   const name = names[column] ?? '';
   const cells = cellsOf(rows, column);
   const stamps = cells.flatMap(cell => parseTimestamp(cell) ?? []);
@@ -167,15 +197,9 @@ function rate(rows: Row[], names: string[], column: number, width: number) {
   const inFigures = cells.every(cell => /^[\s\d]*(?:[.,]\d+)?\s*$/.test(cell));
   const clocks = stamps.some(stamp => stamp.time !== 0);
   const clock = clocks ? undefined : clockColumn(rows, names, column, width);
-  // With a row a day, a column of hours is a reading.
-  const hours =
-    !clocks &&
-    new Set(cells).size < cells.length &&
-    mostly(cellsOf(rows, column + 1), cell => /^\d\d?$/.test(cell)) &&
-    withHour(names, column);
-  const source =
+  const source: TimeSource =
     clock === undefined
-      ? hours || {columns: [column]}
+      ? (!clocks && withHour(sample, names, column)) || {columns: [column]}
       : withClock(rows, column, clock);
   const varies =
     new Set(rows.map(row => source.compose?.(row) ?? row[column])).size > 1;
@@ -230,7 +254,7 @@ export function findTimeSource(
   const width = Math.max(0, ...rows.map(row => row.length));
   let best: ReturnType<typeof rate>;
   for (let column = 0; column < width; column++) {
-    const rated = rate(rows, names, column, width);
+    const rated = rate(rows, sample, names, column, width);
     best = rated && rated.score > (best?.score ?? -1) ? rated : best;
   }
   const source = best?.source ?? timeInParts(names);

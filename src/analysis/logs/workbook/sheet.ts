@@ -93,7 +93,7 @@ export function* readSheet(
       column = -1;
     }
   });
-  const reader = new CellsReader('\t');
+  const reader = new CellsReader(true);
   for (const progress of parsing) {
     yield* reader.add(rows.splice(0), progress);
     yield progress;

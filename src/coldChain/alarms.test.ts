@@ -1,5 +1,6 @@
 import {customProfile, judge} from 'analysis/coldChain';
 import {beyond} from 'analysis/episodes';
+import {selectRow} from 'app/devices/list';
 import {removeDevice} from 'devices/saved';
 import {addCalibration, correctColumn} from 'history/choices';
 import {setLimit} from 'monitors/limits/limits';
@@ -163,6 +164,21 @@ describe('two probes', () => {
     ]);
   });
 
+  test('the list and the watch screen show the value of the probe that is out', async () => {
+    const fridge = await startFridge();
+    await fridge.log(steady(0, 610, thaw), 'log.csv', TWO_PROBES);
+    await fridge.pick('vaccine-fridge', 'Fridge');
+    await fridge.pick('vaccine-freezer', 'Freezer');
+    fridge.device.setReadings([
+      {key: 'fridge', label: 'Fridge', value: 5.1, unit: '°C'},
+      {key: 'freezer', label: 'Freezer', value: -6, unit: '°C'},
+    ]);
+    await fridge.settle();
+    expect(selectRow(fridge.app, fridge.state(), SERIAL).value).toMatch(
+      /^[-−]6\.0 °C$/,
+    );
+  });
+
   test("one probe's review does not cover the other's alarm", async () => {
     const fridge = await startFridge();
     const both = minute => (minute === 20 ? [9, 11] : [5, 5]);
@@ -285,6 +301,30 @@ describe('notifications', () => {
     expect(fridge.notified()).toHaveLength(1);
     expect(fridge.badge().tone).toBe('alarm');
   });
+
+  test.each([
+    ['gets a degree worse', '25:8.6 30:13 40:14'],
+    ['goes on for half an hour', '30:8.3 40:8.3 50:8.3 60:8.3 70:8.3'],
+    ['comes back before it has cleared', '25:7.8 30:8.3 35:7.8'],
+  ])(
+    'an alarm that is reviewed while open and then %s is told once more',
+    async (_, later) => {
+      const first = '0:5 10:8.3 20:8.3';
+      const fridge = await startWatched(first);
+      await fridge.review();
+      await fridge.reopen();
+      await fridge.log(`${first} 22:8.4`);
+      expect(fridge.notified()).toEqual([]);
+      await fridge.log(`${first} 22:8.4 ${later}`);
+      expect(fridge.notified()).toMatchObject([
+        {title: 'Ward fridge: Alarm, too warm'},
+      ]);
+      await fridge.reopen();
+      await fridge.log(`${first} 22:8.4 ${later} 80:5`);
+      expect(fridge.notified()).toEqual([]);
+      expect(fridge.alerts()).toMatchObject([{seen: false}]);
+    },
+  );
 
   test('an alarm that a sync finds hours later is notified, once', async () => {
     const fridge = await startWatched(steady(0, 60));

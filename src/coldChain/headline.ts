@@ -242,7 +242,12 @@ export function selectBadges(state: RootState, serial: string): Badge[] {
   const headline = selectHeadline(state, serial);
   if (headline) {
     return [
-      {tone: headline.tone, text: headline.brief, isNow: headline.isNow},
+      {
+        tone: headline.tone,
+        text: headline.brief,
+        isNow: headline.isNow,
+        ...(headline.isNow && {reading: headline.probe.key}),
+      },
       ...(selectAwaitsAdvice(state, serial)
         ? [{tone: 'warning', text: report.record.outcomes.waiting} as const]
         : []),

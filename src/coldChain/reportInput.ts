@@ -30,6 +30,7 @@ import {
   selectChecks,
   selectCircumstances,
   selectProbes,
+  startOfProbe,
 } from './selectors';
 import {certificates, profiles} from './state';
 import {ALL_TIME, evaluatedProbe} from './useCase';
@@ -116,10 +117,12 @@ export async function readReportInput(
   const state = app.getState();
   const probes: ReportProbe[] = [];
   const unjudged: NonNullable<ReportInput['unjudged']>[number][] = [];
-  const wanted = selectProbes(state, source).filter(
+  const all = selectProbes(state, source).filter(
     ({key}) => key === (options.only ?? key),
   );
-  for (const probe of wanted) {
+  // Before any probe had begun, the report says that there is no data.
+  const begun = all.filter(probe => startOfProbe(probe) < period.end);
+  for (const probe of begun.length > 0 ? begun : all) {
     const wasInUse =
       probe.series?.unit === '°C' &&
       (selectRetiredAt(state, source, probe) ?? -Infinity) > period.start;

@@ -35,6 +35,24 @@ describe('two probes', () => {
     return fridge;
   }
 
+  test('one that is plugged in later changes no report of the time before, with a profile or without', async () => {
+    const fridge = await startWatched(steady(0, 2 * DAY));
+    await fridge.log(
+      steady(2 * DAY, 3 * DAY, minute => [calm(minute), calm(minute) - 25]),
+      'both.csv',
+      'Time,Temp (°C),Freezer (°C)',
+    );
+    for (const isPicked of [false, true]) {
+      isPicked && (await fridge.pick('vaccine-freezer', 'Freezer'));
+      expect(await reportOn(fridge, 0, 2 * DAY)).toMatch(
+        /^Ward fridge No alarm No recorded time/,
+      );
+      expect(await reportOn(fridge, DAY, 3 * DAY - 10)).toMatch(
+        /^Ward fridge Incomplete/,
+      );
+    }
+  });
+
   test('one with no profile keeps a check and a report from saying No alarm', async () => {
     const fridge = await startBoth();
     expect(await fridge.check()).toMatchObject([

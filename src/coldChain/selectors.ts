@@ -96,6 +96,10 @@ export function obstacleOf({profile, series}: Probe) {
   return series.unit === '°C' ? undefined : 'unit';
 }
 
+/** Its first reading or first profile. One that was plugged in later has no bearing on the time before. */
+export const startOfProbe = ({series, changes}: Probe) =>
+  Math.min(series?.first ?? -Infinity, changes[0]?.from ?? Infinity);
+
 export const nameOfProbe = ({key, series}: Probe) => series?.label ?? key;
 
 /** Those that get a verdict. */
@@ -154,13 +158,9 @@ export function selectCircumstances(
   const isSettingLost = selectUnusableTables(state, serial).some(
     table => !SIGNATURES.includes(table),
   );
-  const isOtherUnjudged = selectProbes(state, serial).some(
-    probe => probe.key !== key && probe.profile !== null && obstacleOf(probe),
-  );
   const doubts: Doubt[] = [
     ...selectRecordDoubts(state, serial),
     ...(isSettingLost ? (['settingLost'] as const) : []),
-    ...(isOtherUnjudged ? (['otherProbe'] as const) : []),
   ];
   const earlier = selectStints(state, serial)
     .slice(0, -1)
@@ -169,7 +169,21 @@ export function selectCircumstances(
       end,
       doubts: selectRecordDoubts(state, own),
     }));
-  return {now, doubts, earlier, reviews: selectReviews(state, serial, key)};
+  const unjudged = selectProbes(state, serial)
+    .filter(
+      probe => probe.key !== key && probe.profile !== null && obstacleOf(probe),
+    )
+    .map(probe => ({
+      start: startOfProbe(probe),
+      end: Infinity,
+      doubts: ['otherProbe'] as const,
+    }));
+  return {
+    now,
+    doubts,
+    passing: [...earlier, ...unjudged],
+    reviews: selectReviews(state, serial, key),
+  };
 }
 
 /** The loss of one of these cannot make a verdict milder. */

@@ -28,6 +28,8 @@ export interface Badge {
   value?: string;
   /** A reading is out of range at this moment, which comes before all else. */
   isNow?: boolean;
+  /** The key of that reading, which is then shown in place of the main one. */
+  reading?: string;
   /** Makes it an invitation: a button under the row that opens this screen. */
   opens?: 'ColdChain';
 }

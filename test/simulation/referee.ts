@@ -51,9 +51,22 @@ const spanText = ({start, end}: {start: number; end: number | null}) =>
 const alarmText = (probe: number, alarm: Alarm | ListedAlert) =>
   `t${probe + 1} ${alarm.kind} ${spanText(alarm)} at ${alarm.peak}`;
 
+const shownOf = (alerts: ListedAlert[], probe: number, alarm: Alarm) =>
+  alerts
+    .filter(
+      one =>
+        one.probe === probe &&
+        one.kind === alarm.kind &&
+        overlapMs({...one, end: one.end ?? Infinity}, alarm) >= 0,
+    )
+    .map(one => alarmText(probe, one))
+    .join();
+
 export class Referee extends Knowledge {
   /** How many true alarms the list held at the last look, by probe and kind. */
   private listed = new Map<string, number>();
+  /** The reviews that an alarm has outgrown and been notified again for. */
+  private toldAgain = new Set<object>();
 
   constructor(
     logger: Logger,
@@ -199,8 +212,15 @@ export class Referee extends Knowledge {
     }
   }
 
-  noteReview(): void {
+  noteReview(alerts: ListedAlert[]): void {
     for (const probe of this.probesInUse) {
+      this.signed.push(
+        ...this.alarms(probe, 'sure').map(one => ({
+          ...one,
+          probe,
+          shown: shownOf(alerts, probe, one),
+        })),
+      );
       for (const {kind, excursions} of this.alarms(probe, 'possible')) {
         this.reviewed.push(
           ...excursions.map(one => ({...one, probe, kind: kind as Side})),
@@ -279,6 +299,7 @@ export class Referee extends Knowledge {
   /**
    * The list holds each alarm once and nothing else, and since the last look
    * each new one was notified once. What a restore brings need not be again.
+   * One that has grown since a review may be notified once more for that review.
    */
   judgeAlerts(
     alerts: ListedAlert[],
@@ -347,7 +368,26 @@ export class Referee extends Knowledge {
         }
         const name = `t${probe + 1} ${kind}`;
         const news = own.length - (this.listed.get(name) ?? 0);
-        const told = notified.filter(isOurs).length;
+        let told = notified.filter(isOurs).length;
+        for (const signed of this.signed.filter(isOurs)) {
+          if (
+            told > Math.max(0, news) &&
+            !this.toldAgain.has(signed) &&
+            (signed.shown !== shownOf(alerts, probe, signed) ||
+              possible.some(
+                one =>
+                  one.kind === kind &&
+                  overlapMs(one, signed) >= 0 &&
+                  (one.start < signed.start ||
+                    one.end > signed.end ||
+                    one.knownMs !== signed.knownMs ||
+                    one.peak !== signed.peak),
+              ))
+          ) {
+            this.toldAgain.add(signed);
+            told--;
+          }
+        }
         this.listed.set(name, own.length);
         if (
           hasRestored ? told > Math.max(0, news) : told !== Math.max(0, news)

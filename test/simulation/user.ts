@@ -243,7 +243,7 @@ export class User {
       case 'swapBackups':
         return this.swapBackups();
       case 'review':
-        referee.noteReview();
+        referee.noteReview(phone.alerts());
         return phone.reviewAll();
       case 'check':
         return this.check();

@@ -53,8 +53,8 @@ export interface Circumstances {
   /** Those of this probe. */
   reviews?: readonly Review[];
   doubts?: readonly Doubt[];
-  /** Doubts that hold only while an earlier logger was in use. */
-  earlier?: readonly (Period & {doubts: readonly Doubt[]})[];
+  /** Doubts that hold only for a time, as while an earlier logger was in use. */
+  passing?: readonly (Period & {doubts: readonly Doubt[]})[];
 }
 
 /** The verdict on a period, and what it rests on. */
@@ -143,11 +143,11 @@ const knownTime = (
 export function findExactly(
   probe: Evaluated,
   period: Period,
-  {now, reviews = [], doubts: always = [], earlier = []}: Circumstances,
+  {now, reviews = [], doubts: always = [], passing = []}: Circumstances,
 ): Finding {
   const given = [
     ...always,
-    ...earlier.flatMap(({start, end, doubts}) =>
+    ...passing.flatMap(({start, end, doubts}) =>
       start < period.end && end > period.start ? doubts : [],
     ),
   ];

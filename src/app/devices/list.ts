@@ -46,8 +46,11 @@ export type Filter =
 
 function selectBadges(app: AppContext, state: RootState, {id, family}: Device) {
   const status = state.presence[id] ? state.statuses[id] : undefined;
-  const main = status && mainReading(family, selectReadings(state, id));
   const badges = app.services.monitors.badgesOf(state, id);
+  const readings = status ? selectReadings(state, id) : [];
+  const main =
+    readings.find(({key}) => badges.some(({reading}) => reading === key)) ??
+    mainReading(family, readings);
   const now = selectDeviceTime(state, id, Date.now());
   const isOld = !!status && isOldReading(status, now);
   if (isOld) {

@@ -14,6 +14,8 @@ const timesSchema = z.object({
   /** While it is open: roughly when it was last known to be. */
   openAt: z.number().optional(),
   seen: z.boolean(),
+  /** A review covered all of it when it was last looked at. */
+  reviewed: z.literal(true).optional(),
   /** A correction has since taken its episode out of the readings. */
   withdrawn: z.literal(true).optional(),
 });

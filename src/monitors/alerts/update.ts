@@ -59,10 +59,12 @@ function applyUpdate(
         : candidates.filter(alert => !isOwnRule(alert));
     told.forEach(alert => unmatched.delete(alert));
     // An alert that was withdrawn does not stand for an episode that went on past it.
-    const isNews = told.every(
+    const isUntold = told.every(
       ({withdrawn, end}) =>
         withdrawn && (episode.end ?? Infinity) > (end ?? Infinity),
     );
+    // One that has outgrown its review is told again: the signer takes it for dealt with.
+    const isNews = isUntold || (!reviewed && told.some(one => one.reviewed));
 
     const {openAt = -Infinity, start = episode.start} = told[0] ?? {};
     const alert = {
@@ -73,6 +75,7 @@ function applyUpdate(
           ? Math.min(start, episode.start)
           : episode.start,
       seen: isNews ? reviewed : told.some(({seen}) => seen),
+      ...(reviewed && {reviewed}),
       ...(isOpen(episode) && {
         openAt: Math.abs(now - openAt) < OPEN_AT_STEP ? openAt : now,
       }),

@@ -3,9 +3,11 @@ import {takeDifference} from 'backup/differences';
 import {makeBackup} from 'backup/makeBackup';
 import {restoreBackup} from 'backup/restoreBackup';
 import {files, IMPORTED, saveToMyFiles} from 'files';
+import {withdrawSetting} from 'monitors/settings';
 import {saveReview, setProfile} from './actions';
 import {openLogFile} from './fileSource';
 import {selectProbes, selectReviews} from './selectors';
+import {profiles} from './state';
 import {alarmsToReview} from './summary';
 import {csv, SERIAL, startWatched, steady, warmAt} from './testing/rig';
 import {evaluatedProbe} from './useCase';
@@ -66,4 +68,32 @@ test('a profile that is taken from a backup keeps the initials of who chose it',
     {profile: {id: 'room'}, initials: 'CD'},
     {profile: {id: 'who-fridge'}, initials: 'AB'},
   ]);
+});
+
+test("a colleague's withdrawal of a wrong profile is offered, and brings back the alarm that it hid", async () => {
+  const fridge = await startWatched(steady(0, 100));
+  await fridge.pick('who-fridge');
+  await fridge.log(steady(0, 300, warmAt(200)));
+  await fridge.pick('vaccine-fridge');
+  const before = profiles.of(fridge.state(), SERIAL);
+  withdrawSetting(fridge.app, profiles, SERIAL, before[1], {
+    initials: 'CD',
+    reason: 'Wrong unit',
+  });
+  const backup = await fridge.changePhone();
+  const {app, platform} = fridge;
+  app.dispatch(profiles.put(SERIAL, before));
+  await platform.disk.write('restored', backup);
+  const restore = async () =>
+    ((await fridge.finish(restoreBackup(app, 'restored'))) as any).value
+      .differences;
+  const differences = await restore();
+  await fridge.settle();
+  expect(fridge.verdictOn(0, 290).verdict).toBe('noAlarm');
+  expect(differences).toMatchObject([{table: 'profiles'}]);
+
+  takeDifference(app, differences[0]);
+  await fridge.settle();
+  expect(fridge.verdictOn(0, 290).verdict).toBe('alarm');
+  expect(await restore()).toEqual([]);
 });

@@ -54,7 +54,12 @@ export function moveItems(
   isLazy: boolean,
 ) {
   const {columns} = selectPlan(app.getState(), serial);
-  for (const [table, timeOf] of CARRIED) {
+  // A logger that serves another unit by now has alarms of its own, in its earlier readings too.
+  const isReused =
+    !!devices.one(app.getState(), serial) &&
+    profiles.of(app.getState(), serial).some(({from}) => from >= upTo);
+  const own: Table[] = isReused ? [reviews, alerts] : [];
+  for (const [table, timeOf] of CARRIED.filter(([one]) => !own.includes(one))) {
     const itemsOf = (id: string) =>
       (rowOf(app.getState(), table, id) ?? []) as {reading?: string}[];
     const all = itemsOf(serial);

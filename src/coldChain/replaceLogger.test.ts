@@ -14,6 +14,7 @@ import {deleteRecords} from './deleteRecords';
 import {selectBadges} from './headline';
 import {replaceLogger, selectHasOwnPast} from './replaceLogger';
 import {selectProbes} from './selectors';
+import {selectLifetime} from './siteReport';
 import {checks, profiles, reviews, summaries} from './state';
 import {reportOn} from './testing/pdf';
 import {
@@ -234,6 +235,23 @@ test('a logger that comes back from calibration takes the record over again', as
   );
   expect(Object.keys(replacements.all(fridge.state()))).toEqual([SERIAL]);
   expect(checks.of(fridge.state(), SERIAL)).toHaveLength(1);
+});
+
+test('a replaced logger that starts a unit of its own keeps its alert and its review, and no earlier month', async () => {
+  const fridge = await startReplaced();
+  await save(fridge, fridge.device);
+  const addedAt = devices.one(fridge.state(), SERIAL).addedAt;
+  const told = fridge.notified().length;
+  await fridge.pick('vaccine-freezer');
+  await fridge.pass(3 * MINUTE);
+  expect(fridge.notified().slice(told)).toHaveLength(1);
+  await fridge.review();
+  await fridge.reopen();
+  expect(fridge.waiting()).toEqual([]);
+  expect(reviews.of(fridge.state(), NEXT)).toHaveLength(1);
+  expect(alerts.one(fridge.state(), NEXT)).toMatchObject([{start: at(600)}]);
+  expect(selectLifetime(fridge.state(), SERIAL).start).toBe(addedAt);
+  expect(selectLifetime(fridge.state(), NEXT).start).toBe(T0);
 });
 
 describe('two phones', () => {

@@ -3,7 +3,12 @@ import type {AbsentUnit} from 'analysis/reports/site';
 import type {ReportInput} from 'analysis/reports/types';
 import {monthOf} from 'charts';
 import {devices, selectSerialsByName, selectSiteOf, sites} from 'devices';
-import {isFileSource, selectDeviceZone} from 'history';
+import {
+  isFileSource,
+  selectDeviceZone,
+  selectStints,
+  selectSuccessors,
+} from 'history';
 import type {AppContext, RootState} from 'runtime/context';
 import {runInSlices, throwIfCancelled} from 'tools/steps';
 import {HOUR} from 'tools/time';
@@ -35,14 +40,21 @@ export function selectLifetime(state: RootState, serial: string): Period {
       checks.of(state, serial).slice(-1)[0] ??
       summaries.one(state, serial)?.lastCheck
     )?.at ?? -Infinity;
+  // A replaced logger's earlier readings are in the record of the unit that it left.
+  const isBack =
+    device &&
+    selectSuccessors(state, serial).length > 0 &&
+    !selectStints(state, serial)[1];
   return {
-    start: Math.min(
-      device?.addedAt ?? Infinity,
-      ...probes.flatMap(({series, changes}) => [
-        series?.first ?? Infinity,
-        changes[0]?.from ?? Infinity,
-      ]),
-    ),
+    start: isBack
+      ? device.addedAt
+      : Math.min(
+          device?.addedAt ?? Infinity,
+          ...probes.flatMap(({series, changes}) => [
+            series?.first ?? Infinity,
+            changes[0]?.from ?? Infinity,
+          ]),
+        ),
     end: device ? Infinity : (checked > read + SILENT_MS ? checked : read) + 1,
   };
 }

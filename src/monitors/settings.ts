@@ -57,16 +57,24 @@ const latestOf = <Entry extends Setting>(all: Entry[]) =>
 /** Without when it was made and by whom. */
 const contentOf = (entry?: Setting) => ({...entry, from: 0, initials: ''});
 
-/** A backup's settings count from when the person takes them, so the past is judged as before. They keep their initials. */
+/**
+ * A backup's settings count from when the person takes them, and keep their initials.
+ * The past is judged as before, unless the backup has withdrawn one of this phone's.
+ */
 export function takeSettings<Entry extends Setting>(
   mine: Entry[],
   theirs: Entry[],
   now: number,
 ): Entry[] {
-  const own = latestOf(mine);
+  const withdrawals = mine.flatMap(entry => {
+    const withdrawn = !withdrawalOf(mine, entry) && withdrawalOf(theirs, entry);
+    return withdrawn ? {...entry, withdrawn} : [];
+  });
+  const kept = [...mine, ...withdrawals].sort((a, b) => a.from - b.from);
+  const own = latestOf(kept);
   const from = Math.max(now, ...mine.map(entry => entry.from + 1));
   return [
-    ...mine,
+    ...kept,
     ...[...latestOf(theirs).values()]
       .filter(
         entry =>

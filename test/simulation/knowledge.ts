@@ -1,6 +1,6 @@
 /** What one phone has been given by the logger and told by its person. None of it is read from the app. */
 import type {Logger, Row, Sample} from './logger';
-import type {Alarm, Excursion, Reading, Terms} from './oracle';
+import type {Excursion, Reading, Terms} from './oracle';
 import {MINUTE, POLL_HOLDS_MS, type Side, type StandardId} from './standards';
 
 /**
@@ -36,8 +36,8 @@ export class Knowledge {
   alertLimits: StandardId[] = [];
   /** The excursions that a review could have covered, as they then were. */
   reviewed: (Excursion & {probe: number; kind: Side})[] = [];
-  /** Whole alarms, as the phone surely held them at each review, and as its list showed them. */
-  signed: (Alarm & {probe: number; shown: string})[] = [];
+  /** Excursions as the phone showed them to their signer. */
+  signed: (Excursion & {probe: number; kind: Side; durationMs: number})[] = [];
   /** By probe, on the logger's clock: the last daily check, or before any, when its profile was picked. */
   checkedAt: number[] = [];
 

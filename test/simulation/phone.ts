@@ -110,7 +110,9 @@ export async function openPhone(
         delayMin: 0,
       }),
 
-    async reviewAll(): Promise<void> {
+    /** Gives the excursions as they were signed. */
+    async reviewAll() {
+      const signed = [];
       for (const {key, evaluated} of judged()) {
         const waiting = alarmsToReview(
           evaluated,
@@ -120,7 +122,9 @@ export async function openPhone(
         if (waiting.length > 0) {
           await saveReview(app, serial, key, waiting, SIGNATURE);
         }
+        signed.push(...waiting.map(({start, end, durationMs, peak, rule}) => ({probe: probeOf(key), kind: rule.side, start, end, durationMs, peak: peak.value})));
       }
+      return signed;
     },
 
     /** Gives each probe's line of the check. */

@@ -243,8 +243,9 @@ export class User {
       case 'swapBackups':
         return this.swapBackups();
       case 'review':
-        referee.noteReview(phone.alerts());
-        return phone.reviewAll();
+        referee.noteReview();
+        referee.signed.push(...(await phone.reviewAll()));
+        return;
       case 'check':
         return this.check();
       case 'report':

@@ -122,7 +122,16 @@ export async function openPhone(
         if (waiting.length > 0) {
           await saveReview(app, serial, key, waiting, SIGNATURE);
         }
-        signed.push(...waiting.map(({start, end, durationMs, peak, rule}) => ({probe: probeOf(key), kind: rule.side, start, end, durationMs, peak: peak.value})));
+        signed.push(
+          ...waiting.map(({start, end, durationMs, peak, rule}) => ({
+            probe: probeOf(key),
+            kind: rule.side,
+            start,
+            end,
+            durationMs,
+            peak: peak.value,
+          })),
+        );
       }
       return signed;
     },

@@ -355,8 +355,13 @@ export class Referee extends Knowledge {
           const hasOutgrown = (one: Alarm) =>
             one.kind === kind &&
             overlapMs(one, signed) >= 0 &&
-            (one.end - one.start > signed.durationMs || one.peak !== signed.peak);
-          if (told > Math.max(0, news) && !this.toldAgain.has(signed) && possible.some(hasOutgrown)) {
+            (one.end - one.start > signed.durationMs ||
+              one.peak !== signed.peak);
+          if (
+            told > Math.max(0, news) &&
+            !this.toldAgain.has(signed) &&
+            possible.some(hasOutgrown)
+          ) {
             this.toldAgain.add(signed);
             told--;
           }

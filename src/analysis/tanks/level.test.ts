@@ -169,6 +169,25 @@ test('swings with the day’s warmth are no inflow, use or leak', () => {
   expect(valueOf(report.leak).possible).toBeNull();
 });
 
+describe('a sensor that wanders by 3 L over two hours', () => {
+  const leakOf = (perHour: number) =>
+    valueOf(
+      reportOn(
+        readingsOf(120, hour => 1900 - perHour * hour + 3 * Math.sin(3 * hour)),
+      ).leak,
+    );
+
+  test('shows a leak that is faster than it says would show', () => {
+    expect(leakOf(0).detectablePerHour).toBeLessThan(8);
+    expect(leakOf(8).possible?.perHour).toBeCloseTo(8, 0);
+  });
+
+  test('does not claim to show one that its wandering hides', () => {
+    expect(leakOf(4).possible).toBeNull();
+    expect(leakOf(4).detectablePerHour).toBeGreaterThan(4);
+  });
+});
+
 describe('a change of offset', () => {
   const depth = (hour: number) => draining(hour) / 10;
   const calibrated = (offset: number, level: (hour: number) => number) =>

@@ -20,6 +20,8 @@ const LEAST_FALL_CM = 1;
 /** Stands in for 1 cm where the tank's shape is unknown. */
 const LEAST_FALL_SHARE = 0.005;
 const MOST_SCATTER = 1.5;
+/** A fall of this many times its scatter is straighter than three draws can make it. */
+const STRAIGHT_FALL = 12;
 /** In variances: by how much one sudden drop must fit better than a line. */
 const DROP_MARGIN = 4;
 
@@ -71,12 +73,16 @@ function fitNight(
 
   const isFalling = fall >= leastFall * 0.999 && fall >= 2 * error;
   const isDrop = explainedByDrop(ys) - explained > DROP_MARGIN * spread ** 2;
-  const isUneven = scatter >= MOST_SCATTER * sigma || (isFalling && isDrop);
+  // A sensor that averages wanders by more than its noise from one reading to the next.
+  const hiddenFall =
+    scatter >= MOST_SCATTER * sigma ? STRAIGHT_FALL * scatter : -Infinity;
+  const isUneven = fall < hiddenFall || (isFalling && isDrop);
   return {
     verdict: isUneven ? 'uneven' : isFalling ? 'falling' : 'level',
     perHour: fall * hourly,
     error: error * hourly,
-    detectablePerHour: Math.max(leastFall, 2 * step, 3 * error) * hourly,
+    detectablePerHour:
+      Math.max(leastFall, 2 * step, 3 * error, hiddenFall) * hourly,
     from: amountAt(level + fall * middle),
     to: amountAt(level - fall * (1 - middle)),
   };

@@ -64,6 +64,18 @@ test.each(Object.keys(CASES))('names %s', async cause => {
   expect(await askWhy()).toEqual([cause, checks]);
 });
 
+test('names a flat battery after the app was killed', async () => {
+  const fridge = await rig.addSaved({batteryPct: 60});
+  await rig.pass(MINUTE);
+  fridge.batteryPct = 3;
+  await rig.kill(60 * MINUTE);
+  await rig.pass(MINUTE);
+  switchOff(fridge);
+  await rig.kill(60 * MINUTE);
+  await rig.pass(MINUTE);
+  expect(await askWhy()).toEqual(['flatBattery', '++--']);
+});
+
 test('names a record that outlived its device', async () => {
   const fridge = await rig.addSaved();
   const [record] = advertsOf(fridge);

@@ -15,7 +15,7 @@ import {
 import {updateDevice} from '../update';
 
 const INTERVALS_UNTIL_OFFLINE = 3;
-/** Only a crash needs this: the time is also stored whenever answers or polling stop. */
+/** Only a crash needs this: the time and health are also stored whenever answers or polling stop. */
 const STORE_LAST_SEEN_MS = 30 * MINUTE;
 
 export const intervalOf = (state: RootState) =>
@@ -43,14 +43,10 @@ export function createPresence(app: AppContext) {
   const unseenFor = (serial: string) =>
     ageOf(selectLastSeenAt(app.getState(), serial));
 
-  function storeLastSeen(serial: string) {
-    const lastSeenAt = selectLastSeenAt(app.getState(), serial);
-    updateDevice(app, serial, {lastSeenAt});
-  }
-
   function remember(serial: string) {
     const status = app.getState().statuses[serial];
-    storeLastSeen(serial);
+    const lastSeenAt = selectLastSeenAt(app.getState(), serial);
+    updateDevice(app, serial, {lastSeenAt});
     if (status) {
       const {rssi, power, batteryPct} = status;
       app.dispatch(lastHealth.put(serial, {rssi, power, batteryPct}));
@@ -114,7 +110,7 @@ export function createPresence(app: AppContext) {
       }
       const stored = devices.one(app.getState(), serial)?.lastSeenAt;
       if (ageOf(stored) >= STORE_LAST_SEEN_MS) {
-        storeLastSeen(serial);
+        remember(serial);
       }
     },
 

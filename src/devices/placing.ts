@@ -24,8 +24,13 @@ export const moveToSite = (app: AppContext, serials: string[], site: string) =>
 /** Call it before the device is saved. One that is added while no site answers may be at a new one. */
 export function placeNewDevice(app: AppContext, serial: string): void {
   const state = app.getState();
-  const current = selectCurrentSite(state);
   const here = selectSitesAnswering(state);
+  // A site that was emptied has no device left to answer for it.
+  const earlier = placements.one(state, serial)?.site;
+  const current =
+    earlier && here.length === 0 && !selectSerialsBySite(state).has(earlier)
+      ? earlier
+      : selectCurrentSite(state);
   const site = here.length === 0 || here.includes(current) ? current : here[0];
   const isUnsure =
     here.length === 0 &&

@@ -22,17 +22,22 @@ interface NewDevice {
   setupSsid?: string | null;
 }
 
-/** Saves a device and polls it at once. One that is saved already keeps its name. */
+/** Saves a device and polls it at once. One that is saved already, or was removed with its records kept, keeps its name. */
 export function saveDevice(
   app: AppContext,
   {info, address, hostname, setupSsid}: NewDevice,
 ): Device {
   const before = devices.one(app.getState(), info.serial);
+  const ownName = firstName(info);
+  const name =
+    before?.name ??
+    placements.one(app.getState(), info.serial)?.lastName ??
+    ownName;
   const now = Date.now();
   const device: Device = {
     id: info.serial,
-    name: before?.name ?? firstName(info),
-    renamed: before?.renamed,
+    name,
+    renamed: before ? before.renamed : name !== ownName || undefined,
     family: info.family.toLowerCase(),
     model: info.model,
     firmwareVersion: info.fw,

@@ -66,7 +66,7 @@ const placementSchema = z.object({
   unsure: z.literal(true).optional(),
   /** Its place, or any note. */
   note: z.string().optional(),
-  /** The name that it had when it was removed, for reports of its time. */
+  /** The name that it had when it was removed, for reports of its time and for its return. */
   lastName: z.string().optional(),
 });
 export type Placement = z.infer<typeof placementSchema>;

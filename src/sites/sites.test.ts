@@ -7,7 +7,7 @@ import {restoreBackup} from 'backup/restoreBackup';
 import {setProfile} from 'coldChain/actions';
 import {readReportInput} from 'coldChain/reportInput';
 import {setNote} from 'devices/placing';
-import {removeDevice} from 'devices/saved';
+import {removeDevice, renameDevice, saveDevice} from 'devices/saved';
 import {
   FIRST_SITE,
   selectCurrentSite,
@@ -258,4 +258,22 @@ test("a backup brings sites and notes, and changes none of this phone's", async 
   expect(sites.one(state(), selectSiteOf(state(), left))).toEqual(CLINIC);
   expect(placements.one(state(), left).note).toBe('Pharmacy');
   expect(selectSiteName(state(), selectSiteOf(state(), kept))).toBe('Barn');
+});
+
+test("a site's only device that is removed and added again has its name and its site back", async () => {
+  const {farm} = await twoSites(1, 1);
+  const [{serial, info, address}] = farm;
+  renameDevice(rig.app, serial, 'Dairy');
+  removeDevice(rig.app, serial, {withRecords: false});
+  expect(saveDevice(rig.app, {info, address})).toMatchObject({
+    name: 'Dairy',
+    renamed: true,
+  });
+  await rig.pass(10 * SECOND);
+  expect(currentName()).toBe('Farm');
+  expect(selectUnsure(state())).toEqual([serial]);
+
+  removeDevice(rig.app, serial, {withRecords: true});
+  await rig.pass(SECOND);
+  expect(saveDevice(rig.app, {info, address}).name).toBe(info.name);
 });

@@ -108,6 +108,15 @@ test("a tank keeps its own size, and takes no level in litres or sensor's height
   });
 });
 
+test('a level is listed as it was entered', async () => {
+  await add({A: 'tank', B: 'tank'});
+  saveTankSettings(rig.app, 'A', {
+    setup: {shape: 'none'},
+    levels: {unit: '%', low: 22.5, high: 99.5},
+  });
+  expect(texts('A', 'B')).toEqual(['Low level 22.5%, high level 99.5%']);
+});
+
 test('a dead device stops no other sync, and Cancel starts no more', async () => {
   const {A} = await add({A: 'fridge', B: 'fridge', C: 'fridge', D: 'fridge'});
   A.set({powerOff: true});

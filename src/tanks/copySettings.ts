@@ -17,9 +17,9 @@ import {shapeName} from './wording';
 const words = strings.sites.copy;
 
 function levelsLine(state: RootState, {levels}: TankSettings) {
-  const {rounded} = displayOf(levels.unit, selectSettings(state));
+  const {exact} = displayOf(levels.unit, selectSettings(state));
   const [low, high] = [levels.low, levels.high].map(level =>
-    level === null ? words.noLevel : rounded(level),
+    level === null ? words.noLevel : exact(level),
   );
   return words.levels(low, high);
 }

@@ -1,6 +1,7 @@
 import {StackActions} from '@react-navigation/native';
 import {act, screen} from '@testing-library/react-native';
 import {devices, presenceChanged} from 'devices/state';
+import {selectLimit, setLimit} from 'monitors/limits/limits';
 import {Platform} from 'react-native';
 import {eventually, startTestApp, startTestSite} from '../../test/app';
 import {camera} from '../../test/native/camera';
@@ -319,4 +320,24 @@ test('a box run offers the next name, and goes on after a look at a device', asy
   await act(async () => navigation.goBack());
   await screen.findByText('2 set up, 2 reporting');
   expect(screen.getByText('Next device joins Site Wi-Fi')).toBeTruthy();
+});
+
+test('a device with no settings does not end the offer of an earlier one’s', async () => {
+  const {app, site} = await openScan();
+  const add = () => site.add({...QUICK, kind: 'fridge', logDays: 0});
+  const [first, plain, last] = [await add(), await add(), await add()];
+  await film(first.setupCode);
+  await send(site.wifi.password);
+  await connected(first);
+  const limit = {reading: 'humidity', unit: '%RH', low: null, high: 80};
+  await act(async () => setLimit(app, first.serial, {...limit, delayMin: 5}));
+  for (const device of [plain, last]) {
+    await press('Set up another');
+    await film(device.setupCode);
+    await connected(device);
+  }
+  await press(`Use the settings of ${first.name}`);
+  expect(selectLimit(app.getState(), last.serial, 'humidity')).toMatchObject(
+    limit,
+  );
 });

@@ -1,2 +1,8 @@
-export {applyCopy, changesAnything, initialsOf, planCopy} from './copySettings';
+export {
+  applyCopy,
+  changesAnything,
+  describeSettings,
+  initialsOf,
+  planCopy,
+} from './copySettings';
 export {createSite} from './details';

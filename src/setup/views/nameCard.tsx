@@ -4,7 +4,13 @@ import {devices, renameDevice} from 'devices';
 import deepEqual from 'fast-deep-equal';
 import {useApp, useAppSelector} from 'hooks';
 import type {AppContext, RootState} from 'runtime/context';
-import {applyCopy, changesAnything, initialsOf, planCopy} from 'sites';
+import {
+  applyCopy,
+  changesAnything,
+  describeSettings,
+  initialsOf,
+  planCopy,
+} from 'sites';
 import {strings} from 'strings';
 import {selectEarlierDevices, selectNextName} from '../nextName';
 import {DeviceHead} from './deviceHead';
@@ -12,14 +18,16 @@ import type {DeviceViewProps} from './props';
 
 const words = strings.setup.result;
 
-/** The last device of its family, if that has settings which this one lacks. */
+/** The last device of its family that has settings, if this one lacks some of them. */
 function selectOffer(
   app: AppContext,
   state: RootState,
   serial: string,
   finished: readonly {serial: string}[],
 ) {
-  const last = selectEarlierDevices(state, serial, finished).at(-1);
+  const last = selectEarlierDevices(state, serial, finished)
+    .filter(({id}) => describeSettings(app, state, id).length > 0)
+    .at(-1);
   const plan = last ? planCopy(app, state, last.id, serial) : [];
   const initials = initialsOf(plan);
   return last && changesAnything(plan)

@@ -59,7 +59,8 @@ export const backup = {
         'The restore was stopped part of the way. Restore the backup again to get the rest.',
       appClosed:
         'The app closed before a restore had ended. Restore the backup again to get the rest.',
-      notABackup: 'This file is not a Mondev backup. Nothing was changed.',
+      notABackup:
+        'This file is not a Mondev backup. Nothing was changed. If it is a handover ZIP, unpack it and choose the .mondev file inside.',
       tooNew:
         'This backup is from a newer Mondev. Update the app, then restore it.',
       damaged:

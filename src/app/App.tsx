@@ -1,7 +1,6 @@
 import {useNavigationContainerRef} from '@react-navigation/native';
 import {Button, EmptyState} from 'components';
 import {useJob} from 'hooks';
-import {useDeferredValue, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
@@ -10,14 +9,11 @@ import {
 } from 'react-native-safe-area-context';
 import type {Routes} from 'runtime/routes';
 import {strings} from 'strings';
+import {Deferred} from './navigation/deferred';
 import {Navigator, type NavigatorProps} from './navigation/Navigator';
 import {WithSamples} from './samples/withSamples';
 import {Screens, Themed} from './Screens';
 import type {RunningApp} from './startApp';
-
-/** Has React draw the first screens in slices. */
-const Deferred = ({children}: {children: ReactNode}) =>
-  useDeferredValue(true, false) ? children : null;
 
 /** The screens of an app that has started. */
 export function AppView({

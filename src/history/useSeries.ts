@@ -2,7 +2,7 @@ import {reaching} from 'analysis/history/overlay';
 import {concat} from 'analysis/history/pieces';
 import {within, type Series} from 'analysis/series';
 import {useApp, type Job} from 'hooks';
-import {useCallback, useEffect, useState} from 'react';
+import {startTransition, useCallback, useEffect, useState} from 'react';
 import type {AppContext} from 'runtime/context';
 import {runInSlices} from 'tools/steps';
 import type {Period} from 'types';
@@ -89,7 +89,8 @@ export function useSeries(
       }
       readingFrom = undefined;
       memory.held = series && {...wanted, series};
-      setShown(series ? {held: memory.held} : {failed: true});
+      const {held} = memory;
+      startTransition(() => setShown(held ? {held} : {failed: true}));
       if (memory.staleFrom < end) {
         void update();
       }

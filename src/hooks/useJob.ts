@@ -1,4 +1,11 @@
-import {useCallback, useContext, useEffect, useRef, useState} from 'react';
+import {
+  startTransition,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import type {JobOptions} from 'tools/steps';
 import {RunningAppContext} from './useApp';
 
@@ -46,7 +53,8 @@ function useRunner<Value>(doing: string, startsAtOnce: boolean) {
           signal,
           onProgress: (done, total) => update({progress: done / total}),
         });
-        update({...IDLE, value});
+        // What was loaded is drawn in slices.
+        startTransition(() => update({...IDLE, value}));
       } catch (error) {
         log?.failure(doing)(error);
         update({...IDLE, failed: true});

@@ -61,12 +61,22 @@ function summarizeColumn(column: LogColumn): ColumnSummary {
 }
 
 export function summarizeLog({times, columns, skipped}: Log): LogSummary {
-  const {min, max} = extent(times);
+  let first = Infinity;
+  let last = -Infinity;
+  for (let row = 0, {length} = times; row < length; row++) {
+    const time = times[row];
+    if (time > last) {
+      last = time;
+    }
+    if (time < first) {
+      first = time;
+    }
+  }
   return {
     rows: times.length,
     skipped,
-    first: min,
-    last: max,
+    first,
+    last,
     series: columns.map(summarizeColumn),
   };
 }

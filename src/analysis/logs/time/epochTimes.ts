@@ -72,6 +72,24 @@ function* placeNearChanges(
   }
 }
 
+/** Adds `shift` to the first row's clock and those after it on the same day. Gives the row where it stopped. */
+function shiftDay(
+  clocks: Float64Array,
+  times: Float64Array,
+  row: number,
+  to: number,
+  dayStart: number,
+  shift: number,
+): number {
+  const dayEnd = dayStart + DAY;
+  let clock = clocks[row];
+  do {
+    times[row] = clock + shift;
+    clock = clocks[++row];
+  } while (row < to && clock >= dayStart && clock < dayEnd);
+  return row;
+}
+
 /**
  * Adds each row's date to its clock, and takes off the zone's offset. Rows on
  * a day near a clock change keep their wall time, and are listed in `near`.
@@ -91,21 +109,23 @@ function* applySteadyOffsets(
     if (!isLocal && midnight === 0) {
       return times.set(clocks.subarray(from, to), from);
     }
-    let dayStart = isLocal ? Infinity : -Infinity;
-    let dayEnd = Infinity;
-    let offset: number | undefined = 0;
-    for (let row = from; row < to; row++) {
+    for (let row = from; row < to;) {
       const wall = midnight + clocks[row];
-      if (wall < dayStart || wall >= dayEnd) {
-        dayStart = Math.floor(wall / DAY) * DAY;
-        dayEnd = dayStart + DAY;
-        offset = steadyOffset(dayStart, zone);
-        earliest = wall < earliest ? wall : earliest;
-      }
-      if (offset === undefined) {
+      const dayStart = Math.floor(wall / DAY) * DAY;
+      const offset = isLocal ? steadyOffset(dayStart, zone) : 0;
+      earliest = isLocal && wall < earliest ? wall : earliest;
+      const end = shiftDay(
+        clocks,
+        times,
+        row,
+        to,
+        dayStart - midnight,
+        midnight - (offset ?? 0),
+      );
+      for (; offset === undefined && row < end; row++) {
         near.push(row);
       }
-      times[row] = wall - (offset ?? 0);
+      row = end;
     }
   };
   for (let from = 0, change = 0; from < clocks.length; yield 1) {

@@ -58,7 +58,6 @@ export function setProfile(
   }
 }
 
-/** Takes back a profile that was saved by mistake. The past is judged without it, and reports list it. */
 /** By key, the median of each probe's last week, which a door or a power cut hardly moves. */
 export async function readUsualTemperatures(
   app: AppContext,

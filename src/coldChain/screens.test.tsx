@@ -108,14 +108,20 @@ describe('the profile sheet', () => {
     expect(screen.queryByText('Review alarm')).toBeNull();
   });
 
-  test('does not retire a probe whose alarm waits', async () => {
-    const {probeOf} = await show('ColdChain');
+  test.each([
+    ['waits', steady(0, 100, warmAt(30, 40))],
+    ['is still only on the logger', steady(0, 30)],
+  ])('does not retire a probe whose alarm %s', async (_, synced) => {
+    const fridge = await show('ColdChain', synced);
+    fridge.setMinute(100);
+    fridge.device.putFile('log.csv', csv(steady(0, 100, warmAt(30, 40))));
     await press(/^Vaccine fridge, /);
     await press(/^Vaccine fridge(?!,)/);
     await press(/^Not in use/, 'radio');
+    await act(() => fridge.pass(1000));
     await press('Save');
     expect(screen.getByText("Review this probe's alarms first")).toBeTruthy();
-    expect(probeOf().profile).not.toBeNull();
+    expect(fridge.probeOf().profile).not.toBeNull();
   });
 
   test('queries a later profile that does not fit the readings', async () => {

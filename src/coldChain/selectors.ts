@@ -244,10 +244,9 @@ export function selectRecentInitials(state: RootState): string[] {
       initials,
     })),
   ].sort((a, b) => b.at - a.at);
-  return [...new Set(signed.flatMap(({initials}) => initials ?? []))].slice(
-    0,
-    MOST_COLLEAGUES,
-  );
+  return [
+    ...new Set(signed.flatMap(({initials}) => initials?.toUpperCase() ?? [])),
+  ].slice(0, MOST_COLLEAGUES);
 }
 
 export const selectLastInitials = (state: RootState) =>

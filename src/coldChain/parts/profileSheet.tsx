@@ -8,7 +8,7 @@ import {displayOf} from 'analysis/display';
 import {Banner, Button, Sheet, Text} from 'components';
 import {InitialsField, SIGNED} from 'components/signature';
 import deepEqual from 'fast-deep-equal';
-import {isFileSource} from 'history';
+import {isFileSource, syncNow} from 'history';
 import {useApp, useAppSelector, useJob, useZodForm} from 'hooks';
 import {useCallback, useState} from 'react';
 import {strings} from 'strings';
@@ -59,6 +59,19 @@ export function ProfileSheet({
   const [picks, setPicks] = useState(new Map<string, Profile | null>());
   const [editing, setEditing] = useState<Probe>();
   const [isQueried, setQueried] = useState(false);
+
+  // An alarm that only the logger knows of would be told to nobody once its probe is not in use.
+  const isRetiring =
+    !isFile &&
+    probes.some(({key, profile}) => profile && picks.get(key) === null);
+  const lastSync = useJob(
+    useCallback(async () => {
+      if (isRetiring) {
+        await syncNow(app, source);
+        await app.services.monitors.evaluate(source);
+      }
+    }, [app, source, isRetiring]),
+  );
 
   function pick({key}: Probe, profile: Profile | null) {
     setPicks(new Map(picks).set(key, profile));
@@ -170,7 +183,7 @@ export function ProfileSheet({
       ) : (
         <Button
           title={strings.common.save}
-          disabled={usual.running}
+          disabled={usual.running || lastSync.running}
           onPress={() => save(false)}
         />
       )}

@@ -168,7 +168,7 @@ async function run(files: string[], flags: Flags): Promise<void> {
   console.log(toText(judgement, series, profile, {probe, unit, zone}));
   if (skipped + unreadable > 0) {
     console.log(
-      `\nRows with no valid time: ${skipped}. Rows with no reading: ${unreadable}.`,
+      `\nSkipped rows: ${skipped}. Rows with no reading: ${unreadable}.`,
     );
   }
 }

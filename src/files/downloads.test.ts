@@ -1,5 +1,6 @@
 import {removeDevice} from 'devices/saved';
 import {historyChanged} from 'history/state';
+import {syncNow} from 'history/sync';
 import {describeAlert} from 'monitors/alerts/kinds';
 import {alerts} from 'monitors/alerts/state';
 import {STALL_MS} from 'protocol/download';
@@ -17,6 +18,9 @@ async function start(files = {'log.csv': 'x'.repeat(1200)}, faults = {}) {
     name: 'Fridge',
     faults,
   });
+  // Else an automatic sync may begin, whose temporary file is not the download's.
+  device.setFiles({});
+  await syncNow(app, device.serial);
   device.setFiles(files);
   const {value: listed} = await listDeviceFiles(app, device.serial);
   const stateOf = ({name} = listed[0]) =>
@@ -71,8 +75,10 @@ test('a download that stalls for ever is cut off, and leaves no file', async () 
   });
   begin();
   await underWay();
-  const [giveUp] = timers.mock.calls.findLast(([, ms]) => ms === STALL_MS);
-  giveUp();
+  // The device's time to go offline is as long, so the last such timer may be that.
+  timers.mock.calls
+    .filter(([, ms]) => ms === STALL_MS)
+    .forEach(([fire]) => fire());
   expect((await ended()).failure).toEqual({reason: 'cutOff'});
   expect(pathsOnDisk(platform)).toEqual([]);
 });

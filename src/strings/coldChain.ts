@@ -241,6 +241,6 @@ export const coldChain = {
     },
     calibrated: "The device's calibration is applied to these readings.",
     leftOut: (skipped: number, unreadable: number) =>
-      `Rows with no valid time: ${skipped}. Rows with no reading: ${unreadable}.`,
+      `Skipped rows: ${skipped}. Rows with no reading: ${unreadable}.`,
   },
 };

@@ -11,7 +11,7 @@ export interface ReportSource {
   name: string;
   sizeBytes: number;
   sha256: string;
-  /** Rows with no valid time. */
+  /** Rows that had no valid time, or whose cells had moved. */
   skipped: number;
   /** Put together from several downloads, so the device holds no file with this hash. */
   joined?: boolean;

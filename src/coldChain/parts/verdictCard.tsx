@@ -14,6 +14,8 @@ interface Props {
 
 /** Longer titles are sentences, which would wrap at the size of a value. */
 const SHORT_TITLE = 15;
+/** Any larger, and "Incomplete" would break in two on a small phone. */
+const LARGEST_TITLE = 1.4;
 
 /** The answer, large, with its reasons below. */
 export const VerdictCard = ({
@@ -34,6 +36,7 @@ export const VerdictCard = ({
       <Stack fill>
         <Text
           variant={title.length > SHORT_TITLE ? 'heading' : 'value'}
+          maxFontSizeMultiplier={LARGEST_TITLE}
           tone={tone}>
           {title}
         </Text>

@@ -10,7 +10,7 @@ import {
 } from './steps/coldChain';
 import {addThroughDiscover, button} from './steps/devices';
 import {setUpDevice} from './steps/setup';
-import {field, tankPicture} from './steps/tanks';
+import {describeStandInTank, tankPicture} from './steps/tanks';
 
 const DAY_FIRST = /\d+ [A-Z][a-z]{2} \d{4}, \d\d:\d\d(?! [AP]M)/;
 const METRIC_TANK = {diameter: '160', height: '200', holds: '4,021 L'};
@@ -135,11 +135,7 @@ for (const [locale, habits] of Object.entries(HABITS)) {
       await page.goto('/');
       await addThroughDiscover(page, tank);
       await button(page, 'Set up tank').click();
-      await button(page, 'Measure its shape').click();
-      await page.getByRole('radio', {name: 'Upright cylinder'}).click();
-      await field(page, 'Diameter').fill(habits.tank.diameter);
-      await field(page, 'Height').fill(habits.tank.height);
-      await page.getByRole('radio', {name: /^Depth of the water/}).click();
+      await describeStandInTank(page, habits.tank);
       await expect(page.getByText(`Holds ${habits.tank.holds}`)).toBeVisible();
       await page.getByRole('button', {name: /^More/}).click();
       await page.getByLabel('Quiet hours from').fill('22:30');

@@ -9,12 +9,18 @@ export const field = (page: Page, name: string) =>
 export const tankPicture = (page: Page) =>
   page.getByRole('img', {name: /^The tank, /});
 
-/** On Tank setup, describes the stand-in tank, which reports depth. */
-export async function describeStandInTank(page: Page): Promise<void> {
+/** On Tank setup, describes the stand-in tank, which reports depth. Its sizes may be typed another way. */
+export async function describeStandInTank(
+  page: Page,
+  {diameter, height} = {
+    diameter: `${TANK.diameterCm}`,
+    height: `${TANK.heightCm}`,
+  },
+): Promise<void> {
   await button(page, 'Measure its shape').click();
   await page.getByRole('radio', {name: 'Upright cylinder'}).click();
-  await field(page, 'Diameter').fill(`${TANK.diameterCm}`);
-  await field(page, 'Height').fill(`${TANK.heightCm}`);
+  await field(page, 'Diameter').fill(diameter);
+  await field(page, 'Height').fill(height);
   await page.getByRole('radio', {name: /^Depth of the water/}).click();
 }
 
